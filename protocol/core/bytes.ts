@@ -1,0 +1,23 @@
+import base64 from 'base64-js';
+import { z } from 'zod';
+
+export type Bytes = Uint8Array<ArrayBuffer>;
+export type RandomBytes = (length: number) => Bytes;
+
+const encoder = new TextEncoder();
+const decoder = new TextDecoder();
+
+export const toUtf8 = (text: string) => encoder.encode(text);
+export const fromUtf8 = (bytes: Uint8Array) => decoder.decode(bytes);
+export const toBase64 = (bytes: Uint8Array) => base64.fromByteArray(bytes);
+export const fromBase64 = (text: string) => base64.toByteArray(text) as Bytes;
+
+const base64Length = (bytes: number) => Math.ceil(bytes / 3) * 4;
+const base64Text = () =>
+  z
+    .string()
+    .regex(/^[A-Za-z0-9+/]*={0,2}$/)
+    .refine((text) => text.length % 4 === 0);
+
+export const base64Of = (bytes: number) => base64Text().length(base64Length(bytes));
+export const base64UpTo = (bytes: number) => base64Text().max(base64Length(bytes), 'too_large');

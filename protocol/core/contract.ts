@@ -1,0 +1,52 @@
+import type { z } from 'zod';
+
+/** Who may call: anyone, any holder of an access token, or one whose session has a registered device. */
+export type Access = 'public' | 'user' | 'device';
+
+/** An HTTP route. `input` is one object: its path parameters, and the rest as query (GET, DELETE) or JSON body. */
+export interface Endpoint<
+  Input extends z.ZodObject = z.ZodObject,
+  Reply extends z.ZodType = z.ZodType,
+  Who extends Access = Access,
+> {
+  method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+  path: string;
+  summary: string;
+  access: Who;
+  input: Input;
+  reply: Reply;
+  /** 200 unless given. */
+  status?: number;
+  /** 1 MiB unless given. */
+  maxBodyBytes?: number;
+}
+
+/** A request over the socket, answered by a `reply` frame. */
+export interface Command<Input extends z.ZodType = z.ZodType, Reply extends z.ZodType = z.ZodType> {
+  type: string;
+  input: Input;
+  reply: Reply;
+}
+
+/** Something that the server tells a device, either as a log entry or in passing. */
+export interface ServerEvent<Data extends z.ZodType = z.ZodType> {
+  type: string;
+  data: Data;
+}
+
+export const defineEndpoint = <Input extends z.ZodObject, Reply extends z.ZodType, Who extends Access>(
+  endpoint: Endpoint<Input, Reply, Who>,
+) => endpoint;
+
+export const defineCommand = <Input extends z.ZodType, Reply extends z.ZodType>(command: Command<Input, Reply>) =>
+  command;
+
+export const defineEvent = <Data extends z.ZodType>(type: string, data: Data): ServerEvent<Data> => ({ type, data });
+
+export const pathParametersOf = (endpoint: Endpoint) =>
+  endpoint.path
+    .split('/')
+    .filter((segment) => segment.startsWith(':'))
+    .map((segment) => segment.slice(1));
+
+export const hasBody = (endpoint: Endpoint) => endpoint.method !== 'GET' && endpoint.method !== 'DELETE';

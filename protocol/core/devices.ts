@@ -1,0 +1,89 @@
+import { z } from 'zod';
+import { base64Of, fromBase64, toUtf8 } from './bytes';
+import { defineEndpoint, defineEvent } from './contract';
+import { hashedId, idSchema, instantSchema, sequenceSchema } from './ids';
+import { DAY, HOUR } from './time';
+
+export const MAX_DEVICES = 8;
+export const DAY_KEY_LIFETIME_MS = DAY;
+/** How long the server accepts a replaced day key, so that senders need not ask before each message. */
+export const DAY_KEY_GRACE_MS = 48 * HOUR;
+export const DEVICE_IDLE_LIMIT_MS = 180 * DAY;
+export const USERS_PER_LOOKUP = 1000;
+
+/** A device as others know it: an X25519 day key, signed by its Ed25519 identity key. */
+export const signedDayKeySchema = z.object({
+  identityKey: base64Of(32),
+  publicKey: base64Of(32),
+  counter: sequenceSchema,
+  signature: base64Of(64),
+});
+export type SignedDayKey = z.infer<typeof signedDayKeySchema>;
+
+/** The current devices of each person, by user id. */
+export const rosterSchema = z.record(idSchema, z.array(signedDayKeySchema).max(MAX_DEVICES));
+export type Roster = z.infer<typeof rosterSchema>;
+
+/** The context of `roster_changed`. For a conversation it lists every current member. */
+export const rosterChangedSchema = z.object({ roster: rosterSchema });
+
+export const deviceIdOf = (identityKey: string) => hashedId('device', identityKey);
+
+export const dayKeyStatement = (userId: string, { publicKey, counter }: Pick<SignedDayKey, 'publicKey' | 'counter'>) =>
+  toUtf8(JSON.stringify(['eme day key', userId, counter, publicKey]));
+
+/** Signed to prove possession of an identity key. It names the session, so it is no use to another. */
+export const possessionStatement = (sessionId: string) => toUtf8(JSON.stringify(['eme possession', sessionId]));
+
+export async function isSignedBy(
+  subtle: SubtleCrypto,
+  identityKey: string,
+  signature: string,
+  statement: BufferSource,
+): Promise<boolean> {
+  try {
+    const key = await subtle.importKey('raw', fromBase64(identityKey), { name: 'Ed25519' }, false, ['verify']);
+    return await subtle.verify({ name: 'Ed25519' }, key, fromBase64(signature), statement);
+  } catch {
+    // Bytes that are no key at all fail the check like any other forgery.
+    return false;
+  }
+}
+
+export const isDayKeyOf = (subtle: SubtleCrypto, userId: string, key: SignedDayKey) =>
+  isSignedBy(subtle, key.identityKey, key.signature, dayKeyStatement(userId, key));
+
+export const ownDeviceSchema = z.object({
+  id: idSchema,
+  name: z.string(),
+  createdAt: instantSchema,
+  lastSeen: instantSchema,
+});
+export type OwnDevice = z.infer<typeof ownDeviceSchema>;
+
+export const registerDeviceEndpoint = defineEndpoint({
+  method: 'POST',
+  path: '/devices',
+  summary: 'Bind this session to a device, and publish its newest day key',
+  access: 'user',
+  input: z.object({
+    name: z.string().trim().min(1).max(60),
+    dayKey: signedDayKeySchema,
+    proof: base64Of(64),
+    /** A device to remove, when `too_many_devices` listed them. */
+    replaceDeviceId: idSchema.optional(),
+  }),
+  reply: z.object({ deviceId: idSchema, now: instantSchema }),
+});
+
+export const lookUpDevicesEndpoint = defineEndpoint({
+  method: 'POST',
+  path: '/devices/lookup',
+  summary: "Get people's current devices",
+  access: 'device',
+  input: z.object({ userIds: z.array(idSchema).max(USERS_PER_LOOKUP) }),
+  reply: rosterSchema,
+});
+
+/** A hint to look again. Nothing depends on its arrival. */
+export const devicesChangedEvent = defineEvent('devices.changed', z.object({ userId: idSchema }));

@@ -1,0 +1,85 @@
+import { z } from 'zod';
+
+/** Every expected failure, with its HTTP status and title. Status 0 never comes from the server. */
+export const ERRORS = {
+  // Any request
+  invalid: [400, 'The request is not valid'],
+  unauthorized: [401, 'Sign in again'],
+  forbidden: [403, 'This is not allowed'],
+  not_found: [404, 'Not found'],
+  too_large: [413, 'Too large'],
+  rate_limited: [429, 'Too many attempts'],
+  internal: [500, 'The server failed'],
+  unreachable: [0, 'The server cannot be reached'],
+  timeout: [0, 'The server did not answer in time'],
+  device_failed: [0, 'This device could not finish the action'],
+  store_too_new: [0, 'The data on this device is from a newer version of the app'],
+
+  // Account
+  wrong_credentials: [401, 'Wrong email or password'],
+  email_taken: [409, 'That email already has an account'],
+  handle_taken: [409, 'That handle is taken'],
+  bad_signature: [400, 'A signature does not match the identity key'],
+  device_required: [403, 'Register a device first'],
+  device_retired: [410, 'This device was removed from the account'],
+  too_many_devices: [409, 'The account has the most devices it can have'],
+
+  // Sealed state
+  revision_conflict: [409, 'Another device wrote first'],
+  device_unapproved: [0, 'This device awaits approval'],
+
+  // People
+  too_many_friends: [409, 'The friends list is full'],
+
+  // Chat
+  roster_changed: [409, 'The members or their devices have changed'],
+  request_limit: [403, 'Wait until the request is accepted'],
+  group_full: [409, 'The group is full'],
+  no_reader: [0, 'The recipient has no device that can read this'],
+} as const satisfies Record<string, readonly [number, string]>;
+
+export type ErrorCode = keyof typeof ERRORS;
+
+/** An RFC 9457 problem document. */
+export const problemSchema = z.object({
+  type: z.string(),
+  title: z.string(),
+  status: z.number(),
+  // A newer server may know codes that this version does not.
+  code: z.enum(Object.keys(ERRORS) as [ErrorCode]).catch('internal'),
+  detail: z.string().optional(),
+  /** Why each named field was refused. */
+  fields: z.record(z.string(), z.string()).optional(),
+  retryAfterMs: z.number().optional(),
+  /** What the caller needs in order to try again; its shape depends on the code. */
+  context: z.unknown().optional(),
+});
+export type Problem = z.infer<typeof problemSchema>;
+type ProblemExtras = Pick<Problem, 'detail' | 'fields' | 'retryAfterMs' | 'context'>;
+
+export function problemOf(code: ErrorCode, extras: ProblemExtras = {}): Problem {
+  const [status, title] = ERRORS[code];
+  return { ...extras, type: `urn:eme:problem:${code}`, title, status, code };
+}
+
+/** Carries an expected failure up to the route or action that turns it into a reply or a result. */
+export class Refusal extends Error {
+  readonly problem: Problem;
+
+  constructor(code: ErrorCode, extras?: ProblemExtras) {
+    super(code);
+    this.problem = problemOf(code, extras);
+  }
+}
+
+export const isRefusal = (error: unknown, ...codes: ErrorCode[]): error is Refusal =>
+  error instanceof Refusal && (codes.length === 0 || codes.includes(error.problem.code));
+
+export function parseOrRefuse<Schema extends z.ZodType>(schema: Schema, input: unknown): z.output<Schema> {
+  const parsed = schema.safeParse(input);
+  if (parsed.success) return parsed.data;
+  // Reversed, so that a field's first complaint is the one kept.
+  const issues = parsed.error.issues.slice(0, 20).reverse();
+  const fields = Object.fromEntries(issues.map((issue) => [issue.path.join('.'), issue.message]));
+  throw new Refusal(Object.values(fields).includes('too_large') ? 'too_large' : 'invalid', { fields });
+}

@@ -1,0 +1,22 @@
+export interface Rate {
+  points: number;
+  seconds: number;
+}
+
+/** Starting values. The operator changes one with `RATE_<NAME>=points/seconds`. */
+export const RATES = {
+  /** For each network address. */
+  signup: { points: 30, seconds: 3600 },
+  /** Failures, for each account and network address. */
+  signin: { points: 10, seconds: 900 },
+  /** Failures on any account, for each network address. */
+  guess: { points: 100, seconds: 900 },
+  /** The rest are for each account. */
+  request: { points: 50, seconds: 86_400 },
+  send: { points: 200, seconds: 10 },
+  search: { points: 120, seconds: 60 },
+  /** Every HTTP request and socket command but `message.send`. */
+  api: { points: 3000, seconds: 60 },
+} satisfies Record<string, Rate>;
+
+export type RateName = keyof typeof RATES;

@@ -1,0 +1,18 @@
+import { z } from 'zod';
+import { defineEndpoint } from './contract';
+import { idSchema } from './ids';
+import { MINUTE } from './time';
+
+export const ACCESS_TOKEN_LIFETIME_MS = 15 * MINUTE;
+
+export const tokensSchema = z.object({ accessToken: z.string(), refreshToken: z.string(), sessionId: idSchema });
+export type SessionTokens = z.infer<typeof tokensSchema>;
+
+export const refreshEndpoint = defineEndpoint({
+  method: 'POST',
+  path: '/auth/refresh',
+  summary: 'Trade a refresh token for new tokens. It can be repeated until the new ones are used',
+  access: 'public',
+  input: z.object({ refreshToken: z.string().max(200) }),
+  reply: tokensSchema,
+});

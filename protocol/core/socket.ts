@@ -1,0 +1,44 @@
+import { z } from 'zod';
+import { defineCommand } from './contract';
+import { problemSchema } from './errors';
+import { idSchema, instantSchema, sequenceSchema } from './ids';
+import { SECOND } from './time';
+
+export const SOCKET_PATH = '/socket';
+/** Fits the largest message with a wrap for each device of a full group. */
+export const MAX_FRAME_BYTES = 1024 * 1024;
+export const REQUEST_TIMEOUT_MS = 15 * SECOND;
+export const PING_INTERVAL_MS = 30 * SECOND;
+/** The close code for a socket whose session has ended. */
+export const CLOSE_SIGNED_OUT = 4401;
+
+export const clientFrameSchema = z.object({
+  type: z.string().max(64),
+  ref: z.number().int(),
+  data: z.unknown().optional(),
+});
+
+/** A reply (`ref`), a log entry (`logId`, `seq`, `at`) or a passing event (neither). */
+export const serverFrameSchema = z.object({
+  type: z.string(),
+  data: z.unknown().optional(),
+  ref: z.number().optional(),
+  problem: problemSchema.optional(),
+  logId: idSchema.optional(),
+  seq: sequenceSchema.optional(),
+  at: instantSchema.optional(),
+});
+export type ServerFrame = z.infer<typeof serverFrameSchema>;
+
+/** The first frame. The token travels here so that it is never in a URL. */
+export const helloCommand = defineCommand({
+  type: 'hello',
+  input: z.object({ accessToken: z.string().max(200) }),
+  reply: z.object({ now: instantSchema, epoch: idSchema }),
+});
+
+export const pingCommand = defineCommand({
+  type: 'ping',
+  input: z.object({}),
+  reply: z.object({ now: instantSchema }),
+});
