@@ -1,0 +1,45 @@
+import type { Migration } from 'kysely';
+import type { Logger } from 'pino';
+import type { Database, Work } from './database/database';
+import type { Hook } from './hooks';
+import type { Router } from './http/router';
+import type { Jobs } from './jobs';
+import type { RateLimits } from './rate-limits';
+import type { Environment, ServerSettings } from './settings';
+import type { Commands } from './socket/commands';
+import type { FanOut } from './socket/fan-out';
+import type { StateRules } from './state/rules';
+
+/** What services work with. */
+export interface Context {
+  settings: ServerSettings;
+  /** For settings that only one feature knows; see `readEnvironment`. */
+  environment: Environment;
+  db: Database;
+  log: Logger;
+  now: () => number;
+  fanOut: FanOut;
+  limits: RateLimits;
+  hooks: {
+    /** A device was added to, or retired from, this account. */
+    devicesChanged: Hook<[work: Work, userId: string]>;
+    /** The account was created, or its name or picture changed. */
+    profileChanged: Hook<[work: Work, userId: string]>;
+    /** Two people are no longer contacts. */
+    contactEnded: Hook<[work: Work, userId: string, otherId: string]>;
+  };
+}
+
+/** Where a feature plugs itself in. */
+export interface Registries {
+  router: Router;
+  commands: Commands;
+  jobs: Jobs;
+  /** Who may be given each class of sealed state. */
+  stateRules: Map<string, StateRules>;
+}
+
+export interface ServerFeature {
+  migrations: Record<string, Migration>;
+  register: (context: Context, registries: Registries) => void | Promise<void>;
+}

@@ -1,0 +1,52 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import { Refusal } from '@eme/protocol/core/errors';
+import { transact, type Database, type Work } from './database';
+
+/** Keeps one commit short, and its statements under the parameter limit. */
+const MAX_JOBS_PER_COMMIT = 500;
+
+interface Waiting<Job, Value> {
+  job: Job;
+  resolve: (value: Value) => void;
+  reject: (error: unknown) => void;
+}
+
+/**
+ * Runs all the jobs that are waiting in one transaction, with no timer: those that arrive while
+ * one commit reaches the disk make up the next. `run` gives each job its value or its refusal.
+ */
+export function groupCommits<Job, Value>(db: Database, run: (work: Work, jobs: Job[]) => Promise<(Value | Refusal)[]>) {
+  const queue: Waiting<Job, Value>[] = [];
+  let draining = false;
+
+  async function commit(group: Waiting<Job, Value>[]): Promise<void> {
+    try {
+      const jobs = group.map(({ job }) => job);
+      const outcomes = await transact(db, (work) => run(work, jobs));
+      group.forEach(({ resolve, reject }, index) => {
+        const outcome = outcomes[index] as Value | Refusal;
+        if (outcome instanceof Refusal) reject(outcome);
+        else resolve(outcome);
+      });
+    } catch (error) {
+      if (group.length === 1) return group[0]?.reject(error);
+      // A job that breaks the transaction must fail alone.
+      for (const waiting of group) await commit([waiting]);
+    }
+  }
+
+  async function drain() {
+    draining = true;
+    do {
+      await nextTurn();
+      await commit(queue.splice(0, MAX_JOBS_PER_COMMIT));
+    } while (queue.length > 0);
+    draining = false;
+  }
+
+  return (job: Job) =>
+    new Promise<Value>((resolve, reject) => {
+      queue.push({ job, resolve, reject });
+      if (!draining) void drain();
+    });
+}

@@ -1,0 +1,117 @@
+import type { Migration } from 'kysely';
+import { belongsTo, distinct, primary, required } from './columns';
+
+const createAccountTables: Migration = {
+  async up({ schema }) {
+    await schema.createTable('meta').addColumn('name', 'text', primary).addColumn('value', 'text', required).execute();
+    await schema
+      .createTable('users')
+      .addColumn('id', 'text', primary)
+      .addColumn('email', 'text', distinct)
+      .addColumn('handle', 'text', distinct)
+      .addColumn('displayName', 'text', required)
+      .addColumn('avatarUrl', 'text')
+      .addColumn('passwordHash', 'text', required)
+      .addColumn('createdAt', 'bigint', required)
+      .addColumn('updatedAt', 'bigint', required)
+      .execute();
+    await schema
+      .createTable('devices')
+      .addColumn('id', 'text', primary)
+      .addColumn('userId', 'text', belongsTo('users.id'))
+      .addColumn('name', 'text', required)
+      .addColumn('identityKey', 'text', required)
+      .addColumn('publicKey', 'text', required)
+      .addColumn('counter', 'bigint', required)
+      .addColumn('signature', 'text', required)
+      .addColumn('replacedKeys', 'text', required)
+      .addColumn('createdAt', 'bigint', required)
+      .addColumn('lastSeen', 'bigint', required)
+      .addColumn('syncedUntil', 'bigint', required)
+      .addColumn('retiredAt', 'bigint')
+      .execute();
+    await schema.createIndex('devicesByUser').on('devices').columns(['userId', 'retiredAt']).execute();
+    await schema
+      .createTable('sessions')
+      .addColumn('id', 'text', primary)
+      .addColumn('userId', 'text', belongsTo('users.id'))
+      .addColumn('deviceId', 'text', (column) => column.unique())
+      .addColumn('accessHash', 'text', distinct)
+      .addColumn('accessExpiresAt', 'bigint', required)
+      .addColumn('refreshHash', 'text', distinct)
+      .addColumn('previousRefreshHash', 'text', (column) => column.unique())
+      .execute();
+    await schema.createIndex('sessionsByUser').on('sessions').column('userId').execute();
+  },
+};
+
+const createLogTables: Migration = {
+  async up({ schema }) {
+    await schema.createTable('logs').addColumn('id', 'text', primary).addColumn('head', 'bigint', required).execute();
+    await schema
+      .createTable('logReaders')
+      .addColumn('userId', 'text', belongsTo('users.id'))
+      .addColumn('logId', 'text', belongsTo('logs.id'))
+      .addColumn('afterSeq', 'bigint', required)
+      .addColumn('untilSeq', 'bigint')
+      .addPrimaryKeyConstraint('logReadersKey', ['userId', 'logId'])
+      .execute();
+    await schema.createIndex('logReadersByLog').on('logReaders').column('logId').execute();
+    await schema
+      .createTable('deviceStarts')
+      .addColumn('deviceId', 'text', belongsTo('devices.id'))
+      .addColumn('logId', 'text', required)
+      .addColumn('startSeq', 'bigint', required)
+      .addPrimaryKeyConstraint('deviceStartsKey', ['deviceId', 'logId'])
+      .execute();
+    await schema
+      .createTable('entries')
+      .addColumn('logId', 'text', required)
+      .addColumn('seq', 'bigint', required)
+      .addColumn('at', 'bigint', required)
+      .addColumn('type', 'text', required)
+      .addColumn('senderId', 'text')
+      .addColumn('messageId', 'text')
+      .addColumn('bytes', 'integer', required)
+      .addColumn('data', 'text', required)
+      .addColumn('wraps', 'text')
+      .addPrimaryKeyConstraint('entriesKey', ['logId', 'seq'])
+      // Message ids start with the time, so with them first a commit touches few pages of this index.
+      .addUniqueConstraint('entriesOnce', ['messageId', 'senderId', 'logId'])
+      .execute();
+  },
+};
+
+const createStateTables: Migration = {
+  async up({ schema }) {
+    await schema
+      .createTable('states')
+      .addColumn('ownerId', 'text', belongsTo('users.id'))
+      .addColumn('slot', 'text', required)
+      .addColumn('class', 'text', required)
+      .addColumn('revision', 'bigint', required)
+      .addColumn('expiresAt', 'bigint')
+      .addColumn('body', 'text', required)
+      .addPrimaryKeyConstraint('statesKey', ['ownerId', 'slot'])
+      .execute();
+    await schema.createIndex('statesByDeadline').on('states').column('expiresAt').execute();
+    await schema
+      .createTable('stateWraps')
+      .addColumn('ownerId', 'text', required)
+      .addColumn('slot', 'text', required)
+      .addColumn('deviceId', 'text', required)
+      .addColumn('wrap', 'text', required)
+      .addPrimaryKeyConstraint('stateWrapsKey', ['ownerId', 'slot', 'deviceId'])
+      .addForeignKeyConstraint('stateWrapsState', ['ownerId', 'slot'], 'states', ['ownerId', 'slot'], (key) =>
+        key.onDelete('cascade'),
+      )
+      .execute();
+    await schema.createIndex('stateWrapsByDevice').on('stateWraps').column('deviceId').execute();
+  },
+};
+
+export const coreMigrations = {
+  '001-accounts': createAccountTables,
+  '002-logs': createLogTables,
+  '003-states': createStateTables,
+};

@@ -1,0 +1,58 @@
+/** Features add their own tables to this interface, beside their migrations. Times are milliseconds. */
+export interface Tables {
+  meta: { name: string; value: string };
+  users: {
+    id: string;
+    email: string;
+    handle: string;
+    displayName: string;
+    avatarUrl: string | null;
+    passwordHash: string;
+    createdAt: number;
+    updatedAt: number;
+  };
+  sessions: {
+    id: string;
+    userId: string;
+    deviceId: string | null;
+    accessHash: string;
+    accessExpiresAt: number;
+    refreshHash: string;
+    /** Still good until the tokens that replaced it are used, in case they never arrived. */
+    previousRefreshHash: string | null;
+  };
+  devices: {
+    id: string;
+    userId: string;
+    name: string;
+    identityKey: string;
+    publicKey: string;
+    counter: number;
+    signature: string;
+    /** JSON: the day keys still in their grace period. */
+    replacedKeys: string;
+    createdAt: number;
+    lastSeen: number;
+    syncedUntil: number;
+    retiredAt: number | null;
+  };
+  logs: { id: string; head: number };
+  logReaders: { userId: string; logId: string; afterSeq: number; untilSeq: number | null };
+  /** Where each log stood when a device was added. Nothing up to there was sealed for it. */
+  deviceStarts: { deviceId: string; logId: string; startSeq: number };
+  entries: {
+    logId: string;
+    seq: number;
+    at: number;
+    type: string;
+    senderId: string | null;
+    messageId: string | null;
+    bytes: number;
+    /** JSON: a sealed body, or the data of a plain event. */
+    data: string;
+    /** JSON: a wrap or a skip for each device. Null for a plain event, which every reader gets. */
+    wraps: string | null;
+  };
+  states: { ownerId: string; slot: string; class: string; revision: number; expiresAt: number | null; body: string };
+  stateWraps: { ownerId: string; slot: string; deviceId: string; wrap: string };
+}

@@ -1,0 +1,22 @@
+import { DAY_KEY_GRACE_MS } from '@eme/protocol/core/devices';
+import type { Tables } from '../database/tables';
+
+export type DeviceKeys = Pick<Tables['devices'], 'counter' | 'replacedKeys'>;
+
+interface ReplacedKey {
+  counter: number;
+  replacedAt: number;
+}
+
+const keysInGrace = (device: DeviceKeys, now: number) =>
+  (JSON.parse(device.replacedKeys) as ReplacedKey[]).filter((key) => key.replacedAt + DAY_KEY_GRACE_MS > now);
+
+/** A sender can know a newer key than the server does, after a restore from backup. */
+export const acceptsCounter = (device: DeviceKeys, counter: number, now: number) =>
+  counter >= device.counter || keysInGrace(device, now).some((key) => key.counter === counter);
+
+/** More than a device that rotates daily can have, and a bound on one that rotates in a loop. */
+const MAX_KEYS_IN_GRACE = 8;
+
+export const withCurrentKeyReplaced = (device: DeviceKeys, now: number) =>
+  JSON.stringify([...keysInGrace(device, now), { counter: device.counter, replacedAt: now }].slice(-MAX_KEYS_IN_GRACE));

@@ -1,0 +1,95 @@
+import {
+  DEVICE_IDLE_LIMIT_MS,
+  deviceIdOf,
+  isDayKeyOf,
+  isSignedBy,
+  MAX_DEVICES,
+  possessionStatement,
+  type registerDeviceEndpoint,
+} from '@eme/protocol/core/devices';
+import { Refusal } from '@eme/protocol/core/errors';
+import type { z } from 'zod';
+import type { Context } from '../context';
+import { transact, type Work } from '../database/database';
+import { lockLogs, startDeviceAtHeads } from '../logs/append';
+import { endSessions, type Caller } from '../sessions';
+import { withCurrentKeyReplaced } from './day-keys';
+import { currentDevices, listOwnDevices } from './queries';
+
+type Registration = z.infer<typeof registerDeviceEndpoint.input>;
+
+export async function registerDevice(context: Context, caller: Caller, registration: Registration) {
+  const { dayKey, proof } = registration;
+  const deviceId = deviceIdOf(dayKey.identityKey);
+  if (caller.deviceId && caller.deviceId !== deviceId) throw new Refusal('forbidden');
+  const checks = await Promise.all([
+    isDayKeyOf(crypto.subtle, caller.userId, dayKey),
+    isSignedBy(crypto.subtle, dayKey.identityKey, proof, possessionStatement(caller.sessionId)),
+  ]);
+  if (checks.includes(false)) throw new Refusal('bad_signature');
+
+  const now = context.now();
+  await transact(context.db, async (work) => {
+    await lockLogs(work, [caller.userId]);
+    const known = await work.db.selectFrom('devices').selectAll().where('id', '=', deviceId).executeTakeFirst();
+    if (known && (known.retiredAt || known.userId !== caller.userId)) throw new Refusal('device_retired');
+    if (!known) await addDevice(context, work, caller.userId, registration);
+    else if (dayKey.counter > known.counter) {
+      const replacement = { ...dayKey, replacedKeys: withCurrentKeyReplaced(known, now) };
+      await work.db.updateTable('devices').set(replacement).where('id', '=', deviceId).execute();
+    }
+    if (caller.deviceId) return;
+    await endSessions(context, work, 'deviceId', deviceId);
+    await work.db.updateTable('sessions').set({ deviceId }).where('id', '=', caller.sessionId).execute();
+  });
+  return { deviceId, now };
+}
+
+async function addDevice(context: Context, work: Work, userId: string, registration: Registration) {
+  const { dayKey, name, replaceDeviceId } = registration;
+  if (replaceDeviceId) await retireDevice(context, work, userId, replaceDeviceId);
+  const devices = await listOwnDevices(work.db, userId);
+  if (devices.length >= MAX_DEVICES) throw new Refusal('too_many_devices', { context: devices });
+  const now = context.now();
+  const times = { createdAt: now, lastSeen: now, syncedUntil: now };
+  const id = deviceIdOf(dayKey.identityKey);
+  await work.db
+    .insertInto('devices')
+    .values({ id, userId, name, ...dayKey, replacedKeys: '[]', ...times })
+    .execute();
+  await startDeviceAtHeads(work, userId, id);
+  await context.hooks.devicesChanged.run(work, userId);
+}
+
+/** The row stays, so that the same identity key can never come back. */
+export async function retireDevice(context: Context, work: Work, userId: string, deviceId: string) {
+  const retired = await work.db
+    .updateTable('devices')
+    .set({ retiredAt: context.now() })
+    .where('id', '=', deviceId)
+    .where('userId', '=', userId)
+    .where('retiredAt', 'is', null)
+    .returning('id')
+    .executeTakeFirst();
+  if (!retired) return;
+  await work.db.deleteFrom('stateWraps').where('deviceId', '=', deviceId).execute();
+  await work.db.deleteFrom('deviceStarts').where('deviceId', '=', deviceId).execute();
+  await endSessions(context, work, 'deviceId', deviceId);
+  await context.hooks.devicesChanged.run(work, userId);
+}
+
+export async function noteDeviceSeen({ db, now }: Context, deviceId: string, syncedUntil: number) {
+  await db
+    .updateTable('devices')
+    .set({ lastSeen: now(), syncedUntil: Math.min(syncedUntil, now()) })
+    .where('id', '=', deviceId)
+    .execute();
+}
+
+export async function retireIdleDevices(context: Context) {
+  const idle = await currentDevices(context.db)
+    .select(['id', 'userId'])
+    .where('lastSeen', '<', context.now() - DEVICE_IDLE_LIMIT_MS)
+    .execute();
+  for (const { id, userId } of idle) await transact(context.db, (work) => retireDevice(context, work, userId, id));
+}

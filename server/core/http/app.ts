@@ -1,0 +1,58 @@
+import { problemOf } from '@eme/protocol/core/errors';
+import cors from '@fastify/cors';
+import helmet from '@fastify/helmet';
+import fastifyStatic from '@fastify/static';
+import Fastify, { LogController, type FastifyBaseLogger } from 'fastify';
+import type { Context } from '../context';
+import { problemFor, sendProblem } from './problems';
+
+const CONTENT_SECURITY_POLICY = {
+  'default-src': ["'none'"],
+  'script-src': ["'self'"],
+  // react-native-web and Unistyles write their rules into style elements.
+  'style-src': ["'self'", "'unsafe-inline'"],
+  'img-src': ["'self'", 'blob:', 'data:'],
+  'media-src': ["'self'", 'blob:'],
+  'connect-src': ["'self'", 'blob:'],
+  'worker-src': ["'self'"],
+  'manifest-src': ["'self'"],
+  'base-uri': ["'none'"],
+  'form-action': ["'self'"],
+  'frame-ancestors': ["'none'"],
+};
+
+export async function createHttpApp({ settings, log }: Context, webRoot: string | undefined) {
+  const loggerInstance: FastifyBaseLogger = log;
+  const app = Fastify({
+    loggerInstance,
+    // URLs hold what people search for.
+    logController: new LogController({ disableRequestLogging: true }),
+    // One hop: the nearest proxy's word is taken, and not what a caller told that proxy.
+    trustProxy: settings.TRUST_PROXY && ((_address, hop) => hop === 0),
+    forceCloseConnections: 'idle',
+    frameworkErrors: (error, _request, reply) => void sendProblem(reply, problemFor(error, log)),
+  });
+  app.setErrorHandler((error, _request, reply) => sendProblem(reply, problemFor(error, log)));
+  app.setNotFoundHandler((_request, reply) => sendProblem(reply, problemOf('not_found')));
+
+  await app.register(helmet, {
+    contentSecurityPolicy: { useDefaults: false, directives: CONTENT_SECURITY_POLICY },
+    crossOriginResourcePolicy: { policy: 'same-site' },
+    frameguard: { action: 'deny' },
+  });
+  // Tokens travel in a header and never in a cookie, so another origin gains nothing by calling.
+  await app.register(cors, { methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'], maxAge: 7200 });
+
+  if (webRoot) {
+    await app.register(fastifyStatic, {
+      root: webRoot,
+      preCompressed: true,
+      cacheControl: false,
+      setHeaders(response, path) {
+        const namedByContent = /[.-][0-9a-f]{32}\./.test(path);
+        response.setHeader('cache-control', namedByContent ? 'public, max-age=31536000, immutable' : 'no-cache');
+      },
+    });
+  }
+  return app;
+}

@@ -1,0 +1,64 @@
+import { defineEndpoint } from '@eme/protocol/core/contract';
+import { lookUpDevicesEndpoint, registerDeviceEndpoint } from '@eme/protocol/core/devices';
+import { Refusal } from '@eme/protocol/core/errors';
+import { listLogsEndpoint, readLogsEndpoint, reportSyncedEndpoint } from '@eme/protocol/core/logs';
+import { classOfSlot, SETTINGS_SLOT, stateChangesEndpoint, writeStateEndpoint } from '@eme/protocol/core/sealed-state';
+import { refreshEndpoint } from '@eme/protocol/core/session';
+import { HOUR, SECOND } from '@eme/protocol/core/time';
+import { z } from 'zod';
+import type { Context, Registries } from './context';
+import { rosterOf } from './devices/queries';
+import { noteDeviceSeen, registerDevice, retireIdleDevices } from './devices/service';
+import { openApiOf } from './http/openapi';
+import { pruneLogs } from './logs/prune';
+import { listLogs, readLogs } from './logs/read';
+import { refreshSession, sweepSessions } from './sessions';
+import { stateChanges } from './state/changes';
+import { settingsRules } from './state/rules';
+import { sweepExpiredStates, writeState } from './state/write';
+
+const healthEndpoint = defineEndpoint({
+  method: 'GET',
+  path: '/healthz',
+  summary: 'Answer 200 when the server is ready',
+  access: 'public',
+  input: z.object({}),
+  reply: z.object({ ready: z.literal(true) }),
+});
+
+export function registerCore(context: Context, { router, jobs, stateRules }: Registries) {
+  const { db } = context;
+
+  router.on(healthEndpoint, async () => {
+    await db.selectFrom('meta').select('name').execute();
+    return { ready: true as const };
+  });
+  let openApi: object | undefined;
+  router.app.get('/openapi.json', () => (openApi ??= openApiOf(router.endpoints)));
+
+  router.on(refreshEndpoint, ({ refreshToken }) => refreshSession(context, refreshToken));
+  router.on(registerDeviceEndpoint, (registration, caller) => registerDevice(context, caller, registration));
+  router.on(lookUpDevicesEndpoint, ({ userIds }) => rosterOf(db, userIds));
+
+  router.on(listLogsEndpoint, ({ after }, caller) => listLogs(db, caller, after));
+  router.on(readLogsEndpoint, async ({ cursors }, caller) => ({ logs: await readLogs(db, caller, cursors) }));
+  router.on(reportSyncedEndpoint, async ({ until }, { deviceId }) => {
+    await noteDeviceSeen(context, deviceId, until);
+    return {};
+  });
+
+  stateRules.set(SETTINGS_SLOT, settingsRules);
+  router.on(writeStateEndpoint, (request, caller) => {
+    const rules = stateRules.get(classOfSlot(request.slot));
+    if (!rules) throw new Refusal('not_found');
+    return writeState(context, rules, caller, request);
+  });
+  router.on(stateChangesEndpoint, ({ classes, known }, { deviceId }) =>
+    stateChanges(context, deviceId, classes, known),
+  );
+
+  jobs.every(20 * SECOND, 'erase expired state', () => sweepExpiredStates(context));
+  jobs.every(HOUR, 'retire idle devices', () => retireIdleDevices(context));
+  jobs.every(HOUR, 'sweep sessions', () => sweepSessions(context));
+  jobs.every(6 * HOUR, 'prune logs', () => pruneLogs(context));
+}

@@ -1,0 +1,32 @@
+import type { Command } from '@eme/protocol/core/contract';
+import { parseOrRefuse, Refusal } from '@eme/protocol/core/errors';
+import type { RateName } from '@eme/protocol/core/rates';
+import type { z } from 'zod';
+import type { RateLimits } from '../rate-limits';
+import type { DeviceCaller } from '../sessions';
+
+type Handler<Input, Reply> = (input: Input, caller: DeviceCaller) => Reply | Promise<Reply>;
+
+/** The requests that a signed-in socket may make. */
+export class Commands {
+  private readonly handlers = new Map<string, Handler<unknown, unknown>>();
+
+  constructor(private readonly limits: RateLimits) {}
+
+  on<Input extends z.ZodType, Reply extends z.ZodType>(
+    command: Command<Input, Reply>,
+    handle: Handler<z.output<Input>, z.input<Reply>>,
+    rate: RateName = 'api',
+  ) {
+    this.handlers.set(command.type, async (data, caller) => {
+      await this.limits.spend(rate, caller.userId);
+      return handle(parseOrRefuse(command.input, data), caller);
+    });
+  }
+
+  run(type: string, data: unknown, caller: DeviceCaller) {
+    const handler = this.handlers.get(type);
+    if (!handler) throw new Refusal('invalid', { fields: { type: 'unknown' } });
+    return handler(data, caller);
+  }
+}

@@ -1,0 +1,39 @@
+import type { Delivery } from '@eme/protocol/core/envelope/format';
+import { nextRevision, type StateUpdate, type StateVersion } from '@eme/protocol/core/sealed-state';
+import type { Context } from '../context';
+import { deliveryJsonOf } from '../envelopes';
+
+const UPDATES_PER_REPLY = 500;
+
+const keyOf = ({ ownerId, slot }: StateVersion) => `${ownerId}/${slot}`;
+
+/** What differs from the versions that a device holds. Bodies are read only for those. */
+export async function stateChanges({ db, now }: Context, deviceId: string, classes: string[], known: StateVersion[]) {
+  const addressed = db
+    .selectFrom('stateWraps')
+    .innerJoin('states', (join) =>
+      join.onRef('states.ownerId', '=', 'stateWraps.ownerId').onRef('states.slot', '=', 'stateWraps.slot'),
+    )
+    .select(['states.ownerId', 'states.slot', 'revision'])
+    .where('deviceId', '=', deviceId)
+    .where('class', 'in', classes)
+    .where((row) => row.or([row('expiresAt', 'is', null), row('expiresAt', '>', now())]));
+
+  const current = new Map((await addressed.execute()).map((version) => [keyOf(version), version]));
+  const held = new Map(known.map((version) => [keyOf(version), version.revision]));
+  const updates: StateUpdate[] = known
+    .filter((version) => !current.has(keyOf(version)))
+    .map((version) => ({ ...version, revision: nextRevision(version.revision, 0), delivery: null }));
+
+  const changed = [...current.values()].filter((version) => version.revision > (held.get(keyOf(version)) ?? 0));
+  const page = changed.slice(0, UPDATES_PER_REPLY);
+  if (page.length > 0) {
+    const wanted = new Set(page.map(keyOf));
+    const owners = page.map(({ ownerId }) => ownerId);
+    const rows = await addressed.select(['body', 'wrap']).where('states.ownerId', 'in', owners).execute();
+    for (const { body, wrap, ...version } of rows.filter((row) => wanted.has(keyOf(row)))) {
+      updates.push({ ...version, delivery: JSON.parse(deliveryJsonOf(body, wrap)) as Delivery });
+    }
+  }
+  return { updates, more: changed.length > page.length };
+}

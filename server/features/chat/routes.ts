@@ -1,0 +1,33 @@
+import {
+  answerInvitationEndpoint,
+  createConversationEndpoint,
+  lookUpConversationsEndpoint,
+} from '@eme/protocol/features/chat/conversations';
+import { sendCommand } from '@eme/protocol/features/chat/messages';
+import { listReceiptsEndpoint, reportPositionsCommand } from '@eme/protocol/features/chat/receipts';
+import type { ServerFeature } from '../../core/context';
+import { answerInvitation, createConversation, describeConversations } from './conversations';
+import { createReceiptPath, listReceipts } from './receipts';
+import { createSendPath } from './send';
+import { chatMigrations } from './tables';
+
+export const chatFeature: ServerFeature = {
+  migrations: chatMigrations,
+  register(context, { router, commands }) {
+    const { db } = context;
+    const reportPositions = createReceiptPath(context);
+
+    router.on(createConversationEndpoint, (creation, { userId }) => createConversation(context, userId, creation));
+    router.on(lookUpConversationsEndpoint, async ({ ids }, { userId }) => ({
+      items: await describeConversations(db, userId, ids),
+    }));
+    router.on(answerInvitationEndpoint, ({ id, accept }, { userId }) => answerInvitation(context, userId, id, accept));
+    router.on(listReceiptsEndpoint, ({ after }, { userId }) => listReceipts(db, userId, after));
+
+    commands.on(sendCommand, createSendPath(context), 'send');
+    commands.on(reportPositionsCommand, async (reports, { userId }) => {
+      await reportPositions(reports, userId);
+      return {};
+    });
+  },
+};

@@ -1,0 +1,146 @@
+import { groupBy, unique } from '@eme/protocol/core/collections';
+import type { Envelope, Skip, Wrap } from '@eme/protocol/core/envelope/format';
+import { Refusal } from '@eme/protocol/core/errors';
+import { CHAT_EVENTS, isChatClass, MAX_MESSAGES_UNTIL_ACCEPTED } from '@eme/protocol/features/chat/messages';
+import type { Context } from '../../core/context';
+import type { Database, Work } from '../../core/database/database';
+import { groupCommits } from '../../core/database/group-commit';
+import { acceptsCounter, type DeviceKeys } from '../../core/devices/day-keys';
+import { rosterOf } from '../../core/devices/queries';
+import { bodyJsonOf, checkSender, deliveryJsonOf, wrapsByDevice } from '../../core/envelopes';
+import { entryFrameOf, insertEntries, lockLogs, type StoredEntry } from '../../core/logs/append';
+import type { DeviceCaller } from '../../core/sessions';
+import { hasAccepted, hasDeclined, standings } from './standing';
+
+interface Send {
+  caller: DeviceCaller;
+  envelope: Envelope;
+  type: string;
+}
+
+interface Committed {
+  entry: Pick<StoredEntry, 'seq' | 'at'>;
+  /** Missing for a repeat, which reaches nobody again. */
+  fanOut?: () => void;
+}
+
+/** A row for each current device of each member; a member with no device has one row, with none. */
+const seatsIn = (db: Database, conversationIds: string[]) =>
+  standings(db)
+    .leftJoin('devices', (join) => join.onRef('devices.userId', '=', 'members.userId').on('retiredAt', 'is', null))
+    .select(['devices.id as deviceId', 'counter', 'replacedKeys'])
+    .where('members.conversationId', 'in', conversationIds)
+    .execute();
+type Seat = Awaited<ReturnType<typeof seatsIn>>[number];
+
+const repeatKey = (logId: string, senderId: string | null, messageId: string | null) =>
+  `${logId}${senderId}${messageId}`;
+
+async function storedBefore(db: Database, sends: Send[]) {
+  const ids = sends.map(({ envelope }) => envelope.header.id);
+  const rows = await db
+    .selectFrom('entries')
+    .select(['logId', 'senderId', 'messageId', 'seq', 'at'])
+    .where('messageId', 'in', ids)
+    .execute();
+  return new Map(rows.map((row) => [repeatKey(row.logId, row.senderId, row.messageId), row]));
+}
+
+/** Every current device has a wrap under a key that it still holds, or a skip; and nobody else has either. */
+function coversExactly(seats: Seat[], wraps: Map<string, Wrap | Skip>, now: number): boolean {
+  let devices = 0;
+  for (const seat of seats) {
+    if (!seat.deviceId) continue;
+    devices += 1;
+    const wrap = wraps.get(seat.deviceId);
+    if (!wrap || ('counter' in wrap && !acceptsCounter(seat as DeviceKeys, wrap.counter, now))) return false;
+  }
+  return devices === wraps.size;
+}
+
+async function spendRequestAllowance(db: Database, pairId: string, userId: string): Promise<boolean> {
+  const spent = await db
+    .updateTable('relations')
+    .set((row) => ({ unanswered: row('unanswered', '+', 1) }))
+    .where('pairId', '=', pairId)
+    .where('userId', '=', userId)
+    .where('unanswered', '<', MAX_MESSAGES_UNTIL_ACCEPTED)
+    .returning('userId')
+    .executeTakeFirst();
+  return spent !== undefined;
+}
+
+async function refusalOf(db: Database, { caller, envelope }: Send, seats: Seat[], covered: boolean) {
+  const own = seats.find(({ deviceId }) => deviceId === caller.deviceId);
+  if (!own) return new Refusal('not_found');
+  if (!hasAccepted(own)) return new Refusal('forbidden', { detail: 'Accept the conversation first' });
+  if (!covered) {
+    const roster = await rosterOf(db, unique(seats.map(({ userId }) => userId)));
+    return new Refusal('roster_changed', { context: { roster } });
+  }
+  const isRequest = own.stance !== null && !seats.every(hasAccepted);
+  if (isRequest && !(await spendRequestAllowance(db, envelope.header.scope, caller.userId))) {
+    return new Refusal('request_limit');
+  }
+  return undefined;
+}
+
+/** Five statements for the whole group, however many sends it holds. */
+async function commitSends(context: Context, work: Work, sends: Send[]): Promise<(Committed | Refusal)[]> {
+  const logIds = unique(sends.map(({ envelope }) => envelope.header.scope));
+  const heads = await lockLogs(work, logIds);
+  const seatsOf = groupBy(await seatsIn(work.db, logIds), (seat) => seat.conversationId);
+  const stored = await storedBefore(work.db, sends);
+  const at = context.now();
+  const entries: StoredEntry[] = [];
+
+  async function admit(send: Send): Promise<Committed | Refusal> {
+    const { caller, envelope, type } = send;
+    const { scope: logId, id: messageId, senderId } = envelope.header;
+    const key = repeatKey(logId, senderId, messageId);
+    const earlier = stored.get(key);
+    if (earlier) return { entry: earlier };
+
+    const seats = seatsOf.get(logId) ?? [];
+    const given = wrapsByDevice(envelope);
+    const refusal = await refusalOf(work.db, send, seats, coversExactly(seats, given, at));
+    if (refusal) return refusal;
+
+    // A declined sender is numbered and acknowledged like any other; only the wraps are dropped.
+    const kept = seats.flatMap((seat) =>
+      seat.deviceId && !hasDeclined(seat) ? { to: seat.deviceId, json: JSON.stringify(given.get(seat.deviceId)) } : [],
+    );
+    const seq = (heads.get(logId) ?? 0) + 1;
+    const data = bodyJsonOf(envelope);
+    const wraps = `[${kept.map(({ json }) => json).join()}]`;
+    const entry = { logId, seq, at, type, senderId, messageId, bytes: data.length + wraps.length, data, wraps };
+    heads.set(logId, seq);
+    stored.set(key, entry);
+    entries.push(entry);
+    const fanOut = () => {
+      for (const { to, json } of kept) {
+        // The sending device builds its own entry from the acknowledgement.
+        if (to !== caller.deviceId) context.fanOut.toDevice(to, entryFrameOf(entry, deliveryJsonOf(data, json)));
+      }
+    };
+    return { entry, fanOut };
+  }
+
+  const outcomes = [];
+  for (const send of sends) outcomes.push(await admit(send));
+  await insertEntries(work, entries);
+  return outcomes;
+}
+
+export function createSendPath(context: Context) {
+  const commit = groupCommits(context.db, (work, sends: Send[]) => commitSends(context, work, sends));
+  return async (envelope: Envelope, caller: DeviceCaller) => {
+    checkSender(envelope, caller);
+    const name = envelope.header.class;
+    if (!isChatClass(name)) throw new Refusal('invalid', { fields: { 'header.class': 'unknown' } });
+    const { entry, fanOut } = await commit({ caller, envelope, type: CHAT_EVENTS[name].type });
+    // After the acknowledgements of this commit, which are written as their promises settle.
+    if (fanOut) process.nextTick(fanOut);
+    return { seq: entry.seq, at: entry.at };
+  };
+}

@@ -1,0 +1,23 @@
+import type { ConversationState } from '@eme/protocol/features/chat/conversations';
+import { isShutOut, type Stance } from '@eme/protocol/features/people/api';
+import type { Database } from '../../core/database/database';
+
+/** Where a member stands. `stance` is null in a group. */
+export interface Standing {
+  state: ConversationState;
+  stance: Stance | null;
+}
+
+/** Members with their standing. A direct conversation's id is its pair's id, so one join serves both kinds. */
+export const standings = (db: Database) =>
+  db
+    .selectFrom('members')
+    .leftJoin('relations', (join) =>
+      join.onRef('relations.pairId', '=', 'members.conversationId').onRef('relations.userId', '=', 'members.userId'),
+    )
+    .select(['members.conversationId', 'members.userId', 'members.state', 'relations.stance']);
+
+/** Only someone who has accepted may write, and only they are seen to receive and read. */
+export const hasAccepted = ({ state, stance }: Standing) => (stance ? stance === 'open' : state === 'active');
+
+export const hasDeclined = ({ state, stance }: Standing) => state === 'declined' || isShutOut(stance);

@@ -1,0 +1,47 @@
+import type { ConversationFacts, ConversationState } from '@eme/protocol/features/chat/conversations';
+import type { Generated, Migration } from 'kysely';
+import { belongsTo, primary, required } from '../../core/database/columns';
+
+declare module '../../core/database/tables' {
+  interface Tables {
+    conversations: { id: string; type: ConversationFacts['type']; title: string | null; createdAt: number };
+    members: {
+      conversationId: string;
+      userId: string;
+      role: 'admin' | 'member';
+      /** Always `active` in a direct conversation, where the relation decides. */
+      state: ConversationState;
+      requestedBy: string | null;
+      joinedAt: number;
+      delivered: Generated<number>;
+      read: Generated<number>;
+    };
+  }
+}
+
+export const chatMigrations: Record<string, Migration> = {
+  'chat-001': {
+    async up({ schema }) {
+      await schema
+        .createTable('conversations')
+        .addColumn('id', 'text', primary)
+        .addColumn('type', 'text', required)
+        .addColumn('title', 'text')
+        .addColumn('createdAt', 'bigint', required)
+        .execute();
+      await schema
+        .createTable('members')
+        .addColumn('conversationId', 'text', belongsTo('conversations.id'))
+        .addColumn('userId', 'text', belongsTo('users.id'))
+        .addColumn('role', 'text', required)
+        .addColumn('state', 'text', required)
+        .addColumn('requestedBy', 'text')
+        .addColumn('joinedAt', 'bigint', required)
+        .addColumn('delivered', 'bigint', (column) => column.notNull().defaultTo(0))
+        .addColumn('read', 'bigint', (column) => column.notNull().defaultTo(0))
+        .addPrimaryKeyConstraint('membersKey', ['conversationId', 'userId'])
+        .execute();
+      await schema.createIndex('membersByUser').on('members').columns(['userId', 'conversationId']).execute();
+    },
+  },
+};

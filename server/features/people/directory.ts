@@ -1,0 +1,70 @@
+import { unique } from '@eme/protocol/core/collections';
+import { Refusal } from '@eme/protocol/core/errors';
+import { foldForSearch } from '@eme/protocol/core/text';
+import { normalizeEmail, normalizeHandle } from '@eme/protocol/features/account/fields';
+import type { Person } from '@eme/protocol/features/people/profile';
+import type { Context } from '../../core/context';
+import type { Database } from '../../core/database/database';
+
+const MAX_RESULTS = 20;
+const LAST_CHARACTER = '\u{10ffff}';
+
+export async function findPeople({ settings }: Context, db: Database, ids: string[]): Promise<Person[]> {
+  if (ids.length === 0) return [];
+  const rows = await db
+    .selectFrom('users')
+    .select(['id', 'handle', 'displayName', 'avatarUrl', 'createdAt'])
+    .where('id', 'in', ids)
+    .execute();
+  return rows.map((row) => ({ ...row, mailAddress: `${row.handle}@${settings.MAIL_DOMAIN}` }));
+}
+
+export async function getPerson(context: Context, db: Database, id: string): Promise<Person> {
+  const [person] = await findPeople(context, db, [id]);
+  if (!person) throw new Refusal('not_found');
+  return person;
+}
+
+/** A name is found from the start of any of its words. */
+export async function indexForSearch(db: Database, { id, handle, displayName }: Person) {
+  const words = foldForSearch(displayName).split(' ');
+  const terms = unique([handle, ...words.map((_, index) => words.slice(index).join(' '))]);
+  await db.deleteFrom('searchTerms').where('userId', '=', id).execute();
+  await db
+    .insertInto('searchTerms')
+    .values(terms.map((term) => ({ term, userId: id })))
+    .execute();
+}
+
+/** An address must match in full, so that nobody can list addresses a letter at a time. */
+function idsByAddress({ db, settings }: Context, address: string) {
+  const [handle = '', domain] = address.split('@');
+  const users = db.selectFrom('users').select('id');
+  return (
+    domain === settings.MAIL_DOMAIN ? users.where('handle', '=', handle) : users.where('email', '=', address)
+  ).execute();
+}
+
+function idsByPrefix(db: Database, prefix: string) {
+  return db
+    .selectFrom('searchTerms')
+    .select('userId as id')
+    .where('term', '>=', prefix)
+    .where('term', '<', prefix + LAST_CHARACTER)
+    .orderBy('term')
+    .limit(3 * MAX_RESULTS)
+    .execute();
+}
+
+export async function searchDirectory(context: Context, callerId: string, query: string): Promise<Person[]> {
+  const prefix = foldForSearch(normalizeHandle(query));
+  if (!prefix) return [];
+  const { db } = context;
+  // The exact handle comes first, however many names start like it.
+  const address = prefix.includes('@') ? normalizeEmail(query) : `${prefix}@${context.settings.MAIL_DOMAIN}`;
+  const found = prefix.includes('@') ? [] : await idsByPrefix(db, prefix);
+  const ids = unique([...(await idsByAddress(context, address)), ...found].map(({ id }) => id))
+    .filter((id) => id !== callerId)
+    .slice(0, MAX_RESULTS);
+  return (await findPeople(context, db, ids)).sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id));
+}

@@ -1,0 +1,20 @@
+import { readSettings, StartupError } from './core/settings';
+import { startServer, type RunningServer, type ServerOptions } from './server';
+
+/** Runs the server as a program: one line if it cannot start, and a clean stop on a signal. */
+export async function serveUntilStopped(options: ServerOptions, prepare?: () => void): Promise<RunningServer> {
+  try {
+    // A bad setting should not wait behind slow preparations.
+    readSettings(options.environment);
+    prepare?.();
+    const server = await startServer(options);
+    console.log(`Encrypted Messaging Email is ready: ${server.context.settings.PUBLIC_URL ?? server.url}`);
+    let stopping: Promise<void> | undefined;
+    for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => void (stopping ??= server.stop()));
+    return server;
+  } catch (error) {
+    if (!(error instanceof StartupError)) throw error;
+    console.error(error.message);
+    process.exit(1);
+  }
+}
