@@ -1,0 +1,65 @@
+import { devicesChangedEvent } from '@eme/protocol/core/devices';
+import { ServerClock } from './clock';
+import type { OwnKeys } from './keys/own-keys';
+import { Pins } from './keys/pins';
+import { Sealer } from './keys/sealer';
+import { Lifetime } from './lifetime';
+import type { Api } from './net/api';
+import { Connection } from './net/connection';
+import { Outbox } from './outbox';
+import type { Platform } from './platform';
+import { PrivateSettings } from './private-settings';
+import { SealedState } from './sealed-state';
+import type { LocalStore } from './store/local-store';
+import { LogReader } from './sync/log-reader';
+import { Sync } from './sync/sync';
+
+interface CoreInputs {
+  platform: Platform;
+  userId: string;
+  api: Api;
+  keys: OwnKeys;
+  store: LocalStore;
+}
+
+/** What every feature of a signed-in device is built on. It knows no feature: they register with it. */
+export function createCore({ platform, userId, api, keys, store }: CoreInputs) {
+  const { deviceId } = keys;
+  const lifetime = new Lifetime(platform);
+  const clock = new ServerClock(platform, store);
+  const syncedUntil = store.value('synced-until', 0);
+  const connection = new Connection(platform, api, clock, lifetime);
+  const logs = new LogReader(userId, api, store);
+  const sync = new Sync({ api, connection, logs, keys, clock, store, lifetime, syncedUntil });
+  const outbox = new Outbox(store, sync, clock, lifetime);
+  const pins = new Pins(platform, api, store, clock, syncedUntil);
+  const sealer = new Sealer(platform, userId, keys, pins);
+  const states = new SealedState(platform, api, clock, pins, sealer);
+
+  sync.beforeLogs(() => pins.refresh([userId]));
+  sync.onEvent(devicesChangedEvent, async (changed) => {
+    if (pins.people.get(changed.userId)) await pins.refresh([changed.userId]);
+    outbox.wake();
+  });
+  const settings = new PrivateSettings({ userId, deviceId, store, sync, sealer, states, lifetime });
+
+  const identity = { userId, deviceId, keys };
+  return {
+    ...identity,
+    platform,
+    lifetime,
+    clock,
+    store,
+    api,
+    connection,
+    logs,
+    sync,
+    outbox,
+    pins,
+    sealer,
+    states,
+    settings,
+  };
+}
+
+export type Core = ReturnType<typeof createCore>;

@@ -1,0 +1,146 @@
+import { fromBase64, toBase64 } from '@eme/protocol/core/bytes';
+import {
+  DAY_KEY_GRACE_MS,
+  DAY_KEY_LIFETIME_MS,
+  dayKeyStatement,
+  deviceIdOf,
+  possessionStatement,
+  registerDeviceEndpoint,
+  type SignedDayKey,
+} from '@eme/protocol/core/devices';
+import { agreePairKey, importDaySecret, type PairKey } from '@eme/protocol/core/envelope/pair-key';
+import nacl from 'tweetnacl';
+import type { Api } from '../net/api';
+import type { Platform } from '../platform';
+
+interface OwnDayKey {
+  signed: SignedDayKey;
+  secretKey: string;
+  /** When the server confirmed it, which is also when the key before it was replaced. */
+  publishedAt?: number;
+}
+
+interface StoredKeys {
+  identitySecret: string;
+  /** Oldest first, and never empty. */
+  dayKeys: OwnDayKey[];
+}
+
+interface KeysInUse {
+  secret: Promise<CryptoKey>;
+  pairKeys: Map<string, Promise<PairKey>>;
+}
+
+const secretNameOf = (accountKey: string) => `device-keys.${accountKey}`;
+
+function makeDayKey(platform: Platform, userId: string, identitySecret: string, counter: number): OwnDayKey {
+  const identity = nacl.sign.keyPair.fromSecretKey(fromBase64(identitySecret));
+  const pair = nacl.box.keyPair.fromSecretKey(platform.random(nacl.box.secretKeyLength));
+  const publicKey = toBase64(pair.publicKey);
+  const signature = toBase64(nacl.sign.detached(dayKeyStatement(userId, { publicKey, counter }), identity.secretKey));
+  return {
+    signed: { identityKey: toBase64(identity.publicKey), publicKey, counter, signature },
+    secretKey: toBase64(pair.secretKey),
+  };
+}
+
+/** This device's identity key and day keys. A secret is always saved before its public half leaves. */
+export class OwnKeys {
+  readonly deviceId: string;
+  private readonly inUse = new Map<number, KeysInUse>();
+
+  private constructor(
+    private readonly platform: Platform,
+    private readonly accountKey: string,
+    private readonly userId: string,
+    private stored: StoredKeys,
+  ) {
+    this.deviceId = deviceIdOf(this.newest.signed.identityKey);
+  }
+
+  static async loadOrCreate(platform: Platform, accountKey: string, userId: string): Promise<OwnKeys> {
+    const saved = await platform.secrets.get(secretNameOf(accountKey));
+    if (saved) return new OwnKeys(platform, accountKey, userId, JSON.parse(saved) as StoredKeys);
+    const identitySecret = toBase64(nacl.sign.keyPair.fromSeed(platform.random(nacl.sign.seedLength)).secretKey);
+    const stored = { identitySecret, dayKeys: [makeDayKey(platform, userId, identitySecret, 1)] };
+    const keys = new OwnKeys(platform, accountKey, userId, stored);
+    await keys.save(stored.dayKeys);
+    return keys;
+  }
+
+  static erase(platform: Platform, accountKey: string) {
+    return platform.secrets.remove(secretNameOf(accountKey));
+  }
+
+  get current(): SignedDayKey {
+    return this.newest.signed;
+  }
+
+  holds(counter: number) {
+    return this.stored.dayKeys.some(({ signed }) => signed.counter === counter);
+  }
+
+  /** Rejects if their key is not a usable one. Ask `holds` first. */
+  pairKey(ownCounter: number, theirPublicKey: string): Promise<PairKey> {
+    const { secret, pairKeys } = this.keysInUse(ownCounter);
+    let pairKey = pairKeys.get(theirPublicKey);
+    if (!pairKey) {
+      pairKey = secret.then((ours) => agreePairKey(this.platform.subtle, ours, theirPublicKey));
+      pairKeys.set(theirPublicKey, pairKey);
+    }
+    return pairKey;
+  }
+
+  /** Also binds the session to this device. Repeating it is harmless. */
+  async publish(api: Api, replaceDeviceId?: string) {
+    const key = this.newest;
+    const proof = toBase64(
+      nacl.sign.detached(possessionStatement(api.sessionId), fromBase64(this.stored.identitySecret)),
+    );
+    const name = this.platform.deviceName;
+    const { now } = await api.call(registerDeviceEndpoint, { name, dayKey: key.signed, proof, replaceDeviceId });
+    if (!key.publishedAt)
+      await this.save(this.stored.dayKeys.map((each) => (each === key ? { ...key, publishedAt: now } : each)));
+  }
+
+  async rotateIfDue(api: Api, now: number) {
+    const { publishedAt, signed } = this.newest;
+    if (publishedAt && now - publishedAt < DAY_KEY_LIFETIME_MS) return;
+    if (publishedAt) {
+      const next = makeDayKey(this.platform, this.userId, this.stored.identitySecret, signed.counter + 1);
+      await this.save([...this.stored.dayKeys, next]);
+    }
+    await this.publish(api);
+  }
+
+  /** Call after a full sync: nothing can still be on its way to a key that the server had stopped accepting by its start. */
+  async destroyReplaced(syncStartedAt: number) {
+    const { dayKeys } = this.stored;
+    const kept = dayKeys.filter(
+      (_, index) => (dayKeys[index + 1]?.publishedAt ?? Infinity) + DAY_KEY_GRACE_MS > syncStartedAt,
+    );
+    if (kept.length === dayKeys.length) return;
+    await this.save(kept);
+    for (const counter of [...this.inUse.keys()]) if (!this.holds(counter)) this.inUse.delete(counter);
+  }
+
+  private get newest() {
+    return this.stored.dayKeys.at(-1) as OwnDayKey;
+  }
+
+  private keysInUse(counter: number): KeysInUse {
+    let keys = this.inUse.get(counter);
+    if (!keys) {
+      const { secretKey } = this.stored.dayKeys.find(({ signed }) => signed.counter === counter) as OwnDayKey;
+      keys = { secret: importDaySecret(this.platform.subtle, fromBase64(secretKey)), pairKeys: new Map() };
+      this.inUse.set(counter, keys);
+    }
+    return keys;
+  }
+
+  private async save(dayKeys: OwnDayKey[]) {
+    const stored = { ...this.stored, dayKeys };
+    await this.platform.secrets.set(secretNameOf(this.accountKey), JSON.stringify(stored));
+    this.stored = stored;
+  }
+}

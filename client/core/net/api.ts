@@ -1,0 +1,74 @@
+import type { Endpoint } from '@eme/protocol/core/contract';
+import { isRefusal } from '@eme/protocol/core/errors';
+import { refreshEndpoint, type SessionTokens } from '@eme/protocol/core/session';
+import type { z } from 'zod';
+import { createQueue, Signal } from '../concurrency';
+import type { Platform } from '../platform';
+import { callEndpoint } from './http';
+
+/** The server, as one signed-in session reaches it. */
+export class Api {
+  /** The server has ended this session. A network error or a 5xx never counts as that. */
+  readonly expired = new Signal();
+  private readonly inTurn = createQueue();
+
+  constructor(
+    private readonly platform: Platform,
+    readonly serverUrl: string,
+    private tokens: SessionTokens,
+    private readonly saveTokens: (tokens: SessionTokens) => Promise<void>,
+  ) {}
+
+  get sessionId() {
+    return this.tokens.sessionId;
+  }
+
+  call<Input extends z.ZodObject, Reply extends z.ZodType>(endpoint: Endpoint<Input, Reply>, input: z.input<Input>) {
+    const { platform, serverUrl } = this;
+    return this.authorized((accessToken) => callEndpoint({ platform, serverUrl, accessToken }, endpoint, input));
+  }
+
+  /** Follows `nextCursor` to the end. */
+  async listAll<Item>(
+    endpoint: Endpoint<z.ZodObject, z.ZodType<{ items: Item[]; nextCursor: string | null }>>,
+  ): Promise<Item[]> {
+    const items: Item[] = [];
+    let after: string | undefined;
+    do {
+      const page = await this.call(endpoint, { after });
+      items.push(...page.items);
+      after = page.nextCursor ?? undefined;
+    } while (after);
+    return items;
+  }
+
+  /** A 401 gets one refresh and one more try; a second ends the session. */
+  async authorized<Value>(use: (accessToken: string) => Promise<Value>): Promise<Value> {
+    const { accessToken } = this.tokens;
+    try {
+      return await use(accessToken);
+    } catch (error) {
+      if (!isRefusal(error, 'unauthorized')) throw error;
+    }
+    try {
+      await this.refresh(accessToken);
+      return await use(this.tokens.accessToken);
+    } catch (error) {
+      if (isRefusal(error, 'unauthorized')) this.expired.emit();
+      throw error;
+    }
+  }
+
+  private refresh(staleAccessToken: string) {
+    return this.inTurn(async () => {
+      if (this.tokens.accessToken !== staleAccessToken) return;
+      const { platform, serverUrl } = this;
+      const tokens = await callEndpoint({ platform, serverUrl }, refreshEndpoint, {
+        refreshToken: this.tokens.refreshToken,
+      });
+      // Saved before they are used, because using them is what ends the old refresh token.
+      await this.saveTokens(tokens);
+      this.tokens = tokens;
+    });
+  }
+}

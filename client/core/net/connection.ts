@@ -1,0 +1,101 @@
+import type { Command } from '@eme/protocol/core/contract';
+import { Refusal } from '@eme/protocol/core/errors';
+import { helloCommand, PING_INTERVAL_MS, pingCommand, SOCKET_PATH, type ServerFrame } from '@eme/protocol/core/socket';
+import type { z } from 'zod';
+import { createStore } from 'zustand/vanilla';
+import type { ServerClock } from '../clock';
+import { Signal } from '../concurrency';
+import type { Lifetime } from '../lifetime';
+import type { Platform } from '../platform';
+import type { Api } from './api';
+import { Link } from './link';
+
+/** `connecting` until an attempt has failed, so that a short drop shows nobody "Offline". */
+export type ConnectionStatus = 'connecting' | 'online' | 'offline';
+
+/** Keeps a signed-in socket open for as long as the session lives. */
+export class Connection {
+  readonly status = createStore<ConnectionStatus>(() => 'connecting');
+  readonly frames = new Signal<[ServerFrame]>();
+  readonly dropped = new Signal();
+  private link?: Link;
+  private endWait?: () => void;
+
+  constructor(
+    private readonly platform: Platform,
+    private readonly api: Api,
+    private readonly clock: ServerClock,
+    private readonly lifetime: Lifetime,
+  ) {}
+
+  /** `onOpen` runs on each new socket. If it fails, the socket is dropped and tried again later. */
+  start(onOpen: (epoch: string) => Promise<void>) {
+    this.lifetime.onEnd(this.platform.watchNetwork((online) => this.onNetworkChange(online)));
+    this.lifetime.onEnd(() => this.drop());
+    this.lifetime.background(this.stayConnected(onOpen));
+  }
+
+  request<Input extends z.ZodType, Reply extends z.ZodType>(command: Command<Input, Reply>, data: z.input<Input>) {
+    if (!this.link || this.status.getState() !== 'online') return Promise.reject(new Refusal('unreachable'));
+    return this.link.request(command, data);
+  }
+
+  drop() {
+    this.link?.close();
+  }
+
+  private async stayConnected(onOpen: (epoch: string) => Promise<void>) {
+    for (let failures = 0; !this.lifetime.ended;) {
+      try {
+        const { now, epoch } = await this.api.authorized((accessToken) =>
+          this.open().request(helloCommand, { accessToken }),
+        );
+        await this.clock.correct(now);
+        this.status.setState('online', true);
+        this.keepAlive(this.link as Link);
+        await onOpen(epoch);
+        failures = 0;
+        await this.link?.closed;
+      } catch (error) {
+        this.lifetime.report(error);
+        failures += 1;
+      }
+      this.drop();
+      this.status.setState(failures > 0 ? 'offline' : 'connecting', true);
+      this.dropped.emit();
+      await new Promise<void>((resolve) => {
+        const cancel = this.lifetime.after(this.lifetime.backoff(failures), resolve);
+        this.endWait = () => {
+          cancel();
+          resolve();
+        };
+      });
+    }
+  }
+
+  private open(): Link {
+    this.drop();
+    if (this.lifetime.ended) throw new Refusal('unreachable');
+    const url = this.api.serverUrl.replace(/^http/, 'ws') + SOCKET_PATH;
+    return (this.link = new Link(this.platform, url, (frame) => this.frames.emit(frame)));
+  }
+
+  private keepAlive(link: Link) {
+    this.lifetime.after(PING_INTERVAL_MS, () => {
+      if (!link.isOpen) return;
+      this.ping();
+      this.keepAlive(link);
+    });
+  }
+
+  private ping() {
+    this.lifetime.background(this.request(pingCommand, {}).then(({ now }) => this.clock.correct(now)));
+  }
+
+  /** The system's word is only a hint: a server on this machine is reachable with no network at all. */
+  private onNetworkChange(online: boolean) {
+    if (!online) return this.drop();
+    this.endWait?.();
+    this.ping();
+  }
+}

@@ -1,0 +1,84 @@
+import { rosterChangedSchema } from '@eme/protocol/core/devices';
+import { isRefusal } from '@eme/protocol/core/errors';
+import { randomId } from '@eme/protocol/core/ids';
+import {
+  classOfSlot,
+  nextRevision,
+  stateChangesEndpoint,
+  writeStateEndpoint,
+  type StateUpdate,
+  type StateVersion,
+} from '@eme/protocol/core/sealed-state';
+import type { z } from 'zod';
+import type { ServerClock } from './clock';
+import type { Pins } from './keys/pins';
+import type { Opened, Sealed, Sealer, Sealing } from './keys/sealer';
+import type { Api } from './net/api';
+import { parseReply } from './net/http';
+import type { Platform } from './platform';
+import type { Transaction } from './store/transaction';
+
+export interface StateWrite extends Omit<Sealing, 'header'> {
+  slot: string;
+  /** The revision that the server must still hold; 0 for an empty slot. Otherwise `revision_conflict`. */
+  replaces: number;
+  /** A random one unless given. */
+  id?: string;
+  expiresAt?: number;
+}
+
+/** Current values rather than history: one in each of an owner's slots, replaced by compare-and-set. */
+export class SealedState {
+  constructor(
+    private readonly platform: Platform,
+    private readonly api: Api,
+    private readonly clock: ServerClock,
+    private readonly pins: Pins,
+    private readonly sealer: Sealer,
+  ) {}
+
+  async write(write: StateWrite, resealsLeft = 2): Promise<Sealed & { revision: number }> {
+    const { slot, replaces, expiresAt, id = randomId(this.platform.random), ...sealing } = write;
+    const revision = nextRevision(replaces, this.clock.now());
+    const header = { class: classOfSlot(slot), scope: slot, id, revision, expiresAt };
+    const sealed = await this.sealer.seal({ ...sealing, header });
+    try {
+      await this.api.call(writeStateEndpoint, { slot, replaces, envelope: sealed.envelope });
+      return { ...sealed, revision };
+    } catch (error) {
+      if (!isRefusal(error, 'roster_changed') || resealsLeft === 0) throw error;
+      await this.pins.learn(parseReply(rosterChangedSchema, error.problem.context).roster);
+      return this.write(write, resealsLeft - 1);
+    }
+  }
+
+  erase(slot: string, replaces: number) {
+    return this.api.call(writeStateEndpoint, { slot, replaces, envelope: null });
+  }
+
+  /** Hands `apply` whatever differs from `held`, a page at a time. No body is sent for what is unchanged. */
+  async catchUp(classes: string[], held: StateVersion[], apply: (updates: StateUpdate[]) => Promise<void>) {
+    const known = new Map(held.map((version) => [`${version.ownerId}/${version.slot}`, version]));
+    for (let more = true; more;) {
+      const page = await this.api.call(stateChangesEndpoint, { classes, known: [...known.values()] });
+      if (page.updates.length > 0) await apply(page.updates);
+      for (const { delivery, ...version } of page.updates) {
+        if (delivery) known.set(`${version.ownerId}/${version.slot}`, version);
+        else known.delete(`${version.ownerId}/${version.slot}`);
+      }
+      more = page.more;
+    }
+  }
+
+  /** Null when the value is gone. Owner, slot and revision are held to what the owner's device sealed. */
+  async open<Schema extends z.ZodType>(
+    { ownerId, slot, revision, delivery }: StateUpdate,
+    schema: Schema,
+    tx?: Transaction,
+  ): Promise<Opened<z.output<Schema>> | null> {
+    if (!delivery) return null;
+    const { header } = delivery;
+    if (header.senderId !== ownerId || header.revision !== revision) return { ok: false, reason: 'forged' };
+    return this.sealer.open(delivery, { class: classOfSlot(slot), scope: slot }, schema, tx);
+  }
+}

@@ -1,0 +1,155 @@
+import type { ServerEvent } from '@eme/protocol/core/contract';
+import { listLogsEndpoint, reportSyncedEndpoint, type LogEntry, type LogSummary } from '@eme/protocol/core/logs';
+import type { ServerFrame } from '@eme/protocol/core/socket';
+import { HOUR } from '@eme/protocol/core/time';
+import type { z } from 'zod';
+import { createStore } from 'zustand/vanilla';
+import type { ServerClock } from '../clock';
+import { createQueue, Signal } from '../concurrency';
+import type { OwnKeys } from '../keys/own-keys';
+import type { Lifetime } from '../lifetime';
+import type { Api } from '../net/api';
+import type { Connection } from '../net/connection';
+import type { LocalStore } from '../store/local-store';
+import type { StoredValue } from '../store/stored-value';
+import type { LogReader } from './log-reader';
+
+/** A device that stays connected still has to rotate and destroy its keys. */
+const RESYNC_INTERVAL_MS = 6 * HOUR;
+
+/** `ready`: keys are published and state is fresh, so sending may start. `synced`: the logs are read too. */
+export type SyncPhase = 'idle' | 'ready' | 'synced';
+
+export interface SyncRun {
+  /** When the last full sync began. 0 on a new device, and after the server was restored from a backup. */
+  since: number;
+}
+
+interface SyncParts {
+  api: Api;
+  connection: Connection;
+  logs: LogReader;
+  keys: OwnKeys;
+  clock: ServerClock;
+  store: LocalStore;
+  lifetime: Lifetime;
+  syncedUntil: StoredValue<number>;
+}
+
+/** Brings the device up to date on each connection, and hands it what the socket brings. */
+export class Sync {
+  readonly phase = createStore<SyncPhase>(() => 'idle');
+  /** A full sync has finished. */
+  readonly finished = new Signal();
+  private readonly epoch: StoredValue<string | null>;
+  private readonly beforeSteps: ((run: SyncRun) => Promise<void>)[] = [];
+  private readonly listingSteps: ((logs: LogSummary[]) => Promise<void>)[] = [];
+  private readonly afterSteps: ((run: SyncRun) => Promise<void>)[] = [];
+  private readonly eventHandlers = new Map<string, ((data: unknown) => void | Promise<void>)[]>();
+  private readonly inTurn = createQueue();
+  /** Entries that came before the device was ready for them. */
+  private early: LogEntry[] = [];
+  private cancelResync?: () => void;
+
+  constructor(private readonly parts: SyncParts) {
+    this.epoch = parts.store.value<string | null>('epoch', null);
+  }
+
+  /** Steps run in the order added. These come before any entry is applied or anything is sent. */
+  beforeLogs(step: (run: SyncRun) => Promise<void>) {
+    this.beforeSteps.push(step);
+  }
+
+  onLogsListed(step: (logs: LogSummary[]) => Promise<void>) {
+    this.listingSteps.push(step);
+  }
+
+  /** Sealed state belongs here or in `beforeLogs`: old day keys are destroyed once these steps are done. */
+  afterLogs(step: (run: SyncRun) => Promise<void>) {
+    this.afterSteps.push(step);
+  }
+
+  /** For passing events, which are in no log. If handling one fails, a new connection syncs afresh. */
+  onEvent<Data extends z.ZodType>(event: ServerEvent<Data>, handle: (data: z.output<Data>) => void | Promise<void>) {
+    const handlers = this.eventHandlers.get(event.type) ?? [];
+    this.eventHandlers.set(event.type, handlers);
+    handlers.push((data) => {
+      const parsed = event.data.safeParse(data);
+      return parsed.success ? handle(parsed.data) : undefined;
+    });
+  }
+
+  start() {
+    const { connection } = this.parts;
+    connection.frames.listen((frame) => this.orReconnect(this.onFrame(frame)));
+    connection.dropped.listen(() => {
+      this.cancelResync?.();
+      this.early = [];
+      this.phase.setState('idle', true);
+    });
+    connection.start(async (epoch) => {
+      await this.adoptEpoch(epoch);
+      await this.run();
+    });
+  }
+
+  /** One full sync. It runs by itself on each connection. */
+  run(): Promise<void> {
+    return this.inTurn(async () => {
+      const { api, logs, keys, clock, store, lifetime, syncedUntil } = this.parts;
+      const startedAt = clock.now();
+      const run = { since: syncedUntil.get() };
+      await keys.rotateIfDue(api, startedAt);
+      for (const step of this.beforeSteps) await step(run);
+
+      const listed = await api.listAll(listLogsEndpoint);
+      for (const step of this.listingSteps) await step(listed);
+      const behind = listed.filter(({ logId, head }) => head > logs.cursorOf(logId)).map(({ logId }) => logId);
+      // The account's own log comes before sending starts, since it says who has been blocked or unfriended.
+      await logs.catchUp(behind.filter((logId) => logId === logs.userId));
+      this.advance('ready');
+      await logs.catchUp(behind.filter((logId) => logId !== logs.userId));
+      await logs.take(this.early.splice(0));
+      for (const step of this.afterSteps) await step(run);
+
+      await store.transact((tx) => syncedUntil.set(tx, startedAt));
+      await keys.destroyReplaced(startedAt);
+      await api.call(reportSyncedEndpoint, { until: startedAt });
+      this.advance('synced');
+      this.finished.emit();
+      this.cancelResync?.();
+      this.cancelResync = lifetime.after(RESYNC_INTERVAL_MS, () => this.orReconnect(this.run()));
+    });
+  }
+
+  private advance(phase: SyncPhase) {
+    const isOnline = this.parts.connection.status.getState() === 'online';
+    if (isOnline && this.phase.getState() !== 'synced') this.phase.setState(phase, true);
+  }
+
+  private async adoptEpoch(epoch: string) {
+    const { api, keys, logs, store, syncedUntil } = this.parts;
+    if (this.epoch.get() === epoch) return;
+    // A restored server may have lost our newest key, and numbers its logs differently.
+    if (this.epoch.get() !== null) await keys.publish(api);
+    await store.transact((tx) => {
+      for (const logId of logs.cursors.entries().keys()) logs.cursors.remove(tx, logId);
+      syncedUntil.set(tx, 0);
+      this.epoch.set(tx, epoch);
+    });
+  }
+
+  private async onFrame({ type, logId, seq, at, data }: ServerFrame) {
+    if (logId === undefined || seq === undefined || at === undefined) {
+      for (const handle of this.eventHandlers.get(type) ?? []) await handle(data);
+    } else if (this.phase.getState() === 'idle') this.early.push({ type, logId, seq, at, data });
+    else await this.parts.logs.take([{ type, logId, seq, at, data }]);
+  }
+
+  private orReconnect(work: Promise<void>) {
+    work.catch((error: unknown) => {
+      this.parts.lifetime.report(error);
+      this.parts.connection.drop();
+    });
+  }
+}

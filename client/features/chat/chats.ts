@@ -1,0 +1,135 @@
+import { chunk, unique } from '@eme/protocol/core/collections';
+import { pairIdOf, timedId } from '@eme/protocol/core/ids';
+import {
+  CONVERSATIONS_PER_LOOKUP,
+  lookUpConversationsEndpoint,
+  type ConversationFacts,
+  type ConversationState,
+} from '@eme/protocol/features/chat/conversations';
+import { isShutOut } from '@eme/protocol/features/people/api';
+import type { Core } from '../../core/core';
+import type { Table } from '../../core/store/table';
+import type { Transaction } from '../../core/store/transaction';
+import type { People } from '../people/people';
+import type { Relations } from '../people/relations';
+import { snippetOf, type Chat, type ChatNotice, type TimelineItem } from './model';
+import { Timelines } from './timelines';
+
+const START = { delivered: 0, read: 0 };
+
+export const emptyChat = (facts: ConversationFacts, onServer: boolean): Chat => ({
+  ...facts,
+  onServer,
+  lastActivityAt: null,
+  unread: 0,
+  mine: START,
+  theirs: START,
+});
+
+/** The conversations on this device: a summary of each, kept in step with its timeline. */
+export class Chats {
+  readonly table: Table<Chat>;
+  readonly timelines = new Timelines();
+
+  constructor(
+    private readonly core: Core,
+    private readonly people: People,
+    private readonly relations: Relations,
+  ) {
+    this.table = core.store.table('chats', 32);
+    core.sync.onLogsListed((logs) =>
+      this.meetOlderChats(logs.filter(({ earlier }) => earlier).map(({ logId }) => logId)),
+    );
+    core.pins.onNewDevice(async (tx, userId) => {
+      if (userId === core.userId) return;
+      const shared = this.table.all(tx).filter((chat) => chat.latest && chat.memberIds.includes(userId));
+      for (const chat of shared) await this.addNotice(tx, chat.id, { notice: 'device-added', userId });
+    });
+  }
+
+  /** Fetches the conversations that this device has not met, and their members' names. */
+  async ensure(chatIds: string[], onMet?: (tx: Transaction, chat: Chat) => Promise<void>) {
+    const unknown = unique(chatIds).filter((id) => id !== this.core.userId && !this.table.get(id));
+    for (const ids of chunk(unknown, CONVERSATIONS_PER_LOOKUP)) {
+      const { items } = await this.core.api.call(lookUpConversationsEndpoint, { ids });
+      const credible = items.filter((facts) => ids.includes(facts.id) && this.isCredible(facts));
+      await this.people.ensure(credible.flatMap(({ memberIds }) => memberIds));
+      await this.core.store.transact(async (tx) => {
+        for (const facts of credible.filter(({ id }) => !this.table.get(id, tx))) {
+          const chat = emptyChat({ ...facts, state: this.firstStateOf(facts, tx) }, true);
+          this.table.put(tx, chat.id, chat);
+          await onMet?.(tx, chat);
+        }
+      });
+    }
+  }
+
+  async add(tx: Transaction, chatId: string, item: TimelineItem) {
+    await this.timelines.append(tx, chatId, item);
+    const chat = this.table.get(chatId, tx) as Chat;
+    // A notice is no reason to move a chat to the top, or to hide its last message.
+    if (item.type === 'notice' && chat.latest) return;
+    this.table.patch(tx, chatId, { latest: snippetOf(item), lastActivityAt: item.at });
+  }
+
+  addNotice(
+    tx: Transaction,
+    chatId: string,
+    notice: Omit<ChatNotice, 'type' | 'key' | 'at'>,
+    at = this.core.clock.now(),
+  ) {
+    return this.add(tx, chatId, { ...notice, type: 'notice', key: this.newId(), at });
+  }
+
+  /** Compares who is in a group with who this device knew, and itself writes the difference into the chat. */
+  async noteMembers(tx: Transaction, chatId: string, memberIds: string[]) {
+    const chat = this.table.get(chatId, tx);
+    if (chat?.type !== 'group') return;
+    const joined = memberIds.filter((userId) => !chat.memberIds.includes(userId));
+    const left = chat.memberIds.filter((userId) => !memberIds.includes(userId));
+    if (joined.length + left.length === 0) return;
+    this.table.patch(tx, chatId, { memberIds });
+    for (const userId of joined) await this.addNotice(tx, chatId, { notice: 'joined', userId });
+    for (const userId of left) await this.addNotice(tx, chatId, { notice: 'left', userId });
+  }
+
+  /** Works out the snippet and the unread count again, after items were removed or read. */
+  async summarize(tx: Transaction, chatId: string) {
+    const chat = this.table.get(chatId, tx);
+    if (!chat) return;
+    let latest: TimelineItem | undefined;
+    let unread = 0;
+    await this.timelines.walkBack(tx, chatId, (item) => {
+      if (!latest || (latest.type === 'notice' && item.type !== 'notice')) latest = item;
+      if (item.type !== 'message') return true;
+      if (item.seq <= chat.mine.read) return false;
+      if (item.senderId !== this.core.userId) unread += 1;
+      return true;
+    });
+    this.table.patch(tx, chatId, { latest: latest && snippetOf(latest), unread });
+  }
+
+  newId() {
+    return timedId(this.core.clock.now(), this.core.platform.random);
+  }
+
+  /** A direct conversation's id commits to its two members, so the server cannot slip in a third. */
+  private isCredible({ id, type, memberIds }: ConversationFacts) {
+    const { userId } = this.core;
+    const isPair = memberIds.some((otherId) => otherId !== userId && pairIdOf(userId, otherId) === id);
+    return type === 'direct' ? isPair && memberIds.length === 2 && memberIds.includes(userId) : !isPair;
+  }
+
+  private firstStateOf(facts: ConversationFacts, tx: Transaction): ConversationState {
+    if (facts.type === 'group') return facts.state;
+    const stance = this.relations.stanceTo(facts.memberIds.find((id) => id !== this.core.userId) as string, tx);
+    return stance === 'open' ? 'active' : isShutOut(stance) ? 'declined' : 'request';
+  }
+
+  /** A new device lists the conversations that were there before it, each with one line that says why it is empty. */
+  private meetOlderChats(chatIds: string[]) {
+    return this.ensure(chatIds, async (tx, chat) => {
+      if (chat.state !== 'declined') await this.addNotice(tx, chat.id, { notice: 'earlier-history' }, chat.createdAt);
+    });
+  }
+}

@@ -1,0 +1,78 @@
+import { firstCharacters } from '@eme/protocol/core/text';
+import type { MessageContent } from '@eme/protocol/features/chat/content';
+import type { ConversationFacts } from '@eme/protocol/features/chat/conversations';
+import type { Position } from '@eme/protocol/features/chat/receipts';
+import type { UnopenedReason } from '../../core/keys/sealer';
+
+/** Ids are chosen by senders, so it takes both to name a message. */
+export const messageKeyOf = (senderId: string, id: string) => `${id}:${senderId}`;
+
+interface Placed {
+  /** Unique in its conversation, and starts with a timed id. */
+  key: string;
+  /** By the server's clock. */
+  at: number;
+}
+
+export interface ChatMessage extends Placed {
+  type: 'message';
+  id: string;
+  senderId: string;
+  seq: number;
+  content: MessageContent;
+  /** Some member's device was skipped, so it cannot read this. */
+  skippedSome?: true;
+}
+
+/** Something that arrived and could not be shown. Its sender is only what the server claims. */
+export interface SetAside extends Placed {
+  type: 'set-aside';
+  senderId?: string;
+  reason: UnopenedReason;
+  json?: string;
+}
+
+/** A line that this device wrote itself. */
+export interface ChatNotice extends Placed {
+  type: 'notice';
+  notice: 'earlier-history' | 'device-added' | 'joined' | 'left';
+  userId?: string;
+}
+
+export type TimelineItem = ChatMessage | SetAside | ChatNotice;
+
+/** What the chat list needs, so that it reads no messages. */
+export interface Chat extends ConversationFacts {
+  /** False until the first message creates it there. */
+  onServer: boolean;
+  /** What a new group's id was made from. */
+  seed?: string;
+  /** Null while there is nothing to list it for. */
+  lastActivityAt: number | null;
+  latest?: TimelineItem;
+  unread: number;
+  /** `delivered` is the last message from someone else that this device holds. */
+  mine: Position;
+  theirs: Position;
+  /** Where the timeline ended when a former friend's new request began. Declining keeps what is before it. */
+  requestFrom?: number;
+}
+
+export const otherMemberIds = (chat: Chat, userId: string) => chat.memberIds.filter((id) => id !== userId);
+
+export const peerIdOf = (chat: Chat, userId: string) =>
+  chat.type === 'direct' ? otherMemberIds(chat, userId)[0] : undefined;
+
+export type SentStatus = 'sent' | 'delivered' | 'read';
+
+export const statusOf = ({ seq }: ChatMessage, { delivered, read }: Position): SentStatus =>
+  seq <= read ? 'read' : seq <= delivered ? 'delivered' : 'sent';
+
+const SNIPPET_CHARACTERS = 100;
+
+/** The item, with no more of it than one row can show. */
+export function snippetOf(item: TimelineItem): TimelineItem {
+  if (item.type === 'set-aside') return { ...item, json: undefined };
+  if (item.type !== 'message' || item.content.text.length <= SNIPPET_CHARACTERS) return item;
+  return { ...item, content: { ...item.content, text: firstCharacters(item.content.text, SNIPPET_CHARACTERS) } };
+}

@@ -1,0 +1,83 @@
+import { pairIdOf } from '@eme/protocol/core/ids';
+import {
+  answerInvitationEndpoint,
+  invitationAnsweredEvent,
+  type ConversationState,
+} from '@eme/protocol/features/chat/conversations';
+import { isShutOut } from '@eme/protocol/features/people/api';
+import type { Core } from '../../core/core';
+import { attempt } from '../../core/result';
+import type { Transaction } from '../../core/store/transaction';
+import type { Relations } from '../people/relations';
+import type { Chats } from './chats';
+import { peerIdOf, type Chat } from './model';
+
+/** Decides whether a conversation is a chat, a request, or declined. */
+export class Requests {
+  constructor(
+    private readonly core: Core,
+    private readonly chats: Chats,
+    private readonly relations: Relations,
+  ) {
+    relations.onChange(async (tx, { userId, stance }) => {
+      const chatId = pairIdOf(core.userId, userId);
+      if (stance === 'open') await this.settle(tx, chatId, 'active');
+      else if (isShutOut(stance)) await this.settle(tx, chatId, 'declined');
+    });
+    core.logs.on(invitationAnsweredEvent, {
+      apply: (tx, { data }) => this.settle(tx, data.conversationId, data.state),
+    });
+  }
+
+  accept(chatId: string) {
+    return this.answer(chatId, true);
+  }
+
+  decline(chatId: string) {
+    return this.answer(chatId, false);
+  }
+
+  /** Whether something from another member may enter the chat. From a non-contact, it makes the chat a request. */
+  async admits(tx: Transaction, chat: Chat): Promise<boolean> {
+    const peerId = peerIdOf(chat, this.core.userId);
+    if (!peerId) return chat.state !== 'declined';
+    const stance = this.relations.stanceTo(peerId, tx);
+    if (stance === 'open') return true;
+    // The server drops what they send now, so this is from while they were a friend, or from a declined request.
+    if (isShutOut(stance)) return stance === 'blocked' && chat.state === 'active';
+    if (chat.state === 'request') return true;
+    const { next } = await this.chats.timelines.boundsOf(tx, chat.id);
+    const hasHistory = chat.state === 'active' && chat.latest;
+    this.chats.table.patch(tx, chat.id, { state: 'request', requestFrom: hasHistory ? next : undefined });
+    return true;
+  }
+
+  private answer(chatId: string, accept: boolean) {
+    return attempt(async () => {
+      const { api, logs, userId } = this.core;
+      const chat = this.chats.table.get(chatId);
+      const peerId = chat && peerIdOf(chat, userId);
+      if (peerId) return this.relations.setStance(peerId, accept ? 'open' : 'declined');
+      await api.call(answerInvitationEndpoint, { id: chatId, accept });
+      await logs.catchUp([userId]);
+    });
+  }
+
+  private async settle(tx: Transaction, chatId: string, state: ConversationState) {
+    const { table, timelines } = this.chats;
+    const chat = table.get(chatId, tx);
+    tx.afterCommit(() => this.core.outbox.wake());
+    if (!chat || chat.state === state) return;
+    if (state === 'active') return table.patch(tx, chatId, { state, requestFrom: undefined });
+    if (chat.state !== 'request') return;
+
+    const keepsHistory = chat.requestFrom !== undefined;
+    await timelines.removeFrom(tx, chatId, chat.requestFrom ?? -Infinity);
+    table.patch(
+      tx,
+      chatId,
+      keepsHistory ? { state: 'active', requestFrom: undefined } : { state, lastActivityAt: null },
+    );
+    await this.chats.summarize(tx, chatId);
+  }
+}

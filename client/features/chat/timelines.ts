@@ -1,0 +1,113 @@
+import { unique } from '@eme/protocol/core/collections';
+import { Signal } from '../../core/concurrency';
+import type { Transaction } from '../../core/store/transaction';
+import type { TimelineItem } from './model';
+
+/** Part of the stored format. */
+export const ITEMS_PER_PAGE = 50;
+
+/** Items have positions `first` to `next - 1`. Older history goes in front, so `first` can be negative. */
+export interface Bounds {
+  first: number;
+  next: number;
+}
+
+export interface Positioned {
+  position: number;
+  item: TimelineItem;
+}
+
+type Page = (TimelineItem | null)[];
+type KeyIndex = Record<string, number>;
+
+const pageNumberOf = (position: number) => Math.floor(position / ITEMS_PER_PAGE);
+const slotOf = (position: number) => position - pageNumberOf(position) * ITEMS_PER_PAGE;
+const pageName = (chatId: string, page: number) => `timeline/${chatId}/${page}`;
+const boundsName = (chatId: string) => `timeline/${chatId}`;
+/** Keys start with the time, and eight digits of it span about a minute, so each index record stays small. */
+const indexName = (chatId: string, key: string) => `timeline-keys/${chatId}/${key.slice(0, 8)}`;
+
+/** Each conversation's items, in small pages, so that the cost of a change does not grow with its history. */
+export class Timelines {
+  /** After a commit: the positions that were written. A null item was removed. */
+  readonly changed = new Signal<[chatId: string, changes: Map<number, TimelineItem | null>]>();
+  private readonly changesIn = new WeakMap<Transaction, Map<string, Map<number, TimelineItem | null>>>();
+
+  async boundsOf(tx: Transaction, chatId: string): Promise<Bounds> {
+    return (await tx.get<Bounds>(boundsName(chatId))) ?? { first: 0, next: 0 };
+  }
+
+  /** Stays true after the item is removed, so that a repeat never brings it back. */
+  async hasSeen(tx: Transaction, chatId: string, key: string) {
+    return (await tx.get<KeyIndex>(indexName(chatId, key)))?.[key] !== undefined;
+  }
+
+  async find(tx: Transaction, chatId: string, key: string): Promise<Positioned | undefined> {
+    const position = (await tx.get<KeyIndex>(indexName(chatId, key)))?.[key];
+    if (position === undefined) return undefined;
+    const [found] = await this.range(tx, chatId, position, position + 1);
+    return found;
+  }
+
+  /** The items from `from` up to, but not including, `to`. */
+  async range(tx: Transaction, chatId: string, from: number, to: number): Promise<Positioned[]> {
+    const positions = Array.from({ length: Math.max(0, to - from) }, (_, index) => from + index);
+    const pageNumbers = unique(positions.map(pageNumberOf));
+    await tx.prefetch(pageNumbers.map((page) => pageName(chatId, page)));
+    const pages = new Map<number, Page | undefined>();
+    for (const page of pageNumbers) pages.set(page, await tx.get<Page>(pageName(chatId, page)));
+    return positions.flatMap((position) => {
+      const item = pages.get(pageNumberOf(position))?.[slotOf(position)];
+      return item ? { position, item } : [];
+    });
+  }
+
+  /** Visits items from the newest back, until `visit` returns false. */
+  async walkBack(tx: Transaction, chatId: string, visit: (item: TimelineItem, position: number) => boolean) {
+    const { first, next } = await this.boundsOf(tx, chatId);
+    for (let to = next; to > first; to -= ITEMS_PER_PAGE) {
+      const items = await this.range(tx, chatId, Math.max(first, to - ITEMS_PER_PAGE), to);
+      for (const { item, position } of items.reverse()) if (!visit(item, position)) return;
+    }
+  }
+
+  async append(tx: Transaction, chatId: string, item: TimelineItem) {
+    const bounds = await this.boundsOf(tx, chatId);
+    tx.set(boundsName(chatId), { ...bounds, next: bounds.next + 1 });
+    const index = await this.editable<KeyIndex>(tx, indexName(chatId, item.key), (stored) => ({ ...stored }));
+    index[item.key] = bounds.next;
+    await this.replace(tx, chatId, bounds.next, item);
+  }
+
+  /** Null removes the item. Its position is never used again. */
+  async replace(tx: Transaction, chatId: string, position: number, item: TimelineItem | null) {
+    const page = await this.editable<Page>(tx, pageName(chatId, pageNumberOf(position)), (stored) => [
+      ...(stored ?? []),
+    ]);
+    page[slotOf(position)] = item;
+    this.noteChange(tx, chatId, position, item);
+  }
+
+  async removeFrom(tx: Transaction, chatId: string, from: number) {
+    const { first, next } = await this.boundsOf(tx, chatId);
+    for (const { position } of await this.range(tx, chatId, Math.max(first, from), next)) {
+      await this.replace(tx, chatId, position, null);
+    }
+  }
+
+  /** Copies a record once in a transaction, so that catching up does not copy it for each entry. */
+  private async editable<Value>(tx: Transaction, name: string, copy: (stored?: Value) => Value): Promise<Value> {
+    if (!tx.writes.get(name)) tx.set(name, copy(await tx.get<Value>(name)));
+    return tx.writes.get(name) as Value;
+  }
+
+  private noteChange(tx: Transaction, chatId: string, position: number, item: TimelineItem | null) {
+    let byChat = this.changesIn.get(tx);
+    if (!byChat) {
+      const created = (byChat = new Map<string, Map<number, TimelineItem | null>>());
+      this.changesIn.set(tx, created);
+      tx.afterCommit(() => created.forEach((changes, id) => this.changed.emit(id, changes)));
+    }
+    byChat.set(chatId, (byChat.get(chatId) ?? new Map<number, TimelineItem | null>()).set(position, item));
+  }
+}

@@ -1,0 +1,56 @@
+import { chunk, unique } from '@eme/protocol/core/collections';
+import { USERS_PER_LOOKUP } from '@eme/protocol/core/devices';
+import { MINUTE } from '@eme/protocol/core/time';
+import {
+  changedPeopleEndpoint,
+  lookUpPeopleEndpoint,
+  profileChangedEvent,
+  searchPeopleEndpoint,
+} from '@eme/protocol/features/people/api';
+import type { Person } from '@eme/protocol/features/people/profile';
+import type { Core } from '../../core/core';
+import { attempt } from '../../core/result';
+import type { Table } from '../../core/store/table';
+import type { Transaction } from '../../core/store/transaction';
+
+/** Covers a profile change that was committing as the last sync began. */
+const OVERLAP_MS = MINUTE;
+
+/** The profiles that this device has met, the user's own among them. */
+export class People {
+  readonly profiles: Table<Person>;
+
+  constructor(private readonly core: Core) {
+    this.profiles = core.store.table('people', 16);
+    core.sync.onEvent(profileChangedEvent, async (person) => {
+      if (this.profiles.get(person.id)) await core.store.transact((tx) => this.remember(tx, [person]));
+    });
+    core.sync.afterLogs(async ({ since }) => {
+      const { userIds } = await core.api.call(changedPeopleEndpoint, { since: Math.max(0, since - OVERLAP_MS) });
+      await this.refresh(userIds.filter((userId) => this.profiles.get(userId)));
+    });
+  }
+
+  search(query: string) {
+    return attempt(async () => (await this.core.api.call(searchPeopleEndpoint, { q: query })).items);
+  }
+
+  remember(tx: Transaction, people: Person[]) {
+    for (const person of people) {
+      if (JSON.stringify(this.profiles.get(person.id, tx)) !== JSON.stringify(person))
+        this.profiles.put(tx, person.id, person);
+    }
+  }
+
+  /** Fetches only those who have never been met. */
+  ensure(userIds: string[]) {
+    return this.refresh(userIds.filter((userId) => !this.profiles.get(userId)));
+  }
+
+  private async refresh(userIds: string[]) {
+    for (const some of chunk(unique(userIds), USERS_PER_LOOKUP)) {
+      const { items } = await this.core.api.call(lookUpPeopleEndpoint, { userIds: some });
+      await this.core.store.transact((tx) => this.remember(tx, items));
+    }
+  }
+}

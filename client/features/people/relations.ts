@@ -1,0 +1,83 @@
+import {
+  isContact,
+  listRelationsEndpoint,
+  relationChangedEvent,
+  setStanceEndpoint,
+  type Relation,
+  type Stance,
+} from '@eme/protocol/features/people/api';
+import { createStore } from 'zustand/vanilla';
+import type { Core } from '../../core/core';
+import type { Table } from '../../core/store/table';
+import type { Transaction } from '../../core/store/transaction';
+import type { People } from './people';
+
+type RelationListener = (tx: Transaction, relation: Relation) => void | Promise<void>;
+
+/** In private settings: the user asked or accepted this person themselves. */
+export const consentKeyOf = (userId: string) => `friend/${userId}`;
+
+export class Relations {
+  /** The server's account of things. */
+  readonly table: Table<Relation>;
+  /** Contacts whom the user's own sealed action made so. The server can shorten this list, but never add to it. */
+  readonly friendIds = createStore<ReadonlySet<string>>(() => new Set());
+  private readonly listeners: RelationListener[] = [];
+
+  constructor(
+    private readonly core: Core,
+    people: People,
+  ) {
+    this.table = core.store.table('relations', 8);
+    this.table.rows.subscribe(() => this.deriveFriends());
+    core.settings.values.subscribe(() => this.deriveFriends());
+
+    core.logs.on(relationChangedEvent, {
+      prepare: (entries) => people.ensure(entries.map(({ data }) => data.userId)),
+      apply: (tx, { data }) => this.record(tx, data),
+    });
+    core.sync.beforeLogs(async ({ since }) => {
+      if (since > 0) return;
+      const relations = await core.api.listAll(listRelationsEndpoint);
+      await people.ensure(relations.map(({ userId }) => userId));
+      await core.store.transact(async (tx) => {
+        for (const relation of relations) await this.record(tx, relation);
+      });
+    });
+    core.sync.finished.listen(() => core.lifetime.background(core.sealer.warm([...this.friendIds.getState()])));
+  }
+
+  onChange(listener: RelationListener) {
+    this.listeners.push(listener);
+  }
+
+  stanceTo(userId: string, tx?: Transaction): Stance {
+    return this.table.get(userId, tx)?.stance ?? 'none';
+  }
+
+  /** Needs the server, and throws its refusal. Resolves once this device shows the result. */
+  async setStance(userId: string, stance: Stance) {
+    const { api, logs, settings, store } = this.core;
+    const consent = () =>
+      store.transact((tx) => settings.edit(tx, { [consentKeyOf(userId)]: stance === 'open' || null }));
+    // Consent alone makes no friend, so it is given first and withdrawn last: a failure halfway changes nothing.
+    if (stance === 'open') await consent();
+    await api.call(setStanceEndpoint, { userId, stance });
+    if (stance !== 'open') await consent();
+    await logs.catchUp([this.core.userId]);
+  }
+
+  private async record(tx: Transaction, relation: Relation) {
+    this.table.put(tx, relation.userId, relation);
+    for (const listener of this.listeners) await listener(tx, relation);
+  }
+
+  private deriveFriends() {
+    const ids = this.table
+      .all()
+      .filter((relation) => isContact(relation) && this.core.settings.get(consentKeyOf(relation.userId)))
+      .map(({ userId }) => userId);
+    const current = this.friendIds.getState();
+    if (ids.length !== current.size || ids.some((id) => !current.has(id))) this.friendIds.setState(new Set(ids), true);
+  }
+}

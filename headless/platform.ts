@@ -1,0 +1,53 @@
+import { randomBytes } from 'node:crypto';
+import type { KeyValueStore, Platform } from '@eme/client/core/platform';
+import { WebSocket } from 'ws';
+
+/** What a device would keep on disk. Give the same one to a new platform to restart the device. */
+export interface Disk {
+  stores: Map<string, Map<string, string>>;
+  secrets: Map<string, string>;
+}
+
+export const emptyDisk = (): Disk => ({ stores: new Map(), secrets: new Map() });
+
+function storeOn(records: Map<string, string>): KeyValueStore {
+  return {
+    getMany: (keys) => Promise.resolve(Object.fromEntries(keys.map((key) => [key, records.get(key) ?? null]))),
+    setMany: (entries) => Promise.resolve(Object.entries(entries).forEach(([key, value]) => records.set(key, value))),
+    removeMany: (keys) => Promise.resolve(keys.forEach((key) => records.delete(key))),
+    clear: () => Promise.resolve(records.clear()),
+  };
+}
+
+/** Runs the real client in Node with no screen, for the tests, the demo and the benchmarks. */
+export function createHeadlessPlatform(disk = emptyDisk()): Platform {
+  return {
+    deviceName: 'Headless',
+    openStore(name) {
+      const records = disk.stores.get(name) ?? new Map<string, string>();
+      disk.stores.set(name, records);
+      return storeOn(records);
+    },
+    secrets: {
+      get: (name) => Promise.resolve(disk.secrets.get(name) ?? null),
+      set: (name, value) => Promise.resolve(void disk.secrets.set(name, value)),
+      remove: (name) => Promise.resolve(void disk.secrets.delete(name)),
+    },
+    subtle: crypto.subtle,
+    random: randomBytes,
+    now: Date.now,
+    elapsed: () => performance.now(),
+    fetch,
+    openSocket(url, listener) {
+      const socket = new WebSocket(url);
+      socket.on('open', () => listener.onOpen());
+      socket.on('message', (data: Buffer) => listener.onMessage(data.toString()));
+      socket.on('close', () => listener.onClose());
+      socket.on('error', () => listener.onClose());
+      return { send: (text) => socket.send(text), close: () => socket.terminate() };
+    },
+    watchNetwork: () => () => undefined,
+    reportError: (error) => console.error(error),
+    retryDelayMs: 500,
+  };
+}

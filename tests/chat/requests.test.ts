@@ -1,0 +1,95 @@
+import { describe, expect, test } from 'vitest';
+import { unwrap } from '../support/device';
+import { createWorld, eventually, twoFriends } from '../support/setup';
+
+async function strangerWrites() {
+  const world = await createWorld();
+  const [ada, cy] = await Promise.all([world.signUp('Ada Lind'), world.signUp('Cy Dahl')]);
+  const chatId = await cy.startChat([ada]);
+  await cy.say(chatId, 'hello stranger');
+  await eventually(() => ada.chat(chatId)).toMatchObject({ state: 'request', unread: 1 });
+  return { world, ada, cy, chatId };
+}
+
+describe('requests', () => {
+  test('nobody is contacted before the first message', async () => {
+    const world = await createWorld();
+    const [ada, cy] = await Promise.all([world.signUp('Ada Lind'), world.signUp('Cy Dahl')]);
+    await cy.startChat([ada]);
+    await cy.reconnect();
+    expect(await world.db.selectFrom('conversations').selectAll().execute()).toEqual([]);
+    expect(await world.db.selectFrom('relations').selectAll().execute()).toEqual([]);
+  });
+
+  test('the sender gets no receipts until the request is accepted', async () => {
+    const { ada, cy, chatId } = await strangerWrites();
+    await ada.session.chat.receipts.markRead(chatId);
+    await ada.reconnect();
+    await cy.reconnect();
+    expect(cy.chat(chatId).theirs).toEqual({ delivered: 0, read: 0 });
+
+    unwrap(await ada.session.chat.requests.accept(chatId));
+    await ada.session.chat.receipts.markRead(chatId);
+    await eventually(() => cy.chat(chatId).theirs).toEqual({ delivered: 1, read: 1 });
+  });
+
+  test('declining deletes it, and the sender sees what a waiting one sees', async () => {
+    const { world, ada, cy, chatId } = await strangerWrites();
+    const view = () => ({ relation: cy.session.relations.table.get(ada.id), log: cy.core.logs.cursorOf(cy.id) });
+    const waiting = view();
+    unwrap(await ada.session.chat.requests.decline(chatId));
+    await cy.say(chatId, 'hello again');
+    await Promise.all([ada.reconnect(), cy.reconnect()]);
+
+    expect(view()).toEqual(waiting);
+    expect(await cy.texts(chatId)).toEqual(['hello stranger', 'hello again']);
+    expect(await ada.timeline(chatId)).toEqual([]);
+    expect(ada.chat(chatId)).toMatchObject({ state: 'declined', unread: 0, lastActivityAt: null });
+    const dropped = await world.db
+      .selectFrom('entries')
+      .selectAll()
+      .where('logId', '=', chatId)
+      .where('seq', '=', 2)
+      .execute();
+    expect(dropped[0].wraps).not.toContain(ada.core.deviceId);
+  });
+
+  test('someone who declined can start the chat later', async () => {
+    const { ada, cy, chatId } = await strangerWrites();
+    unwrap(await ada.session.chat.requests.decline(chatId));
+    await ada.say(await ada.startChat([cy]), 'on second thoughts');
+    await eventually(() => cy.texts(chatId)).toEqual(['hello stranger', 'on second thoughts']);
+    expect(await ada.texts(chatId)).toEqual(['on second thoughts']);
+  });
+
+  test('the 21st message waits for the request to be accepted', async () => {
+    const { ada, cy, chatId } = await strangerWrites();
+    for (let count = 2; count <= 20; count++) await cy.say(chatId, `${count}`);
+    const id = await cy.queue(chatId, '21');
+    await eventually(() => cy.core.outbox.items.get(id)).toMatchObject({ state: 'waiting', reason: 'request_limit' });
+    unwrap(await ada.session.chat.requests.accept(chatId));
+    await eventually(() => ada.texts(chatId)).toHaveLength(21);
+  });
+
+  test("declining a former friend's request keeps the history from before it", async () => {
+    const { ada, bo, chatId } = await twoFriends();
+    await bo.say(chatId, 'as friends');
+    await eventually(() => ada.texts(chatId)).toEqual(['as friends']);
+    await ada.session.relations.setStance(bo.id, 'none');
+    await bo.say(chatId, 'as a stranger');
+    await eventually(() => ada.chat(chatId).state).toBe('request');
+    unwrap(await ada.session.chat.requests.decline(chatId));
+    expect(await ada.texts(chatId)).toEqual(['as friends']);
+  });
+
+  test("a stranger's group waits in Requests", async () => {
+    const { world, ada, bo } = await twoFriends();
+    const cy = await world.signUp('Cy Dahl');
+    const groupId = await ada.startChat([bo, cy], 'Trip');
+    await ada.say(groupId, 'welcome');
+    await eventually(() => [bo.chat(groupId)?.state, cy.chat(groupId)?.state]).toEqual(['active', 'request']);
+    unwrap(await cy.session.chat.requests.accept(groupId));
+    await cy.say(groupId, 'thanks');
+    await eventually(() => bo.texts(groupId)).toEqual(['welcome', 'thanks']);
+  });
+});

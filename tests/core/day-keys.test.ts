@@ -1,0 +1,85 @@
+import { DAY, HOUR } from '@eme/protocol/core/time';
+import { describe, expect, test } from 'vitest';
+import { eventually, twoFriends } from '../support/setup';
+import { until } from '../support/until';
+
+describe('day keys', () => {
+  test('a key is replaced after a day, and destroyed after a sync that began past its grace period', async () => {
+    const { world, ada, bo, chatId } = await twoFriends();
+    await bo.say(chatId, 'under key 1');
+    world.advance(DAY);
+    await ada.reconnect();
+    expect(ada.core.keys.current.counter).toBe(2);
+
+    world.advance(47 * HOUR);
+    await ada.reconnect();
+    expect(ada.core.keys.holds(1)).toBe(true);
+    world.advance(2 * HOUR);
+    await ada.reconnect();
+    expect(ada.core.keys.holds(1)).toBe(false);
+
+    // Bo still knows only key 1; the server's refusal teaches the new one.
+    await bo.say(chatId, 'under a later key');
+    await eventually(() => ada.texts(chatId)).toEqual(['under key 1', 'under a later key']);
+  });
+
+  test('C17: a device that is away for 60 days reads everything sent meanwhile', async () => {
+    const { world, ada, bo, chatId } = await twoFriends();
+    await bo.say(chatId, 'day 0');
+    ada.setOnline(false);
+    for (const day of [20, 40, 60]) {
+      world.advance(20 * DAY);
+      await bo.reconnect();
+      await bo.say(chatId, `day ${day}`);
+      await world.runJobs();
+    }
+    await ada.reconnect();
+    expect(await ada.texts(chatId)).toEqual(['day 0', 'day 20', 'day 40', 'day 60']);
+  });
+
+  test.each(['before', 'after'])('C17: a device killed just %s uploading a key loses nothing', async (moment) => {
+    const { world, ada, bo, chatId } = await twoFriends();
+    world.advance(DAY);
+    let killed: Promise<void>;
+    ada.faults.http = async (path, _init, pass) => {
+      if (path !== '/devices') return pass();
+      if (moment === 'after') await pass();
+      killed = ada.kill();
+      throw new TypeError('killed');
+    };
+    ada.core.connection.drop();
+    await until(() => killed !== undefined);
+    await killed;
+
+    await bo.say(chatId, 'at once');
+    world.advance(5 * DAY);
+    await bo.say(chatId, 'days later');
+    ada.faults.http = undefined;
+    await ada.start();
+    await eventually(() => ada.texts(chatId)).toEqual(['at once', 'days later']);
+  });
+
+  test('a sender key that has long been known to be replaced is refused', async () => {
+    const { world, ada, bo } = await twoFriends();
+    const stolen = bo.core.keys.current;
+    world.advance(DAY);
+    await bo.reconnect();
+    await ada.core.pins.refresh([bo.id]);
+    expect(await ada.core.pins.acceptsSender(bo.id, stolen)).toBe(true);
+    world.advance(49 * HOUR);
+    await ada.reconnect();
+    expect(await ada.core.pins.acceptsSender(bo.id, stolen)).toBe(false);
+  });
+
+  test('nobody seals to a lower counter than one already seen', async () => {
+    const { world, ada, bo, chatId } = await twoFriends();
+    const old = bo.core.keys.current;
+    world.advance(DAY);
+    await bo.reconnect();
+    await ada.core.pins.refresh([bo.id]);
+    await ada.core.pins.learn({ [bo.id]: [old] });
+    const header = { class: 'message', scope: chatId, id: chatId };
+    const { envelope } = await ada.core.sealer.seal({ header, content: {}, userIds: [bo.id] });
+    expect(envelope.wraps).toMatchObject([{ counter: 2 }]);
+  });
+});

@@ -1,0 +1,207 @@
+import { Client } from '@eme/client/client';
+import type { Platform } from '@eme/client/core/platform';
+import type { Result } from '@eme/client/core/result';
+import type { ChatMessage } from '@eme/client/features/chat/model';
+import { pairIdOf } from '@eme/protocol/core/ids';
+import { createHeadlessPlatform, emptyDisk } from '../../headless/platform';
+import { until } from './until';
+import type { World } from './world';
+
+export const PASSWORD = 'correct horse battery';
+
+export function unwrap<Value>(result: Result<Value>): Value {
+  if (!result.ok) throw new Error(`Refused: ${JSON.stringify(result.problem)}`);
+  return result.value;
+}
+
+type Frame = { type: string; ref?: number; data?: any; problem?: any; logId?: string; seq?: number };
+
+/** A real client, with a network, a disk and a clock that a test can break. */
+export class Device {
+  client!: Client;
+  readonly disk = emptyDisk();
+  /** How wrong this device's own clock is. */
+  clockErrorMs = 0;
+  /** Every frame and HTTP body, in both directions. */
+  readonly traffic: string[] = [];
+  readonly faults: {
+    /** The frames to pass on in place of this one: none drops it, two repeat it. */
+    outgoing?: (frame: Frame) => Frame[];
+    incoming?: (frame: Frame) => Frame[];
+    /** Stands between the client and the server's HTTP replies. */
+    http?: (path: string, init: RequestInit, pass: () => Promise<Response>) => Promise<Response>;
+    /** Runs before each write to the disk. */
+    write?: () => void;
+  } = {};
+  private online = true;
+  private life = { alive: false };
+  private readonly sockets = new Set<{ close(): void }>();
+  private readonly watchers = new Set<(online: boolean) => void>();
+
+  constructor(
+    private readonly world: World,
+    readonly handle: string,
+  ) {}
+
+  get session() {
+    if (!this.client.session) throw new Error(`${this.handle} is not signed in`);
+    return this.client.session;
+  }
+  get core() {
+    return this.session.core;
+  }
+  get id() {
+    return this.core.userId;
+  }
+  get person() {
+    return this.session.people.profiles.get(this.id)!;
+  }
+  get credentials() {
+    return { email: `${this.handle}@example.org`, password: PASSWORD };
+  }
+
+  async start() {
+    this.life = { alive: true };
+    this.client = new Client(this.platform(this.life));
+    await this.client.start();
+  }
+
+  /** As if the process were killed: nothing more is written or sent. */
+  async kill() {
+    this.life.alive = false;
+    await this.client.stop();
+  }
+
+  async restart() {
+    await this.kill();
+    await this.start();
+  }
+
+  async signIn() {
+    unwrap(await this.client.signIn(this.world.url, this.credentials));
+    await this.synced();
+  }
+
+  setOnline(online: boolean) {
+    this.online = online;
+    if (!online) for (const socket of this.sockets) socket.close();
+    for (const watcher of this.watchers) watcher(online);
+  }
+
+  /** Drops the connection, and waits for the full sync of the next. */
+  async reconnect() {
+    this.setOnline(false);
+    await until(() => this.core.sync.phase.getState() === 'idle');
+    this.setOnline(true);
+    await this.synced();
+  }
+
+  synced() {
+    return until(() => this.core.sync.phase.getState() === 'synced');
+  }
+
+  chatIdWith(other: { id: string }) {
+    return pairIdOf(this.id, other.id);
+  }
+
+  chat(chatId: string) {
+    return this.session.chat.chats.table.get(chatId);
+  }
+
+  async startChat(others: Device[], title?: string) {
+    return unwrap(
+      await this.session.chat.start(
+        others.map(({ person }) => person),
+        title,
+      ),
+    );
+  }
+
+  /** Puts a text in the outbox. */
+  async queue(chatId: string, text: string) {
+    return unwrap(await this.session.chat.outbound.send(chatId, { kind: 'text', text }));
+  }
+
+  /** Waits until the server has it too. */
+  async say(chatId: string, text: string) {
+    const id = await this.queue(chatId, text);
+    await until(() => !this.core.outbox.items.get(id));
+    return id;
+  }
+
+  timeline(chatId: string) {
+    const { timelines } = this.session.chat.chats;
+    return this.core.store.transact(async (tx) => {
+      const { first, next } = await timelines.boundsOf(tx, chatId);
+      return (await timelines.range(tx, chatId, first, next)).map(({ item }) => item);
+    });
+  }
+
+  async messages(chatId: string) {
+    return (await this.timeline(chatId)).filter((item): item is ChatMessage => item.type === 'message');
+  }
+
+  async texts(chatId: string) {
+    return (await this.messages(chatId)).map(({ content }) => content.text);
+  }
+
+  private platform(life: { alive: boolean }): Platform {
+    const real = createHeadlessPlatform(this.disk);
+    const reachable = () => life.alive && this.online;
+    const guarded =
+      <Args extends unknown[]>(write: (...args: Args) => Promise<void>) =>
+      async (...args: Args) => {
+        if (life.alive) this.faults.write?.();
+        if (!life.alive) throw new Error('The device is dead');
+        await write(...args);
+      };
+    const relay = (text: string, direction: 'outgoing' | 'incoming', pass: (text: string) => void) => {
+      if (!reachable()) return;
+      this.traffic.push(text);
+      const fault = this.faults[direction];
+      for (const each of fault ? fault(JSON.parse(text)).map((frame) => JSON.stringify(frame)) : [text]) pass(each);
+    };
+
+    return {
+      ...real,
+      retryDelayMs: 5,
+      now: () => this.world.now() + this.clockErrorMs,
+      elapsed: () => performance.now() + this.world.skewMs,
+      reportError: (error) => void (life.alive && this.world.unexpected.push(error)),
+      secrets: { ...real.secrets, set: guarded(real.secrets.set), remove: guarded(real.secrets.remove) },
+      openStore: (name) => {
+        const store = real.openStore(name);
+        return { ...store, setMany: guarded(store.setMany), removeMany: guarded(store.removeMany) };
+      },
+      fetch: async (url, init) => {
+        const pass = async () => {
+          if (!reachable()) throw new TypeError('offline');
+          const response = await fetch(url, init);
+          this.traffic.push(url, typeof init.body === 'string' ? init.body : '', await response.clone().text());
+          return response;
+        };
+        return this.faults.http ? this.faults.http(new URL(url).pathname, init, pass) : pass();
+      },
+      openSocket: (url, listener) => {
+        if (!reachable()) {
+          setImmediate(listener.onClose);
+          return { send() {}, close() {} };
+        }
+        const socket = real.openSocket(url, {
+          ...listener,
+          onMessage: (text) => relay(text, 'incoming', listener.onMessage),
+          onClose: () => {
+            this.sockets.delete(socket);
+            listener.onClose();
+          },
+        });
+        this.sockets.add(socket);
+        return { ...socket, send: (text) => relay(text, 'outgoing', socket.send) };
+      },
+      watchNetwork: (watcher) => {
+        this.watchers.add(watcher);
+        return () => void this.watchers.delete(watcher);
+      },
+    };
+  }
+}

@@ -1,0 +1,125 @@
+import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { RATES } from '@eme/protocol/core/rates';
+import { startServer, type RunningServer } from '@eme/server/server';
+import { Device, unwrap } from './device';
+import { until } from './until';
+
+const NO_RATE_LIMITS = Object.fromEntries(
+  Object.keys(RATES).map((name) => [`RATE_${name.toUpperCase()}`, '1000000/1']),
+);
+
+/** The real server on loopback with a database of its own, and the devices that use it. */
+export class World {
+  server!: RunningServer;
+  /** How far the tests have moved time, for the server and every device alike. */
+  skewMs = 0;
+  readonly dataDir = mkdtempSync(join(tmpdir(), 'eme-test-'));
+  readonly serverLog: string[] = [];
+  /** Faults that a client reported. Any left here fail the test. */
+  readonly unexpected: unknown[] = [];
+  readonly devices: Device[] = [];
+
+  private constructor(
+    private readonly environment: Record<string, string>,
+    private readonly webRoot?: string,
+  ) {}
+
+  static async create(environment: Record<string, string> = {}, webRoot?: string) {
+    const world = new World(environment, webRoot);
+    await world.startServer();
+    return world;
+  }
+
+  get url() {
+    return this.server.url;
+  }
+  get db() {
+    return this.server.context.db;
+  }
+
+  now = () => Date.now() + this.skewMs;
+
+  advance(ms: number) {
+    this.skewMs += ms;
+  }
+
+  /** After a stop it comes back on the same port. */
+  async startServer() {
+    const PORT = this.server ? new URL(this.url).port : '0';
+    this.server = await startServer({
+      environment: { ...NO_RATE_LIMITS, LOG_LEVEL: 'info', ...this.environment, DATA_DIR: this.dataDir, PORT },
+      webRoot: this.webRoot,
+      now: this.now,
+      logTo: { write: (line) => void this.serverLog.push(line) },
+    });
+  }
+
+  async restartServer() {
+    await this.server.stop();
+    await this.startServer();
+  }
+
+  runJobs() {
+    return this.server.registries.jobs.runAll();
+  }
+
+  /** A device that nobody has signed in on yet. */
+  async device(handle: string) {
+    const device = new Device(this, handle);
+    this.devices.push(device);
+    await device.start();
+    return device;
+  }
+
+  /** A new account on its first device. The handle is the first name in lower case, unless given. */
+  async signUp(displayName: string, handle = displayName.split(' ')[0].toLowerCase()) {
+    const device = await this.device(handle);
+    unwrap(await device.client.signUp(this.url, { ...device.credentials, handle, displayName }));
+    await device.synced();
+    return device;
+  }
+
+  async anotherDevice(of: { handle: string }) {
+    const device = await this.device(of.handle);
+    await device.signIn();
+    return device;
+  }
+
+  /** Makes two people contacts with an empty chat, and gives its id. */
+  async befriend(a: Device, b: Device) {
+    await a.session.relations.setStance(b.id, 'open');
+    await b.session.relations.setStance(a.id, 'open');
+    await until(() => a.session.relations.friendIds.getState().has(b.id));
+    await b.startChat([a]);
+    return a.startChat([b]);
+  }
+
+  /** One HTTP request, with no client in between. */
+  async request(method: string, path: string, { token, body }: { token?: string; body?: unknown } = {}) {
+    const response = await fetch(this.url + path, {
+      method,
+      headers: {
+        ...(token && { authorization: `Bearer ${token}` }),
+        ...(body !== undefined && { 'content-type': 'application/json' }),
+      },
+      body: body === undefined ? undefined : typeof body === 'string' ? body : JSON.stringify(body),
+    });
+    return { status: response.status, headers: response.headers, body: await response.json() };
+  }
+
+  /** The bytes of everything that the server has written. */
+  dataFiles() {
+    return readdirSync(this.dataDir, { recursive: true, withFileTypes: true })
+      .filter((entry) => entry.isFile())
+      .map((entry) => readFileSync(join(entry.parentPath, entry.name)));
+  }
+
+  async close() {
+    await Promise.all(this.devices.map((device) => device.kill()));
+    await this.server.stop();
+    rmSync(this.dataDir, { recursive: true, force: true });
+    if (this.unexpected.length > 0) throw this.unexpected[0];
+  }
+}
