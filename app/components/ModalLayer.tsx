@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import { Modal, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { StyleSheet } from 'react-native-unistyles';
+
+interface Props {
+  label: string;
+  /** Escape, Android's back button, and a tap outside. */
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** A scrim over the app that keeps the keyboard's and a screen reader's focus. It is open while it is mounted. */
+export function ModalLayer({ label, onClose, children }: Props) {
+  return (
+    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={label} onRequestClose={onClose}>
+      <GestureHandlerRootView>
+        <View aria-hidden style={styles.scrim} onStartShouldSetResponder={() => true} onResponderRelease={onClose} />
+        <View pointerEvents="box-none" style={styles.column}>
+          {children}
+        </View>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  scrim: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, backgroundColor: theme.colors.scrim },
+  column: { flex: 1, width: '100%', maxWidth: theme.size.column, alignSelf: 'center', overflow: 'hidden' },
+}));

@@ -1,0 +1,79 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { useCommonTexts } from '@/core/i18n/common-texts';
+import { IconButton } from './IconButton';
+import { ModalLayer } from './ModalLayer';
+import { BottomInset } from './Screen';
+import { Txt } from './Txt';
+
+const MAX_HEIGHT = 0.85;
+
+/** Slides up, as high as its content needs. It is open while it is mounted. */
+export function Sheet({ title, onClose, children }: { title: string; onClose: () => void; children: ReactNode }) {
+  const t = useCommonTexts();
+  const { height } = useWindowDimensions();
+  return (
+    <ModalLayer label={title} onClose={onClose}>
+      <BottomSheet
+        enablePanDownToClose
+        enableOverDrag={false}
+        overDragResistanceFactor={0}
+        onClose={onClose}
+        maxDynamicContentSize={height * MAX_HEIGHT}
+        animationConfigs={{ duration: 300 }}
+        // The library's own parts call themselves sliders.
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        backgroundComponent={Surface}
+        handleComponent={Grip}
+      >
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <View style={styles.top}>
+            <Txt role="heading" aria-level={2} size="title" weight="semibold" style={styles.title}>
+              {title}
+            </Txt>
+            <IconButton icon={X} label={t('close')} color="quiet" onPress={onClose} />
+          </View>
+          <View style={styles.content}>{children}</View>
+          <BottomInset />
+        </BottomSheetScrollView>
+      </BottomSheet>
+    </ModalLayer>
+  );
+}
+
+function Surface() {
+  return <View style={styles.surface} />;
+}
+
+function Grip() {
+  return <View style={styles.grip} />;
+}
+
+const styles = StyleSheet.create((theme) => ({
+  surface: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    left: 0,
+    borderTopLeftRadius: theme.radius.sheet,
+    borderTopRightRadius: theme.radius.sheet,
+    backgroundColor: theme.colors.card,
+  },
+  grip: {
+    alignSelf: 'center',
+    width: 36,
+    height: 4,
+    marginVertical: theme.space.sm,
+    borderRadius: theme.radius.pill,
+    backgroundColor: theme.colors.line,
+  },
+  top: { flexDirection: 'row', alignItems: 'center', paddingLeft: theme.space.lg, paddingRight: theme.space.xs },
+  title: { flex: 1 },
+  content: { paddingBottom: theme.space.lg },
+}));

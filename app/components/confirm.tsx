@@ -1,0 +1,66 @@
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { create } from 'zustand';
+import { useCommonTexts } from '@/core/i18n/common-texts';
+import { Button } from './Button';
+import { ModalLayer } from './ModalLayer';
+import { Txt } from './Txt';
+
+interface Question {
+  title: string;
+  message: string;
+  /** The label of the button that says yes. */
+  action: string;
+  danger?: boolean;
+}
+
+const useOpenQuestion = create<(Question & { answer: (yes: boolean) => void }) | null>(() => null);
+
+/** Asks in a centred card. Close any sheet or menu first: iOS shows one such layer at a time. */
+export function askToConfirm(question: Question): Promise<boolean> {
+  useOpenQuestion.getState()?.answer(false);
+  return new Promise((resolve) => {
+    const answer = (yes: boolean) => {
+      useOpenQuestion.setState(null, true);
+      resolve(yes);
+    };
+    useOpenQuestion.setState({ ...question, answer }, true);
+  });
+}
+
+export function ConfirmationHost() {
+  const t = useCommonTexts();
+  const question = useOpenQuestion();
+  if (!question) return null;
+  const { title, message, action, danger, answer } = question;
+  return (
+    <ModalLayer label={title} onClose={() => answer(false)}>
+      <View style={styles.card}>
+        <Txt role="heading" aria-level={2} size="title" weight="semibold" centered>
+          {title}
+        </Txt>
+        <Txt color="quiet" centered>
+          {message}
+        </Txt>
+        <View style={styles.buttons}>
+          <Button grow look="neutral" label={t('cancel')} onPress={() => answer(false)} />
+          <Button grow look={danger ? 'red' : 'gold'} label={action} onPress={() => answer(true)} />
+        </View>
+      </View>
+    </ModalLayer>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  card: {
+    width: 300,
+    margin: 'auto',
+    gap: theme.space.md,
+    padding: theme.space.xl,
+    borderRadius: theme.radius.lg,
+    borderWidth: 1,
+    borderColor: theme.colors.gold,
+    backgroundColor: theme.colors.card,
+  },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: theme.space.md, marginTop: theme.space.sm },
+}));

@@ -1,0 +1,101 @@
+import type { Result } from '@eme/client/core/result';
+import type { ErrorCode, Problem } from '@eme/protocol/core/errors';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfigParams } from 'react-native-toast-message';
+import { StyleSheet } from 'react-native-unistyles';
+import { useCommonTexts } from '@/core/i18n/common-texts';
+import { useErrorTexts } from '@/core/i18n/error-texts';
+import { Touchable } from './Touchable';
+import { Txt } from './Txt';
+
+interface ToastContent {
+  text: string;
+  title?: string;
+  avatar?: ReactNode;
+  isError?: boolean;
+  /** Names what a tap does. */
+  actionLabel?: string;
+  onPress?: () => unknown;
+}
+
+const SHOWN_MS = 5000;
+/** Failures that the same request may well get past. */
+const PASSING_CODES: ErrorCode[] = ['unreachable', 'timeout', 'internal', 'revision_conflict', 'device_failed'];
+
+export const showToast = (content: ToastContent) =>
+  Toast.show({ type: 'card', props: content, visibilityTime: SHOWN_MS });
+
+export function showProblem({ code }: Problem, retry?: () => unknown) {
+  const onPress = PASSING_CODES.includes(code) ? retry : undefined;
+  showToast({
+    text: useErrorTexts.now(code),
+    isError: true,
+    onPress,
+    actionLabel: onPress && useCommonTexts.now('retry'),
+  });
+}
+
+/** Runs an action. A failure becomes a toast, whose Retry runs it again. */
+export async function runAction<Value>(action: () => Promise<Result<Value>>, onDone?: (value: Value) => void) {
+  const result = await action();
+  if (result.ok) onDone?.(result.value);
+  else showProblem(result.problem, () => runAction(action, onDone));
+}
+
+function ToastCard({ props, isVisible, hide }: ToastConfigParams<ToastContent>) {
+  if (!isVisible) return null;
+  const { text, title, avatar, isError = false, actionLabel, onPress } = props;
+  const press = () => {
+    hide();
+    onPress?.();
+  };
+  return (
+    <View role="alert" style={styles.frame}>
+      <Touchable onPress={press} style={styles.card(isError)}>
+        {avatar}
+        <View style={styles.texts}>
+          {title !== undefined && (
+            <Txt weight="semibold" numberOfLines={1}>
+              {title}
+            </Txt>
+          )}
+          <Txt size={title ? 'small' : 'body'} numberOfLines={3}>
+            {text}
+          </Txt>
+        </View>
+        {actionLabel !== undefined && (
+          <Txt weight="semibold" color="goldText">
+            {actionLabel}
+          </Txt>
+        )}
+      </Touchable>
+    </View>
+  );
+}
+
+const TOAST_TYPES = { card: (params: ToastConfigParams<ToastContent>) => <ToastCard {...params} /> };
+
+export function ToastHost() {
+  // Under the header, so that a toast never covers Back.
+  return <Toast config={TOAST_TYPES} type="card" topOffset={useSafeAreaInsets().top + 60} />;
+}
+
+const styles = StyleSheet.create((theme) => ({
+  frame: { width: '100%', maxWidth: theme.size.form + 2 * theme.space.lg, paddingHorizontal: theme.space.lg },
+  card: (isError: boolean) => ({
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: theme.space.md,
+    paddingVertical: theme.space.md,
+    paddingHorizontal: theme.space.lg,
+    borderRadius: theme.radius.md,
+    borderWidth: 1.5,
+    borderColor: isError ? theme.colors.error : theme.colors.gold,
+    backgroundColor: theme.colors.card,
+    boxShadow: theme.shadow,
+  }),
+  texts: { flex: 1 },
+}));

@@ -1,0 +1,33 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { createContext, use, type ComponentType } from 'react';
+import type { RouteName } from './navigation/routes';
+
+type Screens = Partial<Record<RouteName, ComponentType>>;
+
+export interface HomeTab {
+  icon: LucideIcon;
+  useLabel: () => string;
+  useBadge: () => number;
+  /** Draws its own `TopBar`. */
+  Content: ComponentType;
+}
+
+/** What a feature adds to the app. Parts of the same kind appear in the order of `features/index.ts`. */
+export interface AppFeature {
+  screens?: Screens;
+  signedOutScreens?: Screens;
+  tab?: HomeTab;
+  /** A ruled group in the menu. */
+  MenuGroup?: ComponentType<{ close: () => void }>;
+  /** Cards on the Profile and Settings screens. */
+  ProfileSection?: ComponentType;
+  SettingsSection?: ComponentType;
+  /** Mounted above every screen for as long as someone is signed in. */
+  Overlay?: ComponentType;
+}
+
+export const FeaturesContext = createContext<AppFeature[]>([]);
+
+export function useFeatureParts<Part extends keyof AppFeature>(part: Part) {
+  return use(FeaturesContext).flatMap((feature) => feature[part] ?? []) as NonNullable<AppFeature[Part]>[];
+}

@@ -1,0 +1,65 @@
+import type { Session } from '@eme/client/session';
+import AppWindow from 'lucide-react-native/icons/app-window';
+import ShieldAlert from 'lucide-react-native/icons/shield-alert';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useEffect, type ComponentType } from 'react';
+import { useStore } from 'zustand';
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { client, launch, obstacle } from '../client';
+import { useFeatureParts } from '../feature';
+import { useCommonTexts } from '../i18n/common-texts';
+import { useErrorTexts } from '../i18n/error-texts';
+import { ScreenStack } from '../navigation/ScreenStack';
+import { host } from '../platform/host';
+import { SessionContext } from '../session';
+import { HomeScreen } from './HomeScreen';
+
+const merged = (parts: object[]) => Object.assign({}, ...parts) as Record<string, ComponentType>;
+
+function SignedIn({ session }: { session: Session }) {
+  const screens = merged([{ Home: HomeScreen }, ...useFeatureParts('screens')]);
+  const overlays = useFeatureParts('Overlay');
+  useEffect(() => host.onSignedIn(), []);
+  return (
+    <SessionContext value={session}>
+      <ScreenStack screens={screens} />
+      {overlays.map((Overlay, index) => (
+        <Overlay key={index} />
+      ))}
+    </SessionContext>
+  );
+}
+
+/** Chooses between the signed-in app, the sign-in screens, and the reasons that neither can be shown. */
+export function Root() {
+  const t = useCommonTexts();
+  const errorText = useErrorTexts();
+  const blockedBy = useStore(obstacle);
+  const state = useStore(client.state);
+  const signedOutScreens = merged(useFeatureParts('signedOutScreens'));
+
+  if (blockedBy === 'insecure')
+    return <EmptyState icon={ShieldAlert} title={t('insecureTitle')} hint={t('insecureHint')} />;
+  if (blockedBy === 'other-tab') {
+    return (
+      <EmptyState icon={AppWindow} title={t('otherTabTitle')} hint={t('otherTabHint')}>
+        <Button label={t('useHere')} onPress={() => launch({ takeOver: true })} />
+      </EmptyState>
+    );
+  }
+  switch (state.status) {
+    case 'starting':
+      return null;
+    case 'broken':
+      return (
+        <EmptyState icon={TriangleAlert} title={t('brokenTitle')} hint={errorText(state.problem.code)}>
+          <Button label={t('retry')} onPress={() => client.start()} />
+        </EmptyState>
+      );
+    case 'signed-out':
+      return <ScreenStack screens={signedOutScreens} />;
+    case 'signed-in':
+      return <SignedIn session={state.session} />;
+  }
+}

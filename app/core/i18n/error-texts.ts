@@ -1,0 +1,77 @@
+import type { ErrorCode } from '@eme/protocol/core/errors';
+import { defineTexts } from './define-texts';
+
+export const useErrorTexts = defineTexts<Record<ErrorCode, string>>('errors', {
+  en: {
+    // Any request
+    invalid: 'That could not be used. Check it and try again.',
+    unauthorized: 'Please sign in again.',
+    forbidden: 'You cannot do that here.',
+    not_found: 'That no longer exists.',
+    too_large: 'That is too large.',
+    rate_limited: 'That was too many in a short time. Wait a little.',
+    internal: 'Something went wrong on the server.',
+    unreachable: 'The server cannot be reached.',
+    timeout: 'The server did not answer in time.',
+    device_failed: 'This device could not finish that. Its storage may be full.',
+    store_too_new: 'The data on this device is from a newer version. Update the app.',
+
+    // Account
+    wrong_credentials: 'Wrong email or password.',
+    email_taken: 'That email already has an account.',
+    handle_taken: 'That handle is taken.',
+    bad_signature: 'The server did not accept this device’s keys.',
+    device_required: 'Please sign in again.',
+    device_retired: 'This device was removed from the account.',
+    too_many_devices: 'Your account has as many devices as it can have.',
+
+    // Sealed state
+    revision_conflict: 'Another of your devices changed this at the same time.',
+    device_unapproved: 'Approve this device from another of your devices first.',
+
+    // People
+    too_many_friends: 'Your friends list is full.',
+
+    // Chat
+    roster_changed: 'The members’ devices keep changing.',
+    request_limit: 'This will be sent when your request is accepted.',
+    group_full: 'A group can have at most 256 members.',
+    no_reader: 'This will be sent when they have a device that can read it.',
+  },
+  nb: {
+    // Any request
+    invalid: 'Det kunne ikke brukes. Se over og prøv igjen.',
+    unauthorized: 'Logg inn på nytt.',
+    forbidden: 'Du kan ikke gjøre det her.',
+    not_found: 'Det finnes ikke lenger.',
+    too_large: 'Det er for stort.',
+    rate_limited: 'Det ble for mange på kort tid. Vent litt.',
+    internal: 'Noe gikk galt på serveren.',
+    unreachable: 'Får ikke kontakt med serveren.',
+    timeout: 'Serveren svarte ikke i tide.',
+    device_failed: 'Enheten klarte ikke å fullføre. Lagringen kan være full.',
+    store_too_new: 'Dataene på enheten er fra en nyere versjon. Oppdater appen.',
+
+    // Account
+    wrong_credentials: 'Feil e-post eller passord.',
+    email_taken: 'Den e-postadressen har allerede en konto.',
+    handle_taken: 'Det brukernavnet er opptatt.',
+    bad_signature: 'Serveren godtok ikke nøklene til denne enheten.',
+    device_required: 'Logg inn på nytt.',
+    device_retired: 'Denne enheten er fjernet fra kontoen.',
+    too_many_devices: 'Kontoen din har så mange enheter som den kan ha.',
+
+    // Sealed state
+    revision_conflict: 'En annen av enhetene dine endret dette samtidig.',
+    device_unapproved: 'Godkjenn denne enheten fra en annen av enhetene dine først.',
+
+    // People
+    too_many_friends: 'Vennelisten din er full.',
+
+    // Chat
+    roster_changed: 'Medlemmenes enheter endrer seg hele tiden.',
+    request_limit: 'Dette sendes når forespørselen din er godtatt.',
+    group_full: 'En gruppe kan ha høyst 256 medlemmer.',
+    no_reader: 'Dette sendes når de har en enhet som kan lese det.',
+  },
+});

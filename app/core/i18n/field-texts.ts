@@ -1,0 +1,37 @@
+import { MIN_PASSWORD_LENGTH } from '@eme/protocol/features/account/fields';
+import { defineTexts } from './define-texts';
+
+/** Keyed by the reasons that the protocol's schemas give. */
+const en = {
+  required: 'Fill this in.',
+  invalid: 'Check this.',
+  too_long: 'This is too long.',
+  email_format: 'Write an address like name@example.org.',
+  email_taken: 'That email already has an account.',
+  handle_format: 'Use two or more of a–z and 0–9, with single dots, dashes or underscores between.',
+  handle_reserved: 'That handle is reserved.',
+  handle_taken: 'That handle is taken.',
+  password_short: `Use at least ${MIN_PASSWORD_LENGTH} characters.`,
+  server_format: 'Write an address like https://chat.example.org.',
+};
+
+const useFieldTexts = defineTexts('fields', {
+  en,
+  nb: {
+    required: 'Fyll ut dette.',
+    invalid: 'Se over dette.',
+    too_long: 'Dette er for langt.',
+    email_format: 'Skriv en adresse som navn@example.org.',
+    email_taken: 'Den e-postadressen har allerede en konto.',
+    handle_format: 'Bruk to eller flere av a–z og 0–9, med enkle punktum, bindestreker eller understreker imellom.',
+    handle_reserved: 'Det brukernavnet er reservert.',
+    handle_taken: 'Det brukernavnet er opptatt.',
+    password_short: `Bruk minst ${MIN_PASSWORD_LENGTH} tegn.`,
+    server_format: 'Skriv en adresse som https://chat.example.org.',
+  },
+});
+
+export function useReasonText(reason: string | undefined) {
+  const t = useFieldTexts();
+  return reason === undefined ? undefined : t(reason in en ? (reason as keyof typeof en) : 'invalid');
+}

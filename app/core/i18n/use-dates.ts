@@ -1,0 +1,38 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { format } from 'date-fns/format';
+import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
+import { isSameYear } from 'date-fns/isSameYear';
+import { enGB } from 'date-fns/locale/en-GB';
+import { nb } from 'date-fns/locale/nb';
+import { getCalendars } from 'expo-localization';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useCommonTexts } from './common-texts';
+
+const prefers12Hours = getCalendars()[0].uses24hourClock === false;
+
+export function useDates() {
+  const t = useCommonTexts();
+  const { language } = useTranslation().i18n;
+  return useMemo(() => {
+    const options = { locale: language === 'nb' ? nb : enGB };
+    const daysAgo = (at: number) => differenceInCalendarDays(Date.now(), at);
+    const time = (at: number) => format(at, prefers12Hours && language === 'en' ? 'h:mm a' : 'HH:mm', options);
+    const dayAndMonth = language === 'nb' ? 'd. MMM' : 'd MMM';
+    const date = (at: number) => format(at, isSameYear(at, Date.now()) ? dayAndMonth : 'PP', options);
+
+    function day(at: number, weekday = 'EEEE') {
+      const days = daysAgo(at);
+      if (days <= 1) return t(days === 1 ? 'yesterday' : 'today');
+      return days < 7 ? format(at, weekday, options) : date(at);
+    }
+
+    return {
+      time,
+      day,
+      /** For a list's row: the time today, and the day before that. */
+      brief: (at: number) => (daysAgo(at) <= 0 ? time(at) : day(at, 'EEE')),
+      distance: (at: number, now: number) => formatDistanceStrict(at, now, { ...options, addSuffix: true }),
+    };
+  }, [t, language]);
+}

@@ -1,0 +1,14 @@
+import { Platform } from 'react-native';
+import { subtle } from 'react-native-quick-crypto';
+import type { Host } from './host-types';
+
+export const host: Host = {
+  deviceName: Platform.OS === 'android' ? 'Android' : Platform.OS === 'ios' && Platform.isPad ? 'iPad' : 'iPhone',
+  // quick-crypto declares its own copies of WebCrypto's types.
+  subtle: subtle as unknown as SubtleCrypto,
+  isSecure: true,
+  fixedServerUrl: undefined,
+  claimStore: () => Promise.resolve(true),
+  onSignedIn: () => undefined,
+  setLanguage: () => undefined,
+};

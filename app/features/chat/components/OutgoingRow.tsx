@@ -1,0 +1,51 @@
+import type { OutgoingMessage } from '@eme/client/features/chat/outbound';
+import { memo } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { Button } from '@/components/Button';
+import { runAction } from '@/components/toasts';
+import { Txt } from '@/components/Txt';
+import { useCommonTexts } from '@/core/i18n/common-texts';
+import { useErrorTexts } from '@/core/i18n/error-texts';
+import { useSession } from '@/core/session';
+import { useChatTexts } from '../texts';
+import { Bubble } from './Bubble';
+
+interface Props {
+  outgoing: OutgoingMessage;
+  isBehindFailed: boolean;
+}
+
+export const OutgoingRow = memo(function OutgoingRow({ outgoing, isBehindFailed }: Props) {
+  const t = useChatTexts();
+  const common = useCommonTexts();
+  const errorText = useErrorTexts();
+  const { outbound } = useSession().chat;
+  const { id, payload, queuedAt, state, reason } = outgoing;
+  const hasFailed = state === 'failed';
+  const why = isBehindFailed ? t('behindFailed') : state !== 'sending' && reason && errorText(reason);
+  return (
+    <View style={styles.row}>
+      <Bubble text={payload.text} at={queuedAt} status={isBehindFailed ? 'waiting' : state} />
+      {why && (
+        <Txt size="caption" color={hasFailed ? 'error' : 'quiet'} style={styles.reason}>
+          {hasFailed ? `${t('failed')}. ${why}` : why}
+        </Txt>
+      )}
+      {state !== 'sending' && (
+        <View style={styles.actions}>
+          {hasFailed && (
+            <Button look="text" label={common('retry')} onPress={() => runAction(() => outbound.retry(id))} />
+          )}
+          <Button look="text" label={common('remove')} onPress={() => runAction(() => outbound.remove(id))} />
+        </View>
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create((theme) => ({
+  row: { paddingHorizontal: theme.space.lg, paddingTop: theme.space.xs },
+  reason: { textAlign: 'right', paddingTop: theme.space.xs },
+  actions: { flexDirection: 'row', justifyContent: 'flex-end' },
+}));

@@ -1,0 +1,38 @@
+import { peerIdOf, type Chat } from '@eme/client/features/chat/model';
+import Check from 'lucide-react-native/icons/check';
+import X from 'lucide-react-native/icons/x';
+import { IconButton } from '@/components/IconButton';
+import { ListRow } from '@/components/ListRow';
+import { useSession } from '@/core/session';
+import { usePerson } from '@/features/people/hooks/use-person';
+import { useChat, useChatTitle } from '../hooks/use-chats';
+import { useRequestAnswers } from '../hooks/use-request-answers';
+import { useChatTexts } from '../texts';
+import { ChatAvatar } from './ChatAvatar';
+
+function LoadedRow({ chat }: { chat: Chat }) {
+  const t = useChatTexts();
+  const title = useChatTitle(chat);
+  const asker = usePerson(peerIdOf(chat, useSession().core.userId) ?? chat.requestedBy ?? undefined);
+  const { accept, decline } = useRequestAnswers(chat.id, title);
+  // Anyone can take any name, so the handle says who is really asking.
+  const handle = asker && `@${asker.handle}`;
+  return (
+    <ListRow
+      avatar={<ChatAvatar chat={chat} />}
+      title={title}
+      subtitle={handle && (chat.type === 'group' ? t('invitedBy', { name: handle }) : handle)}
+      trailing={
+        <>
+          <IconButton icon={Check} label={t('accept')} color="onGold" fill="gold" onPress={accept} />
+          <IconButton icon={X} label={t('decline')} color="text" fill="neutral" onPress={decline} />
+        </>
+      }
+    />
+  );
+}
+
+export function RequestRow({ chatId }: { chatId: string }) {
+  const chat = useChat(chatId);
+  return chat && <LoadedRow chat={chat} />;
+}

@@ -1,0 +1,20 @@
+import type { TimelineItem } from '@eme/client/features/chat/model';
+import { StyleSheet } from 'react-native-unistyles';
+import { Txt } from '@/components/Txt';
+import { useItemText } from '../hooks/use-item-text';
+
+export function SystemLine({ text }: { text: string }) {
+  return (
+    <Txt size="caption" color="quiet" centered style={styles.line}>
+      {text}
+    </Txt>
+  );
+}
+
+export function NoticeLine({ item }: { item: TimelineItem }) {
+  return <SystemLine text={useItemText(item)} />;
+}
+
+const styles = StyleSheet.create((theme) => ({
+  line: { paddingHorizontal: theme.space.huge, paddingTop: theme.space.lg, paddingBottom: theme.space.xs },
+}));

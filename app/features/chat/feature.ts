@@ -1,0 +1,26 @@
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import type { AppFeature } from '@/core/feature';
+import { useUnreadChatCount } from './hooks/use-chats';
+import { ChatsScreen } from './screens/ChatsScreen';
+import { ChatScreen } from './screens/ChatScreen';
+import { NewChatScreen } from './screens/NewChatScreen';
+import { RequestsScreen } from './screens/RequestsScreen';
+import { useChatTexts } from './texts';
+
+declare module '@/core/navigation/routes' {
+  interface Routes {
+    Conversation: { chatId: string };
+    NewChat: undefined;
+    Requests: undefined;
+  }
+}
+
+export const chatFeature: AppFeature = {
+  tab: {
+    icon: MessageCircle,
+    useLabel: () => useChatTexts()('chats'),
+    useBadge: useUnreadChatCount,
+    Content: ChatsScreen,
+  },
+  screens: { Conversation: ChatScreen, NewChat: NewChatScreen, Requests: RequestsScreen },
+};

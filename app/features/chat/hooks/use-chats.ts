@@ -1,0 +1,48 @@
+import { otherMemberIds, type Chat } from '@eme/client/features/chat/model';
+import type { ConversationState } from '@eme/protocol/features/chat/conversations';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+import { isolate } from '@/core/i18n/define-texts';
+import { useSession, useTableRow } from '@/core/session';
+import { usePeopleTexts } from '@/features/people/texts';
+
+/** More would not fit on a row. */
+const NAMES_IN_TITLE = 5;
+
+export const useChat = (chatId: string) => useTableRow(useSession().chat.chats.table, chatId);
+
+const listed = (chats: ReadonlyMap<string, Chat>, state: ConversationState) =>
+  [...chats.values()].filter((chat) => chat.state === state && chat.lastActivityAt !== null);
+
+/** Most recently active first. It changes only when the order does, so that a new message redraws one row. */
+export function useChatIds(state: ConversationState) {
+  return useStore(
+    useSession().chat.chats.table.rows,
+    useShallow((chats) =>
+      listed(chats, state)
+        .sort((a, b) => (b.lastActivityAt ?? 0) - (a.lastActivityAt ?? 0))
+        .map(({ id }) => id),
+    ),
+  );
+}
+
+export const useRequestCount = () =>
+  useStore(useSession().chat.chats.table.rows, (chats) => listed(chats, 'request').length);
+
+export const useUnreadChatCount = () =>
+  useStore(
+    useSession().chat.chats.table.rows,
+    (chats) => listed(chats, 'active').filter(({ unread }) => unread > 0).length,
+  );
+
+/** A group's title, or the other people's names. */
+export function useChatTitle(chat: Chat) {
+  const { core, people } = useSession();
+  const t = usePeopleTexts();
+  return useStore(people.profiles.rows, (profiles) => {
+    const names = otherMemberIds(chat, core.userId)
+      .slice(0, NAMES_IN_TITLE)
+      .map((id) => profiles.get(id)?.displayName ?? t('someone'));
+    return chat.title ?? (names.length === 1 ? names : names.map(isolate)).join(', ');
+  });
+}

@@ -1,0 +1,49 @@
+// Stand-ins for native code, which cannot run here. Everything above them is the real phone build.
+
+jest.mock('react-native-quick-crypto', () => ({ subtle: require('node:crypto').webcrypto.subtle }));
+jest.mock('expo-crypto', () => ({ getRandomValues: (bytes) => require('node:crypto').randomFillSync(bytes) }));
+jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
+jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
+jest.mock('@react-native-community/netinfo', () => require('@react-native-community/netinfo/jest/netinfo-mock'));
+
+jest.mock('expo-localization', () => ({
+  getLocales: () => [{ languageCode: 'en' }],
+  getCalendars: () => [{ uses24hourClock: true }],
+}));
+
+jest.mock('expo-secure-store', () => {
+  const items = new Map();
+  return {
+    AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'this-device-only',
+    getItemAsync: async (name) => items.get(name) ?? null,
+    setItemAsync: jest.fn(async (name, value) => void items.set(name, value)),
+    deleteItemAsync: async (name) => void items.delete(name),
+  };
+});
+
+jest.mock('@react-native-async-storage/async-storage', () => {
+  const stores = new Map();
+  return {
+    createAsyncStorage(name) {
+      const items = stores.get(name) ?? stores.set(name, new Map()).get(name);
+      return {
+        getItem: async (key) => items.get(key) ?? null,
+        setItem: async (key, value) => void items.set(key, value),
+        getMany: async (keys) => Object.fromEntries(keys.map((key) => [key, items.get(key) ?? null])),
+        setMany: async (entries) => Object.entries(entries).forEach(([key, value]) => items.set(key, value)),
+        removeMany: async (keys) => keys.forEach((key) => items.delete(key)),
+        clear: async () => items.clear(),
+      };
+    },
+  };
+});
+
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const box = (height) => () => ({ x: 0, y: 0, width: 390, height });
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: box(844),
+    measureFirstChildLayout: box(844),
+    measureItemLayout: box(60),
+  };
+});

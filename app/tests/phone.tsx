@@ -1,0 +1,68 @@
+import '@/core/theme/register';
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { Client } from '@eme/client/client';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { App } from '@/App';
+import { client } from '@/core/client';
+import { platform } from '@/core/platform/platform';
+import { createHeadlessPlatform } from '../../headless/platform';
+
+const PASSWORD = 'correct horse battery';
+export const PATIENTLY = { timeout: 30_000 };
+
+/** The whole phone app against the real server, which runs in a process of its own. */
+export function usePhoneAndServer() {
+  const dataDir = mkdtempSync(join(tmpdir(), 'eme-phone-'));
+  const friends = [];
+  let server;
+  let url;
+
+  beforeAll(async () => {
+    const { fetch, openSocket } = createHeadlessPlatform();
+    Object.assign(platform, { fetch, openSocket });
+    server = spawn(process.execPath, ['--import', 'tsx', 'scripts/dev-server.ts'], {
+      cwd: join(__dirname, '../..'),
+      env: { ...process.env, PORT: '0', SMTP_PORT: '0', DATA_DIR: dataDir },
+      stdio: ['ignore', 'pipe', 'inherit'],
+    });
+    url = /http:\S+/.exec(await once(server.stdout, 'data'))[0];
+  });
+
+  afterAll(async () => {
+    await Promise.all([client, ...friends].map((each) => each.stop()));
+    server.kill();
+    await once(server, 'exit');
+    rmSync(dataDir, { recursive: true });
+  });
+
+  const press = async (name) => fireEvent.press((await screen.findAllByRole('button', { name }, PATIENTLY))[0]);
+  const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label, {}, PATIENTLY), text);
+
+  return {
+    press,
+    type,
+    /** Starts the app and creates an account through its screens. */
+    async signUp(displayName, handle) {
+      render(<App />);
+      await press('Create account');
+      await type('Display name', displayName);
+      await type('Server address', ` ${url.toUpperCase()}/ `);
+      await type('Handle', handle);
+      await type('Email', `${handle}@example.org`);
+      await type('Password', PASSWORD);
+      await press('Create account');
+      await screen.findByText('No chats yet', {}, PATIENTLY);
+    },
+    /** Someone else's signed-in session. */
+    async otherPerson(displayName, handle) {
+      const other = new Client(createHeadlessPlatform());
+      friends.push(other);
+      await act(() => other.signUp(url, { displayName, handle, email: `${handle}@example.org`, password: PASSWORD }));
+      return other.session;
+    },
+  };
+}

@@ -1,0 +1,12 @@
+import { defineConfig } from '@playwright/test';
+import { chromiumOptions } from './scripts/chromium';
+
+export default defineConfig({
+  testDir: 'tests/browser',
+  fullyParallel: true,
+  // The limits only end tests that have failed; timings belong in the benchmarks.
+  timeout: 180_000,
+  expect: { timeout: 30_000 },
+  reporter: 'list',
+  use: { launchOptions: chromiumOptions(), actionTimeout: 30_000 },
+});

@@ -1,0 +1,3 @@
+import { serveUntilStopped } from '@eme/server/serve';
+
+await serveUntilStopped({ environment: process.env });

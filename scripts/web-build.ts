@@ -1,0 +1,55 @@
+import { createHash } from 'node:crypto';
+import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { join, relative, sep } from 'node:path';
+import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
+import { buildSync } from 'esbuild';
+import { APP_DIR, EXPO_ENVIRONMENT, ROOT, run } from './run';
+
+export const WEB_ROOT = join(APP_DIR, 'dist');
+const STAMP = join(WEB_ROOT, '.built-from');
+const NOT_SOURCE = /^(node_modules|dist|ios|android|tests|\..*|.*\.tsbuildinfo)$/;
+
+function filesIn(directory: string): string[] {
+  return readdirSync(directory, { withFileTypes: true })
+    .filter(({ name }) => !NOT_SOURCE.test(name))
+    .flatMap((entry) => (entry.isDirectory() ? filesIn(join(directory, entry.name)) : join(directory, entry.name)))
+    .sort();
+}
+
+function hashOfSources() {
+  const sources = ['app', 'client', 'protocol'].flatMap((name) => filesIn(join(ROOT, name)));
+  const hash = createHash('sha256');
+  for (const file of [join(ROOT, 'package-lock.json'), ...sources])
+    hash.update(relative(ROOT, file)).update(readFileSync(file));
+  return hash.digest('hex').slice(0, 16);
+}
+
+function buildServiceWorker(id: string) {
+  const paths = filesIn(WEB_ROOT).map((file) => `/${relative(WEB_ROOT, file).replaceAll(sep, '/')}`);
+  const files = paths.filter((path) => !['/index.html', '/metadata.json'].includes(path));
+  buildSync({
+    entryPoints: [join(APP_DIR, 'web/service-worker.ts')],
+    outdir: WEB_ROOT,
+    bundle: true,
+    minify: true,
+    define: { BUILD: JSON.stringify({ id, files }) },
+  });
+}
+
+function compressScripts() {
+  for (const file of filesIn(WEB_ROOT).filter((name) => name.endsWith('.js'))) {
+    const script = readFileSync(file);
+    writeFileSync(`${file}.gz`, gzipSync(script));
+    writeFileSync(`${file}.br`, brotliCompressSync(script, { params: { [constants.BROTLI_PARAM_QUALITY]: 6 } }));
+  }
+}
+
+export function buildWebIfStale() {
+  const id = hashOfSources();
+  if (existsSync(STAMP) && readFileSync(STAMP, 'utf8') === id) return;
+  console.log('Building the web app. The first time takes a minute or two.');
+  run('npx expo export --platform web', { cwd: APP_DIR, env: EXPO_ENVIRONMENT });
+  buildServiceWorker(id);
+  compressScripts();
+  writeFileSync(STAMP, id);
+}

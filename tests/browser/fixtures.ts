@@ -1,0 +1,33 @@
+import { test as base } from '@playwright/test';
+import { WEB_ROOT } from '../../scripts/web-build';
+import type { Device } from '../support/device';
+import { Phone, type PhoneOptions } from '../support/phone';
+import { World } from '../support/world';
+
+interface Fixtures {
+  /** The server's settings; change them with `test.use`. */
+  environment: Record<string, string>;
+  world: World;
+  /** A new browser profile: signed out, or carrying on as a device that was prepared in Node. */
+  openPhone: (device?: Device, options?: PhoneOptions) => Promise<Phone>;
+}
+
+export const test = base.extend<Fixtures>({
+  environment: [{}, { option: true }],
+  world: async ({ environment }, provide) => {
+    const world = await World.create(environment, WEB_ROOT);
+    await provide(world);
+    await world.close();
+  },
+  openPhone: async ({ browser, world }, provide) => {
+    const phones: Phone[] = [];
+    await provide(async (device, options) => {
+      const phone = await Phone.open(browser, world, options, device);
+      phones.push(phone);
+      return phone;
+    });
+    for (const phone of phones) await phone.close();
+  },
+});
+
+export { expect } from '@playwright/test';
