@@ -6,7 +6,7 @@ import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 import ts from 'typescript-eslint';
 
-const TESTS = ['tests/**', 'app/tests/**'];
+const TESTS = ['tests/**', 'bench/**', 'app/tests/**'];
 const UNTYPED = [...TESTS, '**/*.{js,mjs}', '*.config.ts'];
 const WEB_ONLY = ['**/*.web.{ts,tsx}', 'app/web/**'];
 

@@ -13,12 +13,12 @@ import { useErrorTexts } from '../i18n/error-texts';
 import { ScreenStack } from '../navigation/ScreenStack';
 import { host } from '../platform/host';
 import { SessionContext } from '../session';
-import { HomeScreen } from './HomeScreen';
+import { HomeFrame } from './HomeFrame';
 
 const merged = (parts: object[]) => Object.assign({}, ...parts) as Record<string, ComponentType>;
 
 function SignedIn({ session }: { session: Session }) {
-  const screens = merged([{ Home: HomeScreen }, ...useFeatureParts('screens')]);
+  const screens = merged([{ Home: HomeFrame }, ...useFeatureParts('screens')]);
   const overlays = useFeatureParts('Overlay');
   useEffect(() => host.onSignedIn(), []);
   return (

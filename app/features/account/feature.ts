@@ -1,6 +1,6 @@
 import type { AppFeature } from '@/core/feature';
 import { ProfileMenuGroup, SettingsMenuGroup } from './components/menu-groups';
-import { ProfileScreen } from './screens/ProfileScreen';
+import { OwnProfile } from './screens/OwnProfile';
 import { SettingsScreen } from './screens/SettingsScreen';
 import { SignInScreen } from './screens/SignInScreen';
 import { SignUpScreen } from './screens/SignUpScreen';
@@ -16,7 +16,7 @@ declare module '@/core/navigation/routes' {
 
 export const accountFeature: AppFeature = {
   signedOutScreens: { SignIn: SignInScreen, SignUp: SignUpScreen },
-  screens: { Profile: ProfileScreen },
+  screens: { Profile: OwnProfile },
   MenuGroup: ProfileMenuGroup,
 };
 

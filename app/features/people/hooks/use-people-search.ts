@@ -4,7 +4,7 @@ import { normalizeHandle } from '@eme/protocol/features/account/fields';
 import type { Person } from '@eme/protocol/features/people/profile';
 import { useEffect, useMemo, useState } from 'react';
 import { useSession } from '@/core/session';
-import { useFriends } from './use-friends';
+import { useSortedFriends } from './use-sorted-friends';
 
 const TYPING_PAUSE_MS = 200;
 
@@ -16,7 +16,7 @@ export function matchesPerson({ handle, displayName }: Person, query: string) {
 /** Friends match at once and offline; the directory's answer follows. An empty query lists all friends. */
 export function usePeopleSearch(typed: string) {
   const { people: directory } = useSession();
-  const friends = useFriends();
+  const friends = useSortedFriends();
   const query = toOneLine(typed);
   const [answer, setAnswer] = useState<{ query: string; result: Result<Person[]> }>();
   const result = answer?.query === query ? answer.result : undefined;

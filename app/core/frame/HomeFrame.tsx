@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import { useFeatureParts } from '../feature';
 import { TabBar, useActiveTab } from './TabBar';
 
-export function HomeScreen() {
+export function HomeFrame() {
   const tabs = useFeatureParts('tab');
   const Content = (useActiveTab() ?? tabs[0])?.Content;
   return (

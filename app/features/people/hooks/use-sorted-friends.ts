@@ -4,7 +4,7 @@ import { useSession } from '@/core/session';
 
 const byName = new Intl.Collator();
 
-export function useFriends() {
+export function useSortedFriends() {
   const { people, relations } = useSession();
   const friendIds = useStore(relations.friendIds);
   const profiles = useStore(people.profiles.rows);

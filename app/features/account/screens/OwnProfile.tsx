@@ -20,7 +20,7 @@ const copyButton = (label: string, text: string) => (
   <IconButton icon={Copy} label={label} color="quiet" onPress={() => copyText(text)} />
 );
 
-export function ProfileScreen() {
+export function OwnProfile() {
   const t = useAccountTexts();
   const me = useMe();
   const sections = useFeatureParts('ProfileSection');
