@@ -6,7 +6,7 @@ import { startServer, type RunningServer } from '@eme/server/server';
 import { Device, unwrap } from './device';
 import { until } from './until';
 
-const NO_RATE_LIMITS = Object.fromEntries(
+export const NO_RATE_LIMITS = Object.fromEntries(
   Object.keys(RATES).map((name) => [`RATE_${name.toUpperCase()}`, '1000000/1']),
 );
 

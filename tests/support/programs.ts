@@ -1,0 +1,81 @@
+import { execFileSync, spawn, spawnSync, type SpawnOptions } from 'node:child_process';
+import { once } from 'node:events';
+import { chownSync, existsSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
+import { connect, createServer, type AddressInfo } from 'node:net';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { until } from './until';
+
+export const scratchDirectory = (name: string) => mkdtempSync(join(tmpdir(), `eme-${name}-`));
+
+export async function freePort() {
+  const probe = createServer().listen(0, '127.0.0.1');
+  await once(probe, 'listening');
+  const { port } = probe.address() as AddressInfo;
+  await once(probe.close(), 'close');
+  return port;
+}
+
+function isListening(port: number) {
+  const socket = connect(port, '127.0.0.1');
+  return once(socket, 'connect')
+    .then(
+      () => true,
+      () => false,
+    )
+    .finally(() => socket.destroy());
+}
+
+/** Starts a program that listens on loopback. `stop` ends it, and removes its directory if it was given one. */
+export async function startProgram(
+  command: string,
+  args: string[],
+  { port, directory, ...options }: SpawnOptions & { port: number; directory?: string },
+) {
+  const child = spawn(command, args, { stdio: ['ignore', 'pipe', 'pipe'], ...options });
+  let output = '';
+  for (const stream of [child.stdout, child.stderr])
+    stream.on('data', (text) => (output = (output + text).slice(-4000)));
+  const exited = once(child, 'exit');
+  async function stop(signal: NodeJS.Signals = 'SIGINT') {
+    child.kill(signal);
+    await exited;
+    if (directory) rmSync(directory, { recursive: true, force: true });
+  }
+  await until(() => {
+    if (child.exitCode !== null) throw new Error(`${command} stopped:\n${output}`);
+    return isListening(port);
+  }, 120_000);
+  return { pid: child.pid, port, stop };
+}
+
+const POSTGRES_HOME = '/usr/lib/postgresql';
+export const hasPostgres = () => existsSync(POSTGRES_HOME);
+
+/** Debian's PostgreSQL on a new cluster, with its default of syncing each commit. */
+export async function startPostgres() {
+  const [version] = readdirSync(POSTGRES_HOME).sort((a, b) => Number(b) - Number(a));
+  const program = (name: string) => join(POSTGRES_HOME, version, 'bin', name);
+  const directory = scratchDirectory('postgres');
+  // PostgreSQL refuses to run as root.
+  const NOBODY = 65_534;
+  const asUser = { cwd: directory, ...(process.getuid() === 0 && { uid: NOBODY, gid: NOBODY }) };
+  if (asUser.uid) chownSync(directory, NOBODY, NOBODY);
+  execFileSync(
+    program('initdb'),
+    ['-D', directory, '-U', 'eme', '-A', 'trust', '-E', 'UTF8', '--no-locale', '--no-sync'],
+    asUser,
+  );
+
+  const port = await freePort();
+  const address = ['-h', '127.0.0.1', '-p', `${port}`];
+  const running = await startProgram(program('postgres'), ['-D', directory, '-k', '', ...address], {
+    port,
+    directory,
+    ...asUser,
+  });
+  const psql = (...args: string[]) =>
+    execFileSync(program('psql'), [...address, '-U', 'eme', '-d', 'postgres', '-q', ...args], { stdio: 'pipe' });
+  await until(() => spawnSync(program('pg_isready'), address).status === 0);
+  return { ...running, psql, url: `postgres://eme@127.0.0.1:${port}/postgres` };
+}
