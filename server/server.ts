@@ -1,10 +1,12 @@
 import type { AddressInfo } from 'node:net';
+import { join } from 'node:path';
 import { pino, type DestinationStream } from 'pino';
+import { BlobStore } from './core/blobs';
 import type { Context, Registries } from './core/context';
 import { openDatabase } from './core/database/database';
 import { coreMigrations } from './core/database/migrations';
 import { Hook } from './core/hooks';
-import { createHttpApp } from './core/http/app';
+import { closeHttpApp, createHttpApp } from './core/http/app';
 import { Router } from './core/http/router';
 import { Jobs } from './core/jobs';
 import { RateLimits } from './core/rate-limits';
@@ -44,6 +46,7 @@ export async function startServer({ environment, webRoot, now = Date.now, logTo 
     environment,
     now,
     db: await openDatabase(settings.DATA_DIR, migrations),
+    blobs: new BlobStore(join(settings.DATA_DIR, 'blobs')),
     log: pino({ level: settings.LOG_LEVEL }, logTo),
     fanOut: new FanOut(),
     limits: new RateLimits(settings.rates),
@@ -59,7 +62,7 @@ export async function startServer({ environment, webRoot, now = Date.now, logTo 
   };
 
   async function stop() {
-    await app.close();
+    await closeHttpApp(app);
     await registries.jobs.stop();
     await context.db.destroy();
   }

@@ -27,7 +27,16 @@ export type Roster = z.infer<typeof rosterSchema>;
 /** The context of `roster_changed`. For a conversation it lists every current member. */
 export const rosterChangedSchema = z.object({ roster: rosterSchema });
 
-export const deviceIdOf = (identityKey: string) => hashedId('device', identityKey);
+const REMEMBERED_IDS = 50_000;
+const deviceIds = new Map<string, string>();
+
+/** Remembered, since every envelope that is opened needs its sender's. */
+export function deviceIdOf(identityKey: string): string {
+  if (deviceIds.size >= REMEMBERED_IDS) deviceIds.clear();
+  const id = deviceIds.get(identityKey) ?? hashedId('device', identityKey);
+  deviceIds.set(identityKey, id);
+  return id;
+}
 
 export const dayKeyStatement = (userId: string, { publicKey, counter }: Pick<SignedDayKey, 'publicKey' | 'counter'>) =>
   toUtf8(JSON.stringify(['eme day key', userId, counter, publicKey]));

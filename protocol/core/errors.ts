@@ -25,13 +25,19 @@ export const ERRORS = {
   too_many_devices: [409, 'The account has the most devices it can have'],
 
   // Sealed state
+  clock_wrong: [400, 'A time in the header is too far ahead, or has passed'],
   revision_conflict: [409, 'Another device wrote first'],
-  device_unapproved: [0, 'This device awaits approval'],
+  device_unapproved: [403, 'This device awaits approval'],
 
   // People
+  not_a_picture: [400, 'The picture must be a JPEG'],
+  not_a_friend: [403, 'Only friends can be given this'],
   too_many_friends: [409, 'The friends list is full'],
 
   // Chat
+  last_admin: [409, 'A group needs an admin'],
+  admins_only: [403, 'Only an admin of the group can do this'],
+  delete_window: [403, 'A message can be deleted for everyone only within 24 hours'],
   roster_changed: [409, 'The members or their devices have changed'],
   request_limit: [403, 'Wait until the request is accepted'],
   group_full: [409, 'The group is full'],

@@ -14,6 +14,7 @@ export const RATES = {
   /** The rest are for each account. */
   request: { points: 50, seconds: 86_400 },
   send: { points: 200, seconds: 10 },
+  avatar: { points: 30, seconds: 3600 },
   search: { points: 120, seconds: 60 },
   /** Every HTTP request and socket command but `message.send`. */
   api: { points: 3000, seconds: 60 },

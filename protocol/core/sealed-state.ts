@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { defineEndpoint, defineEvent } from './contract';
 import { deliverySchema, envelopeSchema, headerSchema } from './envelope/format';
 import { idSchema, sequenceSchema } from './ids';
+import { MINUTE } from './time';
 
 const MAX_STATE_BYTES = 2 * 1024 * 1024;
 /** Every device of a full friends list, and one's own. */
@@ -11,12 +12,16 @@ const MAX_REQUEST_BYTES = 8 * 1024 * 1024;
 /** An owner's place for one current value: a class, or `class:subject` where there are several. */
 const slotSchema = headerSchema.shape.scope;
 export const classOfSlot = (slot: string) => slot.split(':')[0] as string;
+export const subjectOfSlot = (slot: string) => slot.split(':')[1];
 
 /**
  * A revision is the server's time, or one more than the last. So revisions keep rising after a slot
  * is erased or the server is restored, and nobody has to keep a counter for a value that is gone.
  */
 export const nextRevision = (last: number, now: number) => Math.max(last + 1, Math.floor(now));
+
+/** How far ahead of the server a device's idea of the time may be. */
+export const CLOCK_SLACK_MS = MINUTE;
 
 const stateVersionSchema = z.object({ ownerId: idSchema, slot: slotSchema, revision: sequenceSchema });
 export type StateVersion = z.infer<typeof stateVersionSchema>;
@@ -37,9 +42,11 @@ export const writeStateEndpoint = defineEndpoint({
   input: z.object({
     slot: slotSchema,
     replaces: sequenceSchema,
+    /** The private settings that the addressees were worked out from. If they have changed, the write is refused. */
+    settingsRevision: sequenceSchema.optional(),
     envelope: envelopeSchema({ contentBytes: MAX_STATE_BYTES, devices: MAX_STATE_DEVICES }).nullable(),
   }),
-  reply: z.object({ revision: sequenceSchema }),
+  reply: z.object({}),
 });
 
 export const stateChangesEndpoint = defineEndpoint({

@@ -34,14 +34,38 @@ export const foldForSearch = (text: string) =>
     .replace(/[\u0300-\u036f]/g, '')
     .toLowerCase();
 
-/** Room for the longest real emoji (15 code units), and none for piles of combining marks. */
+/** Room for the longest real emoji (15 code units) in every place, and none for piles of combining marks. */
 const UNITS_PER_CHARACTER = 16;
+const UNITS_IN_ONE_CHARACTER = 32;
 
-/** One visible line of at most `maxCharacters`, tidied. */
-export const lineSchema = (maxCharacters: number) =>
+const hasNoPile = (text: string) => [...splitGraphemes(text)].every(({ length }) => length <= UNITS_IN_ONE_CHARACTER);
+
+/** One line of at most `maxCharacters`, tidied. It may be empty. */
+export const optionalLineSchema = (maxCharacters: number) =>
   z
     .string()
     .overwrite(toOneLine)
     .max(maxCharacters * UNITS_PER_CHARACTER, { error: 'too_long', abort: true })
-    .refine((text) => !isBlank(text), 'required')
-    .refine((text) => countCharacters(text) <= maxCharacters, 'too_long');
+    .refine((text) => countCharacters(text) <= maxCharacters && hasNoPile(text), 'too_long');
+
+export const lineSchema = (maxCharacters: number) =>
+  optionalLineSchema(maxCharacters).refine((text) => !isBlank(text), 'required');
+
+const PICTURE = /\p{Extended_Pictographic}|[\u{1F1E6}-\u{1F1FF}]|\p{Emoji_Modifier}|\u20E3/u;
+
+export const isEmoji = (character: string) => PICTURE.test(character);
+
+export const emojiSchema = z
+  .string()
+  .max(UNITS_PER_CHARACTER, { abort: true })
+  .refine((text) => countCharacters(text) === 1 && isEmoji(text));
+
+/** How many emoji the text is, or 0 if it holds anything else. */
+export function countLoneEmoji(text: string): number {
+  let count = 0;
+  for (const character of splitGraphemes(text)) {
+    if (isEmoji(character)) count += 1;
+    else if (character !== ' ') return 0;
+  }
+  return count;
+}

@@ -1,5 +1,6 @@
 import type { Migration } from 'kysely';
 import type { Logger } from 'pino';
+import type { BlobStore } from './blobs';
 import type { Database, Work } from './database/database';
 import type { Hook } from './hooks';
 import type { Router } from './http/router';
@@ -16,6 +17,7 @@ export interface Context {
   /** For settings that only one feature knows; see `readEnvironment`. */
   environment: Environment;
   db: Database;
+  blobs: BlobStore;
   log: Logger;
   now: () => number;
   fanOut: FanOut;

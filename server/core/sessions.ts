@@ -1,9 +1,11 @@
-import { createHash } from 'node:crypto';
+import { createHash, createHmac } from 'node:crypto';
 import { DEVICE_IDLE_LIMIT_MS } from '@eme/protocol/core/devices';
 import { Refusal } from '@eme/protocol/core/errors';
 import { ACCESS_TOKEN_LIFETIME_MS, type SessionTokens } from '@eme/protocol/core/session';
+import type { ExpressionBuilder } from 'kysely';
 import type { Context } from './context';
 import type { Work } from './database/database';
+import type { Tables } from './database/tables';
 import { newId, newToken } from './random';
 
 export interface Caller {
@@ -20,8 +22,9 @@ export interface DeviceCaller extends Caller {
 
 const hashOf = (token: string) => createHash('sha256').update(token).digest('base64url');
 
-function issueTokens(now: number) {
-  const [accessToken, refreshToken] = [newToken(), newToken()];
+function tokensFrom(salt: string, seed: string, now: number) {
+  const derive = (purpose: string) => createHmac('sha256', salt).update(`${purpose} ${seed}`).digest('base64url');
+  const [accessToken, refreshToken] = [derive('access'), derive('refresh')];
   return {
     tokens: { accessToken, refreshToken },
     stored: {
@@ -33,25 +36,30 @@ function issueTokens(now: number) {
 }
 
 export async function startSession({ db, now }: Context, userId: string): Promise<SessionTokens> {
-  const { tokens, stored } = issueTokens(now());
+  const salt = newToken();
+  const { tokens, stored } = tokensFrom(salt, newToken(), now());
   const sessionId = newId();
   await db
     .insertInto('sessions')
-    .values({ id: sessionId, userId, ...stored })
+    .values({ id: sessionId, userId, salt, ...stored })
     .execute();
   return { ...tokens, sessionId };
 }
 
+/** A repeat gets the same tokens, so a request that arrives late cannot undo the one that was answered. */
 export async function refreshSession({ db, now }: Context, refreshToken: string): Promise<SessionTokens> {
-  const { tokens, stored } = issueTokens(now());
   const presented = hashOf(refreshToken);
-  const session = await db
+  const matches = (row: ExpressionBuilder<Tables, 'sessions'>) =>
+    row.or([row('refreshHash', '=', presented), row('previousRefreshHash', '=', presented)]);
+  const session = await db.selectFrom('sessions').select(['id', 'salt']).where(matches).executeTakeFirst();
+  if (!session) throw new Refusal('unauthorized');
+  const { tokens, stored } = tokensFrom(session.salt, refreshToken, now());
+  const { numUpdatedRows } = await db
     .updateTable('sessions')
     .set({ ...stored, previousRefreshHash: presented })
-    .where((row) => row.or([row('refreshHash', '=', presented), row('previousRefreshHash', '=', presented)]))
-    .returning('id')
+    .where(matches)
     .executeTakeFirst();
-  if (!session) throw new Refusal('unauthorized');
+  if (numUpdatedRows === 0n) throw new Refusal('unauthorized');
   return { ...tokens, sessionId: session.id };
 }
 

@@ -1,6 +1,14 @@
 import type { ServerFeature } from '../core/context';
 import { accountFeature } from './account/routes';
+import { blurbsFeature } from './blurbs/routes';
 import { chatFeature } from './chat/routes';
 import { peopleFeature } from './people/routes';
+import { trustFeature } from './trust/routes';
 
-export const serverFeatures: ServerFeature[] = [accountFeature, peopleFeature, chatFeature];
+export const serverFeatures: ServerFeature[] = [
+  accountFeature,
+  peopleFeature,
+  chatFeature,
+  blurbsFeature,
+  trustFeature,
+];

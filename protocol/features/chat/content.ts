@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { toUtf8 } from '../../core/bytes';
-import { countCharacters, isBlank } from '../../core/text';
+import { idSchema } from '../../core/ids';
+import { countCharacters, emojiSchema, isBlank } from '../../core/text';
 
 // What is inside a message's envelope. The server never sees it, so sender and receiver both check it.
 
@@ -19,7 +20,25 @@ export const messageTextSchema = z
     'too_long',
   );
 
+/** Ids are chosen by senders, so it takes both to name a message. */
+export const messageKeyOf = (senderId: string, id: string) => `${id}:${senderId}`;
+const messageKeySchema = z.string().regex(/^[0-9a-f]{32}:[0-9a-f]{32}$/);
+
+/** Only a pointer. No text is copied, so a quote ends when its original does. */
+const replyTargetSchema = z.discriminatedUnion('type', [
+  z.object({ type: z.literal('message'), key: messageKeySchema }),
+  z.object({ type: z.literal('blurb'), authorId: idSchema, blurbId: idSchema }),
+]);
+export type ReplyTarget = z.infer<typeof replyTargetSchema>;
+
 export const messageContentSchema = z.discriminatedUnion('kind', [
-  z.object({ kind: z.literal('text'), text: messageTextSchema }),
+  z.object({ kind: z.literal('text'), text: messageTextSchema, replyTo: replyTargetSchema.optional() }),
 ]);
 export type MessageContent = z.infer<typeof messageContentSchema>;
+
+/** Each person has one reaction to a message. Null takes it back. */
+export const reactionContentSchema = z.object({ key: messageKeySchema, emoji: emojiSchema.nullable() });
+export type ReactionContent = z.infer<typeof reactionContentSchema>;
+
+/** The header's `target` says everything. */
+export const deletionContentSchema = z.object({});

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { defineEndpoint, defineEvent } from '../../core/contract';
-import { hashedId, idSchema, instantSchema } from '../../core/ids';
+import { hashedId, idSchema, instantSchema, sequenceSchema } from '../../core/ids';
 import { lineSchema } from '../../core/text';
 
 export const MAX_GROUP_MEMBERS = 256;
@@ -25,6 +25,8 @@ export const conversationSchema = z.object({
   /** This member's standing in a group. In a direct conversation the relation decides. */
   state: conversationStateSchema,
   requestedBy: idSchema.nullable(),
+  /** The last entry of its log that this description takes into account. */
+  asOf: sequenceSchema,
   createdAt: instantSchema,
 });
 export type ConversationFacts = z.infer<typeof conversationSchema>;
@@ -63,8 +65,33 @@ export const answerInvitationEndpoint = defineEndpoint({
   reply: conversationSchema,
 });
 
-/** In an account's log: one of its devices answered an invitation. */
-export const invitationAnsweredEvent = defineEvent(
-  'invitation.answered',
-  z.object({ conversationId: idSchema, state: conversationStateSchema }),
+/** In an account's log: the user was added to a group, or one of their devices answered the invitation. */
+export const membershipChangedEvent = defineEvent(
+  'membership.changed',
+  conversationSchema.pick({ state: true, requestedBy: true }).extend({ conversationId: idSchema }),
+);
+
+export const groupChangeSchema = z.discriminatedUnion('type', [
+  z.object({ type: z.literal('rename'), title: groupTitleSchema.nullable() }),
+  z.object({ type: z.literal('add'), userIds: z.array(idSchema).min(1).max(10_000) }),
+  z.object({ type: z.literal('remove'), userId: idSchema }),
+  z.object({ type: z.literal('role'), userId: idSchema, isAdmin: z.boolean() }),
+]);
+export type GroupChange = z.infer<typeof groupChangeSchema>;
+
+export const changeGroupEndpoint = defineEndpoint({
+  method: 'POST',
+  path: '/conversations/:id/changes',
+  summary: 'Rename a group or change its members, as an admin; or leave it, by removing oneself',
+  access: 'device',
+  input: z.object({ id: idSchema, change: groupChangeSchema }),
+  reply: z.object({}),
+});
+
+/** In a group's log: who did what, and how the group stands after it. */
+export const groupChangedEvent = defineEvent(
+  'group.changed',
+  conversationSchema
+    .pick({ title: true, memberIds: true, adminIds: true })
+    .extend({ byId: idSchema, change: groupChangeSchema }),
 );

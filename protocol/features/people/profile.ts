@@ -6,7 +6,11 @@ export const personSchema = z.object({
   id: idSchema,
   handle: z.string(),
   displayName: z.string(),
-  avatarUrl: z.string().nullable(),
+  /** A path on the server, and never an outside address. */
+  avatarUrl: z
+    .string()
+    .regex(/^\/avatars\/[0-9a-f]{32}$/)
+    .nullable(),
   mailAddress: z.string(),
   createdAt: instantSchema,
 });

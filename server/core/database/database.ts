@@ -1,7 +1,7 @@
 import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
-import { Kysely, Migrator, SqliteDialect, type Migration } from 'kysely';
+import { Kysely, Migrator, sql, SqliteDialect, type Migration } from 'kysely';
 import { StartupError } from '../settings';
 import type { Tables } from './tables';
 
@@ -52,4 +52,9 @@ export async function transact<Value>(db: Database, run: (work: Work) => Promise
     .execute((trx) => run({ db: trx, afterCommit: (effect) => effects.push(effect) }));
   for (const effect of effects) effect();
   return value;
+}
+
+/** Deleted rows are zeroed in the database, but stay in the write-ahead log until it is emptied. */
+export async function scrubDeleted(db: Database) {
+  await sql`pragma wal_checkpoint(truncate)`.execute(db);
 }

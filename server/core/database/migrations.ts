@@ -36,6 +36,7 @@ const createAccountTables: Migration = {
       .addColumn('id', 'text', primary)
       .addColumn('userId', 'text', belongsTo('users.id'))
       .addColumn('deviceId', 'text', (column) => column.unique())
+      .addColumn('salt', 'text', required)
       .addColumn('accessHash', 'text', distinct)
       .addColumn('accessExpiresAt', 'bigint', required)
       .addColumn('refreshHash', 'text', distinct)
@@ -89,17 +90,21 @@ const createStateTables: Migration = {
       .addColumn('ownerId', 'text', belongsTo('users.id'))
       .addColumn('slot', 'text', required)
       .addColumn('class', 'text', required)
+      .addColumn('id', 'text', required)
       .addColumn('revision', 'bigint', required)
       .addColumn('expiresAt', 'bigint')
+      .addColumn('bytes', 'integer', required)
       .addColumn('body', 'text', required)
       .addPrimaryKeyConstraint('statesKey', ['ownerId', 'slot'])
       .execute();
+    await schema.createIndex('statesBySlot').on('states').column('slot').execute();
     await schema.createIndex('statesByDeadline').on('states').column('expiresAt').execute();
     await schema
       .createTable('stateWraps')
       .addColumn('ownerId', 'text', required)
       .addColumn('slot', 'text', required)
       .addColumn('deviceId', 'text', required)
+      .addColumn('opens', 'integer', required)
       .addColumn('wrap', 'text', required)
       .addPrimaryKeyConstraint('stateWrapsKey', ['ownerId', 'slot', 'deviceId'])
       .addForeignKeyConstraint('stateWrapsState', ['ownerId', 'slot'], 'states', ['ownerId', 'slot'], (key) =>

@@ -15,6 +15,8 @@ export interface Tables {
     id: string;
     userId: string;
     deviceId: string | null;
+    /** With a refresh token it gives the next tokens; alone it gives nothing. */
+    salt: string;
     accessHash: string;
     accessExpiresAt: number;
     refreshHash: string;
@@ -53,6 +55,16 @@ export interface Tables {
     /** JSON: a wrap or a skip for each device. Null for a plain event, which every reader gets. */
     wraps: string | null;
   };
-  states: { ownerId: string; slot: string; class: string; revision: number; expiresAt: number | null; body: string };
-  stateWraps: { ownerId: string; slot: string; deviceId: string; wrap: string };
+  states: {
+    ownerId: string;
+    slot: string;
+    class: string;
+    id: string;
+    revision: number;
+    expiresAt: number | null;
+    bytes: number;
+    body: string;
+  };
+  /** `opens` is 1 for a wrap and 0 for a skip. */
+  stateWraps: { ownerId: string; slot: string; deviceId: string; opens: number; wrap: string };
 }

@@ -1,4 +1,5 @@
 import { DAY_KEY_GRACE_MS } from '@eme/protocol/core/devices';
+import type { Skip, Wrap } from '@eme/protocol/core/envelope/format';
 import type { Tables } from '../database/tables';
 
 export type DeviceKeys = Pick<Tables['devices'], 'counter' | 'replacedKeys'>;
@@ -12,8 +13,12 @@ const keysInGrace = (device: DeviceKeys, now: number) =>
   (JSON.parse(device.replacedKeys) as ReplacedKey[]).filter((key) => key.replacedAt + DAY_KEY_GRACE_MS > now);
 
 /** A sender can know a newer key than the server does, after a restore from backup. */
-export const acceptsCounter = (device: DeviceKeys, counter: number, now: number) =>
+const acceptsCounter = (device: DeviceKeys, counter: number, now: number) =>
   counter >= device.counter || keysInGrace(device, now).some((key) => key.counter === counter);
+
+/** The device has a skip, or a wrap under a key that it still holds. */
+export const isCovered = (device: DeviceKeys, wrap: Wrap | Skip | undefined, now: number) =>
+  wrap !== undefined && ('reason' in wrap || acceptsCounter(device, wrap.counter, now));
 
 /** More than a device that rotates daily can have, and a bound on one that rotates in a loop. */
 const MAX_KEYS_IN_GRACE = 8;

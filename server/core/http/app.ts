@@ -2,7 +2,7 @@ import { problemOf } from '@eme/protocol/core/errors';
 import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
 import fastifyStatic from '@fastify/static';
-import Fastify, { LogController, type FastifyBaseLogger } from 'fastify';
+import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import type { Context } from '../context';
 import { problemFor, sendProblem } from './problems';
 
@@ -55,4 +55,15 @@ export async function createHttpApp({ settings, log }: Context, webRoot: string 
     });
   }
   return app;
+}
+
+const SHUTDOWN_GRACE_MS = 5000;
+
+/** Lets requests finish. Their connections would then be kept alive, so each is closed as soon as it is idle. */
+export async function closeHttpApp(app: FastifyInstance) {
+  const sweeping = setInterval(() => app.server.closeIdleConnections(), 20);
+  const givingUp = setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_GRACE_MS);
+  await app.close();
+  clearInterval(sweeping);
+  clearTimeout(givingUp);
 }

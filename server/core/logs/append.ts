@@ -35,6 +35,7 @@ export async function closeReader(work: Work, logId: string, userId: string) {
     .set({ untilSeq })
     .where('userId', '=', userId)
     .where('logId', '=', logId)
+    .where('untilSeq', 'is', null)
     .execute();
 }
 

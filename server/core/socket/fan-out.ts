@@ -33,6 +33,10 @@ export class FanOut {
     else this.devicesOfUser.delete(userId);
   }
 
+  isConnected(deviceId: string) {
+    return this.sockets.has(deviceId);
+  }
+
   toDevice(deviceId: string, frame: string) {
     const socket = this.sockets.get(deviceId);
     if (socket) sendFrame(socket, frame);

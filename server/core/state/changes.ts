@@ -1,9 +1,11 @@
+import { unique } from '@eme/protocol/core/collections';
 import type { Delivery } from '@eme/protocol/core/envelope/format';
-import { nextRevision, type StateUpdate, type StateVersion } from '@eme/protocol/core/sealed-state';
+import type { StateUpdate, StateVersion } from '@eme/protocol/core/sealed-state';
 import type { Context } from '../context';
 import { deliveryJsonOf } from '../envelopes';
 
 const UPDATES_PER_REPLY = 500;
+const BYTES_PER_REPLY = 4 * 1024 * 1024;
 
 const keyOf = ({ ownerId, slot }: StateVersion) => `${ownerId}/${slot}`;
 
@@ -19,18 +21,27 @@ export async function stateChanges({ db, now }: Context, deviceId: string, class
     .where('class', 'in', classes)
     .where((row) => row.or([row('expiresAt', 'is', null), row('expiresAt', '>', now())]));
 
-  const current = new Map((await addressed.execute()).map((version) => [keyOf(version), version]));
+  const current = new Map(
+    (await addressed.select('bytes').orderBy('revision').execute()).map((version) => [keyOf(version), version]),
+  );
   const held = new Map(known.map((version) => [keyOf(version), version.revision]));
   const updates: StateUpdate[] = known
     .filter((version) => !current.has(keyOf(version)))
-    .map((version) => ({ ...version, revision: nextRevision(version.revision, 0), delivery: null }));
+    .map((version) => ({ ...version, revision: version.revision + 1, delivery: null }));
 
   const changed = [...current.values()].filter((version) => version.revision > (held.get(keyOf(version)) ?? 0));
-  const page = changed.slice(0, UPDATES_PER_REPLY);
+  let bytes = 0;
+  const page = changed
+    .slice(0, UPDATES_PER_REPLY)
+    .filter((each, index) => (bytes += each.bytes) < BYTES_PER_REPLY || index === 0);
   if (page.length > 0) {
+    const rows = await addressed
+      .select(['body', 'wrap'])
+      .where('states.ownerId', 'in', unique(page.map(({ ownerId }) => ownerId)))
+      .where('states.slot', 'in', unique(page.map(({ slot }) => slot)))
+      .orderBy('revision')
+      .execute();
     const wanted = new Set(page.map(keyOf));
-    const owners = page.map(({ ownerId }) => ownerId);
-    const rows = await addressed.select(['body', 'wrap']).where('states.ownerId', 'in', owners).execute();
     for (const { body, wrap, ...version } of rows.filter((row) => wanted.has(keyOf(row)))) {
       updates.push({ ...version, delivery: JSON.parse(deliveryJsonOf(body, wrap)) as Delivery });
     }

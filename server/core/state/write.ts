@@ -1,101 +1,149 @@
 import { chunk, unique } from '@eme/protocol/core/collections';
-import type { Envelope } from '@eme/protocol/core/envelope/format';
+import type { Envelope, Skip, Wrap } from '@eme/protocol/core/envelope/format';
 import { Refusal } from '@eme/protocol/core/errors';
-import { classOfSlot, nextRevision, type StateVersion } from '@eme/protocol/core/sealed-state';
+import {
+  classOfSlot,
+  CLOCK_SLACK_MS,
+  SETTINGS_SLOT,
+  type StateVersion,
+  type writeStateEndpoint,
+} from '@eme/protocol/core/sealed-state';
+import type { z } from 'zod';
 import type { Context } from '../context';
-import { ROWS_PER_STATEMENT, transact, type Work } from '../database/database';
-import { acceptsCounter } from '../devices/day-keys';
+import { ROWS_PER_STATEMENT, scrubDeleted, transact, type Work } from '../database/database';
+import { isCovered } from '../devices/day-keys';
 import { currentDevices, rosterOf } from '../devices/queries';
 import { bodyJsonOf, checkSender, deliveryJsonOf, wrapsByDevice } from '../envelopes';
 import { lockLogs } from '../logs/append';
 import type { DeviceCaller } from '../sessions';
 import type { AddressedDevice, StateRules } from './rules';
 
-interface WriteRequest {
-  slot: string;
-  replaces: number;
-  envelope: Envelope | null;
-}
+type WriteRequest = z.infer<typeof writeStateEndpoint.input>;
 
-export const stateFrameOf = (type: string, version: StateVersion, deliveryJson = 'null') =>
-  `{"type":"${type}","data":${JSON.stringify(version).slice(0, -1)},"delivery":${deliveryJson}}}`;
+const TAG_BYTES = 16;
 
-function checkEnvelope(envelope: Envelope, caller: DeviceCaller, { slot, replaces }: WriteRequest, rules: StateRules) {
-  checkSender(envelope, caller);
-  const { header } = envelope;
-  if (header.scope !== slot || header.class !== classOfSlot(slot) || (header.revision ?? 0) <= replaces) {
-    throw new Refusal('invalid', { detail: 'The header must name the slot, its class and a higher revision' });
+const frameOf = (rules: StateRules, version: StateVersion, deliveryJson = 'null') =>
+  `{"type":"${rules.event.type}","data":${JSON.stringify(version).slice(0, -1)},"delivery":${deliveryJson}}}`;
+
+/** One above the value's own revision: enough to outrank it, and below whatever is written next. */
+const goneFrameOf = (rules: StateRules, { ownerId, slot, revision }: StateVersion) =>
+  frameOf(rules, { ownerId, slot, revision: revision + 1 });
+
+function checkEnvelope(envelope: Envelope, { slot, replaces }: WriteRequest, rules: StateRules, now: number) {
+  const { scope, revision = 0, expiresAt } = envelope.header;
+  const fits = scope === slot && envelope.header.class === classOfSlot(slot) && revision > replaces;
+  if (!fits || (expiresAt === undefined) !== (rules.maxLifetimeMs === undefined)) {
+    throw new Refusal('invalid', {
+      detail: 'The header needs the slot, its class, a higher revision, and a deadline if the class has them',
+    });
   }
-  // The slack is the authentication tag and base64's rounding.
-  if (Buffer.byteLength(envelope.ciphertext, 'base64') > rules.maxBytes + 16) throw new Refusal('too_large');
+  if (Buffer.byteLength(envelope.ciphertext, 'base64') > rules.maxBytes + TAG_BYTES) throw new Refusal('too_large');
+  const latest = now + CLOCK_SLACK_MS;
+  const isDeadlineWrong =
+    expiresAt !== undefined && (expiresAt <= now || expiresAt > latest + (rules.maxLifetimeMs ?? 0));
+  if (isDeadlineWrong || revision > Math.max(latest, replaces + 1)) throw new Refusal('clock_wrong');
 }
 
-/** Wraps for devices that have been retired are dropped. A stale day key is refused with the new one. */
-async function addressedDevices(context: Context, { db }: Work, envelope: Envelope): Promise<AddressedDevice[]> {
+/**
+ * Wraps for retired devices are dropped. If an addressee has a device that was missed, or sealed to
+ * under a key past its grace, the refusal carries that person's devices.
+ */
+async function addressedDevices({ db }: Work, envelope: Envelope, now: number): Promise<AddressedDevice[]> {
   const wraps = wrapsByDevice(envelope);
-  const devices: AddressedDevice[] = [];
+  const devices = new Map<string, AddressedDevice>();
   for (const ids of chunk([...wraps.keys()], ROWS_PER_STATEMENT)) {
-    const found = currentDevices(db).select(['id', 'userId', 'counter', 'replacedKeys']).where('id', 'in', ids);
-    devices.push(...(await found.execute()));
+    const owners = db.selectFrom('devices').select('userId').where('id', 'in', ids);
+    const found = currentDevices(db).select(['id', 'userId', 'counter', 'replacedKeys']).where('userId', 'in', owners);
+    for (const device of await found.execute()) devices.set(device.id, device);
   }
-  const stale = devices.filter((device) => {
-    const wrap = wraps.get(device.id);
-    return wrap && 'counter' in wrap && !acceptsCounter(device, wrap.counter, context.now());
-  });
-  if (stale.length === 0) return devices;
-  const roster = await rosterOf(db, unique(stale.map(({ userId }) => userId)));
+  const missed = [...devices.values()].filter((device) => !isCovered(device, wraps.get(device.id), now));
+  if (missed.length === 0) return [...devices.values()];
+  const roster = await rosterOf(db, unique(missed.map(({ userId }) => userId)));
   throw new Refusal('roster_changed', { context: { roster } });
 }
 
+const stateAt = ({ db }: Work, ownerId: string, slot: string) =>
+  db
+    .selectFrom('states')
+    .select(['revision', 'expiresAt'])
+    .where('ownerId', '=', ownerId)
+    .where('slot', '=', slot)
+    .executeTakeFirst();
+
 /** Compare-and-set. Devices that held the old value and are not given the new one are told that it is gone. */
 export function writeState(context: Context, rules: StateRules, caller: DeviceCaller, request: WriteRequest) {
-  const { slot, replaces, envelope } = request;
+  const { slot, replaces, settingsRevision, envelope } = request;
   const ownerId = caller.userId;
-  if (envelope) checkEnvelope(envelope, caller, request, rules);
+  const now = context.now();
+  if (envelope) {
+    checkSender(envelope, caller);
+    checkEnvelope(envelope, request, rules, now);
+  }
 
   return transact(context.db, async (work) => {
     const { db } = work;
     await lockLogs(work, [ownerId]);
-    const current = await db
+    const old = await stateAt(work, ownerId, slot);
+    const live = old && (old.expiresAt ?? Infinity) > now ? old.revision : 0;
+    const areSettingsStale =
+      settingsRevision !== undefined && settingsRevision !== (await stateAt(work, ownerId, SETTINGS_SLOT))?.revision;
+    if (live !== replaces || areSettingsStale) throw new Refusal('revision_conflict', { context: { revision: live } });
+
+    const former = await db
       .deleteFrom('stateWraps')
       .where('ownerId', '=', ownerId)
       .where('slot', '=', slot)
-      .returning('deviceId')
+      .returning(['deviceId', 'opens'])
       .execute();
-    const old = await db
-      .deleteFrom('states')
-      .where('ownerId', '=', ownerId)
-      .where('slot', '=', slot)
-      .returning(['revision', 'expiresAt'])
-      .executeTakeFirst();
-    const live = old && (old.expiresAt ?? Infinity) > context.now() ? old.revision : 0;
-    if (live !== replaces) throw new Refusal('revision_conflict', { context: { revision: live } });
+    await db.deleteFrom('states').where('ownerId', '=', ownerId).where('slot', '=', slot).execute();
+    const devices = envelope ? await addressedDevices(work, envelope, now) : [];
+    const formerReaderIds = former.filter(({ opens }) => opens).map(({ deviceId }) => deviceId);
+    await rules.onWrite(work, { caller, slot, header: envelope?.header, devices, formerReaderIds });
 
-    const version = { ownerId, slot, revision: envelope?.header.revision ?? nextRevision(replaces, context.now()) };
-    const gone = stateFrameOf(rules.event.type, version);
-    const frames = new Map(current.map(({ deviceId }) => [deviceId, gone]));
+    const gone = goneFrameOf(rules, { ownerId, slot, revision: old?.revision ?? 0 });
+    const frames = new Map(former.map(({ deviceId }) => [deviceId, gone]));
     if (envelope) {
-      const { header } = envelope;
-      const devices = await addressedDevices(context, work, envelope);
-      await rules.check(work, { caller, header, devices });
+      const { id, revision = 0, expiresAt } = envelope.header;
+      const version = { ownerId, slot, revision };
       const body = bodyJsonOf(envelope);
       const wraps = wrapsByDevice(envelope);
-      const rows = devices.map(({ id }) => ({ ownerId, slot, deviceId: id, wrap: JSON.stringify(wraps.get(id)) }));
+      const rows = devices.map((device) => {
+        const wrap = wraps.get(device.id) as Wrap | Skip;
+        return { ownerId, slot, deviceId: device.id, wrap: JSON.stringify(wrap), opens: Number('box' in wrap) };
+      });
       await db
         .insertInto('states')
-        .values({ ...version, class: header.class, expiresAt: header.expiresAt, body })
+        .values({ ...version, class: classOfSlot(slot), id, expiresAt, bytes: body.length, body })
         .execute();
       for (const some of chunk(rows, ROWS_PER_STATEMENT)) await db.insertInto('stateWraps').values(some).execute();
-      for (const { deviceId, wrap } of rows) {
-        frames.set(deviceId, stateFrameOf(rules.event.type, version, deliveryJsonOf(body, wrap)));
-      }
+      for (const { deviceId, wrap } of rows) frames.set(deviceId, frameOf(rules, version, deliveryJsonOf(body, wrap)));
     }
     frames.delete(caller.deviceId);
     work.afterCommit(() => frames.forEach((frame, deviceId) => context.fanOut.toDevice(deviceId, frame)));
-    return { revision: version.revision };
+    return {};
   });
+}
+
+/** Takes a value away from one person's devices, or with no `fromUserId` erases it, and tells those devices. */
+export async function withdrawState(
+  context: Context,
+  work: Work,
+  rules: StateRules,
+  { ownerId, slot, fromUserId }: { ownerId: string; slot: string; fromUserId?: string },
+) {
+  const { db } = work;
+  const state = await stateAt(work, ownerId, slot);
+  if (!state) return;
+  const all = db.deleteFrom('stateWraps').where('ownerId', '=', ownerId).where('slot', '=', slot).returning('deviceId');
+  const theirs = (userId: string) =>
+    all.where('deviceId', 'in', db.selectFrom('devices').select('id').where('userId', '=', userId));
+  const withdrawn = await (fromUserId ? theirs(fromUserId) : all).execute();
+  if (!fromUserId) await db.deleteFrom('states').where('ownerId', '=', ownerId).where('slot', '=', slot).execute();
+  const frame = goneFrameOf(rules, { ownerId, slot, revision: state.revision });
+  work.afterCommit(() => withdrawn.forEach(({ deviceId }) => context.fanOut.toDevice(deviceId, frame)));
 }
 
 export async function sweepExpiredStates({ db, now }: Context) {
   await db.deleteFrom('states').where('expiresAt', '<=', now()).execute();
+  await scrubDeleted(db);
 }

@@ -4,7 +4,9 @@ import {
   signOutEndpoint,
   signUpEndpoint,
 } from '@eme/protocol/features/account/api';
+import { getAvatarEndpoint, setAvatarEndpoint } from '@eme/protocol/features/account/avatar';
 import type { ServerFeature } from '../../core/context';
+import { sendAvatar, setAvatar } from './avatars';
 import { editProfile, signIn, signOut, signUp } from './service';
 
 export const accountFeature: ServerFeature = {
@@ -16,6 +18,8 @@ export const accountFeature: ServerFeature = {
       await signOut(context, caller, retireDevice);
       return {};
     });
+    router.on(setAvatarEndpoint, ({ jpeg }, { userId }) => setAvatar(context, userId, jpeg));
+    router.on(getAvatarEndpoint, ({ id }, _caller, exchange) => sendAvatar(context, id, exchange));
     router.on(editProfileEndpoint, (change, { userId }) => editProfile(context, userId, change));
   },
 };

@@ -3,7 +3,7 @@ import { Refusal } from '@eme/protocol/core/errors';
 import { pairIdOf } from '@eme/protocol/core/ids';
 import {
   groupIdOf,
-  invitationAnsweredEvent,
+  membershipChangedEvent,
   MAX_GROUP_MEMBERS,
   type ConversationFacts,
   type ConversationState,
@@ -18,41 +18,56 @@ import { relationsOf } from '../people/relations';
 
 type Creation = z.infer<typeof createConversationEndpoint.input>;
 
-/** Conversations that the caller is not in are left out, exactly like those that do not exist. */
-export async function describeConversations(db: Database, userId: string, ids: string[]): Promise<ConversationFacts[]> {
+/** Conversations that the caller was never in are left out, exactly like those that do not exist. */
+export async function describeConversations({ db }: Work, userId: string, ids: string[]): Promise<ConversationFacts[]> {
   if (ids.length === 0) return [];
   const mine = await db
     .selectFrom('conversations')
     .innerJoin('members', 'members.conversationId', 'conversations.id')
-    .select(['id', 'type', 'title', 'createdAt', 'state', 'requestedBy'])
+    .innerJoin('logs', 'logs.id', 'conversations.id')
+    .select(['conversations.id', 'type', 'title', 'createdAt', 'state', 'requestedBy', 'head as asOf'])
+    .where('userId', '=', userId)
+    .where('conversations.id', 'in', ids)
+    .execute();
+  const left = await db
+    .selectFrom('formerMembers')
+    .innerJoin('conversations', 'conversations.id', 'formerMembers.conversationId')
+    .select(['id', 'type', 'formerMembers.title', 'createdAt', 'state', 'asOf'])
     .where('userId', '=', userId)
     .where('id', 'in', ids)
     .execute();
-  const members = await db
-    .selectFrom('members')
-    .select(['conversationId', 'userId', 'role'])
-    .where('conversationId', 'in', ids)
-    .orderBy('joinedAt')
-    .execute();
-  const membersOf = groupBy(members, (member) => member.conversationId);
-  return mine.map((conversation) => {
-    const all = membersOf.get(conversation.id) ?? [];
-    return {
-      ...conversation,
-      memberIds: all.map((member) => member.userId),
-      adminIds: all.filter(({ role }) => role === 'admin').map((member) => member.userId),
-    };
-  });
+  const membersOf = groupBy(await membersIn(db, ids), (member) => member.conversationId);
+  return [
+    ...mine.map((conversation) => ({ ...conversation, ...rolesOf(membersOf.get(conversation.id) ?? []) })),
+    ...left.map((conversation) => ({ ...conversation, ...rolesOf([]), requestedBy: null })),
+  ];
 }
 
-export async function describeConversation(db: Database, userId: string, id: string) {
-  const [conversation] = await describeConversations(db, userId, [id]);
+/** Longest-standing first. */
+export const membersIn = (db: Database, conversationIds: string[]) =>
+  db
+    .selectFrom('members')
+    .select(['conversationId', 'userId', 'role', 'state'])
+    .where('conversationId', 'in', conversationIds)
+    .orderBy('joinedAt')
+    .orderBy('userId')
+    .execute();
+
+export const rolesOf = (members: { userId: string; role: string }[]) => ({
+  memberIds: members.map(({ userId }) => userId),
+  adminIds: members.filter(({ role }) => role === 'admin').map(({ userId }) => userId),
+});
+
+async function describeConversation(work: Work, userId: string, id: string) {
+  const [conversation] = await describeConversations(work, userId, [id]);
   if (!conversation) throw new Refusal('not_found');
   return conversation;
 }
 
 /** Contacts join at once; strangers get a request; whoever shut the inviter out gets nothing, and seems to be waiting. */
-async function invitationStates(context: Context, { db }: Work, inviterId: string, userIds: string[]) {
+export async function invitationStates(context: Context, { db }: Work, inviterId: string, userIds: string[]) {
+  const known = await db.selectFrom('users').select('id').where('id', 'in', userIds).execute();
+  if (known.length < userIds.length) throw new Refusal('not_found');
   const relations = await relationsOf(db, inviterId)
     .select(['mine.otherId', 'theirs.stance as theirs'])
     .where('mine.otherId', 'in', userIds)
@@ -69,8 +84,6 @@ async function invitationStates(context: Context, { db }: Work, inviterId: strin
 async function insertConversation(context: Context, work: Work, creatorId: string, creation: Creation) {
   const { id, type, otherIds } = creation;
   const { db } = work;
-  const known = await db.selectFrom('users').select('id').where('id', 'in', otherIds).execute();
-  if (known.length < otherIds.length) throw new Refusal('not_found');
   const isGroup = type === 'group';
   // A direct conversation exists only between two with a relation, which is what the request limit counts.
   if (
@@ -112,7 +125,7 @@ export function createConversation(context: Context, creatorId: string, creation
 
   return transact(context.db, async (work) => {
     if (await createLog(work, id)) await insertConversation(context, work, creatorId, { ...creation, otherIds });
-    return describeConversation(work.db, creatorId, id);
+    return describeConversation(work, creatorId, id);
   });
 }
 
@@ -126,10 +139,11 @@ export function answerInvitation(context: Context, userId: string, id: string, a
       .where('conversationId', '=', id)
       .where('userId', '=', userId)
       .where('state', '=', 'request')
-      .returning('userId')
+      .returning('requestedBy')
       .executeTakeFirst();
-    if (answered) await appendEvent(context, work, userId, invitationAnsweredEvent, { conversationId: id, state });
+    if (answered)
+      await appendEvent(context, work, userId, membershipChangedEvent, { conversationId: id, state, ...answered });
     if (answered && !accept) await closeReader(work, id, userId);
-    return describeConversation(work.db, userId, id);
+    return describeConversation(work, userId, id);
   });
 }

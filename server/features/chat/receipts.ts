@@ -4,7 +4,7 @@ import type { Context } from '../../core/context';
 import type { Database, Work } from '../../core/database/database';
 import { groupCommits } from '../../core/database/group-commit';
 import { pageOf } from '../../core/paging';
-import { hasAccepted, standings } from './standing';
+import { sharingIn, standings } from './standing';
 
 const CONVERSATIONS_PER_PAGE = 2000;
 
@@ -17,10 +17,6 @@ const positionsIn = (db: Database, conversationIds: string[]) =>
     .where('members.conversationId', 'in', conversationIds)
     .execute();
 type MemberPosition = Awaited<ReturnType<typeof positionsIn>>[number];
-
-/** Until a request is accepted, and after a friendship ends, neither side sees the other read. */
-const sharingIn = (members: MemberPosition[]) =>
-  members.some(({ stance }) => stance !== null) && !members.every(hasAccepted) ? [] : members.filter(hasAccepted);
 
 /**
  * Members see the furthest position of the others, so one that two others have passed changes

@@ -1,15 +1,20 @@
 import {
   answerInvitationEndpoint,
+  changeGroupEndpoint,
   createConversationEndpoint,
   lookUpConversationsEndpoint,
 } from '@eme/protocol/features/chat/conversations';
 import { sendCommand } from '@eme/protocol/features/chat/messages';
 import { listReceiptsEndpoint, reportPositionsCommand } from '@eme/protocol/features/chat/receipts';
+import { typingCommand } from '@eme/protocol/features/chat/typing';
 import type { ServerFeature } from '../../core/context';
+import { transact } from '../../core/database/database';
 import { answerInvitation, createConversation, describeConversations } from './conversations';
+import { changeGroup } from './groups';
 import { createReceiptPath, listReceipts } from './receipts';
 import { createSendPath } from './send';
 import { chatMigrations } from './tables';
+import { relayTyping } from './typing';
 
 export const chatFeature: ServerFeature = {
   migrations: chatMigrations,
@@ -19,12 +24,14 @@ export const chatFeature: ServerFeature = {
 
     router.on(createConversationEndpoint, (creation, { userId }) => createConversation(context, userId, creation));
     router.on(lookUpConversationsEndpoint, async ({ ids }, { userId }) => ({
-      items: await describeConversations(db, userId, ids),
+      items: await transact(db, (work) => describeConversations(work, userId, ids)),
     }));
     router.on(answerInvitationEndpoint, ({ id, accept }, { userId }) => answerInvitation(context, userId, id, accept));
+    router.on(changeGroupEndpoint, ({ id, change }, { userId }) => changeGroup(context, userId, id, change));
     router.on(listReceiptsEndpoint, ({ after }, { userId }) => listReceipts(db, userId, after));
 
     commands.on(sendCommand, createSendPath(context), 'send');
+    commands.on(typingCommand, ({ conversationId }, { userId }) => relayTyping(context, userId, conversationId));
     commands.on(reportPositionsCommand, async (reports, { userId }) => {
       await reportPositions(reports, userId);
       return {};

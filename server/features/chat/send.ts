@@ -1,11 +1,17 @@
 import { groupBy, unique } from '@eme/protocol/core/collections';
 import type { Envelope, Skip, Wrap } from '@eme/protocol/core/envelope/format';
 import { Refusal } from '@eme/protocol/core/errors';
-import { CHAT_EVENTS, isChatClass, MAX_MESSAGES_UNTIL_ACCEPTED } from '@eme/protocol/features/chat/messages';
+import {
+  canDeleteForEveryone,
+  CHAT_EVENTS,
+  isChatClass,
+  MAX_MESSAGES_UNTIL_ACCEPTED,
+  messageNewEvent,
+} from '@eme/protocol/features/chat/messages';
 import type { Context } from '../../core/context';
 import type { Database, Work } from '../../core/database/database';
 import { groupCommits } from '../../core/database/group-commit';
-import { acceptsCounter, type DeviceKeys } from '../../core/devices/day-keys';
+import { isCovered, type DeviceKeys } from '../../core/devices/day-keys';
 import { rosterOf } from '../../core/devices/queries';
 import { bodyJsonOf, checkSender, deliveryJsonOf, wrapsByDevice } from '../../core/envelopes';
 import { entryFrameOf, insertEntries, lockLogs, type StoredEntry } from '../../core/logs/append';
@@ -37,10 +43,10 @@ const repeatKey = (logId: string, senderId: string | null, messageId: string | n
   `${logId}${senderId}${messageId}`;
 
 async function storedBefore(db: Database, sends: Send[]) {
-  const ids = sends.map(({ envelope }) => envelope.header.id);
+  const ids = sends.flatMap(({ envelope: { header } }) => (header.target ? [header.id, header.target] : header.id));
   const rows = await db
     .selectFrom('entries')
-    .select(['logId', 'senderId', 'messageId', 'seq', 'at'])
+    .select(['logId', 'senderId', 'messageId', 'seq', 'at', 'type'])
     .where('messageId', 'in', ids)
     .execute();
   return new Map(rows.map((row) => [repeatKey(row.logId, row.senderId, row.messageId), row]));
@@ -52,8 +58,7 @@ function coversExactly(seats: Seat[], wraps: Map<string, Wrap | Skip>, now: numb
   for (const seat of seats) {
     if (!seat.deviceId) continue;
     devices += 1;
-    const wrap = wraps.get(seat.deviceId);
-    if (!wrap || ('counter' in wrap && !acceptsCounter(seat as DeviceKeys, wrap.counter, now))) return false;
+    if (!isCovered(seat as DeviceKeys, wraps.get(seat.deviceId), now)) return false;
   }
   return devices === wraps.size;
 }
@@ -73,16 +78,33 @@ async function spendRequestAllowance(db: Database, pairId: string, userId: strin
 async function refusalOf(db: Database, { caller, envelope }: Send, seats: Seat[], covered: boolean) {
   const own = seats.find(({ deviceId }) => deviceId === caller.deviceId);
   if (!own) return new Refusal('not_found');
-  if (!hasAccepted(own)) return new Refusal('forbidden', { detail: 'Accept the conversation first' });
+  // Taking a message back needs nobody's acceptance, and is no new request.
+  const isDeletion = envelope.header.target !== undefined;
+  if (!hasAccepted(own) && !isDeletion) return new Refusal('forbidden', { detail: 'Accept the conversation first' });
   if (!covered) {
     const roster = await rosterOf(db, unique(seats.map(({ userId }) => userId)));
     return new Refusal('roster_changed', { context: { roster } });
   }
-  const isRequest = own.stance !== null && !seats.every(hasAccepted);
+  const isRequest = !isDeletion && own.stance !== null && !seats.every(hasAccepted);
   if (isRequest && !(await spendRequestAllowance(db, envelope.header.scope, caller.userId))) {
     return new Refusal('request_limit');
   }
   return undefined;
+}
+
+function deletionRefusalOf(target: Pick<StoredEntry, 'at' | 'type'> | undefined, now: number) {
+  if (target?.type !== messageNewEvent.type) return new Refusal('not_found');
+  return canDeleteForEveryone(target.at, now) ? undefined : new Refusal('delete_window');
+}
+
+/** From now on the message's place in the log holds its author's sealed deletion, and its ciphertext is gone. */
+function overwrite(db: Database, seq: number, { logId, type, bytes, data, wraps }: StoredEntry) {
+  return db
+    .updateTable('entries')
+    .set({ type, bytes, wraps, data: `{"inPlace":true,${data.slice(1)}` })
+    .where('logId', '=', logId)
+    .where('seq', '=', seq)
+    .execute();
 }
 
 /** Five statements for the whole group, however many sends it holds. */
@@ -93,17 +115,21 @@ async function commitSends(context: Context, work: Work, sends: Send[]): Promise
   const stored = await storedBefore(work.db, sends);
   const at = context.now();
   const entries: StoredEntry[] = [];
+  const deletions: [targetSeq: number, deletion: StoredEntry][] = [];
 
   async function admit(send: Send): Promise<Committed | Refusal> {
     const { caller, envelope, type } = send;
-    const { scope: logId, id: messageId, senderId } = envelope.header;
+    const { scope: logId, id: messageId, senderId, target: targetId } = envelope.header;
     const key = repeatKey(logId, senderId, messageId);
     const earlier = stored.get(key);
     if (earlier) return { entry: earlier };
 
     const seats = seatsOf.get(logId) ?? [];
     const given = wrapsByDevice(envelope);
-    const refusal = await refusalOf(work.db, send, seats, coversExactly(seats, given, at));
+    const target = targetId ? stored.get(repeatKey(logId, senderId, targetId)) : undefined;
+    const refusal =
+      (targetId && deletionRefusalOf(target, at)) ??
+      (await refusalOf(work.db, send, seats, coversExactly(seats, given, at)));
     if (refusal) return refusal;
 
     // A declined sender is numbered and acknowledged like any other; only the wraps are dropped.
@@ -117,6 +143,7 @@ async function commitSends(context: Context, work: Work, sends: Send[]): Promise
     heads.set(logId, seq);
     stored.set(key, entry);
     entries.push(entry);
+    if (target) deletions.push([target.seq, entry]);
     const fanOut = () => {
       for (const { to, json } of kept) {
         // The sending device builds its own entry from the acknowledgement.
@@ -129,6 +156,7 @@ async function commitSends(context: Context, work: Work, sends: Send[]): Promise
   const outcomes = [];
   for (const send of sends) outcomes.push(await admit(send));
   await insertEntries(work, entries);
+  for (const deletion of deletions) await overwrite(work.db, ...deletion);
   return outcomes;
 }
 
@@ -138,6 +166,9 @@ export function createSendPath(context: Context) {
     checkSender(envelope, caller);
     const name = envelope.header.class;
     if (!isChatClass(name)) throw new Refusal('invalid', { fields: { 'header.class': 'unknown' } });
+    if ((name === 'deletion') !== (envelope.header.target !== undefined)) {
+      throw new Refusal('invalid', { fields: { 'header.target': 'mismatch' } });
+    }
     const { entry, fanOut } = await commit({ caller, envelope, type: CHAT_EVENTS[name].type });
     // After the acknowledgements of this commit, which are written as their promises settle.
     if (fanOut) process.nextTick(fanOut);

@@ -21,3 +21,7 @@ export const standings = (db: Database) =>
 export const hasAccepted = ({ state, stance }: Standing) => (stance ? stance === 'open' : state === 'active');
 
 export const hasDeclined = ({ state, stance }: Standing) => state === 'declined' || isShutOut(stance);
+
+/** Those who see each other read and type. Until a request is accepted, and after a friendship ends, nobody does. */
+export const sharingIn = <Member extends Standing>(members: Member[]) =>
+  members.some(({ stance }) => stance !== null) && !members.every(hasAccepted) ? [] : members.filter(hasAccepted);

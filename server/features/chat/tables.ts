@@ -16,6 +16,14 @@ declare module '../../core/database/tables' {
       delivered: Generated<number>;
       read: Generated<number>;
     };
+    /** What a former member's devices need in order to show what was sent before they left. */
+    formerMembers: {
+      conversationId: string;
+      userId: string;
+      title: string | null;
+      state: ConversationState;
+      asOf: number;
+    };
   }
 }
 
@@ -40,6 +48,15 @@ export const chatMigrations: Record<string, Migration> = {
         .addColumn('delivered', 'bigint', (column) => column.notNull().defaultTo(0))
         .addColumn('read', 'bigint', (column) => column.notNull().defaultTo(0))
         .addPrimaryKeyConstraint('membersKey', ['conversationId', 'userId'])
+        .execute();
+      await schema
+        .createTable('formerMembers')
+        .addColumn('conversationId', 'text', belongsTo('conversations.id'))
+        .addColumn('userId', 'text', belongsTo('users.id'))
+        .addColumn('title', 'text')
+        .addColumn('state', 'text', required)
+        .addColumn('asOf', 'bigint', required)
+        .addPrimaryKeyConstraint('formerMembersKey', ['userId', 'conversationId'])
         .execute();
       await schema.createIndex('membersByUser').on('members').columns(['userId', 'conversationId']).execute();
     },

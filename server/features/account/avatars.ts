@@ -1,0 +1,27 @@
+import { Refusal } from '@eme/protocol/core/errors';
+import type { Context } from '../../core/context';
+import type { Exchange } from '../../core/http/router';
+import { newId } from '../../core/random';
+import { editProfile } from './service';
+
+const JPEG_START = Buffer.from([0xff, 0xd8, 0xff]);
+
+/** A picture's key in the blob store is also its address. */
+export async function setAvatar(context: Context, userId: string, jpeg: string | null) {
+  const { blobs, db } = context;
+  const bytes = jpeg === null ? undefined : Buffer.from(jpeg, 'base64');
+  if (bytes && !bytes.subarray(0, JPEG_START.length).equals(JPEG_START)) throw new Refusal('not_a_picture');
+  await context.limits.spend('avatar', userId);
+  const key = `avatars/${newId()}`;
+  if (bytes) await blobs.put(key, bytes);
+  const old = await db.selectFrom('users').select('avatarUrl').where('id', '=', userId).executeTakeFirstOrThrow();
+  const person = await editProfile(context, userId, { avatarUrl: bytes ? `/${key}` : null });
+  if (old.avatarUrl) await blobs.remove(old.avatarUrl.slice(1));
+  return person;
+}
+
+export async function sendAvatar({ blobs }: Context, id: string, { reply }: Exchange) {
+  const picture = await blobs.get(`avatars/${id}`);
+  if (!picture) throw new Refusal('not_found');
+  return reply.type('image/jpeg').header('cache-control', 'private, max-age=31536000, immutable').send(picture);
+}

@@ -1,0 +1,51 @@
+import { unique } from '@eme/protocol/core/collections';
+import {
+  BLURB_SLOT,
+  coverageEndpoint,
+  MOOD_SLOT,
+  RESPONSE_CLASS,
+  responseSlotFor,
+} from '@eme/protocol/features/blurbs/api';
+import type { ServerFeature } from '../../core/context';
+import type { Database } from '../../core/database/database';
+import { currentDevices } from '../../core/devices/queries';
+import { withdrawState } from '../../core/state/write';
+import { contactsOf } from '../people/relations';
+import { blurbRulesFor, moodRules, responseRules } from './rules';
+
+async function coverageOf(db: Database, ownerId: string, slot: string) {
+  const friendsAndSelf = contactsOf(db, ownerId)
+    .select('mine.otherId as id')
+    .unionAll(db.selectFrom('users').select('id').where('id', '=', ownerId));
+  const devices = await currentDevices(db)
+    .leftJoin('stateWraps', (join) =>
+      join.onRef('deviceId', '=', 'devices.id').on('ownerId', '=', ownerId).on('slot', '=', slot),
+    )
+    .select(['userId', 'devices.id as deviceId', 'opens'])
+    .where('userId', 'in', friendsAndSelf)
+    .execute();
+  return {
+    readerIds: unique(devices.filter(({ opens }) => opens !== null).map(({ userId }) => userId)),
+    without: devices.filter(({ opens }) => !opens).map(({ userId, deviceId }) => ({ userId, deviceId })),
+  };
+}
+
+export const blurbsFeature: ServerFeature = {
+  migrations: {},
+  register(context, { router, stateRules }) {
+    const blurbRules = blurbRulesFor(context);
+    stateRules.set(BLURB_SLOT, blurbRules).set(MOOD_SLOT, moodRules).set(RESPONSE_CLASS, responseRules);
+    router.on(coverageEndpoint, ({ slot }, { userId }) => coverageOf(context.db, userId, slot));
+
+    context.hooks.contactEnded.add(async (work, a, b) => {
+      for (const [ownerId, fromUserId] of [
+        [a, b],
+        [b, a],
+      ] as const) {
+        await withdrawState(context, work, blurbRules, { ownerId, slot: BLURB_SLOT, fromUserId });
+        await withdrawState(context, work, moodRules, { ownerId, slot: MOOD_SLOT, fromUserId });
+        await withdrawState(context, work, responseRules, { ownerId, slot: responseSlotFor(fromUserId) });
+      }
+    });
+  },
+};
