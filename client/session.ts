@@ -1,22 +1,24 @@
 import type { Core } from './core/core';
 import { createProfile } from './features/account/profile';
+import { createBlurbs } from './features/blurbs/blurbs';
 import { createChat } from './features/chat/chat';
 import { People } from './features/people/people';
 import { Relations } from './features/people/relations';
+import { Handover } from './features/trust/handover';
+import { OwnDevices } from './features/trust/own-devices';
+import { Verification } from './features/trust/verification';
 
 /** Puts the features of a signed-in device together. Each declares its tables and handlers as it is created. */
 export function createSession(core: Core) {
   const people = new People(core);
   const relations = new Relations(core, people);
   const profile = createProfile(core, people);
-  const chat = createChat(core, people, relations);
-  return {
-    core,
-    people,
-    relations,
-    profile,
-    chat,
-  };
+  const verification = new Verification(core);
+  const chat = createChat(core, people, relations, verification);
+  const blurbs = createBlurbs(core, people, relations, verification, chat);
+  const history = new Handover(core, people, chat);
+  const devices = new OwnDevices(core, relations, history);
+  return { core, people, relations, profile, chat, blurbs, trust: { verification, devices, history } };
 }
 
 export type Session = ReturnType<typeof createSession>;

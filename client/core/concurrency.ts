@@ -19,9 +19,6 @@ export function coalesce(task: () => Promise<void>) {
     }));
 }
 
-/** Lets the screen draw between the steps of long work. */
-export const breathe = () => new Promise<void>((resolve) => setTimeout(resolve, 0));
-
 const MAX_BACKOFF_FACTOR = 60;
 
 /** Jittered, so that devices which lost a server together do not all return together. */

@@ -34,14 +34,14 @@ export function createCore({ platform, userId, api, keys, store }: CoreInputs) {
   const outbox = new Outbox(store, sync, clock, lifetime);
   const pins = new Pins(platform, api, store, clock, syncedUntil);
   const sealer = new Sealer(platform, userId, keys, pins);
-  const states = new SealedState(platform, api, clock, pins, sealer);
+  const states = new SealedState(platform, api, connection, clock, pins, sealer);
 
   sync.beforeLogs(() => pins.refresh([userId]));
   sync.onEvent(devicesChangedEvent, async (changed) => {
     if (pins.people.get(changed.userId)) await pins.refresh([changed.userId]);
     outbox.wake();
   });
-  const settings = new PrivateSettings({ userId, deviceId, store, sync, sealer, states, lifetime });
+  const settings = new PrivateSettings({ userId, keys, platform, store, sync, sealer, states, lifetime });
 
   const identity = { userId, deviceId, keys };
   return {

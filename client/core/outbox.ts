@@ -39,6 +39,7 @@ const inOrder = <Item extends OutboxItem>(items: Item[]) => items.sort((a, b) =>
 export class Outbox {
   readonly items: Table<OutboxItem>;
   private readonly senders = new Map<string, (item: OutboxItem) => Promise<void>>();
+  private readonly untiringKinds = new Set<string>();
   private readonly running = new Set<string>();
   /** Queues between tries, each with the way to cancel its timer. */
   private readonly resting = new Map<string, () => void>();
@@ -56,8 +57,12 @@ export class Outbox {
     sync.phase.subscribe((_phase, previous) => previous === 'idle' && this.wake());
   }
 
-  /** Says how one kind of item is sent, and gives the way to queue one. */
-  define<Payload>(kind: string, send: (item: OutboxItem<Payload>) => Promise<void>) {
+  /**
+   * Says how one kind of item is sent, and gives the way to queue one. A kind that no screen offers
+   * to retry is `untiring`: it never fails, so its sender must itself give up on what cannot succeed.
+   */
+  define<Payload>(kind: string, send: (item: OutboxItem<Payload>) => Promise<void>, { untiring = false } = {}) {
+    if (untiring) this.untiringKinds.add(kind);
     this.senders.set(kind, send as (item: OutboxItem) => Promise<void>);
     return (tx: Transaction, item: Pick<OutboxItem<Payload>, 'id' | 'queue' | 'payload'>) => {
       this.lastOrder = (this.lastOrder ?? Math.max(0, ...this.items.all().map(({ order }) => order))) + 1;
@@ -79,6 +84,11 @@ export class Outbox {
     const queue = this.items.get(id, tx)?.queue;
     this.items.remove(tx, id);
     if (queue && this.resting.has(queue)) tx.afterCommit(() => this.wake());
+  }
+
+  /** For a queue where only the latest item matters. */
+  clear(tx: Transaction, queue: string) {
+    for (const { id } of this.queued(queue, tx)) this.remove(tx, id);
   }
 
   /** Tries again now, because something has changed that items may have been waiting for. */
@@ -127,7 +137,7 @@ export class Outbox {
       return { restMs: retryAfterMs ?? WAITING_RETRY_MS, change: { state: 'waiting', reason: code } };
     }
     const attempts = FINAL_CODES.includes(code) ? MAX_SEND_ATTEMPTS : item.attempts + 1;
-    const state = attempts < MAX_SEND_ATTEMPTS ? 'sending' : 'failed';
+    const state = attempts < MAX_SEND_ATTEMPTS || this.untiringKinds.has(item.kind) ? 'sending' : 'failed';
     return { restMs: this.lifetime.backoff(item.attempts), change: { attempts, state, reason: code } };
   }
 

@@ -1,9 +1,10 @@
 import { rosterChangedSchema } from '@eme/protocol/core/devices';
-import { isRefusal } from '@eme/protocol/core/errors';
+import { isRefusal, type Refusal } from '@eme/protocol/core/errors';
 import { randomId } from '@eme/protocol/core/ids';
 import {
   classOfSlot,
   nextRevision,
+  revisionConflictSchema,
   stateChangesEndpoint,
   writeStateEndpoint,
   type StateUpdate,
@@ -14,6 +15,7 @@ import type { ServerClock } from './clock';
 import type { Pins } from './keys/pins';
 import type { Opened, Sealed, Sealer, Sealing } from './keys/sealer';
 import type { Api } from './net/api';
+import type { Connection } from './net/connection';
 import { parseReply } from './net/http';
 import type { Platform } from './platform';
 import type { Transaction } from './store/transaction';
@@ -22,33 +24,60 @@ export interface StateWrite extends Omit<Sealing, 'header'> {
   slot: string;
   /** The revision that the server must still hold; 0 for an empty slot. Otherwise `revision_conflict`. */
   replaces: number;
+  /** The highest revision that the slot is known to have had, where that is above `replaces`. */
+  after?: number;
   /** A random one unless given. */
   id?: string;
   expiresAt?: number;
+  /** The private settings that `userIds` came from. If they have changed since, `revision_conflict`. */
+  settingsRevision?: number;
 }
+
+/** The revision that the server holds, from its `revision_conflict`. */
+export const revisionIn = (conflict: Refusal) => parseReply(revisionConflictSchema, conflict.problem.context).revision;
 
 /** Current values rather than history: one in each of an owner's slots, replaced by compare-and-set. */
 export class SealedState {
   constructor(
     private readonly platform: Platform,
     private readonly api: Api,
+    private readonly connection: Connection,
     private readonly clock: ServerClock,
     private readonly pins: Pins,
     private readonly sealer: Sealer,
   ) {}
 
   async write(write: StateWrite, resealsLeft = 2): Promise<Sealed & { revision: number }> {
-    const { slot, replaces, expiresAt, id = randomId(this.platform.random), ...sealing } = write;
-    const revision = nextRevision(replaces, this.clock.now());
+    const {
+      slot,
+      replaces,
+      after = 0,
+      expiresAt,
+      settingsRevision,
+      id = randomId(this.platform.random),
+      ...sealing
+    } = write;
+    const revision = nextRevision(Math.max(replaces, after), this.clock.now());
     const header = { class: classOfSlot(slot), scope: slot, id, revision, expiresAt };
     const sealed = await this.sealer.seal({ ...sealing, header });
     try {
-      await this.api.call(writeStateEndpoint, { slot, replaces, envelope: sealed.envelope });
+      await this.api.call(writeStateEndpoint, { slot, replaces, settingsRevision, envelope: sealed.envelope });
       return { ...sealed, revision };
     } catch (error) {
+      if (isRefusal(error, 'clock_wrong')) await this.connection.checkTime();
       if (!isRefusal(error, 'roster_changed') || resealsLeft === 0) throw error;
       await this.pins.learn(parseReply(rosterChangedSchema, error.problem.context).roster);
       return this.write(write, resealsLeft - 1);
+    }
+  }
+
+  /** For a slot where the last writer wins. */
+  async overwrite(write: StateWrite) {
+    try {
+      return await this.write(write);
+    } catch (error) {
+      if (!isRefusal(error, 'revision_conflict')) throw error;
+      return this.write({ ...write, replaces: revisionIn(error) });
     }
   }
 

@@ -1,4 +1,5 @@
 import { registerDeviceEndpoint } from '@eme/protocol/core/devices';
+import { problemOf } from '@eme/protocol/core/errors';
 import { DAY, MINUTE } from '@eme/protocol/core/time';
 import { describe, expect, test } from 'vitest';
 import { PASSWORD, unwrap } from '../support/device';
@@ -77,8 +78,8 @@ describe('accounts', () => {
     const me = (token) => world.request('GET', `/users/${first.user.id}`, { token });
     world.advance(15 * MINUTE);
     expect((await me(first.accessToken)).body.code).toBe('unauthorized');
-    await post(world, '/auth/refresh', first);
     const second = (await post(world, '/auth/refresh', first)).body;
+    expect((await post(world, '/auth/refresh', first)).body).toEqual(second);
     expect((await me(second.accessToken)).status).toBe(200);
     expect((await post(world, '/auth/refresh', first)).status).toBe(401);
   });
@@ -99,6 +100,15 @@ describe('accounts', () => {
     const found = await Promise.all(['b', 'bo', 'berg'].map((query) => ada.session.people.search(query)));
     expect(found.map((result) => unwrap(result).length)).toEqual([1, 1, 1]);
     expect(refreshes).toBe(1);
+  });
+
+  test('a 401 that follows a refresh signs out', async () => {
+    const { ada } = await twoFriends();
+    ada.faults.http = async (path, _init, pass) =>
+      path === '/users/search' ? Response.json(problemOf('unauthorized'), { status: 401 }) : pass();
+    await ada.session.people.search('bo');
+    await eventually(() => ada.client.state.getState()).toEqual({ status: 'signed-out', expired: true });
+    expect(ada.traffic.filter((text) => text.endsWith('/auth/refresh'))).toHaveLength(1);
   });
 
   test('an ended session keeps the history and the outbox for the next sign-in', async () => {

@@ -34,7 +34,7 @@ describe('delivery', () => {
       { content: { text: 'after' } },
     ]);
     expect((await bo.timeline(chatId)).filter(({ type }) => type === 'notice')).toMatchObject([
-      { notice: 'device-added', userId: ada.id },
+      { notice: 'device-added', userIds: [ada.id] },
     ]);
   });
 
@@ -196,7 +196,7 @@ describe('delivery', () => {
 
     await bo.restart();
     const window = bo.session.chat.windowOn(chatId);
-    await window.loadOlder();
+    await window.jumpTo();
     expect(window.state.getState().items).toHaveLength(50);
     while (window.state.getState().hasOlder) await window.loadOlder();
     expect(window.state.getState().items.map((item) => item.content.text)).toEqual(texts);

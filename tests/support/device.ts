@@ -1,8 +1,11 @@
 import { Client } from '@eme/client/client';
 import type { Platform } from '@eme/client/core/platform';
 import type { Result } from '@eme/client/core/result';
+import type { Audience } from '@eme/client/features/blurbs/audiences';
 import type { ChatMessage } from '@eme/client/features/chat/model';
 import { pairIdOf } from '@eme/protocol/core/ids';
+import type { BlurbColor } from '@eme/protocol/features/blurbs/content';
+import type { Person } from '@eme/protocol/features/people/profile';
 import { createHeadlessPlatform, emptyDisk } from '../../headless/platform';
 import { until } from './until';
 import type { World } from './world';
@@ -33,6 +36,8 @@ export class Device {
     /** Runs before each write to the disk. */
     write?: () => void;
   } = {};
+  onStart?: () => void;
+  private lastPerson?: Person;
   private online = true;
   private life = { alive: false };
   private readonly sockets = new Set<{ close(): void }>();
@@ -44,17 +49,20 @@ export class Device {
   ) {}
 
   get session() {
-    if (!this.client.session) throw new Error(`${this.handle} is not signed in`);
+    if (!this.client.session)
+      throw new Error(`${this.handle} is not signed in: ${JSON.stringify(this.client.state.getState())}`);
     return this.client.session;
   }
   get core() {
     return this.session.core;
   }
   get id() {
-    return this.core.userId;
+    return this.person.id;
   }
+  /** Known also after the device has stopped, or has moved into a browser. */
   get person() {
-    return this.session.people.profiles.get(this.id)!;
+    const { session } = this.client;
+    return (this.lastPerson = session ? session.people.profiles.get(session.core.userId) : this.lastPerson);
   }
   get credentials() {
     return { email: `${this.handle}@example.org`, password: PASSWORD };
@@ -64,10 +72,12 @@ export class Device {
     this.life = { alive: true };
     this.client = new Client(this.platform(this.life));
     await this.client.start();
+    this.onStart?.();
   }
 
   /** As if the process were killed: nothing more is written or sent. */
   async kill() {
+    void this.person;
     this.life.alive = false;
     await this.client.stop();
   }
@@ -127,6 +137,30 @@ export class Device {
     const id = await this.queue(chatId, text);
     await until(() => !this.core.outbox.items.get(id));
     return id;
+  }
+
+  /** Waits until the outbox is empty. */
+  drained() {
+    return until(() => this.core.outbox.items.all().length === 0);
+  }
+
+  async message(chatId: string, text: string) {
+    await until(async () => (await this.texts(chatId)).includes(text));
+    return (await this.messages(chatId)).find(({ content }) => content.text === text);
+  }
+
+  get blurbs() {
+    return this.session.blurbs;
+  }
+
+  /** Posts a blurb, and waits until the server has it. */
+  async post(text: string, audience: Audience = { kind: 'all', ids: [] }, color: BlurbColor = 'paper') {
+    unwrap(await this.blurbs.own.post({ text, color, audience }));
+    await this.drained();
+  }
+
+  blurbText(of: { id: string }) {
+    return this.blurbs.feed.blurbOf(of.id)?.content.text;
   }
 
   timeline(chatId: string) {

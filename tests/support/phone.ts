@@ -85,14 +85,18 @@ export class Phone {
     return this.page.getByRole('log');
   }
 
-  async signUp(displayName: string, handle = displayName.split(' ')[0].toLowerCase()) {
+  async signUp(displayName: string) {
+    await this.fillSignUp(displayName);
+    await this.text('No chats yet').waitFor();
+  }
+
+  async fillSignUp(displayName: string, handle = displayName.split(' ')[0].toLowerCase()) {
     await this.button('Create account').click();
     await this.field('Display name').fill(displayName);
     await this.field('Handle').fill(handle);
     await this.field('Email').fill(`${handle}@example.org`);
     await this.field('Password').fill(PASSWORD);
     await this.button('Create account').click();
-    await this.text('No chats yet').waitFor();
   }
 
   async signIn(handle: string, password = PASSWORD) {
@@ -111,6 +115,24 @@ export class Phone {
   async send(text: string) {
     await this.field('Message').fill(text);
     await this.button('Send').click();
+  }
+
+  /** A row of a card or a sheet, whose name goes on with its hint. */
+  row(label: string) {
+    return this.page.getByRole('button', { name: label }).filter({ has: this.page.getByText(label, { exact: true }) });
+  }
+
+  get dialog() {
+    return this.page.getByRole('dialog');
+  }
+
+  confirm(action: string) {
+    return this.dialog.getByRole('button', { name: action, exact: true }).click();
+  }
+
+  /** Opens a message's menu by a right click. */
+  menuOf(text: string) {
+    return this.timeline.getByText(text, { exact: true }).first().click({ button: 'right' });
   }
 
   async openFromMenu(name: string) {

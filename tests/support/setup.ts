@@ -22,3 +22,11 @@ export async function codeOf(outcome: Promise<any>) {
   const settled = await outcome.catch((error) => error);
   return settled?.problem?.code;
 }
+
+/** Ada, with Bo and Cy as her friends. */
+export async function threeFriends() {
+  const { world, ada, bo, chatId } = await twoFriends();
+  const cy = await world.signUp('Cy Dahl');
+  await world.befriend(ada, cy);
+  return { world, ada, bo, cy, chatId };
+}

@@ -1,3 +1,5 @@
+import type { Device } from './device';
+
 /** A text as it would look in each encoding that something on the way might use. */
 function disguisesOf(text: string): Buffer[] {
   return (['utf8', 'utf16le'] as const).flatMap((encoding) => {
@@ -19,4 +21,15 @@ function disguisesOf(text: string): Buffer[] {
 export function holdsTraceOf(text: string, places: (Buffer | string)[]) {
   const disguises = disguisesOf(text);
   return places.map((place) => Buffer.from(place)).some((place) => disguises.some((each) => place.includes(each)));
+}
+
+/** Everything in a device's store, decrypted. */
+export function storedRecordsOf(device: Device) {
+  const names = [...device.disk.stores.values()]
+    .flatMap((records) => [...records.keys()])
+    .filter((name) => !name.includes('#'));
+  return device.core.store.transact(async (tx) => {
+    await tx.prefetch(names);
+    return JSON.stringify(await Promise.all(names.map(async (name) => [name, await tx.get(name)])));
+  });
 }

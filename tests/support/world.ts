@@ -87,11 +87,26 @@ export class World {
     return device;
   }
 
+  /** Another device of the account, approved by `of` and with its history. */
+  async approvedDevice(of: Device) {
+    const device = await this.anotherDevice(of);
+    await this.approve(of, device);
+    return device;
+  }
+
+  async approve(by: Device, device: Device) {
+    await until(() => by.session.trust.devices.waitingIds().includes(device.core.deviceId));
+    unwrap(await by.session.trust.devices.approve(device.core.deviceId));
+    unwrap(await device.session.trust.devices.confirmCode(by.core.deviceId));
+    await until(() => device.session.trust.history.receiving.get().progress === 1);
+  }
+
   /** Makes two people contacts with an empty chat, and gives its id. */
   async befriend(a: Device, b: Device) {
     await a.session.relations.setStance(b.id, 'open');
     await b.session.relations.setStance(a.id, 'open');
     await until(() => a.session.relations.friendIds.getState().has(b.id));
+    await until(() => b.session.relations.friendIds.getState().has(a.id));
     await b.startChat([a]);
     return a.startChat([b]);
   }

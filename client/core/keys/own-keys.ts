@@ -28,7 +28,7 @@ interface StoredKeys {
 
 interface KeysInUse {
   secret: Promise<CryptoKey>;
-  pairKeys: Map<string, Promise<PairKey>>;
+  pairKeys: Map<string, PairKey | null>;
 }
 
 const secretNameOf = (accountKey: string) => `device-keys.${accountKey}`;
@@ -80,23 +80,28 @@ export class OwnKeys {
     return this.stored.dayKeys.some(({ signed }) => signed.counter === counter);
   }
 
-  /** Rejects if their key is not a usable one. Ask `holds` first. */
-  pairKey(ownCounter: number, theirPublicKey: string): Promise<PairKey> {
+  /** Makes the pair key, for `agreed` to give. Ask `holds` first. */
+  async agree(ownCounter: number, theirPublicKey: string) {
     const { secret, pairKeys } = this.keysInUse(ownCounter);
-    let pairKey = pairKeys.get(theirPublicKey);
-    if (!pairKey) {
-      pairKey = secret.then((ours) => agreePairKey(this.platform.subtle, ours, theirPublicKey));
-      pairKeys.set(theirPublicKey, pairKey);
-    }
-    return pairKey;
+    pairKeys.set(
+      theirPublicKey,
+      await agreePairKey(this.platform.subtle, await secret, theirPublicKey).catch(() => null),
+    );
+  }
+
+  /** Undefined until `agree` has run, and null if their key is not a usable one. */
+  agreed(ownCounter: number, theirPublicKey: string): PairKey | null | undefined {
+    return this.inUse.get(ownCounter)?.pairKeys.get(theirPublicKey);
+  }
+
+  sign(statement: Uint8Array): string {
+    return toBase64(nacl.sign.detached(statement, fromBase64(this.stored.identitySecret)));
   }
 
   /** Also binds the session to this device. Repeating it is harmless. */
   async publish(api: Api, replaceDeviceId?: string) {
     const key = this.newest;
-    const proof = toBase64(
-      nacl.sign.detached(possessionStatement(api.sessionId), fromBase64(this.stored.identitySecret)),
-    );
+    const proof = this.sign(possessionStatement(api.sessionId));
     const name = this.platform.deviceName;
     const { now } = await api.call(registerDeviceEndpoint, { name, dayKey: key.signed, proof, replaceDeviceId });
     if (!key.publishedAt)

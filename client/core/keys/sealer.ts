@@ -1,5 +1,5 @@
 import { chunk } from '@eme/protocol/core/collections';
-import { deviceIdOf } from '@eme/protocol/core/devices';
+import { deviceIdOf, type SignedDayKey } from '@eme/protocol/core/devices';
 import {
   ENVELOPE_VERSION,
   type Delivery,
@@ -76,16 +76,22 @@ export class Sealer {
     const skips: Skip[] = [];
     const unreached = new Set(sealing.userIds);
 
-    await this.forEachDevice(sealing.userIds, async (userId, deviceId, device) => {
-      if (this.gates.some((awaitsApproval) => awaitsApproval({ userId, deviceId }, sealing))) {
-        return void skips.push({ deviceId, reason: 'unapproved' });
-      }
-      const key = deviceId === this.keys.deviceId ? senderKey : !device.suspect && device.key;
-      const pairKey = key && (await this.keys.pairKey(senderKey.counter, key.publicKey).catch(() => undefined));
-      if (!key || !pairKey) return void skips.push({ deviceId, reason: 'bad_key' });
-      addressees.push({ deviceId, counter: key.counter, pairKey });
-      unreached.delete(userId);
-    });
+    const devices = sealing.userIds.flatMap((userId) =>
+      this.pins
+        .devicesOf(userId)
+        .map(([deviceId, pinned]) => ({ userId, deviceId, key: this.keyFor({ userId, deviceId }, pinned, sealing) })),
+    );
+    await this.agreeWith(
+      devices.flatMap(({ key }) => (typeof key === 'string' ? [] : key)),
+      senderKey.counter,
+    );
+    for (const { userId, deviceId, key } of devices) {
+      const pairKey = typeof key !== 'string' && this.keys.agreed(senderKey.counter, key.publicKey);
+      if (pairKey) {
+        addressees.push({ deviceId, counter: key.counter, pairKey });
+        unreached.delete(userId);
+      } else skips.push({ deviceId, reason: typeof key === 'string' ? key : 'bad_key' });
+    }
 
     const header = { ...sealing.header, version: ENVELOPE_VERSION, senderId: this.userId, senderKey };
     const padded = padJson(sealing.content, sealing.padToBytes);
@@ -96,9 +102,15 @@ export class Sealer {
   /** Makes pair keys ahead, so that the first envelope to these people is as quick as the rest. */
   async warm(userIds: string[]) {
     await this.pins.ensure(userIds);
-    await this.forEachDevice(userIds, async (_userId, _deviceId, { key }) => {
-      if (key) await this.keys.pairKey(this.keys.current.counter, key.publicKey).catch(() => undefined);
-    });
+    const keys = userIds.flatMap((userId) => this.pins.devicesOf(userId).flatMap(([, { key }]) => key ?? []));
+    await this.agreeWith(keys, this.keys.current.counter);
+  }
+
+  /** Whether this device would get a wrap, as far as is known without sealing. */
+  wouldReach(device: { userId: string; deviceId: string }, sealing: Sealing) {
+    const pinned = this.pins.people.get(device.userId)?.[device.deviceId];
+    const key = pinned?.listed ? this.keyFor(device, pinned, sealing) : 'bad_key';
+    return typeof key !== 'string' && this.keys.agreed(this.keys.current.counter, key.publicKey) !== null;
   }
 
   /**
@@ -119,7 +131,8 @@ export class Sealer {
     if (!(await this.pins.acceptsSender(senderId, senderKey, tx))) return { ok: false, reason: 'forged' };
     if (!this.keys.holds(wrap.counter)) return { ok: false, reason: 'key_destroyed' };
 
-    const pairKey = await this.keys.pairKey(wrap.counter, senderKey.publicKey).catch(() => undefined);
+    await this.agreeWith([senderKey], wrap.counter);
+    const pairKey = this.keys.agreed(wrap.counter, senderKey.publicKey);
     const json = pairKey && openEnvelope(delivery, wrap, pairKey);
     if (typeof json !== 'string') return { ok: false, reason: 'forged' };
     if (tx) await this.pins.noteSender(tx, senderId, senderKey);
@@ -129,11 +142,20 @@ export class Sealer {
     return { ok: true, content: parsed.content, senderDeviceId: deviceIdOf(senderKey.identityKey) };
   }
 
-  private async forEachDevice(
-    userIds: string[],
-    visit: (userId: string, deviceId: string, device: PinnedDevice) => Promise<void>,
-  ) {
-    const devices = userIds.flatMap((userId) => this.pins.devicesOf(userId).map((pin) => [userId, ...pin] as const));
-    for (const some of chunk(devices, DEVICES_PER_STEP)) await Promise.all(some.map((device) => visit(...device)));
+  private keyFor(
+    device: { userId: string; deviceId: string },
+    pinned: PinnedDevice,
+    sealing: Sealing,
+  ): SignedDayKey | SkipReason {
+    if (device.deviceId === this.keys.deviceId) return this.keys.current;
+    if (this.gates.some((awaitsApproval) => awaitsApproval(device, sealing))) return 'unapproved';
+    return pinned.suspect || !pinned.key ? 'bad_key' : pinned.key;
+  }
+
+  private async agreeWith(keys: SignedDayKey[], ownCounter: number) {
+    const missing = keys.filter(({ publicKey }) => this.keys.agreed(ownCounter, publicKey) === undefined);
+    for (const some of chunk(missing, DEVICES_PER_STEP)) {
+      await Promise.all(some.map(({ publicKey }) => this.keys.agree(ownCounter, publicKey)));
+    }
   }
 }

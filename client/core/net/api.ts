@@ -1,6 +1,7 @@
 import type { Endpoint } from '@eme/protocol/core/contract';
 import { isRefusal } from '@eme/protocol/core/errors';
 import { refreshEndpoint, type SessionTokens } from '@eme/protocol/core/session';
+import { MINUTE } from '@eme/protocol/core/time';
 import type { z } from 'zod';
 import { createQueue, Signal } from '../concurrency';
 import type { Platform } from '../platform';
@@ -11,6 +12,7 @@ export class Api {
   /** The server has ended this session. A network error or a 5xx never counts as that. */
   readonly expired = new Signal();
   private readonly inTurn = createQueue();
+  private refreshedAt = -Infinity;
 
   constructor(
     private readonly platform: Platform,
@@ -52,9 +54,17 @@ export class Api {
     }
     try {
       await this.refresh(accessToken);
-      return await use(this.tokens.accessToken);
     } catch (error) {
       if (isRefusal(error, 'unauthorized')) this.expired.emit();
+      throw error;
+    }
+    const { refreshedAt } = this;
+    try {
+      return await use(this.tokens.accessToken);
+    } catch (error) {
+      // A device that slept after refreshing wakes with a token that has simply run out again.
+      const isFresh = refreshedAt === this.refreshedAt && Math.abs(this.platform.now() - refreshedAt) < MINUTE;
+      if (isRefusal(error, 'unauthorized') && isFresh) this.expired.emit();
       throw error;
     }
   }
@@ -63,6 +73,7 @@ export class Api {
     return this.inTurn(async () => {
       if (this.tokens.accessToken !== staleAccessToken) return;
       const { platform, serverUrl } = this;
+      this.refreshedAt = platform.now();
       const tokens = await callEndpoint({ platform, serverUrl }, refreshEndpoint, {
         refreshToken: this.tokens.refreshToken,
       });

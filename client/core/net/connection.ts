@@ -40,6 +40,10 @@ export class Connection {
     return this.link.request(command, data);
   }
 
+  async checkTime() {
+    await this.clock.correct((await this.request(pingCommand, {})).now);
+  }
+
   drop() {
     this.link?.close();
   }
@@ -89,7 +93,7 @@ export class Connection {
   }
 
   private ping() {
-    this.lifetime.background(this.request(pingCommand, {}).then(({ now }) => this.clock.correct(now)));
+    this.lifetime.background(this.checkTime());
   }
 
   /** The system's word is only a hint: a server on this machine is reachable with no network at all. */

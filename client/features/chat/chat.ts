@@ -1,28 +1,45 @@
 import type { Person } from '@eme/protocol/features/people/profile';
 import type { Core } from '../../core/core';
+import { attempt } from '../../core/result';
 import type { People } from '../people/people';
 import type { Relations } from '../people/relations';
+import type { Verification } from '../trust/verification';
+import { Arrivals } from './arrivals';
 import { Chats } from './chats';
+import { Drafts } from './drafts';
+import { Groups } from './groups';
 import { Inbound } from './inbound';
+import { MessageActions } from './message-actions';
 import { Outbound } from './outbound';
 import { Receipts } from './receipts';
 import { Requests } from './requests';
+import { searchMessages, type SearchHit } from './search';
 import { startChat } from './start-chat';
 import { TimelineWindow } from './timeline-window';
+import { Typing } from './typing';
 
-export function createChat(core: Core, people: People, relations: Relations) {
+export function createChat(core: Core, people: People, relations: Relations, verification: Verification) {
   const chats = new Chats(core, people, relations);
   const requests = new Requests(core, chats, relations);
   const receipts = new Receipts(core, chats);
-  const inbound = new Inbound(core, people, chats, requests, receipts);
-  const outbound = new Outbound(core, people, relations, chats, inbound);
+  const drafts = new Drafts(core);
+  const typing = new Typing(core);
+  const arrivals = new Arrivals(core, chats, receipts, drafts, typing);
+  const inbound = new Inbound(core, people, verification, chats, requests, arrivals);
+  const outbound = new Outbound(core, people, relations, chats, drafts, inbound);
   return {
     chats,
     requests,
     receipts,
+    drafts,
+    typing,
     outbound,
+    actions: new MessageActions(core, chats, outbound),
+    groups: new Groups(core, people, chats),
     start: (others: Person[], title?: string) => startChat(core, people, chats, others, title),
-    windowOn: (chatId: string) => new TimelineWindow(core.store, chats.timelines, chatId),
+    windowOn: (chatId: string) => new TimelineWindow(core, chats, chatId),
+    search: (query: string, chatId: string | undefined, onHits: (hits: SearchHit[]) => boolean) =>
+      attempt(() => searchMessages(core, chats, query, chatId, onHits)),
   };
 }
 

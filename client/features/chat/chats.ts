@@ -8,12 +8,14 @@ import {
 } from '@eme/protocol/features/chat/conversations';
 import { isShutOut } from '@eme/protocol/features/people/api';
 import type { Core } from '../../core/core';
+import { attempt } from '../../core/result';
+import type { StoredValue } from '../../core/store/stored-value';
 import type { Table } from '../../core/store/table';
 import type { Transaction } from '../../core/store/transaction';
 import type { People } from '../people/people';
 import type { Relations } from '../people/relations';
-import { snippetOf, type Chat, type ChatNotice, type TimelineItem } from './model';
-import { Timelines } from './timelines';
+import { muteKeyOf, snippetOf, type Chat, type ChatNotice, type TimelineItem } from './model';
+import { Timelines, type Positioned } from './timelines';
 
 const START = { delivered: 0, read: 0 };
 
@@ -30,6 +32,7 @@ export const emptyChat = (facts: ConversationFacts, onServer: boolean): Chat => 
 export class Chats {
   readonly table: Table<Chat>;
   readonly timelines = new Timelines();
+  private readonly listedAs: StoredValue<string | null>;
 
   constructor(
     private readonly core: Core,
@@ -37,13 +40,14 @@ export class Chats {
     private readonly relations: Relations,
   ) {
     this.table = core.store.table('chats', 32);
+    this.listedAs = core.store.value<string | null>('chats-listed-as', null);
     core.sync.onLogsListed((logs) =>
       this.meetOlderChats(logs.filter(({ earlier }) => earlier).map(({ logId }) => logId)),
     );
     core.pins.onNewDevice(async (tx, userId) => {
       if (userId === core.userId) return;
       const shared = this.table.all(tx).filter((chat) => chat.latest && chat.memberIds.includes(userId));
-      for (const chat of shared) await this.addNotice(tx, chat.id, { notice: 'device-added', userId });
+      for (const chat of shared) await this.addNotice(tx, chat.id, { notice: 'device-added', userIds: [userId] });
     });
   }
 
@@ -69,7 +73,8 @@ export class Chats {
     const chat = this.table.get(chatId, tx) as Chat;
     // A notice is no reason to move a chat to the top, or to hide its last message.
     if (item.type === 'notice' && chat.latest) return;
-    this.table.patch(tx, chatId, { latest: snippetOf(item), lastActivityAt: item.at });
+    const unread = chat.unread + this.unreadCountOf(item, chat);
+    this.table.patch(tx, chatId, { latest: snippetOf(item), lastActivityAt: item.at, unread });
   }
 
   addNotice(
@@ -89,8 +94,8 @@ export class Chats {
     const left = chat.memberIds.filter((userId) => !memberIds.includes(userId));
     if (joined.length + left.length === 0) return;
     this.table.patch(tx, chatId, { memberIds });
-    for (const userId of joined) await this.addNotice(tx, chatId, { notice: 'joined', userId });
-    for (const userId of left) await this.addNotice(tx, chatId, { notice: 'left', userId });
+    if (joined.length > 0) await this.addNotice(tx, chatId, { notice: 'joined', userIds: joined });
+    if (left.length > 0) await this.addNotice(tx, chatId, { notice: 'left', userIds: left });
   }
 
   /** Works out the snippet and the unread count again, after items were removed or read. */
@@ -101,16 +106,44 @@ export class Chats {
     let unread = 0;
     await this.timelines.walkBack(tx, chatId, (item) => {
       if (!latest || (latest.type === 'notice' && item.type !== 'notice')) latest = item;
-      if (item.type !== 'message') return true;
-      if (item.seq <= chat.mine.read) return false;
-      if (item.senderId !== this.core.userId) unread += 1;
-      return true;
+      unread += this.unreadCountOf(item, chat);
+      return item.type !== 'message' || item.seq > chat.mine.read;
     });
     this.table.patch(tx, chatId, { latest: latest && snippetOf(latest), unread });
   }
 
+  /** Puts something else, or nothing, in an item's place, and keeps the snippet and the unread count true. */
+  async replace(tx: Transaction, chatId: string, { position, item: old }: Positioned, item: TimelineItem | null) {
+    await this.timelines.replace(tx, chatId, position, item);
+    const chat = this.table.get(chatId, tx) as Chat;
+    const unread = chat.unread + this.unreadCountOf(item, chat) - this.unreadCountOf(old, chat);
+    if (unread !== chat.unread) this.table.patch(tx, chatId, { unread });
+    if (chat.latest?.key !== old.key) return;
+    if (item) this.table.patch(tx, chatId, { latest: snippetOf(item) });
+    else await this.summarize(tx, chatId);
+  }
+
+  setMuted(chatId: string, muted: boolean) {
+    return attempt(() => this.core.settings.change({ [muteKeyOf(chatId)]: muted || null }));
+  }
+
+  /** Erases its messages from this device, and takes it off the list until the next one. */
+  erase(chatId: string) {
+    return attempt(() =>
+      this.core.store.transact(async (tx) => {
+        await this.timelines.removeFrom(tx, chatId, -Infinity);
+        this.core.outbox.clear(tx, chatId);
+        this.table.patch(tx, chatId, { latest: undefined, lastActivityAt: null, unread: 0 });
+      }),
+    );
+  }
+
   newId() {
     return timedId(this.core.clock.now(), this.core.platform.random);
+  }
+
+  private unreadCountOf(item: TimelineItem | null, { mine }: Chat) {
+    return item?.type === 'message' && item.senderId !== this.core.userId && item.seq > mine.read ? 1 : 0;
   }
 
   /** A direct conversation's id commits to its two members, so the server cannot slip in a third. */
@@ -127,8 +160,17 @@ export class Chats {
   }
 
   /** A new device lists the conversations that were there before it, each with one line that says why it is empty. */
-  private meetOlderChats(chatIds: string[]) {
-    return this.ensure(chatIds, async (tx, chat) => {
+  private async meetOlderChats(chatIds: string[]) {
+    const { store, deviceId } = this.core;
+    // A device that was removed and signed in again has a new identity, and a hole in its history.
+    if (this.listedAs.get() !== deviceId) {
+      await store.transact(async (tx) => {
+        const held = this.listedAs.get(tx) ? chatIds.filter((id) => this.table.get(id, tx)?.latest) : [];
+        for (const id of held) await this.addNotice(tx, id, { notice: 'missed' });
+        this.listedAs.set(tx, deviceId);
+      });
+    }
+    await this.ensure(chatIds, async (tx, chat) => {
       if (chat.state !== 'declined') await this.addNotice(tx, chat.id, { notice: 'earlier-history' }, chat.createdAt);
     });
   }

@@ -1,74 +1,122 @@
 import type { Delivery } from '@eme/protocol/core/envelope/format';
 import type { LogEntry } from '@eme/protocol/core/logs';
-import { messageContentSchema } from '@eme/protocol/features/chat/content';
-import { messageNewEvent } from '@eme/protocol/features/chat/messages';
+import {
+  deletionContentSchema,
+  messageContentSchema,
+  messageKeyOf,
+  reactionContentSchema,
+} from '@eme/protocol/features/chat/content';
+import { CHAT_EVENTS, type ChatClass } from '@eme/protocol/features/chat/messages';
 import type { Core } from '../../core/core';
+import type { Table } from '../../core/store/table';
 import type { Transaction } from '../../core/store/transaction';
 import type { People } from '../people/people';
+import type { Verification } from '../trust/verification';
+import type { Arrival, Arrivals } from './arrivals';
 import type { Chats } from './chats';
-import { messageKeyOf, type SetAside } from './model';
-import type { Receipts } from './receipts';
+import type { SetAside } from './model';
 import type { Requests } from './requests';
 
-/** Turns the entries of conversations' logs into timeline items. One's own messages come this way too. */
+type Entry = LogEntry<Delivery & { inPlace?: boolean }>;
+
+const CONTENT_SCHEMAS = {
+  message: messageContentSchema,
+  reaction: reactionContentSchema,
+  deletion: deletionContentSchema,
+};
+
+/** Opens the entries of conversations' logs, and decides which are let in. One's own come this way too. */
 export class Inbound {
   /** Messages being sent that some member's device was skipped for, by id. */
   readonly partlySkipped = new Set<string>();
+  /** What verified contacts' unknown devices sent. It is kept opened, since day keys do not wait for the user. */
+  private readonly held: Table<{ deviceId: string; arrival: Arrival }>;
 
   constructor(
     private readonly core: Core,
     private readonly people: People,
+    private readonly verification: Verification,
     private readonly chats: Chats,
     private readonly requests: Requests,
-    private readonly receipts: Receipts,
+    private readonly arrivals: Arrivals,
   ) {
-    core.logs.on(messageNewEvent, {
-      prepare: (entries) => this.prepare(entries),
-      apply: (tx, entry) => this.applyMessage(tx, entry),
-    });
+    this.held = core.store.table('held-arrivals', 4);
+    const prepare = (entries: Entry[]) => this.prepare(entries);
+    for (const [name, event] of Object.entries(CHAT_EVENTS)) {
+      core.logs.on(event, { prepare, apply: (tx, entry) => this.apply(tx, name as ChatClass, entry) });
+    }
     core.logs.onUnparsed({
       prepare: (entries) => chats.ensure(entries.map(({ logId }) => logId)),
       apply: (tx, entry) => this.setAside(tx, entry, { reason: 'unknown_format' }),
     });
+    core.settings.values.subscribe(() => this.held.entries().size > 0 && core.lifetime.background(this.release()));
   }
 
-  private async prepare(entries: LogEntry<Delivery>[]) {
+  private async prepare(entries: Entry[]) {
     const senderIds = entries.map(({ data }) => data.header.senderId);
     await Promise.all([this.chats.ensure(entries.map(({ logId }) => logId)), this.core.pins.ensure(senderIds)]);
     await this.people.ensure(senderIds);
   }
 
-  private async applyMessage(tx: Transaction, entry: LogEntry<Delivery>) {
+  private async apply(tx: Transaction, name: ChatClass, entry: Entry) {
     const { core, chats } = this;
     const { logId: chatId, seq, at, data: delivery } = entry;
-    const { id, senderId } = delivery.header;
+    const { id, senderId, target } = delivery.header;
     const key = messageKeyOf(senderId, id);
     const isOwn = senderId === core.userId;
     const chat = chats.table.get(chatId, tx);
     if (!chat || (await chats.timelines.hasSeen(tx, chatId, key))) return;
 
-    const opened = await core.sealer.open(delivery, { class: 'message', scope: chatId }, messageContentSchema, tx);
+    const opened = await core.sealer.open(delivery, { class: name, scope: chatId }, CONTENT_SCHEMAS[name], tx);
+    if (!opened.ok) {
+      const wasSkipped = 'reason' in delivery.wrap;
+      if (wasSkipped && name !== 'message') return;
+      // A skipped message keeps its own key, so that handed-over history can fill its place.
+      return this.setAside(
+        tx,
+        entry,
+        { senderId, reason: opened.reason, json: opened.json },
+        wasSkipped ? key : undefined,
+      );
+    }
     const isMember = chat.memberIds.includes(senderId);
-    if (!opened.ok) return this.setAside(tx, entry, { senderId, reason: opened.reason, json: opened.json });
-    if (!isMember && chat.type === 'direct') return this.setAside(tx, entry, { reason: 'forged' });
-    if (!isOwn && !(await this.requests.admits(tx, chat))) return;
-    if (!isMember) await chats.noteMembers(tx, chatId, [...chat.memberIds, senderId]);
+    if ((!isMember && chat.type === 'direct') || (name === 'deletion' && !target))
+      return this.setAside(tx, entry, { reason: 'forged' });
+    if (!isOwn && (name === 'message' ? !(await this.requests.admits(tx, chat)) : chat.state === 'declined')) return;
+    if (!isMember && seq > chat.asOf) await chats.noteMembers(tx, chatId, [...chat.memberIds, senderId]);
+    if (!chat.onServer) chats.table.patch(tx, chatId, { onServer: true });
+    if (name !== 'message') await chats.timelines.markSeen(tx, chatId, key);
 
     const skippedSome = (isOwn && this.partlySkipped.has(id)) || undefined;
-    await chats.add(tx, chatId, { type: 'message', key, id, senderId, seq, at, content: opened.content, skippedSome });
-    if (!chat.onServer) chats.table.patch(tx, chatId, { onServer: true });
-    if (isOwn) core.outbox.items.remove(tx, id);
-    else this.receipts.noteArrival(tx, chatId, seq);
+    const particulars =
+      name === 'deletion' ? { target, inPlace: delivery.inPlace } : { content: opened.content, skippedSome };
+    const arrival = { class: name, chatId, seq, at, id, senderId, ...particulars } as Arrival;
+    if (!this.verification.awaitsApproval(senderId, opened.senderDeviceId)) return this.arrivals.apply(tx, arrival);
+    this.held.put(tx, `${chatId}/${seq}`, { deviceId: opened.senderDeviceId, arrival });
+    if (name === 'message') await this.setAside(tx, entry, { senderId, reason: 'held' }, key);
   }
 
-  /** Under a key of its own: a forgery must not be able to take the place of the real message. */
+  private release() {
+    return this.core.store.transact(async (tx) => {
+      for (const [id, { deviceId, arrival }] of [...this.held.entries(tx)].sort(
+        ([, a], [, b]) => a.arrival.seq - b.arrival.seq,
+      )) {
+        if (this.verification.awaitsApproval(arrival.senderId, deviceId)) continue;
+        this.held.remove(tx, id);
+        await this.arrivals.apply(tx, arrival);
+      }
+    });
+  }
+
+  /** Under a key of its own unless given one: a forgery must not be able to take the place of the real message. */
   private async setAside(
     tx: Transaction,
     { logId, at }: LogEntry,
     why: Pick<SetAside, 'senderId' | 'reason' | 'json'>,
+    key = this.chats.newId(),
   ) {
     const chat = this.chats.table.get(logId, tx);
     if (!chat || !(await this.requests.admits(tx, chat))) return;
-    await this.chats.add(tx, logId, { ...why, type: 'set-aside', key: this.chats.newId(), at });
+    await this.chats.add(tx, logId, { ...why, type: 'set-aside', key, at });
   }
 }

@@ -4,9 +4,6 @@ import type { ConversationFacts } from '@eme/protocol/features/chat/conversation
 import type { Position } from '@eme/protocol/features/chat/receipts';
 import type { UnopenedReason } from '../../core/keys/sealer';
 
-/** Ids are chosen by senders, so it takes both to name a message. */
-export const messageKeyOf = (senderId: string, id: string) => `${id}:${senderId}`;
-
 interface Placed {
   /** Unique in its conversation, and starts with a timed id. */
   key: string;
@@ -22,24 +19,48 @@ export interface ChatMessage extends Placed {
   content: MessageContent;
   /** Some member's device was skipped, so it cannot read this. */
   skippedSome?: true;
+  /** Emoji by user id. */
+  reactions?: Record<string, string>;
+}
+
+/** What is left where a message was deleted for everyone. */
+export interface DeletedMessage extends Placed {
+  type: 'deleted';
+  senderId: string;
 }
 
 /** Something that arrived and could not be shown. Its sender is only what the server claims. */
 export interface SetAside extends Placed {
   type: 'set-aside';
   senderId?: string;
-  reason: UnopenedReason;
+  /** `held`: it came from a verified contact's unknown device, and is shown once that is approved. */
+  reason: UnopenedReason | 'held';
   json?: string;
 }
 
 /** A line that this device wrote itself. */
 export interface ChatNotice extends Placed {
   type: 'notice';
-  notice: 'earlier-history' | 'device-added' | 'joined' | 'left';
-  userId?: string;
+  notice:
+    | 'earlier-history'
+    | 'missed'
+    | 'device-added'
+    | 'not-deleted'
+    | 'joined'
+    | 'left'
+    | 'added'
+    | 'removed'
+    | 'renamed'
+    | 'promoted'
+    | 'demoted';
+  /** Whom it is about. */
+  userIds?: string[];
+  /** Who did it, by the server's word. */
+  byId?: string;
+  title?: string | null;
 }
 
-export type TimelineItem = ChatMessage | SetAside | ChatNotice;
+export type TimelineItem = ChatMessage | DeletedMessage | SetAside | ChatNotice;
 
 /** What the chat list needs, so that it reads no messages. */
 export interface Chat extends ConversationFacts {
@@ -60,6 +81,11 @@ export interface Chat extends ConversationFacts {
 
 export const otherMemberIds = (chat: Chat, userId: string) => chat.memberIds.filter((id) => id !== userId);
 
+export const isMemberOf = (chat: Chat, userId: string) => chat.memberIds.includes(userId);
+
+/** In the private settings. */
+export const muteKeyOf = (chatId: string) => `muted/${chatId}`;
+
 export const peerIdOf = (chat: Chat, userId: string) =>
   chat.type === 'direct' ? otherMemberIds(chat, userId)[0] : undefined;
 
@@ -68,11 +94,12 @@ export type SentStatus = 'sent' | 'delivered' | 'read';
 export const statusOf = ({ seq }: ChatMessage, { delivered, read }: Position): SentStatus =>
   seq <= read ? 'read' : seq <= delivered ? 'delivered' : 'sent';
 
-const SNIPPET_CHARACTERS = 100;
+export const SNIPPET_CHARACTERS = 100;
 
 /** The item, with no more of it than one row can show. */
 export function snippetOf(item: TimelineItem): TimelineItem {
   if (item.type === 'set-aside') return { ...item, json: undefined };
-  if (item.type !== 'message' || item.content.text.length <= SNIPPET_CHARACTERS) return item;
-  return { ...item, content: { ...item.content, text: firstCharacters(item.content.text, SNIPPET_CHARACTERS) } };
+  if (item.type !== 'message') return item;
+  const text = firstCharacters(item.content.text, SNIPPET_CHARACTERS);
+  return { ...item, reactions: undefined, content: { ...item.content, text, replyTo: undefined } };
 }

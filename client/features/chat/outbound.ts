@@ -12,8 +12,9 @@ import { attempt } from '../../core/result';
 import type { People } from '../people/people';
 import type { Relations } from '../people/relations';
 import type { Chats } from './chats';
+import type { Drafts } from './drafts';
 import type { Inbound } from './inbound';
-import { otherMemberIds, peerIdOf, type Chat } from './model';
+import { isMemberOf, otherMemberIds, peerIdOf, type Chat } from './model';
 
 /** Members and devices change now and then. Only this many refusals in a row count as a failed attempt. */
 const MAX_ROSTER_REFUSALS = 3;
@@ -23,6 +24,8 @@ type ChatHeader = Sealing['header'] & { class: ChatClass };
 
 /** Takes messages from the composer to the conversation's log. */
 export class Outbound {
+  /** The tries that are under way, by message id. */
+  readonly inFlight = new Map<string, Promise<void>>();
   private readonly enqueue;
 
   constructor(
@@ -30,24 +33,33 @@ export class Outbound {
     private readonly people: People,
     private readonly relations: Relations,
     private readonly chats: Chats,
+    private readonly drafts: Drafts,
     private readonly inbound: Inbound,
   ) {
-    this.enqueue = core.outbox.define<MessageContent>('message', async ({ id, queue: chatId, payload }) => {
-      await this.introduce(this.chatOf(chatId));
-      await this.transmit({ class: 'message', scope: chatId, id }, payload);
+    this.enqueue = core.outbox.define<MessageContent>('message', ({ id, queue: chatId, payload }) => {
+      const trying = this.introduce(this.chatOf(chatId)).then(() =>
+        this.transmit({ class: 'message', scope: chatId, id }, payload),
+      );
+      this.inFlight.set(id, trying);
+      return trying.finally(() => this.inFlight.delete(id));
     });
   }
 
-  /** Resolves, with the message's id, once it is safely in the outbox. */
-  send(chatId: string, draft: MessageContent) {
+  /** Resolves, with the message's id, once it is safely in the outbox. The chat's draft ends in the same write. */
+  send(chatId: string, content: MessageContent, { keepDraft = false } = {}) {
     return attempt(async () => {
-      const payload = parseOrRefuse(messageContentSchema, draft);
+      const { store, clock, userId } = this.core;
+      const payload = parseOrRefuse(messageContentSchema, content);
+      const chat = this.chatOf(chatId);
+      const peerId = peerIdOf(chat, userId);
+      if (!isMemberOf(chat, userId) || (peerId && this.relations.stanceTo(peerId) === 'blocked'))
+        throw new Refusal('forbidden');
       const id = this.chats.newId();
-      const peerId = peerIdOf(this.chatOf(chatId), this.core.userId);
-      if (peerId && this.relations.stanceTo(peerId) === 'blocked') throw new Refusal('forbidden');
-      await this.core.store.transact((tx) => {
+      if (!keepDraft) this.drafts.forgetUnsaved(chatId);
+      await store.transact((tx) => {
         this.enqueue(tx, { id, queue: chatId, payload });
-        this.chats.table.patch(tx, chatId, { lastActivityAt: this.core.clock.now() });
+        this.chats.table.patch(tx, chatId, { lastActivityAt: clock.now() });
+        if (!keepDraft) this.drafts.table.remove(tx, chatId);
       });
       return id;
     });
@@ -57,15 +69,14 @@ export class Outbound {
     return attempt(() => this.core.store.transact((tx) => this.core.outbox.retry(tx, messageId)));
   }
 
-  remove(messageId: string) {
-    return attempt(() => this.core.store.transact((tx) => this.core.outbox.remove(tx, messageId)));
-  }
-
   /** Seals for the members' current devices, sends, and applies the entry that the server made of it. */
   async transmit(header: ChatHeader, content: unknown) {
     const { connection, logs, deviceId } = this.core;
     for (let refusals = 1; ; refusals++) {
-      const envelope = await this.seal(header, content);
+      const { memberIds } = this.chatOf(header.scope);
+      const envelope = await this.seal({ header, content, userIds: memberIds });
+      // It was taken back while it was being sealed.
+      if (this.inFlight.has(header.id) && !this.core.outbox.items.get(header.id)) return;
       try {
         const { seq, at } = await connection.request(sendCommand, envelope);
         const { wraps, skips, ...body } = envelope;
@@ -75,7 +86,7 @@ export class Outbound {
         return void this.inbound.partlySkipped.delete(header.id);
       } catch (error) {
         if (!isRefusal(error, 'roster_changed')) throw error;
-        await this.learnRoster(header.scope, error.problem.context);
+        await this.learnRoster(header.scope, memberIds, error.problem.context);
         if (refusals === MAX_ROSTER_REFUSALS) throw error;
       }
     }
@@ -100,11 +111,9 @@ export class Outbound {
     await store.transact((tx) => this.chats.table.patch(tx, id, { onServer: true }));
   }
 
-  private async seal(header: ChatHeader, content: unknown): Promise<Envelope> {
+  private async seal(sealing: Sealing): Promise<Envelope> {
     const { sealer, pins, userId } = this.core;
-    const chat = this.chatOf(header.scope);
-    const sealing = { header, content, userIds: chat.memberIds };
-    const peerId = peerIdOf(chat, userId);
+    const peerId = sealing.header.class === 'message' && peerIdOf(this.chatOf(sealing.header.scope), userId);
     let sealed = await sealer.seal(sealing);
     if (!peerId || !sealed.unreachedIds.includes(peerId)) return sealed.envelope;
     // A direct message that nobody could read waits, unless what we know of their devices is just out of date.
@@ -114,11 +123,18 @@ export class Outbound {
     return sealed.envelope;
   }
 
-  private async learnRoster(chatId: string, context: unknown) {
+  private async learnRoster(chatId: string, sealedFor: string[], context: unknown) {
+    const { pins, logs, store } = this.core;
     const { roster } = parseReply(rosterChangedSchema, context);
     const memberIds = Object.keys(roster);
     await this.people.ensure(memberIds);
-    await this.core.pins.learn(roster);
-    await this.core.store.transact((tx) => this.chats.noteMembers(tx, chatId, memberIds));
+    await pins.learn(roster);
+    if (memberIds.length === sealedFor.length && memberIds.every((id) => sealedFor.includes(id))) return;
+    // The log says who did it. Only a change that the log does not explain is taken from the refusal.
+    await logs.catchUp([chatId]);
+    await store.transact(async (tx) => {
+      if (this.chats.table.get(chatId, tx)?.memberIds === sealedFor)
+        await this.chats.noteMembers(tx, chatId, memberIds);
+    });
   }
 }

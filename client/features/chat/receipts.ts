@@ -46,12 +46,11 @@ export class Receipts {
     );
   }
 
-  /** Counts a message from someone else that has just been stored. */
-  noteArrival(tx: Transaction, chatId: string, seq: number) {
-    const chat = this.chats.table.get(chatId, tx);
-    if (!chat) return;
-    const unread = chat.unread + (seq > chat.mine.read ? 1 : 0);
-    this.chats.table.patch(tx, chatId, { unread, mine: { ...chat.mine, delivered: seq } });
+  /** For a message from someone else that this device now holds. */
+  noteDelivered(tx: Transaction, chatId: string, seq: number) {
+    const mine = this.chats.table.get(chatId, tx)?.mine;
+    if (!mine || seq <= mine.delivered) return;
+    this.chats.table.patch(tx, chatId, { mine: { ...mine, delivered: seq } });
     this.reportAfter(tx, chatId);
   }
 

@@ -1,7 +1,7 @@
 import { pairIdOf } from '@eme/protocol/core/ids';
 import {
   answerInvitationEndpoint,
-  invitationAnsweredEvent,
+  membershipChangedEvent,
   type ConversationState,
 } from '@eme/protocol/features/chat/conversations';
 import { isShutOut } from '@eme/protocol/features/people/api';
@@ -24,8 +24,11 @@ export class Requests {
       if (stance === 'open') await this.settle(tx, chatId, 'active');
       else if (isShutOut(stance)) await this.settle(tx, chatId, 'declined');
     });
-    core.logs.on(invitationAnsweredEvent, {
-      apply: (tx, { data }) => this.settle(tx, data.conversationId, data.state),
+    core.logs.on(membershipChangedEvent, {
+      apply: async (tx, { data: { conversationId, state, requestedBy } }) => {
+        chats.table.patch(tx, conversationId, { requestedBy });
+        await this.settle(tx, conversationId, state);
+      },
     });
   }
 
@@ -45,10 +48,7 @@ export class Requests {
     if (stance === 'open') return true;
     // The server drops what they send now, so this is from while they were a friend, or from a declined request.
     if (isShutOut(stance)) return stance === 'blocked' && chat.state === 'active';
-    if (chat.state === 'request') return true;
-    const { next } = await this.chats.timelines.boundsOf(tx, chat.id);
-    const hasHistory = chat.state === 'active' && chat.latest;
-    this.chats.table.patch(tx, chat.id, { state: 'request', requestFrom: hasHistory ? next : undefined });
+    await this.settle(tx, chat.id, 'request');
     return true;
   }
 
@@ -69,6 +69,13 @@ export class Requests {
     tx.afterCommit(() => this.core.outbox.wake());
     if (!chat || chat.state === state) return;
     if (state === 'active') return table.patch(tx, chatId, { state, requestFrom: undefined });
+    if (state === 'request') {
+      const hasHistory = chat.state === 'active' && chat.latest;
+      return table.patch(tx, chatId, {
+        state,
+        requestFrom: hasHistory ? (await timelines.boundsOf(tx, chatId)).next : undefined,
+      });
+    }
     if (chat.state !== 'request') return;
 
     const keepsHistory = chat.requestFrom !== undefined;

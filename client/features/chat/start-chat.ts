@@ -26,7 +26,7 @@ export function startChat(core: Core, people: People, chats: Chats, others: Pers
     const adminIds = seed ? [userId] : [];
     const createdAt = clock.now();
     const fresh = emptyChat(
-      { id, type, title, memberIds, adminIds, state: 'active', requestedBy: null, createdAt },
+      { id, type, title, memberIds, adminIds, state: 'active', requestedBy: null, asOf: 0, createdAt },
       false,
     );
 

@@ -18,10 +18,12 @@ export interface Positioned {
 }
 
 type Page = (TimelineItem | null)[];
-type KeyIndex = Record<string, number>;
+/** Null for a key that was seen and has no item. */
+type KeyIndex = Record<string, number | null>;
 
+export const pageStartOf = (position: number) => pageNumberOf(position) * ITEMS_PER_PAGE;
 const pageNumberOf = (position: number) => Math.floor(position / ITEMS_PER_PAGE);
-const slotOf = (position: number) => position - pageNumberOf(position) * ITEMS_PER_PAGE;
+const slotOf = (position: number) => position - pageStartOf(position);
 const pageName = (chatId: string, page: number) => `timeline/${chatId}/${page}`;
 const boundsName = (chatId: string) => `timeline/${chatId}`;
 /** Keys start with the time, and eight digits of it span about a minute, so each index record stays small. */
@@ -44,7 +46,7 @@ export class Timelines {
 
   async find(tx: Transaction, chatId: string, key: string): Promise<Positioned | undefined> {
     const position = (await tx.get<KeyIndex>(indexName(chatId, key)))?.[key];
-    if (position === undefined) return undefined;
+    if (typeof position !== 'number') return undefined;
     const [found] = await this.range(tx, chatId, position, position + 1);
     return found;
   }
@@ -72,11 +74,27 @@ export class Timelines {
   }
 
   async append(tx: Transaction, chatId: string, item: TimelineItem) {
-    const bounds = await this.boundsOf(tx, chatId);
-    tx.set(boundsName(chatId), { ...bounds, next: bounds.next + 1 });
-    const index = await this.editable<KeyIndex>(tx, indexName(chatId, item.key), (stored) => ({ ...stored }));
-    index[item.key] = bounds.next;
-    await this.replace(tx, chatId, bounds.next, item);
+    const { first, next } = await this.boundsOf(tx, chatId);
+    await this.place(tx, chatId, { first, next: next + 1 }, next, item);
+  }
+
+  async prepend(tx: Transaction, chatId: string, item: TimelineItem) {
+    const { first, next } = await this.boundsOf(tx, chatId);
+    await this.place(tx, chatId, { first: first - 1, next }, first - 1, item);
+  }
+
+  async markSeen(tx: Transaction, chatId: string, key: string, position: number | null = null) {
+    const index = await this.editable<KeyIndex>(tx, indexName(chatId, key), (stored) => ({ ...stored }));
+    index[key] ??= position;
+  }
+
+  /** One trip to storage for the pages that hold these positions. */
+  prefetch(tx: Transaction, places: { chatId: string; position: number }[]) {
+    return tx.prefetch(places.map(({ chatId, position }) => pageName(chatId, pageNumberOf(position))));
+  }
+
+  prefetchBounds(tx: Transaction, chatIds: string[]) {
+    return tx.prefetch(chatIds.map(boundsName));
   }
 
   /** Null removes the item. Its position is never used again. */
@@ -93,6 +111,12 @@ export class Timelines {
     for (const { position } of await this.range(tx, chatId, Math.max(first, from), next)) {
       await this.replace(tx, chatId, position, null);
     }
+  }
+
+  private async place(tx: Transaction, chatId: string, bounds: Bounds, position: number, item: TimelineItem) {
+    tx.set(boundsName(chatId), bounds);
+    await this.markSeen(tx, chatId, item.key, position);
+    await this.replace(tx, chatId, position, item);
   }
 
   /** Copies a record once in a transaction, so that catching up does not copy it for each entry. */

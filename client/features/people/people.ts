@@ -1,6 +1,8 @@
 import { chunk, unique } from '@eme/protocol/core/collections';
 import { USERS_PER_LOOKUP } from '@eme/protocol/core/devices';
+import { Refusal } from '@eme/protocol/core/errors';
 import { MINUTE } from '@eme/protocol/core/time';
+import { normalizeHandle } from '@eme/protocol/features/account/fields';
 import {
   changedPeopleEndpoint,
   lookUpPeopleEndpoint,
@@ -33,6 +35,22 @@ export class People {
 
   search(query: string) {
     return attempt(async () => (await this.core.api.call(searchPeopleEndpoint, { q: query })).items);
+  }
+
+  /** For a profile link. */
+  findByHandle(handle: string) {
+    return attempt(async () => {
+      const wanted = normalizeHandle(handle);
+      const known = this.profiles.all().find((person) => person.handle === wanted);
+      const found =
+        known ??
+        (await this.core.api.call(searchPeopleEndpoint, { q: wanted })).items.find(
+          (person) => person.handle === wanted,
+        );
+      if (!found) throw new Refusal('not_found');
+      await this.core.store.transact((tx) => this.remember(tx, [found]));
+      return found;
+    });
   }
 
   remember(tx: Transaction, people: Person[]) {

@@ -8,6 +8,7 @@ import {
 } from '@eme/protocol/features/people/api';
 import { createStore } from 'zustand/vanilla';
 import type { Core } from '../../core/core';
+import { attempt } from '../../core/result';
 import type { Table } from '../../core/store/table';
 import type { Transaction } from '../../core/store/transaction';
 import type { People } from './people';
@@ -55,11 +56,14 @@ export class Relations {
     return this.table.get(userId, tx)?.stance ?? 'none';
   }
 
+  change(userId: string, stance: Stance) {
+    return attempt(() => this.setStance(userId, stance));
+  }
+
   /** Needs the server, and throws its refusal. Resolves once this device shows the result. */
   async setStance(userId: string, stance: Stance) {
-    const { api, logs, settings, store } = this.core;
-    const consent = () =>
-      store.transact((tx) => settings.edit(tx, { [consentKeyOf(userId)]: stance === 'open' || null }));
+    const { api, logs, settings } = this.core;
+    const consent = () => settings.change({ [consentKeyOf(userId)]: stance === 'open' || null });
     // Consent alone makes no friend, so it is given first and withdrawn last: a failure halfway changes nothing.
     if (stance === 'open') await consent();
     await api.call(setStanceEndpoint, { userId, stance });

@@ -1,0 +1,115 @@
+import { responseSlotFor } from '@eme/protocol/features/blurbs/api';
+import type { BlurbContent } from '@eme/protocol/features/blurbs/content';
+import { isContact } from '@eme/protocol/features/people/api';
+import { Signal } from '../../core/concurrency';
+import type { Core } from '../../core/core';
+import type { Relations } from '../people/relations';
+import type { Verification } from '../trust/verification';
+import { MUTED_PREFIX, SEEN_BY_KEY, SEEN_PREFIX } from './preferences';
+import type { Note, Shelf } from './shelf';
+import type { Shelves } from './shelves';
+
+export type Blurb = Note<BlurbContent>;
+
+export interface BlurbAlert {
+  type: 'mention' | 'reaction';
+  userId: string;
+  blurbId: string;
+  /** The blurb's text, or the emoji. */
+  text: string;
+}
+
+/** What the user is shown of other people's blurbs, moods and responses. */
+export class Feed {
+  /** Something that a getter of the blurbs feature returns may have changed. */
+  readonly changed = new Signal();
+  readonly alerts = new Signal<[BlurbAlert]>();
+
+  constructor(
+    private readonly core: Core,
+    private readonly relations: Relations,
+    private readonly verification: Verification,
+    private readonly shelves: Shelves,
+  ) {
+    const { blurbs, moods, responses } = shelves;
+    const tables = [
+      blurbs.table,
+      moods.table,
+      responses.table,
+      relations.table,
+      core.outbox.items,
+      core.settings.standing,
+    ];
+    for (const store of [...tables.map(({ rows }) => rows), core.settings.values])
+      store.subscribe(() => this.changed.emit());
+
+    blurbs.changed.listen((_slot, before, after) => {
+      const mentionsMe = (blurb?: Blurb) => blurb?.content.mentions.some(({ userId }) => userId === core.userId);
+      const isNew = after && mentionsMe(after) && !(before?.id === after.id && mentionsMe(before));
+      if (!isNew || !this.blurbOf(after.ownerId) || this.isMuted(after.ownerId) || this.isSeen(after)) return;
+      this.alerts.emit({ type: 'mention', userId: after.ownerId, blurbId: after.id, text: after.content.text });
+    });
+    responses.changed.listen((slot, before, after) => {
+      const emoji = after?.content.emoji;
+      if (
+        !emoji ||
+        slot !== responseSlotFor(core.userId) ||
+        (before?.id === after.id && before.content.emoji === emoji)
+      )
+        return;
+      if (this.shown(responses, after.ownerId, slot))
+        this.alerts.emit({ type: 'reaction', userId: after.ownerId, blurbId: after.id, text: emoji });
+    });
+  }
+
+  /** The user's own too. */
+  blurbOf(userId: string): Blurb | undefined {
+    return this.shown(this.shelves.blurbs, userId);
+  }
+
+  moodOf(userId: string) {
+    return this.shown(this.shelves.moods, userId)?.content;
+  }
+
+  isMuted(userId: string) {
+    return this.core.settings.get(MUTED_PREFIX + userId) === true;
+  }
+
+  isSeen({ ownerId, id }: Blurb) {
+    const seen = this.core.settings.get(SEEN_PREFIX + ownerId);
+    return Array.isArray(seen) && seen[0] === id;
+  }
+
+  /** Whose blurbs the strip shows: unseen before seen, and within each, close friends' first, then the newest. */
+  authorIds(): string[] {
+    const rank = (blurb: Blurb) => (this.isSeen(blurb) ? 2 : 0) + (blurb.content.closeFriends ? 0 : 1);
+    return this.shelves.blurbs.table
+      .all()
+      .flatMap(({ ownerId }) =>
+        ownerId === this.core.userId || this.isMuted(ownerId) ? [] : (this.blurbOf(ownerId) ?? []),
+      )
+      .map((blurb) => ({ blurb, rank: rank(blurb) }))
+      .sort((a, b) => a.rank - b.rank || (b.blurb.expiresAt ?? 0) - (a.blurb.expiresAt ?? 0))
+      .map(({ blurb }) => blurb.ownerId);
+  }
+
+  /** Who has reacted to, or is known to have seen, the user's live blurb. */
+  responses() {
+    const { userId, settings } = this.core;
+    const blurbId = this.blurbOf(userId)?.id;
+    const slot = responseSlotFor(userId);
+    return this.shelves.responses.table
+      .all()
+      .flatMap((row) => (row.slot === slot ? (this.shown(this.shelves.responses, row.ownerId, slot) ?? []) : []))
+      .filter(({ id, content }) => id === blurbId && (content.emoji || (content.seen && settings.get(SEEN_BY_KEY))));
+  }
+
+  private shown<Content>(shelf: Shelf<Content>, ownerId: string, slot?: string) {
+    const note = shelf.noteOf(ownerId, slot);
+    if (!note || ownerId === this.core.userId) return note;
+    return isContact(this.relations.table.get(ownerId)) &&
+      !this.verification.awaitsApproval(ownerId, note.senderDeviceId)
+      ? note
+      : undefined;
+  }
+}

@@ -1,0 +1,112 @@
+import { isRefusal } from '@eme/protocol/core/errors';
+import { BLURB_SLOT, coverageEndpoint, MOOD_SLOT } from '@eme/protocol/features/blurbs/api';
+import { BLURB_PADDING_BYTES } from '@eme/protocol/features/blurbs/content';
+import { createQueue } from '../../core/concurrency';
+import type { Core } from '../../core/core';
+import { revisionIn } from '../../core/sealed-state';
+import type { StoredValue } from '../../core/store/stored-value';
+import type { Note, Shelf } from './shelf';
+import type { Shelves } from './shelves';
+
+const MAX_CONFLICTS = 5;
+
+/** A value and its readers; `erase`; or nothing, when there turns out to be nothing to do. */
+export type Plan<Content> =
+  (Pick<Note<Content>, 'id' | 'content' | 'expiresAt'> & { readerIds: string[] }) | 'erase' | undefined;
+
+/** Writes one of the user's own slots, the blurb or the mood, and keeps it in the hands of exactly its audience. */
+export class Publisher<Content> {
+  /** Those in the audience with no device that could be given it. */
+  readonly unreachedIds: StoredValue<string[]>;
+  private readonly inTurn = createQueue();
+
+  constructor(
+    private readonly core: Core,
+    private readonly shelves: Shelves,
+    private readonly shelf: Shelf<Content>,
+    private readonly slot: typeof BLURB_SLOT | typeof MOOD_SLOT,
+  ) {
+    this.unreachedIds = core.store.value<string[]>(`${slot}-unreached`, []);
+    core.sealer.addGate(
+      ({ userId, deviceId }, { header }) =>
+        header.class === slot &&
+        userId === core.userId &&
+        core.settings.access === 'approved' &&
+        !core.settings.isApproved(deviceId),
+    );
+  }
+
+  /**
+   * `plan` is asked again, with fresh state, whenever another device wrote the slot or the private
+   * settings first. So no wrap is ever stored that was worked out from stale lists.
+   */
+  publish(plan: (live: Note<Content> | undefined) => Plan<Content>) {
+    return this.inTurn(async () => {
+      const { settings, logs, userId } = this.core;
+      let onServer: number | undefined;
+      for (let conflicts = 0; ; conflicts++) {
+        try {
+          await settings.flush();
+          return await this.write(plan(this.shelf.noteOf(userId)), onServer);
+        } catch (error) {
+          if (!isRefusal(error, 'revision_conflict', 'not_a_friend') || conflicts === MAX_CONFLICTS) throw error;
+          await Promise.all([settings.catchUp(), logs.catchUp([userId]), this.shelves.catchUp()]);
+          // A value that this device was not given at all is known only from the refusal.
+          const isHidden = isRefusal(error, 'revision_conflict') && this.shelf.basisOf().replaces === 0;
+          onServer = isHidden ? revisionIn(error) : undefined;
+        }
+      }
+    });
+  }
+
+  /** Whether someone has it who should not, or a device that should have it can now be given it. */
+  async isMisplaced(readerIds: string[]): Promise<boolean> {
+    const { api, pins, sealer, store, userId } = this.core;
+    const coverage = await api.call(coverageEndpoint, { slot: this.slot });
+    const audience = new Set([userId, ...readerIds]);
+    if (coverage.readerIds.some((id) => !audience.has(id))) return true;
+
+    const without = coverage.without.filter((device) => audience.has(device.userId));
+    await pins.refresh(without.map((device) => device.userId));
+    const sealing = {
+      header: { class: this.slot, scope: this.slot, id: userId },
+      content: null,
+      userIds: [...audience],
+    };
+    if (without.some((device) => sealer.wouldReach(device, sealing))) return true;
+
+    const unreachedIds = readerIds.filter(
+      (id) => !pins.devicesOf(id).some(([deviceId]) => sealer.wouldReach({ userId: id, deviceId }, sealing)),
+    );
+    await store.transact((tx) => this.unreachedIds.set(tx, unreachedIds));
+    return false;
+  }
+
+  private async write(plan: Plan<Content>, onServer?: number) {
+    if (!plan) return;
+    const { states, settings, store, userId } = this.core;
+    const { slot, shelf } = this;
+    const basis = shelf.basisOf();
+    const replaces = onServer ?? basis.replaces;
+    if (plan === 'erase') {
+      await states.erase(slot, replaces);
+      return store.transact((tx) => shelf.markGone(tx, { ownerId: userId, slot, revision: replaces + 1 }));
+    }
+    const { readerIds, ...note } = plan;
+    const settingsRevision = settings.access === 'approved' ? settings.standing.get().revision : undefined;
+    const userIds = [userId, ...readerIds];
+    const sealed = await states.write({
+      ...basis,
+      ...note,
+      slot,
+      replaces,
+      settingsRevision,
+      userIds,
+      padToBytes: BLURB_PADDING_BYTES,
+    });
+    await store.transact((tx) => {
+      shelf.record(tx, slot, sealed.revision, note);
+      this.unreachedIds.set(tx, sealed.unreachedIds);
+    });
+  }
+}

@@ -1,0 +1,48 @@
+import type { Core } from '../../core/core';
+import type { Table } from '../../core/store/table';
+
+export interface Draft {
+  text: string;
+  /** The message that it answers. */
+  replyKey?: string;
+}
+
+/** Long enough that typing does not write on each key. */
+const SAVE_DELAY_MS = 300;
+
+export class Drafts {
+  readonly table: Table<Draft>;
+  private readonly unsaved = new Map<string, Draft>();
+  private cancelSave?: () => void;
+
+  constructor(private readonly core: Core) {
+    this.table = core.store.table('drafts', 4);
+  }
+
+  get(chatId: string): Draft {
+    return this.unsaved.get(chatId) ?? this.table.get(chatId) ?? { text: '' };
+  }
+
+  set(chatId: string, draft: Draft) {
+    const { lifetime } = this.core;
+    this.unsaved.set(chatId, draft);
+    this.cancelSave ??= lifetime.after(SAVE_DELAY_MS, () => lifetime.background(this.save()));
+  }
+
+  /** So that a save which is still due cannot bring a sent draft back. */
+  forgetUnsaved(chatId: string) {
+    this.unsaved.delete(chatId);
+  }
+
+  save() {
+    this.cancelSave?.();
+    this.cancelSave = undefined;
+    return this.core.store.transact((tx) => {
+      for (const [chatId, draft] of this.unsaved) {
+        if (draft.text || draft.replyKey) this.table.put(tx, chatId, draft);
+        else this.table.remove(tx, chatId);
+        tx.afterCommit(() => this.unsaved.get(chatId) === draft && this.unsaved.delete(chatId));
+      }
+    });
+  }
+}

@@ -1,0 +1,111 @@
+import { isRefusal, parseOrRefuse, Refusal } from '@eme/protocol/core/errors';
+import { messageKeyOf, reactionContentSchema, type ReactionContent } from '@eme/protocol/features/chat/content';
+import { canDeleteForEveryone } from '@eme/protocol/features/chat/messages';
+import type { Core } from '../../core/core';
+import type { OutboxItem } from '../../core/outbox';
+import { attempt } from '../../core/result';
+import type { Chats } from './chats';
+import type { ChatMessage } from './model';
+import type { Outbound } from './outbound';
+
+export type OutgoingReaction = ReactionContent & { chatId: string };
+
+interface OutgoingDeletion {
+  chatId: string;
+  target: string;
+}
+
+// Each has a queue of its own, so neither waits behind the chat's messages.
+export const reactionQueueOf = (key: string) => `reaction/${key}`;
+export const deletionQueueOf = (key: string) => `deletion/${key}`;
+
+/** What can be done to a message that exists: reacting to it, and deleting it. */
+export class MessageActions {
+  private readonly enqueueReaction;
+  private readonly enqueueDeletion;
+
+  constructor(
+    private readonly core: Core,
+    private readonly chats: Chats,
+    private readonly outbound: Outbound,
+  ) {
+    const untiring = { untiring: true };
+    this.enqueueReaction = core.outbox.define<OutgoingReaction>(
+      'reaction',
+      (item) => this.sendReaction(item),
+      untiring,
+    );
+    this.enqueueDeletion = core.outbox.define<OutgoingDeletion>(
+      'deletion',
+      (item) => this.sendDeletion(item),
+      untiring,
+    );
+  }
+
+  /** Null takes the reaction back. */
+  react(chatId: string, key: string, emoji: string | null) {
+    return attempt(async () => {
+      const payload = { ...parseOrRefuse(reactionContentSchema, { key, emoji }), chatId };
+      await this.core.store.transact((tx) => {
+        this.core.outbox.clear(tx, reactionQueueOf(key));
+        this.enqueueReaction(tx, { id: this.chats.newId(), queue: reactionQueueOf(key), payload });
+      });
+    });
+  }
+
+  canDeleteForEveryone({ senderId, at }: ChatMessage) {
+    return senderId === this.core.userId && canDeleteForEveryone(at, this.core.clock.now());
+  }
+
+  async deleteForEveryone(chatId: string, message: ChatMessage) {
+    return this.canDeleteForEveryone(message)
+      ? this.takeBack(chatId, message.id)
+      : attempt(() => Promise.reject(new Refusal('delete_window')));
+  }
+
+  /** Also for a message that is still in the outbox. It may have reached the server already, so a deletion always follows it. */
+  takeBack(chatId: string, target: string) {
+    const { store, outbox, userId } = this.core;
+    return attempt(() =>
+      store.transact((tx) => {
+        outbox.remove(tx, target);
+        const queue = deletionQueueOf(messageKeyOf(userId, target));
+        this.enqueueDeletion(tx, { id: this.chats.newId(), queue, payload: { chatId, target } });
+      }),
+    );
+  }
+
+  /** From this device alone. */
+  deleteForMe(chatId: string, key: string) {
+    return attempt(() =>
+      this.core.store.transact(async (tx) => {
+        const found = await this.chats.timelines.find(tx, chatId, key);
+        if (found) await this.chats.replace(tx, chatId, found, null);
+      }),
+    );
+  }
+
+  private async sendReaction({ id, payload: { chatId, ...content } }: OutboxItem<OutgoingReaction>) {
+    try {
+      await this.outbound.transmit({ class: 'reaction', scope: chatId, id }, content);
+    } catch (error) {
+      if (!isRefusal(error, 'not_found', 'forbidden')) throw error;
+    }
+  }
+
+  private async sendDeletion({ id, payload: { chatId, target } }: OutboxItem<OutgoingDeletion>) {
+    const { store, logs, userId } = this.core;
+    await this.outbound.inFlight.get(target)?.catch(() => undefined);
+    try {
+      await this.outbound.transmit({ class: 'deletion', scope: chatId, id, target }, {});
+    } catch (error) {
+      if (!isRefusal(error, 'not_found', 'delete_window')) throw error;
+      // It never got there, or is deleted already; or else it stays, and the user must not think otherwise.
+      await logs.catchUp([chatId]);
+      await store.transact(async (tx) => {
+        const found = await this.chats.timelines.find(tx, chatId, messageKeyOf(userId, target));
+        if (found?.item.type === 'message') await this.chats.addNotice(tx, chatId, { notice: 'not-deleted' });
+      });
+    }
+  }
+}

@@ -1,0 +1,109 @@
+import { existsSync, readFileSync } from 'node:fs';
+import { countCharacters, emojiSchema } from '@eme/protocol/core/text';
+import { DAY, HOUR } from '@eme/protocol/core/time';
+import { blurbTextSchema } from '@eme/protocol/features/blurbs/content';
+import { describe, expect, test } from 'vitest';
+import { unwrap } from '../support/device';
+import { codeOf, twoFriends } from '../support/setup';
+import { until } from '../support/until';
+
+const UNICODE = '../shared/data/unicode';
+const FAMILY = '👨‍👩‍👧‍👦';
+const ALL = { kind: 'all', ids: [] };
+
+const casesIn = (file: string) =>
+  readFileSync(`${UNICODE}/${file}`, 'utf8')
+    .split('\n')
+    .map((line) => line.split('#')[0].trim())
+    .filter(Boolean);
+const textOf = (codePoints: string) =>
+  String.fromCodePoint(...codePoints.match(/[0-9A-F]{4,6}/g).map((hex) => parseInt(hex, 16)));
+
+describe.skipIf(!existsSync(UNICODE))("Unicode's own test files", () => {
+  test('counting agrees with every grapheme break case', () => {
+    const cases = casesIn('GraphemeBreakTest.txt');
+    expect(cases).toHaveLength(766);
+    expect(cases.filter((line) => countCharacters(textOf(line)) !== line.split('÷').length - 2)).toEqual([]);
+  });
+
+  test('every emoji counts as one and can be a reaction, and any 120 of them fit', () => {
+    const all = casesIn('emoji-test.txt').map((line) => textOf(line.split(';')[0]));
+    expect(all).toHaveLength(5225);
+    expect(all.filter((emoji) => !emojiSchema.safeParse(emoji).success)).toEqual([]);
+    const longest = all.reduce((a, b) => (b.length > a.length ? b : a));
+    expect(blurbTextSchema.safeParse(longest.repeat(120)).success).toBe(true);
+  });
+});
+
+describe('limits', () => {
+  test('S7: 119 letters and a family emoji post; one more, blank text and a pile of marks are refused, and the draft is kept', async () => {
+    const { ada, bo } = await twoFriends();
+    const full = 'a'.repeat(119) + FAMILY;
+    await ada.blurbs.own.saveDraft({ text: `${full}!`, color: 'sky' });
+    for (const [text, reason] of [
+      [`${full}!`, 'too_long'],
+      [' \n\u200b', 'required'],
+      ['a' + '\u0301'.repeat(100), 'too_long'],
+    ]) {
+      expect(await ada.blurbs.own.post({ text, color: 'sky', audience: ALL })).toMatchObject({
+        problem: { code: 'invalid', fields: { text: reason } },
+      });
+    }
+    expect(ada.blurbs.own.draft.get().text).toBe(`${full}!`);
+    for (const [typed, shown] of [
+      [full, full],
+      [FAMILY.repeat(120), FAMILY.repeat(120)],
+      [' two\r\nlines ', 'two lines'],
+    ]) {
+      await ada.post(typed);
+      await until(() => bo.blurbText(ada) === shown);
+    }
+  });
+
+  test('the server refuses a late deadline, a wrap for a stranger and an oversized envelope', async () => {
+    const { world, ada, bo } = await twoFriends();
+    const stranger = await world.signUp('Cy Dahl');
+    const write = (change) =>
+      codeOf(
+        ada.core.states.write({
+          slot: 'blurb',
+          replaces: 0,
+          content: {},
+          userIds: [bo.id],
+          expiresAt: world.now() + DAY,
+          ...change,
+        }),
+      );
+    expect(await write({ expiresAt: world.now() + DAY + HOUR })).toBe('clock_wrong');
+    expect(await write({ expiresAt: undefined })).toBe('invalid');
+    expect(await write({ userIds: [bo.id, stranger.id] })).toBe('not_a_friend');
+    expect(await write({ content: 'x'.repeat(20_000) })).toBe('too_large');
+    expect(await write({ slot: `blurb-response:${bo.id}` })).toBe('not_found');
+  });
+
+  test('a reader checks the limits again, since the server cannot', async () => {
+    const { world, ada, bo } = await twoFriends();
+    await ada.post('honest');
+    const { id, content, expiresAt } = ada.blurbs.own.live;
+    const forge = (change) =>
+      ada.core.sealer.seal({
+        header: { class: 'blurb', scope: 'blurb', id, revision: world.now() + 1000, expiresAt, ...change.header },
+        content: { ...content, ...change.content },
+        userIds: [bo.id],
+      });
+    for (const change of [{ content: { text: 'x'.repeat(121) } }, { header: { expiresAt: expiresAt + DAY } }]) {
+      world.advance(5000);
+      const { envelope } = await forge(change);
+      const update = {
+        ownerId: ada.id,
+        slot: 'blurb',
+        revision: envelope.header.revision,
+        delivery: { ...envelope, wrap: envelope.wraps[0] },
+      };
+      await bo.core.store.transact((tx) => bo.blurbs.shelves.blurbs.receive(tx, update));
+      expect(bo.blurbs.shelves.blurbs.rowOf(ada.id)).toMatchObject({ revision: update.revision, note: undefined });
+    }
+    unwrap(await ada.blurbs.mood.set({ emoji: '🙂', label: 'x'.repeat(40) }));
+    expect(await codeOf(ada.blurbs.mood.set({ emoji: '🙂', label: 'x'.repeat(41) }))).toBe('invalid');
+  });
+});

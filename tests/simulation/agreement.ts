@@ -1,0 +1,110 @@
+import assert from 'node:assert/strict';
+import { groupBy } from '@eme/protocol/core/collections';
+import { messageKeyOf } from '@eme/protocol/features/chat/content';
+import type { Device } from '../support/device';
+import type { World } from '../support/world';
+
+export interface Intents {
+  /** In the order written. One with no id was being written as its device was killed, and may or may not exist. */
+  messages: { device: Device; chatId: string; text: string; id?: string; mayBeDeleted?: boolean }[];
+  reactions: Map<string, { key: string; emoji: string | null }>;
+}
+
+/** Everything that was accepted for sending is in the log once, and each device's messages are in the order written. */
+function checkLog(entries, { messages }: Intents) {
+  const seqOf = groupBy(entries, (entry) => entry.messageId);
+  for (const own of groupBy(messages, ({ device, chatId }) => device.core.deviceId + chatId).values()) {
+    let last = 0;
+    for (const { id, text, mayBeDeleted } of own.filter(({ id }) => id)) {
+      const [entry, ...repeats] = seqOf.get(id) ?? [];
+      assert.equal(repeats.length, 0, `${text} was doubled`);
+      if (mayBeDeleted) continue;
+      assert.equal(entry?.type, 'message.new', `${text} was lost`);
+      assert.ok(entry.seq > last, `${text} overtook an earlier message`);
+      last = entry.seq;
+    }
+  }
+}
+
+/** Whatever is still readable was sealed for exactly the members' devices that there were. */
+function checkReaders(log, founderIds: string[], devices: Device[], startOf: (device: Device) => number) {
+  let memberIds = founderIds;
+  for (const { type, data, wraps, seq } of log) {
+    if (type === 'group.changed') memberIds = data.memberIds;
+    else if (!data.inPlace) {
+      const entitled = devices
+        .filter((device) => memberIds.includes(device.id) && startOf(device) < seq)
+        .map(({ core }) => core.deviceId);
+      assert.deepEqual(
+        wraps.map(({ deviceId }) => deviceId).sort(),
+        entitled.sort(),
+        `entry ${seq} has the wrong readers`,
+      );
+    }
+  }
+}
+
+async function checkTimeline(device: Device, chatId: string, log, intents: Intents) {
+  const texts = new Map(intents.messages.map(({ id, text }) => [id, text]));
+  const given = log.filter(({ wraps }) => wraps?.some(({ deviceId }) => deviceId === device.core.deviceId));
+  const deleted = new Set(log.filter(({ data }) => data.inPlace).map(({ messageId }) => messageId));
+  const items = (await device.timeline(chatId)).filter(({ type }) => type !== 'notice');
+  assert.deepEqual(
+    items.filter(({ type }) => type === 'set-aside'),
+    [],
+    'something was unreadable',
+  );
+
+  const expected = new Map();
+  for (const { type, messageId: id, senderId, data } of given) {
+    if (type === 'message.new') expected.set(messageKeyOf(senderId, id), { id, reactions: {} });
+    if (type === 'message.deleted')
+      assert.ok(!items.some((item) => item.id === data.header.target), 'a deleted message is still shown');
+    const reaction = type === 'reaction' && intents.reactions.get(id);
+    const reactions = expected.get(reaction?.key)?.reactions;
+    if (reactions && reaction.emoji) reactions[senderId] = reaction.emoji;
+    else if (reactions) delete reactions[senderId];
+  }
+  // Someone who had left when a message was deleted is not told, and keeps it.
+  const shown = items.filter(({ type, id }) => type === 'message' && !deleted.has(id));
+  assert.deepEqual(
+    shown.map(({ id, reactions = {} }) => ({ id, reactions })),
+    [...expected.values()],
+    `${device.handle} disagrees with the log`,
+  );
+  for (const { id, content } of shown) assert.equal(content.text, texts.get(id) ?? content.text);
+
+  const chat = device.chat(chatId);
+  const unread = items.filter(
+    ({ type, senderId, seq }) => type === 'message' && senderId !== device.id && seq > chat.mine.read,
+  );
+  assert.equal(chat?.unread ?? 0, unread.length, 'the unread count is wrong');
+}
+
+export async function checkAgreement(world: World, intents: Intents, founders: Map<string, string[]>) {
+  const rows = await world.db
+    .selectFrom('entries')
+    .innerJoin('conversations', 'id', 'logId')
+    .selectAll('entries')
+    .orderBy('seq')
+    .execute();
+  const entries = rows.map((row) => ({ ...row, data: JSON.parse(row.data), wraps: JSON.parse(row.wraps) }));
+  const starts = await world.db.selectFrom('deviceStarts').selectAll().execute();
+  const members = await world.db.selectFrom('members').selectAll().execute();
+  checkLog(entries, intents);
+
+  for (const [chatId, log] of groupBy(entries, (entry) => entry.logId)) {
+    const memberIds = members.filter(({ conversationId }) => conversationId === chatId).map(({ userId }) => userId);
+    const startOf = ({ core }: Device) =>
+      starts.find(({ logId, deviceId }) => logId === chatId && deviceId === core.deviceId)?.startSeq ??
+      // It was added while its owner had never been in this group, so it has no start there.
+      (log.find(({ wraps, data }) => !data.inPlace && wraps?.some(({ deviceId }) => deviceId === core.deviceId))?.seq ??
+        Infinity) - 1;
+    checkReaders(log, founders.get(chatId) ?? memberIds, world.devices, startOf);
+    for (const device of world.devices) {
+      await checkTimeline(device, chatId, log, intents);
+      if (memberIds.includes(device.id))
+        assert.deepEqual([...device.chat(chatId).memberIds].sort(), [...memberIds].sort(), 'the members differ');
+    }
+  }
+}
