@@ -1,6 +1,6 @@
 import { firstCharacters } from '@eme/protocol/core/text';
 import type { LucideIcon } from 'lucide-react-native';
-import { Text, View } from 'react-native';
+import { Image, Text, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Icon } from './Icon';
 
@@ -17,10 +17,12 @@ interface Props {
   size?: number;
   /** In place of initials, for a group. */
   icon?: LucideIcon;
+  /** Covers the initials once it has loaded. */
+  pictureUrl?: string;
 }
 
 /** Always beside the name, so screen readers skip it. */
-export function Avatar({ name, size = 50, icon }: Props) {
+export function Avatar({ name, size = 50, icon, pictureUrl }: Props) {
   return (
     <View aria-hidden style={styles.circle(size)}>
       {icon ? (
@@ -30,6 +32,7 @@ export function Avatar({ name, size = 50, icon }: Props) {
           {initialsOf(name)}
         </Text>
       )}
+      {pictureUrl !== undefined && <Image source={{ uri: pictureUrl }} style={styles.picture} />}
     </View>
   );
 }
@@ -43,8 +46,9 @@ const styles = StyleSheet.create((theme) => ({
     overflow: 'hidden',
     borderRadius: size / 2,
     borderWidth: 1,
-    borderColor: theme.colors.gold,
+    borderColor: theme.colors.neutral,
     backgroundColor: theme.colors.goldWash,
   }),
+  picture: { position: 'absolute', width: '100%', height: '100%' },
   initials: (size: number) => ({ fontSize: size * 0.38, fontWeight: '600', color: theme.colors.goldText }),
 }));

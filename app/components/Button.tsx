@@ -13,6 +13,7 @@ const LOOKS = {
   red: { fill: 'error', ink: 'onError' },
   outline: { border: 'gold', ink: 'goldText' },
   text: { ink: 'goldText' },
+  quiet: { ink: 'quiet' },
 } satisfies Record<string, Look>;
 
 interface Look {

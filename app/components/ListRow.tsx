@@ -8,13 +8,15 @@ interface Props extends Pick<TouchableProps, 'onPress' | 'role' | 'aria-checked'
   avatar: ReactNode;
   title: string;
   subtitle?: string;
+  /** Drawn in place of the subtitle's text. */
+  richSubtitle?: ReactNode;
   /** Draws the subtitle in full colour, for something unread. */
   strong?: boolean;
   trailing?: ReactNode;
 }
 
 /** A person or a conversation in a list. */
-export function ListRow({ avatar, title, subtitle, strong, trailing, ...pressing }: Props) {
+export function ListRow({ avatar, title, subtitle, richSubtitle, strong, trailing, ...pressing }: Props) {
   const content = (
     <>
       {avatar}
@@ -22,7 +24,7 @@ export function ListRow({ avatar, title, subtitle, strong, trailing, ...pressing
         <Txt weight="semibold" numberOfLines={1} style={styles.line}>
           {title}
         </Txt>
-        {subtitle !== undefined && (
+        {(richSubtitle ?? subtitle) !== undefined && (
           <Txt
             size="small"
             weight={strong ? 'medium' : 'regular'}
@@ -30,7 +32,7 @@ export function ListRow({ avatar, title, subtitle, strong, trailing, ...pressing
             numberOfLines={1}
             style={styles.line}
           >
-            {subtitle}
+            {richSubtitle ?? subtitle}
           </Txt>
         )}
       </View>

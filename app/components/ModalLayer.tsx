@@ -1,7 +1,11 @@
 import type { ReactNode } from 'react';
 import { Modal, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { StyleSheet } from 'react-native-unistyles';
+import { ToastHost } from './toasts';
+
+const FILL = { flex: 1 };
 
 interface Props {
   label: string;
@@ -16,9 +20,12 @@ export function ModalLayer({ label, onClose, children }: Props) {
     <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={label} onRequestClose={onClose}>
       <GestureHandlerRootView>
         <View aria-hidden style={styles.scrim} onStartShouldSetResponder={() => true} onResponderRelease={onClose} />
-        <View pointerEvents="box-none" style={styles.column}>
-          {children}
-        </View>
+        <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" style={FILL}>
+          <View pointerEvents="box-none" style={styles.column}>
+            {children}
+          </View>
+        </KeyboardAvoidingView>
+        <ToastHost />
       </GestureHandlerRootView>
     </Modal>
   );

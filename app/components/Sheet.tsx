@@ -1,4 +1,5 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
@@ -11,14 +12,24 @@ import { Txt } from './Txt';
 
 const MAX_HEIGHT = 0.85;
 
+interface Props {
+  title: string;
+  onClose: () => void;
+  /** For a step inside the sheet: shows a way back to the one before. */
+  onBack?: () => void;
+  children: ReactNode;
+}
+
 /** Slides up, as high as its content needs. It is open while it is mounted. */
-export function Sheet({ title, onClose, children }: { title: string; onClose: () => void; children: ReactNode }) {
+export function Sheet({ title, onClose, onBack, children }: Props) {
   const t = useCommonTexts();
   const { height } = useWindowDimensions();
   return (
-    <ModalLayer label={title} onClose={onClose}>
+    <ModalLayer label={title} onClose={onBack ?? onClose}>
       <BottomSheet
         enablePanDownToClose
+        // Dragging belongs to the grip, so that lists, swipes and text selection inside work.
+        enableContentPanningGesture={false}
         enableOverDrag={false}
         overDragResistanceFactor={0}
         onClose={onClose}
@@ -33,7 +44,14 @@ export function Sheet({ title, onClose, children }: { title: string; onClose: ()
       >
         <BottomSheetScrollView keyboardShouldPersistTaps="handled">
           <View style={styles.top}>
-            <Txt role="heading" aria-level={2} size="title" weight="semibold" style={styles.title}>
+            {onBack && <IconButton icon={ArrowLeft} label={t('back')} color="text" onPress={onBack} />}
+            <Txt
+              role="heading"
+              aria-level={2}
+              size="title"
+              weight="semibold"
+              style={styles.title(onBack !== undefined)}
+            >
               {title}
             </Txt>
             <IconButton icon={X} label={t('close')} color="quiet" onPress={onClose} />
@@ -73,7 +91,11 @@ const styles = StyleSheet.create((theme) => ({
     borderRadius: theme.radius.pill,
     backgroundColor: theme.colors.line,
   },
-  top: { flexDirection: 'row', alignItems: 'center', paddingLeft: theme.space.lg, paddingRight: theme.space.xs },
-  title: { flex: 1 },
+  top: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: theme.space.xs },
+  title: (afterArrow: boolean) => ({
+    flex: 1,
+    textAlign: 'left',
+    paddingLeft: afterArrow ? theme.space.xs : theme.space.md,
+  }),
   content: { paddingBottom: theme.space.lg },
 }));

@@ -1,5 +1,6 @@
 import { Text, type TextProps } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
+import { directionOf, directionProps, type Direction } from '@/core/i18n/direction';
 import type { ColorRole, Theme } from '@/core/theme/themes';
 
 const WEIGHTS = { regular: '400', medium: '500', semibold: '600', bold: '700' } as const;
@@ -9,6 +10,8 @@ export interface TxtProps extends TextProps {
   weight?: keyof typeof WEIGHTS;
   color?: ColorRole;
   centered?: boolean;
+  /** Worked out from the text when it is one string. */
+  direction?: Direction;
 }
 
 export function Txt({
@@ -19,7 +22,14 @@ export function Txt({
   style,
   ...props
 }: TxtProps) {
-  return <Text {...props} style={[styles.text(size, weight, color), centered && styles.centered, style]} />;
+  const direction = props.direction ?? (typeof props.children === 'string' ? directionOf(props.children) : undefined);
+  return (
+    <Text
+      {...props}
+      {...directionProps(direction)}
+      style={[styles.text(size, weight, color), direction === 'rtl' && styles.rtl, centered && styles.centered, style]}
+    />
+  );
 }
 
 const styles = StyleSheet.create((theme) => ({
@@ -28,5 +38,6 @@ const styles = StyleSheet.create((theme) => ({
     fontWeight: WEIGHTS[weight],
     color: theme.colors[color],
   }),
+  rtl: { writingDirection: 'rtl', textAlign: 'right' },
   centered: { textAlign: 'center' },
 }));

@@ -1,10 +1,16 @@
 import type { AppFeature } from '@/core/feature';
 import { accountFeature, settingsFeature } from './account/feature';
+import { blurbsFeature } from './blurbs/feature';
 import { chatFeature } from './chat/feature';
+import { peopleFeature } from './people/feature';
+import { trustFeature } from './trust/feature';
 
+// Settings comes last, so that it and Sign out end the menu.
 export const appFeatures: AppFeature[] = [
   accountFeature,
   chatFeature,
-  // Last, so that Settings and Sign out end the menu.
+  blurbsFeature,
+  peopleFeature,
+  trustFeature,
   settingsFeature,
 ];

@@ -15,7 +15,7 @@ test('a phone is pointed at a server, signs up and chats, with its keys in the s
   await phone.press('Send');
 
   await waitFor(() => expect(bo.chat.chats.table.all()[0]?.latest?.content.text).toBe('hello from a phone'), PATIENTLY);
-  await bo.chat.outbound.send(bo.chat.chats.table.all()[0].id, { kind: 'text', text: 'hello back' });
+  void bo.chat.outbound.send(bo.chat.chats.table.all()[0].id, { kind: 'text', text: 'hello back' });
   expect(await screen.findByText('hello back', {}, PATIENTLY)).toBeOnTheScreen();
   expect(SecureStore.setItemAsync).toHaveBeenCalledWith(
     expect.stringMatching(/^device-keys\.\w+$/),

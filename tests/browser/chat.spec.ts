@@ -1,11 +1,6 @@
 import { MINUTE } from '@eme/protocol/core/time';
 import { holdsTraceOf } from '../support/traces';
-import { expect, test } from './fixtures';
-
-async function friends(world) {
-  const [ada, bo] = await Promise.all([world.signUp('Ada Lind'), world.signUp('Bo Berg')]);
-  return { ada, bo, chatId: await world.befriend(ada, bo) };
-}
+import { expect, friends, test } from './fixtures';
 
 test('acceptance 1: a message arrives, and the database row holds only ciphertext', async ({ world, openPhone }) => {
   const { ada, bo, chatId } = await friends(world);

@@ -31,3 +31,10 @@ export const test = base.extend<Fixtures>({
 });
 
 export { expect } from '@playwright/test';
+
+/** Ada, with Bo and any others as her friends. `chatId` is her chat with Bo. */
+export async function friends(world: World, ...names: string[]) {
+  const [ada, bo, ...others] = await Promise.all(['Ada Lind', 'Bo Berg', ...names].map((name) => world.signUp(name)));
+  for (const other of others) await world.befriend(ada, other);
+  return { ada, bo, others, chatId: await world.befriend(ada, bo) };
+}

@@ -26,6 +26,12 @@ export const useCommonTexts = defineTexts('common', {
     insecureHint:
       'Browsers allow encryption only over HTTPS, or on localhost. Ask whoever runs this server for its https:// address.',
     brokenTitle: 'The app could not start',
+    done: 'Done',
+    search: 'Search',
+    moreEmoji: 'More emoji',
+    chooseEmoji: 'Choose an emoji',
+    copy: 'Copy',
+    undo: 'Undo',
   },
   nb: {
     appName: 'Encrypted Messaging Email',
@@ -52,5 +58,11 @@ export const useCommonTexts = defineTexts('common', {
     insecureHint:
       'Nettlesere tillater kryptering bare over HTTPS eller på localhost. Spør den som driver serveren om https://-adressen.',
     brokenTitle: 'Appen kunne ikke starte',
+    done: 'Ferdig',
+    search: 'Søk',
+    moreEmoji: 'Flere emojier',
+    chooseEmoji: 'Velg en emoji',
+    copy: 'Kopier',
+    undo: 'Angre',
   },
 });

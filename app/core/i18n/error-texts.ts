@@ -26,13 +26,19 @@ export const useErrorTexts = defineTexts<Record<ErrorCode, string>>('errors', {
     too_many_devices: 'Your account has as many devices as it can have.',
 
     // Sealed state
+    clock_wrong: 'This device’s clock is wrong. Try again.',
     revision_conflict: 'Another of your devices changed this at the same time.',
     device_unapproved: 'Approve this device from another of your devices first.',
 
     // People
+    not_a_picture: 'That file is not a picture that can be used.',
+    not_a_friend: 'Someone in the audience is no longer your friend.',
     too_many_friends: 'Your friends list is full.',
 
     // Chat
+    last_admin: 'Make someone else an admin first.',
+    admins_only: 'Only an admin can do that.',
+    delete_window: 'It is more than 24 hours old, so it can no longer be deleted for everyone.',
     roster_changed: 'The members’ devices keep changing.',
     request_limit: 'This will be sent when your request is accepted.',
     group_full: 'A group can have at most 256 members.',
@@ -62,13 +68,19 @@ export const useErrorTexts = defineTexts<Record<ErrorCode, string>>('errors', {
     too_many_devices: 'Kontoen din har så mange enheter som den kan ha.',
 
     // Sealed state
+    clock_wrong: 'Klokken på denne enheten er feil. Prøv igjen.',
     revision_conflict: 'En annen av enhetene dine endret dette samtidig.',
     device_unapproved: 'Godkjenn denne enheten fra en annen av enhetene dine først.',
 
     // People
+    not_a_picture: 'Filen er ikke et bilde som kan brukes.',
+    not_a_friend: 'Noen av mottakerne er ikke lenger vennen din.',
     too_many_friends: 'Vennelisten din er full.',
 
     // Chat
+    last_admin: 'Gjør noen andre til administrator først.',
+    admins_only: 'Bare en administrator kan gjøre det.',
+    delete_window: 'Den er mer enn 24 timer gammel, og kan ikke lenger slettes for alle.',
     roster_changed: 'Medlemmenes enheter endrer seg hele tiden.',
     request_limit: 'Dette sendes når forespørselen din er godtatt.',
     group_full: 'En gruppe kan ha høyst 256 medlemmer.',

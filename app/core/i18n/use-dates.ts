@@ -1,3 +1,4 @@
+import { HOUR, MINUTE } from '@eme/protocol/core/time';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
@@ -32,7 +33,13 @@ export function useDates() {
       day,
       /** For a list's row: the time today, and the day before that. */
       brief: (at: number) => (daysAgo(at) <= 0 ? time(at) : day(at, 'EEE')),
-      distance: (at: number, now: number) => formatDistanceStrict(at, now, { ...options, addSuffix: true }),
+      /** A length of time in its largest whole unit. */
+      span: (ms: number) =>
+        formatDistanceStrict(0, Math.max(ms, MINUTE), {
+          ...options,
+          roundingMethod: 'floor',
+          unit: ms < HOUR ? 'minute' : 'hour',
+        }),
     };
   }, [t, language]);
 }

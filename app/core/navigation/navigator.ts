@@ -40,3 +40,5 @@ export function showOverHome<Name extends RouteName>(key: string, ...[name, para
 export function goBack() {
   if (navigationRef.canGoBack()) navigationRef.goBack();
 }
+
+export const goHome = () => goTo('Home');

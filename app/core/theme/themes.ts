@@ -25,6 +25,17 @@ const light = {
   notice: '#FEF3C7',
   onNotice: '#92400E',
   scrim: 'rgba(0, 0, 0, 0.55)',
+  // Blurb bubbles
+  paper: '#FFFFFF',
+  onPaper: '#1A1A1A',
+  sun: '#FAD978',
+  onSun: '#3A2A00',
+  rose: '#FBCFD4',
+  onRose: '#5C1220',
+  sky: '#C8E3F8',
+  onSky: '#0C3352',
+  moss: '#CFE8C4',
+  onMoss: '#1B3D12',
 };
 
 export type ColorRole = keyof typeof light;
@@ -50,6 +61,16 @@ const dark: typeof light = {
   notice: '#5C4A05',
   onNotice: '#FEF3C7',
   scrim: 'rgba(0, 0, 0, 0.7)',
+  paper: '#3D3D3D',
+  onPaper: '#FAFAFA',
+  sun: '#7A5C06',
+  onSun: '#FFF6DA',
+  rose: '#7D2E3F',
+  onRose: '#FFE9EC',
+  sky: '#1F5179',
+  onSky: '#E6F3FF',
+  moss: '#335E2A',
+  onMoss: '#EAF8E3',
 };
 
 /** `textScale` follows a browser's text size. Phones scale text themselves, and pass 1. */
@@ -68,6 +89,8 @@ export function createThemes(textScale: number) {
     },
     size: { touch: 44, form: 400, column: 640 },
     shadow: '0 2px 8px rgba(0, 0, 0, 0.1)',
+    /** Sets a white bubble off from a white sheet too. */
+    lift: '0 1px 6px rgba(0, 0, 0, 0.18)',
   };
   return { light: { ...shared, isDark: false, colors: light }, dark: { ...shared, isDark: true, colors: dark } };
 }

@@ -43,6 +43,8 @@ export const useAccountTexts = defineTexts('account', {
     eraseLastCopy: 'This is your only device, so this is the last copy of your chats. They cannot be brought back.',
     eraseOneCopy: 'Your chats are erased from this device. Your other devices keep what they have.',
     erase: 'Erase',
+    choosePicture: 'Choose picture',
+    removePicture: 'Remove picture',
   },
   nb: {
     tagline: 'Snakk fritt. Bare dine folk kan lese det.',
@@ -86,5 +88,7 @@ export const useAccountTexts = defineTexts('account', {
     eraseLastCopy: 'Dette er den eneste enheten din, så dette er siste kopi av samtalene. De kan ikke hentes tilbake.',
     eraseOneCopy: 'Samtalene slettes fra denne enheten. De andre enhetene dine beholder det de har.',
     erase: 'Slett',
+    choosePicture: 'Velg bilde',
+    removePicture: 'Fjern bilde',
   },
 });

@@ -1,6 +1,9 @@
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { AppFeature } from '@/core/feature';
 import { useUnreadChatCount } from './hooks/use-chats';
+import { AddMembers } from './screens/AddMembers';
+import { ChatSearch } from './screens/ChatSearch';
+import { ChatSettings } from './screens/ChatSettings';
 import { ChatsScreen } from './screens/ChatsScreen';
 import { ChatScreen } from './screens/ChatScreen';
 import { NewChatScreen } from './screens/NewChatScreen';
@@ -9,7 +12,10 @@ import { useChatTexts } from './texts';
 
 declare module '@/core/navigation/routes' {
   interface Routes {
-    Conversation: { chatId: string };
+    Conversation: { chatId: string; messageKey?: string };
+    ChatSettings: { chatId: string };
+    AddMembers: { chatId: string };
+    ChatSearch: { chatId?: string };
     NewChat: undefined;
     Requests: undefined;
   }
@@ -22,5 +28,12 @@ export const chatFeature: AppFeature = {
     useBadge: useUnreadChatCount,
     Content: ChatsScreen,
   },
-  screens: { Conversation: ChatScreen, NewChat: NewChatScreen, Requests: RequestsScreen },
+  screens: {
+    Conversation: ChatScreen,
+    NewChat: NewChatScreen,
+    Requests: RequestsScreen,
+    ChatSettings,
+    AddMembers,
+    ChatSearch,
+  },
 };

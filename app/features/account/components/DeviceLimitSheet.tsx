@@ -1,9 +1,8 @@
 import { MAX_DEVICES, type OwnDevice } from '@eme/protocol/core/devices';
 import Smartphone from 'lucide-react-native/icons/smartphone';
-import { StyleSheet } from 'react-native-unistyles';
 import { OptionRow } from '@/components/OptionRow';
+import { Paragraph } from '@/components/Paragraph';
 import { Sheet } from '@/components/Sheet';
-import { Txt } from '@/components/Txt';
 import { useDates } from '@/core/i18n/use-dates';
 import { useAccountTexts } from '../texts';
 
@@ -18,9 +17,7 @@ export function DeviceLimitSheet({ devices, onChoose, onClose }: Props) {
   const dates = useDates();
   return (
     <Sheet title={t('deviceLimitTitle')} onClose={onClose}>
-      <Txt color="quiet" style={styles.hint}>
-        {t('deviceLimitHint', { count: MAX_DEVICES })}
-      </Txt>
+      <Paragraph text={t('deviceLimitHint', { count: MAX_DEVICES })} />
       {devices.map(({ id, name, lastSeen }) => (
         <OptionRow
           key={id}
@@ -33,7 +30,3 @@ export function DeviceLimitSheet({ devices, onChoose, onClose }: Props) {
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create((theme) => ({
-  hint: { paddingHorizontal: theme.space.lg, paddingBottom: theme.space.sm },
-}));

@@ -1,19 +1,19 @@
 import AtSign from 'lucide-react-native/icons/at-sign';
 import Copy from 'lucide-react-native/icons/copy';
 import Mail from 'lucide-react-native/icons/mail';
-import { View } from 'react-native';
-import { StyleSheet } from 'react-native-unistyles';
 import { CardSection } from '@/components/CardSection';
 import { copyText } from '@/components/copy-text';
 import { IconButton } from '@/components/IconButton';
 import { DetailRow } from '@/components/OptionRow';
+import { Portrait, PORTRAIT_SIZE } from '@/components/Portrait';
 import { Screen, ScrollColumn } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
-import { Txt } from '@/components/Txt';
 import { useFeatureParts } from '@/core/feature';
 import { PersonAvatar } from '@/features/people/components/PersonAvatar';
+import { ShareLinkRow } from '@/features/people/components/friend-actions';
 import { useMe } from '@/features/people/hooks/use-person';
 import { NameCard } from '../components/NameCard';
+import { PictureButtons } from '../components/PictureButtons';
 import { useAccountTexts } from '../texts';
 
 const copyButton = (label: string, text: string) => (
@@ -27,14 +27,10 @@ export function OwnProfile() {
   return (
     <Screen header={<ScreenHeader title={t('profile')} />}>
       <ScrollColumn>
-        <View style={styles.portrait}>
-          <View style={styles.ring}>
-            <PersonAvatar person={me} size={112} />
-          </View>
-          <Txt size="heading" weight="bold" centered>
-            {me.displayName}
-          </Txt>
-        </View>
+        <Portrait name={me.displayName}>
+          <PersonAvatar person={me} size={PORTRAIT_SIZE} />
+        </Portrait>
+        <PictureButtons hasPicture={me.avatarUrl !== null} />
         {sections.map((Section, index) => (
           <Section key={index} />
         ))}
@@ -52,13 +48,9 @@ export function OwnProfile() {
             hint={t('mailAddress')}
             trailing={copyButton(t('copyMailAddress'), me.mailAddress)}
           />
+          <ShareLinkRow />
         </CardSection>
       </ScrollColumn>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create((theme) => ({
-  portrait: { alignItems: 'center', gap: theme.space.md, paddingVertical: theme.space.sm },
-  ring: { padding: 3, borderWidth: 3, borderColor: theme.colors.gold, borderRadius: theme.radius.pill },
-}));

@@ -1,4 +1,6 @@
 import type { SentStatus } from '@eme/client/features/chat/model';
+import { countLoneEmoji } from '@eme/protocol/core/text';
+import type { MessageContent } from '@eme/protocol/features/chat/content';
 import Check from 'lucide-react-native/icons/check';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
@@ -6,9 +8,13 @@ import Clock from 'lucide-react-native/icons/clock';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Icon } from '@/components/Icon';
+import { LinkedText } from '@/components/LinkedText';
 import { Txt } from '@/components/Txt';
+import { directionOf } from '@/core/i18n/direction';
 import { useDates } from '@/core/i18n/use-dates';
+import { BlurbQuote } from '@/features/blurbs/components/BlurbQuote';
 import { useChatTexts } from '../texts';
+import { MessageQuote } from './MessageQuote';
 
 export type BubbleStatus = SentStatus | 'sending' | 'waiting' | 'failed';
 
@@ -32,25 +38,43 @@ function StatusMark({ status }: { status: BubbleStatus }) {
 }
 
 interface Props {
-  text: string;
+  content: MessageContent;
   at: number;
   /** Only one's own messages have one. */
   status?: BubbleStatus;
+  /** Makes the text offer the message's menu to screen readers. */
+  onMenu?: () => void;
 }
 
-export function Bubble({ text, at, status }: Props) {
+/** A few emoji on their own are drawn large. */
+const MAX_LARGE_EMOJI = 3;
+
+export function Bubble({ content: { text, replyTo }, at, status, onMenu }: Props) {
+  const t = useChatTexts();
   const dates = useDates();
   const isOwn = status !== undefined;
+  const emojiCount = text.length < 64 ? countLoneEmoji(text) : 0;
   return (
     <View style={[styles.bubble(isOwn), status === 'failed' && styles.failed]}>
-      <Txt color={isOwn ? 'onGold' : 'text'} style={styles.text}>
-        {text}
-      </Txt>
-      <View style={styles.footer}>
-        <Txt size="caption" color={isOwn ? 'onGoldQuiet' : 'quiet'}>
-          {dates.time(at)}
+      {replyTo?.type === 'message' && <MessageQuote messageKey={replyTo.key} canJump />}
+      {replyTo?.type === 'blurb' && <BlurbQuote authorId={replyTo.authorId} blurbId={replyTo.blurbId} />}
+      <View style={styles.lines}>
+        <Txt
+          size={emojiCount > 0 && emojiCount <= MAX_LARGE_EMOJI ? 'display' : 'body'}
+          color={isOwn ? 'onGold' : 'text'}
+          direction={directionOf(text)}
+          accessibilityActions={onMenu && [{ name: 'menu', label: t('messageActions') }]}
+          onAccessibilityAction={onMenu}
+          style={styles.text}
+        >
+          <LinkedText text={text} />
         </Txt>
-        {isOwn && <StatusMark status={status} />}
+        <View style={styles.footer}>
+          <Txt size="caption" color={isOwn ? 'onGoldQuiet' : 'quiet'}>
+            {dates.time(at)}
+          </Txt>
+          {isOwn && <StatusMark status={status} />}
+        </View>
       </View>
     </View>
   );
@@ -58,18 +82,14 @@ export function Bubble({ text, at, status }: Props) {
 
 const styles = StyleSheet.create((theme) => ({
   bubble: (isOwn: boolean) => ({
-    maxWidth: '80%',
-    alignSelf: isOwn ? 'flex-end' : 'flex-start',
-    // The time shares the last line when there is room, and takes its own when there is not.
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'flex-end',
-    columnGap: theme.space.sm,
+    gap: theme.space.xs,
     paddingHorizontal: theme.space.md,
     paddingVertical: theme.space.sm,
     borderRadius: theme.radius.md,
     backgroundColor: isOwn ? theme.colors.gold : theme.colors.card,
   }),
+  // The time shares the last line when there is room, and takes its own when there is not.
+  lines: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', columnGap: theme.space.sm },
   failed: { borderWidth: 2, borderColor: theme.colors.error },
   text: { flexShrink: 1, maxWidth: '100%' },
   footer: { marginLeft: 'auto', flexDirection: 'row', alignItems: 'center', gap: 2 },

@@ -1,6 +1,7 @@
-import type { Chat } from '@eme/client/features/chat/model';
+import { muteKeyOf, SNIPPET_CHARACTERS, type Chat } from '@eme/client/features/chat/model';
 import type { OutgoingMessage } from '@eme/client/features/chat/outbound';
-import { toOneLine } from '@eme/protocol/core/text';
+import { firstCharacters, toOneLine } from '@eme/protocol/core/text';
+import BellOff from 'lucide-react-native/icons/bell-off';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { memo } from 'react';
 import { View } from 'react-native';
@@ -11,24 +12,33 @@ import { Icon } from '@/components/Icon';
 import { ListRow } from '@/components/ListRow';
 import { Txt } from '@/components/Txt';
 import { useDates } from '@/core/i18n/use-dates';
-import { useSession } from '@/core/session';
+import { useSession, useSetting, useTableRow } from '@/core/session';
 import { useNameOf } from '@/features/people/hooks/use-person';
 import { useChat, useChatTitle } from '../hooks/use-chats';
 import { useItemText } from '../hooks/use-item-text';
+import { useTypingText } from '../hooks/use-typing-text';
 import { openChat } from '../open-chat';
 import { useChatTexts } from '../texts';
 import { ChatAvatar } from './ChatAvatar';
 
-function useSnippet({ id, type, latest }: Chat) {
+function useSnippet(chat: Chat) {
+  const { id, type, latest } = chat;
   const t = useChatTexts();
-  const { userId, outbox } = useSession().core;
+  const session = useSession();
+  const { userId, outbox } = session.core;
   const unsent = useStore(outbox.items.rows, () => outbox.queued<OutgoingMessage['payload']>(id).at(-1));
+  const draft = useTableRow(session.chat.drafts.table, id)?.text.trim();
+  const typing = useTypingText(chat);
   const latestSenderId = latest?.type === 'message' ? latest.senderId : undefined;
   const senderName = useNameOf(latestSenderId);
   const latestText = useItemText(latest);
-  const text = toOneLine(unsent?.payload.text ?? latestText);
+  const brief = (text: string) => toOneLine(firstCharacters(text, SNIPPET_CHARACTERS));
+  if (typing) return typing;
+  if (draft && chat.unread === 0) return t('draft', { text: brief(draft) });
+  if (!unsent && !latestSenderId) return latestText;
+  const text = brief(unsent?.payload.text ?? latestText);
   if (unsent || latestSenderId === userId) return t('said', { name: t('you'), text });
-  return latestSenderId && type === 'group' ? t('said', { name: senderName, text }) : text;
+  return type === 'group' ? t('said', { name: senderName, text }) : text;
 }
 
 function LoadedRow({ chat }: { chat: Chat }) {
@@ -38,8 +48,16 @@ function LoadedRow({ chat }: { chat: Chat }) {
   const title = useChatTitle(chat);
   const snippet = useSnippet(chat);
   const time = useDates().brief(chat.lastActivityAt ?? chat.createdAt);
+  const isMuted = useSetting(muteKeyOf(chat.id)) === true;
   const isUnread = chat.unread > 0;
-  const spoken = [title, isUnread && t('unread', { count: chat.unread }), hasFailed && t('failed'), snippet, time];
+  const spoken = [
+    title,
+    isUnread && t('unread', { count: chat.unread }),
+    hasFailed && t('failed'),
+    snippet,
+    time,
+    isMuted && t('muted'),
+  ];
   return (
     <ListRow
       aria-label={spoken.filter(Boolean).join(', ')}
@@ -53,7 +71,10 @@ function LoadedRow({ chat }: { chat: Chat }) {
           <Txt size="caption" weight={isUnread ? 'semibold' : 'regular'} color={isUnread ? 'goldText' : 'quiet'}>
             {time}
           </Txt>
-          {hasFailed ? <Icon of={CircleAlert} color="error" /> : <CountBadge count={chat.unread} />}
+          <View style={styles.marks}>
+            {isMuted && <Icon of={BellOff} size={16} color="quiet" />}
+            {hasFailed ? <Icon of={CircleAlert} color="error" /> : <CountBadge count={chat.unread} />}
+          </View>
         </View>
       }
     />
@@ -66,5 +87,6 @@ export const ChatRow = memo(function ChatRow({ chatId }: { chatId: string }) {
 });
 
 const styles = StyleSheet.create((theme) => ({
+  marks: { flexDirection: 'row', alignItems: 'center', gap: theme.space.xs },
   trailing: { alignSelf: 'stretch', alignItems: 'flex-end', gap: theme.space.xs, paddingTop: 6 },
 }));

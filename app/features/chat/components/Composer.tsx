@@ -1,12 +1,15 @@
 import { isBlank } from '@eme/protocol/core/text';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
-import { useRef, useState } from 'react';
+import X from 'lucide-react-native/icons/x';
+import { memo, useEffect, useRef, type ReactNode } from 'react';
 import { Platform, TextInput, View, type TextInputKeyPressEvent } from 'react-native';
 import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 import { IconButton } from '@/components/IconButton';
-import { showProblem, showToast } from '@/components/toasts';
-import { useSession } from '@/core/session';
+import { Txt } from '@/components/Txt';
+import { directionOf, directionProps, type Direction } from '@/core/i18n/direction';
+import { useComposer } from '../hooks/use-composer';
 import { useChatTexts } from '../texts';
+import { MessageQuote } from './MessageQuote';
 
 /** Safari ends a composition before its Enter arrives, and marks that key only with this code. */
 const IME_KEY_CODE = 229;
@@ -16,62 +19,90 @@ function isSendKey({ nativeEvent }: TextInputKeyPressEvent) {
   return Platform.OS === 'web' && key === 'Enter' && !shiftKey && !isComposing && keyCode !== IME_KEY_CODE;
 }
 
-export function Composer({ chatId }: { chatId: string }) {
+export const Composer = memo(function Composer() {
   const t = useChatTexts();
   const { theme } = useUnistyles();
-  const { outbound } = useSession().chat;
-  const [text, setText] = useState('');
+  const { text, type, send, replyKey, cancelReply } = useComposer();
   const input = useRef<TextInput>(null);
+  const direction = directionOf(text);
 
-  async function send() {
-    if (isBlank(text)) return;
-    setText('');
+  useEffect(() => {
+    // After the menu that chose the reply has given the focus back.
+    const timer = replyKey === undefined ? undefined : setTimeout(() => input.current?.focus());
+    return () => clearTimeout(timer);
+  }, [replyKey]);
+
+  function submit() {
     input.current?.focus();
-    const result = await outbound.send(chatId, { kind: 'text', text });
-    if (result.ok) return;
-    setText((typedSince) => text + typedSince);
-    if (result.problem.fields?.text === 'too_long') showToast({ text: t('tooLong'), isError: true });
-    else showProblem(result.problem);
+    void send();
   }
 
   return (
     <View style={styles.bar}>
-      <TextInput
-        ref={input}
-        aria-label={t('message')}
-        placeholder={t('message')}
-        placeholderTextColor={theme.colors.onBarQuiet}
-        multiline
-        value={text}
-        onChangeText={setText}
-        onKeyPress={(event) => {
-          if (!isSendKey(event)) return;
-          event.preventDefault();
-          void send();
-        }}
-        style={styles.input}
-      />
-      <IconButton
-        icon={SendHorizontal}
-        label={t('send')}
-        color="onGold"
-        fill="gold"
-        disabled={isBlank(text)}
-        onPress={() => void send()}
-      />
+      {replyKey !== undefined && (
+        <View style={styles.line}>
+          <View style={styles.grow}>
+            <MessageQuote messageKey={replyKey} />
+          </View>
+          <IconButton icon={X} label={t('cancelReply')} onPress={cancelReply} />
+        </View>
+      )}
+      <View style={styles.line}>
+        <TextInput
+          ref={input}
+          aria-label={t('message')}
+          placeholder={t('message')}
+          placeholderTextColor={theme.colors.onBarQuiet}
+          multiline
+          value={text}
+          onChangeText={type}
+          onKeyPress={(event) => {
+            if (!isSendKey(event)) return;
+            event.preventDefault();
+            submit();
+          }}
+          {...directionProps(direction)}
+          style={[styles.input, styles.directed(direction)]}
+        />
+        <IconButton
+          icon={SendHorizontal}
+          label={t('send')}
+          color="onGold"
+          fill="gold"
+          disabled={isBlank(text)}
+          onPress={submit}
+        />
+      </View>
+    </View>
+  );
+});
+
+/** Stands in the composer's place, and says why. `children` is the button that lifts it. */
+export function LockedComposer({ reason, children }: { reason: string; children?: ReactNode }) {
+  return (
+    <View style={[styles.bar, styles.locked]}>
+      <Txt color="onBarQuiet" centered>
+        {reason}
+      </Txt>
+      {children}
     </View>
   );
 }
 
 const styles = StyleSheet.create((theme, { insets }) => ({
   bar: {
-    flexDirection: 'row',
-    alignItems: 'flex-end',
     gap: theme.space.sm,
     padding: theme.space.sm,
     paddingBottom: theme.space.sm + (insets.ime > 0 ? 0 : insets.bottom),
     backgroundColor: theme.colors.bar,
   },
+  locked: { minHeight: 60, justifyContent: 'center' },
+  line: { flexDirection: 'row', alignItems: 'flex-end', gap: theme.space.sm },
+  grow: { flex: 1 },
+  directed: (direction: Direction) => ({
+    writingDirection: direction,
+    textAlign: direction === 'rtl' ? 'right' : 'left',
+  }),
   input: {
     flex: 1,
     minHeight: theme.size.touch,

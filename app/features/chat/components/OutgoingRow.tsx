@@ -10,6 +10,7 @@ import { useErrorTexts } from '@/core/i18n/error-texts';
 import { useSession } from '@/core/session';
 import { useChatTexts } from '../texts';
 import { Bubble } from './Bubble';
+import { WithMenu } from './WithMenu';
 
 interface Props {
   outgoing: OutgoingMessage;
@@ -20,13 +21,17 @@ export const OutgoingRow = memo(function OutgoingRow({ outgoing, isBehindFailed 
   const t = useChatTexts();
   const common = useCommonTexts();
   const errorText = useErrorTexts();
-  const { outbound } = useSession().chat;
-  const { id, payload, queuedAt, state, reason } = outgoing;
+  const { outbound, actions } = useSession().chat;
+  const { id, queue: chatId, payload, queuedAt, state, reason } = outgoing;
   const hasFailed = state === 'failed';
   const why = isBehindFailed ? t('behindFailed') : state !== 'sending' && reason && errorText(reason);
   return (
     <View style={styles.row}>
-      <Bubble text={payload.text} at={queuedAt} status={isBehindFailed ? 'waiting' : state} />
+      <WithMenu isOwn subject={{ outgoing }}>
+        {(onMenu) => (
+          <Bubble content={payload} at={queuedAt} status={isBehindFailed ? 'waiting' : state} onMenu={onMenu} />
+        )}
+      </WithMenu>
       {why && (
         <Txt size="caption" color={hasFailed ? 'error' : 'quiet'} style={styles.reason}>
           {hasFailed ? `${t('failed')}. ${why}` : why}
@@ -37,7 +42,7 @@ export const OutgoingRow = memo(function OutgoingRow({ outgoing, isBehindFailed 
           {hasFailed && (
             <Button look="text" label={common('retry')} onPress={() => runAction(() => outbound.retry(id))} />
           )}
-          <Button look="text" label={common('remove')} onPress={() => runAction(() => outbound.remove(id))} />
+          <Button look="text" label={common('remove')} onPress={() => runAction(() => actions.takeBack(chatId, id))} />
         </View>
       )}
     </View>
@@ -45,7 +50,7 @@ export const OutgoingRow = memo(function OutgoingRow({ outgoing, isBehindFailed 
 });
 
 const styles = StyleSheet.create((theme) => ({
-  row: { paddingHorizontal: theme.space.lg, paddingTop: theme.space.xs },
+  row: { paddingHorizontal: theme.space.lg, paddingVertical: 2 },
   reason: { textAlign: 'right', paddingTop: theme.space.xs },
   actions: { flexDirection: 'row', justifyContent: 'flex-end' },
 }));

@@ -3,8 +3,11 @@ import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
 import { IconButton } from '@/components/IconButton';
 import { ListRow } from '@/components/ListRow';
+import { Touchable } from '@/components/Touchable';
+import { goTo } from '@/core/navigation/navigator';
 import { useSession } from '@/core/session';
 import { usePerson } from '@/features/people/hooks/use-person';
+import { usePeopleTexts } from '@/features/people/texts';
 import { useChat, useChatTitle } from '../hooks/use-chats';
 import { useRequestAnswers } from '../hooks/use-request-answers';
 import { useChatTexts } from '../texts';
@@ -12,6 +15,7 @@ import { ChatAvatar } from './ChatAvatar';
 
 function LoadedRow({ chat }: { chat: Chat }) {
   const t = useChatTexts();
+  const peopleTexts = usePeopleTexts();
   const title = useChatTitle(chat);
   const asker = usePerson(peerIdOf(chat, useSession().core.userId) ?? chat.requestedBy ?? undefined);
   const { accept, decline } = useRequestAnswers(chat.id, title);
@@ -19,7 +23,15 @@ function LoadedRow({ chat }: { chat: Chat }) {
   const handle = asker && `@${asker.handle}`;
   return (
     <ListRow
-      avatar={<ChatAvatar chat={chat} />}
+      avatar={
+        <Touchable
+          aria-label={peopleTexts('viewProfile')}
+          disabled={!asker}
+          onPress={() => asker && goTo('Person', { userId: asker.id })}
+        >
+          <ChatAvatar chat={chat} />
+        </Touchable>
+      }
       title={title}
       subtitle={handle && (chat.type === 'group' ? t('invitedBy', { name: handle }) : handle)}
       trailing={

@@ -16,5 +16,5 @@ export function NoticeLine({ item }: { item: TimelineItem }) {
 }
 
 const styles = StyleSheet.create((theme) => ({
-  line: { paddingHorizontal: theme.space.huge, paddingTop: theme.space.lg, paddingBottom: theme.space.xs },
+  line: { paddingHorizontal: theme.space.xxl, paddingTop: theme.space.lg, paddingBottom: theme.space.xs },
 }));

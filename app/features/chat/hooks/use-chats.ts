@@ -1,10 +1,11 @@
-import { otherMemberIds, type Chat } from '@eme/client/features/chat/model';
+import { muteKeyOf, otherMemberIds, type Chat } from '@eme/client/features/chat/model';
 import type { ConversationState } from '@eme/protocol/features/chat/conversations';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import { isolate } from '@/core/i18n/define-texts';
+import { isolate } from '@/core/i18n/direction';
 import { useSession, useTableRow } from '@/core/session';
 import { usePeopleTexts } from '@/features/people/texts';
+import { useGroupTexts } from '../group-texts';
 
 /** More would not fit on a row. */
 const NAMES_IN_TITLE = 5;
@@ -29,20 +30,24 @@ export function useChatIds(state: ConversationState) {
 export const useRequestCount = () =>
   useStore(useSession().chat.chats.table.rows, (chats) => listed(chats, 'request').length);
 
-export const useUnreadChatCount = () =>
-  useStore(
-    useSession().chat.chats.table.rows,
-    (chats) => listed(chats, 'active').filter(({ unread }) => unread > 0).length,
+export function useUnreadChatCount() {
+  const { core, chat } = useSession();
+  const settings = useStore(core.settings.values);
+  return useStore(
+    chat.chats.table.rows,
+    (chats) => listed(chats, 'active').filter(({ id, unread }) => unread > 0 && !settings.get(muteKeyOf(id))).length,
   );
+}
 
 /** A group's title, or the other people's names. */
 export function useChatTitle(chat: Chat) {
   const { core, people } = useSession();
   const t = usePeopleTexts();
+  const groupTexts = useGroupTexts();
   return useStore(people.profiles.rows, (profiles) => {
     const names = otherMemberIds(chat, core.userId)
       .slice(0, NAMES_IN_TITLE)
       .map((id) => profiles.get(id)?.displayName ?? t('someone'));
-    return chat.title ?? (names.length === 1 ? names : names.map(isolate)).join(', ');
+    return chat.title ?? ((names.length === 1 ? names : names.map(isolate)).join(', ') || groupTexts('group'));
   });
 }

@@ -1,15 +1,33 @@
 import type { TimelineItem } from '@eme/client/features/chat/model';
+import { useStore } from 'zustand';
+import { isolate } from '@/core/i18n/direction';
 import { useSession } from '@/core/session';
-import { useNameOf } from '@/features/people/hooks/use-person';
+import { usePeopleTexts } from '@/features/people/texts';
 import { useChatTexts } from '../texts';
 
-/** What an item says, in words: a message's text, or the line for a notice. */
+const NAMES_IN_NOTICE = 4;
+
+/** What an item says, in words: a message's text, or the line for anything else. */
 export function useItemText(item: TimelineItem | undefined): string {
   const t = useChatTexts();
-  const { userId } = useSession().core;
-  const subjectId = item?.type === 'notice' ? item.userId : undefined;
-  const name = useNameOf(subjectId);
-  if (!item) return t('noMessages');
-  if (item.type === 'message') return item.content.text;
-  return item.type === 'notice' ? t(item.notice, { name: subjectId === userId ? t('you') : name }) : t(item.reason);
+  const peopleTexts = usePeopleTexts();
+  const { core, people } = useSession();
+  return useStore(people.profiles.rows, (profiles) => {
+    if (!item) return t('noMessages');
+    if (item.type === 'message') return item.content.text;
+    if (item.type !== 'notice') return t(item.type === 'deleted' ? 'deleted' : item.reason);
+
+    const { notice, userIds = [], byId, title } = item;
+    const nameOf = (id: string | undefined, you: 'you' | 'youAsObject') =>
+      id === core.userId ? t(you) : (profiles.get(id ?? '')?.displayName ?? peopleTexts('someone'));
+    const isSubject = notice === 'left' || notice === 'joined';
+    const shown = userIds.slice(0, NAMES_IN_NOTICE).map((id) => nameOf(id, isSubject ? 'you' : 'youAsObject'));
+    const names = (shown.length > 1 ? shown.map(isolate) : shown).join(', ');
+    const name = userIds.length > shown.length ? t('andMore', { names, count: userIds.length - shown.length }) : names;
+    return t(notice === 'renamed' && !title ? 'unnamed' : notice, {
+      name,
+      by: nameOf(byId, 'you'),
+      title: title ?? '',
+    });
+  });
 }

@@ -1,47 +1,45 @@
-import { messageKeyOf, type TimelineItem } from '@eme/client/features/chat/model';
+import type { TimelineItem } from '@eme/client/features/chat/model';
 import type { OutgoingMessage } from '@eme/client/features/chat/outbound';
-import { useEffect, useMemo } from 'react';
+import type { TimelineWindow } from '@eme/client/features/chat/timeline-window';
+import { messageKeyOf } from '@eme/protocol/features/chat/content';
+import { isSameDay } from 'date-fns/isSameDay';
+import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { useSession } from '@/core/session';
+import { useOpenChat } from './use-open-chat';
 
-/** A message keeps its key as it moves from the outbox to the timeline, so that its bubble stays. */
+/** A message keeps its key as it moves from the outbox to the timeline. */
 export type TimelineRow =
-  | { key: string; item: TimelineItem; startsRun: boolean }
+  | { key: string; item: TimelineItem; startsRun: boolean; startsDay: boolean; startsUnread: boolean }
   | { key: string; outgoing: OutgoingMessage; isBehindFailed: boolean };
 
-const senderOf = (item: TimelineItem | undefined) => (item?.type === 'message' ? item.senderId : undefined);
+const senderOf = (item: TimelineItem | undefined) =>
+  item?.type === 'message' || item?.type === 'deleted' ? item.senderId : undefined;
 
-export function useTimelineRows(chatId: string) {
-  const { core, chat } = useSession();
-  const timeline = useMemo(() => chat.windowOn(chatId), [chat, chatId]);
-  const { items, loaded, hasOlder } = useStore(timeline.state);
+export function useTimelineRows(timeline: TimelineWindow) {
+  const { outbox, userId } = useSession().core;
+  const { chatId } = useOpenChat();
+  const { items, hasOlder, hasNewer, firstUnreadKey } = useStore(timeline.state);
   const outgoing = useStore(
-    core.outbox.items.rows,
-    useShallow(() => core.outbox.queued<OutgoingMessage['payload']>(chatId)),
+    outbox.items.rows,
+    useShallow(() => outbox.queued<OutgoingMessage['payload']>(chatId)),
   );
 
-  useEffect(() => {
-    core.lifetime.background(timeline.loadOlder());
-    return timeline.follow();
-  }, [core, timeline]);
-
-  const rows = useMemo((): TimelineRow[] => {
+  return useMemo((): TimelineRow[] => {
     const hasFailed = outgoing[0]?.state === 'failed';
-    return [
-      ...items.map((item, index) => ({
-        key: item.key,
-        item,
-        startsRun: senderOf(item) !== senderOf(items[index - 1]),
-      })),
-      ...outgoing.map((each, index) => ({
-        key: messageKeyOf(core.userId, each.id),
-        outgoing: each,
-        isBehindFailed: hasFailed && index > 0,
-      })),
-    ];
-  }, [core, items, outgoing]);
-
-  const loadOlder = () => hasOlder && core.lifetime.background(timeline.loadOlder());
-  return { rows, loaded, hasOlder, loadOlder };
+    const held = items.map((item, index) => {
+      const before = items[index - 1];
+      // The oldest loaded row must not change its height when an older page arrives above it.
+      const startsDay = before ? !isSameDay(before.at, item.at) : !hasOlder;
+      const startsRun = before ? senderOf(item) !== senderOf(before) || startsDay : !hasOlder;
+      return { key: item.key, item, startsRun, startsDay, startsUnread: item.key === firstUnreadKey };
+    });
+    const waiting = outgoing.map((each, index) => ({
+      key: messageKeyOf(userId, each.id),
+      outgoing: each,
+      isBehindFailed: hasFailed && index > 0,
+    }));
+    return hasNewer ? held : [...held, ...waiting];
+  }, [userId, items, outgoing, hasOlder, hasNewer, firstUnreadKey]);
 }

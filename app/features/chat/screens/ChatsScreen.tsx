@@ -1,13 +1,17 @@
 import { FlashList } from '@shopify/flash-list';
 import Inbox from 'lucide-react-native/icons/inbox';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Search from 'lucide-react-native/icons/search';
 import SquarePen from 'lucide-react-native/icons/square-pen';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { IconButton } from '@/components/IconButton';
 import { BottomInset, Screen } from '@/components/Screen';
 import { TopBar } from '@/core/frame/TopBar';
+import { useCommonTexts } from '@/core/i18n/common-texts';
 import { goTo } from '@/core/navigation/navigator';
+import { BlurbStrip } from '@/features/blurbs/components/BlurbStrip';
+import { DeviceNotice } from '@/features/trust/components/DeviceNotice';
 import { ChatRow } from '../components/ChatRow';
 import { useChatIds, useRequestCount } from '../hooks/use-chats';
 import { useChatTexts } from '../texts';
@@ -19,6 +23,7 @@ function ChatsBar() {
   const t = useChatTexts();
   return (
     <TopBar title={t('chats')}>
+      <IconButton icon={Search} label={useCommonTexts()('search')} onPress={() => goTo('ChatSearch', {})} />
       <IconButton icon={Inbox} label={t('requests')} badge={useRequestCount()} onPress={() => goTo('Requests')} />
       <IconButton icon={SquarePen} label={t('newChat')} onPress={openNewChat} />
     </TopBar>
@@ -37,10 +42,12 @@ function NoChats() {
 export function ChatsScreen() {
   return (
     <Screen header={<ChatsBar />}>
+      <DeviceNotice />
       <FlashList
         data={useChatIds('active')}
         keyExtractor={(chatId) => chatId}
         renderItem={renderRow}
+        ListHeaderComponent={BlurbStrip}
         ListEmptyComponent={NoChats}
         ListFooterComponent={BottomInset}
         contentContainerStyle={FILL_HEIGHT}

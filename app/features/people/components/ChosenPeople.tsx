@@ -1,4 +1,5 @@
 import type { Person } from '@eme/protocol/features/people/profile';
+import type { LucideIcon } from 'lucide-react-native';
 import X from 'lucide-react-native/icons/x';
 import { ScrollView, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
@@ -7,6 +8,28 @@ import { Touchable } from '@/components/Touchable';
 import { Txt } from '@/components/Txt';
 import { usePeopleTexts } from '../texts';
 import { PersonAvatar } from './PersonAvatar';
+
+export function PersonChip({
+  person,
+  label,
+  icon,
+  onPress,
+}: {
+  person: Person;
+  label: string;
+  icon?: LucideIcon;
+  onPress: () => void;
+}) {
+  return (
+    <Touchable aria-label={label} style={styles.chip} onPress={onPress}>
+      <PersonAvatar person={person} size={32} />
+      <Txt size="small" weight="medium" numberOfLines={1}>
+        {person.displayName}
+      </Txt>
+      {icon && <Icon of={icon} size={16} color="quiet" />}
+    </Touchable>
+  );
+}
 
 export function ChosenPeople({ people, onRemove }: { people: Person[]; onRemove: (person: Person) => void }) {
   const t = usePeopleTexts();
@@ -19,18 +42,13 @@ export function ChosenPeople({ people, onRemove }: { people: Person[]; onRemove:
     >
       <View style={styles.chips}>
         {people.map((person) => (
-          <Touchable
+          <PersonChip
             key={person.id}
-            aria-label={t('removePerson', { name: person.displayName })}
-            style={styles.chip}
+            person={person}
+            label={t('removePerson', { name: person.displayName })}
+            icon={X}
             onPress={() => onRemove(person)}
-          >
-            <PersonAvatar person={person} size={32} />
-            <Txt size="small" weight="medium" numberOfLines={1}>
-              {person.displayName}
-            </Txt>
-            <Icon of={X} size={16} color="quiet" />
-          </Touchable>
+          />
         ))}
       </View>
     </ScrollView>

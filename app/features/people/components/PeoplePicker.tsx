@@ -42,11 +42,19 @@ function SearchStatus({ people, query, isSearching, problem, retry }: ReturnType
   return <EmptyState icon={UserSearch} title={t('searchTitle')} hint={t('searchHint')} />;
 }
 
+interface Props {
+  chosen: Person[];
+  onChange: (people: Person[]) => void;
+  /** Those who cannot be chosen. */
+  hiddenIds?: string[];
+}
+
 /** A search field over friends and the directory. Those chosen become chips. */
-export function PeoplePicker({ chosen, onChange }: { chosen: Person[]; onChange: (people: Person[]) => void }) {
+export function PeoplePicker({ chosen, onChange, hiddenIds }: Props) {
   const t = usePeopleTexts();
   const [typed, setTyped] = useState('');
-  const search = usePeopleSearch(typed);
+  const found = usePeopleSearch(typed);
+  const search = { ...found, people: found.people.filter(({ id }) => !hiddenIds?.includes(id)) };
   const isChosen = ({ id }: Person) => chosen.some((person) => person.id === id);
   const toggle = (person: Person) =>
     onChange(isChosen(person) ? chosen.filter(({ id }) => id !== person.id) : [...chosen, person]);

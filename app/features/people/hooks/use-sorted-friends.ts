@@ -4,15 +4,13 @@ import { useSession } from '@/core/session';
 
 const byName = new Intl.Collator();
 
-export function useSortedFriends() {
-  const { people, relations } = useSession();
-  const friendIds = useStore(relations.friendIds);
-  const profiles = useStore(people.profiles.rows);
+export function useSortedPeople(userIds: Iterable<string>) {
+  const profiles = useStore(useSession().people.profiles.rows);
   return useMemo(
     () =>
-      [...friendIds]
-        .flatMap((id) => profiles.get(id) ?? [])
-        .sort((a, b) => byName.compare(a.displayName, b.displayName)),
-    [friendIds, profiles],
+      [...userIds].flatMap((id) => profiles.get(id) ?? []).sort((a, b) => byName.compare(a.displayName, b.displayName)),
+    [userIds, profiles],
   );
 }
+
+export const useSortedFriends = () => useSortedPeople(useStore(useSession().relations.friendIds));

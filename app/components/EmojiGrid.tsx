@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import { useUnistyles } from 'react-native-unistyles';
+import { EmojiKeyboard, en, no } from 'rn-emoji-keyboard';
+
+const FLAT = { container: { borderRadius: 0, shadowOpacity: 0, elevation: 0 } };
+
+/** Every emoji, with search. It is a step inside a `Sheet`. */
+export function EmojiGrid({ onPick }: { onPick: (emoji: string) => void }) {
+  const { colors } = useUnistyles().theme;
+  const { language } = useTranslation().i18n;
+  const { height } = useWindowDimensions();
+  const theme = {
+    container: colors.card,
+    header: colors.quiet,
+    skinTonesContainer: colors.inset,
+    category: { icon: colors.quiet, iconActive: colors.onGold, container: colors.inset, containerActive: colors.gold },
+    search: { background: colors.inset, text: colors.text, placeholder: colors.placeholder, icon: colors.quiet },
+  };
+  return (
+    <View style={{ height: height * 0.55 }}>
+      <EmojiKeyboard
+        onEmojiSelected={({ emoji }) => onPick(emoji)}
+        translation={language === 'nb' ? no : en}
+        theme={theme}
+        styles={FLAT}
+        categoryPosition="bottom"
+        enableSearchBar
+        disableSafeArea
+      />
+    </View>
+  );
+}

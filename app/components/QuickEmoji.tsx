@@ -1,0 +1,73 @@
+import { unique } from '@eme/protocol/core/collections';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+import { Text, View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { useCommonTexts } from '@/core/i18n/common-texts';
+import { useSession, useSetting } from '@/core/session';
+import { IconButton } from './IconButton';
+import { Touchable } from './Touchable';
+
+const RECENT_KEY = 'recent-emoji';
+const USUAL = ['❤️', '👍', '😂', '😮', '😢', '🙏', '🔥'];
+
+/** Remembers an emoji that was chosen from the full grid. */
+export function useRememberEmoji() {
+  const { settings, lifetime } = useSession().core;
+  return (emoji: string) => {
+    const recent = (settings.get(RECENT_KEY) ?? []) as string[];
+    lifetime.background(settings.change({ [RECENT_KEY]: unique([emoji, ...recent]).slice(0, USUAL.length) }));
+  };
+}
+
+interface Props {
+  chosen?: string | null;
+  /** How many to offer before the plus. */
+  count: number;
+  /** In place of the recent ones. */
+  choices?: string[];
+  onPick: (emoji: string) => void;
+  onMore: () => void;
+}
+
+export function QuickEmoji({ chosen, count, choices, onPick, onMore }: Props) {
+  const t = useCommonTexts();
+  // Fixed while it is shown, so that nothing moves under a finger.
+  const [recent] = useState((useSetting(RECENT_KEY) ?? []) as string[]);
+  const offered = (choices ?? unique([...recent, ...USUAL])).slice(0, count);
+  if (chosen && !offered.includes(chosen)) offered[count - 1] = chosen;
+  return (
+    <View style={styles.row}>
+      {offered.map((emoji) => (
+        <Touchable
+          key={emoji}
+          role="checkbox"
+          aria-checked={emoji === chosen}
+          aria-label={emoji}
+          style={styles.choice(emoji === chosen)}
+          onPress={() => onPick(emoji)}
+        >
+          <Text allowFontScaling={false} style={styles.emoji}>
+            {emoji}
+          </Text>
+        </Touchable>
+      ))}
+      <IconButton icon={Plus} label={t('moreEmoji')} color="quiet" fill="inset" onPress={onMore} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', rowGap: theme.space.xs },
+  choice: (isChosen: boolean) => ({
+    width: theme.size.touch,
+    height: theme.size.touch,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: theme.radius.pill,
+    borderWidth: 1.5,
+    borderColor: isChosen ? theme.colors.gold : 'transparent',
+    backgroundColor: isChosen ? theme.colors.goldWash : 'transparent',
+  }),
+  emoji: { fontSize: 24, color: theme.colors.text },
+}));

@@ -1,0 +1,18 @@
+import { QuoteBox } from '@/components/QuoteBox';
+import { useSession } from '@/core/session';
+import { useNameOf } from '@/features/people/hooks/use-person';
+import { piecesOf, useBlurbOf } from '../hooks/use-blurbs';
+import { useBlurbTexts } from '../texts';
+
+/** In a reply. It shows the blurb for as long as that lives, and keeps nothing of it. */
+export function BlurbQuote({ authorId, blurbId }: { authorId: string; blurbId: string }) {
+  const t = useBlurbTexts();
+  const name = useNameOf(authorId);
+  const blurb = useBlurbOf(authorId);
+  const title = authorId === useSession().core.userId ? t('yourBlurb') : t('quoteOf', { name });
+  return blurb?.id === blurbId ? (
+    <QuoteBox title={title} text={piecesOf(blurb.content).join('')} />
+  ) : (
+    <QuoteBox title={title} text={t('expired')} isGone />
+  );
+}

@@ -1,0 +1,10 @@
+import type { AppFeature } from '@/core/feature';
+import { BlurbOverlay } from './components/BlurbOverlay';
+import { BlurbSettings } from './components/BlurbSettings';
+import { OwnBlurbCard } from './components/profile-parts';
+
+export const blurbsFeature: AppFeature = {
+  ProfileSection: OwnBlurbCard,
+  SettingsSection: BlurbSettings,
+  Overlay: BlurbOverlay,
+};

@@ -1,0 +1,51 @@
+import type { Chat } from '@eme/client/features/chat/model';
+import type { SearchHit } from '@eme/client/features/chat/search';
+import { foldForSearch, toOneLine } from '@eme/protocol/core/text';
+import { ListRow } from '@/components/ListRow';
+import { Txt } from '@/components/Txt';
+import { useDates } from '@/core/i18n/use-dates';
+import { useChat, useChatTitle } from '../hooks/use-chats';
+import { openChat } from '../open-chat';
+import { ChatAvatar } from './ChatAvatar';
+
+const WORDS_BEFORE = 2;
+const WORDS_SHOWN = 24;
+
+/** The text from just before its first matching word, with the matching words in bold. */
+function Excerpt({ text, words }: { text: string; words: string[] }) {
+  const pieces = toOneLine(text).split(' ');
+  const matches = (piece: string) => words.some((word) => foldForSearch(piece).includes(word));
+  const from = Math.max(0, pieces.findIndex(matches) - WORDS_BEFORE);
+  const shown = pieces.slice(from, from + WORDS_SHOWN).flatMap((piece, index) => [
+    matches(piece) ? (
+      <Txt key={index} size="small" weight="bold">
+        {piece}
+      </Txt>
+    ) : (
+      piece
+    ),
+    ' ',
+  ]);
+  return [from > 0 ? '… ' : '', ...shown];
+}
+
+function LoadedRow({ chat, hit: { message }, words }: { chat: Chat; hit: SearchHit; words: string[] }) {
+  return (
+    <ListRow
+      avatar={<ChatAvatar chat={chat} size={44} />}
+      title={useChatTitle(chat)}
+      richSubtitle={<Excerpt text={message.content.text} words={words} />}
+      trailing={
+        <Txt size="caption" color="quiet">
+          {useDates().brief(message.at)}
+        </Txt>
+      }
+      onPress={() => openChat(chat.id, message.key)}
+    />
+  );
+}
+
+export function SearchHitRow({ hit, words }: { hit: SearchHit; words: string[] }) {
+  const chat = useChat(hit.chatId);
+  return chat && <LoadedRow chat={chat} hit={hit} words={words} />;
+}

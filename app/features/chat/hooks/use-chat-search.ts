@@ -1,0 +1,57 @@
+import { hasAllWords, searchWordsOf, type SearchHit } from '@eme/client/features/chat/search';
+import { useEffect, useMemo, useState } from 'react';
+import { useSession } from '@/core/session';
+import { useChatIds } from './use-chats';
+
+const TYPING_PAUSE_MS = 60;
+
+/** Chats whose names match, at once; then messages, as they are found. */
+export function useChatSearch(query: string, chatId?: string) {
+  const { chat, people, core } = useSession();
+  const chatIds = useChatIds('active');
+  const words = useMemo(() => searchWordsOf(query), [query]);
+  const [found, setFound] = useState<{ query: string; hits: SearchHit[]; isDone: boolean }>();
+  const [deletions, setDeletions] = useState(0);
+
+  // A hit must not outlive its message.
+  useEffect(
+    () =>
+      chat.chats.timelines.changed.listen(
+        (_id, changes) =>
+          [...changes.values()].some((item) => !item || item.type === 'deleted') && setDeletions((count) => count + 1),
+      ),
+    [chat],
+  );
+
+  useEffect(() => {
+    let isCurrent = true;
+    let hits: SearchHit[] = [];
+    async function search() {
+      await chat.search(query, chatId, (soFar) => {
+        if (isCurrent && soFar.length > 0) setFound({ query, hits: (hits = soFar), isDone: false });
+        return isCurrent;
+      });
+      if (isCurrent) setFound({ query, hits, isDone: true });
+    }
+    const timer = setTimeout(() => void search(), TYPING_PAUSE_MS);
+    return () => {
+      isCurrent = false;
+      clearTimeout(timer);
+    };
+  }, [chat, query, chatId, deletions]);
+
+  const namedIds = useMemo(() => {
+    if (chatId || words.length === 0) return [];
+    return chatIds.filter((id) => {
+      const { title, memberIds = [] } = chat.chats.table.get(id) ?? {};
+      const others = memberIds.flatMap((userId) => (userId === core.userId ? [] : (people.profiles.get(userId) ?? [])));
+      return hasAllWords(
+        title ?? others.map(({ displayName, handle }) => `${displayName} @${handle}`).join(' '),
+        words,
+      );
+    });
+  }, [chat, people, core, chatIds, chatId, words]);
+
+  const current = found?.query === query ? found : undefined;
+  return { words, namedIds, hits: current?.hits ?? [], isDone: current?.isDone ?? false };
+}

@@ -1,0 +1,33 @@
+import type { TimelineItem } from '@eme/client/features/chat/model';
+import { useEffect, useState } from 'react';
+import { useSession } from '@/core/session';
+import { useOpenChat } from './use-open-chat';
+
+/** An item from anywhere in the open chat, kept up to date. Null when it is not on this device; undefined while it is read. */
+export function useTimelineItem(key: string | undefined): TimelineItem | null | undefined {
+  const { core, chat } = useSession();
+  const { chatId } = useOpenChat();
+  const [found, setFound] = useState<{ key: string; item: TimelineItem | null }>();
+
+  useEffect(() => {
+    if (key === undefined) return;
+    const { timelines } = chat.chats;
+    let position: number | undefined;
+    core.lifetime.background(
+      core.store.transact(async (tx) => {
+        const place = await timelines.find(tx, chatId, key);
+        position = place?.position;
+        setFound({ key, item: place?.item ?? null });
+      }),
+    );
+    return timelines.changed.listen((changedId, changes) => {
+      for (const [at, item] of changedId === chatId ? changes : []) {
+        if (at !== position && item?.key !== key) continue;
+        position = at;
+        setFound({ key, item });
+      }
+    });
+  }, [core, chat, chatId, key]);
+
+  return found?.key === key ? found?.item : undefined;
+}

@@ -1,0 +1,56 @@
+import { FlashList } from '@shopify/flash-list';
+import Search from 'lucide-react-native/icons/search';
+import { useState } from 'react';
+import { Gutter } from '@/components/Paragraph';
+import { TextField } from '@/components/TextField';
+import { matchesPerson } from '../hooks/use-people-search';
+import { useSortedPeople } from '../hooks/use-sorted-friends';
+import { usePeopleTexts } from '../texts';
+import { PersonCheckRow } from './PersonCheckRow';
+
+/** Fewer than this need no search field. */
+const SEARCH_FROM = 8;
+
+interface Props {
+  userIds: string[];
+  checkedIds: string[];
+  onChange: (checkedIds: string[]) => void;
+}
+
+/** Fills its parent. Those who were checked when it opened come first, and stay where they are. */
+export function PeopleChecklist({ userIds, checkedIds, onChange }: Props) {
+  const t = usePeopleTexts();
+  const [query, setQuery] = useState('');
+  const [first] = useState(() => new Set(checkedIds));
+  const checked = new Set(checkedIds);
+  const people = useSortedPeople(userIds)
+    .filter((person) => matchesPerson(person, query))
+    .sort((a, b) => Number(first.has(b.id)) - Number(first.has(a.id)));
+  const toggle = (id: string) =>
+    onChange(checked.has(id) ? checkedIds.filter((each) => each !== id) : [...checkedIds, id]);
+  return (
+    <>
+      {userIds.length >= SEARCH_FROM && (
+        <Gutter>
+          <TextField
+            icon={Search}
+            label={t('searchPeople')}
+            value={query}
+            onChangeText={setQuery}
+            autoCapitalize="none"
+          />
+        </Gutter>
+      )}
+      <FlashList
+        data={people}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => (
+          <PersonCheckRow person={item} checked={checked.has(item.id)} onPress={() => toggle(item.id)} />
+        )}
+        keyboardShouldPersistTaps="handled"
+        nestedScrollEnabled
+        maintainVisibleContentPosition={{ disabled: true }}
+      />
+    </>
+  );
+}

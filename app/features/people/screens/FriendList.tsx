@@ -1,0 +1,51 @@
+import { FlashList } from '@shopify/flash-list';
+import Search from 'lucide-react-native/icons/search';
+import Users from 'lucide-react-native/icons/users';
+import { useState } from 'react';
+import { EmptyState } from '@/components/EmptyState';
+import { Gutter, Paragraph } from '@/components/Paragraph';
+import { BottomInset, Screen } from '@/components/Screen';
+import { ScreenHeader } from '@/components/ScreenHeader';
+import { TextField } from '@/components/TextField';
+import { goTo } from '@/core/navigation/navigator';
+import { AddFriendRow, ShareLinkRow } from '../components/friend-actions';
+import { PersonRow } from '../components/PersonRow';
+import { matchesPerson } from '../hooks/use-people-search';
+import { useSortedFriends } from '../hooks/use-sorted-friends';
+import { usePeopleTexts } from '../texts';
+
+export function FriendList() {
+  const t = usePeopleTexts();
+  const friends = useSortedFriends();
+  const [query, setQuery] = useState('');
+  return (
+    <Screen header={<ScreenHeader title={t('friends')} />}>
+      <AddFriendRow />
+      <ShareLinkRow />
+      {friends.length === 0 ? (
+        <EmptyState icon={Users} title={t('noFriends')} hint={t('noFriendsHint')} />
+      ) : (
+        <>
+          <Gutter>
+            <TextField
+              icon={Search}
+              label={t('searchPeople')}
+              value={query}
+              onChangeText={setQuery}
+              autoCapitalize="none"
+            />
+          </Gutter>
+          <FlashList
+            data={friends.filter((friend) => matchesPerson(friend, query))}
+            keyExtractor={({ id }) => id}
+            renderItem={({ item: { id } }) => <PersonRow userId={id} onPress={() => goTo('Person', { userId: id })} />}
+            ListEmptyComponent={<Paragraph text={t('nobodyFound')} />}
+            ListFooterComponent={BottomInset}
+            keyboardShouldPersistTaps="handled"
+            maintainVisibleContentPosition={{ disabled: true }}
+          />
+        </>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,14 @@
+import type { AppFeature } from '@/core/feature';
+import { OwnDeviceList } from './screens/OwnDeviceList';
+import { SafetyNumber } from './screens/SafetyNumber';
+import { StartOver } from './screens/StartOver';
+
+declare module '@/core/navigation/routes' {
+  interface Routes {
+    Devices: undefined;
+    StartOver: undefined;
+    SafetyNumber: { userId: string };
+  }
+}
+
+export const trustFeature: AppFeature = { screens: { Devices: OwnDeviceList, StartOver, SafetyNumber } };

@@ -1,0 +1,268 @@
+import { SEEN_BY_KEY } from '@eme/client/features/blurbs/preferences';
+import { DAY } from '@eme/protocol/core/time';
+import type { Phone } from '../support/phone';
+import { expect, friends, test } from './fixtures';
+
+const FAMILY = '👨‍👩‍👧‍👦';
+const tile = (phone: Phone, name: string) =>
+  phone.page.getByRole('region', { name: 'Blurbs' }).getByRole('button', { name: `${name}’s blurb` });
+const choose = (phone: Phone, role: 'radio' | 'checkbox' | 'switch', name: string) =>
+  phone.page.getByRole(role, { name }).click();
+
+test('Write: two taps and the typing; a draft and its colour survive closing the sheet', async ({
+  world,
+  openPhone,
+}) => {
+  const { ada, bo } = await friends(world);
+  const a = await openPhone(ada);
+  await a.button('Your blurb').click();
+  await expect(a.field('Blurb text')).toBeFocused();
+  await a.page.keyboard.type('Baking all day');
+  await choose(a, 'radio', 'Rose');
+  expect(await a.accessibilityFaults()).toEqual([]);
+  await a.button('Close').click();
+
+  await a.openFromMenu('Profile');
+  await a.row('Your blurb').click();
+  await expect(a.field('Blurb text')).toHaveValue('Baking all day');
+  await a.button('Share blurb').click();
+  await expect
+    .poll(() => bo.blurbs.feed.blurbOf(ada.id)?.content)
+    .toMatchObject({ text: 'Baking all day', color: 'rose' });
+});
+
+test('120 characters: longer text is kept and marked, and cannot be shared', async ({ world, openPhone }) => {
+  const { ada, bo } = await friends(world);
+  const a = await openPhone(ada);
+  const full = 'a'.repeat(119) + FAMILY;
+  await a.button('Your blurb').click();
+  await a.field('Blurb text').fill('   ');
+  await expect(a.button('Share blurb')).toBeDisabled();
+  await a.field('Blurb text').fill(`${full}!`);
+  await expect(a.page.getByRole('alert')).toHaveText('1 character too many');
+  await expect(a.field('Blurb text')).toHaveValue(`${full}!`);
+  await expect(a.button('Share blurb')).toBeDisabled();
+  await a.field('Blurb text').fill(full);
+  await a.button('Share blurb').click();
+  await expect.poll(() => bo.blurbText(ada)).toBe(full);
+});
+
+test('Choose who, and Mention: only the audience is offered and given it, and the choice is remembered', async ({
+  world,
+  openPhone,
+}) => {
+  const { ada, bo, others } = await friends(world, 'Bea Cole');
+  const [a, b] = [await openPhone(ada), await openPhone(bo)];
+  await a.button('Your blurb').click();
+  await expect(a.row('Who sees it')).toContainText('All friends · 2 people');
+  await a.row('Who sees it').click();
+  await choose(a, 'radio', 'Close friends');
+  await choose(a, 'checkbox', 'Bo Berg');
+  expect(await a.accessibilityFaults()).toEqual([]);
+  await a.button('Done · 1 person').click();
+  await a.field('Blurb text').pressSequentially('Dinner with @b');
+  await expect(a.page.getByRole('button', { name: /^Mention/ })).toHaveText(/Bo Berg/);
+  await a.button('Mention Bo Berg').click();
+  await a.button('Share blurb').click();
+
+  await b.page.getByRole('button', { name: /Ada Lind mentioned you/ }).click();
+  await expect(b.dialog).toContainText('Dinner with @Bo Berg');
+  await expect(b.dialog).toContainText('Close friends');
+  await others[0].reconnect();
+  expect(others[0].blurbText(ada)).toBeUndefined();
+  await a.button('Your blurb').click();
+  await a.button('New blurb').click();
+  await expect(a.row('Who sees it')).toContainText('Close friends · 1 person');
+});
+
+test('Change: edit, narrow the audience, replace and clear', async ({ world, openPhone }) => {
+  const { ada, bo, others } = await friends(world, 'Cy Dahl');
+  await ada.post('teh typo');
+  const first = ada.blurbs.own.live;
+  const a = await openPhone(ada);
+  const seenByBo = () => bo.blurbs.feed.blurbOf(ada.id);
+  await a.button('Your blurb').click();
+  await a.button('Edit').click();
+  await a.field('Blurb text').fill('the typo');
+  await a.button('Share blurb').click();
+  await expect
+    .poll(seenByBo)
+    .toMatchObject({ expiresAt: first.expiresAt, content: { text: 'the typo', edited: true } });
+
+  await a.button('Your blurb').click();
+  await expect(a.dialog).toContainText('edited');
+  await a.row('Who sees it').click();
+  await choose(a, 'radio', 'All friends except');
+  await choose(a, 'checkbox', 'Cy Dahl');
+  await a.button('Done · 1 person').click();
+  await a.button('Share blurb').click();
+  await expect.poll(() => others[0].blurbText(ada)).toBeUndefined();
+
+  await a.button('Your blurb').click();
+  await a.button('New blurb').click();
+  await a.field('Blurb text').fill('something new');
+  await a.button('Share blurb').click();
+  await expect.poll(seenByBo).toMatchObject({ content: { text: 'something new', edited: false } });
+  await a.button('Your blurb').click();
+  await a.button('Clear now').click();
+  await a.confirm('Clear now');
+  await expect.poll(seenByBo).toBeUndefined();
+  await expect(a.button('Your blurb')).toContainText('Add a blurb');
+});
+
+test('Read: unseen and close friends first; arrows and swipes; links are not fetched; also in the chat and on the profile', async ({
+  world,
+  openPhone,
+}) => {
+  const { ada, bo, others } = await friends(world, 'Cy Dahl', 'Dina Moe');
+  await others[0].post('For my closest', { kind: 'close', ids: [ada.id] });
+  await others[1].post('Older');
+  world.advance(5000);
+  await bo.post(`Look at ${world.url}/never-fetched`);
+  const a = await openPhone(ada);
+  const requests = [];
+  a.page.on('request', (request) => requests.push(request.url()));
+  const tiles = a.page.getByRole('region', { name: 'Blurbs' }).getByRole('button');
+  await expect(tiles).toHaveText([/Your blurb/, /Cy$/, /Bo$/, /Dina$/]);
+  await expect(tile(a, 'Cy Dahl')).toHaveAccessibleName(
+    'Cy Dahl’s blurb, For my closest, Just now, Close friends, new',
+  );
+
+  await tile(a, 'Cy Dahl').click();
+  await expect(a.dialog).toContainText('Just now · 23 hours left');
+  await a.button('Next blurb').click();
+  await expect(a.dialog.getByRole('link')).toHaveAttribute('href', `${world.url}/never-fetched`);
+  expect(await a.accessibilityFaults()).toEqual([]);
+  const { x, y } = await a.dialog.getByText(/hours left/).boundingBox();
+  await a.page.mouse.move(x + 100, y - 40);
+  await a.page.mouse.down();
+  await a.page.mouse.move(x + 260, y - 40, { steps: 8 });
+  await a.page.mouse.up();
+  await expect(a.dialog).toContainText('For my closest');
+  await a.button('Close').click();
+  await expect(tiles).toHaveText([/Your blurb/, /Dina$/, /Cy$/, /Bo$/]);
+  expect(requests.filter((url) => url.includes('never-fetched'))).toEqual([]);
+
+  await a.button('Dina Moe').click();
+  await expect(a.button('Dina Moe’s blurb')).toHaveText('Older');
+  await a.button('Chat settings').click();
+  await a.button('View profile').click();
+  await expect(a.text('Older')).toBeVisible();
+});
+
+test('React, and Seen by: the author is told, and sees a count and who', async ({ world, openPhone }) => {
+  const { ada, bo, others } = await friends(world, 'Cy Dahl');
+  const [cy] = others;
+  await cy.core.settings.change({ [SEEN_BY_KEY]: true });
+  await ada.post('Got the job');
+  const [a, b] = [await openPhone(ada), await openPhone(bo)];
+  await a.openFromMenu('Settings');
+  await choose(a, 'switch', 'Seen by');
+  await a.button('Back').click();
+  await expect.poll(() => cy.blurbs.feed.blurbOf(ada.id)?.content.wantsSeen).toBe(true);
+  await cy.blurbs.reading.markSeen(cy.blurbs.feed.blurbOf(ada.id));
+
+  await tile(b, 'Ada Lind').click();
+  await choose(b, 'checkbox', '👍');
+  await b.button('More emoji').click();
+  await b.dialog.locator('[tabindex="0"]').filter({ hasText: /^🥰$/ }).click();
+  await expect(b.page.getByRole('checkbox', { checked: true })).toHaveText('🥰');
+  await a.page.getByRole('button', { name: /Reacted 🥰/ }).click();
+  await expect(a.dialog).toContainText(/Bo Berg@bo🥰.*Cy Dahl@cySeen/);
+  await a.button('Close').click();
+  await expect(a.button('Your blurb')).toHaveAccessibleName(/1 reaction$/);
+});
+
+test('Reply, and S4: it quotes the blurb while that lives; at 24 hours it leaves an open list, offline', async ({
+  world,
+  openPhone,
+}) => {
+  const { ada, bo, chatId } = await friends(world);
+  await bo.post('Anyone for lunch?');
+  const a = await openPhone(ada, { timezoneId: 'Pacific/Auckland' });
+  await a.page.clock.install();
+  await a.page.reload();
+  await tile(a, 'Bo Berg').click();
+  await a.field('Reply to Bo').fill('Me!');
+  await a.button('Send reply').click();
+  await expect.poll(() => bo.texts(chatId)).toEqual(['Me!']);
+  await a.button('Close').click();
+  await a.button('Bo Berg').click();
+  await expect(a.timeline).toContainText('Anyone for lunch?');
+  await a.button('Back').click();
+
+  await a.page.context().setOffline(true);
+  await expect(a.text('Offline')).toBeVisible();
+  await a.page.clock.fastForward(DAY - 300_000);
+  await expect(tile(a, 'Bo Berg')).toBeVisible();
+  await a.page.clock.fastForward(330_000);
+  await expect(tile(a, 'Bo Berg')).toBeHidden();
+  await a.button('Bo Berg').click();
+  await expect(a.timeline).toContainText(/Blurb expired\s*Me!/);
+});
+
+test('Quiet it: mute one friend and undo it, or hide the strip', async ({ world, openPhone }) => {
+  const { ada, bo } = await friends(world);
+  await bo.post('Yet again');
+  const a = await openPhone(ada);
+  await tile(a, 'Bo Berg').click({ delay: 900 });
+  await a.confirm('Mute');
+  await expect(tile(a, 'Bo Berg')).toBeHidden();
+  await a.openFromMenu('Settings');
+  await a.button('Unmute').click();
+  await a.button('Back').click();
+  await expect(tile(a, 'Bo Berg')).toBeVisible();
+  await a.openFromMenu('Settings');
+  await choose(a, 'switch', 'Show blurbs');
+  await a.button('Back').click();
+  await expect(a.button('Your blurb')).toBeHidden();
+});
+
+test("Mood: it is on the friend's tile and chat header until it is cleared", async ({ world, openPhone }) => {
+  const { ada, bo } = await friends(world);
+  await ada.post('hello');
+  const [a, b] = [await openPhone(ada), await openPhone(bo)];
+  await a.openFromMenu('Profile');
+  await a.row('Mood').click();
+  await choose(a, 'checkbox', '😴');
+  await a.field('A few words (optional)').fill('Long week');
+  await a.button('Save mood').click();
+  await expect(tile(b, 'Ada Lind')).toHaveAccessibleName(/😴 Long week$/);
+  await b.button('Ada Lind').click();
+  await expect(b.page.getByRole('banner')).toContainText(/😴.*Long week/);
+  await a.row('Mood').click();
+  await a.button('Clear mood').click();
+  await expect(b.page.getByRole('banner')).toContainText('@ada');
+});
+
+test('the strip keeps its height, tiles stay put under a finger, and an offline post shows as waiting', async ({
+  world,
+  openPhone,
+}) => {
+  const { ada, bo, others } = await friends(world, 'Cy Dahl');
+  const a = await openPhone(ada, { hasTouch: true });
+  const rowTop = async () => (await a.button('Bo Berg').boundingBox()).y;
+  const before = await rowTop();
+  await bo.post('word '.repeat(24));
+  await expect(tile(a, 'Bo Berg')).toBeVisible();
+  expect(await rowTop()).toBe(before);
+
+  const { x, y } = await tile(a, 'Bo Berg').boundingBox();
+  const devTools = await a.page.context().newCDPSession(a.page);
+  await devTools.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [{ x: x + 200, y: y + 90 }] });
+  await others[0].post('newer');
+  await others[0].say(others[0].chatIdWith(ada), 'after the blurb');
+  await expect(a.button('Cy Dahl')).toContainText('after the blurb');
+  expect((await tile(a, 'Bo Berg').boundingBox()).x).toBe(x);
+  await devTools.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  await expect(tile(a, 'Cy Dahl')).toBeVisible();
+
+  await a.page.context().setOffline(true);
+  await expect(a.text('Offline')).toBeVisible();
+  await a.button('Your blurb').click();
+  await a.field('Blurb text').fill('From the tunnel');
+  await a.button('Share blurb').click();
+  await expect(a.button('Your blurb')).toHaveAccessibleName(/Waiting to be shared$/);
+  await a.page.context().setOffline(false);
+  await expect.poll(() => bo.blurbText(ada)).toBe('From the tunnel');
+});
