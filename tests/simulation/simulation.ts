@@ -127,6 +127,7 @@ export async function simulate(seed: number, operations: number, sabotage?: (dev
         const added = await world.device(handle);
         // Just after a restart, a kept-alive connection to the old server fails once.
         await until(async () => (await added.client.signIn(world.url, credentials)).ok);
+        await added.synced();
         recordReactions(added);
       },
       day: () => world.advance(DAY + MINUTE),

@@ -9,5 +9,4 @@ declare module 'react-native-unistyles' {
   }
 }
 
-// Without CSS variables a role is a plain colour everywhere, so it can be handed to any library.
-StyleSheet.configure({ themes: createThemes(extraTextScale), settings: { adaptiveThemes: true, CSSVars: false } });
+StyleSheet.configure({ themes: createThemes(extraTextScale), settings: { adaptiveThemes: true } });

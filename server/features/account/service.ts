@@ -19,11 +19,11 @@ export async function signUp(context: Context, address: string, { password, ...f
   await context.limits.spend('signup', address);
   // The library's defaults are Argon2id with 19 MiB and two passes.
   const passwordHash = await hash(password);
-  const id = newId();
+  const [id, now] = [newId(), context.now()];
   await transact(context.db, async (work) => {
     const created = await work.db
       .insertInto('users')
-      .values({ id, ...fields, passwordHash, createdAt: context.now(), updatedAt: context.now() })
+      .values({ id, ...fields, passwordHash, createdAt: now, updatedAt: now })
       .onConflict((conflict) => conflict.doNothing())
       .returning('id')
       .executeTakeFirst();

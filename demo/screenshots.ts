@@ -1,0 +1,60 @@
+// Makes the README's pictures by using the demo as a newcomer would.
+import { startServer } from '@eme/server/server';
+import { chromium } from '@playwright/test';
+import { chromiumOptions, ensureChromium } from '../scripts/chromium';
+import { buildWebIfStale, WEB_ROOT } from '../scripts/web-build';
+import { CAST } from './cast';
+import { addDemoFriends, throwawayDirectory } from './demo';
+
+const SETTLE_MS = 700;
+
+ensureChromium();
+buildWebIfStale();
+const server = await startServer({ environment: { PORT: '0', DATA_DIR: throwawayDirectory() }, webRoot: WEB_ROOT });
+const stopFriends = await addDemoFriends(server);
+const browser = await chromium.launch(chromiumOptions());
+const page = await browser.newPage({ viewport: { width: 390, height: 844 }, deviceScaleFactor: 1.5, locale: 'en-GB' });
+
+const press = (name: string | RegExp) => page.getByRole('button', { name }).first().click();
+const type = (name: string, text: string) => page.getByRole('textbox', { name, exact: true }).fill(text);
+async function shoot(name: string) {
+  await page.mouse.move(0, 0);
+  await page.waitForTimeout(SETTLE_MS);
+  await page.screenshot({ path: `docs/pictures/${name}.png` });
+}
+
+await page.goto(server.url);
+await press('Create account');
+const fields = { 'Display name': 'Wren', Handle: 'wren', Email: 'wren@example.org', Password: 'only for the pictures' };
+for (const [name, text] of Object.entries(fields)) await type(name, text);
+await press('Create account');
+for (let waiting = CAST.length; waiting > 0; waiting--) {
+  await press(`Requests, ${waiting} new`);
+  await press('Accept');
+  await page.getByRole('log').waitFor();
+  await press('Back');
+}
+
+await press(/^Your blurb/);
+await type('Blurb text', 'First frost this morning ❄️');
+await page.getByRole('radio', { name: 'Rose' }).click();
+await shoot('writing');
+await press('Share blurb');
+await page.getByRole('button', { name: /3 reactions$/ }).waitFor();
+await page.getByRole('alert').waitFor({ state: 'hidden' });
+await shoot('chats');
+
+await page.emulateMedia({ colorScheme: 'dark' });
+await press(/^Otter \(demo\)’s blurb/);
+await page.getByRole('checkbox', { name: '❤️' }).click();
+await shoot('reading');
+await type('Reply to Otter', 'Count me in');
+await press('Send reply');
+await press('Close');
+await press(/^Otter \(demo\),/);
+await page.getByRole('log').getByText('Bring a towel').waitFor();
+await shoot('conversation');
+
+await browser.close();
+await stopFriends();
+await server.stop();
