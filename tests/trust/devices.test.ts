@@ -2,7 +2,7 @@ import { approvalKeyOf } from '@eme/client/core/approvals';
 import { DAY } from '@eme/protocol/core/time';
 import { describe, expect, test } from 'vitest';
 import { unwrap, type Device } from '../support/device';
-import { codeOf, eventually, twoFriends } from '../support/setup';
+import { codeOf, eventually, threeFriends, twoFriends } from '../support/setup';
 import { until } from '../support/until';
 
 const lines = async (device: Device, chatId) =>
@@ -87,6 +87,21 @@ describe("one's own devices", () => {
     await bo.say(chatId, 'while removed');
     await tablet.signIn();
     expect([await lines(tablet, chatId), tablet.core.settings.access]).toEqual([['seen', 'missed'], 'unapproved']);
+  });
+
+  test("a former friend's chat, and a blocked one's, reach a new device as chats and not as requests", async () => {
+    const { world, ada, bo, cy } = await threeFriends();
+    for (const [other, stance] of [
+      [bo, 'none'],
+      [cy, 'blocked'],
+    ] as const) {
+      await ada.say(ada.chatIdWith(other), 'from before');
+      await ada.session.relations.setStance(other.id, stance);
+    }
+    const tablet = await world.approvedDevice(ada);
+    for (const chatId of [bo, cy].map((other) => ada.chatIdWith(other))) {
+      expect([tablet.chat(chatId).state, await tablet.texts(chatId)]).toEqual(['active', ['from before']]);
+    }
   });
 
   test('starting over removes the lost device, and takes only the friends that the user confirms', async () => {

@@ -36,6 +36,7 @@ export const usePeopleTexts = defineTexts('people', {
     blockedPeople: 'Blocked people',
     nobodyBlocked: 'Nobody is blocked',
     nobodyBlockedHint: 'Those you block, and those whose requests you decline, are listed here.',
+    confirmFriend: 'Confirm as a friend',
   },
   nb: {
     someone: 'Noen',
@@ -72,5 +73,6 @@ export const usePeopleTexts = defineTexts('people', {
     blockedPeople: 'Blokkerte personer',
     nobodyBlocked: 'Ingen er blokkert',
     nobodyBlockedHint: 'De du blokkerer, og de du avslår forespørsler fra, står her.',
+    confirmFriend: 'Bekreft som venn',
   },
 });

@@ -32,9 +32,10 @@ export class Reading {
     private readonly feed: Feed,
   ) {
     this.enqueue = core.outbox.define<Response>(RESPONSE_CLASS, (item) => this.send(item), { untiring: true });
-    shelves.blurbs.changed.listen((_slot, before, after) => {
-      if (before && before.id !== after?.id) core.lifetime.background(this.forgetEnded());
-    });
+    // A row goes at its blurb's deadline, also when the blurb was cleared before that.
+    shelves.blurbs.table.rows.subscribe(
+      (now, before) => now.size < before.size && core.lifetime.background(this.forgetEnded()),
+    );
     core.sync.afterLogs(() => this.forgetEnded());
   }
 

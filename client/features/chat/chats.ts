@@ -14,7 +14,7 @@ import type { Table } from '../../core/store/table';
 import type { Transaction } from '../../core/store/transaction';
 import type { People } from '../people/people';
 import type { Relations } from '../people/relations';
-import { muteKeyOf, snippetOf, type Chat, type ChatNotice, type TimelineItem } from './model';
+import { muteKeyOf, peerIdOf, snippetOf, type Chat, type ChatNotice, type TimelineItem } from './model';
 import { Timelines, type Positioned } from './timelines';
 
 const START = { delivered: 0, read: 0 };
@@ -171,6 +171,10 @@ export class Chats {
       });
     }
     await this.ensure(chatIds, async (tx, chat) => {
+      // A chat with a former friend is no request, unless they are asking again.
+      const peerId = peerIdOf(chat, this.core.userId);
+      if (peerId && chat.state === 'request' && !this.relations.table.get(peerId, tx)?.theyAreOpen)
+        this.table.patch(tx, chat.id, { state: 'active' });
       if (chat.state !== 'declined') await this.addNotice(tx, chat.id, { notice: 'earlier-history' }, chat.createdAt);
     });
   }

@@ -75,7 +75,9 @@ export async function mergePart(tx: Transaction, { chats, receipts }: ChatFeatur
   const { timelines, table } = chats;
   for (const { chatId, messages } of part.chats) {
     const chat = table.get(chatId, tx);
-    if (!chat || chat.state === 'declined') continue;
+    if (!chat || (chat.state === 'declined' && messages.length === 0)) continue;
+    // Declining erases a request, so messages from someone who is shut out are history from before that.
+    if (chat.state === 'declined') table.patch(tx, chatId, { state: 'active' });
     // A new device's first line in a chat says that the history is missing.
     const [opening] = await timelines.range(tx, chatId, 0, 1);
     if (opening?.item.type === 'notice' && opening.item.notice === 'earlier-history')

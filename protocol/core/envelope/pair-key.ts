@@ -1,7 +1,7 @@
 import { concatBytes, hexToBytes } from '@noble/hashes/utils.js';
-import nacl from 'tweetnacl';
 import { fromBase64, toUtf8 } from '../bytes';
 import { KEY_BYTES } from './format';
+import { hsalsa20 } from './nacl-core';
 
 /** What two day keys agree on. Equal to `nacl.box.before`, which is too slow on a phone. */
 export type PairKey = Uint8Array & { readonly brand: 'PairKey' };
@@ -9,15 +9,6 @@ export type PairKey = Uint8Array & { readonly brand: 'PairKey' };
 // WebCrypto takes a private X25519 key only as PKCS #8 (RFC 8410), which is this prefix and the key.
 const PKCS8_PREFIX = hexToBytes('302e020100300506032b656e04220420');
 const SIGMA = toUtf8('expand 32-byte k');
-
-// tweetnacl exports its low-level functions without types.
-const { crypto_core_hsalsa20: hsalsa20 } = (
-  nacl as unknown as {
-    lowlevel: {
-      crypto_core_hsalsa20: (out: Uint8Array, input: Uint8Array, key: Uint8Array, sigma: Uint8Array) => void;
-    };
-  }
-).lowlevel;
 
 export const importDaySecret = (subtle: SubtleCrypto, secretKey: Uint8Array) =>
   subtle.importKey('pkcs8', concatBytes(PKCS8_PREFIX, secretKey), { name: 'X25519' }, false, ['deriveBits']);

@@ -38,6 +38,8 @@ export async function createHttpApp({ settings, log }: Context, webRoot: string 
   await app.register(helmet, {
     contentSecurityPolicy: { useDefaults: false, directives: CONTENT_SECURITY_POLICY },
     crossOriginResourcePolicy: { policy: 'same-site' },
+    // The operator's other subdomains are not ours to decide for.
+    hsts: { includeSubDomains: false },
     frameguard: { action: 'deny' },
   });
   // Tokens travel in a header and never in a cookie, so another origin gains nothing by calling.

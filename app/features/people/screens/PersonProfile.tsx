@@ -1,8 +1,10 @@
+import { consentKeyOf } from '@eme/client/features/people/relations';
 import { isContact, type Relation } from '@eme/protocol/features/people/api';
 import type { Person } from '@eme/protocol/features/people/profile';
 import Ban from 'lucide-react-native/icons/ban';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import UserMinus from 'lucide-react-native/icons/user-minus';
+import UserPlus from 'lucide-react-native/icons/user-plus';
 import { Button } from '@/components/Button';
 import { CardSection } from '@/components/CardSection';
 import { askToConfirm } from '@/components/confirm';
@@ -16,6 +18,7 @@ import { useSession, useTableRow } from '@/core/session';
 import { FriendBlurb, FriendBlurbRows } from '@/features/blurbs/components/profile-parts';
 import { openChat } from '@/features/chat/open-chat';
 import { SafetyNumberRow } from '@/features/trust/components/VerificationNotice';
+import { useTrust } from '@/features/trust/use-trust';
 import { PersonAvatar } from '../components/PersonAvatar';
 import { usePerson } from '../hooks/use-person';
 import { usePeopleTexts } from '../texts';
@@ -27,7 +30,12 @@ function Cards({ person }: { person: Person }) {
   const t = usePeopleTexts();
   const { relations, chat } = useSession();
   const { id: userId, displayName: name } = person;
-  const standing = standingOf(useTableRow(relations.table, userId));
+  const relation = useTableRow(relations.table, userId);
+  // Left out when starting over: a contact by the server's word, whom the user has yet to confirm.
+  const isUnconfirmed =
+    useTrust(({ core }) => core.settings.access === 'approved' && !core.settings.get(consentKeyOf(userId))) &&
+    isContact(relation);
+  const standing = isUnconfirmed ? undefined : standingOf(relation);
   const isBlocked = standing === 'isBlocked';
 
   async function end(how: 'unfriend' | 'block') {
@@ -66,6 +74,13 @@ function Cards({ person }: { person: Person }) {
             onPress={() => runAction(() => chat.start([person]), openChat)}
           />
           <CardSection>
+            {isUnconfirmed && (
+              <OptionRow
+                icon={UserPlus}
+                label={t('confirmFriend')}
+                onPress={() => runAction(() => relations.change(userId, 'open'))}
+              />
+            )}
             {standing === 'isFriend' && <FriendBlurbRows userId={userId} />}
             <SafetyNumberRow userId={userId} />
           </CardSection>
