@@ -1,7 +1,7 @@
 import { unique } from '@eme/protocol/core/collections';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
-import { Text, View } from 'react-native';
+import { Text, useWindowDimensions, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { useCommonTexts } from '@/core/i18n/common-texts';
 import { useSession, useSetting } from '@/core/session';
@@ -10,6 +10,8 @@ import { Touchable } from './Touchable';
 
 const RECENT_KEY = 'recent-emoji';
 const USUAL = ['❤️', '👍', '😂', '😮', '😢', '🙏', '🔥'];
+const GUTTERS = 32;
+const PITCH = 48;
 
 /** Remembers an emoji that was chosen from the full grid. */
 export function useRememberEmoji() {
@@ -22,15 +24,17 @@ export function useRememberEmoji() {
 
 interface Props {
   chosen?: string | null;
-  /** How many to offer before the plus. */
-  count: number;
+  /** How many to offer before the plus. As many as fit across the screen, unless given. */
+  count?: number;
   /** In place of the recent ones. */
   choices?: string[];
   onPick: (emoji: string) => void;
   onMore: () => void;
 }
 
-export function QuickEmoji({ chosen, count, choices, onPick, onMore }: Props) {
+export function QuickEmoji({ chosen, choices, onPick, onMore, ...props }: Props) {
+  const { width } = useWindowDimensions();
+  const count = props.count ?? Math.min(USUAL.length, Math.floor((width - GUTTERS) / PITCH) - 1);
   const t = useCommonTexts();
   // Fixed while it is shown, so that nothing moves under a finger.
   const [recent] = useState((useSetting(RECENT_KEY) ?? []) as string[]);

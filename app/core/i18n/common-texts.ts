@@ -31,7 +31,6 @@ export const useCommonTexts = defineTexts('common', {
     moreEmoji: 'More emoji',
     chooseEmoji: 'Choose an emoji',
     copy: 'Copy',
-    undo: 'Undo',
   },
   nb: {
     appName: 'Encrypted Messaging Email',
@@ -63,6 +62,5 @@ export const useCommonTexts = defineTexts('common', {
     moreEmoji: 'Flere emojier',
     chooseEmoji: 'Velg en emoji',
     copy: 'Kopier',
-    undo: 'Angre',
   },
 });

@@ -29,7 +29,6 @@ const replyTargetSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('message'), key: messageKeySchema }),
   z.object({ type: z.literal('blurb'), authorId: idSchema, blurbId: idSchema }),
 ]);
-export type ReplyTarget = z.infer<typeof replyTargetSchema>;
 
 export const messageContentSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('text'), text: messageTextSchema, replyTo: replyTargetSchema.optional() }),

@@ -1,15 +1,13 @@
 import { countCharacters, toOneLine } from '@eme/protocol/core/text';
 import { MAX_MOOD_CHARACTERS, moodSchema, type Mood } from '@eme/protocol/features/blurbs/content';
 import { useState } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { Button } from '@/components/Button';
-import { EmojiGrid } from '@/components/EmojiGrid';
+import { EmojiSheet } from '@/components/EmojiSheet';
 import { Gutter, Paragraph } from '@/components/Paragraph';
 import { QuickEmoji } from '@/components/QuickEmoji';
 import { Sheet } from '@/components/Sheet';
 import { TextField } from '@/components/TextField';
 import { runAction } from '@/components/toasts';
-import { useCommonTexts } from '@/core/i18n/common-texts';
 import { useSession } from '@/core/session';
 import { closeSheet } from '../open-sheet';
 import { useBlurbTexts } from '../texts';
@@ -19,11 +17,9 @@ const MOODS = ['😊', '😴', '🥳', '🤒', '☕', '🎧', '🏃'];
 /** With `onBack` it is a step of the writing sheet. */
 export function MoodSheet({ onBack }: { onBack?: () => void }) {
   const t = useBlurbTexts();
-  const common = useCommonTexts();
   const own = useSession().blurbs.mood;
   const [mood, setMood] = useState<Mood>(() => own.current ?? { emoji: '😊', label: '' });
   const [isChoosing, setChoosing] = useState(false);
-  const emojiCount = Math.min(MOODS.length, Math.floor((useWindowDimensions().width - 32) / 48) - 1);
   const isValid = moodSchema.safeParse(mood).success;
   const left = Math.max(0, MAX_MOOD_CHARACTERS - countCharacters(toOneLine(mood.label)));
   const save = (value: Mood | null) => runAction(() => own.set(value), onBack ?? closeSheet);
@@ -34,11 +30,7 @@ export function MoodSheet({ onBack }: { onBack?: () => void }) {
   }
 
   if (isChoosing) {
-    return (
-      <Sheet title={common('chooseEmoji')} onClose={closeSheet} onBack={() => setChoosing(false)}>
-        <EmojiGrid onPick={pick} />
-      </Sheet>
-    );
+    return <EmojiSheet onPick={pick} onClose={closeSheet} onBack={() => setChoosing(false)} />;
   }
   return (
     <Sheet title={t('mood')} onClose={closeSheet} onBack={onBack}>

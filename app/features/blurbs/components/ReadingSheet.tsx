@@ -6,11 +6,11 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import { useEffect, useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { StyleSheet } from 'react-native-unistyles';
 import { Button } from '@/components/Button';
-import { EmojiGrid } from '@/components/EmojiGrid';
+import { EmojiSheet } from '@/components/EmojiSheet';
 import { IconButton } from '@/components/IconButton';
 import { Gutter } from '@/components/Paragraph';
 import { QuickEmoji, useRememberEmoji } from '@/components/QuickEmoji';
@@ -18,7 +18,6 @@ import { Sheet } from '@/components/Sheet';
 import { TextField } from '@/components/TextField';
 import { runAction, showToast } from '@/components/toasts';
 import { Txt } from '@/components/Txt';
-import { useCommonTexts } from '@/core/i18n/common-texts';
 import { useSession } from '@/core/session';
 import { useNow } from '@/core/use-now';
 import { useNameOf } from '@/features/people/hooks/use-person';
@@ -92,7 +91,6 @@ function Pager({ blurb, authorId, authorIds }: { blurb?: Blurb; authorId: string
 
 export function ReadingSheet({ authorId, authorIds }: { authorId: string; authorIds: string[] }) {
   const t = useBlurbTexts();
-  const common = useCommonTexts();
   const { reading } = useSession().blurbs;
   const name = useNameOf(authorId);
   const firstName = name.split(' ')[0] as string;
@@ -106,7 +104,6 @@ export function ReadingSheet({ authorId, authorIds }: { authorId: string; author
     Record<string, { text: string; to: Pick<Blurb, 'id' | 'ownerId'> } | undefined>
   >({});
   const reply = replies[authorId];
-  const emojiCount = Math.min(7, Math.floor((useWindowDimensions().width - 32) / 48) - 1);
 
   useEffect(() => void (blurb && reading.markSeen(blurb)), [reading, blurb]);
 
@@ -132,11 +129,7 @@ export function ReadingSheet({ authorId, authorIds }: { authorId: string; author
   }
 
   if (isChoosing) {
-    return (
-      <Sheet title={common('chooseEmoji')} onClose={closeSheet} onBack={() => setChoosing(false)}>
-        <EmojiGrid onPick={pick} />
-      </Sheet>
-    );
+    return <EmojiSheet onPick={pick} onClose={closeSheet} onBack={() => setChoosing(false)} />;
   }
   return (
     <Sheet title={name} onClose={closeSheet}>
@@ -144,7 +137,6 @@ export function ReadingSheet({ authorId, authorIds }: { authorId: string; author
       <Gutter>
         {blurb && (
           <QuickEmoji
-            count={emojiCount}
             chosen={chosen}
             onPick={(emoji) => react(emoji === chosen ? null : emoji)}
             onMore={() => setChoosing(true)}

@@ -11,11 +11,10 @@ import { StyleSheet } from 'react-native-unistyles';
 import { useStore } from 'zustand';
 import { askToConfirm } from '@/components/confirm';
 import { copyText } from '@/components/copy-text';
-import { EmojiGrid } from '@/components/EmojiGrid';
+import { EmojiSheet } from '@/components/EmojiSheet';
 import { Icon } from '@/components/Icon';
 import { ModalLayer } from '@/components/ModalLayer';
 import { QuickEmoji, useRememberEmoji } from '@/components/QuickEmoji';
-import { Sheet } from '@/components/Sheet';
 import { runAction } from '@/components/toasts';
 import { Touchable } from '@/components/Touchable';
 import { Txt } from '@/components/Txt';
@@ -102,11 +101,7 @@ function SentMenu({ message, y, canWrite }: { message: ChatMessage; y: number; c
       remember(emoji);
       react(emoji);
     };
-    return (
-      <Sheet title={common('chooseEmoji')} onClose={close}>
-        <EmojiGrid onPick={pick} />
-      </Sheet>
-    );
+    return <EmojiSheet onPick={pick} onClose={close} />;
   }
   return (
     <MenuCard

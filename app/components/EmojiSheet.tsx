@@ -2,11 +2,20 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useUnistyles } from 'react-native-unistyles';
 import { EmojiKeyboard, en, no } from 'rn-emoji-keyboard';
+import { useCommonTexts } from '@/core/i18n/common-texts';
+import { Sheet } from './Sheet';
 
 const FLAT = { container: { borderRadius: 0, shadowOpacity: 0, elevation: 0 } };
 
-/** Every emoji, with search. It is a step inside a `Sheet`. */
-export function EmojiGrid({ onPick }: { onPick: (emoji: string) => void }) {
+interface Props {
+  onPick: (emoji: string) => void;
+  onClose: () => void;
+  onBack?: () => void;
+}
+
+/** Every emoji, with search. */
+export function EmojiSheet({ onPick, ...leaving }: Props) {
+  const t = useCommonTexts();
   const { colors } = useUnistyles().theme;
   const { language } = useTranslation().i18n;
   const { height } = useWindowDimensions();
@@ -18,16 +27,18 @@ export function EmojiGrid({ onPick }: { onPick: (emoji: string) => void }) {
     search: { background: colors.inset, text: colors.text, placeholder: colors.placeholder, icon: colors.quiet },
   };
   return (
-    <View style={{ height: height * 0.55 }}>
-      <EmojiKeyboard
-        onEmojiSelected={({ emoji }) => onPick(emoji)}
-        translation={language === 'nb' ? no : en}
-        theme={theme}
-        styles={FLAT}
-        categoryPosition="bottom"
-        enableSearchBar
-        disableSafeArea
-      />
-    </View>
+    <Sheet title={t('chooseEmoji')} {...leaving}>
+      <View style={{ height: height * 0.55 }}>
+        <EmojiKeyboard
+          onEmojiSelected={({ emoji }) => onPick(emoji)}
+          translation={language === 'nb' ? no : en}
+          theme={theme}
+          styles={FLAT}
+          categoryPosition="bottom"
+          enableSearchBar
+          disableSafeArea
+        />
+      </View>
+    </Sheet>
   );
 }
