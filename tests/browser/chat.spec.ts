@@ -111,6 +111,11 @@ test('C18: the app opens offline after one visit, with its chats', async ({ worl
   const a = await openPhone(ada);
   await expect(a.button('Bo Berg')).toContainText('see you at six');
   await a.page.waitForFunction(() => navigator.serviceWorker.controller);
+  const devTools = await a.page.context().newCDPSession(a.page);
+  expect(await devTools.send('Page.getAppManifest')).toMatchObject({
+    errors: [],
+    data: expect.stringContaining('"standalone"'),
+  });
   await world.server.stop();
   world.advance(60 * MINUTE);
   await a.page.reload();
