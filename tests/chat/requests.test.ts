@@ -82,6 +82,30 @@ describe('requests', () => {
     expect(await ada.texts(chatId)).toEqual(['as friends']);
   });
 
+  test.each(['none', 'blocked'] as const)(
+    'what a friend sent before the stance became %s is no request on a device that was away',
+    async (stance) => {
+      const { world, ada, bo, chatId } = await twoFriends();
+      const tablet = await world.anotherDevice(ada);
+      tablet.setOnline(false);
+      await bo.say(chatId, 'as friends');
+      await ada.session.relations.setStance(bo.id, stance);
+      await tablet.reconnect();
+      expect([tablet.chat(chatId).state, await tablet.texts(chatId)]).toEqual(['active', ['as friends']]);
+    },
+  );
+
+  test('a deleted chat is empty and unlisted until its next message', async () => {
+    const { ada, bo, chatId } = await twoFriends();
+    await bo.say(chatId, 'old');
+    await ada.message(chatId, 'old');
+    unwrap(await ada.session.chat.chats.erase(chatId));
+    expect([await ada.timeline(chatId), ada.chat(chatId).lastActivityAt]).toEqual([[], null]);
+    await bo.say(chatId, 'new');
+    await eventually(() => ada.texts(chatId)).toEqual(['new']);
+    expect(ada.chat(chatId).unread).toBe(1);
+  });
+
   test("a stranger's group waits in Requests", async () => {
     const { world, ada, bo } = await twoFriends();
     const cy = await world.signUp('Cy Dahl');

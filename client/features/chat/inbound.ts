@@ -82,7 +82,8 @@ export class Inbound {
     const isMember = chat.memberIds.includes(senderId);
     if ((!isMember && chat.type === 'direct') || (name === 'deletion' && !target))
       return this.setAside(tx, entry, { reason: 'forged' });
-    if (!isOwn && (name === 'message' ? !(await this.requests.admits(tx, chat)) : chat.state === 'declined')) return;
+    if (!isOwn && (name === 'message' ? !(await this.requests.admits(tx, chat, at)) : chat.state === 'declined'))
+      return;
     if (!isMember && seq > chat.asOf) await chats.noteMembers(tx, chatId, [...chat.memberIds, senderId]);
     if (!chat.onServer) chats.table.patch(tx, chatId, { onServer: true });
     if (name !== 'message') await chats.timelines.markSeen(tx, chatId, key);
@@ -116,7 +117,7 @@ export class Inbound {
     key = this.chats.newId(),
   ) {
     const chat = this.chats.table.get(logId, tx);
-    if (!chat || !(await this.requests.admits(tx, chat))) return;
+    if (!chat || !(await this.requests.admits(tx, chat, at))) return;
     await this.chats.add(tx, logId, { ...why, type: 'set-aside', key, at });
   }
 }

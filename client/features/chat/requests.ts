@@ -41,13 +41,16 @@ export class Requests {
   }
 
   /** Whether something from another member may enter the chat. From a non-contact, it makes the chat a request. */
-  async admits(tx: Transaction, chat: Chat): Promise<boolean> {
+  async admits(tx: Transaction, chat: Chat, at: number): Promise<boolean> {
     const peerId = peerIdOf(chat, this.core.userId);
     if (!peerId) return chat.state !== 'declined';
     const stance = this.relations.stanceTo(peerId, tx);
     if (stance === 'open') return true;
-    // The server drops what they send now, so this is from while they were a friend, or from a declined request.
-    if (isShutOut(stance)) return stance === 'blocked' && chat.state === 'active';
+    if (this.relations.wasContactAt(peerId, at, tx)) {
+      await this.settle(tx, chat.id, 'active');
+      return true;
+    }
+    if (isShutOut(stance)) return false;
     await this.settle(tx, chat.id, 'request');
     return true;
   }

@@ -48,7 +48,7 @@ export class Timelines {
     const position = (await tx.get<KeyIndex>(indexName(chatId, key)))?.[key];
     if (typeof position !== 'number') return undefined;
     const [found] = await this.range(tx, chatId, position, position + 1);
-    return found;
+    return found?.item.key === key ? found : undefined;
   }
 
   /** The items from `from` up to, but not including, `to`. */
@@ -97,7 +97,7 @@ export class Timelines {
     return tx.prefetch(chatIds.map(boundsName));
   }
 
-  /** Null removes the item. Its position is never used again. */
+  /** Null removes the item, and leaves a hole. */
   async replace(tx: Transaction, chatId: string, position: number, item: TimelineItem | null) {
     const page = await this.editable<Page>(tx, pageName(chatId, pageNumberOf(position)), (stored) => [
       ...(stored ?? []),
@@ -111,6 +111,8 @@ export class Timelines {
     for (const { position } of await this.range(tx, chatId, Math.max(first, from), next)) {
       await this.replace(tx, chatId, position, null);
     }
+    // So that opening an emptied chat does not page through its holes.
+    if (from <= first) tx.set(boundsName(chatId), { first: next, next });
   }
 
   private async place(tx: Transaction, chatId: string, bounds: Bounds, position: number, item: TimelineItem) {

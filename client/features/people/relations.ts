@@ -20,7 +20,7 @@ export const consentKeyOf = (userId: string) => `friend/${userId}`;
 
 export class Relations {
   /** The server's account of things. */
-  readonly table: Table<Relation>;
+  readonly table: Table<Relation & { contactUntil?: number }>;
   /** Contacts whom the user's own sealed action made so. The server can shorten this list, but never add to it. */
   readonly friendIds = createStore<ReadonlySet<string>>(() => new Set());
   private readonly listeners: RelationListener[] = [];
@@ -35,7 +35,7 @@ export class Relations {
 
     core.logs.on(relationChangedEvent, {
       prepare: (entries) => people.ensure(entries.map(({ data }) => data.userId)),
-      apply: (tx, { data }) => this.record(tx, data),
+      apply: (tx, { data, at }) => this.record(tx, data, at),
     });
     core.sync.beforeLogs(async ({ since }) => {
       if (since > 0) return;
@@ -56,6 +56,11 @@ export class Relations {
     return this.table.get(userId, tx)?.stance ?? 'none';
   }
 
+  /** A device that was away learns that a friendship has ended before it reads what was sent during it. */
+  wasContactAt(userId: string, at: number, tx: Transaction) {
+    return at <= (this.table.get(userId, tx)?.contactUntil ?? 0);
+  }
+
   change(userId: string, stance: Stance) {
     return attempt(() => this.setStance(userId, stance));
   }
@@ -71,8 +76,10 @@ export class Relations {
     await logs.catchUp([this.core.userId]);
   }
 
-  private async record(tx: Transaction, relation: Relation) {
-    this.table.put(tx, relation.userId, relation);
+  private async record(tx: Transaction, relation: Relation, at?: number) {
+    const before = this.table.get(relation.userId, tx);
+    const contactUntil = isContact(before) && !isContact(relation) ? at : before?.contactUntil;
+    this.table.put(tx, relation.userId, { ...relation, contactUntil });
     for (const listener of this.listeners) await listener(tx, relation);
   }
 

@@ -36,13 +36,7 @@ export function MoodSheet({ onBack }: { onBack?: () => void }) {
     <Sheet title={t('mood')} onClose={closeSheet} onBack={onBack}>
       <Paragraph text={t('moodHint')} />
       <Gutter>
-        <QuickEmoji
-          choices={MOODS}
-          count={emojiCount}
-          chosen={mood.emoji}
-          onPick={pick}
-          onMore={() => setChoosing(true)}
-        />
+        <QuickEmoji choices={MOODS} chosen={mood.emoji} onPick={pick} onMore={() => setChoosing(true)} />
         <TextField
           label={t('moodLabel')}
           value={mood.label}
