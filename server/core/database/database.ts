@@ -22,6 +22,8 @@ function openSqlite(directory: string) {
     const sqlite = new Sqlite(join(directory, 'server.sqlite'));
     sqlite.pragma('journal_mode = WAL');
     sqlite.pragma('synchronous = FULL');
+    // 64 MB between checkpoints, so that a busy chat's index page is copied back once rather than each time.
+    sqlite.pragma('wal_autocheckpoint = 16000');
     sqlite.pragma('foreign_keys = ON');
     // What is deleted for everyone, or has expired, must not linger in free pages.
     sqlite.pragma('secure_delete = ON');
