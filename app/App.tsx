@@ -7,13 +7,13 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { StyleSheet } from 'react-native-unistyles';
 import { ConfirmationHost } from '@/components/confirm';
 import { ToastHost } from '@/components/toasts';
-import { launch } from '@/core/client';
+import { launched } from '@/core/client';
 import { FeaturesContext } from '@/core/feature';
 import { Root } from '@/core/frame/Root';
 import { appFeatures } from '@/features';
 
 export function App() {
-  useEffect(() => void launch({ takeOver: false }), []);
+  useEffect(() => void launched(), []);
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>

@@ -73,6 +73,7 @@ export class Client {
       if (!erase) return;
       await OwnKeys.erase(platform, accountKeyOf(saved));
       await LocalStore.erase(platform, accountKeyOf(saved));
+      await session.core.files.clear();
     });
   }
 
@@ -124,7 +125,8 @@ export class Client {
     const api = new Api(platform, saved.serverUrl, saved.tokens, async (tokens) => {
       if (!core.lifetime.ended) await saveSignIn(platform, { ...saved, tokens });
     });
-    const core = createCore({ platform, userId: saved.userId, api, keys, store });
+    const files = platform.openFiles(accountKeyOf(saved));
+    const core = createCore({ platform, userId: saved.userId, api, keys, store, files });
     const session = createSession(core);
     await store.loadTables();
     if (justSignedIn) {

@@ -2,6 +2,8 @@ import type { Core } from './core/core';
 import { createProfile } from './features/account/profile';
 import { createBlurbs } from './features/blurbs/blurbs';
 import { createChat } from './features/chat/chat';
+import { Media } from './features/media/media';
+import { Notifications } from './features/notifications/notifications';
 import { People } from './features/people/people';
 import { Relations } from './features/people/relations';
 import { Handover } from './features/trust/handover';
@@ -16,9 +18,21 @@ export function createSession(core: Core) {
   const verification = new Verification(core);
   const chat = createChat(core, people, relations, verification);
   const blurbs = createBlurbs(core, people, relations, verification, chat);
+  const media = new Media(core, chat);
+  const notifications = new Notifications(core, chat, verification, blurbs.feed);
   const history = new Handover(core, people, chat);
   const devices = new OwnDevices(core, relations, history);
-  return { core, people, relations, profile, chat, blurbs, trust: { verification, devices, history } };
+  return {
+    core,
+    people,
+    relations,
+    profile,
+    chat,
+    blurbs,
+    media,
+    notifications,
+    trust: { verification, devices, history },
+  };
 }
 
 export type Session = ReturnType<typeof createSession>;

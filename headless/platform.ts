@@ -1,14 +1,23 @@
-import { randomBytes } from 'node:crypto';
+import { randomBytes, randomUUID } from 'node:crypto';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import type { KeyValueStore, Platform } from '@eme/client/core/platform';
 import { WebSocket } from 'ws';
+import { fileStoreIn } from './files';
 
 /** What a device would keep on disk. Give the same one to a new platform to restart the device. */
 export interface Disk {
   stores: Map<string, Map<string, string>>;
   secrets: Map<string, string>;
+  /** Made when the first file is written. */
+  directory: string;
 }
 
-export const emptyDisk = (): Disk => ({ stores: new Map(), secrets: new Map() });
+export const emptyDisk = (): Disk => ({
+  stores: new Map(),
+  secrets: new Map(),
+  directory: join(tmpdir(), `eme-files-${randomUUID()}`),
+});
 
 function storeOn(records: Map<string, string>): KeyValueStore {
   return {
@@ -28,6 +37,7 @@ export function createHeadlessPlatform(disk = emptyDisk()): Platform {
       disk.stores.set(name, records);
       return storeOn(records);
     },
+    openFiles: (name) => fileStoreIn(join(disk.directory, name)),
     secrets: {
       get: (name) => Promise.resolve(disk.secrets.get(name) ?? null),
       set: (name, value) => Promise.resolve(void disk.secrets.set(name, value)),

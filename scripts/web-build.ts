@@ -32,6 +32,7 @@ function buildServiceWorker(id: string) {
     outdir: WEB_ROOT,
     bundle: true,
     minify: true,
+    resolveExtensions: ['.web.ts', '.ts', '.web.js', '.js'],
     define: { BUILD: JSON.stringify({ id, files }) },
   });
 }

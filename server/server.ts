@@ -41,29 +41,37 @@ export function explainListenError(error: unknown, { HOST, PORT }: Pick<ServerSe
 export async function startServer({ environment, webRoot, now = Date.now, logTo }: ServerOptions) {
   const settings = readSettings(environment);
   const migrations = serverFeatures.reduce((all, feature) => ({ ...all, ...feature.migrations }), coreMigrations);
+  const log = pino({ level: settings.LOG_LEVEL }, logTo);
   const context: Context = {
     settings,
     environment,
     now,
     db: await openDatabase(settings.DATA_DIR, migrations),
     blobs: new BlobStore(join(settings.DATA_DIR, 'blobs')),
-    log: pino({ level: settings.LOG_LEVEL }, logTo),
+    log,
+    jobs: new Jobs(log),
     fanOut: new FanOut(),
     limits: new RateLimits(settings.rates),
-    hooks: { devicesChanged: new Hook(), profileChanged: new Hook(), contactEnded: new Hook() },
+    hooks: {
+      devicesChanged: new Hook(),
+      profileChanged: new Hook(),
+      contactEnded: new Hook(),
+      accountDeleted: new Hook(),
+      stopping: new Hook(),
+    },
   };
 
   const app = await createHttpApp(context, webRoot);
   const registries: Registries = {
     router: new Router(app, context),
     commands: new Commands(context.limits),
-    jobs: new Jobs(context.log),
     stateRules: new Map(),
   };
 
   async function stop() {
     await closeHttpApp(app);
-    await registries.jobs.stop();
+    await context.hooks.stopping.run();
+    await context.jobs.stop();
     await context.db.destroy();
   }
 
@@ -78,7 +86,7 @@ export async function startServer({ environment, webRoot, now = Date.now, logTo 
     await stop();
     throw error;
   }
-  void registries.jobs.runAll();
+  void context.jobs.runAll();
 
   const { address, port } = app.server.address() as AddressInfo;
   // Browsers grant WebCrypto to localhost, but not to the wildcard address.

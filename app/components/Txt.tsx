@@ -1,6 +1,7 @@
 import { Text, type TextProps } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import { directionOf, directionProps, type Direction } from '@/core/i18n/direction';
+import { directionOf, type Direction } from '@/core/i18n/direction';
+import { directionProps } from '@/core/i18n/direction-props';
 import type { ColorRole, Theme } from '@/core/theme/themes';
 
 const WEIGHTS = { regular: '400', medium: '500', semibold: '600', bold: '700' } as const;

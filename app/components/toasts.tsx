@@ -11,6 +11,8 @@ import { Touchable } from './Touchable';
 import { Txt } from './Txt';
 
 interface ToastContent {
+  /** Lets `hideToast` take it down early. */
+  id?: string;
   text: string;
   title?: string;
   avatar?: ReactNode;
@@ -24,8 +26,14 @@ const SHOWN_MS = 5000;
 /** Failures that the same request may well get past. */
 const PASSING_CODES: ErrorCode[] = ['unreachable', 'timeout', 'internal', 'revision_conflict', 'device_failed'];
 
-export const showToast = (content: ToastContent) =>
+let shownId: string | undefined;
+
+export function showToast(content: ToastContent) {
+  shownId = content.id;
   Toast.show({ type: 'card', props: content, visibilityTime: SHOWN_MS });
+}
+
+export const hideToast = (id: string) => void (id === shownId && Toast.hide());
 
 export function showProblem({ code }: Problem, retry?: () => unknown) {
   const onPress = PASSING_CODES.includes(code) ? retry : undefined;

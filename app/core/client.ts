@@ -1,8 +1,11 @@
 import { Client } from '@eme/client/client';
 import { createStore } from 'zustand/vanilla';
+import { files } from './platform/files';
 import { host } from './platform/host';
 import { platform } from './platform/platform';
 import { loadPreferences } from './preferences';
+
+files.sweepPlain();
 
 export const client = new Client(platform);
 
@@ -21,3 +24,8 @@ export async function launch({ takeOver }: { takeOver: boolean }) {
   obstacle.setState(claimed ? null : 'other-tab', true);
   if (claimed) await client.start();
 }
+
+let launching: Promise<void> | undefined;
+
+/** The first launch, whether a screen or a notification asks for it. */
+export const launched = () => (launching ??= launch({ takeOver: false }));

@@ -14,6 +14,7 @@ interface Preferences {
   theme: ThemeChoice;
   language: LanguageChoice;
   serverUrl: string;
+  declinedNotifications?: boolean;
 }
 
 export const usePreferences = create(

@@ -2,6 +2,7 @@ import type { AppFeature } from '@/core/feature';
 import { accountFeature, settingsFeature } from './account/feature';
 import { blurbsFeature } from './blurbs/feature';
 import { chatFeature } from './chat/feature';
+import { notificationsFeature } from './notifications/feature';
 import { peopleFeature } from './people/feature';
 import { trustFeature } from './trust/feature';
 
@@ -9,6 +10,7 @@ import { trustFeature } from './trust/feature';
 export const appFeatures: AppFeature[] = [
   accountFeature,
   chatFeature,
+  notificationsFeature,
   blurbsFeature,
   peopleFeature,
   trustFeature,

@@ -47,3 +47,39 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: box(60),
   };
 });
+
+jest.mock('expo-file-system', () => require('./file-system'));
+jest.mock('expo-media-library', () => ({}));
+jest.mock('expo-video', () => ({}));
+jest.mock('expo-audio', () => ({ RecordingPresets: {}, useAudioRecorder: () => ({}) }));
+jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
+
+jest.mock('expo-notifications', () => {
+  const listed = new Map();
+  return {
+    listed,
+    AndroidImportance: { HIGH: 'high', LOW: 'low' },
+    AndroidNotificationVisibility: { PRIVATE: 'private' },
+    setNotificationHandler: jest.fn(),
+    setNotificationChannelAsync: jest.fn(),
+    setNotificationCategoryAsync: jest.fn(),
+    getPermissionsAsync: async () => ({ granted: true }),
+    scheduleNotificationAsync: async (request) => void listed.set(request.identifier, request),
+    getPresentedNotificationsAsync: async () => [...listed.values()].map((request) => ({ request })),
+    dismissNotificationAsync: async (identifier) => void listed.delete(identifier),
+    addNotificationResponseReceivedListener: jest.fn(),
+    getLastNotificationResponse: () => null,
+    clearLastNotificationResponse() {},
+    registerTaskAsync: jest.fn(),
+  };
+});
+
+jest.mock('@expo/ui/swift-ui', () => ({}));
+jest.mock('@expo/ui/swift-ui/modifiers', () => ({}));
+jest.mock('expo-widgets', () => ({ createWidget: jest.fn(() => ({ updateSnapshot: jest.fn() })) }));
+jest.mock('react-native-android-widget', () => ({
+  FlexWidget: 'FlexWidget',
+  TextWidget: 'TextWidget',
+  registerWidgetTaskHandler: jest.fn(),
+  requestWidgetUpdate: jest.fn(),
+}));

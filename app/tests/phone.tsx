@@ -10,6 +10,7 @@ import { App } from '@/App';
 import { client } from '@/core/client';
 import { platform } from '@/core/platform/platform';
 import { createHeadlessPlatform } from '../../headless/platform';
+import { root as filesRoot } from './file-system';
 
 const PASSWORD = 'correct horse battery';
 export const PATIENTLY = { timeout: 30_000 };
@@ -36,7 +37,7 @@ export function usePhoneAndServer() {
     await Promise.all([client, ...friends].map((each) => each.stop()));
     server.kill();
     await once(server, 'exit');
-    rmSync(dataDir, { recursive: true });
+    for (const folder of [dataDir, filesRoot]) rmSync(folder, { recursive: true, force: true });
   });
 
   const press = async (name) => fireEvent.press((await screen.findAllByRole('button', { name }, PATIENTLY))[0]);

@@ -1,4 +1,7 @@
-// Lets the web app open offline. It keeps the app's own files and never anything from the API.
+// Lets the web app open offline, and answers notifications. It keeps the app's own files and never anything from the API.
+import '@/core/configure-zod';
+import type { CardData } from '@/features/notifications/system-types';
+import { respondToNotice } from './answer-notice';
 
 declare const self: ServiceWorkerGlobalScope;
 /** Filled in by the build. */
@@ -36,4 +39,9 @@ self.addEventListener('fetch', (event) => {
   else if (BUILD.files.includes(pathname)) event.respondWith(stored(pathname));
 });
 
-export {};
+self.addEventListener('notificationclick', (event) => {
+  const { notification, action, reply } = event as NotificationEvent & { reply?: string | null };
+  const chosen = action === 'reply' || action === 'read' ? action : 'open';
+  notification.close();
+  event.waitUntil(respondToNotice({ action: chosen, text: reply ?? undefined, data: notification.data as CardData }));
+});

@@ -1,11 +1,13 @@
 import { devicesChangedEvent } from '@eme/protocol/core/devices';
 import { ServerClock } from './clock';
+import type { FileStore } from './files';
 import type { OwnKeys } from './keys/own-keys';
 import { Pins } from './keys/pins';
 import { Sealer } from './keys/sealer';
 import { Lifetime } from './lifetime';
 import type { Api } from './net/api';
 import { Connection } from './net/connection';
+import { Notices } from './notices';
 import { Outbox } from './outbox';
 import type { Platform } from './platform';
 import { PrivateSettings } from './private-settings';
@@ -20,10 +22,11 @@ interface CoreInputs {
   api: Api;
   keys: OwnKeys;
   store: LocalStore;
+  files: FileStore;
 }
 
 /** What every feature of a signed-in device is built on. It knows no feature: they register with it. */
-export function createCore({ platform, userId, api, keys, store }: CoreInputs) {
+export function createCore({ platform, userId, api, keys, store, files }: CoreInputs) {
   const { deviceId } = keys;
   const lifetime = new Lifetime(platform);
   const clock = new ServerClock(platform, store);
@@ -50,6 +53,7 @@ export function createCore({ platform, userId, api, keys, store }: CoreInputs) {
     lifetime,
     clock,
     store,
+    files,
     api,
     connection,
     logs,
@@ -59,6 +63,7 @@ export function createCore({ platform, userId, api, keys, store }: CoreInputs) {
     sealer,
     states,
     settings,
+    notices: new Notices(store, settings, lifetime),
   };
 }
 

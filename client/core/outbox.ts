@@ -2,6 +2,7 @@ import { groupBy } from '@eme/protocol/core/collections';
 import type { ErrorCode, Problem } from '@eme/protocol/core/errors';
 import { MINUTE } from '@eme/protocol/core/time';
 import type { ServerClock } from './clock';
+import { Signal } from './concurrency';
 import type { Lifetime } from './lifetime';
 import { problemFrom } from './result';
 import type { LocalStore } from './store/local-store';
@@ -16,7 +17,7 @@ const NETWORK_CODES: ErrorCode[] = ['unreachable', 'timeout', 'unauthorized'];
 /** Someone else, or time, will lift these. The item waits, and says why. */
 const WAITING_CODES: ErrorCode[] = ['rate_limited', 'no_reader', 'request_limit'];
 /** Trying again unchanged cannot help. */
-const FINAL_CODES: ErrorCode[] = ['invalid', 'too_large', 'group_full'];
+const FINAL_CODES: ErrorCode[] = ['invalid', 'too_large', 'group_full', 'storage_full', 'file_gone'];
 const WAITING_RETRY_MS = MINUTE;
 
 export interface OutboxItem<Payload = unknown> {
@@ -38,6 +39,8 @@ const inOrder = <Item extends OutboxItem>(items: Item[]) => items.sort((a, b) =>
 /** What is still to be sent. It survives restarts, so a sender must be safe to run twice for one item. */
 export class Outbox {
   readonly items: Table<OutboxItem>;
+  /** An item was taken out unsent. */
+  readonly discarded = new Signal<[OutboxItem]>();
   private readonly senders = new Map<string, (item: OutboxItem) => Promise<void>>();
   private readonly untiringKinds = new Set<string>();
   private readonly running = new Set<string>();
@@ -81,9 +84,11 @@ export class Outbox {
   }
 
   remove(tx: Transaction, id: string) {
-    const queue = this.items.get(id, tx)?.queue;
+    const item = this.items.get(id, tx);
+    if (!item) return;
     this.items.remove(tx, id);
-    if (queue && this.resting.has(queue)) tx.afterCommit(() => this.wake());
+    tx.afterCommit(() => this.discarded.emit(item));
+    if (this.resting.has(item.queue)) tx.afterCommit(() => this.wake());
   }
 
   /** For a queue where only the latest item matters. */

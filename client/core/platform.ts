@@ -1,4 +1,5 @@
 import type { RandomBytes } from '@eme/protocol/core/bytes';
+import type { FileStore } from './files';
 
 /** AsyncStorage's shape. `setMany` must be atomic. */
 export interface KeyValueStore {
@@ -29,6 +30,7 @@ export interface Socket {
 export interface Platform {
   deviceName: string;
   openStore(name: string): KeyValueStore;
+  openFiles(name: string): FileStore;
   secrets: SecretStore;
   subtle: SubtleCrypto;
   random: RandomBytes;

@@ -15,6 +15,8 @@ export interface Endpoint<
   access: Who;
   input: Input;
   reply: Reply;
+  /** Which side carries bytes in place of JSON. */
+  raw?: 'request' | 'reply';
   /** 200 unless given. */
   status?: number;
   /** 1 MiB unless given. */

@@ -16,6 +16,7 @@ export const ERRORS = {
   store_too_new: [0, 'The data on this device is from a newer version of the app'],
 
   // Account
+  storage_full: [413, 'The account has no room left'],
   wrong_credentials: [401, 'Wrong email or password'],
   email_taken: [409, 'That email already has an account'],
   handle_taken: [409, 'That handle is taken'],
@@ -42,6 +43,22 @@ export const ERRORS = {
   request_limit: [403, 'Wait until the request is accepted'],
   group_full: [409, 'The group is full'],
   no_reader: [0, 'The recipient has no device that can read this'],
+
+  // Media
+  video_format: [0, 'The video is not an MP4 or a MOV'],
+  video_too_large: [0, 'The video is too large'],
+  file_too_large: [0, 'The file is too large'],
+  file_unreadable: [0, 'The file cannot be read'],
+  file_gone: [0, 'The file is no longer there'],
+  file_damaged: [0, 'The file does not match its hash'],
+  upload_broken: [0, 'The upload broke off'],
+  media_missing: [409, 'The message names an upload that is not there'],
+
+  // Mail
+
+  // Calls
+
+  // Meetings
 } as const satisfies Record<string, readonly [number, string]>;
 
 export type ErrorCode = keyof typeof ERRORS;

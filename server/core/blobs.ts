@@ -8,7 +8,7 @@ export class BlobStore {
   constructor(private readonly directory: string) {}
 
   /** Resolves once it is on the disk. */
-  async put(key: string, content: Uint8Array | AsyncIterable<Uint8Array>) {
+  async put(key: string, content: Uint8Array | Readable, _bytes?: number) {
     const path = join(this.directory, key);
     await mkdir(dirname(path), { recursive: true });
     try {

@@ -22,6 +22,7 @@ export interface Context {
   now: () => number;
   fanOut: FanOut;
   limits: RateLimits;
+  jobs: Jobs;
   hooks: {
     /** A device was added to, or retired from, this account. */
     devicesChanged: Hook<[work: Work, userId: string]>;
@@ -29,6 +30,10 @@ export interface Context {
     profileChanged: Hook<[work: Work, userId: string]>;
     /** Two people are no longer contacts. */
     contactEnded: Hook<[work: Work, userId: string, otherId: string]>;
+    /** The account is about to go, with every row that refers to it. */
+    accountDeleted: Hook<[work: Work, userId: string]>;
+    /** The server takes no more requests, and its database is about to close. */
+    stopping: Hook<[]>;
   };
 }
 
@@ -36,7 +41,6 @@ export interface Context {
 export interface Registries {
   router: Router;
   commands: Commands;
-  jobs: Jobs;
   /** Who may be given each class of sealed state. */
   stateRules: Map<string, StateRules>;
 }

@@ -19,6 +19,12 @@ export class Jobs {
     this.timers.push(setInterval(() => void this.runOne(job), intervalMs));
   }
 
+  /** For work that has just become due. A run that is under way may have missed it, so another follows. */
+  runSoon(name: string) {
+    const job = this.jobs.find((each) => each.name === name);
+    if (job) void Promise.resolve(job.running).then(() => (this.jobs.includes(job) ? this.runOne(job) : undefined));
+  }
+
   async runAll() {
     for (const job of this.jobs) {
       await job.running;

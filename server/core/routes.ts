@@ -26,7 +26,8 @@ const healthEndpoint = defineEndpoint({
   reply: z.object({ ready: z.literal(true) }),
 });
 
-export function registerCore(context: Context, { router, jobs, stateRules }: Registries) {
+export function registerCore(context: Context, { router, stateRules }: Registries) {
+  const { jobs } = context;
   const { db } = context;
 
   router.on(healthEndpoint, async () => {

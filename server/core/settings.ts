@@ -31,6 +31,7 @@ const environmentSchema = z.object({
     .transform((url) => new URL(url).origin)
     .optional(),
   MAIL_DOMAIN: z.string().toLowerCase().regex(z.regexes.domain, 'must be a domain name').default('eme.test'),
+  STORAGE_QUOTA_MB: z.coerce.number('must be a number').positive('must be above 0').default(10_240),
   TRUST_PROXY: z.stringbool('must be on or off').default(false),
   LOG_LEVEL: z
     .string()

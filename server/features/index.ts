@@ -2,6 +2,7 @@ import type { ServerFeature } from '../core/context';
 import { accountFeature } from './account/routes';
 import { blurbsFeature } from './blurbs/routes';
 import { chatFeature } from './chat/routes';
+import { mediaFeature } from './media/routes';
 import { peopleFeature } from './people/routes';
 import { trustFeature } from './trust/routes';
 
@@ -11,4 +12,5 @@ export const serverFeatures: ServerFeature[] = [
   chatFeature,
   blurbsFeature,
   trustFeature,
+  mediaFeature,
 ];

@@ -1,7 +1,5 @@
-import { readFileSync } from 'node:fs';
 import { expect, test } from 'vitest';
-
-const manifest = readFileSync('app/android/app/src/main/AndroidManifest.xml', 'utf8');
+import { manifest } from './generated';
 
 test("Android does not copy the app's data into backups", () => {
   expect(manifest).toContain('android:allowBackup="false"');

@@ -1,4 +1,5 @@
 import { Client } from '@eme/client/client';
+import { sourceOfBytes } from '@eme/client/core/files';
 import type { Platform } from '@eme/client/core/platform';
 import type { Result } from '@eme/client/core/result';
 import type { Audience } from '@eme/client/features/blurbs/audiences';
@@ -33,6 +34,8 @@ export class Device {
     incoming?: (frame: Frame) => Frame[];
     /** Stands between the client and the server's HTTP replies. */
     http?: (path: string, init: RequestInit, pass: () => Promise<Response>) => Promise<Response>;
+    /** Runs before each upload. */
+    upload?: () => unknown;
     /** Runs before each write to the disk. */
     write?: () => void;
   } = {};
@@ -149,6 +152,25 @@ export class Device {
     return (await this.messages(chatId)).find(({ content }) => content.text === text);
   }
 
+  /** Puts a file in the outbox. */
+  async attach(chatId: string, bytes: Uint8Array, look = {}, caption = {}) {
+    const attachment = { kind: 'photo', mime: 'image/jpeg', ...look, source: sourceOfBytes(new Uint8Array(bytes)) };
+    return this.session.media.send(chatId, attachment as never, caption);
+  }
+
+  /** The decrypted bytes of a message's file. */
+  async fileOf({ content }: { content: any }) {
+    const pieces = [];
+    await this.session.media.vault.reveal(content.file, async (bytes) => void pieces.push(bytes));
+    return Buffer.concat(pieces);
+  }
+
+  /** Waits for the chat's message at this index. */
+  async nthMessage(chatId: string, index: number) {
+    await until(async () => (await this.messages(chatId)).length > index);
+    return (await this.messages(chatId))[index] as ChatMessage & { content: any };
+  }
+
   get blurbs() {
     return this.session.blurbs;
   }
@@ -206,6 +228,15 @@ export class Device {
       openStore: (name) => {
         const store = real.openStore(name);
         return { ...store, setMany: guarded(store.setMany), removeMany: guarded(store.removeMany) };
+      },
+      openFiles: (name) => {
+        const files = real.openFiles(name);
+        const upload = async (...args: Parameters<typeof files.upload>) => {
+          if (!reachable()) throw new TypeError('offline');
+          await this.faults.upload?.();
+          return files.upload(...args);
+        };
+        return { ...files, upload };
       },
       fetch: async (url, init) => {
         const pass = async () => {

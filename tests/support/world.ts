@@ -1,4 +1,4 @@
-import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
+import { existsSync, mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { RATES } from '@eme/protocol/core/rates';
@@ -62,7 +62,7 @@ export class World {
   }
 
   runJobs() {
-    return this.server.registries.jobs.runAll();
+    return this.server.context.jobs.runAll();
   }
 
   /** A device that nobody has signed in on yet. */
@@ -131,10 +131,16 @@ export class World {
       .map((entry) => readFileSync(join(entry.parentPath, entry.name)));
   }
 
+  blobKeys(kind: string) {
+    const folder = join(this.dataDir, 'blobs', kind);
+    return existsSync(folder) ? readdirSync(folder) : [];
+  }
+
   async close() {
     await Promise.all(this.devices.map((device) => device.kill()));
     await this.server.stop();
-    rmSync(this.dataDir, { recursive: true, force: true });
+    for (const directory of [this.dataDir, ...this.devices.map(({ disk }) => disk.directory)])
+      rmSync(directory, { recursive: true, force: true });
     if (this.unexpected.length > 0) throw this.unexpected[0];
   }
 }

@@ -31,6 +31,8 @@ export const useCommonTexts = defineTexts('common', {
     moreEmoji: 'More emoji',
     chooseEmoji: 'Choose an emoji',
     copy: 'Copy',
+    openSettings: 'Open Settings',
+    siteSettings: 'It is set under the icon at the start of the address bar.',
   },
   nb: {
     appName: 'Encrypted Messaging Email',
@@ -62,5 +64,7 @@ export const useCommonTexts = defineTexts('common', {
     moreEmoji: 'Flere emojier',
     chooseEmoji: 'Velg en emoji',
     copy: 'Kopier',
+    openSettings: 'Åpne Innstillinger',
+    siteSettings: 'Det stilles inn under ikonet først i adressefeltet.',
   },
 });

@@ -1,5 +1,4 @@
 import { find } from 'linkifyjs';
-import { Platform } from 'react-native';
 
 export type Direction = 'ltr' | 'rtl';
 
@@ -16,6 +15,3 @@ export function directionOf(text: string): Direction {
 /** Keeps a name or a quoted text from reordering the text beside it. */
 export const isolate = (text: string) =>
   RIGHT_TO_LEFT.test(text) ? `${directionOf(text) === 'rtl' ? '\u2067' : '\u2066'}${text}\u2069` : text;
-
-/** In a browser the attribute decides; phones take the `writingDirection` style. */
-export const directionProps = (dir: Direction | undefined) => (Platform.OS === 'web' ? { dir } : undefined);

@@ -17,6 +17,7 @@ export const useErrorTexts = defineTexts<Record<ErrorCode, string>>('errors', {
     store_too_new: 'The data on this device is from a newer version. Update the app.',
 
     // Account
+    storage_full: 'Your storage on this server is full. Delete some mail or files to make room.',
     wrong_credentials: 'Wrong email or password.',
     email_taken: 'That email already has an account.',
     handle_taken: 'That handle is taken.',
@@ -43,6 +44,18 @@ export const useErrorTexts = defineTexts<Record<ErrorCode, string>>('errors', {
     request_limit: 'This will be sent when your request is accepted.',
     group_full: 'A group can have at most 256 members.',
     no_reader: 'This will be sent when they have a device that can read it.',
+    // Media
+    video_format: 'Only MP4 and MOV videos can be sent.',
+    video_too_large: 'A video can be up to 100 MB.',
+    file_too_large: 'A picture can be up to 20 MB.',
+    file_unreadable: 'This file cannot be read as a photo or a video.',
+    file_gone: 'This file is no longer available.',
+    file_damaged: 'The file arrived damaged.',
+    upload_broken: 'The upload broke off.',
+    media_missing: 'The file has to be uploaded again.',
+    // Mail
+    // Calls
+    // Meetings
   },
   nb: {
     // Any request
@@ -59,6 +72,7 @@ export const useErrorTexts = defineTexts<Record<ErrorCode, string>>('errors', {
     store_too_new: 'Dataene på enheten er fra en nyere versjon. Oppdater appen.',
 
     // Account
+    storage_full: 'Lagringsplassen din på denne serveren er full. Slett e-post eller filer for å få plass.',
     wrong_credentials: 'Feil e-post eller passord.',
     email_taken: 'Den e-postadressen har allerede en konto.',
     handle_taken: 'Det brukernavnet er opptatt.',
@@ -85,5 +99,17 @@ export const useErrorTexts = defineTexts<Record<ErrorCode, string>>('errors', {
     request_limit: 'Dette sendes når forespørselen din er godtatt.',
     group_full: 'En gruppe kan ha høyst 256 medlemmer.',
     no_reader: 'Dette sendes når de har en enhet som kan lese det.',
+    // Media
+    video_format: 'Bare MP4- og MOV-videoer kan sendes.',
+    video_too_large: 'En video kan være opptil 100 MB.',
+    file_too_large: 'Et bilde kan være opptil 20 MB.',
+    file_unreadable: 'Denne filen kan ikke leses som bilde eller video.',
+    file_gone: 'Denne filen er ikke tilgjengelig lenger.',
+    file_damaged: 'Filen var skadet da den kom fram.',
+    upload_broken: 'Opplastingen ble avbrutt.',
+    media_missing: 'Filen må lastes opp på nytt.',
+    // Mail
+    // Calls
+    // Meetings
   },
 });

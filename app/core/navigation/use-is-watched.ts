@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useSyncExternalStore } from 'react';
+import { useEffect, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
+import { useSession } from '../session';
 
 function subscribe(onChange: () => void) {
   const subscription = AppState.addEventListener('change', onChange);
@@ -11,4 +12,11 @@ function subscribe(onChange: () => void) {
 export function useIsWatched() {
   const isInFront = useSyncExternalStore(subscribe, () => AppState.currentState === 'active');
   return useIsFocused() && isInFront;
+}
+
+/** Keeps a thread's notification away for as long as this screen is watched. */
+export function useWatchThread(thread: string) {
+  const { notices } = useSession().core;
+  const isWatched = useIsWatched();
+  useEffect(() => (isWatched ? notices.watch(thread) : undefined), [notices, thread, isWatched]);
 }

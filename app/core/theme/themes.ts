@@ -25,6 +25,10 @@ const light = {
   notice: '#FEF3C7',
   onNotice: '#92400E',
   scrim: 'rgba(0, 0, 0, 0.55)',
+  /** Behind a picture, a video or a call. */
+  stage: '#000000',
+  /** Red on the dark bars. */
+  alert: '#DC2626',
   // Blurb bubbles
   paper: '#FFFFFF',
   onPaper: '#1A1A1A',

@@ -87,6 +87,7 @@ export const useBlurbTexts = defineTexts('blurbs', {
       'See who has read your blurb, and let them see when you read theirs. It works only when you both have it on.',
     mentionedYou: '{{name}} mentioned you',
     reacted: 'Reacted {{emoji}} to your blurb',
+    noMoodInWidget: 'Set a mood in the app',
   },
   nb: {
     blurbs: 'Lapper',
@@ -174,5 +175,6 @@ export const useBlurbTexts = defineTexts('blurbs', {
       'Se hvem som har lest lappen din, og la dem se når du leser deres. Det virker bare når begge har det på.',
     mentionedYou: '{{name}} nevnte deg',
     reacted: 'Reagerte med {{emoji}} på lappen din',
+    noMoodInWidget: 'Velg et humør i appen',
   },
 });

@@ -2,7 +2,7 @@ import { groupBy } from '@eme/protocol/core/collections';
 import type { ServerEvent } from '@eme/protocol/core/contract';
 import { LOGS_PER_READ, readLogsEndpoint, type LogEntry } from '@eme/protocol/core/logs';
 import type { z } from 'zod';
-import { coalesce, createQueue } from '../concurrency';
+import { coalesce, createQueue, Signal } from '../concurrency';
 import type { Api } from '../net/api';
 import type { LocalStore } from '../store/local-store';
 import type { Table } from '../store/table';
@@ -24,6 +24,8 @@ interface Stretch {
 /** Applies each log's entries in order and once, whether they come live or by catching up. */
 export class LogReader {
   readonly cursors: Table<number>;
+  /** After a commit: the entries that it applied. */
+  readonly applied = new Signal<[LogEntry[]]>();
   private readonly handlers = new Map<string, { schema: z.ZodType; handler: EntryHandler<never> }>();
   private readonly unparsedHandlers: EntryHandler<unknown>[] = [];
   private readonly live: LogEntry[] = [];
@@ -97,12 +99,12 @@ export class LogReader {
   private async apply(stretches: Stretch[]) {
     const advancing = stretches.filter(({ logId, reached }) => reached > this.cursorOf(logId));
     if (advancing.length === 0) return;
-    const steps = advancing
+    const fresh = advancing
       .sort((a, b) => Number(b.logId === this.userId) - Number(a.logId === this.userId))
       .flatMap(({ logId, entries }) =>
         entries.filter((entry) => entry.logId === logId && entry.seq > this.cursorOf(logId)),
-      )
-      .flatMap((entry) => this.stepsFor(entry));
+      );
+    const steps = fresh.flatMap((entry) => this.stepsFor(entry));
     for (const [handler, own] of groupBy(steps, (step) => step.handler)) {
       await handler.prepare?.(own.map(({ entry }) => entry));
     }
@@ -110,6 +112,7 @@ export class LogReader {
       for (const { handler, entry } of steps) await handler.apply(tx, entry);
       for (const { logId, reached } of advancing) this.cursors.put(tx, logId, reached);
     });
+    this.applied.emit(fresh);
   }
 
   private stepsFor(entry: LogEntry): { handler: EntryHandler<unknown>; entry: LogEntry }[] {

@@ -14,7 +14,7 @@ import type { Table } from '../../core/store/table';
 import type { Transaction } from '../../core/store/transaction';
 import type { People } from '../people/people';
 import type { Relations } from '../people/relations';
-import { muteKeyOf, peerIdOf, snippetOf, type Chat, type ChatNotice, type TimelineItem } from './model';
+import { muteKeyOf, peerIdOf, snippetOf, uploadQueueOf, type Chat, type ChatNotice, type TimelineItem } from './model';
 import { Timelines, type Positioned } from './timelines';
 
 const START = { delivered: 0, read: 0 };
@@ -132,7 +132,7 @@ export class Chats {
     return attempt(() =>
       this.core.store.transact(async (tx) => {
         await this.timelines.removeFrom(tx, chatId, -Infinity);
-        this.core.outbox.clear(tx, chatId);
+        for (const queue of [chatId, uploadQueueOf(chatId)]) this.core.outbox.clear(tx, queue);
         this.table.patch(tx, chatId, { latest: undefined, lastActivityAt: null, unread: 0 });
       }),
     );

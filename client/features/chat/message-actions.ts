@@ -68,7 +68,9 @@ export class MessageActions {
     const { store, outbox, userId } = this.core;
     return attempt(() =>
       store.transact((tx) => {
+        const isUpload = outbox.items.get(target, tx)?.kind === 'upload';
         outbox.remove(tx, target);
+        if (isUpload) return;
         const queue = deletionQueueOf(messageKeyOf(userId, target));
         this.enqueueDeletion(tx, { id: this.chats.newId(), queue, payload: { chatId, target } });
       }),

@@ -86,6 +86,9 @@ export const isMemberOf = (chat: Chat, userId: string) => chat.memberIds.include
 /** In the private settings. */
 export const muteKeyOf = (chatId: string) => `muted/${chatId}`;
 
+/** In the outbox. A chat's messages wait under its own id, and its files here until they are uploaded. */
+export const uploadQueueOf = (chatId: string) => `upload/${chatId}`;
+
 export const peerIdOf = (chat: Chat, userId: string) =>
   chat.type === 'direct' ? otherMemberIds(chat, userId)[0] : undefined;
 
@@ -101,5 +104,7 @@ export function snippetOf(item: TimelineItem): TimelineItem {
   if (item.type === 'set-aside') return { ...item, json: undefined };
   if (item.type !== 'message') return item;
   const text = firstCharacters(item.content.text, SNIPPET_CHARACTERS);
-  return { ...item, reactions: undefined, content: { ...item.content, text, replyTo: undefined } };
+  const content = { ...item.content, text, replyTo: undefined };
+  if ('file' in content) content.file = { ...content.file, preview: undefined };
+  return { ...item, reactions: undefined, content };
 }

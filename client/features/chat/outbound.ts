@@ -4,11 +4,12 @@ import { isRefusal, parseOrRefuse, Refusal } from '@eme/protocol/core/errors';
 import { messageContentSchema, type MessageContent } from '@eme/protocol/features/chat/content';
 import { createConversationEndpoint } from '@eme/protocol/features/chat/conversations';
 import { CHAT_EVENTS, sendCommand, type ChatClass } from '@eme/protocol/features/chat/messages';
+import type { SealedFile } from '@eme/protocol/features/media/file';
 import type { Core } from '../../core/core';
 import type { Sealing } from '../../core/keys/sealer';
 import { parseReply } from '../../core/net/http';
-import type { OutboxItem } from '../../core/outbox';
 import { attempt } from '../../core/result';
+import type { Transaction } from '../../core/store/transaction';
 import type { People } from '../people/people';
 import type { Relations } from '../people/relations';
 import type { Chats } from './chats';
@@ -19,13 +20,14 @@ import { isMemberOf, otherMemberIds, peerIdOf, type Chat } from './model';
 /** Members and devices change now and then. Only this many refusals in a row count as a failed attempt. */
 const MAX_ROSTER_REFUSALS = 3;
 
-export type OutgoingMessage = OutboxItem<MessageContent>;
 type ChatHeader = Sealing['header'] & { class: ChatClass };
 
 /** Takes messages from the composer to the conversation's log. */
 export class Outbound {
   /** The tries that are under way, by message id. */
   readonly inFlight = new Map<string, Promise<void>>();
+  /** Gives the new id of a file that was swept while its message waited. */
+  uploadAgain?: (file: SealedFile) => Promise<string>;
   private readonly enqueue;
 
   constructor(
@@ -37,9 +39,7 @@ export class Outbound {
     private readonly inbound: Inbound,
   ) {
     this.enqueue = core.outbox.define<MessageContent>('message', ({ id, queue: chatId, payload }) => {
-      const trying = this.introduce(this.chatOf(chatId)).then(() =>
-        this.transmit({ class: 'message', scope: chatId, id }, payload),
-      );
+      const trying = this.introduce(this.chatOf(chatId)).then(() => this.transmitMessage(chatId, id, payload));
       this.inFlight.set(id, trying);
       return trying.finally(() => this.inFlight.delete(id));
     });
@@ -48,21 +48,30 @@ export class Outbound {
   /** Resolves, with the message's id, once it is safely in the outbox. The chat's draft ends in the same write. */
   send(chatId: string, content: MessageContent, { keepDraft = false } = {}) {
     return attempt(async () => {
-      const { store, clock, userId } = this.core;
       const payload = parseOrRefuse(messageContentSchema, content);
-      const chat = this.chatOf(chatId);
-      const peerId = peerIdOf(chat, userId);
-      if (!isMemberOf(chat, userId) || (peerId && this.relations.stanceTo(peerId) === 'blocked'))
-        throw new Refusal('forbidden');
-      const id = this.chats.newId();
+      this.checkWritable(chatId);
       if (!keepDraft) this.drafts.forgetUnsaved(chatId);
-      await store.transact((tx) => {
-        this.enqueue(tx, { id, queue: chatId, payload });
-        this.chats.table.patch(tx, chatId, { lastActivityAt: clock.now() });
+      return this.core.store.transact((tx) => {
         if (!keepDraft) this.drafts.table.remove(tx, chatId);
+        return this.queue(tx, chatId, payload);
       });
-      return id;
     });
+  }
+
+  checkWritable(chatId: string) {
+    const { userId } = this.core;
+    const chat = this.chatOf(chatId);
+    const peerId = peerIdOf(chat, userId);
+    if (!isMemberOf(chat, userId) || (peerId && this.relations.stanceTo(peerId) === 'blocked'))
+      throw new Refusal('forbidden');
+  }
+
+  /** Gives the message's id. */
+  queue(tx: Transaction, chatId: string, payload: MessageContent) {
+    const id = this.chats.newId();
+    this.enqueue(tx, { id, queue: chatId, payload });
+    this.chats.table.patch(tx, chatId, { lastActivityAt: this.core.clock.now() });
+    return id;
   }
 
   retry(messageId: string) {
@@ -89,6 +98,20 @@ export class Outbound {
         await this.learnRoster(header.scope, memberIds, error.problem.context);
         if (refusals === MAX_ROSTER_REFUSALS) throw error;
       }
+    }
+  }
+
+  private async transmitMessage(chatId: string, id: string, content: MessageContent) {
+    const { store, outbox } = this.core;
+    const header = { class: 'message', scope: chatId, id } as const;
+    if (content.kind === 'text') return this.transmit(header, content);
+    try {
+      await this.transmit({ ...header, mediaIds: [content.file.id] }, content);
+    } catch (error) {
+      if (!isRefusal(error, 'media_missing') || !this.uploadAgain) throw error;
+      const payload = { ...content, file: { ...content.file, id: await this.uploadAgain(content.file) } };
+      await store.transact((tx) => outbox.items.patch(tx, id, { payload }));
+      await this.transmit({ ...header, mediaIds: [payload.file.id] }, payload);
     }
   }
 

@@ -91,7 +91,7 @@ export class Receipts {
   }
 
   /** A report that is lost is made again by the next sync, which compares positions with the server's. */
-  private readonly report = coalesce(async () => {
+  readonly report = coalesce(async () => {
     this.scheduled = false;
     const reports = [...this.unreported].flatMap((conversationId) => {
       const chat = this.chats.table.get(conversationId);

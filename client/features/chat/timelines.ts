@@ -1,7 +1,7 @@
 import { unique } from '@eme/protocol/core/collections';
 import { Signal } from '../../core/concurrency';
 import type { Transaction } from '../../core/store/transaction';
-import type { TimelineItem } from './model';
+import type { ChatMessage, TimelineItem } from './model';
 
 /** Part of the stored format. */
 export const ITEMS_PER_PAGE = 50;
@@ -33,6 +33,8 @@ const indexName = (chatId: string, key: string) => `timeline-keys/${chatId}/${ke
 export class Timelines {
   /** After a commit: the positions that were written. A null item was removed. */
   readonly changed = new Signal<[chatId: string, changes: Map<number, TimelineItem | null>]>();
+  /** After a commit: a message that is no longer on this device. */
+  readonly dropped = new Signal<[message: ChatMessage, chatId: string]>();
   private readonly changesIn = new WeakMap<Transaction, Map<string, Map<number, TimelineItem | null>>>();
 
   async boundsOf(tx: Transaction, chatId: string): Promise<Bounds> {
@@ -102,6 +104,8 @@ export class Timelines {
     const page = await this.editable<Page>(tx, pageName(chatId, pageNumberOf(position)), (stored) => [
       ...(stored ?? []),
     ]);
+    const old = page[slotOf(position)];
+    if (old?.type === 'message' && item?.type !== 'message') tx.afterCommit(() => this.dropped.emit(old, chatId));
     page[slotOf(position)] = item;
     this.noteChange(tx, chatId, position, item);
   }

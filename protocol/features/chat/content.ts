@@ -2,23 +2,25 @@ import { z } from 'zod';
 import { toUtf8 } from '../../core/bytes';
 import { idSchema } from '../../core/ids';
 import { countCharacters, emojiSchema, isBlank } from '../../core/text';
+import { MEDIA_KINDS, sealedFileSchema } from '../media/file';
 
 // What is inside a message's envelope. The server never sees it, so sender and receiver both check it.
 
 export const MAX_MESSAGE_CHARACTERS = 10_000;
 export const MAX_CONTENT_BYTES = 128 * 1024;
-const MAX_TEXT_BYTES = MAX_CONTENT_BYTES - 8 * 1024;
+const MAX_TEXT_BYTES = MAX_CONTENT_BYTES - 16 * 1024;
 
-export const messageTextSchema = z
+const captionSchema = z
   .string()
   .overwrite((text) => text.replace(/\r\n?/g, '\n').trim())
-  .refine((text) => !isBlank(text), 'required')
   .refine(
     (text) =>
       text.length <= MAX_MESSAGE_CHARACTERS ||
       (toUtf8(JSON.stringify(text)).length <= MAX_TEXT_BYTES && countCharacters(text) <= MAX_MESSAGE_CHARACTERS),
     'too_long',
   );
+
+export const messageTextSchema = captionSchema.refine((text) => !isBlank(text), 'required');
 
 /** Ids are chosen by senders, so it takes both to name a message. */
 export const messageKeyOf = (senderId: string, id: string) => `${id}:${senderId}`;
@@ -30,10 +32,19 @@ const replyTargetSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('blurb'), authorId: idSchema, blurbId: idSchema }),
 ]);
 
+/** All of a media message but its file. */
+export const captionedSchema = z.object({
+  kind: z.enum(MEDIA_KINDS),
+  text: captionSchema,
+  replyTo: replyTargetSchema.optional(),
+});
+
 export const messageContentSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('text'), text: messageTextSchema, replyTo: replyTargetSchema.optional() }),
+  captionedSchema.extend({ file: sealedFileSchema }),
 ]);
 export type MessageContent = z.infer<typeof messageContentSchema>;
+export type MediaContent = Exclude<MessageContent, { kind: 'text' }>;
 
 /** Each person has one reaction to a message. Null takes it back. */
 export const reactionContentSchema = z.object({ key: messageKeySchema, emoji: emojiSchema.nullable() });

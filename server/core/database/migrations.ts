@@ -12,6 +12,7 @@ const createAccountTables: Migration = {
       .addColumn('displayName', 'text', required)
       .addColumn('avatarUrl', 'text')
       .addColumn('passwordHash', 'text', required)
+      .addColumn('storedBytes', 'bigint', (column) => column.notNull().defaultTo(0))
       .addColumn('createdAt', 'bigint', required)
       .addColumn('updatedAt', 'bigint', required)
       .execute();

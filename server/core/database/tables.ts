@@ -1,3 +1,5 @@
+import type { Generated } from 'kysely';
+
 /** Features add their own tables to this interface, beside their migrations. Times are milliseconds. */
 export interface Tables {
   meta: { name: string; value: string };
@@ -8,6 +10,7 @@ export interface Tables {
     displayName: string;
     avatarUrl: string | null;
     passwordHash: string;
+    storedBytes: Generated<number>;
     createdAt: number;
     updatedAt: number;
   };

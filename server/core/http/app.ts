@@ -33,6 +33,8 @@ export async function createHttpApp({ settings, log }: Context, webRoot: string 
     frameworkErrors: (error, _request, reply) => void sendProblem(reply, problemFor(error, log)),
   });
   app.setErrorHandler((error, _request, reply) => sendProblem(reply, problemFor(error, log)));
+  // Left unread, for the route to stream.
+  app.addContentTypeParser('application/octet-stream', (_request, _payload, done) => done(null));
   app.setNotFoundHandler((_request, reply) => sendProblem(reply, problemOf('not_found')));
 
   await app.register(helmet, {

@@ -5,11 +5,15 @@ import packageJson from '../../package.json' with { type: 'json' };
 
 const jsonSchemaOf = (schema: z.ZodType) => z.toJSONSchema(schema, { io: 'input', unrepresentable: 'any' });
 
+const BYTES = { 'application/octet-stream': {} };
+
 function operationOf(endpoint: Endpoint) {
   const inPath = pathParametersOf(endpoint);
   const fields = Object.entries<z.ZodType>(endpoint.input.shape);
   const parameters = fields.filter(([name]) => inPath.includes(name) || !hasBody(endpoint));
   const body = z.object(Object.fromEntries(fields.filter((field) => !parameters.includes(field))));
+  const contentOf = (side: Endpoint['raw'], schema: z.ZodType) =>
+    endpoint.raw === side ? BYTES : { 'application/json': { schema: jsonSchemaOf(schema) } };
   return {
     summary: endpoint.summary,
     security: endpoint.access === 'public' ? [] : [{ bearer: [] }],
@@ -19,11 +23,11 @@ function operationOf(endpoint: Endpoint) {
       required: !schema.safeParse(undefined).success,
       schema: jsonSchemaOf(schema),
     })),
-    requestBody: hasBody(endpoint) ? { content: { 'application/json': { schema: jsonSchemaOf(body) } } } : undefined,
+    requestBody: hasBody(endpoint) ? { content: contentOf('request', body) } : undefined,
     responses: {
       [endpoint.status ?? 200]: {
         description: 'Success',
-        content: { 'application/json': { schema: jsonSchemaOf(endpoint.reply) } },
+        content: contentOf('reply', endpoint.reply),
       },
       default: {
         description: 'A problem document (RFC 9457)',

@@ -29,7 +29,7 @@ function parseFrame(raw: RawData) {
   }
 }
 
-export async function serveSocket(app: FastifyInstance, context: Context, { commands, jobs }: Registries) {
+export async function serveSocket(app: FastifyInstance, context: Context, { commands }: Registries) {
   const epoch = await loadEpoch(context.db);
   /** When each socket is dropped unless it speaks. It is elapsed time, so the clock may be set freely. */
   const deadlines = new Map<WebSocket, number>();
@@ -72,7 +72,7 @@ export async function serveSocket(app: FastifyInstance, context: Context, { comm
   }
 
   commands.on(pingCommand, () => ({ now: context.now() }));
-  jobs.every(REQUEST_TIMEOUT_MS, 'drop silent sockets', () => {
+  context.jobs.every(REQUEST_TIMEOUT_MS, 'drop silent sockets', () => {
     for (const [socket, deadline] of deadlines) if (deadline < performance.now()) socket.terminate();
     return Promise.resolve();
   });

@@ -16,6 +16,7 @@ import { rosterOf } from '../../core/devices/queries';
 import { bodyJsonOf, checkSender, deliveryJsonOf, wrapsByDevice } from '../../core/envelopes';
 import { entryFrameOf, insertEntries, lockLogs, type StoredEntry } from '../../core/logs/append';
 import type { DeviceCaller } from '../../core/sessions';
+import { claimMedia, dropMedia } from '../media/claims';
 import { hasAccepted, hasDeclined, standings } from './standing';
 
 interface Send {
@@ -131,6 +132,9 @@ async function commitSends(context: Context, work: Work, sends: Send[]): Promise
       (targetId && deletionRefusalOf(target, at)) ??
       (await refusalOf(work.db, send, seats, coversExactly(seats, given, at)));
     if (refusal) return refusal;
+    if (envelope.header.mediaIds?.length && !(await claimMedia(work, envelope.header, at)))
+      return new Refusal('media_missing');
+    if (targetId) await dropMedia(context, work, senderId, { scope: logId, id: targetId });
 
     // A declined sender is numbered and acknowledged like any other; only the wraps are dropped.
     const kept = seats.flatMap((seat) =>

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Txt } from '@/components/Txt';
-import type { ShownWords } from '../hooks/use-blurbs';
+import type { ShownWords } from '../shown-words';
 import { RingedAvatar } from './RingedAvatar';
 import { BlurbWordsText, SpeechBubble } from './SpeechBubble';
 import { CLOSE_FRIENDS_MARK } from './tiles';

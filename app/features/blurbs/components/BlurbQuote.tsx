@@ -1,7 +1,8 @@
 import { QuoteBox } from '@/components/QuoteBox';
 import { useSession } from '@/core/session';
 import { useNameOf } from '@/features/people/hooks/use-person';
-import { piecesOf, useBlurbOf } from '../hooks/use-blurbs';
+import { useBlurbOf } from '../hooks/use-blurbs';
+import { piecesOf } from '../shown-words';
 import { useBlurbTexts } from '../texts';
 
 /** In a reply. It shows the blurb for as long as that lives, and keeps nothing of it. */

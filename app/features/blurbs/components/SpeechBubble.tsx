@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import { LinkedText } from '@/components/LinkedText';
 import { Txt, type TxtProps } from '@/components/Txt';
 import { directionOf } from '@/core/i18n/direction';
-import { piecesOf, type ShownWords } from '../hooks/use-blurbs';
+import { piecesOf, type ShownWords } from '../shown-words';
 
 export const INKS = { paper: 'onPaper', sun: 'onSun', rose: 'onRose', sky: 'onSky', moss: 'onMoss' } as const;
 

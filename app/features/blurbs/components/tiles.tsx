@@ -13,15 +13,8 @@ import { useSession } from '@/core/session';
 import { useTextScale } from '@/core/theme/use-text-scale';
 import { useNow } from '@/core/use-now';
 import { useNameOf } from '@/features/people/hooks/use-person';
-import {
-  moodLineOf,
-  piecesOf,
-  useBlurbOf,
-  useBlurbs,
-  useBlurbTimes,
-  useMoodOf,
-  useOwnBlurb,
-} from '../hooks/use-blurbs';
+import { moodLineOf, useBlurbOf, useBlurbs, useBlurbTimes, useMoodOf, useOwnBlurb } from '../hooks/use-blurbs';
+import { piecesOf } from '../shown-words';
 import { useConfirmMute } from '../hooks/use-confirm-mute';
 import { FADE_MS } from '../hooks/use-steady-order';
 import { openSheet } from '../open-sheet';

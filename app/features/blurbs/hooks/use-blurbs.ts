@@ -2,12 +2,12 @@ import type { Audience } from '@eme/client/features/blurbs/audiences';
 import type { Blurb } from '@eme/client/features/blurbs/feed';
 import type { Session } from '@eme/client/session';
 import { MINUTE } from '@eme/protocol/core/time';
-import { BLURB_LIFETIME_MS, splitAtHandles, type BlurbContent, type Mood } from '@eme/protocol/features/blurbs/content';
+import { BLURB_LIFETIME_MS, type Mood } from '@eme/protocol/features/blurbs/content';
 import { useCallback, useSyncExternalStore } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { useDates } from '@/core/i18n/use-dates';
-import { isolate } from '@/core/i18n/direction';
 import { useSession } from '@/core/session';
+import type { ShownWords } from '../shown-words';
 import { useBlurbTexts } from '../texts';
 
 /** Redraws only when the selected value, or one of its own fields, changes. */
@@ -27,8 +27,6 @@ export function useMoodOf(userId: string | undefined) {
 
 export const moodLineOf = ({ emoji, label }: Mood) => `${emoji} ${label}`.trim();
 
-export type ShownWords = Pick<BlurbContent, 'text' | 'color'> & Partial<Pick<BlurbContent, 'mentions'>>;
-
 /** The user's own blurb as they should see it: a change that is waiting counts as made. */
 export function useOwnBlurb() {
   return useBlurbs(({ own: { live, waiting } }) => {
@@ -36,17 +34,6 @@ export function useOwnBlurb() {
     const words: ShownWords | undefined = change ? (change.type === 'clear' ? undefined : change) : live?.content;
     return { words, waiting, live: change?.type === 'post' ? undefined : live };
   });
-}
-
-/** The text's pieces: the odd ones are mentions, by name. */
-export function piecesOf({ text, mentions = [] }: ShownWords): string[] {
-  const pieces = [''];
-  splitAtHandles(text).forEach((piece, index) => {
-    const name = index % 2 === 1 ? mentions.find(({ handle }) => handle === piece.toLowerCase())?.name : undefined;
-    if (name) pieces.push(`@${isolate(name)}`, '');
-    else pieces[pieces.length - 1] += index % 2 === 1 ? `@${piece}` : piece;
-  });
-  return pieces;
 }
 
 export function useBlurbTimes() {

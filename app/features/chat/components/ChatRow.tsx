@@ -1,5 +1,4 @@
 import { muteKeyOf, SNIPPET_CHARACTERS, type Chat } from '@eme/client/features/chat/model';
-import type { OutgoingMessage } from '@eme/client/features/chat/outbound';
 import { firstCharacters, toOneLine } from '@eme/protocol/core/text';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
@@ -13,6 +12,7 @@ import { ListRow } from '@/components/ListRow';
 import { Txt } from '@/components/Txt';
 import { useDates } from '@/core/i18n/use-dates';
 import { useSession, useSetting, useTableRow } from '@/core/session';
+import { summaryOf } from '@/features/media/texts';
 import { useNameOf } from '@/features/people/hooks/use-person';
 import { useChat, useChatTitle } from '../hooks/use-chats';
 import { useItemText } from '../hooks/use-item-text';
@@ -26,7 +26,7 @@ function useSnippet(chat: Chat) {
   const t = useChatTexts();
   const session = useSession();
   const { userId, outbox } = session.core;
-  const unsent = useStore(outbox.items.rows, () => outbox.queued<OutgoingMessage['payload']>(id).at(-1));
+  const unsent = useStore(outbox.items.rows, () => session.media.unsentIn(id).at(-1));
   const draft = useTableRow(session.chat.drafts.table, id)?.text.trim();
   const typing = useTypingText(chat);
   const latestSenderId = latest?.type === 'message' ? latest.senderId : undefined;
@@ -36,15 +36,17 @@ function useSnippet(chat: Chat) {
   if (typing) return typing;
   if (draft && chat.unread === 0) return t('draft', { text: brief(draft) });
   if (!unsent && !latestSenderId) return latestText;
-  const text = brief(unsent?.payload.text ?? latestText);
+  const text = brief(unsent ? summaryOf(unsent.payload) : latestText);
   if (unsent || latestSenderId === userId) return t('said', { name: t('you'), text });
   return type === 'group' ? t('said', { name: senderName, text }) : text;
 }
 
 function LoadedRow({ chat }: { chat: Chat }) {
   const t = useChatTexts();
-  const { outbox } = useSession().core;
-  const hasFailed = useStore(outbox.items.rows, () => outbox.queued(chat.id)[0]?.state === 'failed');
+  const { core, media } = useSession();
+  const hasFailed = useStore(core.outbox.items.rows, () =>
+    media.unsentIn(chat.id).some(({ state }) => state === 'failed'),
+  );
   const title = useChatTitle(chat);
   const snippet = useSnippet(chat);
   const time = useDates().brief(chat.lastActivityAt ?? chat.createdAt);

@@ -1,12 +1,18 @@
-import { isBlank } from '@eme/protocol/core/text';
+import type { GalleryItem } from '@eme/protocol/features/media/api';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import X from 'lucide-react-native/icons/x';
-import { memo, useEffect, useRef, type ReactNode } from 'react';
+import { memo, useEffect, useRef, useState, type ReactNode } from 'react';
 import { Platform, TextInput, View, type TextInputKeyPressEvent } from 'react-native';
 import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 import { IconButton } from '@/components/IconButton';
 import { Txt } from '@/components/Txt';
-import { directionOf, directionProps, type Direction } from '@/core/i18n/direction';
+import { directionOf, type Direction } from '@/core/i18n/direction';
+import { directionProps } from '@/core/i18n/direction-props';
+import { AttachButton } from '@/features/media/components/AttachButton';
+import { AttachmentTray } from '@/features/media/components/AttachmentTray';
+import { GalleryPanel } from '@/features/media/components/GalleryPanel';
+import { RecordButton, RecordingStatus } from '@/features/media/components/recording';
+import { useRecorder } from '@/features/media/hooks/use-recorder';
 import { useComposer } from '../hooks/use-composer';
 import { useChatTexts } from '../texts';
 import { MessageQuote } from './MessageQuote';
@@ -22,7 +28,11 @@ function isSendKey({ nativeEvent }: TextInputKeyPressEvent) {
 export const Composer = memo(function Composer() {
   const t = useChatTexts();
   const { theme } = useUnistyles();
-  const { text, type, send, replyKey, cancelReply } = useComposer();
+  const { text, type, canSend, send, sendAlone, attachments, replyKey, cancelReply } = useComposer();
+  const recorder = useRecorder(sendAlone);
+  const [galleryKind, setGalleryKind] = useState<GalleryItem['kind']>();
+  const isRecording = recorder.phase !== 'idle';
+  const isEmpty = text === '' && attachments.chosen.length + attachments.preparing === 0;
   const input = useRef<TextInput>(null);
   const direction = directionOf(text);
 
@@ -38,42 +48,59 @@ export const Composer = memo(function Composer() {
   }
 
   return (
-    <View style={styles.bar}>
-      {replyKey !== undefined && (
-        <View style={styles.line}>
-          <View style={styles.grow}>
-            <MessageQuote messageKey={replyKey} />
-          </View>
-          <IconButton icon={X} label={t('cancelReply')} onPress={cancelReply} />
-        </View>
+    <>
+      {galleryKind && (
+        <GalleryPanel kind={galleryKind} onChoose={sendAlone} onClose={() => setGalleryKind(undefined)} />
       )}
-      <View style={styles.line}>
-        <TextInput
-          ref={input}
-          aria-label={t('message')}
-          placeholder={t('message')}
-          placeholderTextColor={theme.colors.onBarQuiet}
-          multiline
-          value={text}
-          onChangeText={type}
-          onKeyPress={(event) => {
-            if (!isSendKey(event)) return;
-            event.preventDefault();
-            submit();
-          }}
-          {...directionProps(direction)}
-          style={[styles.input, styles.directed(direction)]}
-        />
-        <IconButton
-          icon={SendHorizontal}
-          label={t('send')}
-          color="onGold"
-          fill="gold"
-          disabled={isBlank(text)}
-          onPress={submit}
-        />
+      <View style={styles.bar}>
+        {replyKey !== undefined && (
+          <View style={styles.line}>
+            <View style={styles.grow}>
+              <MessageQuote messageKey={replyKey} />
+            </View>
+            <IconButton icon={X} label={t('cancelReply')} onPress={cancelReply} />
+          </View>
+        )}
+        <AttachmentTray attachments={attachments} />
+        <View style={styles.line}>
+          {isRecording ? (
+            <RecordingStatus recorder={recorder} />
+          ) : (
+            <>
+              <AttachButton onPick={attachments.pick} onGallery={setGalleryKind} />
+              <TextInput
+                ref={input}
+                aria-label={t('message')}
+                placeholder={t('message')}
+                placeholderTextColor={theme.colors.onBarQuiet}
+                multiline
+                value={text}
+                onChangeText={type}
+                onKeyPress={(event) => {
+                  if (!isSendKey(event)) return;
+                  event.preventDefault();
+                  submit();
+                }}
+                {...directionProps(direction)}
+                style={[styles.input, styles.directed(direction)]}
+              />
+            </>
+          )}
+          {isRecording || isEmpty ? (
+            <RecordButton recorder={recorder} />
+          ) : (
+            <IconButton
+              icon={SendHorizontal}
+              label={t('send')}
+              color="onGold"
+              fill="gold"
+              disabled={!canSend}
+              onPress={submit}
+            />
+          )}
+        </View>
       </View>
-    </View>
+    </>
   );
 });
 
@@ -105,6 +132,7 @@ const styles = StyleSheet.create((theme, { insets }) => ({
   }),
   input: {
     flex: 1,
+    minWidth: 0,
     minHeight: theme.size.touch,
     maxHeight: 120,
     paddingHorizontal: theme.space.lg,

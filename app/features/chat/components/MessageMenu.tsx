@@ -1,4 +1,5 @@
 import type { ChatMessage } from '@eme/client/features/chat/model';
+import type { PendingContent } from '@eme/client/features/media/media';
 import type { LucideIcon } from 'lucide-react-native';
 import Copy from 'lucide-react-native/icons/copy';
 import Eraser from 'lucide-react-native/icons/eraser';
@@ -20,6 +21,7 @@ import { Touchable } from '@/components/Touchable';
 import { Txt } from '@/components/Txt';
 import { useCommonTexts } from '@/core/i18n/common-texts';
 import { useSession } from '@/core/session';
+import { SHOWS_TEXT } from '@/features/media/texts';
 import { useOpenChat } from '../hooks/use-open-chat';
 import { useTimelineItem } from '../hooks/use-timeline-item';
 import { useChatTexts } from '../texts';
@@ -58,6 +60,12 @@ function MenuAction({
   );
 }
 
+function CopyAction({ content: { kind, text } }: { content: PendingContent }) {
+  const common = useCommonTexts();
+  const hasText = SHOWS_TEXT.includes(kind) && text !== '';
+  return hasText && <MenuAction icon={Copy} label={common('copy')} run={() => copyText(text)} />;
+}
+
 /** Under the message when it is in the top half of the screen, and over it otherwise. */
 function MenuCard({ y, top, children }: { y: number; top?: ReactNode; children: ReactNode }) {
   const t = useChatTexts();
@@ -77,7 +85,6 @@ function MenuCard({ y, top, children }: { y: number; top?: ReactNode; children: 
 
 function SentMenu({ message, y, canWrite }: { message: ChatMessage; y: number; canWrite: boolean }) {
   const t = useChatTexts();
-  const common = useCommonTexts();
   const { core, chat } = useSession();
   const { actions } = chat;
   const { chatId, state } = useOpenChat();
@@ -109,7 +116,7 @@ function SentMenu({ message, y, canWrite }: { message: ChatMessage; y: number; c
       top={canWrite && <QuickEmoji count={5} chosen={chosen} onPick={react} onMore={() => setChoosing(true)} />}
     >
       {canWrite && <MenuAction icon={Reply} label={t('reply')} run={() => state.setState({ replyKey: message.key })} />}
-      <MenuAction icon={Copy} label={common('copy')} run={() => copyText(message.content.text)} />
+      <CopyAction content={message.content} />
       <MenuAction icon={Eraser} label={t('deleteForMe')} run={() => remove('deleteForMe')} />
       {actions.canDeleteForEveryone(message) && (
         <MenuAction danger icon={Trash} label={t('deleteForEveryone')} run={() => remove('deleteForEveryone')} />
@@ -120,7 +127,6 @@ function SentMenu({ message, y, canWrite }: { message: ChatMessage; y: number; c
 
 export function MessageMenu({ canWrite }: { canWrite: boolean }) {
   const t = useChatTexts();
-  const common = useCommonTexts();
   const { actions } = useSession().chat;
   const { chatId, state } = useOpenChat();
   const menu = useStore(state, (open) => open.menu);
@@ -132,7 +138,7 @@ export function MessageMenu({ canWrite }: { canWrite: boolean }) {
   }
   return (
     <MenuCard y={menu.y}>
-      <MenuAction icon={Copy} label={common('copy')} run={() => copyText(menu.outgoing.payload.text)} />
+      <CopyAction content={menu.outgoing.payload} />
       <MenuAction
         danger
         icon={Trash}

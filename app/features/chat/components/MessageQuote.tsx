@@ -2,6 +2,7 @@ import { SNIPPET_CHARACTERS } from '@eme/client/features/chat/model';
 import { firstCharacters, toOneLine } from '@eme/protocol/core/text';
 import { QuoteBox } from '@/components/QuoteBox';
 import { useSession } from '@/core/session';
+import { summaryOf } from '@/features/media/texts';
 import { useNameOf } from '@/features/people/hooks/use-person';
 import { useOpenChat } from '../hooks/use-open-chat';
 import { useTimelineItem } from '../hooks/use-timeline-item';
@@ -17,6 +18,6 @@ export function MessageQuote({ messageKey, canJump = false }: { messageKey: stri
   if (item === undefined) return <QuoteBox title={title} text=" " />;
   if (item?.type !== 'message')
     return <QuoteBox title={title} text={t(item?.type === 'deleted' ? 'deleted' : 'notHere')} isGone />;
-  const text = toOneLine(firstCharacters(item.content.text, 2 * SNIPPET_CHARACTERS));
+  const text = toOneLine(firstCharacters(summaryOf(item.content), 2 * SNIPPET_CHARACTERS));
   return <QuoteBox title={title} text={text} onPress={canJump ? () => jumps.emit(messageKey) : undefined} />;
 }

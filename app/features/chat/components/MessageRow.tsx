@@ -53,7 +53,9 @@ function LiveMessage({ message, isOwn }: { message: ChatMessage; isOwn: boolean 
   return (
     <>
       <WithMenu isOwn={isOwn} subject={{ message }}>
-        {(onMenu) => <Bubble content={message.content} at={message.at} status={status} onMenu={onMenu} />}
+        {(onMenu) => (
+          <Bubble messageKey={message.key} content={message.content} at={message.at} status={status} onMenu={onMenu} />
+        )}
       </WithMenu>
       <ReactionPills message={message} isOwn={isOwn} />
       {message.skippedSome && (

@@ -1,4 +1,4 @@
-import type { OutgoingMessage } from '@eme/client/features/chat/outbound';
+import type { OutgoingMessage } from '@eme/client/features/media/media';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
@@ -8,6 +8,8 @@ import { Txt } from '@/components/Txt';
 import { useCommonTexts } from '@/core/i18n/common-texts';
 import { useErrorTexts } from '@/core/i18n/error-texts';
 import { useSession } from '@/core/session';
+import { useMediaTexts } from '@/features/media/texts';
+import { useOpenChat } from '../hooks/use-open-chat';
 import { useChatTexts } from '../texts';
 import { Bubble } from './Bubble';
 import { WithMenu } from './WithMenu';
@@ -20,9 +22,11 @@ interface Props {
 export const OutgoingRow = memo(function OutgoingRow({ outgoing, isBehindFailed }: Props) {
   const t = useChatTexts();
   const common = useCommonTexts();
+  const mediaTexts = useMediaTexts();
   const errorText = useErrorTexts();
   const { outbound, actions } = useSession().chat;
-  const { id, queue: chatId, payload, queuedAt, state, reason } = outgoing;
+  const { chatId } = useOpenChat();
+  const { id, kind, payload, queuedAt, state, reason } = outgoing;
   const hasFailed = state === 'failed';
   const why = isBehindFailed ? t('behindFailed') : state !== 'sending' && reason && errorText(reason);
   return (
@@ -37,12 +41,16 @@ export const OutgoingRow = memo(function OutgoingRow({ outgoing, isBehindFailed 
           {hasFailed ? `${t('failed')}. ${why}` : why}
         </Txt>
       )}
-      {state !== 'sending' && (
+      {(state !== 'sending' || kind === 'upload') && (
         <View style={styles.actions}>
           {hasFailed && (
             <Button look="text" label={common('retry')} onPress={() => runAction(() => outbound.retry(id))} />
           )}
-          <Button look="text" label={common('remove')} onPress={() => runAction(() => actions.takeBack(chatId, id))} />
+          <Button
+            look="text"
+            label={state === 'sending' ? mediaTexts('cancelUpload') : common('remove')}
+            onPress={() => runAction(() => actions.takeBack(chatId, id))}
+          />
         </View>
       )}
     </View>

@@ -1,14 +1,10 @@
-import { muteKeyOf, otherMemberIds, type Chat } from '@eme/client/features/chat/model';
+import { muteKeyOf, type Chat } from '@eme/client/features/chat/model';
 import type { ConversationState } from '@eme/protocol/features/chat/conversations';
+import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import { isolate } from '@/core/i18n/direction';
 import { useSession, useTableRow } from '@/core/session';
-import { usePeopleTexts } from '@/features/people/texts';
-import { useGroupTexts } from '../group-texts';
-
-/** More would not fit on a row. */
-const NAMES_IN_TITLE = 5;
+import { titleOf } from '../chat-title';
 
 export const useChat = (chatId: string) => useTableRow(useSession().chat.chats.table, chatId);
 
@@ -39,15 +35,8 @@ export function useUnreadChatCount() {
   );
 }
 
-/** A group's title, or the other people's names. */
 export function useChatTitle(chat: Chat) {
-  const { core, people } = useSession();
-  const t = usePeopleTexts();
-  const groupTexts = useGroupTexts();
-  return useStore(people.profiles.rows, (profiles) => {
-    const names = otherMemberIds(chat, core.userId)
-      .slice(0, NAMES_IN_TITLE)
-      .map((id) => profiles.get(id)?.displayName ?? t('someone'));
-    return chat.title ?? ((names.length === 1 ? names : names.map(isolate)).join(', ') || groupTexts('group'));
-  });
+  const session = useSession();
+  useTranslation();
+  return useStore(session.people.profiles.rows, () => titleOf(session, chat));
 }

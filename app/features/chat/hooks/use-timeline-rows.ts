@@ -1,5 +1,5 @@
 import type { TimelineItem } from '@eme/client/features/chat/model';
-import type { OutgoingMessage } from '@eme/client/features/chat/outbound';
+import type { OutgoingMessage } from '@eme/client/features/media/media';
 import type { TimelineWindow } from '@eme/client/features/chat/timeline-window';
 import { messageKeyOf } from '@eme/protocol/features/chat/content';
 import { isSameDay } from 'date-fns/isSameDay';
@@ -18,16 +18,17 @@ const senderOf = (item: TimelineItem | undefined) =>
   item?.type === 'message' || item?.type === 'deleted' ? item.senderId : undefined;
 
 export function useTimelineRows(timeline: TimelineWindow) {
-  const { outbox, userId } = useSession().core;
+  const { core, media } = useSession();
+  const { outbox, userId } = core;
   const { chatId } = useOpenChat();
   const { items, hasOlder, hasNewer, firstUnreadKey } = useStore(timeline.state);
   const outgoing = useStore(
     outbox.items.rows,
-    useShallow(() => outbox.queued<OutgoingMessage['payload']>(chatId)),
+    useShallow(() => media.unsentIn(chatId)),
   );
 
   return useMemo((): TimelineRow[] => {
-    const hasFailed = outgoing[0]?.state === 'failed';
+    const failedQueues = outgoing.filter(({ state }) => state === 'failed').map(({ queue }) => queue);
     const held = items.map((item, index) => {
       const before = items[index - 1];
       // The oldest loaded row must not change its height when an older page arrives above it.
@@ -35,10 +36,10 @@ export function useTimelineRows(timeline: TimelineWindow) {
       const startsRun = before ? senderOf(item) !== senderOf(before) || startsDay : !hasOlder;
       return { key: item.key, item, startsRun, startsDay, startsUnread: item.key === firstUnreadKey };
     });
-    const waiting = outgoing.map((each, index) => ({
+    const waiting = outgoing.map((each) => ({
       key: messageKeyOf(userId, each.id),
       outgoing: each,
-      isBehindFailed: hasFailed && index > 0,
+      isBehindFailed: each.state !== 'failed' && failedQueues.includes(each.queue),
     }));
     return hasNewer ? held : [...held, ...waiting];
   }, [userId, items, outgoing, hasOlder, hasNewer, firstUnreadKey]);

@@ -7,6 +7,7 @@ import { Screen } from '@/components/Screen';
 import { runAction } from '@/components/toasts';
 import { goHome } from '@/core/navigation/navigator';
 import { useRouteParams } from '@/core/navigation/routes';
+import { useWatchThread } from '@/core/navigation/use-is-watched';
 import { useSession, useTableRow } from '@/core/session';
 import { BlurbBanner } from '@/features/blurbs/components/BlurbBanner';
 import { usePeopleTexts } from '@/features/people/texts';
@@ -14,6 +15,7 @@ import { VerificationNotice } from '@/features/trust/components/VerificationNoti
 import { ChatHeader } from '../components/ChatHeader';
 import { Composer, LockedComposer } from '../components/Composer';
 import { MessageMenu } from '../components/MessageMenu';
+import { OpenViewer } from '../components/OpenViewer';
 import { ReactorsSheet } from '../components/reactions';
 import { RequestGate } from '../components/RequestGate';
 import { Timeline } from '../components/Timeline';
@@ -57,6 +59,7 @@ const OpenChat = memo(function OpenChat({ chatId, title, peerId, isMember }: Pro
       )}
       <MessageMenu canWrite={canWrite} />
       <ReactorsSheet />
+      <OpenViewer />
     </OpenChatContext>
   );
 });
@@ -64,6 +67,7 @@ const OpenChat = memo(function OpenChat({ chatId, title, peerId, isMember }: Pro
 function LoadedScreen({ chat }: { chat: Chat }) {
   const { userId } = useSession().core;
   const title = useChatTitle(chat);
+  useWatchThread(chat.id);
   const isDeclined = chat.state === 'declined';
   useEffect(() => {
     if (isDeclined) goHome();

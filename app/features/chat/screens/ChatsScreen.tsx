@@ -11,6 +11,7 @@ import { TopBar } from '@/core/frame/TopBar';
 import { useCommonTexts } from '@/core/i18n/common-texts';
 import { goTo } from '@/core/navigation/navigator';
 import { BlurbStrip } from '@/features/blurbs/components/BlurbStrip';
+import { PermissionInvitation } from '@/features/notifications/components/PermissionInvitation';
 import { DeviceNotice } from '@/features/trust/components/DeviceNotice';
 import { ChatRow } from '../components/ChatRow';
 import { useChatIds, useRequestCount } from '../hooks/use-chats';
@@ -43,6 +44,7 @@ export function ChatsScreen() {
   return (
     <Screen header={<ChatsBar />}>
       <DeviceNotice />
+      <PermissionInvitation />
       <FlashList
         data={useChatIds('active')}
         keyExtractor={(chatId) => chatId}

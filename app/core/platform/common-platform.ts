@@ -1,0 +1,23 @@
+import type { Platform } from '@eme/client/core/platform';
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import { random } from './random';
+import { secrets } from './secrets';
+
+/** The part that needs no screen, which the service worker shares. */
+export const commonPlatform: Omit<Platform, 'deviceName' | 'subtle' | 'openFiles' | 'watchNetwork'> = {
+  openStore: (name) => createAsyncStorage(`eme-${name}`),
+  secrets,
+  random,
+  now: () => Date.now(),
+  elapsed: () => performance.now(),
+  fetch: (url, init) => fetch(url, init),
+  openSocket(url, listener) {
+    const socket = new WebSocket(url);
+    socket.onopen = () => listener.onOpen();
+    socket.onmessage = ({ data }) => listener.onMessage(String(data));
+    socket.onclose = () => listener.onClose();
+    return socket;
+  },
+  reportError: (error) => console.error(error),
+  retryDelayMs: 500,
+};

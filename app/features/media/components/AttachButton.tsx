@@ -1,0 +1,42 @@
+import type { GalleryItem } from '@eme/protocol/features/media/api';
+import Clapperboard from 'lucide-react-native/icons/clapperboard';
+import ImageIcon from 'lucide-react-native/icons/image';
+import ImagePlay from 'lucide-react-native/icons/image-play';
+import Plus from 'lucide-react-native/icons/plus';
+import Sticker from 'lucide-react-native/icons/sticker';
+import { useState } from 'react';
+import { IconButton } from '@/components/IconButton';
+import { OptionRow } from '@/components/OptionRow';
+import { Paragraph } from '@/components/Paragraph';
+import { Sheet } from '@/components/Sheet';
+import { useMediaTexts } from '../texts';
+
+interface Props {
+  onPick: (kind: 'photo' | 'video') => Promise<void>;
+  onGallery: (kind: GalleryItem['kind']) => void;
+}
+
+export function AttachButton({ onPick, onGallery }: Props) {
+  const t = useMediaTexts();
+  const [isOpen, setOpen] = useState(false);
+  const close = () => setOpen(false);
+  const choose = (run: () => unknown) => () => {
+    close();
+    // iOS cannot present the picker from a sheet that is still closing.
+    setTimeout(run, 50);
+  };
+  return (
+    <>
+      <IconButton icon={Plus} label={t('attach')} onPress={() => setOpen(true)} />
+      {isOpen && (
+        <Sheet title={t('attach')} onClose={close}>
+          <OptionRow icon={ImageIcon} label={t('photo')} onPress={choose(() => onPick('photo'))} />
+          <OptionRow icon={Clapperboard} label={t('video')} onPress={choose(() => onPick('video'))} />
+          <OptionRow icon={Sticker} label={t('sticker')} onPress={choose(() => onGallery('sticker'))} />
+          <OptionRow icon={ImagePlay} label={t('gif')} onPress={choose(() => onGallery('gif'))} />
+          <Paragraph text={t('attachHint')} />
+        </Sheet>
+      )}
+    </>
+  );
+}

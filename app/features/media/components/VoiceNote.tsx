@@ -1,0 +1,120 @@
+import { fromBase64 } from '@eme/protocol/core/bytes';
+import { WAVEFORM_BARS, type LocalFile } from '@eme/protocol/features/media/file';
+import { setAudioModeAsync, useAudioPlayer, useAudioPlayerStatus } from 'expo-audio';
+import Pause from 'lucide-react-native/icons/pause';
+import Play from 'lucide-react-native/icons/play';
+import { useEffect } from 'react';
+import { View, type GestureResponderEvent } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { create } from 'zustand';
+import { IconButton } from '@/components/IconButton';
+import { Txt } from '@/components/Txt';
+import { clockText } from '@/core/i18n/clock-text';
+import { useMediaFile } from '../hooks/use-media-file';
+import { useMediaTexts } from '../texts';
+import { FetchFailure, ProgressLine } from './transfer-parts';
+
+const BAR_PITCH = 4;
+const STEP = 0.1;
+const KEY_STEPS: Record<string, number> = { ArrowLeft: -STEP, ArrowRight: STEP };
+
+/** The note that was started last. Any other pauses. */
+const useLastStarted = create<string | undefined>(() => undefined);
+
+interface WaveformProps {
+  file: LocalFile;
+  isOwn: boolean;
+  share: number;
+  onSeek: (share: number) => void;
+}
+
+function Waveform({ file, isOwn, share, onSeek }: WaveformProps) {
+  const t = useMediaTexts();
+  const levels = file.waveform ? fromBase64(file.waveform) : new Uint8Array(WAVEFORM_BARS);
+  const follow = ({ nativeEvent }: GestureResponderEvent) => onSeek(nativeEvent.locationX / BAR_PITCH / WAVEFORM_BARS);
+  const onKeyDown = ({ key }: { key: string }) => KEY_STEPS[key] && onSeek(share + KEY_STEPS[key]);
+  return (
+    <View
+      role="slider"
+      accessible
+      tabIndex={0}
+      aria-label={t('position')}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={Math.round(share * 100)}
+      accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
+      onAccessibilityAction={({ nativeEvent }) =>
+        onSeek(share + (nativeEvent.actionName === 'increment' ? STEP : -STEP))
+      }
+      onStartShouldSetResponder={() => true}
+      onResponderGrant={follow}
+      onResponderMove={follow}
+      {...{ onKeyDown }}
+      style={styles.waveform}
+    >
+      {[...levels].map((level, index) => (
+        <View key={index} style={styles.bar(Math.round(3 + level / 10), isOwn, index < share * WAVEFORM_BARS)} />
+      ))}
+    </View>
+  );
+}
+
+export function VoiceNote({ file, isOwn }: { file: LocalFile; isOwn: boolean }) {
+  const t = useMediaTexts();
+  const { plain, problem, retry } = useMediaFile('voice', file);
+  const player = useAudioPlayer(plain?.uri ?? null, { updateInterval: 100 });
+  const { playing, currentTime, didJustFinish } = useAudioPlayerStatus(player);
+  const isDisplaced = useLastStarted((key) => key !== file.key);
+  const seconds = (file.durationMs ?? 0) / 1000;
+
+  useEffect(() => {
+    if (!playing && !didJustFinish) return;
+    if (isDisplaced || didJustFinish) player.pause();
+    if (didJustFinish) void player.seekTo(0);
+  }, [player, playing, isDisplaced, didJustFinish]);
+
+  async function toggle() {
+    if (playing) return player.pause();
+    useLastStarted.setState(file.key, true);
+    await setAudioModeAsync({ playsInSilentMode: true });
+    player.play();
+  }
+
+  if (problem) return <FetchFailure problem={problem} onRetry={retry} />;
+  return (
+    <View role="group" aria-label={t('voice')} style={styles.note}>
+      <IconButton
+        icon={playing ? Pause : Play}
+        label={t(playing ? 'pause' : 'play')}
+        color={isOwn ? 'goldBright' : 'onGold'}
+        fill={isOwn ? 'onGold' : 'gold'}
+        disabled={!plain}
+        onPress={toggle}
+      />
+      <Waveform
+        file={file}
+        isOwn={isOwn}
+        share={Math.min(1, currentTime / seconds || 0)}
+        onSeek={(share) => plain && void player.seekTo(seconds * Math.min(1, Math.max(0, share)))}
+      />
+      <Txt size="caption" color={isOwn ? 'onGoldQuiet' : 'quiet'}>
+        {clockText(1000 * (currentTime || seconds))}
+      </Txt>
+      <ProgressLine file={file} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  note: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: theme.space.sm, padding: theme.space.xs },
+  waveform: { height: theme.size.touch, flexDirection: 'row', alignItems: 'center', _web: { cursor: 'pointer' } },
+  bar: (height: number, isOwn: boolean, isPlayed: boolean) => ({
+    width: BAR_PITCH - 1.5,
+    height,
+    marginRight: 1.5,
+    borderRadius: 2,
+    opacity: isPlayed ? 1 : 0.45,
+    pointerEvents: 'none',
+    backgroundColor: isOwn ? theme.colors.onGold : theme.colors[isPlayed ? 'goldText' : 'text'],
+  }),
+}));

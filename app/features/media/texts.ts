@@ -1,0 +1,86 @@
+import type { MessageContent } from '@eme/protocol/features/chat/content';
+import { defineTexts } from '@/core/i18n/define-texts';
+
+export const useMediaTexts = defineTexts('media', {
+  en: {
+    attach: 'Attach',
+    photo: 'Photo',
+    video: 'Video',
+    voice: 'Voice note',
+    sticker: 'Sticker',
+    gif: 'GIF',
+    attachHint: 'Photos and videos are sent without their location. A video can be up to 100 MB.',
+    stickers: 'Stickers',
+    gifs: 'GIFs',
+    searchStickers: 'Search stickers',
+    searchGifs: 'Search GIFs',
+    nothingFound: 'Nothing matches. Try another word.',
+    closePicker: 'Close picker',
+    removeAttachment: 'Remove attachment',
+    tooMany: 'Up to {{count}} files can be sent at a time.',
+    preparing: 'Preparing',
+    uploading: 'Uploading',
+    downloading: 'Downloading',
+    cancelUpload: 'Cancel upload',
+    fetchAgain: 'Fetch again',
+    share: 'Share',
+    saved: 'Saved',
+    libraryDenied: 'Allow access to your photos in Settings to save this.',
+    record: 'Record a voice note',
+    recording: 'Recording',
+    slideToCancel: '‹ Slide to cancel',
+    recordingFull: 'Stopped at 5 minutes',
+    cancelRecording: 'Cancel recording',
+    sendRecording: 'Send voice note',
+    microphoneTitle: 'The microphone is off',
+    microphoneHint: 'A voice note needs the microphone. Allow it for this app, and try again.',
+    play: 'Play',
+    pause: 'Pause',
+    position: 'Position',
+  },
+  nb: {
+    attach: 'Legg ved',
+    photo: 'Bilde',
+    video: 'Video',
+    voice: 'Talemelding',
+    sticker: 'Klistremerke',
+    gif: 'GIF',
+    attachHint: 'Bilder og videoer sendes uten posisjon. En video kan være opptil 100 MB.',
+    stickers: 'Klistremerker',
+    gifs: 'GIF-er',
+    searchStickers: 'Søk i klistremerker',
+    searchGifs: 'Søk i GIF-er',
+    nothingFound: 'Ingen treff. Prøv et annet ord.',
+    closePicker: 'Lukk velgeren',
+    removeAttachment: 'Fjern vedlegg',
+    tooMany: 'Du kan sende opptil {{count}} filer om gangen.',
+    preparing: 'Klargjør',
+    uploading: 'Laster opp',
+    downloading: 'Laster ned',
+    cancelUpload: 'Avbryt opplasting',
+    fetchAgain: 'Hent på nytt',
+    share: 'Del',
+    saved: 'Lagret',
+    libraryDenied: 'Gi tilgang til bildene dine i Innstillinger for å lagre dette.',
+    record: 'Ta opp en talemelding',
+    recording: 'Tar opp',
+    slideToCancel: '‹ Dra for å avbryte',
+    recordingFull: 'Stoppet etter 5 minutter',
+    cancelRecording: 'Avbryt opptaket',
+    sendRecording: 'Send talemelding',
+    microphoneTitle: 'Mikrofonen er av',
+    microphoneHint: 'En talemelding trenger mikrofonen. Tillat den for denne appen, og prøv igjen.',
+    play: 'Spill av',
+    pause: 'Pause',
+    position: 'Posisjon',
+  },
+});
+
+const SIGNS = { photo: '📷', video: '🎬', voice: '🎤', sticker: '🏷️', gif: '🎞️' };
+
+/** A message as one line, for a row, a quote or a notification. */
+export const summaryOf = ({ kind, text }: Pick<MessageContent, 'kind' | 'text'>) =>
+  kind === 'text' ? text : `${SIGNS[kind]} ${(SHOWS_TEXT.includes(kind) && text) || useMediaTexts.now(kind)}`;
+
+/** A sticker's or a GIF's text is its name, which is for screen readers. */
+export const SHOWS_TEXT: MessageContent['kind'][] = ['text', 'photo', 'video'];

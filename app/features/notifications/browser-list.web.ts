@@ -1,0 +1,23 @@
+import type { SystemList } from './system-types';
+import { useNotificationTexts } from './texts';
+
+/** The address that the service worker opens when a notification is tapped and no tab is there. */
+export const OPENING_PREFIX = '#notice=';
+
+/** Through the service worker's registration, which is what allows actions. Pages and the worker both use it. */
+export function browserList(registration: () => Promise<ServiceWorkerRegistration | undefined>): SystemList {
+  const t = useNotificationTexts.now;
+  const listed = async (tag?: string) => (await (await registration())?.getNotifications({ tag })) ?? [];
+  return {
+    async show({ title, body, canReply, data }, isQuiet) {
+      const actions = [
+        { action: 'reply', type: 'text', title: t('reply'), placeholder: t('reply') },
+        { action: 'read', title: t('markRead') },
+      ];
+      const options = { body, data, tag: data.thread, icon: '/icon.svg', silent: isQuiet, renotify: !isQuiet };
+      await (await registration())?.showNotification(title, { ...options, ...(canReply && { actions }) });
+    },
+    threads: async () => (await listed()).map(({ tag }) => tag),
+    dismiss: async (thread) => (await listed(thread)).forEach((notification) => notification.close()),
+  };
+}

@@ -1,0 +1,36 @@
+import { useEffect } from 'react';
+import { Avatar } from '@/components/Avatar';
+import { hideToast, showToast } from '@/components/toasts';
+import { useSession } from '@/core/session';
+import { pictureUrlOf } from '@/features/people/components/PersonAvatar';
+import { openNotice } from '../open-notice';
+import { isInFront } from '../start';
+import { wordingOf } from '../wording';
+
+/** Shows each notice that arrives while the app is in front, unless its kind is turned off. */
+export function Banners() {
+  const session = useSession();
+  useEffect(() => {
+    const { notices, api } = session.core;
+    const stops = [
+      notices.raised.listen((notice) => {
+        if (!isInFront() || !notices.wantsBanner(notice)) return;
+        const { title, body, opens, personId = '' } = wordingOf(session, notice);
+        const person = session.people.profiles.get(personId);
+        showToast({
+          id: notice.thread,
+          // The toast is drawn outside the session, so it is given the picture's address rather than the person.
+          avatar: person && (
+            <Avatar name={person.displayName} size={40} pictureUrl={pictureUrlOf(person, api.serverUrl)} />
+          ),
+          ...(body ? { title, text: body.split('\n').at(-1) as string } : { text: title }),
+          onPress: () => openNotice(opens),
+        });
+      }),
+      notices.revised.listen(({ thread }) => hideToast(thread)),
+      notices.cleared.listen(hideToast),
+    ];
+    return () => stops.forEach((stop) => stop());
+  }, [session]);
+  return null;
+}

@@ -1,0 +1,8 @@
+import type { AppFeature } from '@/core/feature';
+import { Banners } from './components/Banners';
+import { NotificationSettings } from './components/NotificationSettings';
+import { startNotifications } from './start';
+
+startNotifications();
+
+export const notificationsFeature: AppFeature = { Overlay: Banners, SettingsSection: NotificationSettings };

@@ -1,0 +1,17 @@
+import { showOverHome } from '@/core/navigation/navigator';
+import { openSheet, readBlurbOf } from '@/features/blurbs/open-sheet';
+import { openChat } from '@/features/chat/open-chat';
+import type { Opening } from './system-types';
+
+export function openNotice(opening: Opening) {
+  switch (opening.screen) {
+    case 'chat':
+      return openChat(opening.id);
+    case 'requests':
+      return showOverHome('requests', 'Requests');
+    case 'blurb':
+      return readBlurbOf(opening.id);
+    case 'own-blurb':
+      return openSheet({ type: 'own' });
+  }
+}

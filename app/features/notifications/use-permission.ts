@@ -1,0 +1,21 @@
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+import { create } from 'zustand';
+import { system } from './system';
+import type { Permission } from './system-types';
+
+const useKnownPermission = create<Permission | undefined>(() => undefined);
+
+const refresh = async () => useKnownPermission.setState(await system.permission(), true);
+
+export const askForPermission = () => system.ask().then(refresh);
+
+/** Read again on each return to the app, which may be a return from the system's settings. */
+export function usePermission() {
+  useEffect(() => {
+    void refresh();
+    const returning = AppState.addEventListener('change', () => void refresh());
+    return () => returning.remove();
+  }, []);
+  return useKnownPermission();
+}

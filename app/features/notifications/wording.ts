@@ -1,0 +1,55 @@
+import type { Notice } from '@eme/client/core/notices';
+import type { NoticeLine } from '@eme/client/features/notifications/chat-notices';
+import { isMemberOf, peerIdOf } from '@eme/client/features/chat/model';
+import type { Session } from '@eme/client/session';
+import { piecesOf } from '@/features/blurbs/shown-words';
+import { useBlurbTexts } from '@/features/blurbs/texts';
+import { nameOf, titleOf } from '@/features/chat/chat-title';
+import { useChatTexts } from '@/features/chat/texts';
+import { summaryOf } from '@/features/media/texts';
+import type { Wording } from './system-types';
+import { useNotificationTexts } from './texts';
+
+const t = useNotificationTexts.now;
+
+function chatWording(session: Session, { thread, lines, count }: Notice & { type: 'chat' }): Wording {
+  const { userId } = session.core;
+  const chat = session.chat.chats.table.get(thread);
+  const title = chat ? titleOf(session, chat) : '';
+  const textOf = (line: NoticeLine) => {
+    if (line.type !== 'opened') return t('newMessage');
+    const text = summaryOf(line);
+    return chat?.type === 'group' ? useChatTexts.now('said', { name: nameOf(session, line.senderId), text }) : text;
+  };
+  return {
+    title: count > 1 ? t('counted', { title, count }) : title,
+    body: lines.map(textOf).join('\n') || t('newMessage'),
+    opens: { screen: 'chat', id: thread },
+    canReply: chat && isMemberOf(chat, userId),
+    personId: chat && peerIdOf(chat, userId),
+  };
+}
+
+function blurbWording(session: Session, { alert: { type, userId, text } }: Notice & { type: 'blurb' }): Wording {
+  const [name, blurbTexts] = [nameOf(session, userId), useBlurbTexts.now];
+  return type === 'mention'
+    ? {
+        title: blurbTexts('mentionedYou', { name }),
+        body: piecesOf(session.blurbs.feed.blurbOf(userId)?.content ?? { text }).join(''),
+        opens: { screen: 'blurb', id: userId },
+        personId: userId,
+      }
+    : { title: name, body: blurbTexts('reacted', { emoji: text }), opens: { screen: 'own-blurb' }, personId: userId };
+}
+
+/** What a notice says and where it leads, the same in the system's list and in the app's banner. */
+export function wordingOf(session: Session, notice: Notice): Wording {
+  switch (notice.type) {
+    case 'chat':
+      return chatWording(session, notice);
+    case 'request':
+      return { title: t('newRequest'), body: '', opens: { screen: 'requests' } };
+    case 'blurb':
+      return blurbWording(session, notice);
+  }
+}

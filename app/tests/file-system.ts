@@ -1,0 +1,55 @@
+// A stand-in for expo-file-system, over a temporary folder.
+import * as fs from 'node:fs';
+import { tmpdir } from 'node:os';
+import { basename, dirname, join } from 'node:path';
+import { fileStoreIn } from '../../headless/files';
+
+class Entry {
+  constructor(...parts) {
+    this.uri = join(...parts.map((part) => part.uri ?? part));
+  }
+  get exists() {
+    return fs.existsSync(this.uri);
+  }
+  delete() {
+    fs.rmSync(this.uri, { recursive: true });
+  }
+}
+
+export class Directory extends Entry {
+  create() {
+    fs.mkdirSync(this.uri, { recursive: true });
+  }
+}
+
+export class File extends Entry {
+  get size() {
+    return fs.statSync(this.uri).size;
+  }
+  create() {
+    fs.mkdirSync(dirname(this.uri), { recursive: true });
+    fs.writeFileSync(this.uri, '');
+  }
+  async move(to) {
+    fs.renameSync(this.uri, to.uri);
+  }
+  open() {
+    const { uri } = this;
+    return {
+      offset: 0,
+      readBytes(length) {
+        return new Uint8Array(fs.readFileSync(uri).subarray(this.offset, this.offset + length));
+      },
+      writeBytes: (bytes) => fs.appendFileSync(uri, bytes),
+      close() {},
+    };
+  }
+  upload(url, { headers, onProgress }) {
+    const options = { headers, onProgress: (bytesSent) => onProgress({ bytesSent }) };
+    return fileStoreIn(dirname(this.uri)).upload(basename(this.uri), url, options);
+  }
+}
+
+export const root = join(tmpdir(), `eme-phone-files-${process.pid}`);
+export const FileMode = {};
+export const Paths = { cache: new Directory(root, 'cache'), document: new Directory(root, 'documents') };

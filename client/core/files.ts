@@ -1,0 +1,33 @@
+import type { Bytes } from '@eme/protocol/core/bytes';
+
+/** A file that is read a piece at a time, so that its size does not decide our memory. */
+export interface ByteSource {
+  size: number;
+  read(from: number, to: number): Promise<Bytes>;
+}
+
+export type Append = (bytes: Bytes) => Promise<void>;
+/** Gives a file its content, in order. */
+export type Fill = (append: Append) => Promise<void>;
+
+export interface UploadOptions {
+  headers: Record<string, string>;
+  signal: AbortSignal;
+  onProgress: (bytesSent: number) => void;
+}
+
+/** One account's files on this device. Nothing private is put here unencrypted. */
+export interface FileStore {
+  /** The file exists only if `fill` succeeds. */
+  write(name: string, fill: Fill): Promise<void>;
+  open(name: string): Promise<ByteSource | undefined>;
+  remove(name: string): Promise<void>;
+  clear(): Promise<void>;
+  /** Posts a file as the body, and gives the reply's. `fetch` cannot do that from a disk, or report progress. */
+  upload(name: string, url: string, options: UploadOptions): Promise<{ status: number; body: string }>;
+}
+
+export const sourceOfBytes = (bytes: Bytes): ByteSource => ({
+  size: bytes.length,
+  read: (from, to) => Promise.resolve(bytes.slice(from, to)),
+});

@@ -1,0 +1,32 @@
+import { deliverySchema } from '@eme/protocol/core/envelope/format';
+import { firstCharacters, toOneLine } from '@eme/protocol/core/text';
+import { messageContentSchema, messageKeyOf, type MessageContent } from '@eme/protocol/features/chat/content';
+import type { Core } from '../../core/core';
+import type { Chats } from '../chat/chats';
+import type { Verification } from '../trust/verification';
+import type { PushPayload } from './push-channel';
+
+const PREVIEW_CHARACTERS = 200;
+
+export type Preview =
+  | { type: 'request' }
+  | { type: 'unopened' }
+  | ({ type: 'opened'; key: string; senderId: string } & Pick<MessageContent, 'kind' | 'text'>);
+
+/** Turns a payload into what its notification says. It needs no screen, and writes nothing. */
+export async function previewOf(
+  { core, chats, verification }: { core: Core; chats: Chats; verification: Verification },
+  { conversationId, ciphertext }: PushPayload,
+): Promise<Preview> {
+  if (chats.table.get(conversationId)?.state !== 'active') return { type: 'request' };
+  try {
+    const delivery = deliverySchema.parse(JSON.parse(ciphertext));
+    const { senderId, id } = delivery.header;
+    const opened = await core.sealer.open(delivery, { class: 'message', scope: conversationId }, messageContentSchema);
+    if (!opened.ok || verification.awaitsApproval(senderId, opened.senderDeviceId)) return { type: 'unopened' };
+    const text = toOneLine(firstCharacters(opened.content.text, PREVIEW_CHARACTERS));
+    return { type: 'opened', key: messageKeyOf(senderId, id), senderId, kind: opened.content.kind, text };
+  } catch {
+    return { type: 'unopened' };
+  }
+}

@@ -1,0 +1,65 @@
+import { z } from 'zod';
+import { defineEndpoint } from '../../core/contract';
+import { idSchema } from '../../core/ids';
+import { DAY } from '../../core/time';
+import { MAX_VIDEO_BYTES, sealedSizeOf } from './file';
+
+export const MAX_UPLOAD_BYTES = sealedSizeOf(MAX_VIDEO_BYTES);
+/** An upload that no message has claimed by then is removed. */
+export const UNCLAIMED_UPLOAD_MS = DAY;
+
+export const uploadMediaEndpoint = defineEndpoint({
+  method: 'POST',
+  path: '/media',
+  summary: 'Upload an encrypted file, which a message then claims by naming its id',
+  access: 'user',
+  raw: 'request',
+  input: z.object({}),
+  reply: z.object({ id: idSchema, objectKey: z.string() }),
+  status: 201,
+});
+
+export const downloadMediaEndpoint = defineEndpoint({
+  method: 'GET',
+  path: '/media/:id',
+  summary: "Download an encrypted file, as a member of its message's conversation",
+  access: 'user',
+  raw: 'reply',
+  input: z.object({ id: idSchema }),
+  reply: z.unknown(),
+});
+
+export const GALLERY_KINDS = ['sticker', 'gif'] as const;
+export const MAX_GALLERY_ITEMS = 500;
+export const MAX_GALLERY_FILE_BYTES = 2 * 1024 * 1024;
+
+const galleryItemSchema = z.object({
+  /** Made from the content, so a device can keep the file for good. */
+  id: idSchema,
+  kind: z.enum(GALLERY_KINDS),
+  mime: z.enum(['image/png', 'image/gif']),
+  width: z.number(),
+  height: z.number(),
+  /** The first is its name. */
+  tags: z.array(z.string()),
+});
+export type GalleryItem = z.infer<typeof galleryItemSchema>;
+
+export const listGalleryEndpoint = defineEndpoint({
+  method: 'GET',
+  path: '/gallery',
+  summary: 'List every sticker and GIF. Devices search the list themselves',
+  access: 'user',
+  input: z.object({}),
+  reply: z.object({ items: z.array(galleryItemSchema) }),
+});
+
+export const galleryFileEndpoint = defineEndpoint({
+  method: 'GET',
+  path: '/gallery/:id',
+  summary: 'Download a sticker or a GIF',
+  access: 'user',
+  raw: 'reply',
+  input: z.object({ id: idSchema }),
+  reply: z.unknown(),
+});

@@ -1,0 +1,23 @@
+import { Refusal } from '@eme/protocol/core/errors';
+import type { Context } from './context';
+import type { Work } from './database/database';
+
+/** Counts stored media and mail against the account. The database decides a race for the last of the room. */
+export async function reserveStorage({ settings }: Context, { db }: Work, userId: string, bytes: number) {
+  const reserved = await db
+    .updateTable('users')
+    .set((row) => ({ storedBytes: row('storedBytes', '+', bytes) }))
+    .where('id', '=', userId)
+    .where('storedBytes', '<=', settings.STORAGE_QUOTA_MB * 1024 * 1024 - bytes)
+    .returning('id')
+    .executeTakeFirst();
+  if (!reserved) throw new Refusal('storage_full');
+}
+
+export async function releaseStorage({ db }: Work, userId: string, bytes: number) {
+  await db
+    .updateTable('users')
+    .set((row) => ({ storedBytes: row('storedBytes', '-', bytes) }))
+    .where('id', '=', userId)
+    .execute();
+}

@@ -1,0 +1,34 @@
+import { createReadStream } from 'node:fs';
+import { Refusal } from '@eme/protocol/core/errors';
+import { HOUR } from '@eme/protocol/core/time';
+import {
+  downloadMediaEndpoint,
+  galleryFileEndpoint,
+  listGalleryEndpoint,
+  uploadMediaEndpoint,
+} from '@eme/protocol/features/media/api';
+import type { ServerFeature } from '../../core/context';
+import { dropMedia, SWEEP_JOB, sweepMedia } from './claims';
+import { readGallery } from './gallery';
+import { mediaMigrations } from './tables';
+import { receiveUpload, sendDownload } from './transfer';
+
+export const mediaFeature: ServerFeature = {
+  migrations: mediaMigrations,
+  register(context, { router }) {
+    let reading: ReturnType<typeof readGallery> | undefined;
+    const gallery = () => (reading ??= readGallery(context));
+
+    router.on(uploadMediaEndpoint, (_input, { userId }, exchange) => receiveUpload(context, userId, exchange));
+    router.on(downloadMediaEndpoint, ({ id }, { userId }, exchange) => sendDownload(context, userId, id, exchange));
+    router.on(listGalleryEndpoint, async () => ({ items: [...(await gallery()).values()].map(({ item }) => item) }));
+    router.on(galleryFileEndpoint, async ({ id }, _caller, { reply }) => {
+      const found = (await gallery()).get(id);
+      if (!found) throw new Refusal('not_found');
+      return reply.type(found.item.mime).send(createReadStream(found.path));
+    });
+
+    context.jobs.every(HOUR, SWEEP_JOB, () => sweepMedia(context));
+    context.hooks.accountDeleted.add((work, userId) => dropMedia(context, work, userId));
+  },
+};

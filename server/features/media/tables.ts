@@ -1,0 +1,35 @@
+import type { Migration } from 'kysely';
+import { primary, required } from '../../core/database/columns';
+
+declare module '../../core/database/tables' {
+  interface Tables {
+    /** A row stands for as long as its blob may exist, so that no crash leaves a blob that nothing knows of. */
+    media: {
+      id: string;
+      ownerId: string;
+      bytes: number;
+      conversationId: string | null;
+      messageId: string | null;
+      /** Null while a message claims it. */
+      sweepAt: number | null;
+    };
+  }
+}
+
+export const mediaMigrations: Record<string, Migration> = {
+  'media-001': {
+    async up({ schema }) {
+      await schema
+        .createTable('media')
+        .addColumn('id', 'text', primary)
+        .addColumn('ownerId', 'text', required)
+        .addColumn('bytes', 'integer', required)
+        .addColumn('conversationId', 'text')
+        .addColumn('messageId', 'text')
+        .addColumn('sweepAt', 'bigint')
+        .execute();
+      await schema.createIndex('mediaByMessage').on('media').columns(['ownerId', 'messageId']).execute();
+      await schema.createIndex('mediaByDeadline').on('media').column('sweepAt').execute();
+    },
+  },
+};

@@ -1,0 +1,207 @@
+import { randomBytes } from 'node:crypto';
+import { mkdirSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { sourceOfBytes } from '@eme/client/core/files';
+import { openFile, sealFile } from '@eme/client/features/media/file-cipher';
+import { searchGallery } from '@eme/client/features/media/gallery';
+import { gifWithoutMetadata, videoWithoutMetadata } from '@eme/client/features/media/without-metadata';
+import { DAY } from '@eme/protocol/core/time';
+import { CHUNK_BYTES, MAX_VIDEO_BYTES } from '@eme/protocol/features/media/file';
+import fc from 'fast-check';
+import sharp from 'sharp';
+import { describe, expect, test } from 'vitest';
+import { unwrap } from '../support/device';
+import { box, LOCATION, movieOf } from '../support/media';
+import { codeOf, eventually, threeFriends, twoFriends } from '../support/setup';
+import { holdsTraceOf, storedRecordsOf } from '../support/traces';
+
+const VIDEO = { kind: 'video', mime: 'video/mp4' };
+const sourceOf = (bytes) => sourceOfBytes(new Uint8Array(bytes));
+const namesIn = (folder) =>
+  readdirSync(folder, { recursive: true, withFileTypes: true }).filter((entry) => entry.isFile());
+const blobsOf = (world) => world.blobKeys('media');
+
+async function collect(fill) {
+  const pieces = [];
+  const value = await fill(async (bytes) => void pieces.push(bytes));
+  return { value, pieces, bytes: Buffer.concat(pieces) };
+}
+
+describe('the file cipher', () => {
+  const key = randomBytes(32).toString('base64');
+  const seal = (bytes) => collect((append) => sealFile(crypto.subtle, key, sourceOf(bytes), append));
+  const open = (bytes, hash, sealed) =>
+    collect((append) => openFile(crypto.subtle, { key, hash, bytes } as never, sourceOf(sealed), append));
+
+  test.each([1, CHUNK_BYTES - 1, CHUNK_BYTES, CHUNK_BYTES + 1, 6 * CHUNK_BYTES])(
+    'returns %i bytes whole',
+    async (size) => {
+      const plain = randomBytes(size);
+      const sealed = await seal(plain);
+      expect((await open(size, sealed.value, sealed.bytes)).bytes.equals(plain)).toBe(true);
+    },
+  );
+
+  test('detects a reordered, cut, altered or swapped file, even one swapped by someone with the key', async () => {
+    const size = 3 * CHUNK_BYTES;
+    const { value: hash, pieces, bytes } = await seal(randomBytes(size));
+    const [a, b, c] = pieces;
+    const altered = Buffer.from(bytes);
+    altered[CHUNK_BYTES + 99] ^= 1;
+    const swapped = (await seal(randomBytes(size))).bytes;
+    for (const damaged of [Buffer.concat([b, a, c]), Buffer.concat([a, b]), altered, swapped])
+      expect(await codeOf(open(size, hash, damaged))).toBe('file_damaged');
+    expect(await codeOf(open(2 * CHUNK_BYTES, hash, Buffer.concat([a, b])))).toBe('file_damaged');
+  });
+});
+
+describe('removing metadata', () => {
+  test('a video loses its location and trailer however it is read, and keeps its samples in place', async () => {
+    const samples = randomBytes(500);
+    const movie = movieOf(samples);
+    const source = await videoWithoutMetadata(sourceOf(Buffer.concat([movie, Buffer.from(`trailer ${LOCATION}`)])));
+    const whole = Buffer.from(await source.read(0, source.size));
+    expect([whole.length, whole.indexOf(samples)]).toEqual([movie.length, movie.indexOf(samples)]);
+    expect(whole.toString('latin1')).toMatch(/tkhdturn/);
+    expect(whole.toString('latin1')).not.toMatch(/59\.9139|udta|meta/);
+    for (let cut = 0; cut <= source.size; cut++)
+      expect(Buffer.concat([await source.read(0, cut), await source.read(cut, source.size)])).toEqual(whole);
+  });
+
+  test('anything else that calls itself a video is refused or cleaned, and never hangs', async () => {
+    const boxes = fc.array(fc.tuple(fc.constantFrom('moov', 'trak', 'udta', 'mdat'), fc.uint8Array({ maxLength: 24 })));
+    const check = async (parts, noise) => {
+      const bytes = Buffer.concat([...parts.map(([type, body]) => box(type, Buffer.from(body))), noise]);
+      expect([undefined, 'video_format']).toContain(await codeOf(videoWithoutMetadata(sourceOf(bytes))));
+    };
+    await fc.assert(fc.asyncProperty(boxes, fc.uint8Array(), check), { seed: 5 });
+  });
+
+  test('a GIF loses its comments and still moves', async () => {
+    const gif = readFileSync('server/gallery/gifs/rocket, launch, rakett.gif');
+    const comment = Buffer.concat([Buffer.from([0x21, 0xfe, LOCATION.length]), Buffer.from(`${LOCATION}\0;`)]);
+    const source = await gifWithoutMetadata(sourceOf(Buffer.concat([gif.subarray(0, -1), comment])));
+    const cleaned = Buffer.from(await source.read(0, source.size));
+    expect(cleaned.includes(LOCATION)).toBe(false);
+    expect(cleaned.subarray(0, gif.length - 1)).toEqual(gif.subarray(0, -1));
+    expect((await sharp(cleaned).metadata()).pages).toBe(12);
+  });
+});
+
+describe('sending files', () => {
+  test('a file reaches the members whole, nobody else can fetch it, and no disk holds it in the clear', async () => {
+    const { world, ada, bo, cy, chatId } = await threeFriends();
+    const marked = Buffer.from('marked-photo-bytes-'.repeat(40_000));
+    unwrap(await ada.attach(chatId, marked, {}, { text: ' marked-caption\r\n' }));
+    const message = await bo.nthMessage(chatId, 0);
+    expect(message.content.text).toBe('marked-caption');
+    expect((await bo.fileOf(message)).equals(marked)).toBe(true);
+    expect(await codeOf(cy.fileOf(message))).toBe('file_gone');
+
+    const onDevices = [ada, bo].flatMap(({ disk }) => namesIn(disk.directory));
+    const places = [
+      ...world.dataFiles(),
+      ...onDevices.map(({ parentPath, name }) => readFileSync(join(parentPath, name))),
+    ];
+    expect(onDevices).toHaveLength(2);
+    for (const secret of ['marked-photo-bytes-marked', 'marked-caption', message.content.file.key])
+      expect(holdsTraceOf(secret, [...places, ...ada.traffic, ...world.serverLog])).toBe(false);
+    bo.setOnline(false);
+    expect((await bo.fileOf(message)).equals(marked)).toBe(true);
+  });
+
+  test('C9: deleting for everyone removes the blob, the devices’ copies and the key, and frees the room', async () => {
+    const { world, ada, bo, chatId } = await twoFriends({ STORAGE_QUOTA_MB: '1' });
+    unwrap(await ada.attach(chatId, randomBytes(700_000)));
+    const message = await bo.nthMessage(chatId, 0);
+    await bo.fileOf(message);
+
+    unwrap(await ada.attach(chatId, randomBytes(700_000)));
+    await eventually(() => ada.session.media.unsentIn(chatId)[0]).toMatchObject({
+      state: 'failed',
+      reason: 'storage_full',
+    });
+    await ada.say(chatId, 'text is not held up');
+
+    unwrap(await ada.session.chat.actions.deleteForEveryone(chatId, await ada.nthMessage(chatId, 0)));
+    await eventually(() => world.db.selectFrom('media').selectAll().execute()).toEqual([]);
+    await eventually(() => [blobsOf(world).length, namesIn(bo.disk.directory).length]).toEqual([0, 0]);
+    expect(await storedRecordsOf(bo)).not.toContain(message.content.file.key);
+    expect(await codeOf(bo.fileOf(message))).toBe('file_gone');
+
+    await ada.restart();
+    unwrap(await ada.session.chat.outbound.retry(ada.session.media.unsentIn(chatId)[0].id));
+    expect(await bo.fileOf(await bo.nthMessage(chatId, 1))).toHaveLength(700_000);
+  });
+
+  test('a broken upload fails after five tries, time offline uses none, and a cancelled one leaves nothing', async () => {
+    const { world, ada, bo, chatId } = await twoFriends();
+    const { media, chat } = ada.session;
+    ada.setOnline(false);
+    unwrap(await ada.attach(chatId, randomBytes(10)));
+    let tries = 0;
+    ada.faults.upload = () => Promise.reject(new Error(`Reset ${++tries}`));
+    ada.setOnline(true);
+    await eventually(() => media.unsentIn(chatId)[0]).toMatchObject({ state: 'failed', reason: 'upload_broken' });
+    expect(tries).toBe(5);
+    unwrap(await chat.actions.takeBack(chatId, media.unsentIn(chatId)[0].id));
+    await eventually(() => namesIn(ada.disk.directory)).toEqual([]);
+    await ada.drained();
+    expect([await bo.timeline(chatId), blobsOf(world)]).toEqual([[], []]);
+  });
+
+  test('an upload that no message claims is swept, and its message uploads it again', async () => {
+    const { world, ada, bo, chatId } = await twoFriends();
+    ada.faults.outgoing = (frame) => (frame.type === 'message.send' ? [] : [frame]);
+    const bytes = randomBytes(1000);
+    unwrap(await ada.attach(chatId, bytes));
+    await eventually(() => ada.core.outbox.queued(chatId)).toHaveLength(1);
+    await ada.kill();
+    world.advance(DAY + 1000);
+    await world.runJobs();
+    expect(blobsOf(world)).toEqual([]);
+    ada.faults.outgoing = undefined;
+    await ada.start();
+    expect(await bo.fileOf(await bo.nthMessage(chatId, 0))).toEqual(bytes);
+  });
+
+  test('a damaged download says so, and can be fetched again', async () => {
+    const { ada, bo, chatId } = await twoFriends();
+    unwrap(await ada.attach(chatId, movieOf(randomBytes(400_000)), VIDEO));
+    const message = await bo.nthMessage(chatId, 0);
+    bo.faults.http = async (_path, _init, pass) =>
+      new Response(new Uint8Array(await (await pass()).arrayBuffer()).reverse());
+    expect(await codeOf(bo.fileOf(message))).toBe('file_damaged');
+    bo.faults.http = undefined;
+    expect((await bo.fileOf(message)).includes(LOCATION)).toBe(false);
+  });
+
+  test('a video over 100 MB, an empty file and an unknown format are refused before any upload', async () => {
+    const { world, ada, chatId } = await twoFriends();
+    const source = { size: MAX_VIDEO_BYTES + 1, read: () => Promise.reject(new Error('It was read')) };
+    expect(await codeOf(ada.session.media.send(chatId, { ...VIDEO, source } as never))).toBe('video_too_large');
+    expect(await codeOf(ada.attach(chatId, Buffer.alloc(0)))).toBe('file_unreadable');
+    expect(await codeOf(ada.attach(chatId, Buffer.from('not a video at all'), VIDEO))).toBe('video_format');
+    expect(await codeOf(ada.attach(chatId, Buffer.from('<svg/>'), { mime: 'image/svg+xml' }))).toBe('invalid');
+    expect(blobsOf(world)).toEqual([]);
+  });
+});
+
+test('the gallery has the starter set and the operator’s files, and is searched on the device', async () => {
+  const { world, ada } = await twoFriends();
+  const folder = join(world.dataDir, 'gallery/stickers');
+  mkdirSync(folder, { recursive: true });
+  const picture = await sharp({ create: { width: 8, height: 6, channels: 3, background: 'red' } })
+    .png()
+    .toBuffer();
+  writeFileSync(join(folder, 'Crème brûlée, dessert.png'), picture);
+  writeFileSync(join(folder, 'notes.txt'), 'not a picture');
+
+  const { gallery } = ada.session.media;
+  await gallery.refresh();
+  const find = (kind, query) => searchGallery(gallery.items.get(), kind, query);
+  expect([find('sticker', '').length, find('gif', '').length]).toEqual([25, 40]);
+  expect(find('sticker', ' CREME ')).toMatchObject([{ width: 8, height: 6 }]);
+  expect(find('gif', 'good night').map(({ tags }) => tags[0])).toEqual(['sleeping']);
+  expect((await gallery.sourceOf(find('sticker', 'dessert')[0])).size).toBe(picture.length);
+});

@@ -1,0 +1,130 @@
+import { previewOf } from '@eme/client/features/notifications/preview';
+import { DAY } from '@eme/protocol/core/time';
+import { expect, test } from 'vitest';
+import { unwrap } from '../support/device';
+import { eventually, twoFriends } from '../support/setup';
+
+const noticesOf = (device) =>
+  device.core.notices.table
+    .all()
+    .map(({ type, lines, count, alert }) =>
+      lines ? [count, ...lines.map(({ text }) => text)] : (alert?.type ?? type),
+    );
+
+function alertsOf(device) {
+  const alerts = [];
+  device.core.notices.raised.listen((notice) => alerts.push(notice.lines?.at(-1).text ?? notice.type));
+  return alerts;
+}
+
+const previewOn = ({ core, session }, payload) =>
+  previewOf({ core, chats: session.chat.chats, verification: session.trust.verification }, payload);
+
+test('C1: a payload is opened with no write, and after a kill the message shows once and later ones open', async () => {
+  const { ada, bo, chatId } = await twoFriends();
+  await bo.say(chatId, 'first');
+  await eventually(() => noticesOf(ada)).toEqual([[1, 'first']]);
+  let payload;
+  ada.faults.incoming = (frame) => {
+    if (frame.type !== 'message.new') return [frame];
+    payload = { conversationId: frame.logId, messageId: frame.data.header.id, ciphertext: JSON.stringify(frame.data) };
+    return [];
+  };
+  await bo.say(chatId, 'second');
+  await eventually(() => payload).toBeDefined();
+
+  ada.faults.write = () => expect.unreachable('It wrote');
+  expect(await previewOn(ada, payload)).toMatchObject({ type: 'opened', text: 'second', senderId: bo.id });
+  const tampered = payload.ciphertext.replace(payload.messageId, 'f'.repeat(32));
+  for (const ciphertext of [tampered, 'junk'])
+    expect(await previewOn(ada, { ...payload, ciphertext })).toEqual({ type: 'unopened' });
+  expect(await previewOn(ada, { ...payload, conversationId: 'a'.repeat(32) })).toEqual({ type: 'request' });
+
+  await ada.kill();
+  ada.faults.write = ada.faults.incoming = undefined;
+  await ada.start();
+  await bo.say(chatId, 'third');
+  await eventually(() => noticesOf(ada)).toEqual([[3, 'first', 'second', 'third']]);
+  expect(await ada.texts(chatId)).toEqual(['first', 'second', 'third']);
+});
+
+test('C8: deleted text leaves the notification, and never alerts a device that was offline', async () => {
+  const { world, ada, bo, chatId } = await twoFriends();
+  const tablet = await world.approvedDevice(ada);
+  const alerts = alertsOf(tablet);
+  tablet.setOnline(false);
+  await bo.say(chatId, 'kept');
+  await bo.say(chatId, 'regretted');
+  await eventually(() => noticesOf(ada)).toEqual([[2, 'kept', 'regretted']]);
+  unwrap(await bo.session.chat.actions.deleteForEveryone(chatId, await bo.message(chatId, 'regretted')));
+  await eventually(() => noticesOf(ada)).toEqual([[1, 'kept']]);
+
+  tablet.setOnline(true);
+  await eventually(() => noticesOf(tablet)).toEqual([[1, 'kept']]);
+  expect(alerts).toEqual(['kept']);
+  unwrap(await ada.session.chat.receipts.markRead(chatId));
+  await eventually(() => [noticesOf(ada), noticesOf(tablet)]).toEqual([[], []]);
+});
+
+test('C3: a repeat, one’s own message, the open chat and a muted chat do not alert', async () => {
+  const { world, ada, bo, chatId } = await twoFriends();
+  const tablet = await world.approvedDevice(ada);
+  const alerts = alertsOf(ada);
+  ada.faults.incoming = (frame) => [frame, ...(frame.type === 'message.new' ? [frame] : [])];
+  const hear = (from, text) => from.say(chatId, text).then(() => ada.message(chatId, text));
+  const stopWatching = ada.core.notices.watch(chatId);
+  await hear(bo, 'while open');
+  stopWatching();
+  await tablet.message(chatId, 'while open');
+  await hear(tablet, 'my own');
+  unwrap(await ada.session.chat.chats.setMuted(chatId, true));
+  await hear(bo, 'while muted');
+  unwrap(await ada.session.chat.chats.setMuted(chatId, false));
+  await hear(bo, 'at last');
+  await eventually(() => alerts).toEqual(['at last']);
+});
+
+test('a request alerts once, with no text and no reply, and goes when it is declined', async () => {
+  const { world, ada } = await twoFriends();
+  const cy = await world.signUp('Cy Dahl');
+  const alerts = alertsOf(ada);
+  const chatId = await cy.startChat([ada]);
+  for (const text of ['secret one', 'secret two']) await cy.say(chatId, text);
+  await ada.message(chatId, 'secret two');
+  unwrap(await ada.session.notifications.answer('a', chatId, 'a reply'));
+  expect(ada.core.outbox.items.all()).toEqual([]);
+  expect(ada.core.notices.table.all()).toEqual([{ thread: chatId, kind: 'messages', type: 'request' }]);
+  unwrap(await ada.session.chat.requests.decline(chatId));
+  await eventually(() => noticesOf(ada)).toEqual([]);
+  expect(alerts).toEqual(['request']);
+});
+
+test('a reply given offline, and given again after a restart, is sent once and marks the chat read', async () => {
+  const { ada, bo, chatId } = await twoFriends();
+  await bo.say(chatId, 'lunch?');
+  await eventually(() => noticesOf(ada)).toHaveLength(1);
+  ada.setOnline(false);
+  unwrap(await ada.session.notifications.answer('answer-1', chatId, 'yes'));
+  await ada.restart();
+  unwrap(await ada.session.notifications.answer('answer-1', chatId, 'yes'));
+  ada.setOnline(true);
+  await ada.session.notifications.sendOff(chatId);
+  await eventually(() => bo.chat(chatId).theirs.read).toBe(1);
+  expect([await ada.texts(chatId), noticesOf(ada)]).toEqual([['lunch?', 'yes'], []]);
+});
+
+test('a mention and a reaction notify, and go when the blurb is cleared or expires', async () => {
+  const { world, ada, bo } = await twoFriends();
+  await ada.post('coffee with @bo');
+  await eventually(() => noticesOf(bo)).toEqual(['mention']);
+  unwrap(await ada.blurbs.own.clear());
+  await eventually(() => noticesOf(bo)).toEqual([]);
+
+  await ada.post('sunshine');
+  await eventually(() => bo.blurbText(ada)).toBe('sunshine');
+  unwrap(await bo.blurbs.reading.react(bo.blurbs.feed.blurbOf(ada.id), '🔥'));
+  await eventually(() => noticesOf(ada)).toEqual(['reaction']);
+  world.advance(DAY);
+  await ada.reconnect();
+  await eventually(() => noticesOf(ada)).toEqual([]);
+});
