@@ -59,6 +59,11 @@ export const ERRORS = {
   // Calls
 
   // Meetings
+  slug_taken: [409, 'That link name is taken'],
+  slot_taken: [409, 'Slot taken'],
+  slot_too_soon: [422, 'A slot must be booked at least 2 hours ahead'],
+  slot_not_offered: [422, 'The page does not offer that slot'],
+  meeting_over: [409, 'The meeting is over'],
 } as const satisfies Record<string, readonly [number, string]>;
 
 export type ErrorCode = keyof typeof ERRORS;

@@ -11,6 +11,9 @@ export const RATES = {
   signin: { points: 10, seconds: 900 },
   /** Failures on any account, for each network address. */
   guess: { points: 100, seconds: 900 },
+  /** Attempts to book or cancel as a guest, and views of booking pages and their slots, for each network address. */
+  booking: { points: 30, seconds: 60 },
+  visit: { points: 300, seconds: 60 },
   /** The rest are for each account. */
   request: { points: 50, seconds: 86_400 },
   send: { points: 200, seconds: 10 },

@@ -3,6 +3,7 @@ import { accountFeature } from './account/routes';
 import { blurbsFeature } from './blurbs/routes';
 import { chatFeature } from './chat/routes';
 import { mediaFeature } from './media/routes';
+import { meetingsFeature } from './meetings/routes';
 import { peopleFeature } from './people/routes';
 import { trustFeature } from './trust/routes';
 
@@ -12,5 +13,6 @@ export const serverFeatures: ServerFeature[] = [
   chatFeature,
   blurbsFeature,
   trustFeature,
+  meetingsFeature,
   mediaFeature,
 ];

@@ -56,6 +56,11 @@ export const useErrorTexts = defineTexts<Record<ErrorCode, string>>('errors', {
     // Mail
     // Calls
     // Meetings
+    slug_taken: 'That link name is taken.',
+    slot_taken: 'Slot taken.',
+    slot_too_soon: 'A meeting must be booked at least 2 hours ahead.',
+    slot_not_offered: 'That time is no longer offered.',
+    meeting_over: 'That meeting is over.',
   },
   nb: {
     // Any request
@@ -111,5 +116,10 @@ export const useErrorTexts = defineTexts<Record<ErrorCode, string>>('errors', {
     // Mail
     // Calls
     // Meetings
+    slug_taken: 'Det lenkenavnet er opptatt.',
+    slot_taken: 'Tiden er tatt.',
+    slot_too_soon: 'Et møte må bestilles minst 2 timer i forveien.',
+    slot_not_offered: 'Den tiden tilbys ikke lenger.',
+    meeting_over: 'Det møtet er over.',
   },
 });

@@ -1,0 +1,91 @@
+import { randomBytes } from 'node:crypto';
+import { Refusal } from '@eme/protocol/core/errors';
+import { DAY } from '@eme/protocol/core/time';
+import { bookingChangedEvent } from '@eme/protocol/features/meetings/api';
+import type { bookSlotEndpoint, GuestBooking } from '@eme/protocol/features/meetings/guest-api';
+import { GUEST_SECRET_BYTES, guestPathOf } from '@eme/protocol/features/meetings/limits';
+import type { z } from 'zod';
+import type { Context } from '../../core/context';
+import { transact } from '../../core/database/database';
+import { appendEvent, lockLogs } from '../../core/logs/append';
+import { newId } from '../../core/random';
+import { requireFreeSlot } from './availability';
+import { calendarFileOf } from './calendar';
+import { pageAtSlug, pageOfOwner } from './pages';
+import { bookingFrom, bookingOfOwner, findBySecret, hashOfSecret } from './queries';
+import type { StoredBooking } from './tables';
+
+/** A guest's name and address are kept this long after the meeting. */
+const KEPT_MS = 30 * DAY;
+
+type BookingRequest = z.output<typeof bookSlotEndpoint.input>;
+
+export class Bookings {
+  constructor(
+    private readonly context: Context,
+    private readonly publicUrl: () => string,
+  ) {}
+
+  async book({ slug, start, end, secret: chosen, ...guest }: BookingRequest): Promise<GuestBooking> {
+    const { context } = this;
+    const secret = chosen ?? randomBytes(GUEST_SECRET_BYTES).toString('hex');
+    const { ownerId } = await pageAtSlug(context.db, slug);
+    const booked = await transact(context.db, async (work) => {
+      // The lock settles every race, also between slots of different lengths and between servers.
+      await lockLogs(work, [ownerId]);
+      const earlier = await findBySecret(work.db, secret);
+      if (earlier?.ownerId === ownerId && earlier.startsAt === start) return earlier;
+      if (earlier) throw new Refusal('invalid', { fields: { secret: 'secret_used' } });
+
+      const page = await pageOfOwner(work.db, ownerId);
+      const slot = await requireFreeSlot(work.db, page, context.now(), start, end);
+      const booking: StoredBooking = {
+        ...guest,
+        id: newId(),
+        ownerId,
+        guestTimezone: guest.guestTimezone ?? page.timezone,
+        startsAt: slot.start,
+        endsAt: slot.end,
+        callRoomId: newId(),
+        state: 'confirmed',
+        secretHash: hashOfSecret(secret),
+      };
+      await work.db.insertInto('bookings').values(booking).execute();
+      await appendEvent(context, work, ownerId, bookingChangedEvent, { booking: bookingFrom(booking), by: 'guest' });
+      return booking;
+    });
+    return this.showToGuest(booked, secret);
+  }
+
+  /** Cancelling twice is the same as cancelling once. */
+  cancel({ ownerId, id }: Pick<StoredBooking, 'ownerId' | 'id'>, by: 'owner' | 'guest') {
+    const { context } = this;
+    return transact(context.db, async (work) => {
+      await lockLogs(work, [ownerId]);
+      const before = await bookingOfOwner(work.db, ownerId, id);
+      if (before.state === 'cancelled') return before;
+      if (before.endsAt <= context.now()) throw new Refusal('meeting_over');
+      const booking: StoredBooking = { ...before, state: 'cancelled' };
+      await work.db.updateTable('bookings').set({ state: booking.state }).where('id', '=', id).execute();
+      await appendEvent(context, work, ownerId, bookingChangedEvent, { booking: bookingFrom(booking), by });
+      return booking;
+    });
+  }
+
+  async showToGuest(booking: StoredBooking, secret: string): Promise<GuestBooking> {
+    const { db, now } = this.context;
+    const { ownerId, ...shown } = bookingFrom(booking);
+    const { ownerName, slug } = await pageOfOwner(db, ownerId);
+    const link = this.publicUrl() + guestPathOf(secret);
+    const calendar = calendarFileOf(booking, now(), ownerName, link);
+    return { ...shown, ownerName, slug, link, calendar, hasEnded: booking.endsAt <= now() };
+  }
+
+  async sweep() {
+    const { db, now } = this.context;
+    await db
+      .deleteFrom('bookings')
+      .where('endsAt', '<', now() - KEPT_MS)
+      .execute();
+  }
+}

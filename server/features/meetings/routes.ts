@@ -1,0 +1,66 @@
+import { HOUR } from '@eme/protocol/core/time';
+import {
+  cancelBookingEndpoint,
+  getBookingPageEndpoint,
+  listBookingsEndpoint,
+  saveBookingPageEndpoint,
+  searchZonesEndpoint,
+} from '@eme/protocol/features/meetings/api';
+import {
+  bookSlotEndpoint,
+  cancelAsGuestEndpoint,
+  listSlotsEndpoint,
+  readAsGuestEndpoint,
+} from '@eme/protocol/features/meetings/guest-api';
+import type { Context, ServerFeature } from '../../core/context';
+import type { Router } from '../../core/http/router';
+import { freeSlots } from './availability';
+import { Bookings } from './bookings';
+import { pageAtSlug, pageOfOwner, savePage } from './pages';
+import { bookingFrom, bookingOfGuest, isoOf, listBookings } from './queries';
+import { meetingsMigrations } from './tables';
+import { searchZones } from './zones';
+
+function serveOwners(context: Context, router: Router, bookings: Bookings) {
+  router.on(getBookingPageEndpoint, async (_input, { userId }) => {
+    const { ownerName, ownerHandle, ...page } = await pageOfOwner(context.db, userId);
+    return page;
+  });
+  router.on(saveBookingPageEndpoint, (page, { userId }) => savePage(context, userId, page));
+  router.on(listBookingsEndpoint, ({ after }, { userId }) => listBookings(context, userId, after));
+  router.on(cancelBookingEndpoint, async ({ id }, { userId }) =>
+    bookingFrom(await bookings.cancel({ id, ownerId: userId }, 'owner')),
+  );
+  router.on(searchZonesEndpoint, ({ q }) => ({ items: searchZones(q) }));
+}
+
+function serveGuests({ db, now, limits }: Context, router: Router, bookings: Bookings) {
+  router.on(listSlotsEndpoint, async ({ slug, from, to }, _caller, { request }) => {
+    await limits.spend('visit', request.ip);
+    const slots = await freeSlots(db, await pageAtSlug(db, slug), now(), from, to);
+    return { slots: slots.map(({ start, end }) => ({ start: isoOf(start), end: isoOf(end) })) };
+  });
+  router.on(bookSlotEndpoint, async (input, _caller, { request }) => {
+    await limits.spend('booking', request.ip);
+    return bookings.book(input);
+  });
+  router.on(readAsGuestEndpoint, async ({ secret }, _caller, { request }) => {
+    await limits.spend('visit', request.ip);
+    return bookings.showToGuest(await bookingOfGuest(db, secret), secret);
+  });
+  router.on(cancelAsGuestEndpoint, async ({ secret }, _caller, { request }) => {
+    await limits.spend('booking', request.ip);
+    return bookings.showToGuest(await bookings.cancel(await bookingOfGuest(db, secret), 'guest'), secret);
+  });
+}
+
+export const meetingsFeature: ServerFeature = {
+  migrations: meetingsMigrations,
+  register(context, { router }) {
+    // Never from the Host header, or a caller could choose where a mailed link leads.
+    const bookings = new Bookings(context, () => context.settings.PUBLIC_URL ?? router.app.listeningOrigin);
+    serveOwners(context, router, bookings);
+    serveGuests(context, router, bookings);
+    context.jobs.every(HOUR, 'bookings', () => bookings.sweep());
+  },
+};

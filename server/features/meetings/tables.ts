@@ -1,0 +1,54 @@
+import type { Booking } from '@eme/protocol/features/meetings/api';
+import type { Migration } from 'kysely';
+import { belongsTo, distinct, primary, required } from '../../core/database/columns';
+
+export interface StoredBooking {
+  id: string;
+  ownerId: string;
+  guestName: string;
+  guestEmail: string;
+  guestTimezone: string;
+  startsAt: number;
+  endsAt: number;
+  callRoomId: string;
+  state: Booking['state'];
+  /** Of the secret in the guest's private link. */
+  secretHash: string;
+}
+
+declare module '../../core/database/tables' {
+  interface Tables {
+    /** `windows` is JSON. */
+    bookingPages: { ownerId: string; slug: string; durationMin: number; windows: string; timezone: string };
+    bookings: StoredBooking;
+  }
+}
+
+export const meetingsMigrations: Record<string, Migration> = {
+  'meetings-001': {
+    async up({ schema }) {
+      await schema
+        .createTable('bookingPages')
+        .addColumn('ownerId', 'text', (column) => belongsTo('users.id')(column).primaryKey())
+        .addColumn('slug', 'text', distinct)
+        .addColumn('durationMin', 'integer', required)
+        .addColumn('windows', 'text', required)
+        .addColumn('timezone', 'text', required)
+        .execute();
+      await schema
+        .createTable('bookings')
+        .addColumn('id', 'text', primary)
+        .addColumn('ownerId', 'text', belongsTo('users.id'))
+        .addColumn('guestName', 'text', required)
+        .addColumn('guestEmail', 'text', required)
+        .addColumn('guestTimezone', 'text', required)
+        .addColumn('startsAt', 'bigint', required)
+        .addColumn('endsAt', 'bigint', required)
+        .addColumn('callRoomId', 'text', distinct)
+        .addColumn('state', 'text', required)
+        .addColumn('secretHash', 'text', distinct)
+        .execute();
+      await schema.createIndex('bookingsByOwner').on('bookings').columns(['ownerId', 'startsAt']).execute();
+    },
+  },
+};
