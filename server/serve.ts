@@ -1,5 +1,13 @@
 import { readSettings, StartupError } from './core/settings';
+import { troubleOf } from './core/trouble';
 import { startServer, type RunningServer, type ServerOptions } from './server';
+
+/** What the operator can mend is printed as one line, with no stack. */
+export function exitWithAdvice(error: unknown): never {
+  if (!(error instanceof StartupError) && !troubleOf(error)) throw error;
+  console.error((error as Error).message);
+  process.exit(1);
+}
 
 /** Runs the server as a program: one line if it cannot start, and a clean stop on a signal. */
 export async function serveUntilStopped(options: ServerOptions, prepare?: () => void): Promise<RunningServer> {
@@ -13,8 +21,6 @@ export async function serveUntilStopped(options: ServerOptions, prepare?: () => 
     for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => void (stopping ??= server.stop()));
     return server;
   } catch (error) {
-    if (!(error instanceof StartupError)) throw error;
-    console.error(error.message);
-    process.exit(1);
+    exitWithAdvice(error);
   }
 }

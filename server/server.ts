@@ -1,28 +1,20 @@
 import type { AddressInfo } from 'node:net';
-import { join } from 'node:path';
-import { pino, type DestinationStream } from 'pino';
-import { BlobStore } from './core/blobs';
 import type { Context, Registries } from './core/context';
-import { openDatabase } from './core/database/database';
+import type { Migrations } from './core/database/database';
 import { coreMigrations } from './core/database/migrations';
-import { Hook } from './core/hooks';
 import { closeHttpApp, createHttpApp } from './core/http/app';
 import { Router } from './core/http/router';
-import { Jobs } from './core/jobs';
-import { RateLimits } from './core/rate-limits';
+import { serveMetrics } from './core/metrics';
+import { openContext, type ContextOptions } from './core/open-context';
 import { registerCore } from './core/routes';
-import { readSettings, StartupError, type Environment, type ServerSettings } from './core/settings';
+import { StartupError, type ServerSettings } from './core/settings';
 import { Commands } from './core/socket/commands';
-import { FanOut } from './core/socket/fan-out';
 import { serveSocket } from './core/socket/gateway';
 import { serverFeatures } from './features/index';
 
-export interface ServerOptions {
-  environment: Environment;
+export interface ServerOptions extends ContextOptions {
   /** The built web app. Without it only the API is served. */
   webRoot?: string;
-  now?: () => number;
-  logTo?: DestinationStream;
 }
 
 export interface RunningServer {
@@ -38,29 +30,14 @@ export function explainListenError(error: unknown, { HOST, PORT }: Pick<ServerSe
   return new StartupError(`Cannot listen on ${HOST} port ${PORT} (${code ?? message}). Check HOST and PORT.`);
 }
 
-export async function startServer({ environment, webRoot, now = Date.now, logTo }: ServerOptions) {
-  const settings = readSettings(environment);
-  const migrations = serverFeatures.reduce((all, feature) => ({ ...all, ...feature.migrations }), coreMigrations);
-  const log = pino({ level: settings.LOG_LEVEL }, logTo);
-  const context: Context = {
-    settings,
-    environment,
-    now,
-    db: await openDatabase(settings.DATA_DIR, migrations),
-    blobs: new BlobStore(join(settings.DATA_DIR, 'blobs')),
-    log,
-    jobs: new Jobs(log),
-    fanOut: new FanOut(),
-    limits: new RateLimits(settings.rates),
-    hooks: {
-      devicesChanged: new Hook(),
-      profileChanged: new Hook(),
-      contactEnded: new Hook(),
-      accountDeleted: new Hook(),
-      stopping: new Hook(),
-    },
-  };
+export const allMigrations = serverFeatures.reduce<Migrations>(
+  (all, feature) => ({ ...all, ...feature.migrations }),
+  coreMigrations,
+);
 
+export async function startServer({ webRoot, ...options }: ServerOptions) {
+  const { context, close } = await openContext(options, allMigrations);
+  const { settings } = context;
   const app = await createHttpApp(context, webRoot);
   const registries: Registries = {
     router: new Router(app, context),
@@ -71,11 +48,11 @@ export async function startServer({ environment, webRoot, now = Date.now, logTo 
   async function stop() {
     await closeHttpApp(app);
     await context.hooks.stopping.run();
-    await context.jobs.stop();
-    await context.db.destroy();
+    await close();
   }
 
   try {
+    serveMetrics(app, context, registries.commands);
     await serveSocket(app, context, registries);
     registerCore(context, registries);
     for (const feature of serverFeatures) await feature.register(context, registries);
@@ -86,7 +63,7 @@ export async function startServer({ environment, webRoot, now = Date.now, logTo 
     await stop();
     throw error;
   }
-  void context.jobs.runAll();
+  void context.jobs.start();
 
   const { address, port } = app.server.address() as AddressInfo;
   // Browsers grant WebCrypto to localhost, but not to the wildcard address.

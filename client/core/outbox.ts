@@ -13,9 +13,9 @@ import type { Sync } from './sync/sync';
 export const MAX_SEND_ATTEMPTS = 5;
 
 /** The network's fault, so they use up no attempts. */
-const NETWORK_CODES: ErrorCode[] = ['unreachable', 'timeout', 'unauthorized'];
+const NETWORK_CODES: ErrorCode[] = ['unreachable', 'timeout', 'unauthorized', 'unavailable'];
 /** Someone else, or time, will lift these. The item waits, and says why. */
-const WAITING_CODES: ErrorCode[] = ['rate_limited', 'no_reader', 'request_limit'];
+const WAITING_CODES: ErrorCode[] = ['rate_limited', 'no_reader', 'request_limit', 'server_full'];
 /** Trying again unchanged cannot help. */
 const FINAL_CODES: ErrorCode[] = ['invalid', 'too_large', 'group_full', 'storage_full', 'file_gone'];
 const WAITING_RETRY_MS = MINUTE;

@@ -10,6 +10,8 @@ export const ERRORS = {
   too_large: [413, 'Too large'],
   rate_limited: [429, 'Too many attempts'],
   internal: [500, 'The server failed'],
+  unavailable: [503, 'The server cannot reach its storage'],
+  server_full: [507, 'The server is out of disk space'],
   unreachable: [0, 'The server cannot be reached'],
   timeout: [0, 'The server did not answer in time'],
   device_failed: [0, 'This device could not finish the action'],

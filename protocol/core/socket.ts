@@ -34,7 +34,8 @@ export type ServerFrame = z.infer<typeof serverFrameSchema>;
 export const helloCommand = defineCommand({
   type: 'hello',
   input: z.object({ accessToken: z.string().max(200) }),
-  reply: z.object({ now: instantSchema, epoch: idSchema }),
+  /** A restore changes `epoch`. `restoredTo` is then the time of the backup. */
+  reply: z.object({ now: instantSchema, epoch: idSchema, restoredTo: instantSchema.optional() }),
 });
 
 export const pingCommand = defineCommand({

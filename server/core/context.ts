@@ -1,10 +1,11 @@
 import type { Migration } from 'kysely';
 import type { Logger } from 'pino';
-import type { BlobStore } from './blobs';
+import type { BlobStore } from './blobs/store';
 import type { Database, Work } from './database/database';
 import type { Hook } from './hooks';
 import type { Router } from './http/router';
 import type { Jobs } from './jobs';
+import type { Epoch } from './logs/epoch';
 import type { RateLimits } from './rate-limits';
 import type { Environment, ServerSettings } from './settings';
 import type { Commands } from './socket/commands';
@@ -17,6 +18,7 @@ export interface Context {
   /** For settings that only one feature knows; see `readEnvironment`. */
   environment: Environment;
   db: Database;
+  epoch: Epoch;
   blobs: BlobStore;
   log: Logger;
   now: () => number;

@@ -1,28 +1,42 @@
 import type { Logger } from 'pino';
+import type { JobLocks } from './cluster/job-locks';
 
 interface Job {
   name: string;
   run: () => Promise<void>;
+  /** It looks after this server's own memory, so every server runs it. */
+  isLocal: boolean;
   running?: Promise<void>;
 }
 
-/** Sweeps. Each runs at start and then at its interval, and must be harmless to run twice. */
+/**
+ * Sweeps and queues. Each runs at start and then at its interval, on one server, and never on two at
+ * once. A server can die halfway through one, so it must be harmless to run again.
+ */
 export class Jobs {
   private readonly jobs: Job[] = [];
   private readonly timers: NodeJS.Timeout[] = [];
+  private readonly stopping = new AbortController();
 
-  constructor(private readonly log: Logger) {}
+  constructor(
+    private readonly log: Logger,
+    private readonly locks?: JobLocks,
+  ) {}
 
-  every(intervalMs: number, name: string, run: () => Promise<void>) {
-    const job = { name, run };
+  every(intervalMs: number, name: string, run: () => Promise<void>, { isLocal = false } = {}) {
+    const job = { name, run, isLocal };
     this.jobs.push(job);
-    this.timers.push(setInterval(() => void this.runOne(job), intervalMs));
+    this.timers.push(setInterval(() => void this.runIfOurs(job), intervalMs));
+  }
+
+  async start() {
+    for (const job of this.jobs) await this.runIfOurs(job);
   }
 
   /** For work that has just become due. A run that is under way may have missed it, so another follows. */
   runSoon(name: string) {
     const job = this.jobs.find((each) => each.name === name);
-    if (job) void Promise.resolve(job.running).then(() => (this.jobs.includes(job) ? this.runOne(job) : undefined));
+    if (job) void Promise.resolve(job.running).then(() => this.runOne(job));
   }
 
   async runAll() {
@@ -33,13 +47,22 @@ export class Jobs {
   }
 
   async stop() {
+    this.stopping.abort();
     this.timers.forEach(clearInterval);
-    for (const job of this.jobs.splice(0)) await job.running;
+    for (const job of this.jobs) await job.running;
+    await this.locks?.close();
+  }
+
+  private async runIfOurs(job: Job) {
+    if (this.stopping.signal.aborted) return;
+    const isOurs = job.isLocal || !this.locks || (await this.locks.keepsTimetable().catch(() => false));
+    if (isOurs) await this.runOne(job);
   }
 
   private runOne(job: Job) {
-    return (job.running ??= job
-      .run()
+    const { signal } = this.stopping;
+    if (signal.aborted) return;
+    return (job.running ??= (this.locks && !job.isLocal ? this.locks.alone(job.name, job.run, signal) : job.run())
       .catch((error: unknown) => this.log.error({ err: error, job: job.name }, 'A job failed'))
       .finally(() => (job.running = undefined)));
   }

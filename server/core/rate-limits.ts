@@ -1,15 +1,19 @@
 import { Refusal } from '@eme/protocol/core/errors';
 import type { Rate, RateName } from '@eme/protocol/core/rates';
-import { RateLimiterMemory, RateLimiterRes } from 'rate-limiter-flexible';
+import type { Redis } from 'ioredis';
+import { RateLimiterMemory, RateLimiterRedis, RateLimiterRes } from 'rate-limiter-flexible';
 
+/** With Redis the servers count together. While it is away, each counts for itself. */
 export class RateLimits {
-  private readonly limiters: Record<RateName, RateLimiterMemory>;
+  private readonly limiters: Record<RateName, RateLimiterMemory | RateLimiterRedis>;
 
-  constructor(rates: Record<RateName, Rate>) {
-    const limiters = Object.entries(rates).map(([name, { points, seconds }]) => [
-      name,
-      new RateLimiterMemory({ points, duration: seconds }),
-    ]);
+  constructor(rates: Record<RateName, Rate>, shared?: { redis: Redis; prefix: string }) {
+    const limiters = Object.entries(rates).map(([name, { points, seconds: duration }]) => {
+      const local = new RateLimiterMemory({ points, duration });
+      if (!shared) return [name, local];
+      const store = { storeClient: shared.redis, keyPrefix: shared.prefix + name, rejectIfRedisNotReady: true };
+      return [name, new RateLimiterRedis({ points, duration, ...store, insuranceLimiter: local })];
+    });
     this.limiters = Object.fromEntries(limiters) as typeof this.limiters;
   }
 

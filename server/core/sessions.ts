@@ -4,7 +4,7 @@ import { Refusal } from '@eme/protocol/core/errors';
 import { ACCESS_TOKEN_LIFETIME_MS, type SessionTokens } from '@eme/protocol/core/session';
 import type { ExpressionBuilder } from 'kysely';
 import type { Context } from './context';
-import type { Work } from './database/database';
+import type { Database, Work } from './database/database';
 import type { Tables } from './database/tables';
 import { newId, newToken } from './random';
 
@@ -22,9 +22,12 @@ export interface DeviceCaller extends Caller {
 
 const hashOf = (token: string) => createHash('sha256').update(token).digest('base64url');
 
+/** A refresh token is a part that lasts as long as its session, a dot, and a part that rotates. */
+const lastingPartOf = (refreshToken: string) => refreshToken.split('.')[0] as string;
+
 function tokensFrom(salt: string, seed: string, now: number) {
   const derive = (purpose: string) => createHmac('sha256', salt).update(`${purpose} ${seed}`).digest('base64url');
-  const [accessToken, refreshToken] = [derive('access'), derive('refresh')];
+  const [accessToken, refreshToken] = [derive('access'), `${lastingPartOf(seed)}.${derive('refresh')}`];
   return {
     tokens: { accessToken, refreshToken },
     stored: {
@@ -37,11 +40,12 @@ function tokensFrom(salt: string, seed: string, now: number) {
 
 export async function startSession({ db, now }: Context, userId: string): Promise<SessionTokens> {
   const salt = newToken();
-  const { tokens, stored } = tokensFrom(salt, newToken(), now());
+  const lastingPart = newToken();
+  const { tokens, stored } = tokensFrom(salt, `${lastingPart}.${newToken()}`, now());
   const sessionId = newId();
   await db
     .insertInto('sessions')
-    .values({ id: sessionId, userId, salt, ...stored })
+    .values({ id: sessionId, userId, salt, lastingHash: hashOf(lastingPart), ...stored })
     .execute();
   return { ...tokens, sessionId };
 }
@@ -50,7 +54,10 @@ export async function startSession({ db, now }: Context, userId: string): Promis
 export async function refreshSession({ db, now }: Context, refreshToken: string): Promise<SessionTokens> {
   const presented = hashOf(refreshToken);
   const matches = (row: ExpressionBuilder<Tables, 'sessions'>) =>
-    row.or([row('refreshHash', '=', presented), row('previousRefreshHash', '=', presented)]);
+    row.or([
+      row('refreshHash', 'in', [presented, hashOf(lastingPartOf(refreshToken))]),
+      row('previousRefreshHash', '=', presented),
+    ]);
   const session = await db.selectFrom('sessions').select(['id', 'salt']).where(matches).executeTakeFirst();
   if (!session) throw new Refusal('unauthorized');
   const { tokens, stored } = tokensFrom(session.salt, refreshToken, now());
@@ -88,6 +95,15 @@ export function requireDevice(caller: Caller): DeviceCaller {
 export async function endSessions(context: Context, work: Work, column: 'id' | 'deviceId' | 'userId', value: string) {
   const ended = await work.db.deleteFrom('sessions').where(column, '=', value).returning('deviceId').execute();
   work.afterCommit(() => ended.forEach(({ deviceId }) => deviceId && context.fanOut.signOut(deviceId)));
+}
+
+/** After a restore, devices hold refresh tokens that the backup never saw. Each session's next refresh takes any of its own. */
+export async function forgiveRotations(db: Database) {
+  await db
+    .updateTable('sessions')
+    .set((row) => ({ refreshHash: row.ref('lastingHash'), previousRefreshHash: null, accessExpiresAt: 0 }))
+    .where('deviceId', 'is not', null)
+    .execute();
 }
 
 export async function sweepSessions({ db, now }: Context) {

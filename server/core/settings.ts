@@ -32,6 +32,20 @@ const environmentSchema = z.object({
     .optional(),
   MAIL_DOMAIN: z.string().toLowerCase().regex(z.regexes.domain, 'must be a domain name').default('eme.test'),
   STORAGE_QUOTA_MB: z.coerce.number('must be a number').positive('must be above 0').default(10_240),
+  DATABASE_URL: z
+    .string()
+    .regex(/^postgres(ql)?:\/\//, 'must start with postgres://')
+    .optional(),
+  REDIS_URL: z.url({ protocol: /^rediss?$/, error: 'must start with redis:// or rediss://' }).optional(),
+  S3_BUCKET: z.string().optional(),
+  S3_ENDPOINT: z.url({ protocol: /^https?$/, error: 'must start with https:// or http://' }).optional(),
+  S3_REGION: z.string().default('us-east-1'),
+  S3_ACCESS_KEY_ID: z.string().optional(),
+  S3_SECRET_ACCESS_KEY: z.string().optional(),
+  METRICS_TOKEN: z
+    .string()
+    .regex(/^\S{16,}$/, 'must be 16 characters or more, with no spaces')
+    .optional(),
   TRUST_PROXY: z.stringbool('must be on or off').default(false),
   LOG_LEVEL: z
     .string()

@@ -1,11 +1,11 @@
-import { mkdirSync } from 'node:fs';
-import { join } from 'node:path';
-import Sqlite from 'better-sqlite3';
-import { Kysely, Migrator, sql, SqliteDialect, type Migration } from 'kysely';
-import { StartupError } from '../settings';
+import { Kysely, Migrator, sql, SqliteAdapter, type Migration } from 'kysely';
+import { StartupError, type ServerSettings } from '../settings';
+import { postgresDialect } from './postgres';
+import { sqliteDialectIn } from './sqlite';
 import type { Tables } from './tables';
 
 export type Database = Kysely<Tables>;
+export type Migrations = Record<string, Migration>;
 
 /** One transaction, and what must wait until it has committed. */
 export interface Work {
@@ -16,47 +16,65 @@ export interface Work {
 /** Rows in one statement, so that its parameters stay under each database's limit. */
 export const ROWS_PER_STATEMENT = 1000;
 
-function openSqlite(directory: string) {
-  try {
-    mkdirSync(directory, { recursive: true, mode: 0o700 });
-    const sqlite = new Sqlite(join(directory, 'server.sqlite'));
-    sqlite.pragma('journal_mode = WAL');
-    sqlite.pragma('synchronous = FULL');
-    // 64 MB between checkpoints, so that a busy chat's index page is copied back once rather than each time.
-    sqlite.pragma('wal_autocheckpoint = 16000');
-    sqlite.pragma('foreign_keys = ON');
-    // What is deleted for everyone, or has expired, must not linger in free pages.
-    sqlite.pragma('secure_delete = ON');
-    return sqlite;
-  } catch (error) {
-    throw new StartupError(`DATA_DIR ${directory} cannot be used: ${(error as Error).message}.`);
-  }
+type Location = Pick<ServerSettings, 'DATA_DIR'> & Partial<Pick<ServerSettings, 'DATABASE_URL'>>;
+
+const POSTGRES_CONNECTIONS = 10;
+
+export function connectDatabase({ DATA_DIR, DATABASE_URL: url }: Location, onCommitInDoubt?: () => void): Database {
+  return new Kysely<Tables>({
+    dialect: url
+      ? postgresDialect({ url, connections: POSTGRES_CONNECTIONS, onCommitInDoubt })
+      : sqliteDialectIn(DATA_DIR),
+  });
 }
 
-export async function openDatabase(directory: string, migrations: Record<string, Migration>): Promise<Database> {
-  const db = new Kysely<Tables>({ dialect: new SqliteDialect({ database: openSqlite(directory) }) });
+export const isSqlite = (db: Database) => db.getExecutor().adapter instanceof SqliteAdapter;
+
+export async function migrate(db: Database, migrations: Migrations) {
   const { error } = await new Migrator({
     db,
     provider: { getMigrations: () => Promise.resolve(migrations) },
     // Each feature numbers its own migrations.
     allowUnorderedMigrations: true,
   }).migrateToLatest();
-  if (!error) return db;
-  await db.destroy();
-  throw new StartupError(`The database in ${directory} could not be migrated: ${(error as Error).message}.`);
+  if (!error) return;
+  const { message, cause = error } = error as Error;
+  if (message.includes('previously executed migration'))
+    throw new StartupError('The database is from a newer version. Install that version, or restore a backup.');
+  const setting = isSqlite(db) ? 'DATA_DIR' : 'DATABASE_URL';
+  const reason = (cause as Error).message || (cause as NodeJS.ErrnoException).code;
+  throw new StartupError(`The database at ${setting} cannot be used: ${reason}.`);
 }
 
-/** Inside `run`, use only `work.db`: SQLite has one connection, so any other query would wait for ever. */
+const DEADLOCK = '40P01';
+
+/**
+ * Inside `run`, use only `work.db`: SQLite has one connection, so any other query would wait for ever.
+ * When PostgreSQL breaks a deadlock by undoing this transaction, `run` is called again.
+ */
 export async function transact<Value>(db: Database, run: (work: Work) => Promise<Value>): Promise<Value> {
-  const effects: (() => void)[] = [];
-  const value = await db
-    .transaction()
-    .execute((trx) => run({ db: trx, afterCommit: (effect) => effects.push(effect) }));
-  for (const effect of effects) effect();
-  return value;
+  for (let triesLeft = 4; ; triesLeft--) {
+    const effects: (() => void)[] = [];
+    try {
+      const value = await db
+        .transaction()
+        .execute((trx) => run({ db: trx, afterCommit: (effect) => effects.push(effect) }));
+      for (const effect of effects) effect();
+      return value;
+    } catch (error) {
+      if (triesLeft === 0 || (error as { code?: string }).code !== DEADLOCK) throw error;
+    }
+  }
 }
 
-/** Deleted rows are zeroed in the database, but stay in the write-ahead log until it is emptied. */
+/** SQLite zeroes deleted rows in the database, but they stay in its write-ahead log until that is emptied. */
 export async function scrubDeleted(db: Database) {
-  await sql`pragma wal_checkpoint(truncate)`.execute(db);
+  if (!isSqlite(db)) return;
+  await db.connection().execute(async (connection) => {
+    // Waiting for a backup's snapshot to end would hold up the whole server, so it is left to the next sweep.
+    await sql`pragma busy_timeout = 0`.execute(connection);
+    await sql`pragma wal_checkpoint(truncate)`
+      .execute(connection)
+      .finally(() => sql`pragma busy_timeout = 5000`.execute(connection));
+  });
 }

@@ -1,5 +1,6 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { Refusal } from '@eme/protocol/core/errors';
+import { troubleOf } from '../trouble';
 import { transact, type Database, type Work } from './database';
 
 /** Keeps one commit short, and its statements under the parameter limit. */
@@ -29,7 +30,7 @@ export function groupCommits<Job, Value>(db: Database, run: (work: Work, jobs: J
         else resolve(outcome);
       });
     } catch (error) {
-      if (group.length === 1) return group[0]?.reject(error);
+      if (group.length === 1 || troubleOf(error)) return group.forEach(({ reject }) => reject(error));
       // A job that breaks the transaction must fail alone.
       for (const waiting of group) await commit([waiting]);
     }

@@ -40,6 +40,7 @@ const createAccountTables: Migration = {
       .addColumn('salt', 'text', required)
       .addColumn('accessHash', 'text', distinct)
       .addColumn('accessExpiresAt', 'bigint', required)
+      .addColumn('lastingHash', 'text', required)
       .addColumn('refreshHash', 'text', distinct)
       .addColumn('previousRefreshHash', 'text', (column) => column.unique())
       .execute();

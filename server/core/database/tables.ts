@@ -22,6 +22,8 @@ export interface Tables {
     salt: string;
     accessHash: string;
     accessExpiresAt: number;
+    /** Of the part that all its refresh tokens share. It opens nothing, except once after a restore. */
+    lastingHash: string;
     refreshHash: string;
     /** Still good until the tokens that replaced it are used, in case they never arrived. */
     previousRefreshHash: string | null;

@@ -16,6 +16,12 @@ export interface Exchange {
   reply: FastifyReply;
 }
 
+export function bearerTokenOf(request: FastifyRequest): string {
+  const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+  if (!token) throw new Refusal('unauthorized');
+  return token;
+}
+
 /** Serves endpoints: checks the caller and the input, and keeps the list that OpenAPI is made from. */
 export class Router {
   readonly endpoints: Endpoint[] = [];
@@ -53,9 +59,7 @@ export class Router {
 
   async identify(request: FastifyRequest, access: Access): Promise<Caller | undefined> {
     if (access === 'public') return undefined;
-    const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
-    if (!token) throw new Refusal('unauthorized');
-    const caller = await authenticate(this.context, token);
+    const caller = await authenticate(this.context, bearerTokenOf(request));
     await this.context.limits.spend('api', caller.userId);
     return access === 'device' ? requireDevice(caller) : caller;
   }

@@ -3,6 +3,7 @@ import type { z } from 'zod';
 import type { Context } from '../context';
 import type { Work } from '../database/database';
 import type { Tables } from '../database/tables';
+import { FIRST_HEAD } from './epoch';
 
 export type StoredEntry = Tables['entries'];
 
@@ -10,7 +11,7 @@ export type StoredEntry = Tables['entries'];
 export async function createLog({ db }: Work, id: string): Promise<boolean> {
   const created = await db
     .insertInto('logs')
-    .values({ id, head: 0 })
+    .values({ id, head: FIRST_HEAD })
     .onConflict((conflict) => conflict.doNothing())
     .returning('id')
     .executeTakeFirst();
@@ -55,10 +56,12 @@ export async function startDeviceAtHeads({ db }: Work, userId: string, deviceId:
  */
 export async function lockLogs({ db }: Work, ids: string[]): Promise<Map<string, number>> {
   const rows = await db
-    .updateTable('logs')
-    .set((row) => ({ head: row.ref('head') }))
+    .selectFrom('logs')
+    .select(['id', 'head'])
     .where('id', 'in', ids)
-    .returning(['id', 'head'])
+    // Servers that lock in one order cannot deadlock.
+    .orderBy('id')
+    .forNoKeyUpdate()
     .execute();
   return new Map(rows.map(({ id, head }) => [id, head]));
 }

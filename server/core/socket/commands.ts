@@ -1,14 +1,16 @@
 import type { Command } from '@eme/protocol/core/contract';
-import { parseOrRefuse, Refusal } from '@eme/protocol/core/errors';
+import { isRefusal, parseOrRefuse, Refusal, type ErrorCode } from '@eme/protocol/core/errors';
 import type { RateName } from '@eme/protocol/core/rates';
 import type { z } from 'zod';
 import type { RateLimits } from '../rate-limits';
 import type { DeviceCaller } from '../sessions';
+import { troubleOf } from '../trouble';
 
 type Handler<Input, Reply> = (input: Input, caller: DeviceCaller) => Reply | Promise<Reply>;
 
 /** The requests that a signed-in socket may make. */
 export class Commands {
+  onSettled?: (type: string, outcome: ErrorCode | 'ok') => void;
   private readonly handlers = new Map<string, Handler<unknown, unknown>>();
 
   constructor(private readonly limits: RateLimits) {}
@@ -19,8 +21,15 @@ export class Commands {
     rate: RateName = 'api',
   ) {
     this.handlers.set(command.type, async (data, caller) => {
-      await this.limits.spend(rate, caller.userId);
-      return handle(parseOrRefuse(command.input, data), caller);
+      try {
+        await this.limits.spend(rate, caller.userId);
+        const reply = await handle(parseOrRefuse(command.input, data), caller);
+        this.onSettled?.(command.type, 'ok');
+        return reply;
+      } catch (error) {
+        this.onSettled?.(command.type, isRefusal(error) ? error.problem.code : (troubleOf(error) ?? 'internal'));
+        throw error;
+      }
     });
   }
 

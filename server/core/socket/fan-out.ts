@@ -2,48 +2,77 @@ import type { ServerEvent } from '@eme/protocol/core/contract';
 import { CLOSE_SIGNED_OUT } from '@eme/protocol/core/socket';
 import type { WebSocket } from 'ws';
 import type { z } from 'zod';
+import type { Relay } from '../cluster/relay';
 import type { DeviceCaller } from '../sessions';
 
 /** A reader this far behind is dropped, so that it cannot grow our memory. It catches up from the log. */
 const MAX_UNSENT_BYTES = 8 * 1024 * 1024;
 
-export function sendFrame(socket: WebSocket, frame: string) {
-  if (socket.bufferedAmount > MAX_UNSENT_BYTES) socket.terminate();
-  else socket.send(frame);
+export function dropIfStalled(socket: WebSocket) {
+  const isStalled = socket.bufferedAmount > MAX_UNSENT_BYTES;
+  if (isStalled) socket.terminate();
+  return isStalled;
 }
 
-/** Reaches connected devices. It promises nothing: whatever must arrive is in a log or in state. */
+export function sendFrame(socket: WebSocket, frame: string) {
+  if (!dropIfStalled(socket)) socket.send(frame);
+}
+
+/** What servers tell each other about a device, beside its frames. */
+const SIGNED_OUT = 'signed out';
+const MOVED = 'moved';
+
+/**
+ * Reaches connected devices, on this server and through the relay on the others. It promises
+ * nothing: whatever must arrive is in a log or in state.
+ */
 export class FanOut {
   private readonly sockets = new Map<string, WebSocket>();
   private readonly devicesOfUser = new Map<string, string[]>();
+  private relay?: Relay;
+
+  /** A topic is a device's id or a user's. */
+  async join(relay: Relay) {
+    this.relay = relay;
+    await relay.start({ onMessage: (topic, text) => this.deliver(topic, text), onGap: () => this.dropAll() });
+  }
+
+  get connections() {
+    return this.sockets.size;
+  }
 
   /** A device has one socket; a new one takes the place of one that may be dead. */
-  attach({ userId, deviceId }: DeviceCaller, socket: WebSocket) {
+  async attach({ userId, deviceId }: DeviceCaller, socket: WebSocket) {
     const previous = this.sockets.get(deviceId);
     this.sockets.set(deviceId, socket);
     if (previous) previous.terminate();
     else this.devicesOfUser.set(userId, [...(this.devicesOfUser.get(userId) ?? []), deviceId]);
+    this.relay?.publish(deviceId, MOVED);
+    await this.relay?.subscribe(deviceId, userId);
   }
 
   detach({ userId, deviceId }: DeviceCaller, socket: WebSocket) {
     if (this.sockets.get(deviceId) !== socket) return;
     this.sockets.delete(deviceId);
+    this.relay?.unsubscribe(deviceId);
     const others = this.devicesOfUser.get(userId)?.filter((id) => id !== deviceId) ?? [];
-    if (others.length > 0) this.devicesOfUser.set(userId, others);
-    else this.devicesOfUser.delete(userId);
+    if (others.length > 0) return void this.devicesOfUser.set(userId, others);
+    this.devicesOfUser.delete(userId);
+    this.relay?.unsubscribe(userId);
   }
 
-  isConnected(deviceId: string) {
-    return this.sockets.has(deviceId);
+  /** Those of these devices that have a socket on any server. */
+  async connectedAmong(deviceIds: string[]): Promise<Set<string>> {
+    const elsewhere = await this.relay?.subscribedAmong(deviceIds);
+    return new Set(deviceIds.filter((deviceId, index) => this.sockets.has(deviceId) || elsewhere?.[index]));
   }
 
   toDevice(deviceId: string, frame: string) {
-    const socket = this.sockets.get(deviceId);
-    if (socket) sendFrame(socket, frame);
+    this.deliverEverywhere(deviceId, frame);
   }
 
   toUser(userId: string, frame: string) {
-    for (const deviceId of this.devicesOfUser.get(userId) ?? []) this.toDevice(deviceId, frame);
+    this.deliverEverywhere(userId, frame);
   }
 
   /** Sends a passing event, which is stored nowhere, to each of these people's devices. */
@@ -53,6 +82,30 @@ export class FanOut {
   }
 
   signOut(deviceId: string) {
-    this.sockets.get(deviceId)?.close(CLOSE_SIGNED_OUT);
+    this.deliverEverywhere(deviceId, SIGNED_OUT);
+  }
+
+  /** For when something may have been stored and not passed on. Every device connects again, and catches up. */
+  noteLoss() {
+    this.relay?.noteLoss();
+    this.dropAll();
+  }
+
+  private dropAll() {
+    for (const socket of this.sockets.values()) socket.terminate();
+  }
+
+  private deliverEverywhere(topic: string, text: string) {
+    this.deliver(topic, text);
+    this.relay?.publish(topic, text);
+  }
+
+  private deliver(topic: string, text: string) {
+    for (const deviceId of this.devicesOfUser.get(topic) ?? [topic]) {
+      const socket = this.sockets.get(deviceId);
+      if (text === SIGNED_OUT) socket?.close(CLOSE_SIGNED_OUT);
+      else if (text === MOVED) socket?.terminate();
+      else if (socket) sendFrame(socket, text);
+    }
   }
 }

@@ -13,9 +13,8 @@ import type { FastifyInstance } from 'fastify';
 import type { RawData, WebSocket } from 'ws';
 import type { Context, Registries } from '../context';
 import { problemFor } from '../http/problems';
-import { loadEpoch } from '../logs/epoch';
 import { authenticate, requireDevice, type DeviceCaller } from '../sessions';
-import { sendFrame } from './fan-out';
+import { dropIfStalled, sendFrame } from './fan-out';
 
 /** Long enough for a browser that runs a hidden tab's timers once a minute. */
 const SILENCE_LIMIT_MS = 5 * PING_INTERVAL_MS;
@@ -30,7 +29,6 @@ function parseFrame(raw: RawData) {
 }
 
 export async function serveSocket(app: FastifyInstance, context: Context, { commands }: Registries) {
-  const epoch = await loadEpoch(context.db);
   /** When each socket is dropped unless it speaks. It is elapsed time, so the clock may be set freely. */
   const deadlines = new Map<WebSocket, number>();
 
@@ -43,8 +41,8 @@ export async function serveSocket(app: FastifyInstance, context: Context, { comm
       greeted = true;
       const { accessToken } = parseOrRefuse(helloCommand.input, data);
       caller = requireDevice(await authenticate(context, accessToken));
-      if (socket.readyState === socket.OPEN) context.fanOut.attach(caller, socket);
-      return { now: context.now(), epoch };
+      if (socket.readyState === socket.OPEN) await context.fanOut.attach(caller, socket);
+      return { now: context.now(), ...context.epoch };
     }
 
     async function answer(raw: RawData) {
@@ -65,6 +63,8 @@ export async function serveSocket(app: FastifyInstance, context: Context, { comm
 
     deadlines.set(socket, performance.now() + REQUEST_TIMEOUT_MS);
     socket.on('message', (raw) => void answer(raw));
+    // ws answers each with a pong, whether or not the other end is reading.
+    socket.on('ping', () => dropIfStalled(socket));
     socket.on('close', () => {
       deadlines.delete(socket);
       if (caller) context.fanOut.detach(caller, socket);
@@ -72,10 +72,15 @@ export async function serveSocket(app: FastifyInstance, context: Context, { comm
   }
 
   commands.on(pingCommand, () => ({ now: context.now() }));
-  context.jobs.every(REQUEST_TIMEOUT_MS, 'drop silent sockets', () => {
-    for (const [socket, deadline] of deadlines) if (deadline < performance.now()) socket.terminate();
-    return Promise.resolve();
-  });
+  context.jobs.every(
+    REQUEST_TIMEOUT_MS,
+    'drop silent sockets',
+    () => {
+      for (const [socket, deadline] of deadlines) if (deadline < performance.now()) socket.terminate();
+      return Promise.resolve();
+    },
+    { isLocal: true },
+  );
 
   await app.register(websocket, {
     options: { maxPayload: MAX_FRAME_BYTES },

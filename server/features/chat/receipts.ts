@@ -3,6 +3,7 @@ import { receiptEvent, type Position, type PositionReport } from '@eme/protocol/
 import type { Context } from '../../core/context';
 import type { Database, Work } from '../../core/database/database';
 import { groupCommits } from '../../core/database/group-commit';
+import { lockLogs } from '../../core/logs/append';
 import { pageOf } from '../../core/paging';
 import { sharingIn, standings } from './standing';
 
@@ -28,7 +29,9 @@ const isNews = (member: MemberPosition, sharing: MemberPosition[]) =>
   );
 
 async function commitReports(context: Context, work: Work, reports: Report[]) {
-  const members = await positionsIn(work.db, unique(reports.map(({ conversationId }) => conversationId)));
+  const conversationIds = unique(reports.map(({ conversationId }) => conversationId));
+  await lockLogs(work, conversationIds);
+  const members = await positionsIn(work.db, conversationIds);
   const membersOf = groupBy(members, (member) => member.conversationId);
   for (const { conversationId, userId, ...reported } of reports) {
     const all = membersOf.get(conversationId) ?? [];

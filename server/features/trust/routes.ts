@@ -38,10 +38,9 @@ export const trustFeature: ServerFeature = {
     stateRules.set(HISTORY_CLASS, historyRules);
     router.on(listDevicesEndpoint, async (_input, { userId }) => {
       const devices = await listOwnDevices(context.db, userId);
+      const connected = await context.fanOut.connectedAmong(devices.map(({ id }) => id));
       return {
-        items: devices.map((device) =>
-          context.fanOut.isConnected(device.id) ? { ...device, lastSeen: context.now() } : device,
-        ),
+        items: devices.map((device) => (connected.has(device.id) ? { ...device, lastSeen: context.now() } : device)),
       };
     });
     router.on(removeDeviceEndpoint, async ({ id }, { userId }) => {

@@ -1,0 +1,74 @@
+import { SECOND } from '@eme/protocol/core/time';
+import {
+  PostgresDialect,
+  PostgresQueryCompiler,
+  type DataTypeNode,
+  type Dialect,
+  type PostgresPoolClient,
+} from 'kysely';
+import pg from 'pg';
+import Cursor from 'pg-cursor';
+import { Outage } from '../trouble';
+
+/** Text sorts by its bytes, as in SQLite, whatever the database's locale. Paging and search rely on that. */
+const DATA_TYPES: Record<string, string> = { text: 'text collate "C"', blob: 'bytea' };
+
+class PortableCompiler extends PostgresQueryCompiler {
+  protected override visitDataType({ dataType }: DataTypeNode) {
+    this.append(DATA_TYPES[dataType] ?? dataType);
+  }
+
+  /** PostgreSQL refuses a NUL in text, and a mail or a search can hold one. */
+  protected override addParameter(value: unknown) {
+    super.addParameter(typeof value === 'string' ? value.replaceAll('\0', '\uFFFD') : value);
+  }
+}
+
+/** Times, counts and sums all fit a number. */
+const types = new pg.TypeOverrides();
+for (const type of [pg.types.builtins.INT8, pg.types.builtins.NUMERIC]) types.setTypeParser(type, Number);
+
+/** The classes "connection exception" and "operator intervention", and errors that the database did not answer with. */
+const isConnectionLost = (error: unknown) => !(error instanceof pg.DatabaseError) || /^(08|57P)/.test(error.code ?? '');
+
+interface PostgresOptions {
+  url: string;
+  connections: number;
+  /** A commit got no answer, so it may have taken effect with nobody told. */
+  onCommitInDoubt?: () => void;
+}
+
+export function postgresDialect({ url, connections, onCommitInDoubt }: PostgresOptions): Dialect {
+  const pool = new pg.Pool({
+    connectionString: url,
+    types,
+    max: connections,
+    idleTimeoutMillis: 0,
+    connectionTimeoutMillis: 10 * SECOND,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10 * SECOND,
+    // A server that vanished in mid-transaction must not hold its locks against the others.
+    idle_in_transaction_session_timeout: 60 * SECOND,
+  });
+  // The pool drops a broken connection by itself, and whoever was using it gets the error from their query.
+  pool.on('error', () => undefined).on('connect', (client) => client.on('error', () => undefined));
+
+  async function connect() {
+    const client = await pool.connect().catch((error: unknown) => {
+      throw new Outage('The database', error);
+    });
+    const query = (text: string | Cursor, values: unknown[]) =>
+      typeof text !== 'string'
+        ? client.query(text)
+        : client.query(text, values).catch((error: unknown) => {
+            if (!isConnectionLost(error)) throw error;
+            if (text === 'commit') onCommitInDoubt?.();
+            throw new Outage('The database', error);
+          });
+    return { query, release: (discard?: boolean) => client.release(discard) } as unknown as PostgresPoolClient;
+  }
+
+  return Object.assign(new PostgresDialect({ pool: { connect, end: () => pool.end() }, cursor: Cursor }), {
+    createQueryCompiler: () => new PortableCompiler(),
+  });
+}
