@@ -10,7 +10,7 @@ export type Append = (bytes: Bytes) => Promise<void>;
 /** Gives a file its content, in order. */
 export type Fill = (append: Append) => Promise<void>;
 
-export interface UploadOptions {
+export interface PostingOptions {
   headers: Record<string, string>;
   signal: AbortSignal;
   onProgress: (bytesSent: number) => void;
@@ -24,7 +24,7 @@ export interface FileStore {
   remove(name: string): Promise<void>;
   clear(): Promise<void>;
   /** Posts a file as the body, and gives the reply's. `fetch` cannot do that from a disk, or report progress. */
-  upload(name: string, url: string, options: UploadOptions): Promise<{ status: number; body: string }>;
+  upload(name: string, url: string, options: PostingOptions): Promise<{ status: number; body: string }>;
 }
 
 export const sourceOfBytes = (bytes: Bytes): ByteSource => ({

@@ -1,3 +1,6 @@
+import type { Page } from '@playwright/test';
+import sharp from 'sharp';
+
 export const LOCATION = '+59.9139+010.7522/';
 
 export function box(type: string, ...content: (Buffer | string)[]) {
@@ -17,3 +20,33 @@ export const movieOf = (samples: Buffer) =>
     box('mdat', samples),
     box('moov', box('mvhd', 'head'), locationBox(), box('trak', box('tkhd', 'turn'), box('meta', LOCATION))),
   ]);
+
+/** 60 wide and 30 high as stored, red at left and blue at right, to be turned a quarter clockwise. */
+export function sidewaysPhoto(scale = 1) {
+  const svg = `<svg width="${60 * scale}" height="${30 * scale}"><rect width="100%" height="100%" fill="blue"/><rect width="50%" height="100%" fill="red"/></svg>`;
+  return sharp(Buffer.from(svg))
+    .withMetadata({ orientation: 6 })
+    .withExifMerge({
+      IFD0: { ImageDescription: LOCATION },
+      IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '59/1 54/1 50/1' },
+    })
+    .jpeg()
+    .toBuffer();
+}
+
+/** A second of real MP4 from the browser's own encoder, with a location added. */
+export async function recordVideo(page: Page) {
+  const base64: string = await page.evaluate(`(async () => {
+    const canvas = Object.assign(document.createElement('canvas'), { width: 320, height: 180 });
+    const recorder = new MediaRecorder(canvas.captureStream(), { mimeType: 'video/mp4;codecs=vp9' });
+    const recorded = new Promise((resolve) => (recorder.ondataavailable = ({ data }) => resolve(data)));
+    recorder.start();
+    for (let frame = 0; frame < 20; frame++) {
+      Object.assign(canvas.getContext('2d'), { fillStyle: 'hsl(' + frame * 9 + ' 70% 50%)' }).fillRect(0, 0, 320, 180);
+      await new Promise((resolve) => setTimeout(resolve, 50));
+    }
+    recorder.stop();
+    return btoa(String.fromCharCode(...new Uint8Array(await (await recorded).arrayBuffer())));
+  })()`);
+  return Buffer.concat([Buffer.from(base64, 'base64'), locationBox()]);
+}

@@ -3,7 +3,7 @@ import type { Attachment } from '@eme/client/features/media/media';
 import { toBase64 } from '@eme/protocol/core/bytes';
 import { MAX_VOICE_MS, WAVEFORM_BARS } from '@eme/protocol/features/media/file';
 import { RecordingPresets, requestRecordingPermissionsAsync, setAudioModeAsync, useAudioRecorder } from 'expo-audio';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
 import { explainPermission } from '@/components/explain-permission';
 import { showProblem } from '@/components/toasts';
 import { files } from '@/core/platform/files';
@@ -89,6 +89,10 @@ export function useRecorder(send: (attachment: Attachment) => Promise<unknown>) 
     const timer = phase === 'held' || phase === 'free' ? setInterval(() => tick(), TICK_MS) : undefined;
     return () => clearInterval(timer);
   }, [phase]);
+
+  // Leaving the screen gives the microphone back. A layout effect ends before the recorder is released.
+  const abandon = useEffectEvent(() => void finish(false));
+  useLayoutEffect(() => () => abandon(), []);
 
   /** Lifting the finger sends, and sliding it away cancels. Neither touches a recording that a tap began. */
   const release = (keep: boolean) => take.isHeld && void finish(keep);

@@ -1,0 +1,159 @@
+import { readFileSync } from 'node:fs';
+import sharp from 'sharp';
+import { unwrap } from '../support/device';
+import { LOCATION, locationBox, recordVideo, sidewaysPhoto } from '../support/media';
+import type { Phone } from '../support/phone';
+import { expect, friends, test } from './fixtures';
+
+async function choose(phone: Phone, kind: string, file: { name: string; mimeType: string; buffer: Buffer }) {
+  await phone.button('Attach').click();
+  const [chooser] = await Promise.all([phone.page.waitForEvent('filechooser'), phone.confirm(kind)]);
+  await chooser.setFiles(file);
+}
+
+/** Opens a message in the viewer, and gives the bytes that Save does. */
+async function save(phone: Phone, name: string) {
+  await phone.timeline.getByRole('button', { name, exact: true }).click();
+  const [download] = await Promise.all([phone.page.waitForEvent('download'), phone.confirm('Save')]);
+  return readFileSync(await download.path());
+}
+
+async function twoPhones(world, openPhone, options = {}) {
+  const { ada, bo, chatId } = await friends(world);
+  const witness = await world.approvedDevice(bo);
+  const phones = await Promise.all([openPhone(ada, options), openPhone(bo)]);
+  await Promise.all([phones[0].button('Bo Berg').click(), phones[1].button('Ada Lind').click()]);
+  return { sender: phones[0] as Phone, receiver: phones[1] as Phone, witness, chatId };
+}
+
+test('C10: a photo and a video arrive upright and with no location, and C9: deleting closes the viewer', async ({
+  world,
+  openPhone,
+}) => {
+  const { sender, receiver, witness, chatId } = await twoPhones(world, openPhone);
+  await choose(sender, 'Photo', { name: 'a.jpg', mimeType: 'image/jpeg', buffer: await sidewaysPhoto() });
+  await expect(sender.button('Remove attachment')).toBeVisible();
+  await sender.send('the harbour');
+  await expect(receiver.timeline.getByText('the harbour')).toBeVisible();
+  const photo = await save(receiver, 'Photo');
+  expect(await receiver.accessibilityFaults()).toEqual([]);
+  expect(photo).toEqual(await witness.fileOf(await witness.nthMessage(chatId, 0)));
+  const { width, height, exif } = await sharp(photo).metadata();
+  const [red, , blue] = await sharp(photo).raw().toBuffer();
+  expect([width, height, exif, red > 200, blue < 50]).toEqual([30, 60, undefined, true, true]);
+
+  await sender.menuOf('the harbour');
+  await sender.confirm('Delete for everyone');
+  await sender.confirm('Delete');
+  await expect(receiver.dialog).toBeHidden();
+  await expect.poll(() => world.blobKeys('media')).toEqual([]);
+
+  const video = await recordVideo(sender.page);
+  await choose(sender, 'Video', { name: 'a.mp4', mimeType: 'video/mp4', buffer: video });
+  await sender.button('Send').click();
+  const received = await save(receiver, 'Video');
+  await expect
+    .poll(() => receiver.page.locator('video').evaluate((player: any) => player.currentTime))
+    .toBeGreaterThan(0);
+  expect([received.length, received.includes(LOCATION)]).toEqual([video.length, false]);
+  const samples = (movie) => movie.subarray(movie.indexOf('moof'), -locationBox().length);
+  expect(samples(received)).toEqual(samples(video));
+
+  await choose(sender, 'Photo', { name: 'b.jpg', mimeType: 'image/jpeg', buffer: Buffer.from('no picture') });
+  await expect(sender.text('This file cannot be read as a photo or a video.')).toBeVisible();
+});
+
+test('a sticker, a searched GIF and a pasted picture arrive whole', async ({ world, openPhone }) => {
+  const { sender, receiver } = await twoPhones(world, openPhone, { colorScheme: 'dark' });
+  await sender.button('Attach').click();
+  await sender.confirm('GIF');
+  await sender.field('Search GIFs').fill(' Rakett');
+  await expect(sender.button('rocket')).toBeVisible();
+  await expect(sender.button('alarm')).toBeHidden();
+  await sender.page.mouse.click(300, 740);
+  await expect(sender.field('Search GIFs')).not.toBeFocused();
+  expect(await sender.accessibilityFaults()).toEqual([]);
+  await sender.button('rocket').click();
+  expect(await save(receiver, 'GIF, rocket')).toEqual(readFileSync('server/gallery/gifs/rocket, launch, rakett.gif'));
+  await receiver.confirm('Close');
+
+  await sender.button('Attach').click();
+  await sender.confirm('Sticker');
+  await sender.button('cat').click();
+  const sticker = readFileSync('server/gallery/stickers/cat, kitten, katt.png');
+  expect(await save(receiver, 'Sticker, cat')).toEqual(sticker);
+  await receiver.confirm('Close');
+
+  await sender.page.evaluate(`{
+    const clipboardData = new DataTransfer();
+    clipboardData.items.add(new File([new Uint8Array([${[...sticker]}])], 'a.png', { type: 'image/png' }));
+    document.dispatchEvent(new ClipboardEvent('paste', { clipboardData }));
+  }`);
+  await sender.button('Send').click();
+  expect(await sharp(await save(receiver, 'Photo')).metadata()).toMatchObject({
+    format: 'png',
+    width: 320,
+    hasAlpha: true,
+  });
+});
+
+test('a voice note is held, slid away or tapped, and plays with seeking', async ({ world, openPhone }) => {
+  const { sender, receiver, witness, chatId } = await twoPhones(world, openPhone, { permissions: ['microphone'] });
+  const { mouse } = sender.page;
+  const timer = sender.page.getByRole('timer');
+  async function hold() {
+    await sender.button('Record a voice note').hover();
+    await mouse.down();
+    await expect(timer).toHaveText(/0:0[1-9]/);
+  }
+  await hold();
+  await mouse.move(150, 810, { steps: 4 });
+  await expect(timer).toBeHidden();
+  await mouse.up();
+  await hold();
+  await mouse.up();
+
+  await sender.button('Record a voice note').press('Enter');
+  await expect(timer).toHaveText(/0:0[2-9]/);
+  await sender.button('Send voice note').press('Enter');
+  const note = await witness.nthMessage(chatId, 1);
+  const wav = await witness.fileOf(note);
+  expect([wav.toString('latin1', 8, 12), wav.subarray(44).some(Boolean)]).toEqual(['WAVE', true]);
+  expect(await witness.messages(chatId)).toHaveLength(2);
+
+  const played = receiver.page.getByRole('group', { name: 'Voice note' }).last();
+  await expect(receiver.button('Play')).toHaveCount(2);
+  await expect(played.getByRole('button', { name: 'Play' })).toBeEnabled();
+  await played.getByRole('slider').press('ArrowRight');
+  await expect(played.getByRole('slider')).toHaveAttribute('aria-valuenow', '10');
+  await played.getByRole('button', { name: 'Play' }).click();
+  await expect(played.getByRole('slider')).not.toHaveAttribute('aria-valuenow', '10');
+  expect(await receiver.accessibilityFaults()).toEqual([]);
+
+  await receiver.page.evaluate(
+    `navigator.mediaDevices.getUserMedia = () => Promise.reject(new DOMException('', 'NotAllowedError')); 0`,
+  );
+  await receiver.button('Record a voice note').click();
+  await expect(receiver.text('The microphone is off')).toBeVisible();
+});
+
+test('a request’s photo is not fetched until it is accepted, and a damaged one can be fetched again', async ({
+  world,
+  openPhone,
+}) => {
+  const [ada, cy] = await Promise.all([world.signUp('Ada Lind'), world.signUp('Cy Dahl')]);
+  const phone = await openPhone(ada, { serviceWorkers: 'block' });
+  const fetched: string[] = [];
+  await phone.page.route('**/media/*', (route) =>
+    fetched.push(route.request().url()) === 1 ? route.fulfill({ body: 'cut short' }) : route.continue(),
+  );
+  const photo = await sidewaysPhoto();
+  unwrap(await cy.attach(await cy.startChat([ada]), photo));
+  await phone.button('Requests').click();
+  await expect(phone.button('Accept')).toBeVisible();
+  expect(fetched).toEqual([]);
+  await phone.button('Accept').click();
+  await expect(phone.text('The file arrived damaged.')).toBeVisible();
+  await phone.button('Fetch again').click();
+  expect(await save(phone, 'Photo')).toEqual(photo);
+});
