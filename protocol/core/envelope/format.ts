@@ -7,7 +7,7 @@ import { idSchema, instantSchema, sequenceSchema } from '../ids';
 export const ENVELOPE_VERSION = 1;
 export const KEY_BYTES = 32;
 export const NONCE_BYTES = 24;
-const DIGEST_BYTES = 32;
+export const DIGEST_BYTES = 32;
 const TAG_BYTES = 16;
 
 /** The part that the server can read. Every wrap authenticates all of it. */

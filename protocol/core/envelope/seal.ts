@@ -1,12 +1,19 @@
-import { concatBytes } from '@noble/hashes/utils.js';
-import nacl from 'tweetnacl';
 import { toBase64, type RandomBytes } from '../bytes';
-import { digestOf, KEY_BYTES, NONCE_BYTES, type Envelope, type EnvelopeHeader, type Skip } from './format';
-import { secretboxInto } from './nacl-core';
+import {
+  DIGEST_BYTES,
+  digestOf,
+  KEY_BYTES,
+  NONCE_BYTES,
+  type Envelope,
+  type EnvelopeHeader,
+  type Skip,
+} from './format';
+import { SecretBoxer } from './nacl-core';
 import type { PairKey } from './pair-key';
 
-const MESSAGE_ZEROS = new Uint8Array(32);
-const BOX_ZEROS = 16;
+const bodyBoxer = new SecretBoxer();
+const wrapBoxer = new SecretBoxer();
+const wrapped = new Uint8Array(KEY_BYTES + DIGEST_BYTES);
 
 export interface Addressee {
   deviceId: string;
@@ -24,15 +31,9 @@ export function sealEnvelope(
   const contentKey = fresh.subarray(0, KEY_BYTES);
   // One nonce serves the body and every wrap, since each is under a different key.
   const nonce = fresh.subarray(KEY_BYTES);
-  const ciphertext = nacl.secretbox(padded, nonce, contentKey);
-  const wrapped = concatBytes(MESSAGE_ZEROS, contentKey, digestOf(header, ciphertext));
-  // `nacl.box.after`, into one buffer for all the wraps: allocating would cost more than the cipher.
-  const buffer = new Uint8Array(wrapped.length);
-  const box = buffer.subarray(BOX_ZEROS);
-  const wrapFor = (pairKey: PairKey) => {
-    secretboxInto(buffer, wrapped, wrapped.length, nonce, pairKey);
-    return toBase64(box);
-  };
+  const ciphertext = bodyBoxer.seal(padded, nonce, contentKey);
+  wrapped.set(contentKey);
+  wrapped.set(digestOf(header, ciphertext), KEY_BYTES);
   return {
     header,
     nonce: toBase64(nonce),
@@ -40,7 +41,7 @@ export function sealEnvelope(
     wraps: to.addressees.map(({ deviceId, counter, pairKey }) => ({
       deviceId,
       counter,
-      box: wrapFor(pairKey),
+      box: toBase64(wrapBoxer.seal(wrapped, nonce, pairKey)),
     })),
     skips: to.skips,
   };
