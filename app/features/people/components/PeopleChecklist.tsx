@@ -1,11 +1,8 @@
 import { FlashList } from '@shopify/flash-list';
-import Search from 'lucide-react-native/icons/search';
 import { useState } from 'react';
-import { Gutter } from '@/components/Paragraph';
-import { TextField } from '@/components/TextField';
 import { matchesPerson } from '../hooks/use-people-search';
 import { useSortedPeople } from '../hooks/use-sorted-friends';
-import { usePeopleTexts } from '../texts';
+import { PeopleFilter } from './PeopleFilter';
 import { PersonCheckRow } from './PersonCheckRow';
 
 /** Fewer than this need no search field. */
@@ -19,7 +16,6 @@ interface Props {
 
 /** Fills its parent. Those who were checked when it opened come first, and stay where they are. */
 export function PeopleChecklist({ userIds, checkedIds, onChange }: Props) {
-  const t = usePeopleTexts();
   const [query, setQuery] = useState('');
   const [first] = useState(() => new Set(checkedIds));
   const checked = new Set(checkedIds);
@@ -30,17 +26,7 @@ export function PeopleChecklist({ userIds, checkedIds, onChange }: Props) {
     onChange(checked.has(id) ? checkedIds.filter((each) => each !== id) : [...checkedIds, id]);
   return (
     <>
-      {userIds.length >= SEARCH_FROM && (
-        <Gutter>
-          <TextField
-            icon={Search}
-            label={t('searchPeople')}
-            value={query}
-            onChangeText={setQuery}
-            autoCapitalize="none"
-          />
-        </Gutter>
-      )}
+      {userIds.length >= SEARCH_FROM && <PeopleFilter query={query} onChange={setQuery} />}
       <FlashList
         data={people}
         keyExtractor={({ id }) => id}

@@ -1,14 +1,13 @@
 import { FlashList } from '@shopify/flash-list';
-import Search from 'lucide-react-native/icons/search';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { EmptyState } from '@/components/EmptyState';
-import { Gutter, Paragraph } from '@/components/Paragraph';
+import { Paragraph } from '@/components/Paragraph';
 import { BottomInset, Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
-import { TextField } from '@/components/TextField';
 import { goTo } from '@/core/navigation/navigator';
 import { AddFriendRow, ShareLinkRow } from '../components/friend-actions';
+import { PeopleFilter } from '../components/PeopleFilter';
 import { PersonRow } from '../components/PersonRow';
 import { matchesPerson } from '../hooks/use-people-search';
 import { useSortedFriends } from '../hooks/use-sorted-friends';
@@ -26,15 +25,7 @@ export function FriendList() {
         <EmptyState icon={Users} title={t('noFriends')} hint={t('noFriendsHint')} />
       ) : (
         <>
-          <Gutter>
-            <TextField
-              icon={Search}
-              label={t('searchPeople')}
-              value={query}
-              onChangeText={setQuery}
-              autoCapitalize="none"
-            />
-          </Gutter>
+          <PeopleFilter query={query} onChange={setQuery} />
           <FlashList
             data={friends.filter((friend) => matchesPerson(friend, query))}
             keyExtractor={({ id }) => id}
