@@ -35,7 +35,7 @@ const importRules = {
 const hermesLacks = 'Hermes does not have it.';
 
 export default defineConfig(
-  globalIgnores(['app/{dist,ios,android,.expo}', 'data', 'test-results']),
+  globalIgnores(['app/{dist,ios,android,.expo}', 'data', 'dist', '.programs', 'test-results']),
   js.configs.recommended,
   ts.configs.recommendedTypeChecked,
   {

@@ -1,11 +1,11 @@
 import { readSettings, StartupError } from './core/settings';
-import { troubleOf } from './core/trouble';
+import { describeTrouble, troubleOf } from './core/trouble';
 import { startServer, type RunningServer, type ServerOptions } from './server';
 
 /** What the operator can mend is printed as one line, with no stack. */
 export function exitWithAdvice(error: unknown): never {
   if (!(error instanceof StartupError) && !troubleOf(error)) throw error;
-  console.error((error as Error).message);
+  console.error(describeTrouble(error as Error));
   process.exit(1);
 }
 

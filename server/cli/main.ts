@@ -1,6 +1,8 @@
+#!/usr/bin/env node
 import { program } from 'commander';
 import packageJson from '../package.json' with { type: 'json' };
 import { exitWithAdvice } from '../serve';
+import { backupCommand, restoreCommand } from './backup';
 import { serveCommand } from './serve';
 
 program
@@ -8,7 +10,7 @@ program
   .description('Encrypted Messaging Email. Settings come from the environment, for every command alike.')
   .version(packageJson.version);
 
-for (const command of [serveCommand]) program.addCommand(command);
+for (const command of [serveCommand, backupCommand, restoreCommand]) program.addCommand(command);
 
 const given = process.argv.slice(2);
 await program.parseAsync(given.length > 0 ? given : [serveCommand.name()], { from: 'user' }).catch(exitWithAdvice);

@@ -8,7 +8,7 @@ import { HOUR, SECOND } from '@eme/protocol/core/time';
 import { z } from 'zod';
 import type { Context, Registries } from './context';
 import { rosterOf } from './devices/queries';
-import { noteDeviceSeen, registerDevice, retireIdleDevices } from './devices/service';
+import { createSeenPath, registerDevice, retireIdleDevices } from './devices/service';
 import { openApiOf } from './http/openapi';
 import { pruneLogs } from './logs/prune';
 import { listLogs, readLogs } from './logs/read';
@@ -27,8 +27,7 @@ const healthEndpoint = defineEndpoint({
 });
 
 export function registerCore(context: Context, { router, stateRules }: Registries) {
-  const { jobs } = context;
-  const { db } = context;
+  const { db, jobs } = context;
 
   router.on(healthEndpoint, async () => {
     await db.selectFrom('meta').select('name').execute();
@@ -43,8 +42,9 @@ export function registerCore(context: Context, { router, stateRules }: Registrie
 
   router.on(listLogsEndpoint, ({ after }, caller) => listLogs(db, caller, after));
   router.on(readLogsEndpoint, async ({ cursors }, caller) => ({ logs: await readLogs(db, caller, cursors) }));
+  const noteSeen = createSeenPath(context);
   router.on(reportSyncedEndpoint, async ({ until }, { deviceId }) => {
-    await noteDeviceSeen(context, deviceId, until);
+    await noteSeen(deviceId, until);
     return {};
   });
 

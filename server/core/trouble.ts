@@ -16,3 +16,8 @@ export function troubleOf(error: unknown): 'server_full' | 'unavailable' | undef
   if (error instanceof Outage || /^SQLITE_(BUSY|IOERR)/.test(code)) return 'unavailable';
   return troubleOf(error.cause);
 }
+
+/** One line, with each cause. A failed connection to a name with several addresses has only a code. */
+export function describeTrouble({ message, code, cause }: NodeJS.ErrnoException): string {
+  return [message || code, ...(cause instanceof Error ? [describeTrouble(cause)] : [])].join(': ');
+}

@@ -1,4 +1,4 @@
-import { execFileSync, spawn, spawnSync, type SpawnOptions } from 'node:child_process';
+import { execFileSync, spawn, spawnSync, type ChildProcess, type SpawnOptions } from 'node:child_process';
 import { once } from 'node:events';
 import { chownSync, existsSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
 import { connect, createServer, type AddressInfo } from 'node:net';
@@ -32,28 +32,37 @@ export async function startProgram(
   args: string[],
   { port, directory, ...options }: SpawnOptions & { port: number; directory?: string },
 ) {
-  const child = spawn(command, args, { stdio: ['ignore', 'pipe', 'pipe'], ...options });
+  let child: ChildProcess;
+  let exited: Promise<unknown>;
   let output = '';
-  for (const stream of [child.stdout, child.stderr])
-    stream.on('data', (text) => (output = (output + text).slice(-4000)));
-  const exited = once(child, 'exit');
-  async function stop(signal: NodeJS.Signals = 'SIGINT') {
+  async function start() {
+    child = spawn(command, args, { stdio: ['ignore', 'pipe', 'pipe'], ...options });
+    for (const stream of [child.stdout, child.stderr])
+      stream.on('data', (text) => (output = (output + text).slice(-4000)));
+    exited = once(child, 'exit');
+    await until(() => {
+      if (child.exitCode !== null) throw new Error(`${command} stopped:\n${output}`);
+      return isListening(port);
+    }, 120_000);
+  }
+  /** Leaves its data, for `start` to bring it back. */
+  async function interrupt(signal: NodeJS.Signals) {
     child.kill(signal);
     await exited;
+  }
+  async function stop(signal: NodeJS.Signals = 'SIGINT') {
+    await interrupt(signal);
     if (directory) rmSync(directory, { recursive: true, force: true });
   }
-  await until(() => {
-    if (child.exitCode !== null) throw new Error(`${command} stopped:\n${output}`);
-    return isListening(port);
-  }, 120_000);
-  return { pid: child.pid, port, stop };
+  await start();
+  return { pid: child.pid, port, start, interrupt, stop, output: () => output };
 }
 
 const POSTGRES_HOME = '/usr/lib/postgresql';
 export const hasPostgres = () => existsSync(POSTGRES_HOME);
 
 /** Debian's PostgreSQL on a new cluster, with its default of syncing each commit. */
-export async function startPostgres() {
+export async function startPostgres(...settings: string[]) {
   const [version] = readdirSync(POSTGRES_HOME).sort((a, b) => Number(b) - Number(a));
   const program = (name: string) => join(POSTGRES_HOME, version, 'bin', name);
   const directory = scratchDirectory('postgres');
@@ -69,7 +78,7 @@ export async function startPostgres() {
 
   const port = await freePort();
   const address = ['-h', '127.0.0.1', '-p', `${port}`];
-  const running = await startProgram(program('postgres'), ['-D', directory, '-k', '', ...address], {
+  const running = await startProgram(program('postgres'), ['-D', directory, '-k', '', ...address, ...settings], {
     port,
     directory,
     ...asUser,

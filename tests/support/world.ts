@@ -1,8 +1,10 @@
+import { execFileSync } from 'node:child_process';
 import { existsSync, mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { RATES } from '@eme/protocol/core/rates';
 import { startServer, type RunningServer } from '@eme/server/server';
+import { clusterStorage } from './cluster';
 import { Device, unwrap } from './device';
 import { until } from './until';
 
@@ -22,12 +24,12 @@ export class World {
   readonly devices: Device[] = [];
 
   private constructor(
-    private readonly environment: Record<string, string>,
+    readonly environment: Record<string, string>,
     private readonly webRoot?: string,
   ) {}
 
   static async create(environment: Record<string, string> = {}, webRoot?: string) {
-    const world = new World(environment, webRoot);
+    const world = new World({ ...(await clusterStorage(environment)), ...environment }, webRoot);
     await world.startServer();
     return world;
   }
@@ -124,11 +126,13 @@ export class World {
     return { status: response.status, headers: response.headers, body: await response.json() };
   }
 
-  /** The bytes of everything that the server has written. */
+  /** The bytes of everything that the server has written. Of PostgreSQL, it is the live rows. */
   dataFiles() {
+    const { DATABASE_URL } = this.environment;
     return readdirSync(this.dataDir, { recursive: true, withFileTypes: true })
       .filter((entry) => entry.isFile())
-      .map((entry) => readFileSync(join(entry.parentPath, entry.name)));
+      .map((entry) => readFileSync(join(entry.parentPath, entry.name)))
+      .concat(DATABASE_URL ? [execFileSync('pg_dump', [DATABASE_URL], { maxBuffer: Infinity })] : []);
   }
 
   blobKeys(kind: string) {

@@ -13,6 +13,8 @@ import { Link } from './link';
 /** `connecting` until an attempt has failed, so that a short drop shows nobody "Offline". */
 export type ConnectionStatus = 'connecting' | 'online' | 'offline';
 
+export type Hello = z.infer<typeof helloCommand.reply>;
+
 /** Keeps a signed-in socket open for as long as the session lives. */
 export class Connection {
   readonly status = createStore<ConnectionStatus>(() => 'connecting');
@@ -29,7 +31,7 @@ export class Connection {
   ) {}
 
   /** `onOpen` runs on each new socket. If it fails, the socket is dropped and tried again later. */
-  start(onOpen: (epoch: string) => Promise<void>) {
+  start(onOpen: (hello: Hello) => Promise<void>) {
     this.lifetime.onEnd(this.platform.watchNetwork((online) => this.onNetworkChange(online)));
     this.lifetime.onEnd(() => this.drop());
     this.lifetime.background(this.stayConnected(onOpen));
@@ -48,16 +50,14 @@ export class Connection {
     this.link?.close();
   }
 
-  private async stayConnected(onOpen: (epoch: string) => Promise<void>) {
+  private async stayConnected(onOpen: (hello: Hello) => Promise<void>) {
     for (let failures = 0; !this.lifetime.ended;) {
       try {
-        const { now, epoch } = await this.api.authorized((accessToken) =>
-          this.open().request(helloCommand, { accessToken }),
-        );
-        await this.clock.correct(now);
+        const hello = await this.api.authorized((accessToken) => this.open().request(helloCommand, { accessToken }));
+        await this.clock.correct(hello.now);
         this.status.setState('online', true);
         this.keepAlive(this.link as Link);
-        await onOpen(epoch);
+        await onOpen(hello);
         failures = 0;
         await this.link?.closed;
       } catch (error) {

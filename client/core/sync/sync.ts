@@ -1,5 +1,6 @@
 import type { ServerEvent } from '@eme/protocol/core/contract';
 import { listLogsEndpoint, reportSyncedEndpoint, type LogEntry, type LogSummary } from '@eme/protocol/core/logs';
+import { CLOCK_SLACK_MS } from '@eme/protocol/core/sealed-state';
 import type { ServerFrame } from '@eme/protocol/core/socket';
 import { HOUR } from '@eme/protocol/core/time';
 import type { z } from 'zod';
@@ -9,7 +10,7 @@ import { createQueue, Signal } from '../concurrency';
 import type { OwnKeys } from '../keys/own-keys';
 import type { Lifetime } from '../lifetime';
 import type { Api } from '../net/api';
-import type { Connection } from '../net/connection';
+import type { Connection, Hello } from '../net/connection';
 import type { LocalStore } from '../store/local-store';
 import type { StoredValue } from '../store/stored-value';
 import type { LogReader } from './log-reader';
@@ -23,6 +24,8 @@ export type SyncPhase = 'idle' | 'ready' | 'synced';
 export interface SyncRun {
   /** When the last full sync began. 0 on a new device, and after the server was restored from a backup. */
   since: number;
+  /** In the first sync after a restore: what happened from this time on may be lost to the server. */
+  restoredTo: number | null;
 }
 
 interface SyncParts {
@@ -42,6 +45,8 @@ export class Sync {
   /** A full sync has finished. */
   readonly finished = new Signal();
   private readonly epoch: StoredValue<string | null>;
+  private readonly restoredTo: StoredValue<number | null>;
+  private readonly restoreSteps: ((restoredTo: number) => Promise<void>)[] = [];
   private readonly beforeSteps: ((run: SyncRun) => Promise<void>)[] = [];
   private readonly listingSteps: ((logs: LogSummary[]) => Promise<void>)[] = [];
   private readonly afterSteps: ((run: SyncRun) => Promise<void>)[] = [];
@@ -53,6 +58,7 @@ export class Sync {
 
   constructor(private readonly parts: SyncParts) {
     this.epoch = parts.store.value<string | null>('epoch', null);
+    this.restoredTo = parts.store.value<number | null>('restored-to', null);
   }
 
   /** Steps run in the order added. These come before any entry is applied or anything is sent. */
@@ -62,6 +68,11 @@ export class Sync {
 
   onLogsListed(step: (logs: LogSummary[]) => Promise<void>) {
     this.listingSteps.push(step);
+  }
+
+  /** The server has lost what came after `restoredTo`. These run once the logs are read, and before anything is sent. */
+  onRestored(step: (restoredTo: number) => Promise<void>) {
+    this.restoreSteps.push(step);
   }
 
   /** Sealed state belongs here or in `beforeLogs`: old day keys are destroyed once these steps are done. */
@@ -87,8 +98,8 @@ export class Sync {
       this.early = [];
       this.phase.setState('idle', true);
     });
-    connection.start(async (epoch) => {
-      await this.adoptEpoch(epoch);
+    connection.start(async (hello) => {
+      await this.adoptEpoch(hello);
       await this.run();
     });
   }
@@ -98,7 +109,8 @@ export class Sync {
     return this.inTurn(async () => {
       const { api, logs, keys, clock, store, lifetime, syncedUntil } = this.parts;
       const startedAt = clock.now();
-      const run = { since: syncedUntil.get() };
+      const restoredTo = this.restoredTo.get();
+      const run = { since: syncedUntil.get(), restoredTo };
       await keys.rotateIfDue(api, startedAt);
       for (const step of this.beforeSteps) await step(run);
 
@@ -107,6 +119,11 @@ export class Sync {
       const behind = listed.filter(({ logId, head }) => head > logs.cursorOf(logId)).map(({ logId }) => logId);
       // The account's own log comes before sending starts, since it says who has been blocked or unfriended.
       await logs.catchUp(behind.filter((logId) => logId === logs.userId));
+      if (restoredTo !== null) {
+        await logs.catchUp(behind);
+        for (const step of this.restoreSteps) await step(restoredTo);
+        await store.transact((tx) => this.restoredTo.set(tx, null));
+      }
       this.advance('ready');
       await logs.catchUp(behind.filter((logId) => logId !== logs.userId));
       await logs.take(this.early.splice(0));
@@ -127,13 +144,15 @@ export class Sync {
     if (isOnline && this.phase.getState() !== 'synced') this.phase.setState(phase, true);
   }
 
-  private async adoptEpoch(epoch: string) {
-    const { api, keys, logs, store, syncedUntil } = this.parts;
+  /** Cursors stay as they are: a restored server gives out no sequence number twice. */
+  private async adoptEpoch({ epoch, restoredTo = 0 }: Hello) {
+    const { api, keys, store, syncedUntil } = this.parts;
     if (this.epoch.get() === epoch) return;
-    // A restored server may have lost our newest key, and numbers its logs differently.
-    if (this.epoch.get() !== null) await keys.publish(api);
+    const isRestored = this.epoch.get() !== null;
+    // It may have lost our newest key.
+    if (isRestored) await keys.publish(api);
     await store.transact((tx) => {
-      for (const logId of logs.cursors.entries().keys()) logs.cursors.remove(tx, logId);
+      if (isRestored) this.restoredTo.set(tx, restoredTo - CLOCK_SLACK_MS);
       syncedUntil.set(tx, 0);
       this.epoch.set(tx, epoch);
     });

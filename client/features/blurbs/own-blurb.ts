@@ -60,6 +60,7 @@ export class OwnBlurb {
     this.wasDropped = core.store.value('blurb-dropped', false);
     this.publisher = new Publisher(core, shelves, shelves.blurbs, BLURB_SLOT);
     this.enqueue = core.outbox.define<BlurbChange>(BLURB_SLOT, (item) => this.send(item));
+    core.sync.onRestored((restoredTo) => this.publisher.reinstate(restoredTo, (live) => this.planFor(live)));
   }
 
   get live() {
@@ -109,14 +110,7 @@ export class OwnBlurb {
 
   /** Seals the live blurb again if its audience has gained or lost someone, or a device. */
   async reconcile() {
-    const plan = (live?: Note<BlurbContent>): Plan<BlurbContent> => {
-      const audience = live && this.audiences.ofBlurb(live.id, live.content.audienceTag);
-      if (!live || !audience || this.waiting) return undefined;
-      const readerIds = this.audiences.resolve(audience);
-      const mentions = live.content.mentions.filter(({ userId }) => readerIds.includes(userId));
-      const content = { ...live.content, mentions, wantsSeen: this.wantsSeen };
-      return { id: live.id, expiresAt: live.expiresAt, content, readerIds };
-    };
+    const plan = (live?: Note<BlurbContent>) => this.planFor(live);
     const wanted = plan(this.live);
     if (typeof wanted !== 'object') return;
     const isOutdated = this.live?.content.wantsSeen !== this.wantsSeen && this.audiences.hasLists;
@@ -134,6 +128,16 @@ export class OwnBlurb {
         const name = displayName.length > MAX_MENTION_NAME_LENGTH ? firstCharacters(displayName, 3) : displayName;
         return { userId: id, handle, name };
       });
+  }
+
+  /** The same blurb, for its audience as that is now. */
+  private planFor(live?: Note<BlurbContent>): Plan<BlurbContent> {
+    const audience = live && this.audiences.ofBlurb(live.id, live.content.audienceTag);
+    if (!live || !audience || this.waiting) return undefined;
+    const readerIds = this.audiences.resolve(audience);
+    const mentions = live.content.mentions.filter(({ userId }) => readerIds.includes(userId));
+    const content = { ...live.content, mentions, wantsSeen: this.wantsSeen };
+    return { id: live.id, expiresAt: live.expiresAt, content, readerIds };
   }
 
   private get wantsSeen() {

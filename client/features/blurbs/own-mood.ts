@@ -7,6 +7,7 @@ import type { OutboxItem } from '../../core/outbox';
 import { attempt } from '../../core/result';
 import type { Audiences } from './audiences';
 import { Publisher } from './publisher';
+import type { Note } from './shelf';
 import type { Shelves } from './shelves';
 
 /** The user's own mood. It is for all friends, until it is changed or cleared. */
@@ -21,6 +22,7 @@ export class OwnMood {
   ) {
     this.publisher = new Publisher(core, shelves, shelves.moods, MOOD_SLOT);
     this.enqueue = core.outbox.define<Mood | null>(MOOD_SLOT, (item) => this.send(item), { untiring: true });
+    core.sync.onRestored((restoredTo) => this.publisher.reinstate(restoredTo, (live) => this.planFor(live)));
   }
 
   /** Counts one that is still waiting to go out. */
@@ -45,7 +47,11 @@ export class OwnMood {
   async reconcile() {
     if (!this.live || this.waiting || !this.audiences.hasLists) return;
     if (!(await this.publisher.isMisplaced(this.readerIds()))) return;
-    await this.publisher.publish((live) => live && { id: live.id, content: live.content, readerIds: this.readerIds() });
+    await this.publisher.publish((live) => this.planFor(live));
+  }
+
+  private planFor(live?: Note<MoodContent>) {
+    return live && { id: live.id, content: live.content, readerIds: this.readerIds() };
   }
 
   private get live() {

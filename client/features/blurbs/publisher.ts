@@ -5,6 +5,7 @@ import { createQueue } from '../../core/concurrency';
 import type { Core } from '../../core/core';
 import { revisionIn } from '../../core/sealed-state';
 import type { StoredValue } from '../../core/store/stored-value';
+import { ifStillAllowed } from '../../core/sync/restore';
 import type { Note, Shelf } from './shelf';
 import type { Shelves } from './shelves';
 
@@ -51,12 +52,32 @@ export class Publisher<Content> {
         } catch (error) {
           if (!isRefusal(error, 'revision_conflict', 'not_a_friend') || conflicts === MAX_CONFLICTS) throw error;
           await Promise.all([settings.catchUp(), logs.catchUp([userId]), this.shelves.catchUp()]);
-          // A value that this device was not given at all is known only from the refusal.
-          const isHidden = isRefusal(error, 'revision_conflict') && this.shelf.basisOf().replaces === 0;
-          onServer = isHidden ? revisionIn(error) : undefined;
+          // Only the refusal tells of a value that this device was not given, or of an older one that a restore brought back.
+          const { replaces } = this.shelf.basisOf();
+          const claimed = isRefusal(error, 'revision_conflict') ? revisionIn(error) : undefined;
+          onServer = replaces === 0 || (claimed ?? replaces) < replaces ? claimed : undefined;
         }
       }
     });
+  }
+
+  /**
+   * After a restore, writes again what the server has lost: the erasure, or the value if this device
+   * wrote it. Another device's value is left to that device, which knows better whether it still holds.
+   */
+  async reinstate(restoredTo: number, plan: (live: Note<Content> | undefined) => Plan<Content>) {
+    const { states, userId, deviceId } = this.core;
+    const [row, live] = [this.shelf.rowOf(userId), this.shelf.noteOf(userId)];
+    if (!row) return;
+    let onServer = 0;
+    await states.catchUp([this.slot], [], (updates) => {
+      onServer = updates.find(({ ownerId }) => ownerId === userId)?.revision ?? onServer;
+      return Promise.resolve();
+    });
+    if (onServer >= row.revision) return;
+    const isLost = live?.senderDeviceId === deviceId && row.revision > restoredTo;
+    const wanted = isLost ? plan(live) : !live && onServer > 0 ? 'erase' : undefined;
+    await ifStillAllowed(this.inTurn(() => this.write(wanted, onServer)));
   }
 
   /** Whether someone has it who should not, or a device that should have it can now be given it. */

@@ -13,6 +13,7 @@ import { MessageActions } from './message-actions';
 import { Outbound } from './outbound';
 import { Receipts } from './receipts';
 import { Requests } from './requests';
+import { ChatRestore } from './restore';
 import { searchMessages, type SearchHit } from './search';
 import { startChat } from './start-chat';
 import { TimelineWindow } from './timeline-window';
@@ -27,6 +28,7 @@ export function createChat(core: Core, people: People, relations: Relations, ver
   const arrivals = new Arrivals(core, chats, receipts, drafts, typing);
   const inbound = new Inbound(core, people, verification, chats, requests, arrivals);
   const outbound = new Outbound(core, people, relations, chats, drafts, inbound);
+  new ChatRestore(core, relations, chats, outbound);
   return {
     chats,
     requests,

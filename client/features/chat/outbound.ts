@@ -101,7 +101,7 @@ export class Outbound {
     }
   }
 
-  private async transmitMessage(chatId: string, id: string, content: MessageContent) {
+  async transmitMessage(chatId: string, id: string, content: MessageContent) {
     const { store, outbox } = this.core;
     const header = { class: 'message', scope: chatId, id } as const;
     if (content.kind === 'text') return this.transmit(header, content);
@@ -122,7 +122,7 @@ export class Outbound {
   }
 
   /** Nobody is contacted before the first message. Writing to a non-contact is what makes a request. */
-  private async introduce(chat: Chat) {
+  async introduce(chat: Chat) {
     const { api, store, userId } = this.core;
     const peerId = peerIdOf(chat, userId);
     const stance = peerId && this.relations.stanceTo(peerId);

@@ -11,6 +11,7 @@ import type { Core } from '../../core/core';
 import { attempt } from '../../core/result';
 import type { Table } from '../../core/store/table';
 import type { Transaction } from '../../core/store/transaction';
+import { ifStillAllowed } from '../../core/sync/restore';
 import type { People } from './people';
 
 type RelationListener = (tx: Transaction, relation: Relation) => void | Promise<void>;
@@ -20,14 +21,14 @@ export const consentKeyOf = (userId: string) => `friend/${userId}`;
 
 export class Relations {
   /** The server's account of things. */
-  readonly table: Table<Relation & { contactUntil?: number }>;
+  readonly table: Table<Relation & { contactUntil?: number; stanceAt?: number }>;
   /** Contacts whom the user's own sealed action made so. The server can shorten this list, but never add to it. */
   readonly friendIds = createStore<ReadonlySet<string>>(() => new Set());
   private readonly listeners: RelationListener[] = [];
 
   constructor(
     private readonly core: Core,
-    people: People,
+    private readonly people: People,
   ) {
     this.table = core.store.table('relations', 8);
     this.table.rows.subscribe(() => this.deriveFriends());
@@ -37,13 +38,9 @@ export class Relations {
       prepare: (entries) => people.ensure(entries.map(({ data }) => data.userId)),
       apply: (tx, { data, at }) => this.record(tx, data, at),
     });
-    core.sync.beforeLogs(async ({ since }) => {
-      if (since > 0) return;
-      const relations = await core.api.listAll(listRelationsEndpoint);
-      await people.ensure(relations.map(({ userId }) => userId));
-      await core.store.transact(async (tx) => {
-        for (const relation of relations) await this.record(tx, relation);
-      });
+    core.sync.beforeLogs(async ({ since, restoredTo }) => {
+      if (restoredTo !== null) await this.restate(restoredTo);
+      if (since === 0) await this.fetchAll();
     });
     core.sync.finished.listen(() => core.lifetime.background(core.sealer.warm([...this.friendIds.getState()])));
   }
@@ -76,10 +73,31 @@ export class Relations {
     await logs.catchUp([this.core.userId]);
   }
 
+  private async fetchAll() {
+    const relations = await this.core.api.listAll(listRelationsEndpoint);
+    await this.people.ensure(relations.map(({ userId }) => userId));
+    await this.core.store.transact(async (tx) => {
+      const listed = new Set(relations.map(({ userId }) => userId));
+      for (const { userId } of this.table.all(tx)) if (!listed.has(userId)) this.table.remove(tx, userId);
+      for (const relation of relations) await this.record(tx, relation);
+    });
+  }
+
+  /** Tells a restored server of the friendships and blocks that it has lost. Each side says its own half. */
+  private async restate(restoredTo: number) {
+    const { api, settings } = this.core;
+    for (const { userId, stance, stanceAt = 0 } of this.table.all()) {
+      // The private settings say whether another of the user's devices has decided otherwise since.
+      const stillHolds = (stance === 'open') === Boolean(settings.get(consentKeyOf(userId)));
+      if (stanceAt > restoredTo && stillHolds) await ifStillAllowed(api.call(setStanceEndpoint, { userId, stance }));
+    }
+  }
+
   private async record(tx: Transaction, relation: Relation, at?: number) {
     const before = this.table.get(relation.userId, tx);
     const contactUntil = isContact(before) && !isContact(relation) ? at : before?.contactUntil;
-    this.table.put(tx, relation.userId, { ...relation, contactUntil });
+    const stanceAt = relation.stance === (before?.stance ?? 'none') ? before?.stanceAt : at;
+    this.table.put(tx, relation.userId, { ...relation, contactUntil, stanceAt });
     for (const listener of this.listeners) await listener(tx, relation);
   }
 

@@ -5,6 +5,9 @@ import { StartupError, type ServerSettings } from '../settings';
 import { Outage } from '../trouble';
 import { withoutClosing, type BlobStore } from './store';
 
+// Its notice is about later versions of itself, and the one that we ship supports Node 20.
+process.env.AWS_SDK_JS_NODE_VERSION_SUPPORT_WARNING_DISABLED = 'true';
+
 const asOutage = (cause: unknown): never => {
   throw new Outage('The S3 store', cause);
 };

@@ -1,5 +1,6 @@
 import { Kysely, Migrator, sql, SqliteAdapter, type Migration } from 'kysely';
 import { StartupError, type ServerSettings } from '../settings';
+import { describeTrouble } from '../trouble';
 import { postgresDialect } from './postgres';
 import { sqliteDialectIn } from './sqlite';
 import type { Tables } from './tables';
@@ -38,12 +39,10 @@ export async function migrate(db: Database, migrations: Migrations) {
     allowUnorderedMigrations: true,
   }).migrateToLatest();
   if (!error) return;
-  const { message, cause = error } = error as Error;
-  if (message.includes('previously executed migration'))
+  if ((error as Error).message.includes('previously executed migration'))
     throw new StartupError('The database is from a newer version. Install that version, or restore a backup.');
   const setting = isSqlite(db) ? 'DATA_DIR' : 'DATABASE_URL';
-  const reason = (cause as Error).message || (cause as NodeJS.ErrnoException).code;
-  throw new StartupError(`The database at ${setting} cannot be used: ${reason}.`);
+  throw new StartupError(`${setting} cannot be used. ${describeTrouble(error as Error)}.`);
 }
 
 const DEADLOCK = '40P01';

@@ -31,11 +31,22 @@ class CompilerWithoutRowLocks extends SqliteQueryCompiler {
   }
 }
 
-export const sqliteDialectOn = (database: Sqlite.Database): Dialect =>
+const sqliteDialectOn = (database: Sqlite.Database): Dialect =>
   Object.assign(new SqliteDialect({ database }), {
     createDriver: () => new LockingDriver({ database }),
     createQueryCompiler: () => new CompilerWithoutRowLocks(),
   });
+
+export function readOnlySqliteIn(directory: string) {
+  const path = join(directory, SQLITE_FILE);
+  try {
+    const sqlite = new Sqlite(path, { readonly: true });
+    if (sqlite.pragma('quick_check', { simple: true }) !== 'ok') throw new Error('it is damaged');
+    return sqliteDialectOn(sqlite);
+  } catch (error) {
+    throw new StartupError(`${path} cannot be read: ${(error as Error).message}.`);
+  }
+}
 
 export function sqliteDialectIn(directory: string) {
   try {

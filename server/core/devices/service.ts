@@ -11,8 +11,10 @@ import { Refusal } from '@eme/protocol/core/errors';
 import type { z } from 'zod';
 import type { Context } from '../context';
 import { transact, type Work } from '../database/database';
+import { groupCommits } from '../database/group-commit';
 import { lockLogs, startDeviceAtHeads } from '../logs/append';
 import { endSessions, type Caller } from '../sessions';
+import { troubleOf } from '../trouble';
 import { withCurrentKeyReplaced } from './day-keys';
 import { currentDevices, listOwnDevices } from './queries';
 
@@ -78,12 +80,19 @@ export async function retireDevice(context: Context, work: Work, userId: string,
   await context.hooks.devicesChanged.run(work, userId);
 }
 
-export async function noteDeviceSeen({ db, now }: Context, deviceId: string, syncedUntil: number) {
-  await db
-    .updateTable('devices')
-    .set({ lastSeen: now(), syncedUntil: Math.min(syncedUntil, now()) })
-    .where('id', '=', deviceId)
-    .execute();
+/** Every device reports as it connects, so a crowd shares commits. A full disk must not keep them all offline. */
+export function createSeenPath({ db, now }: Context) {
+  const commit = groupCommits(db, async (work, reports: { deviceId: string; until: number }[]) => {
+    for (const { deviceId, until } of reports) {
+      const times = { lastSeen: now(), syncedUntil: Math.min(until, now()) };
+      await work.db.updateTable('devices').set(times).where('id', '=', deviceId).execute();
+    }
+    return reports.map(() => undefined);
+  });
+  return (deviceId: string, until: number) =>
+    commit({ deviceId, until }).catch((error: unknown) => {
+      if (troubleOf(error) !== 'server_full') throw error;
+    });
 }
 
 export async function retireIdleDevices(context: Context) {

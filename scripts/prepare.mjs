@@ -1,0 +1,15 @@
+// npm runs this before packing, and for an install from git. It also runs it for `npm install` in a checkout, which needs no package.
+import { spawnSync } from 'node:child_process';
+import { sep } from 'node:path';
+
+const { npm_command: command, INIT_CWD: calledFrom = '' } = process.env;
+const isInCheckout = (calledFrom + sep).startsWith(process.cwd() + sep);
+
+if (!isInCheckout || ['pack', 'publish'].includes(command)) {
+  // Options of the outer command, such as --global, --prefix and --dry-run, are not meant for the build's own install.
+  const isOuterOption = (name) => /^npm_config_(global|location|(local_|global_)?prefix|omit|dry_run)$/i.test(name);
+  const env = Object.fromEntries(Object.entries(process.env).filter(([name]) => !isOuterOption(name)));
+  // Standard output is for the name of the tarball.
+  const options = { env, shell: true, stdio: ['ignore', 2, 2] };
+  process.exit(spawnSync('npm run --silent build:package', options).status ?? 1);
+}

@@ -1,0 +1,146 @@
+import { randomBytes } from 'node:crypto';
+import { statusOf } from '@eme/client/features/chat/model';
+import { DAY, HOUR, MINUTE } from '@eme/protocol/core/time';
+import { describe, expect, test } from 'vitest';
+import { unwrap, type Device } from '../support/device';
+import { eventually, threeFriends, twoFriends } from '../support/setup';
+import type { World } from '../support/world';
+import { restoreFrom, takeBackup } from './support';
+
+/** Long enough for every device to have traded in the refresh token that the backup knows. */
+async function timePasses(world: World, ms = HOUR) {
+  for (const step of [ms / 2, ms / 2]) {
+    world.advance(step);
+    for (const device of world.devices) await device.reconnect();
+  }
+}
+
+/** Those named come back one at a time, in this order. */
+async function restoreAndReturn(world: World, backup: string, ...devices: Device[]) {
+  for (const device of world.devices) device.setOnline(false);
+  world.advance(2 * MINUTE);
+  await restoreFrom(world, backup);
+  for (const device of devices) {
+    await device.reconnect();
+    await device.drained();
+  }
+}
+
+describe('after a restore from an older backup', () => {
+  test('nobody is signed out, an undelivered message is sent again, and unread counts and receipts stay true', async () => {
+    const { world, ada, bo, chatId } = await twoFriends();
+    const photo = randomBytes(3000);
+    await ada.say(chatId, 'before');
+    const backup = await takeBackup(world);
+    // The day keys are replaced too.
+    await timePasses(world, 3 * DAY);
+    for (const text of ['one', 'two', 'three']) await ada.say(chatId, text);
+    await bo.message(chatId, 'three');
+    await bo.session.chat.receipts.markRead(chatId);
+    await eventually(() => ada.chat(chatId).theirs.read).toBe(4);
+    bo.setOnline(false);
+    await ada.say(chatId, 'only the lost server had this');
+    await ada.attach(chatId, photo);
+    await ada.nthMessage(chatId, 5);
+
+    await restoreAndReturn(world, backup, ada);
+    await ada.say(chatId, 'after');
+    const lastStatus = async () => statusOf(await ada.message(chatId, 'after'), ada.chat(chatId).theirs);
+    expect(await lastStatus()).toBe('sent');
+    await bo.reconnect();
+
+    const texts = ['before', 'one', 'two', 'three', 'only the lost server had this', '', 'after'];
+    expect([await ada.texts(chatId), await bo.texts(chatId)]).toEqual([texts, texts]);
+    expect(await bo.fileOf(await bo.nthMessage(chatId, 5))).toEqual(photo);
+    expect(bo.chat(chatId).unread).toBe(3);
+    await eventually(lastStatus).toBe('delivered');
+    await bo.session.chat.receipts.markRead(chatId);
+    await eventually(lastStatus).toBe('read');
+
+    // The same backup, a second time.
+    await restoreAndReturn(world, backup, bo, ada);
+    await bo.say(chatId, 'again');
+    await ada.message(chatId, 'again');
+    expect(await ada.texts(chatId)).toEqual([...texts, 'again']);
+    expect(ada.chat(chatId).unread).toBe(1);
+  });
+
+  test('an old refresh token is forgiven once, and only by a restore', async () => {
+    const { world, ada } = await twoFriends();
+    const heldToken = () => JSON.parse(ada.disk.secrets.get('sign-in')).tokens.refreshToken;
+    const refresh = async (refreshToken: string) =>
+      (await world.request('POST', '/auth/refresh', { body: { refreshToken } })).status;
+    const old = heldToken();
+    const backup = await takeBackup(world);
+    await timePasses(world);
+    expect([await refresh(old), await refresh(old.split('.')[0])]).toEqual([401, 401]);
+    await restoreAndReturn(world, backup, ada);
+    expect([await refresh(old), await refresh(old.split('.')[0])]).toEqual([401, 401]);
+  });
+
+  test('the newer blurb and mood come back, and what was cleared stays cleared', async () => {
+    const { world, ada, bo, cy } = await threeFriends();
+    const tablet = await world.approvedDevice(ada);
+    await ada.post('old news');
+    await bo.post('soon cleared');
+    await eventually(() => cy.blurbText(ada)).toBe('old news');
+    const backup = await takeBackup(world);
+    await timePasses(world);
+    cy.setOnline(false);
+    await ada.post('new news');
+    unwrap(await ada.blurbs.mood.set({ emoji: '🙂', label: 'Fine' }));
+    unwrap(await bo.blurbs.own.clear());
+    await Promise.all([ada.drained(), bo.drained()]);
+    await eventually(() => [tablet.blurbText(ada), ada.blurbText(bo)]).toEqual(['new news', undefined]);
+    const { id, expiresAt } = ada.blurbs.own.live;
+
+    await restoreAndReturn(world, backup, bo, tablet, ada, cy);
+    for (const reader of [bo, cy, tablet]) {
+      await eventually(() => reader.blurbs.shelves.moods.noteOf(ada.id)?.content.label).toBe('Fine');
+      expect(reader.blurbs.shelves.blurbs.noteOf(ada.id)).toMatchObject({
+        id,
+        expiresAt,
+        content: { text: 'new news' },
+      });
+    }
+    expect(await world.db.selectFrom('states').select('ownerId').where('slot', '=', 'blurb').execute()).toEqual([
+      { ownerId: ada.id },
+    ]);
+
+    // The device that wrote it never comes back, and another can still post.
+    await restoreAndReturn(world, backup, tablet, bo);
+    await tablet.post('from the tablet');
+    await eventually(() => bo.blurbText(ada)).toBe('from the tablet');
+  });
+
+  test('new friendships and chats, blocks and removals from a group all hold', async () => {
+    const { world, ada, bo, cy } = await threeFriends();
+    const groupId = await ada.startChat([bo, cy], 'Three');
+    await ada.say(groupId, 'hello all');
+    await cy.message(groupId, 'hello all');
+    const backup = await takeBackup(world);
+    await timePasses(world);
+    const newChatId = await world.befriend(bo, cy);
+    await bo.say(newChatId, 'new friends');
+    await cy.message(newChatId, 'new friends');
+    await ada.session.relations.setStance(cy.id, 'blocked');
+    unwrap(await ada.session.chat.groups.change(groupId, { type: 'remove', userId: cy.id }));
+    const newGroupId = await ada.startChat([bo], 'Two');
+    await ada.say(newGroupId, 'just us');
+    await bo.message(newGroupId, 'just us');
+
+    await restoreAndReturn(world, backup, ada, bo, cy);
+    await cy.say(newChatId, 'still friends');
+    await bo.say(groupId, 'without Cy');
+    await bo.say(newGroupId, 'still us');
+    await bo.message(newChatId, 'still friends');
+    await ada.message(groupId, 'without Cy');
+    await ada.message(newGroupId, 'still us');
+    await cy.reconnect();
+    expect(await cy.texts(groupId)).toEqual(['hello all']);
+    expect(bo.chat(newChatId)).toMatchObject({ state: 'active', unread: 1 });
+    await eventually(() => [...cy.session.relations.friendIds.getState()]).toEqual([bo.id]);
+    const stance = world.db.selectFrom('relations').select('stance').where('userId', '=', ada.id);
+    expect(await stance.where('otherId', '=', cy.id).execute()).toEqual([{ stance: 'blocked' }]);
+  });
+});
