@@ -1,6 +1,7 @@
 import type { Core } from './core/core';
 import { createProfile } from './features/account/profile';
 import { createBlurbs } from './features/blurbs/blurbs';
+import { Calls } from './features/calls/calls';
 import { createChat } from './features/chat/chat';
 import { Media } from './features/media/media';
 import { Notifications } from './features/notifications/notifications';
@@ -20,6 +21,7 @@ export function createSession(core: Core) {
   const blurbs = createBlurbs(core, people, relations, verification, chat);
   const media = new Media(core, chat);
   const notifications = new Notifications(core, chat, verification, blurbs.feed);
+  const calls = new Calls({ core, chat, relations, verification });
   const history = new Handover(core, people, chat);
   const devices = new OwnDevices(core, relations, history);
   return {
@@ -31,6 +33,7 @@ export function createSession(core: Core) {
     blurbs,
     media,
     notifications,
+    calls,
     trust: { verification, devices, history },
   };
 }

@@ -1,6 +1,7 @@
 import type { AppFeature } from '@/core/feature';
 import { accountFeature, settingsFeature } from './account/feature';
 import { blurbsFeature } from './blurbs/feature';
+import { callsFeature } from './calls/feature';
 import { chatFeature } from './chat/feature';
 import { notificationsFeature } from './notifications/feature';
 import { peopleFeature } from './people/feature';
@@ -14,5 +15,6 @@ export const appFeatures: AppFeature[] = [
   blurbsFeature,
   peopleFeature,
   trustFeature,
+  callsFeature,
   settingsFeature,
 ];

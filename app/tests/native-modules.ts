@@ -83,3 +83,17 @@ jest.mock('react-native-android-widget', () => ({
   registerWidgetTaskHandler: jest.fn(),
   requestWidgetUpdate: jest.fn(),
 }));
+
+jest.mock('react-native-incall-manager', () => ({
+  start: jest.fn(),
+  stop: jest.fn(),
+  startRingtone: jest.fn(),
+  stopRingtone: jest.fn(),
+}));
+jest.mock('react-native-webrtc', () => ({
+  RTCView: 'RTCView',
+  ScreenCapturePickerView: 'ScreenCapturePickerView',
+  RTCPeerConnection: jest.fn(),
+  MediaStream: jest.fn((tracks) => ({ getTracks: () => tracks, toURL: () => 'stream', release: jest.fn() })),
+  mediaDevices: { getUserMedia: jest.fn() },
+}));

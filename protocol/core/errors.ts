@@ -59,6 +59,16 @@ export const ERRORS = {
   // Mail
 
   // Calls
+  cannot_ring: [403, 'Only contacts and accepted groups can be called'],
+  call_full: [409, 'The call is full'],
+  call_over: [410, 'The call has ended'],
+  already_in_call: [409, 'The account is in another call'],
+  meeting_closed: [410, 'The meeting is cancelled or over'],
+  microphone_denied: [0, 'The microphone is not allowed'],
+  microphone_unavailable: [0, 'No microphone can be used'],
+  camera_denied: [0, 'The camera is not allowed'],
+  camera_unavailable: [0, 'No camera can be used'],
+  screen_unavailable: [0, 'The screen cannot be shared'],
 
   // Meetings
   slug_taken: [409, 'That link name is taken'],

@@ -18,6 +18,8 @@ export const RATES = {
   request: { points: 50, seconds: 86_400 },
   send: { points: 200, seconds: 10 },
   avatar: { points: 30, seconds: 3600 },
+  /** Joining a call. A guest's connecting counts for each network address too. */
+  call: { points: 30, seconds: 60 },
   search: { points: 120, seconds: 60 },
   /** Every HTTP request and socket command but `message.send`. */
   api: { points: 3000, seconds: 60 },

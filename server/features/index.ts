@@ -1,6 +1,7 @@
 import type { ServerFeature } from '../core/context';
 import { accountFeature } from './account/routes';
 import { blurbsFeature } from './blurbs/routes';
+import { callsFeature } from './calls/routes';
 import { chatFeature } from './chat/routes';
 import { mediaFeature } from './media/routes';
 import { meetingsFeature } from './meetings/routes';
@@ -15,4 +16,5 @@ export const serverFeatures: ServerFeature[] = [
   trustFeature,
   meetingsFeature,
   mediaFeature,
+  callsFeature,
 ];

@@ -4,6 +4,7 @@ import { isMemberOf, peerIdOf } from '@eme/client/features/chat/model';
 import type { Session } from '@eme/client/session';
 import { piecesOf } from '@/features/blurbs/shown-words';
 import { useBlurbTexts } from '@/features/blurbs/texts';
+import { callWording } from '@/features/calls/call-wording';
 import { nameOf, titleOf } from '@/features/chat/chat-title';
 import { useChatTexts } from '@/features/chat/texts';
 import { summaryOf } from '@/features/media/texts';
@@ -49,6 +50,9 @@ export function wordingOf(session: Session, notice: Notice): Wording {
       return chatWording(session, notice);
     case 'request':
       return { title: t('newRequest'), body: '', opens: { screen: 'requests' } };
+    case 'ring':
+    case 'missed-call':
+      return callWording(session, notice);
     case 'blurb':
       return blurbWording(session, notice);
   }

@@ -2,7 +2,6 @@ import { fromBase64, toBase64 } from '@eme/protocol/core/bytes';
 import {
   DAY_KEY_GRACE_MS,
   DAY_KEY_LIFETIME_MS,
-  dayKeyStatement,
   deviceIdOf,
   possessionStatement,
   registerDeviceEndpoint,
@@ -12,6 +11,7 @@ import { agreePairKey, importDaySecret, type PairKey } from '@eme/protocol/core/
 import nacl from 'tweetnacl';
 import type { Api } from '../net/api';
 import type { Platform } from '../platform';
+import { makeDayKey, makeIdentity } from './make-keys';
 
 interface OwnDayKey {
   signed: SignedDayKey;
@@ -33,17 +33,6 @@ interface KeysInUse {
 
 const secretNameOf = (accountKey: string) => `device-keys.${accountKey}`;
 
-function makeDayKey(platform: Platform, userId: string, identitySecret: string, counter: number): OwnDayKey {
-  const identity = nacl.sign.keyPair.fromSecretKey(fromBase64(identitySecret));
-  const pair = nacl.box.keyPair.fromSecretKey(platform.random(nacl.box.secretKeyLength));
-  const publicKey = toBase64(pair.publicKey);
-  const signature = toBase64(nacl.sign.detached(dayKeyStatement(userId, { publicKey, counter }), identity.secretKey));
-  return {
-    signed: { identityKey: toBase64(identity.publicKey), publicKey, counter, signature },
-    secretKey: toBase64(pair.secretKey),
-  };
-}
-
 /** This device's identity key and day keys. A secret is always saved before its public half leaves. */
 export class OwnKeys {
   readonly deviceId: string;
@@ -61,8 +50,8 @@ export class OwnKeys {
   static async loadOrCreate(platform: Platform, accountKey: string, userId: string): Promise<OwnKeys> {
     const saved = await platform.secrets.get(secretNameOf(accountKey));
     if (saved) return new OwnKeys(platform, accountKey, userId, JSON.parse(saved) as StoredKeys);
-    const identitySecret = toBase64(nacl.sign.keyPair.fromSeed(platform.random(nacl.sign.seedLength)).secretKey);
-    const stored = { identitySecret, dayKeys: [makeDayKey(platform, userId, identitySecret, 1)] };
+    const { identitySecret } = makeIdentity(platform.random);
+    const stored = { identitySecret, dayKeys: [makeDayKey(platform.random, userId, identitySecret, 1)] };
     const keys = new OwnKeys(platform, accountKey, userId, stored);
     await keys.save(stored.dayKeys);
     return keys;
@@ -112,7 +101,7 @@ export class OwnKeys {
     const { publishedAt, signed } = this.newest;
     if (publishedAt && now - publishedAt < DAY_KEY_LIFETIME_MS) return;
     if (publishedAt) {
-      const next = makeDayKey(this.platform, this.userId, this.stored.identitySecret, signed.counter + 1);
+      const next = makeDayKey(this.platform.random, this.userId, this.stored.identitySecret, signed.counter + 1);
       await this.save([...this.stored.dayKeys, next]);
     }
     await this.publish(api);

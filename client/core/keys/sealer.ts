@@ -99,6 +99,18 @@ export class Sealer {
     return { envelope, unreachedIds: [...unreached] };
   }
 
+  /** For one device, whose key came with what it is taking part in. Undefined if the key fails its check. */
+  async sealToDevice({ header, content }: Pick<Sealing, 'header' | 'content'>, userId: string, key: SignedDayKey) {
+    if (!(await this.pins.acceptsSender(userId, key))) return undefined;
+    const senderKey = this.keys.current;
+    await this.agreeWith([key], senderKey.counter);
+    const pairKey = this.keys.agreed(senderKey.counter, key.publicKey);
+    if (!pairKey) return undefined;
+    const addressees = [{ deviceId: deviceIdOf(key.identityKey), counter: key.counter, pairKey }];
+    const whole = { ...header, version: ENVELOPE_VERSION, senderId: this.userId, senderKey };
+    return sealEnvelope(whole, padJson(content), { addressees, skips: [] }, this.platform.random);
+  }
+
   /** Makes pair keys ahead, so that the first envelope to these people is as quick as the rest. */
   async warm(userIds: string[]) {
     await this.pins.ensure(userIds);

@@ -30,7 +30,7 @@ export class Link {
   private lastRef = 0;
 
   constructor(
-    platform: Platform,
+    platform: Pick<Platform, 'openSocket'>,
     url: string,
     private readonly onFrame: (frame: ServerFrame) => void,
   ) {

@@ -1,4 +1,5 @@
 import { firstCharacters } from '@eme/protocol/core/text';
+import type { CallKind, Outcome } from '@eme/protocol/features/calls/call';
 import type { MessageContent } from '@eme/protocol/features/chat/content';
 import type { ConversationFacts } from '@eme/protocol/features/chat/conversations';
 import type { Position } from '@eme/protocol/features/chat/receipts';
@@ -60,7 +61,15 @@ export interface ChatNotice extends Placed {
   title?: string | null;
 }
 
-export type TimelineItem = ChatMessage | DeletedMessage | SetAside | ChatNotice;
+/** A call that has ended. `result` is how it went for this user. */
+export interface CallRecord extends Placed {
+  type: 'call';
+  kind: CallKind;
+  result: Outcome | 'missed';
+  durationMs: number;
+}
+
+export type TimelineItem = ChatMessage | DeletedMessage | SetAside | ChatNotice | CallRecord;
 
 /** What the chat list needs, so that it reads no messages. */
 export interface Chat extends ConversationFacts {

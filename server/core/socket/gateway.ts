@@ -9,11 +9,12 @@ import {
   SOCKET_PATH,
 } from '@eme/protocol/core/socket';
 import websocket from '@fastify/websocket';
-import type { FastifyInstance } from 'fastify';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { RawData, WebSocket } from 'ws';
 import type { Context, Registries } from '../context';
 import { problemFor } from '../http/problems';
 import { authenticate, requireDevice, type DeviceCaller } from '../sessions';
+import type { Commands } from './commands';
 import { dropIfStalled, sendFrame } from './fan-out';
 
 /** Long enough for a browser that runs a hidden tab's timers once a minute. */
@@ -28,21 +29,31 @@ function parseFrame(raw: RawData) {
   }
 }
 
-export async function serveSocket(app: FastifyInstance, context: Context, { commands }: Registries) {
+/** Reads a socket's first frame, and says who is calling or refuses. */
+export type Greeter = (data: unknown, address: string) => Promise<{ caller: DeviceCaller; reply: object }>;
+
+/** Serves a socket at `path`, on which whoever the greeter lets in may make these requests. */
+export function serveCommands(
+  app: FastifyInstance,
+  context: Context,
+  path: string,
+  greeter: Greeter,
+  commands: Commands,
+) {
   /** When each socket is dropped unless it speaks. It is elapsed time, so the clock may be set freely. */
   const deadlines = new Map<WebSocket, number>();
 
-  function serve(socket: WebSocket) {
+  function serve(socket: WebSocket, { ip }: FastifyRequest) {
     let caller: DeviceCaller | undefined;
     let greeted = false;
 
     async function greet(type: string, data: unknown) {
       if (greeted || type !== helloCommand.type) throw new Refusal('unauthorized');
       greeted = true;
-      const { accessToken } = parseOrRefuse(helloCommand.input, data);
-      caller = requireDevice(await authenticate(context, accessToken));
+      const greeting = await greeter(data, ip);
+      caller = greeting.caller;
       if (socket.readyState === socket.OPEN) await context.fanOut.attach(caller, socket);
-      return { now: context.now(), ...context.epoch };
+      return greeting.reply;
     }
 
     async function answer(raw: RawData) {
@@ -71,22 +82,30 @@ export async function serveSocket(app: FastifyInstance, context: Context, { comm
     });
   }
 
-  commands.on(pingCommand, () => ({ now: context.now() }));
   context.jobs.every(
     REQUEST_TIMEOUT_MS,
-    'drop silent sockets',
+    `drop silent sockets of ${path}`,
     () => {
       for (const [socket, deadline] of deadlines) if (deadline < performance.now()) socket.terminate();
       return Promise.resolve();
     },
     { isLocal: true },
   );
+  app.get(path, { websocket: true }, serve);
+}
 
+export async function serveSocket(app: FastifyInstance, context: Context, { commands }: Registries) {
+  const greeter: Greeter = async (data) => {
+    const { accessToken } = parseOrRefuse(helloCommand.input, data);
+    const caller = requireDevice(await authenticate(context, accessToken));
+    return { caller, reply: { now: context.now(), ...context.epoch } };
+  };
+  commands.on(pingCommand, () => ({ now: context.now() }));
   await app.register(websocket, {
     options: { maxPayload: MAX_FRAME_BYTES },
     // ws has already closed the socket with the code that says why.
     errorHandler: () => undefined,
     preClose: () => app.websocketServer.clients.forEach((socket) => socket.terminate()),
   });
-  app.get(SOCKET_PATH, { websocket: true }, serve);
+  serveCommands(app, context, SOCKET_PATH, greeter, commands);
 }

@@ -6,6 +6,7 @@ import { goTo } from '@/core/navigation/navigator';
 import { useSession } from '@/core/session';
 import { RingedAvatar } from '@/features/blurbs/components/RingedAvatar';
 import { useMoodOf } from '@/features/blurbs/hooks/use-blurbs';
+import { CallButtons } from '@/features/calls/components/CallButtons';
 import { usePerson } from '@/features/people/hooks/use-person';
 import { useGroupTexts } from '../group-texts';
 import { useTypingText } from '../hooks/use-typing-text';
@@ -24,6 +25,7 @@ export function ChatHeader({ chat, title }: { chat: Chat; title: string }) {
       <BackButton />
       {peerId ? <RingedAvatar userId={peerId} size={36} /> : <ChatAvatar chat={chat} size={36} />}
       <HeaderTitle title={title} subtitle={useTypingText(chat) ?? about} />
+      <CallButtons chat={chat} />
       <IconButton
         icon={Settings}
         label={groupTexts('chatSettings')}

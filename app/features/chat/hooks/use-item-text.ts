@@ -2,6 +2,7 @@ import type { TimelineItem } from '@eme/client/features/chat/model';
 import { useStore } from 'zustand';
 import { isolate } from '@/core/i18n/direction';
 import { useSession } from '@/core/session';
+import { callLineOf } from '@/features/calls/texts';
 import { summaryOf } from '@/features/media/texts';
 import { usePeopleTexts } from '@/features/people/texts';
 import { useChatTexts } from '../texts';
@@ -16,6 +17,7 @@ export function useItemText(item: TimelineItem | undefined): string {
   return useStore(people.profiles.rows, (profiles) => {
     if (!item) return t('noMessages');
     if (item.type === 'message') return summaryOf(item.content);
+    if (item.type === 'call') return callLineOf(item);
     if (item.type !== 'notice') return t(item.type === 'deleted' ? 'deleted' : item.reason);
 
     const { notice, userIds = [], byId, title } = item;

@@ -14,7 +14,8 @@ export function Banners() {
     const { notices, api } = session.core;
     const stops = [
       notices.raised.listen((notice) => {
-        if (!isInFront() || !notices.wantsBanner(notice)) return;
+        // A call that rings fills the screen already.
+        if (!isInFront() || notice.type === 'ring' || !notices.wantsBanner(notice)) return;
         const { title, body, opens, personId = '' } = wordingOf(session, notice);
         const person = session.people.profiles.get(personId);
         showToast({

@@ -1,0 +1,34 @@
+import type { CallKind } from '@eme/protocol/features/calls/call';
+
+const RING_CYCLE_MS = 2500;
+const NOTES_HZ = [659, 831, 988, 831];
+const NOTE_SECONDS = 0.22;
+
+function chime(audio: AudioContext) {
+  if (audio.state !== 'running') return;
+  for (const [index, frequency] of NOTES_HZ.entries()) {
+    const start = audio.currentTime + index * NOTE_SECONDS;
+    const [tone, fade] = [new OscillatorNode(audio, { frequency }), new GainNode(audio)];
+    fade.gain.setValueAtTime(0.2, start).exponentialRampToValueAtTime(0.001, start + 2 * NOTE_SECONDS);
+    tone.connect(fade).connect(audio.destination);
+    tone.start(start);
+    tone.stop(start + 2 * NOTE_SECONDS);
+  }
+}
+
+/** Browsers keep it silent until the page has been touched. Gives the way to stop. */
+export function playRing() {
+  const audio = new AudioContext();
+  audio.onstatechange = () => chime(audio);
+  const timer = setInterval(() => chime(audio), RING_CYCLE_MS);
+  return () => {
+    clearInterval(timer);
+    void audio.close();
+  };
+}
+
+/** Closing the page hangs up, so that the others need not wait to find out. Gives the way to stop. */
+export function holdForCall(_kind: CallKind, hangUp: () => void) {
+  addEventListener('pagehide', hangUp);
+  return () => removeEventListener('pagehide', hangUp);
+}

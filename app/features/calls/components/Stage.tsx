@@ -1,0 +1,101 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { Icon } from '@/components/Icon';
+import { Touchable } from '@/components/Touchable';
+import { Txt } from '@/components/Txt';
+import type { ColorRole } from '@/core/theme/themes';
+import { CallLayer } from './playback';
+import type { LayerProps } from './playback-types';
+
+/** The frame of every call screen: black, with round buttons on a dark bar. */
+export function Stage({ buttons, children, ...layer }: LayerProps & { buttons: ReactNode }) {
+  return (
+    <CallLayer {...layer}>
+      <View style={styles.stage}>
+        <View style={styles.body}>{children}</View>
+        <View style={styles.bar}>
+          <View style={styles.buttons}>{buttons}</View>
+        </View>
+      </View>
+    </CallLayer>
+  );
+}
+
+interface PosterProps {
+  avatar: ReactNode;
+  title: string;
+  status: string;
+  children?: ReactNode;
+}
+
+/** Who the call is with and where it stands, while there is nobody to show in a tile. */
+export function Poster({ avatar, title, status, children }: PosterProps) {
+  return (
+    <ScrollView contentContainerStyle={styles.poster}>
+      {avatar}
+      <Txt role="heading" aria-level={1} size="heading" weight="semibold" color="onBar" centered numberOfLines={2}>
+        {title}
+      </Txt>
+      <Txt role="status" color="onBarQuiet" centered>
+        {status}
+      </Txt>
+      {children}
+    </ScrollView>
+  );
+}
+
+const LOOKS = {
+  plain: { fill: 'barInset', ink: 'onBar' },
+  gold: { fill: 'gold', ink: 'onGold' },
+  red: { fill: 'alert', ink: 'onBar' },
+} as const;
+
+interface ButtonProps {
+  icon: LucideIcon;
+  label: string;
+  onPress: () => unknown;
+  look?: keyof typeof LOOKS;
+  /** Makes it a toggle, which is gold while on. */
+  isOn?: boolean;
+}
+
+export function RoundButton({ icon, label, onPress, isOn, look = isOn ? 'gold' : 'plain' }: ButtonProps) {
+  const { fill, ink } = LOOKS[look];
+  // Browsers say "pressed" of a toggle button, and phones "selected".
+  const state = isOn === undefined ? {} : { 'aria-pressed': isOn, accessibilityState: { selected: isOn } };
+  return (
+    <Touchable aria-label={label} {...state} onPress={() => void onPress()} style={styles.button}>
+      <View style={styles.circle(fill)}>
+        <Icon of={icon} size={24} color={ink} />
+      </View>
+      <Txt size="caption" color="onBarQuiet" centered numberOfLines={2}>
+        {label}
+      </Txt>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create((theme, { insets }) => ({
+  stage: { flex: 1, paddingTop: insets.top, backgroundColor: theme.colors.stage },
+  body: { flex: 1 },
+  poster: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: theme.space.md, padding: theme.space.xl },
+  bar: {
+    alignItems: 'center',
+    paddingTop: theme.space.lg,
+    paddingBottom: theme.space.md + insets.bottom,
+    paddingHorizontal: theme.space.xs,
+    backgroundColor: theme.colors.bar,
+  },
+  buttons: { flexDirection: 'row', width: '100%', maxWidth: theme.size.form },
+  button: { flex: 1, alignItems: 'center', gap: theme.space.xs },
+  circle: (fill: ColorRole) => ({
+    width: 56,
+    height: 56,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: theme.radius.pill,
+    backgroundColor: theme.colors[fill],
+  }),
+}));

@@ -1,0 +1,25 @@
+import type { Room } from '@eme/protocol/features/calls/api';
+import { Avatar } from '@/components/Avatar';
+import { useSession, useTableRow } from '@/core/session';
+import { titleOf } from '@/features/chat/chat-title';
+import { ChatAvatar } from '@/features/chat/components/ChatAvatar';
+import { usePeopleTexts } from '@/features/people/texts';
+import { useGuestNames } from '../join-call';
+
+const POSTER_AVATAR = 120;
+
+/** A person's name, or for a booking's id its guest's. */
+export function useNameInCall(personId: string) {
+  const t = usePeopleTexts();
+  const person = useTableRow(useSession().people.profiles, personId);
+  return useGuestNames((names) => person?.displayName ?? names[personId] ?? t('someone'));
+}
+
+export function useRoomLook(room: Room) {
+  const session = useSession();
+  const chat = useTableRow(session.chat.chats.table, 'conversationId' in room ? room.conversationId : undefined);
+  const guestName = useNameInCall('bookingId' in room ? room.bookingId : '');
+  return chat
+    ? { title: titleOf(session, chat), avatar: <ChatAvatar chat={chat} size={POSTER_AVATAR} /> }
+    : { title: guestName, avatar: <Avatar name={guestName} size={POSTER_AVATAR} /> };
+}

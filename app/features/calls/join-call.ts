@@ -1,0 +1,19 @@
+import type { CallPlan } from '@eme/client/features/calls/live-call';
+import type { Session } from '@eme/client/session';
+import { Keyboard } from 'react-native';
+import { create } from 'zustand';
+import { rtc } from './rtc';
+
+/** By booking. */
+export const useGuestNames = create<Record<string, string | undefined>>(() => ({}));
+
+/** Opens the Call screen, which says how it goes. */
+export function joinCall({ calls }: Session, plan: CallPlan) {
+  Keyboard.dismiss();
+  calls.join(plan, rtc);
+}
+
+export function joinMeeting(session: Session, { id, guestName }: { id: string; guestName: string }) {
+  useGuestNames.setState({ [id]: guestName });
+  joinCall(session, { room: { bookingId: id }, kind: 'video' });
+}

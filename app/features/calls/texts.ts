@@ -1,0 +1,42 @@
+import type { CallRecord } from '@eme/client/features/chat/model';
+import { clockText } from '@/core/i18n/clock-text';
+import { defineTexts } from '@/core/i18n/define-texts';
+import { CALL_WORDS } from './words';
+
+export const useCallTexts = defineTexts('calls', {
+  en: {
+    ...CALL_WORDS.en,
+    voice: 'Voice call',
+    video: 'Video call',
+    joinCall: 'Join call',
+    answer: 'Answer',
+    decline: 'Decline',
+    'ring-voice': 'Incoming voice call',
+    'ring-video': 'Incoming video call',
+    'missed-voice': 'Missed voice call',
+    'missed-video': 'Missed video call',
+    fromPerson: '{{what}} from {{name}}',
+    calling: 'Calling…',
+  },
+  nb: {
+    ...CALL_WORDS.nb,
+    voice: 'Taleanrop',
+    video: 'Videoanrop',
+    joinCall: 'Bli med i samtalen',
+    answer: 'Svar',
+    decline: 'Avvis',
+    'ring-voice': 'Innkommende taleanrop',
+    'ring-video': 'Innkommende videoanrop',
+    'missed-voice': 'Tapt taleanrop',
+    'missed-video': 'Tapt videoanrop',
+    fromPerson: '{{what}} fra {{name}}',
+    calling: 'Ringer …',
+  },
+});
+
+/** The line that a call leaves in its chat. */
+export function callLineOf({ kind, result, durationMs }: CallRecord) {
+  const t = useCallTexts.now;
+  if (result === 'missed') return t(`missed-${kind}`);
+  return `${t(kind)} · ${result === 'answered' ? clockText(durationMs) : t(result)}`;
+}

@@ -1,0 +1,53 @@
+const en = {
+  mute: 'Mute',
+  camera: 'Camera',
+  shareScreen: 'Share screen',
+  hangUp: 'Hang up',
+  you: 'You',
+  muted: 'Muted',
+  screenOf: 'Screen of {{name}}',
+  sharing: 'You are sharing your screen.',
+  waitingFor: 'Waiting for {{name}}…',
+  // A connection to one other person
+  connecting: 'Connecting…',
+  reconnecting: 'Reconnecting…',
+  unreachable: 'No route was found between your networks. Still trying…',
+  unapproved: 'They are on a device that you have not approved.',
+  // Endings
+  answered: 'Call ended',
+  'hung-up': 'Call ended',
+  unanswered: 'No answer',
+  declined: 'Declined',
+  busy: 'Busy',
+  elsewhere: 'The call went on from another device',
+  lost: 'The connection was lost',
+  failed: 'Could not join the call',
+};
+
+/** Shared with the guest's page, which loads no translation library. */
+export const CALL_WORDS: Record<'en' | 'nb', typeof en> = {
+  en,
+  nb: {
+    mute: 'Demp',
+    camera: 'Kamera',
+    shareScreen: 'Del skjerm',
+    hangUp: 'Legg på',
+    you: 'Du',
+    muted: 'Dempet',
+    screenOf: 'Skjermen til {{name}}',
+    sharing: 'Du deler skjermen din.',
+    waitingFor: 'Venter på {{name}} …',
+    connecting: 'Kobler til …',
+    reconnecting: 'Kobler til igjen …',
+    unreachable: 'Fant ingen vei mellom nettverkene deres. Prøver fortsatt …',
+    unapproved: 'De er på en enhet du ikke har godkjent.',
+    answered: 'Samtalen er avsluttet',
+    'hung-up': 'Samtalen er avsluttet',
+    unanswered: 'Ikke noe svar',
+    declined: 'Avvist',
+    busy: 'Opptatt',
+    elsewhere: 'Samtalen fortsatte på en annen enhet',
+    lost: 'Forbindelsen ble brutt',
+    failed: 'Kunne ikke bli med i samtalen',
+  },
+};

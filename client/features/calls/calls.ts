@@ -1,0 +1,74 @@
+import { randomId } from '@eme/protocol/core/ids';
+import {
+  callChangedEvent,
+  callCheckEvent,
+  callSignalEvent,
+  leaveCallCommand,
+  listCallsEndpoint,
+} from '@eme/protocol/features/calls/api';
+import type { CallView } from '@eme/protocol/features/calls/call';
+import { createStore } from 'zustand/vanilla';
+import { createQueue } from '../../core/concurrency';
+import { accountLine, type CallParts } from './account-line';
+import { writeCallLines } from './call-lines';
+import { LiveCall, type CallPlan } from './live-call';
+import { Rings } from './rings';
+import type { Rtc } from './rtc';
+
+/** An account's calls on this device. It is in one at a time. */
+export class Calls {
+  /** One that has ended stays until it is dismissed, so that the screen can say why. */
+  readonly current = createStore<LiveCall | null>(() => null);
+  readonly rings: Rings;
+  private readonly inTurn = createQueue();
+
+  constructor(private readonly parts: CallParts) {
+    const { sync, api, connection, lifetime } = parts.core;
+    this.rings = new Rings(parts);
+    writeCallLines(parts);
+
+    sync.onEvent(callChangedEvent, (view) => {
+      this.live?.onView(view);
+      return this.inTurn(() => this.learn([view], false));
+    });
+    sync.onEvent(callSignalEvent, (delivery) => this.live?.onSignal(delivery));
+    sync.onEvent(callCheckEvent, () => this.live?.onCheck());
+    sync.afterLogs(() => this.inTurn(async () => this.learn((await api.call(listCallsEndpoint, {})).items, true)));
+    connection.status.subscribe((status) =>
+      status === 'online' ? this.live?.onServerBack() : this.live?.onServerLost(),
+    );
+    lifetime.onEnd(() => this.live?.hangUp());
+  }
+
+  private get live() {
+    const call = this.current.getState();
+    return call && !call.isOver ? call : undefined;
+  }
+
+  /** Starts, answers or joins. How it goes is in the call's state. Asking during a call gives that call. */
+  join(plan: CallPlan, rtc: Rtc) {
+    if (this.live) return this.live;
+    const seatId = randomId(this.parts.core.platform.random);
+    const call = new LiveCall(plan, seatId, accountLine(this.parts, plan.room), rtc);
+    this.current.setState(call, true);
+    void call.join();
+    return call;
+  }
+
+  /** Hangs up, if the call is still going, and closes it. */
+  dismiss() {
+    this.live?.hangUp();
+    this.current.setState(null, true);
+  }
+
+  private learn(views: CallView[], isComplete: boolean) {
+    const { keys, connection, lifetime } = this.parts.core;
+    // A seat that this device holds without being in the call: it was restarted, or hung up while offline.
+    for (const { id: callId, seats } of views) {
+      const seatId = seats.find(({ key }) => key.identityKey === keys.current.identityKey)?.id;
+      if (seatId && seatId !== this.live?.seatId)
+        lifetime.background(connection.request(leaveCallCommand, { callId, seatId }));
+    }
+    return this.rings.learn(views, isComplete);
+  }
+}

@@ -1,0 +1,101 @@
+import { fromBase64, type RandomBytes } from '@eme/protocol/core/bytes';
+import { deviceIdOf } from '@eme/protocol/core/devices';
+import { ENVELOPE_VERSION } from '@eme/protocol/core/envelope/format';
+import { openEnvelope } from '@eme/protocol/core/envelope/open';
+import { padJson } from '@eme/protocol/core/envelope/padding';
+import { agreePairKey, importDaySecret } from '@eme/protocol/core/envelope/pair-key';
+import { sealEnvelope } from '@eme/protocol/core/envelope/seal';
+import { isRefusal } from '@eme/protocol/core/errors';
+import { randomId } from '@eme/protocol/core/ids';
+import type { ServerFrame } from '@eme/protocol/core/socket';
+import {
+  callChangedEvent,
+  callCheckEvent,
+  callSignalEvent,
+  GUEST_SOCKET_PATH,
+  guestHelloCommand,
+} from '@eme/protocol/features/calls/api';
+import type { CallKind } from '@eme/protocol/features/calls/call';
+import { SIGNAL_CLASS, signalSchema } from '@eme/protocol/features/calls/signal';
+import { makeDayKey, makeIdentity } from '../../core/keys/make-keys';
+import { Link } from '../../core/net/link';
+import type { Platform } from '../../core/platform';
+import { attempt } from '../../core/result';
+import { LiveCall, type CallLine } from './live-call';
+import type { Rtc } from './rtc';
+
+export type GuestPlatform = Pick<Platform, 'subtle' | 'random' | 'openSocket' | 'reportError' | 'retryDelayMs'>;
+
+/** The envelope for someone with no account. Their keys are made for one call, and are stored nowhere. */
+function guestSealing(subtle: SubtleCrypto, random: RandomBytes, guestId: string, identitySecret: string) {
+  const { signed: senderKey, secretKey } = makeDayKey(random, guestId, identitySecret, 1);
+  const pairKeyWith = async (publicKey: string) =>
+    agreePairKey(subtle, await importDaySecret(subtle, fromBase64(secretKey)), publicKey);
+  return {
+    prepare: () => Promise.resolve(senderKey),
+    async seal({ key }, scope, signal) {
+      const about = { version: ENVELOPE_VERSION, class: SIGNAL_CLASS, scope, id: randomId(random) };
+      const pairKey = await pairKeyWith(key.publicKey);
+      const addressees = [{ deviceId: deviceIdOf(key.identityKey), counter: key.counter, pairKey }];
+      return sealEnvelope(
+        { ...about, senderId: guestId, senderKey },
+        padJson(signal),
+        { addressees, skips: [] },
+        random,
+      );
+    },
+    async open(_from, scope, delivery) {
+      const { header, wrap } = delivery;
+      if (header.class !== SIGNAL_CLASS || header.scope !== scope || 'reason' in wrap) return undefined;
+      const json = openEnvelope(delivery, wrap, await pairKeyWith(header.senderKey.publicKey));
+      return json ? signalSchema.safeParse(JSON.parse(json)).data : undefined;
+    },
+  } satisfies Partial<CallLine>;
+}
+
+/** A booking's guest, from presenting their link until the call ends. */
+export function joinAsGuest(platform: GuestPlatform, rtc: Rtc, serverUrl: string, secret: string, kind: CallKind) {
+  const { subtle, random } = platform;
+  const { identityKey, identitySecret } = makeIdentity(random);
+  let call: LiveCall | undefined;
+  let link: Link;
+
+  function onFrame({ type, data }: ServerFrame) {
+    if (type === callChangedEvent.type) call?.onView(callChangedEvent.data.parse(data));
+    if (type === callSignalEvent.type) call?.onSignal(callSignalEvent.data.parse(data));
+    if (type === callCheckEvent.type) call?.onCheck();
+  }
+
+  function connect() {
+    link = new Link(platform, serverUrl.replace(/^http/, 'ws') + GUEST_SOCKET_PATH, onFrame);
+    return link.request(guestHelloCommand, { secret, identityKey });
+  }
+
+  async function stayConnected(live: LiveCall) {
+    for (;;) {
+      await link.closed;
+      live.onServerLost();
+      await new Promise((resolve) => setTimeout(resolve, 4 * platform.retryDelayMs));
+      if (live.isOver) return;
+      await connect().then(
+        () => live.onServerBack(),
+        (error: unknown) => isRefusal(error) || platform.reportError(error),
+      );
+    }
+  }
+
+  return attempt(async () => {
+    const { bookingId, ownerName } = await connect();
+    const line: CallLine = {
+      ...guestSealing(subtle, random, bookingId, identitySecret),
+      request: (command, data) => link.request(command, data),
+      report: (error) => platform.reportError(error),
+    };
+    const live = (call = new LiveCall({ room: { bookingId }, kind }, randomId(random), line, rtc));
+    // Not at once: the server drops what is still unread on a closing socket, which would be the hanging up.
+    live.state.subscribe(({ ending }) => ending && setTimeout(() => link.close(), platform.retryDelayMs));
+    void stayConnected(live);
+    void live.join();
+    return { call: live, ownerName };
+  });
+}

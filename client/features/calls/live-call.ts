@@ -1,0 +1,220 @@
+import type { Command } from '@eme/protocol/core/contract';
+import { deviceIdOf, type SignedDayKey } from '@eme/protocol/core/devices';
+import type { Delivery, Envelope } from '@eme/protocol/core/envelope/format';
+import { isRefusal, type ErrorCode } from '@eme/protocol/core/errors';
+import {
+  joinCallCommand,
+  leaveCallCommand,
+  relayAccessCommand,
+  signalCommand,
+  stayInCallCommand,
+  type Room,
+} from '@eme/protocol/features/calls/api';
+import {
+  SEAT_TIMEOUT_MS,
+  type CallKind,
+  type CallView,
+  type Outcome,
+  type Seat,
+} from '@eme/protocol/features/calls/call';
+import type { CallSignal, Source } from '@eme/protocol/features/calls/signal';
+import type { z } from 'zod';
+import { createStore } from 'zustand/vanilla';
+import { createQueue } from '../../core/concurrency';
+import { problemFrom } from '../../core/result';
+import { OwnMedia } from './own-media';
+import { PeerLink, type Peer } from './peer-link';
+import type { Rtc, Streams } from './rtc';
+
+/** How one side, an account's device or a guest's page, reaches the server and the others. */
+export interface CallLine {
+  /** Does what must come before joining, and gives the key that signals are to be sealed to. */
+  prepare(): Promise<SignedDayKey>;
+  request<Input extends z.ZodType, Reply extends z.ZodType>(
+    command: Command<Input, Reply>,
+    data: z.input<Input>,
+  ): Promise<z.output<Reply>>;
+  /** Refuses with `device_unapproved` a seat that is not to be trusted. */
+  seal(to: Seat, callId: string, signal: CallSignal): Promise<Envelope>;
+  /** Undefined unless it is genuine and the seat is to be trusted. */
+  open(from: Seat, callId: string, delivery: Delivery): Promise<CallSignal | undefined>;
+  report(error: unknown): void;
+}
+
+export interface CallPlan {
+  room: Room;
+  kind: CallKind;
+  /** The call being answered. */
+  callId?: string;
+}
+
+/** `elsewhere`: the same person took the call on another device. */
+export type Ending = Outcome | 'hung-up' | 'elsewhere' | 'lost' | 'failed';
+
+export interface CallState {
+  view?: CallView;
+  own: Streams;
+  isMuted: boolean;
+  peers: Peer[];
+  ending?: Ending;
+  /** Why the call failed, or why a source could not be turned on. */
+  problem?: ErrorCode;
+}
+
+/** This device's part in one call, from asking for the microphone to releasing it. */
+export class LiveCall {
+  readonly state = createStore<CallState>(() => ({ own: {}, isMuted: false, peers: [] }));
+  private readonly media: OwnMedia;
+  private readonly links = new Map<string, PeerLink>();
+  private readonly inTurn = createQueue();
+  private givingUp?: ReturnType<typeof setTimeout>;
+
+  constructor(
+    readonly plan: CallPlan,
+    readonly seatId: string,
+    private readonly line: CallLine,
+    private readonly rtc: Rtc,
+  ) {
+    this.media = new OwnMedia(rtc, () => {
+      this.state.setState({ own: this.media.streams, isMuted: this.media.isMuted });
+      for (const link of this.links.values()) link.onMediaChange();
+    });
+  }
+
+  get isOver() {
+    return this.state.getState().ending !== undefined;
+  }
+
+  private get view() {
+    return this.state.getState().view;
+  }
+
+  async join() {
+    try {
+      const key = await this.line.prepare();
+      await this.media.open('microphone');
+      if (this.plan.kind === 'video') await this.toggle('camera');
+      if (this.isOver) return;
+      const view = await this.line.request(joinCallCommand, { ...this.plan, seatId: this.seatId, key });
+      if (this.isOver) this.leave(view.id);
+      else this.adopt(view);
+    } catch (error) {
+      this.end('failed', problemFrom(error).code);
+    }
+  }
+
+  /** A source that cannot be turned on leaves the call going, and sets `problem`. */
+  async toggle(source: Source) {
+    if (this.isOver) return;
+    this.state.setState({ problem: undefined });
+    const isOpen = this.media.streams[source] !== undefined;
+    if (isOpen) return source === 'microphone' ? this.media.setMuted(!this.media.isMuted) : this.media.shut(source);
+    await this.media.open(source).catch((error: unknown) => {
+      if (!this.isOver) this.state.setState({ problem: problemFrom(error).code });
+    });
+  }
+
+  hangUp() {
+    if (!this.isOver && this.view) this.leave(this.view.id);
+    this.end('hung-up');
+  }
+
+  /** The event can overtake the reply to joining, so a view that shows our seat is ours. */
+  onView(view: CallView) {
+    if (view.id === this.view?.id || view.seats.some(({ id }) => id === this.seatId)) this.adopt(view);
+  }
+
+  onSignal(delivery: Delivery) {
+    const { senderId, senderKey } = delivery.header;
+    const isSender = ({ seat }: PeerLink) =>
+      seat.personId === senderId && seat.key.identityKey === senderKey.identityKey;
+    const link = [...this.links.values()].find(isSender);
+    const { view } = this;
+    const ownKey = view?.seats.find(({ id }) => id === this.seatId)?.key;
+    if (!link || !view || !ownKey || delivery.wrap.deviceId !== deviceIdOf(ownKey.identityKey)) return;
+    this.inBackground(
+      this.inTurn(async () => {
+        const signal = await this.line.open(link.seat, view.id, delivery);
+        if (signal?.to === this.seatId && signal.from === link.seat.id) link.receive(signal);
+      }),
+    );
+  }
+
+  onCheck() {
+    this.inBackground(this.stay().then(() => this.links.forEach((link) => link.check())));
+  }
+
+  /** Sound and picture go on without the server, for as long as it keeps the seat. */
+  onServerLost() {
+    if (!this.isOver) this.givingUp ??= setTimeout(() => this.end('lost'), SEAT_TIMEOUT_MS);
+  }
+
+  onServerBack() {
+    clearTimeout(this.givingUp);
+    this.givingUp = undefined;
+    this.inBackground(this.stay().then(() => this.links.forEach((link) => link.onReturn())));
+  }
+
+  private async stay() {
+    if (!this.view || this.isOver) return;
+    try {
+      this.adopt(await this.line.request(stayInCallCommand, { callId: this.view.id, seatId: this.seatId }));
+    } catch (error) {
+      if (!isRefusal(error, 'call_over')) throw error;
+      this.end(this.view.outcome);
+    }
+  }
+
+  private adopt(view: CallView) {
+    const before = this.view;
+    if (this.isOver || view.revision < (before?.revision ?? 0)) return;
+    this.state.setState({ view });
+    if (view.endedAt !== null) return this.end(view.outcome);
+    if (!view.seats.some(({ id }) => id === this.seatId)) {
+      const ownId = before?.seats.find(({ id }) => id === this.seatId)?.personId;
+      return this.end(view.seats.some(({ personId }) => personId === ownId) ? 'elsewhere' : 'lost');
+    }
+    for (const [seatId, link] of this.links) {
+      if (view.seats.some(({ id }) => id === seatId)) continue;
+      link.close();
+      this.links.delete(seatId);
+    }
+    for (const seat of view.seats)
+      if (seat.id !== this.seatId && !this.links.has(seat.id)) this.links.set(seat.id, this.linkTo(seat, view.id));
+    this.showPeers();
+  }
+
+  private linkTo(seat: Seat, callId: string) {
+    const { line, rtc, media } = this;
+    return new PeerLink(seat, {
+      rtc,
+      media,
+      ownSeatId: this.seatId,
+      relayAccess: () => line.request(relayAccessCommand, { callId }),
+      send: async (signal) => void (await line.request(signalCommand, await line.seal(seat, callId, signal))),
+      onChange: () => this.showPeers(),
+      report: (error) => line.report(error),
+    });
+  }
+
+  private showPeers() {
+    this.state.setState({ peers: [...this.links.values()].map((link) => link.peer) });
+  }
+
+  private leave(callId: string) {
+    this.inBackground(this.line.request(leaveCallCommand, { callId, seatId: this.seatId }));
+  }
+
+  private end(ending: Ending, problem?: ErrorCode) {
+    if (this.isOver) return;
+    clearTimeout(this.givingUp);
+    for (const link of this.links.values()) link.close();
+    this.links.clear();
+    this.media.close();
+    this.state.setState({ ending, problem, peers: [] });
+  }
+
+  private inBackground(work: Promise<unknown>) {
+    work.catch((error: unknown) => isRefusal(error) || this.line.report(error));
+  }
+}

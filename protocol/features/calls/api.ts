@@ -1,0 +1,89 @@
+import { z } from 'zod';
+import { base64Of } from '../../core/bytes';
+import { defineCommand, defineEndpoint, defineEvent } from '../../core/contract';
+import { signedDayKeySchema } from '../../core/devices';
+import { deliverySchema, envelopeSchema } from '../../core/envelope/format';
+import { idSchema, sequenceSchema } from '../../core/ids';
+import { callKindSchema, callSchema, callViewSchema, outcomeSchema } from './call';
+import { MAX_SIGNAL_BYTES } from './signal';
+
+const roomSchema = z.union([z.strictObject({ conversationId: idSchema }), z.strictObject({ bookingId: idSchema })]);
+export type Room = z.infer<typeof roomSchema>;
+
+/** Joins the room's call, or starts one. It takes over the seat of the person's other device. */
+export const joinCallCommand = defineCommand({
+  type: 'call.join',
+  input: z.object({
+    room: roomSchema,
+    kind: callKindSchema,
+    /** The call being answered. If it is over, no new one starts. */
+    callId: idSchema.optional(),
+    seatId: idSchema,
+    key: signedDayKeySchema,
+  }),
+  reply: callViewSchema,
+});
+export type Joining = z.infer<typeof joinCallCommand.input>;
+
+const inCall = z.object({ callId: idSchema });
+const atSeat = inCall.extend({ seatId: idSchema });
+
+export const declineCallCommand = defineCommand({ type: 'call.decline', input: inCall, reply: z.object({}) });
+export const leaveCallCommand = defineCommand({ type: 'call.leave', input: atSeat, reply: z.object({}) });
+/** The answer to `call.check`. */
+export const stayInCallCommand = defineCommand({ type: 'call.stay', input: atSeat, reply: callViewSchema });
+
+/** Refused until someone else is in the call too. */
+export const relayAccessCommand = defineCommand({
+  type: 'call.relay',
+  input: inCall,
+  reply: z.object({
+    iceServers: z.array(z.object({ urls: z.array(z.string()), username: z.string(), credential: z.string() })),
+    iceTransportPolicy: z.enum(['all', 'relay']),
+  }),
+});
+export type RelayAccess = z.infer<typeof relayAccessCommand.reply>;
+
+/** The header's scope is the call's id, and the one wrap names the device that gets it. */
+export const signalCommand = defineCommand({
+  type: 'call.signal',
+  input: envelopeSchema({ contentBytes: MAX_SIGNAL_BYTES, devices: 1 }),
+  reply: z.object({}),
+});
+
+export const listCallsEndpoint = defineEndpoint({
+  method: 'GET',
+  path: '/calls',
+  summary: 'List the calls under way that you were rung for or have joined',
+  access: 'device',
+  input: z.object({}),
+  reply: z.object({ items: z.array(callViewSchema) }),
+});
+
+export const callChangedEvent = defineEvent('call.changed', callViewSchema);
+export const callSignalEvent = defineEvent('call.signal', deliverySchema);
+/** The server keeps the beat, since phones and browsers stop the timers of an app that is not in front. */
+export const callCheckEvent = defineEvent('call.check', inCall);
+
+/** In the conversation's log. */
+export const callEndedEvent = defineEvent(
+  'call.ended',
+  callSchema.extend({
+    callerId: idSchema,
+    outcome: outcomeSchema,
+    durationMs: sequenceSchema,
+    joinedIds: z.array(idSchema),
+    declinedIds: z.array(idSchema),
+    missedIds: z.array(idSchema),
+  }),
+);
+export type EndedCall = z.infer<typeof callEndedEvent.data>;
+
+export const GUEST_SOCKET_PATH = '/socket/guest';
+
+/** A guest's first frame. The secret from their link authorises a key that lasts as long as their page. */
+export const guestHelloCommand = defineCommand({
+  type: 'hello',
+  input: z.object({ secret: z.string().max(200), identityKey: base64Of(32) }),
+  reply: z.object({ bookingId: idSchema, ownerName: z.string() }),
+});

@@ -1,0 +1,137 @@
+import { randomBytes } from 'node:crypto';
+import { deviceIdOf } from '@eme/protocol/core/devices';
+import type { Envelope } from '@eme/protocol/core/envelope/format';
+import { Refusal } from '@eme/protocol/core/errors';
+import { timedId } from '@eme/protocol/core/ids';
+import { callCheckEvent, callSignalEvent, type Joining } from '@eme/protocol/features/calls/api';
+import { MAX_IN_CALL } from '@eme/protocol/features/calls/call';
+import { SIGNAL_CLASS } from '@eme/protocol/features/calls/signal';
+import type { Context } from '../../core/context';
+import { transact, type Database } from '../../core/database/database';
+import { checkSender } from '../../core/envelopes';
+import type { DeviceCaller } from '../../core/sessions';
+import { lockCall, reviseCall, reviseCallById } from './revise';
+import { enterRoom, peopleAllowedIn } from './rooms';
+import { inState, personIdsOf, seatsOf, shownSeat, viewOf } from './seats';
+import type { StoredSeat } from './tables';
+
+/** Seats in calls of other rooms. */
+const seatsElsewhere = (db: Database, roomId: string, personIds: string[], state: StoredSeat['state']) =>
+  db
+    .selectFrom('callSeats')
+    .innerJoin('calls', 'calls.id', 'callSeats.callId')
+    .selectAll('callSeats')
+    .where('personId', 'in', personIds)
+    .where('state', '=', state)
+    .where('roomId', '!=', roomId)
+    .execute();
+
+function moveSeat(context: Context, callId: string, from: Partial<StoredSeat>, state: StoredSeat['state']) {
+  const matches = (seat: StoredSeat) =>
+    Object.entries(from).every(([name, value]) => seat[name as keyof StoredSeat] === value);
+  return reviseCallById(context, callId, (seats) => seats.map((seat) => (matches(seat) ? { ...seat, state } : seat)));
+}
+
+export const declineCall = (context: Context, callId: string, personId: string) =>
+  moveSeat(context, callId, { personId, state: 'ringing' }, 'declined');
+
+export const leaveCall = (context: Context, callId: string, personId: string, seatId: string | null) =>
+  moveSeat(context, callId, { personId, seatId, state: 'joined' }, 'left');
+
+export async function joinCall(context: Context, { room, kind, callId, seatId, key }: Joining, caller: DeviceCaller) {
+  const { db } = context;
+  const { userId: personId, deviceId } = caller;
+  const now = context.now();
+  if (key.identityKey !== caller.identityKey) throw new Refusal('forbidden', { detail: "The key is another device's" });
+  const { place, calleeIds } = await enterRoom(db, room, personId, now);
+
+  const engaged = await seatsElsewhere(db, place.roomId, [personId, ...calleeIds], 'joined');
+  for (const seat of engaged.filter((each) => each.personId === personId)) {
+    if (seat.deviceId !== deviceId) throw new Refusal('already_in_call');
+    await leaveCall(context, seat.callId, personId, seat.seatId);
+  }
+  // A call that everyone has dropped out of ends first, so that this one rings.
+  const open = await db.selectFrom('calls').select('id').where('openRoomId', '=', place.roomId).executeTakeFirst();
+  if (open) await reviseCallById(context, open.id);
+
+  const joined = await transact(db, async (work) => {
+    const id = timedId(now, randomBytes);
+    await work.db
+      .insertInto('calls')
+      .values({ ...place, id, openRoomId: place.roomId, kind, revision: 0, startedAt: now })
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
+    const call = await lockCall(work, 'openRoomId', place.roomId);
+    if (!call || (callId && call.id !== callId)) throw new Refusal('call_over');
+
+    const blank = { callId: call.id, role: 'callee', seatId: null, deviceId: null, key: null, seenAt: now } as const;
+    const own = { ...blank, personId, state: 'joined', seatId, deviceId, key: JSON.stringify(key) } as const;
+    const ring = (calleeId: string): StoredSeat => {
+      return { ...blank, personId: calleeId, state: personIdsOf(engaged).includes(calleeId) ? 'busy' : 'ringing' };
+    };
+    return reviseCall(context, work, call, (seats) => {
+      if (call.id === id) return [{ ...own, role: 'caller' }, ...calleeIds.map(ring)];
+      const others = seats.filter((seat) => seat.personId !== personId);
+      if (inState(others, 'joined').length >= MAX_IN_CALL) throw new Refusal('call_full');
+      if (others.some((seat) => seat.seatId === seatId)) throw new Refusal('invalid', { fields: { seatId: 'taken' } });
+      return [...others, { ...own, role: seats.find((seat) => seat.personId === personId)?.role ?? 'callee' }];
+    });
+  });
+
+  for (const seat of await seatsElsewhere(db, place.roomId, [personId], 'ringing'))
+    await moveSeat(context, seat.callId, { personId, state: 'ringing' }, 'busy');
+  return viewOf(joined.call, joined.seats);
+}
+
+async function viewFor(db: Database, callId: string, personId: string) {
+  // In this order, the seats are never older than the revision says.
+  const call = await db.selectFrom('calls').selectAll().where('id', '=', callId).executeTakeFirst();
+  const seats = await seatsOf(db, callId);
+  const isTheirs = call && personIdsOf(seats).includes(personId);
+  return isTheirs && (await peopleAllowedIn(db, call)).includes(personId) ? viewOf(call, seats, personId) : undefined;
+}
+
+export async function listCalls(db: Database, personId: string) {
+  const seats = await db.selectFrom('callSeats').select('callId').where('personId', '=', personId).execute();
+  return (await Promise.all(seats.map(({ callId }) => viewFor(db, callId, personId)))).flatMap((view) => view ?? []);
+}
+
+export async function stayInCall({ db, now }: Context, callId: string, personId: string, seatId: string) {
+  await db
+    .updateTable('callSeats')
+    .set({ seenAt: now() })
+    .where((row) => row.and({ callId, personId, seatId, state: 'joined' }))
+    .execute();
+  const view = await viewFor(db, callId, personId);
+  if (!view) throw new Refusal('call_over');
+  return view;
+}
+
+/** The other devices in a call that this one is in. */
+export async function peersOf(db: Database, callId: string, { deviceId }: DeviceCaller) {
+  const joined = inState(await seatsOf(db, callId), 'joined');
+  const peers = joined.filter((seat) => seat.deviceId !== deviceId);
+  if (peers.length === joined.length || peers.length === 0) throw new Refusal('call_over');
+  return peers.map(shownSeat);
+}
+
+export async function relaySignal({ db, fanOut }: Context, envelope: Envelope, caller: DeviceCaller) {
+  checkSender(envelope, caller);
+  const { header, nonce, ciphertext, wraps } = envelope;
+  if (header.class !== SIGNAL_CLASS) throw new Refusal('invalid', { fields: { 'header.class': 'unknown' } });
+  const [wrap] = wraps;
+  const peer = (await peersOf(db, header.scope, caller)).find(
+    ({ key }) => deviceIdOf(key.identityKey) === wrap?.deviceId,
+  );
+  if (!peer || !wrap) throw new Refusal('not_found');
+  fanOut.tell([peer.personId], callSignalEvent, { header, nonce, ciphertext, wrap });
+}
+
+/** Ends rings and seats whose time is up, and asks the rest whether they are still there. */
+export async function checkCalls(context: Context) {
+  const open = await context.db.selectFrom('calls').select('id').where('openRoomId', 'is not', null).execute();
+  for (const { id } of open) {
+    const { seats = [] } = (await reviseCallById(context, id)) ?? {};
+    context.fanOut.tell(personIdsOf(inState(seats, 'joined')), callCheckEvent, { callId: id });
+  }
+}

@@ -1,0 +1,64 @@
+import type { Call } from '@eme/protocol/features/calls/call';
+import type { Migration } from 'kysely';
+import { belongsTo, primary, required } from '../../core/database/columns';
+
+export interface StoredCall extends Call {
+  /** The room's id until the call ends. It is unique, so two who call at once are in one call. */
+  openRoomId: string | null;
+  revision: number;
+  answeredAt: number | null;
+}
+
+/** Kept only while the call lasts. */
+export interface StoredSeat {
+  callId: string;
+  personId: string;
+  role: 'caller' | 'callee';
+  state: 'ringing' | 'joined' | 'left' | 'declined' | 'busy' | 'missed';
+  /** These three are null until they join. `key` is JSON. */
+  seatId: string | null;
+  deviceId: string | null;
+  key: string | null;
+  seenAt: number;
+}
+
+declare module '../../core/database/tables' {
+  interface Tables {
+    calls: StoredCall;
+    callSeats: StoredSeat;
+  }
+}
+
+export const callsMigrations: Record<string, Migration> = {
+  // Migrations run in the order of their names, and this one needs those of chat and meetings.
+  'rooms-001': {
+    async up({ schema }) {
+      await schema
+        .createTable('calls')
+        .addColumn('id', 'text', primary)
+        .addColumn('conversationId', 'text', (column) => column.references('conversations.id').onDelete('cascade'))
+        .addColumn('bookingId', 'text', (column) => column.references('bookings.id').onDelete('cascade'))
+        .addColumn('roomId', 'text', required)
+        .addColumn('openRoomId', 'text', (column) => column.unique())
+        .addColumn('kind', 'text', required)
+        .addColumn('revision', 'integer', required)
+        .addColumn('startedAt', 'bigint', required)
+        .addColumn('answeredAt', 'bigint')
+        .addColumn('endedAt', 'bigint')
+        .execute();
+      await schema
+        .createTable('callSeats')
+        .addColumn('callId', 'text', belongsTo('calls.id'))
+        .addColumn('personId', 'text', required)
+        .addColumn('role', 'text', required)
+        .addColumn('state', 'text', required)
+        .addColumn('seatId', 'text')
+        .addColumn('deviceId', 'text')
+        .addColumn('key', 'text')
+        .addColumn('seenAt', 'bigint', required)
+        .addPrimaryKeyConstraint('callSeatsKey', ['callId', 'personId'])
+        .execute();
+      await schema.createIndex('callSeatsByPerson').on('callSeats').column('personId').execute();
+    },
+  },
+};

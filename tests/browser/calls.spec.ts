@@ -1,0 +1,101 @@
+import { isOnPath } from '../../scripts/programs';
+import { startCoturn } from '../support/coturn';
+import type { Phone } from '../support/phone';
+import { PERMITTED, probe, seesPicture } from './call-probe';
+import { expect, friends, test } from './fixtures';
+
+const notifications = (phone: Phone) =>
+  phone.page.evaluate(async () =>
+    (await (await navigator.serviceWorker.ready).getNotifications()).map(({ body }) => body),
+  );
+
+async function twoPhones(world, openPhone) {
+  const { ada, bo, chatId } = await friends(world);
+  await ada.say(chatId, 'Can I call?');
+  const [a, b]: Phone[] = await Promise.all([ada, bo].map((device) => openPhone(device, PERMITTED)));
+  await a.page.getByRole('button', { name: 'Bo Berg' }).last().click();
+  await b.text('Can I call?').waitFor();
+  return { a, b, atA: await probe(a.page), atB: await probe(b.page) };
+}
+
+test('acceptance 12: in a video call A shares the screen, and B sees it in a tile', async ({ world, openPhone }) => {
+  const { a, b, atA, atB } = await twoPhones(world, openPhone);
+  await a.button('Video call').click();
+  await expect(b.text('Incoming video call')).toBeVisible();
+  await expect.poll(() => notifications(b)).toContain('Incoming video call');
+  expect(await b.accessibilityFaults()).toEqual([]);
+  expect([await atA.connections(), await atB.connections(), await atB.captures()]).toEqual([0, 0, []]);
+
+  await b.button('Answer').click();
+  for (const at of [atA, atB]) await at.receives(['audioBytes', 'cameraFrames']);
+  await seesPicture(b.page, 'Ada Lind');
+  await expect.poll(() => notifications(b)).not.toContain('Incoming video call');
+
+  await a.button('Share screen').click();
+  await seesPicture(b.page, 'Screen of');
+  await atB.receives(['screenFrames', 'cameraFrames']);
+  expect(await b.accessibilityFaults()).toEqual([]);
+
+  // Losing the server makes both look for a new route, and the call carries on over it.
+  const [{ iceName }] = await atB.measure();
+  await world.restartServer();
+  await expect.poll(async () => (await atB.measure())[0]?.iceName ?? iceName).not.toBe(iceName);
+  await atB.receives(['audioBytes', 'cameraFrames', 'screenFrames']);
+
+  for (const name of ['Share screen', 'Camera', 'Mute']) await a.button(name).click();
+  await expect(b.page.getByRole('group', { name: 'Ada Lind, Muted' }).locator('video')).toHaveCount(0);
+  await expect(b.page.getByRole('group', { name: 'Ada Lind, Muted' })).toBeVisible();
+  await expect(b.page.getByRole('group', { name: 'Screen of' })).toHaveCount(0);
+  await expect(a.button('Mute')).toHaveAttribute('aria-pressed', 'true');
+  expect(await atA.captures()).toEqual(['audio off']);
+
+  await b.button('Hang up').click();
+  await expect(a.timeline.getByText(/^Video call · \d+:\d\d$/)).toBeVisible();
+  await expect.poll(async () => [...(await atA.captures()), ...(await atB.captures())]).toEqual([]);
+});
+
+test('a missed call leaves a line and a notification, and a denied microphone is explained', async ({
+  world,
+  openPhone,
+}) => {
+  const { a, b } = await twoPhones(world, openPhone);
+  await a.button('Voice call').click();
+  await b.button('Answer').waitFor();
+  await a.button('Hang up').click();
+  await expect(a.timeline.getByText('Voice call · No answer')).toBeVisible();
+  await expect(b.page.getByRole('button', { name: /Ada Lind.*Missed voice call/ }).first()).toBeVisible();
+  await expect.poll(() => notifications(b)).toContain('Missed voice call');
+
+  // The flag that answers the browser's prompts always says yes.
+  await a.page.evaluate(
+    `void (navigator.mediaDevices.getUserMedia = () => Promise.reject(new DOMException('', 'NotAllowedError')))`,
+  );
+  await a.button('Voice call').click();
+  await expect(a.dialog.getByRole('alert')).toContainText(/needs the microphone.*address bar/);
+  expect(await a.accessibilityFaults()).toEqual([]);
+  await a.button('Close').click();
+  await expect(a.dialog).toHaveCount(0);
+});
+
+const relayed = test.extend({
+  // eslint-disable-next-line no-empty-pattern
+  environment: async ({}, provide) => {
+    const coturn = await startCoturn();
+    await provide({ ...coturn.environment, TURN_ONLY: 'on' });
+    await coturn.stop();
+  },
+});
+
+relayed.describe(() => {
+  relayed.skip(!isOnPath('turnserver'), 'coturn is not installed');
+
+  relayed('a call that may only be relayed goes through coturn', async ({ world, openPhone }) => {
+    const { a, b, atA, atB } = await twoPhones(world, openPhone);
+    await a.button('Voice call').click();
+    await b.button('Answer').click();
+    await atA.receives(['audioBytes']);
+    await a.button('Camera').click();
+    await atB.receives(['audioBytes', 'cameraFrames']);
+    for (const at of [atA, atB]) expect(await at.measure()).toMatchObject([{ route: 'relay,relay' }]);
+  });
+});

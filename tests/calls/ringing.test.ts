@@ -1,0 +1,162 @@
+import { RING_MS } from '@eme/protocol/features/calls/call';
+import { expect, test } from 'vitest';
+import { unwrap } from '../support/device';
+import { createWorld, twoFriends } from '../support/setup';
+import { until } from '../support/until';
+import { StandInRtc } from './stand-in-rtc';
+import { answer, callLines, dial, join, noticeTypes, ringOn, rung } from './support';
+
+test('a call rings on every device, connects only once answered, and leaves a record and a line', async () => {
+  const { world, ada, bo, chatId } = await twoFriends();
+  const tablet = await world.anotherDevice(bo);
+  const caller = dial(ada, chatId);
+  await until(() => [bo, tablet].every((device) => ringOn(device) && noticeTypes(device).includes('ring')));
+  expect(caller.rtc.connections).toEqual([]);
+  expect(ada.traffic.join()).not.toContain('call.signal');
+
+  const callee = await answer(bo);
+  await Promise.all([caller.connectedTo(1), callee.connectedTo(1)]);
+  await until(() => !ringOn(tablet) && !noticeTypes(tablet).includes('ring'));
+  world.advance(20_000);
+  callee.call.hangUp();
+  expect(await caller.ended()).toBe('answered');
+  for (const { rtc } of [caller, callee]) {
+    expect(rtc.open.size).toBe(0);
+    expect(rtc.connections.map(({ connectionState }) => connectionState)).toEqual(['closed']);
+  }
+
+  for (const device of [ada, bo, tablet]) expect(await callLines(device, chatId, 1)).toEqual(['answered']);
+  expect(ada.chat(chatId).latest.durationMs).toBeGreaterThanOrEqual(20_000);
+  expect(await world.db.selectFrom('calls').selectAll().execute()).toMatchObject([
+    { conversationId: chatId, bookingId: null, roomId: chatId, kind: 'video', endedAt: expect.any(Number) },
+  ]);
+  expect(await world.db.selectFrom('callSeats').selectAll().execute()).toEqual([]);
+});
+
+test('declined, given up, unanswered and busy calls each say so, and a missed one reaches a device that was away', async () => {
+  const { world, ada, bo, chatId } = await twoFriends();
+  const declined = dial(ada, chatId);
+  bo.session.calls.rings.decline((await rung(bo)).id);
+  expect(await declined.ended()).toBe('declined');
+
+  const givenUp = dial(ada, chatId);
+  const { id } = await rung(bo);
+  givenUp.call.hangUp();
+  await until(() => !ringOn(bo));
+  expect(await join(bo, { conversationId: chatId }, id).ended()).toBe('call_over');
+
+  bo.setOnline(false);
+  const unanswered = dial(ada, chatId);
+  await unanswered.seated();
+  world.advance(RING_MS);
+  await world.runJobs();
+  expect(await unanswered.ended()).toBe('unanswered');
+  bo.setOnline(true);
+  await bo.synced();
+  expect(ringOn(bo)).toBeNull();
+
+  const cy = await world.signUp('Cy Dahl');
+  const other = dial(cy, await world.befriend(cy, bo));
+  await (await answer(bo)).connectedTo(1);
+  expect(await dial(ada, chatId).ended()).toBe('busy');
+  await other.connectedTo(1);
+
+  expect(await callLines(ada, chatId, 4)).toEqual(['declined', 'unanswered', 'unanswered', 'busy']);
+  expect(await callLines(bo, chatId, 4)).toEqual(['declined', 'missed', 'missed', 'missed']);
+  await until(() => noticeTypes(bo).join() === 'missed-call');
+});
+
+test('two who call each other at once are in one call', async () => {
+  const { world, ada, bo, chatId } = await twoFriends();
+  await Promise.all([dial(ada, chatId).connectedTo(1), dial(bo, chatId).connectedTo(1)]);
+  expect(await world.db.selectFrom('calls').select('id').execute()).toHaveLength(1);
+  await until(() => !ringOn(ada) && !ringOn(bo));
+});
+
+test('a group call holds four, the fifth is told, and can join once someone leaves', async () => {
+  const world = await createWorld();
+  const [ada, stranger, ...friends] = await Promise.all(
+    ['Ada', 'Zed', 'Bob', 'Cyd', 'Dag', 'Eva'].map((name) => world.signUp(name)),
+  );
+  for (const friend of friends) await world.befriend(ada, friend);
+  const groupId = await ada.startChat([stranger, ...friends], 'Crew');
+  const first = dial(ada, groupId);
+  const tries = await Promise.all(friends.map(answer));
+  await until(() => tries.some(({ state }) => state().ending));
+  const fifth = tries.findIndex(({ state }) => state().ending);
+  const inside = [first, ...tries.filter((_, index) => index !== fifth)];
+  expect(await tries[fifth].ended()).toBe('call_full');
+  expect(tries[fifth].rtc.open.size).toBe(0);
+  await Promise.all(inside.map((each) => each.connectedTo(3)));
+  // The stranger's invitation is still a request.
+  expect(stranger.traffic.join()).not.toContain('call.changed');
+
+  first.call.hangUp();
+  await inside[1].connectedTo(2);
+  const late = await answer(friends[fifth]);
+  await Promise.all([late, ...inside.slice(1)].map((each) => each.connectedTo(3)));
+});
+
+test('a stranger cannot ring, whatever their app does, and blocking someone ends the call with them', async () => {
+  const { world, ada, bo, chatId } = await twoFriends();
+  const cy = await world.signUp('Cy Dahl');
+  const requestId = await cy.startChat([ada]);
+  await cy.say(requestId, 'hello');
+  expect(await dial(cy, requestId).ended()).toBe('cannot_ring');
+  await cy.core.store.transact((tx) => cy.session.relations.table.patch(tx, ada.id, { theyAreOpen: true }));
+  expect(await dial(cy, requestId).ended()).toBe('cannot_ring');
+  expect(ada.traffic.join()).not.toContain('call.changed');
+
+  const caller = dial(bo, chatId);
+  const callee = await answer(ada);
+  await caller.connectedTo(1);
+  await ada.session.relations.setStance(bo.id, 'blocked');
+  await world.runJobs();
+  await Promise.all([caller.ended(), callee.ended()]);
+  expect(await dial(bo, chatId).ended()).toBe('cannot_ring');
+});
+
+test("a verified contact's unknown device does not ring, and is sent nothing", async () => {
+  const { world, ada, bo, chatId } = await twoFriends();
+  const { verification } = ada.session.trust;
+  unwrap(await verification.refresh(bo.id));
+  unwrap(await verification.markVerified(bo.id, [bo.core.deviceId]));
+  const unknown = await world.approvedDevice(bo);
+  await unknown.startChat([ada]);
+
+  const caller = dial(unknown, chatId);
+  await until(() => ada.session.calls.rings.underWay.getState()[chatId]?.isRinging);
+  expect(ringOn(ada)).toBeNull();
+  const callee = dial(ada, chatId);
+  await callee.seated();
+  await world.runJobs();
+  await until(() => callee.state().peers[0]?.status === 'unapproved');
+  expect(caller.rtc.connections.flatMap(({ remoteDescriptions }) => remoteDescriptions)).toEqual([]);
+});
+
+test('a denied microphone rings nobody, a denied camera leaves a voice call, and hanging up at the prompt leaves nothing open', async () => {
+  const { ada, bo, chatId } = await twoFriends();
+  const asking = (ask: StandInRtc['ask']) => Object.assign(new StandInRtc(), { ask });
+  const denying = (denied: string) =>
+    asking((source) => source === denied && Promise.reject(new DOMException('', 'NotAllowedError')));
+  expect(await dial(ada, chatId, denying('microphone')).ended()).toBe('microphone_denied');
+
+  let allow: () => void;
+  const prompted = dial(
+    ada,
+    chatId,
+    asking(() => new Promise<void>((resolve) => (allow = resolve))),
+  );
+  await until(() => allow);
+  prompted.call.hangUp();
+  allow();
+  await ada.reconnect();
+  expect(prompted.rtc.open.size).toBe(0);
+  expect(bo.traffic.join()).not.toContain('call.changed');
+
+  const caller = dial(ada, chatId, denying('camera'));
+  const callee = await answer(bo);
+  await callee.connectedTo(1);
+  expect(caller.state().problem).toBe('camera_denied');
+  expect(Object.keys(callee.state().peers[0].streams)).toEqual(['microphone']);
+});

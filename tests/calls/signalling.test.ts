@@ -1,0 +1,151 @@
+import { randomBytes } from 'node:crypto';
+import { joinAsGuest } from '@eme/client/features/calls/guest';
+import { DAY } from '@eme/protocol/core/time';
+import { relayAccessCommand, signalCommand } from '@eme/protocol/features/calls/api';
+import { SEAT_TIMEOUT_MS } from '@eme/protocol/features/calls/call';
+import { expect, test } from 'vitest';
+import { createHeadlessPlatform } from '../../headless/platform';
+import { unwrap } from '../support/device';
+import { createWorld, twoFriends } from '../support/setup';
+import { until } from '../support/until';
+import { World } from '../support/world';
+import { bookMeeting } from './booking';
+import { ADDRESS, FINGERPRINT, StandInRtc } from './stand-in-rtc';
+import { answer, dial, join, rung, watched } from './support';
+
+async function inCall() {
+  const friends = await twoFriends();
+  const caller = dial(friends.ada, friends.chatId);
+  const callee = await answer(friends.bo);
+  await Promise.all([caller.connectedTo(1), callee.connectedTo(1)]);
+  return { ...friends, caller, callee };
+}
+
+test('the server sees no fingerprint or address, and what it alters or replays is not used', async () => {
+  const { world, ada, bo, chatId, caller, callee } = await inCall();
+  for (const secret of [FINGERPRINT, ADDRESS]) expect([ada.traffic, bo.traffic].join()).not.toContain(secret);
+  const recorded = bo.traffic
+    .filter((text) => text.startsWith('{"type":"call.signal","data"'))
+    .map((text) => JSON.parse(text));
+  expect(recorded).not.toEqual([]);
+
+  // Bo takes a new seat in the same call, and is given only the old signals and spoilt new ones.
+  const spoil = (frame) => ({ ...frame, data: { ...frame.data, ciphertext: randomBytes(64).toString('base64') } });
+  let spoilt = 0;
+  bo.faults.incoming = (frame) => (frame.type === 'call.signal' && ++spoilt ? [...recorded, spoil(frame)] : [frame]);
+  bo.session.calls.current.setState(null, true);
+  const again = dial(bo, chatId);
+  await again.seated();
+  callee.call.hangUp();
+  await world.runJobs();
+  await until(() => spoilt > 0);
+  await bo.reconnect();
+  expect(again.rtc.connections.flatMap(({ remoteDescriptions }) => remoteDescriptions)).toEqual([]);
+
+  // The next check repeats what was lost.
+  bo.faults.incoming = undefined;
+  await world.runJobs();
+  await Promise.all([caller.connectedTo(1), again.connectedTo(1)]);
+});
+
+test('a call finds a new route after a network change and outlives a restart of the server', async () => {
+  const { world, ada, bo, caller, callee } = await inCall();
+  const connections = [caller, callee].map(({ rtc }) => rtc.connections[0]);
+  bo.setOnline(false);
+  for (const connection of connections) connection.become('disconnected');
+  expect(caller.state().peers[0].status).toBe('reconnecting');
+  await caller.call.toggle('microphone');
+  bo.setOnline(true);
+  await Promise.all([caller.connectedTo(1), callee.connectedTo(1)]);
+  for (const { remoteDescriptions } of connections) expect(remoteDescriptions.length).toBeGreaterThan(1);
+  await until(() => !callee.state().peers[0].streams.microphone);
+
+  await world.restartServer();
+  await caller.call.toggle('screen');
+  await until(() => callee.state().peers[0].streams.screen);
+  expect(ada.session.calls.current.getState().isOver).toBe(false);
+});
+
+test('a call ends when a device dies, restarts or hangs up offline, and moves when another device joins', async () => {
+  const { world, ada, bo, chatId, caller, callee } = await inCall();
+  const tablet = await world.approvedDevice(bo);
+  await tablet.startChat([ada]);
+  const moved = dial(tablet, chatId);
+  expect(await callee.ended()).toBe('elsewhere');
+  await moved.connectedTo(1);
+  tablet.setOnline(false);
+  moved.call.hangUp();
+  tablet.setOnline(true);
+  await caller.ended();
+
+  const second = dial(ada, chatId);
+  await (await answer(bo)).connectedTo(1);
+  await bo.restart();
+  await second.ended();
+
+  const third = dial(ada, chatId);
+  await (await answer(bo)).connectedTo(1);
+  await bo.kill();
+  world.advance(SEAT_TIMEOUT_MS);
+  await world.runJobs();
+  await third.ended();
+  expect(third.rtc.open.size).toBe(0);
+});
+
+test('credentials for the relay and signals are only for those in an answered call', async () => {
+  const TURN = { TURN_URLS: 'turn:127.0.0.1:3478, turns:127.0.0.1:5349?transport=tcp', TURN_SECRET: 'a'.repeat(16) };
+  const { world, ada, bo, chatId } = await twoFriends(TURN);
+  const caller = dial(ada, chatId);
+  const { id: callId } = await rung(bo);
+  const header = { class: 'call', scope: callId, id: callId };
+  const early = await ada.core.sealer.sealToDevice({ header, content: {} }, bo.id, bo.core.keys.current);
+  await expect(ada.core.connection.request(signalCommand, early)).rejects.toThrow('call_over');
+  for (const { core } of [ada, bo])
+    await expect(core.connection.request(relayAccessCommand, { callId })).rejects.toThrow('call_over');
+
+  await (await answer(bo)).connectedTo(1);
+  const [{ urls, username }] = caller.rtc.connections[0].configuration.iceServers;
+  expect(urls).toHaveLength(2);
+  expect(parseInt(username) * 1000 - world.now()).toBeLessThanOrEqual(3_600_000);
+  expect(ada.traffic.join()).not.toContain(TURN.TURN_SECRET);
+
+  await expect(World.create({ TURN_URLS: TURN.TURN_URLS })).rejects.toThrow('needs both TURN_URLS and TURN_SECRET');
+  await expect(World.create({ ...TURN, TURN_URLS: 'https://turn.test' })).rejects.toThrow('TURN_URLS must be');
+});
+
+test("a booking's room admits its owner and the holder of its link, rings nobody, and closes with the booking", async () => {
+  const world = await createWorld();
+  const [ada, bo] = await Promise.all([world.signUp('Ada Lind'), world.signUp('Bo Berg')]);
+  const platform = { ...createHeadlessPlatform(), retryDelayMs: 5 };
+  const knock = (secret: string, rtc = new StandInRtc()) => joinAsGuest(platform, rtc, world.url, secret, 'video');
+  const booking = await bookMeeting(world, ada);
+  const room = { bookingId: booking.id };
+  expect((await knock('0'.repeat(32))).problem.code).toBe('not_found');
+  expect(await join(bo, room).ended()).toBe('not_found');
+
+  const rtc = new StandInRtc();
+  const guest = watched(unwrap(await knock(booking.secret, rtc)).call, rtc);
+  await guest.seated();
+  expect(ada.traffic.join()).not.toContain('call.changed');
+  const owner = join(ada, room);
+  await Promise.all([guest.connectedTo(1), owner.connectedTo(1)]);
+  expect(ada.core.pins.people.get(booking.id)).toBeUndefined();
+  expect(await world.db.selectFrom('calls').selectAll().execute()).toMatchObject([
+    { bookingId: booking.id, conversationId: null, roomId: booking.callRoomId },
+  ]);
+
+  await world.restartServer();
+  await guest.call.toggle('screen');
+  await until(() => owner.state().peers[0].streams.screen);
+
+  await world.request('POST', `${new URL(booking.link, world.url).pathname}/cancel`, {
+    body: { secret: booking.secret },
+  });
+  await world.runJobs();
+  await Promise.all([guest.ended(), owner.ended()]);
+  expect((await knock(booking.secret)).problem.code).toBe('meeting_closed');
+
+  const past = await bookMeeting(world, ada);
+  world.advance(2 * DAY);
+  expect((await knock(past.secret)).problem.code).toBe('meeting_closed');
+});
