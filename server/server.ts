@@ -30,6 +30,9 @@ export function explainListenError(error: unknown, { HOST, PORT }: Pick<ServerSe
   return new StartupError(`Cannot listen on ${HOST} port ${PORT} (${code ?? message}). Check HOST and PORT.`);
 }
 
+/** After a restart every device connects at once. One that finds this queue full waits seconds to try again. */
+const CONNECTION_BACKLOG = 8192;
+
 export const allMigrations = serverFeatures.reduce<Migrations>(
   (all, feature) => ({ ...all, ...feature.migrations }),
   coreMigrations,
@@ -56,7 +59,7 @@ export async function startServer({ webRoot, ...options }: ServerOptions) {
     await serveSocket(app, context, registries);
     registerCore(context, registries);
     for (const feature of serverFeatures) await feature.register(context, registries);
-    await app.listen({ host: settings.HOST, port: settings.PORT }).catch((error: unknown) => {
+    await app.listen({ host: settings.HOST, port: settings.PORT, backlog: CONNECTION_BACKLOG }).catch((error: unknown) => {
       throw explainListenError(error, settings);
     });
   } catch (error) {

@@ -61,6 +61,7 @@ export class EncryptedRecords {
   private async decrypt(name: string, stored: string | null | undefined): Promise<unknown> {
     if (!stored) return undefined;
     const [count = '', iv = '', first = ''] = stored.split(':');
+    if (!/^[1-9]\d{0,2}$/.test(count)) throw new Error('A stored record is damaged');
     let text = first;
     if (count !== '1') {
       this.partCounts.set(name, Number(count));

@@ -57,6 +57,7 @@ export class S3Blobs implements BlobStore {
       .catch((error: unknown) => {
         // The source broke off, which is no fault of the store.
         abort.signal.throwIfAborted();
+        if (Body instanceof Readable) Body.destroy();
         asOutage(error);
       });
   }

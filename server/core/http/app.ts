@@ -32,7 +32,11 @@ export async function createHttpApp({ settings, log }: Context, webRoot: string 
     forceCloseConnections: 'idle',
     frameworkErrors: (error, _request, reply) => void sendProblem(reply, problemFor(error, log)),
   });
-  app.setErrorHandler((error, _request, reply) => sendProblem(reply, problemFor(error, log)));
+  app.setErrorHandler((error, request, reply) => {
+    // The rest of an upload that failed is read and dropped, since its sender hears nothing until it has finished.
+    request.raw.on('data', () => undefined);
+    return sendProblem(reply, problemFor(error, log));
+  });
   // Left unread, for the route to stream.
   app.addContentTypeParser('application/octet-stream', (_request, _payload, done) => done(null));
   app.setNotFoundHandler((_request, reply) => sendProblem(reply, problemOf('not_found')));

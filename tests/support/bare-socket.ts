@@ -1,0 +1,30 @@
+import { once } from 'node:events';
+import { expect, onTestFinished } from 'vitest';
+import { WebSocket } from 'ws';
+
+export async function rawSocket(world) {
+  const socket = new WebSocket(`${world.url.replace('http', 'ws')}/socket`);
+  onTestFinished(() => socket.terminate());
+  const closed = once(socket, 'close').then(([code]) => code);
+  await once(socket, 'open');
+  async function ask(frame) {
+    socket.send(typeof frame === 'string' || Buffer.isBuffer(frame) ? frame : JSON.stringify(frame));
+    return JSON.parse((await once(socket, 'message'))[0]);
+  }
+  return { socket, ask, closed };
+}
+
+/** Takes the device's place on a bare socket. */
+export async function socketAs(world, device) {
+  const { accessToken } = JSON.parse(device.disk.secrets.get('sign-in')).tokens;
+  await device.kill();
+  const raw = await rawSocket(world);
+  expect(await raw.ask({ type: 'hello', ref: 1, data: { accessToken } })).toHaveProperty('data.epoch');
+  return { ...raw, accessToken };
+}
+
+export async function envelopeFrom(device, scope, userIds, content = { kind: 'text', text: 'hi' }) {
+  const header = { class: 'message', scope, id: device.session.chat.chats.newId() };
+  return (await device.core.sealer.seal({ header, content, userIds })).envelope;
+}
+
