@@ -59,9 +59,11 @@ export async function startServer({ webRoot, ...options }: ServerOptions) {
     await serveSocket(app, context, registries);
     registerCore(context, registries);
     for (const feature of serverFeatures) await feature.register(context, registries);
-    await app.listen({ host: settings.HOST, port: settings.PORT, backlog: CONNECTION_BACKLOG }).catch((error: unknown) => {
-      throw explainListenError(error, settings);
-    });
+    await app
+      .listen({ host: settings.HOST, port: settings.PORT, backlog: CONNECTION_BACKLOG })
+      .catch((error: unknown) => {
+        throw explainListenError(error, settings);
+      });
   } catch (error) {
     await stop();
     throw error;

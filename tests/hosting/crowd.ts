@@ -24,8 +24,14 @@ export async function seedCrowd(world: World, model: Device, size: number) {
     await transact(world.db, async (work) => {
       for (const id of ids) {
         const deviceId = newId();
-        await work.db.insertInto('users').values({ ...user, id, email: id, handle: id }).execute();
-        await work.db.insertInto('devices').values({ ...device, id: deviceId, userId: id }).execute();
+        await work.db
+          .insertInto('users')
+          .values({ ...user, id, email: id, handle: id })
+          .execute();
+        await work.db
+          .insertInto('devices')
+          .values({ ...device, id: deviceId, userId: id })
+          .execute();
         await createLog(work, id);
         await addReaders(work, id, [id]);
         const { sessionId, accessToken } = await startSession({ ...world.server.context, db: work.db }, id);

@@ -34,7 +34,11 @@ describe('faults', () => {
 
     expect(() => writeFileSync(join(disk, 'filler'), Buffer.alloc(16 * MEGABYTE))).toThrow('ENOSPC');
     const id = await ada.queue(chatId, 'while full');
-    await eventually(() => ada.core.outbox.items.get(id)).toMatchObject({ state: 'waiting', reason: 'server_full', attempts: 0 });
+    await eventually(() => ada.core.outbox.items.get(id)).toMatchObject({
+      state: 'waiting',
+      reason: 'server_full',
+      attempts: 0,
+    });
     await bo.reconnect();
     expect(await bo.texts(chatId)).toHaveLength(2);
     expect(server.output()).toContain('The server is out of disk space');

@@ -14,7 +14,19 @@ const RUNS = { seed: 7, numRuns: IS_LONG ? 5000 : 300 };
 
 const oddValues = fc.oneof(
   fc.jsonValue({ maxDepth: 2 }),
-  fc.constantFrom(undefined, '', '\0', '\ud800', '__proto__', '0'.repeat(32), 'A'.repeat(5000), -1, 0.5, 2 ** 53 - 1, 1e21),
+  fc.constantFrom(
+    undefined,
+    '',
+    '\0',
+    '\ud800',
+    '__proto__',
+    '0'.repeat(32),
+    'A'.repeat(5000),
+    -1,
+    0.5,
+    2 ** 53 - 1,
+    1e21,
+  ),
 );
 
 const pathsIn = (value: unknown): string[][] =>
@@ -77,7 +89,9 @@ describe('malformed input', () => {
     await ada.reconnect();
     const { accessToken: token } = await socketAs(world, ada);
     expect(requests.size).toBeGreaterThan(7);
-    const anyRequest = fc.oneof(...[...requests.values()].map((each) => damaged(each.body).map((body) => ({ ...each, body }))));
+    const anyRequest = fc.oneof(
+      ...[...requests.values()].map((each) => damaged(each.body).map((body) => ({ ...each, body }))),
+    );
     const property = fc.asyncProperty(anyRequest, async ({ method, path, body }) => {
       expect((await world.request(method, path, { token, body })).status).toBeLessThan(500);
     });
@@ -93,7 +107,8 @@ describe('malformed input', () => {
     const property = fc.asyncProperty(damaged(good), async (delivery) => {
       const parsed = deliverySchema.safeParse(delivery);
       const opened = parsed.success && (await open(parsed.data));
-      if (opened && opened.ok) expect([parsed.data.header, opened.content]).toMatchObject([good.header, { text: 'hi' }]);
+      if (opened && opened.ok)
+        expect([parsed.data.header, opened.content]).toMatchObject([good.header, { text: 'hi' }]);
     });
     await fc.assert(property, RUNS);
   });
@@ -125,7 +140,9 @@ describe('malformed input', () => {
     const property = fc.asyncProperty(place, fc.nat(3), junk, async (at, removed, inserted) => {
       rows.set('record', good.slice(0, at) + inserted + good.slice(at + removed));
       const store = await open();
-      expect([{ text: 'kept' }, 'refused']).toContainEqual(await store.transact((tx) => tx.get('record')).catch(() => 'refused'));
+      expect([{ text: 'kept' }, 'refused']).toContainEqual(
+        await store.transact((tx) => tx.get('record')).catch(() => 'refused'),
+      );
       await store.transact((tx) => tx.set('record', 'new'));
       expect(await (await open()).transact((tx) => tx.get('record'))).toBe('new');
     });

@@ -38,7 +38,7 @@ export async function takeBackup(world: World) {
 /** Loses all of the server's data, and brings it back at the same address from the backup. */
 export async function restoreFrom(world: World, folder: string, storage?: Record<string, string>) {
   await world.server.stop();
-  rmSync(world.dataDir, { recursive: true });
+  rmSync(world.dataDir, { recursive: true, force: true });
   Object.assign(world.environment, storage ?? (await clusterStorage({})));
   await restore(readSettings(environmentOf(world)), allMigrations, folder, world.now);
   await world.startServer();

@@ -27,4 +27,3 @@ export async function envelopeFrom(device, scope, userIds, content = { kind: 'te
   const header = { class: 'message', scope, id: device.session.chat.chats.newId() };
   return (await device.core.sealer.seal({ header, content, userIds })).envelope;
 }
-

@@ -30,6 +30,8 @@ export class S3Blobs implements BlobStore {
       // Not every compatible store knows the newer checksums.
       requestChecksumCalculation: 'WHEN_REQUIRED',
       responseChecksumValidation: 'WHEN_REQUIRED',
+      // Failures reach our own log. Without this the SDK also writes them to the console.
+      logger: { debug() {}, info() {}, warn() {}, error() {} },
       requestHandler: {
         connectionTimeout: 5 * SECOND,
         socketTimeout: 60 * SECOND,
