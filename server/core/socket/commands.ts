@@ -1,7 +1,7 @@
 import type { Command } from '@eme/protocol/core/contract';
 import { isRefusal, parseOrRefuse, Refusal, type ErrorCode } from '@eme/protocol/core/errors';
 import type { RateName } from '@eme/protocol/core/rates';
-import type { z } from 'zod';
+import { z } from 'zod';
 import type { RateLimits } from '../rate-limits';
 import type { DeviceCaller } from '../sessions';
 import { troubleOf } from '../trouble';
@@ -20,10 +20,11 @@ export class Commands {
     handle: Handler<z.output<Input>, z.input<Reply>>,
     rate: RateName = 'api',
   ) {
+    const input = z.compile(command.input);
     this.handlers.set(command.type, async (data, caller) => {
       try {
         await this.limits.spend(rate, caller.userId);
-        const reply = await handle(parseOrRefuse(command.input, data), caller);
+        const reply = await handle(parseOrRefuse(input, data), caller);
         this.onSettled?.(command.type, 'ok');
         return reply;
       } catch (error) {
