@@ -4,6 +4,7 @@ import { createBlurbs } from './features/blurbs/blurbs';
 import { Calls } from './features/calls/calls';
 import { createChat } from './features/chat/chat';
 import { Media } from './features/media/media';
+import { Meetings } from './features/meetings/meetings';
 import { Notifications } from './features/notifications/notifications';
 import { People } from './features/people/people';
 import { Relations } from './features/people/relations';
@@ -34,6 +35,7 @@ export function createSession(core: Core) {
     media,
     notifications,
     calls,
+    meetings: new Meetings(core),
     trust: { verification, devices, history },
   };
 }

@@ -3,6 +3,7 @@ import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join, relative, sep } from 'node:path';
 import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
 import { buildSync } from 'esbuild';
+import { buildGuestPages } from './guest-build';
 import { APP_DIR, EXPO_ENVIRONMENT, ROOT, run } from './run';
 
 export const WEB_ROOT = join(APP_DIR, 'dist');
@@ -51,6 +52,8 @@ export function buildWebIfStale() {
   console.log('Building the web app. The first time takes a minute or two.');
   run('npx expo export --platform web', { cwd: APP_DIR, env: EXPO_ENVIRONMENT });
   buildServiceWorker(id);
+  // After the service worker's list is made: they are no part of the app, and must never be served stale.
+  buildGuestPages(WEB_ROOT);
   compressScripts();
   writeFileSync(STAMP, id);
 }

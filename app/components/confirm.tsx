@@ -11,6 +11,8 @@ interface Question {
   message: string;
   /** The label of the button that says yes. */
   action: string;
+  /** The label of the one that says no, where "Cancel" could be read as a yes. */
+  refusal?: string;
   danger?: boolean;
 }
 
@@ -32,7 +34,7 @@ export function ConfirmationHost() {
   const t = useCommonTexts();
   const question = useOpenQuestion();
   if (!question) return null;
-  const { title, message, action, danger, answer } = question;
+  const { title, message, action, refusal = t('cancel'), danger, answer } = question;
   return (
     <ModalLayer label={title} onClose={() => answer(false)}>
       <View style={styles.card}>
@@ -43,7 +45,7 @@ export function ConfirmationHost() {
           {message}
         </Txt>
         <View style={styles.buttons}>
-          <Button grow look="neutral" label={t('cancel')} onPress={() => answer(false)} />
+          <Button grow look="neutral" label={refusal} onPress={() => answer(false)} />
           <Button grow look={danger ? 'red' : 'gold'} label={action} onPress={() => answer(true)} />
         </View>
       </View>

@@ -3,6 +3,7 @@ import { accountFeature, settingsFeature } from './account/feature';
 import { blurbsFeature } from './blurbs/feature';
 import { callsFeature } from './calls/feature';
 import { chatFeature } from './chat/feature';
+import { meetingsFeature } from './meetings/feature';
 import { notificationsFeature } from './notifications/feature';
 import { peopleFeature } from './people/feature';
 import { trustFeature } from './trust/feature';
@@ -12,6 +13,7 @@ export const appFeatures: AppFeature[] = [
   accountFeature,
   chatFeature,
   notificationsFeature,
+  meetingsFeature,
   blurbsFeature,
   peopleFeature,
   trustFeature,

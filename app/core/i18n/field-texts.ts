@@ -1,4 +1,5 @@
 import { MIN_PASSWORD_LENGTH } from '@eme/protocol/features/account/fields';
+import { MAX_DURATION_MIN, MIN_DURATION_MIN } from '@eme/protocol/features/meetings/limits';
 import { defineTexts } from './define-texts';
 
 /** Keyed by the reasons that the protocol's schemas give. */
@@ -11,6 +12,12 @@ const en = {
   handle_format: 'Use two or more of a–z and 0–9, with single dots, dashes or underscores between.',
   handle_reserved: 'That handle is reserved.',
   handle_taken: 'That handle is taken.',
+  slug_format: 'Use a–z and 0–9, with single dots, dashes or underscores between.',
+  slug_taken: 'That link name is taken.',
+  duration_range: `Use a whole number from ${MIN_DURATION_MIN} to ${MAX_DURATION_MIN}.`,
+  time_format: 'Write a time like 09:30 or 17:00.',
+  window_empty: 'It must differ from the start.',
+  zone_unknown: 'That time zone is not known. Choose another.',
   password_short: `Use at least ${MIN_PASSWORD_LENGTH} characters.`,
   server_format: 'Write an address like https://chat.example.org.',
 };
@@ -26,6 +33,12 @@ const useFieldTexts = defineTexts('fields', {
     handle_format: 'Bruk to eller flere av a–z og 0–9, med enkle punktum, bindestreker eller understreker imellom.',
     handle_reserved: 'Det brukernavnet er reservert.',
     handle_taken: 'Det brukernavnet er opptatt.',
+    slug_format: 'Bruk a–z og 0–9, med enkle punktum, bindestreker eller understreker imellom.',
+    slug_taken: 'Det lenkenavnet er opptatt.',
+    duration_range: `Bruk et helt tall fra ${MIN_DURATION_MIN} til ${MAX_DURATION_MIN}.`,
+    time_format: 'Skriv et klokkeslett som 09:30 eller 17:00.',
+    window_empty: 'Det kan ikke være likt starten.',
+    zone_unknown: 'Den tidssonen er ukjent. Velg en annen.',
     password_short: `Bruk minst ${MIN_PASSWORD_LENGTH} tegn.`,
     server_format: 'Skriv en adresse som https://chat.example.org.',
   },

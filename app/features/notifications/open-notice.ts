@@ -1,6 +1,7 @@
 import { showOverHome } from '@/core/navigation/navigator';
 import { openSheet, readBlurbOf } from '@/features/blurbs/open-sheet';
 import { openChat } from '@/features/chat/open-chat';
+import { openMeetings } from '@/features/meetings/feature';
 import type { Opening } from './system-types';
 
 export function openNotice(opening: Opening) {
@@ -9,6 +10,8 @@ export function openNotice(opening: Opening) {
       return openChat(opening.id);
     case 'requests':
       return showOverHome('requests', 'Requests');
+    case 'meetings':
+      return openMeetings();
     case 'blurb':
       return readBlurbOf(opening.id);
     case 'own-blurb':

@@ -1,6 +1,10 @@
 /** Where a tap leads. It outlives the app in the system's list, so it holds only ids. */
 export type Opening =
-  { screen: 'chat'; id: string } | { screen: 'requests' } | { screen: 'blurb'; id: string } | { screen: 'own-blurb' };
+  | { screen: 'chat'; id: string }
+  | { screen: 'requests' }
+  | { screen: 'meetings' }
+  | { screen: 'blurb'; id: string }
+  | { screen: 'own-blurb' };
 
 export interface Wording {
   title: string;

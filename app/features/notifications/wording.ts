@@ -8,6 +8,7 @@ import { callWording } from '@/features/calls/call-wording';
 import { nameOf, titleOf } from '@/features/chat/chat-title';
 import { useChatTexts } from '@/features/chat/texts';
 import { summaryOf } from '@/features/media/texts';
+import { bookingWording } from '@/features/meetings/wording';
 import type { Wording } from './system-types';
 import { useNotificationTexts } from './texts';
 
@@ -53,6 +54,8 @@ export function wordingOf(session: Session, notice: Notice): Wording {
     case 'ring':
     case 'missed-call':
       return callWording(session, notice);
+    case 'booking':
+      return { ...bookingWording(notice.booking), opens: { screen: 'meetings' } };
     case 'blurb':
       return blurbWording(session, notice);
   }

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { defineEndpoint } from '../../core/contract';
+import type { ErrorCode } from '../../core/errors';
 import { displayNameSchema, emailSchema } from '../account/fields';
 import { bookingSchema } from './api';
 import { bookingPathOf, GUEST_PAGE_PATH, GUEST_SECRET_BYTES } from './limits';
@@ -20,7 +21,6 @@ const isoInstantSchema = z
 const slotSchema = bookingSchema.pick({ start: true, end: true });
 export type Slot = z.infer<typeof slotSchema>;
 
-/** What the public page is told as it loads. */
 export interface PublicPage {
   slug: string;
   ownerName: string;
@@ -29,6 +29,10 @@ export interface PublicPage {
   /** The start of the first free slot, if there is one. */
   firstStart: string | null;
 }
+
+/** What a guest's page is told as it loads. */
+export type GuestView =
+  { type: 'booking'; page: PublicPage; now: number } | { type: 'meeting' } | { type: 'refused'; code: ErrorCode };
 
 export const listSlotsEndpoint = defineEndpoint({
   method: 'GET',

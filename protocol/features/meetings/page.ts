@@ -17,7 +17,7 @@ export const slugSchema = z
 
 /** "9", "930", "9.30" and "09:30" are all ways to type a time. */
 function normalizeClockTime(text: string) {
-  const [, hours, minutes = '00'] = /^(\d{1,2})(?:[:.]?(\d\d))?$/.exec(text.trim()) ?? [];
+  const [, hours, minutes = '00'] = /^(\d{1,2})(?:[:.,]?(\d\d))?$/.exec(text.trim()) ?? [];
   return hours ? `${hours.padStart(2, '0')}:${minutes}` : text;
 }
 

@@ -16,6 +16,7 @@ import type { Context, ServerFeature } from '../../core/context';
 import type { Router } from '../../core/http/router';
 import { freeSlots } from './availability';
 import { Bookings } from './bookings';
+import { serveGuestPages } from './guest-pages';
 import { pageAtSlug, pageOfOwner, savePage } from './pages';
 import { bookingFrom, bookingOfGuest, isoOf, listBookings } from './queries';
 import { meetingsMigrations } from './tables';
@@ -61,6 +62,7 @@ export const meetingsFeature: ServerFeature = {
     const bookings = new Bookings(context, () => context.settings.PUBLIC_URL ?? router.app.listeningOrigin);
     serveOwners(context, router, bookings);
     serveGuests(context, router, bookings);
+    serveGuestPages(context, router.app);
     context.jobs.every(HOUR, 'bookings', () => bookings.sweep());
   },
 };

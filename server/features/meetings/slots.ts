@@ -19,7 +19,8 @@ export type Schedule = Pick<BookingPage, 'durationMin' | 'windows' | 'timezone'>
 
 /** Looks once a day, since no zone changes its clocks twice in one, and bisects to the minute of each change. */
 function steadySpansOf(timezone: string, firstDay: number, lastDay: number): SteadySpan[] {
-  const offsetAt = (instant: number) => tzOffset(timezone, new Date(instant)) * MINUTE;
+  // The library keeps a formatter for each spelling of a name.
+  const offsetAt = (instant: number) => tzOffset(timezone.toLowerCase(), new Date(instant)) * MINUTE;
   const spans: SteadySpan[] = [];
   let current = { start: -Infinity, offset: offsetAt(firstDay) };
   for (let day = firstDay + DAY; day <= lastDay; day += DAY) {

@@ -1,0 +1,57 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import { useState } from 'react';
+import { ScrollView } from 'react-native';
+import { Button } from '@/components/Button';
+import { CardSection } from '@/components/CardSection';
+import { EmptyState } from '@/components/EmptyState';
+import { Paragraph } from '@/components/Paragraph';
+import { Screen, ScrollColumn } from '@/components/Screen';
+import { TopBar } from '@/core/frame/TopBar';
+import { useSession, useStoredValue } from '@/core/session';
+import { BookingRow } from '../components/BookingRow';
+import { editBookingPage, HoursCard, LinkCard } from '../components/page-cards';
+import { useMarkBookingsSeen, useUpcomingBookings } from '../hooks/use-bookings';
+import { useMeetingTexts } from '../texts';
+
+const ROWS_AT_A_TIME = 20;
+const FILL_HEIGHT = { flexGrow: 1 };
+
+function UpcomingCard() {
+  const t = useMeetingTexts();
+  const bookings = useUpcomingBookings();
+  const [shown, setShown] = useState(ROWS_AT_A_TIME);
+  return (
+    <CardSection title={t('upcoming')}>
+      {bookings.length === 0 && <Paragraph text={t('noBookings')} />}
+      {bookings.slice(0, shown).map((booking) => (
+        <BookingRow key={booking.id} booking={booking} />
+      ))}
+      {bookings.length > shown && (
+        <Button look="text" label={t('showMore')} onPress={() => setShown(shown + ROWS_AT_A_TIME)} />
+      )}
+    </CardSection>
+  );
+}
+
+export function MeetingsScreen() {
+  const t = useMeetingTexts();
+  const page = useStoredValue(useSession().meetings.page);
+  useMarkBookingsSeen();
+  return (
+    <Screen header={<TopBar title={t('meetings')} />}>
+      {page ? (
+        <ScrollColumn>
+          <LinkCard page={page} />
+          <HoursCard page={page} />
+          <UpcomingCard />
+        </ScrollColumn>
+      ) : (
+        <ScrollView contentContainerStyle={FILL_HEIGHT}>
+          <EmptyState icon={CalendarDays} title={t('noPage')} hint={t('noPageHint')}>
+            <Button label={t('setUp')} onPress={editBookingPage} />
+          </EmptyState>
+        </ScrollView>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,11 @@
+import type { Booking } from '@eme/protocol/features/meetings/api';
+import { meetingDay } from './days';
+import { useMeetingTexts } from './texts';
+
+export function bookingWording({ state, guestName, start }: Booking) {
+  const time = new Date(start).toLocaleTimeString(undefined, { hour: 'numeric', minute: '2-digit' });
+  return {
+    title: useMeetingTexts.now(state === 'confirmed' ? 'guestBooked' : 'guestCancelled', { name: guestName }),
+    body: `${meetingDay(start)}, ${time}`,
+  };
+}

@@ -1,0 +1,65 @@
+import type { GuestBooking } from '@eme/protocol/features/meetings/guest-api';
+import { bookingPathOf, GUEST_PAGE_PATH } from '@eme/protocol/features/meetings/limits';
+import { button, card, element, heading, hint, showPage, warning, whileBusy } from './dom';
+import { showRefusal } from './refusal';
+import { request } from './request';
+import { problemText, texts } from './texts';
+import { whenBox } from './when';
+
+function calendarLink({ calendar }: GuestBooking) {
+  const href = URL.createObjectURL(new Blob([calendar], { type: 'text/calendar' }));
+  return element('a', { className: 'outline', href, download: 'meeting.ics' }, texts.addToCalendar);
+}
+
+function privateLinkCard() {
+  const link = element('p', { className: 'link' }, location.href);
+  const copy = button('outline', texts.copyLink, async () => {
+    await navigator.clipboard.writeText(location.href);
+    copy.textContent = texts.copied;
+  });
+  // Plain HTTP has no clipboard. There, one tap selects the whole link.
+  return card(heading(texts.privateLink), hint(texts.privateLinkHint), link, isSecureContext && copy);
+}
+
+function cancelControls(secret: string) {
+  const failure = warning();
+  const control = button('text', texts.cancelMeeting, () =>
+    whileBusy(control, async () => {
+      if (!confirm(texts.askToCancel)) return;
+      const result = await request<GuestBooking>(`${GUEST_PAGE_PATH}/cancel`, { secret });
+      if (result.ok) showMeeting(result.value, secret);
+      else failure.textContent = problemText(result.problem.code);
+    }),
+  );
+  control.classList.add('danger');
+  return [failure, control];
+}
+
+/** The confirmation, which is also what the private link opens. */
+export function showMeeting(booking: GuestBooking, secret: string) {
+  const title = texts.meetingWith(booking.ownerName);
+  const isCancelled = booking.state === 'cancelled';
+  if (isCancelled || booking.hasEnded) {
+    const again = element('a', { className: 'gold', href: bookingPathOf(booking.slug) }, texts.bookAgain);
+    return showPage(
+      title,
+      undefined,
+      card(heading(isCancelled ? texts.cancelled : texts.over), whenBox(booking), again),
+    );
+  }
+  const guest = element('p', { className: 'hint' }, element('bdi', {}, booking.guestName), ` · ${booking.guestEmail}`);
+  showPage(
+    title,
+    undefined,
+    card(heading(texts.confirmed), whenBox(booking), guest, calendarLink(booking)),
+    privateLinkCard(),
+    ...cancelControls(secret),
+  );
+}
+
+export async function openPrivateLink() {
+  const secret = location.hash.slice(1);
+  const result = await request<GuestBooking>(`${GUEST_PAGE_PATH}/read`, { secret });
+  if (result.ok) showMeeting(result.value, secret);
+  else showRefusal(result.problem.code === 'invalid' ? 'not_found' : result.problem.code);
+}
