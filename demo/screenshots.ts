@@ -10,7 +10,10 @@ const SETTLE_MS = 700;
 
 ensureChromium();
 buildWebIfStale();
-const server = await startServer({ environment: { PORT: '0', DATA_DIR: throwawayDirectory() }, webRoot: WEB_ROOT });
+const server = await startServer({
+  environment: { PORT: '0', SMTP_PORT: '0', DATA_DIR: throwawayDirectory() },
+  webRoot: WEB_ROOT,
+});
 const stopFriends = await addDemoFriends(server);
 const browser = await chromium.launch(chromiumOptions());
 const page = await browser.newPage({ viewport: { width: 390, height: 844 }, deviceScaleFactor: 1.5, locale: 'en-GB' });

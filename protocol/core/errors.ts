@@ -57,6 +57,13 @@ export const ERRORS = {
   media_missing: [409, 'The message names an upload that is not there'],
 
   // Mail
+  attachments_too_large: [413, 'Attachments can be up to 25 MB in total'],
+  attachment_gone: [409, 'An attachment is no longer on the server'],
+  no_relay: [422, 'This server cannot send mail to other domains'],
+  no_such_mailbox: [422, 'No account here has that address'],
+  mailbox_full: [422, "A recipient's mailbox is full"],
+  daily_mail_cap: [429, 'The daily limit for mail to other domains is reached'],
+  too_many_categories: [409, 'The account has the most categories it can have'],
 
   // Calls
   cannot_ring: [403, 'Only contacts and accepted groups can be called'],

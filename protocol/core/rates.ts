@@ -17,6 +17,7 @@ export const RATES = {
   /** The rest are for each account. */
   request: { points: 50, seconds: 86_400 },
   send: { points: 200, seconds: 10 },
+  mail: { points: 200, seconds: 3600 },
   avatar: { points: 30, seconds: 3600 },
   /** Joining a call. A guest's connecting counts for each network address too. */
   call: { points: 30, seconds: 60 },

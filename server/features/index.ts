@@ -3,6 +3,7 @@ import { accountFeature } from './account/routes';
 import { blurbsFeature } from './blurbs/routes';
 import { callsFeature } from './calls/routes';
 import { chatFeature } from './chat/routes';
+import { mailFeature } from './mail/routes';
 import { mediaFeature } from './media/routes';
 import { meetingsFeature } from './meetings/routes';
 import { peopleFeature } from './people/routes';
@@ -13,6 +14,7 @@ export const serverFeatures: ServerFeature[] = [
   peopleFeature,
   chatFeature,
   blurbsFeature,
+  mailFeature,
   trustFeature,
   meetingsFeature,
   mediaFeature,

@@ -51,7 +51,14 @@ export class World {
   async startServer() {
     const PORT = this.server ? new URL(this.url).port : '0';
     this.server = await startServer({
-      environment: { ...NO_RATE_LIMITS, LOG_LEVEL: 'info', ...this.environment, DATA_DIR: this.dataDir, PORT },
+      environment: {
+        ...NO_RATE_LIMITS,
+        LOG_LEVEL: 'info',
+        SMTP_PORT: '0',
+        ...this.environment,
+        DATA_DIR: this.dataDir,
+        PORT,
+      },
       webRoot: this.webRoot,
       now: this.now,
       logTo: { write: (line) => void this.serverLog.push(line) },

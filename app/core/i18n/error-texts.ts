@@ -56,6 +56,13 @@ export const useErrorTexts = defineTexts<Record<ErrorCode, string>>('errors', {
     upload_broken: 'The upload broke off.',
     media_missing: 'The file has to be uploaded again.',
     // Mail
+    attachments_too_large: 'Attachments can be up to 25 MB in total.',
+    attachment_gone: 'An attachment is no longer on the server. Remove it and attach it again.',
+    no_relay: 'This server is not set up to send mail to other domains.',
+    no_such_mailbox: 'Nobody here has that address.',
+    mailbox_full: 'That mailbox is full.',
+    daily_mail_cap: 'You have reached the daily limit for mail to other domains. Try again tomorrow.',
+    too_many_categories: 'You have as many categories as you can have.',
     // Calls
     cannot_ring: 'You can call once your message request or invitation has been accepted.',
     call_full: 'This call is full. A call has room for four people.',
@@ -128,6 +135,13 @@ export const useErrorTexts = defineTexts<Record<ErrorCode, string>>('errors', {
     upload_broken: 'Opplastingen ble avbrutt.',
     media_missing: 'Filen må lastes opp på nytt.',
     // Mail
+    attachments_too_large: 'Vedlegg kan være opptil 25 MB til sammen.',
+    attachment_gone: 'Et vedlegg er ikke på serveren lenger. Fjern det og legg det ved på nytt.',
+    no_relay: 'Denne serveren er ikke satt opp til å sende e-post til andre domener.',
+    no_such_mailbox: 'Ingen her har den adressen.',
+    mailbox_full: 'Den postkassen er full.',
+    daily_mail_cap: 'Du har nådd dagsgrensen for e-post til andre domener. Prøv igjen i morgen.',
+    too_many_categories: 'Du har så mange kategorier som du kan ha.',
     // Calls
     cannot_ring: 'Du kan ringe når forespørselen eller invitasjonen er godtatt.',
     call_full: 'Samtalen er full. Det er plass til fire personer.',

@@ -1,0 +1,94 @@
+import { z } from 'zod';
+import { idSchema, instantSchema } from '../../core/ids';
+import { DAY } from '../../core/time';
+
+export const MAX_ATTACHMENT_MEGABYTES = 25;
+export const MAX_ATTACHMENT_BYTES = MAX_ATTACHMENT_MEGABYTES * 1024 * 1024;
+/** The most that can be attached, after base64 and its line breaks, with room for the text. */
+export const MAX_MAIL_BYTES = 40 * 1024 * 1024;
+export const MAX_ATTACHMENTS = 100;
+export const MAX_RECIPIENTS = 50;
+export const MAX_SUBJECT_CHARACTERS = 300;
+/** A longer body is cut, and the whole mail is offered as an attachment. */
+export const MAX_HTML_LENGTH = 2_000_000;
+export const MAX_HTML_TAGS = 20_000;
+export const MAILS_PER_PAGE = 50;
+export const MAX_CATEGORIES = 30;
+export const MAX_CATEGORY_CHARACTERS = 30;
+export const MAX_SENDER_RULES = 200;
+/** Counting stops here, so that a full box costs no more than a small one. */
+export const MAX_UNREAD_COUNTED = 100;
+export const TRASH_DAYS = 30;
+export const UNSENT_UPLOAD_MS = 30 * DAY;
+
+export const INBOX_FOLDERS = ['focused', 'other'] as const;
+export const folderSchema = z.enum([...INBOX_FOLDERS, 'archive', 'trash', 'sent']);
+export type Folder = z.infer<typeof folderSchema>;
+
+export const isInInbox = ({ folder }: { folder: Folder }) => folder === 'focused' || folder === 'other';
+
+export const mailSummarySchema = z.object({
+  id: idSchema,
+  ownerId: idSchema,
+  folder: folderSchema,
+  categoryId: idSchema.nullable(),
+  from: z.string(),
+  fromName: z.string(),
+  to: z.array(z.string()),
+  cc: z.array(z.string()),
+  subject: z.string(),
+  snippet: z.string(),
+  receivedAt: instantSchema,
+  read: z.boolean(),
+  threadId: idSchema,
+  /** Nothing proves that it comes from `from`. */
+  suspect: z.boolean(),
+  /** The owner's copy of what they sent. */
+  outgoing: z.boolean(),
+  hasAttachments: z.boolean(),
+});
+export type MailSummary = z.infer<typeof mailSummarySchema>;
+
+/** The one list that a mail shows in: its category's id, or its folder. */
+export const boxOf = (mail: Pick<MailSummary, 'folder' | 'categoryId'>): string =>
+  (isInInbox(mail) && mail.categoryId) || mail.folder;
+
+/** Lists run from the highest position down, and a page's cursor is the position of its last mail. */
+export const positionOf = ({ receivedAt, id }: Pick<MailSummary, 'receivedAt' | 'id'>) =>
+  `${String(receivedAt).padStart(15, '0')}-${id}`;
+
+/** Names the mail's own bytes among its attachments. */
+export const ORIGINAL = 'original';
+export const attachmentIdSchema = z.string().regex(/^(\d{1,4}|original)$/);
+
+const attachmentSchema = z.object({
+  id: attachmentIdSchema,
+  filename: z.string(),
+  mime: z.string(),
+  bytes: z.number(),
+  /** What a `cid:` address in the body calls it. */
+  contentId: z.string().optional(),
+});
+export type MailAttachment = z.infer<typeof attachmentSchema>;
+
+export const mailBodySchema = z.object({
+  /** As the sender wrote it. It is not safe to show. */
+  html: z.string(),
+  /** The body is cut short or could not be read. */
+  clipped: z.boolean(),
+  replyTo: z.array(z.string()),
+  attachments: z.array(attachmentSchema),
+});
+export type MailBody = z.infer<typeof mailBodySchema>;
+
+export const categorySchema = z.object({
+  id: idSchema,
+  ownerId: idSchema,
+  name: z.string(),
+  senderRules: z.array(z.string()),
+});
+export type MailCategory = z.infer<typeof categorySchema>;
+
+/** `unread` has a count for Focused, Other and each category. */
+export const overviewSchema = z.object({ items: z.array(categorySchema), unread: z.record(z.string(), z.number()) });
+export type MailOverview = z.infer<typeof overviewSchema>;

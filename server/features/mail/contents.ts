@@ -1,0 +1,124 @@
+import { mkdir, open, rm } from 'node:fs/promises';
+import { join } from 'node:path';
+import type { Readable } from 'node:stream';
+import { Refusal } from '@eme/protocol/core/errors';
+import { HOUR } from '@eme/protocol/core/time';
+import { MAX_MAIL_BYTES, ORIGINAL } from '@eme/protocol/features/mail/model';
+import type { Context } from '../../core/context';
+import type { Database, Work } from '../../core/database/database';
+import { newId } from '../../core/random';
+import { readMail, type ReadMail, type StoredBody } from './mime';
+
+export const SWEEP_JOB = 'sweep mail';
+/** Time for whoever stores content to put it to use. After a crash, the sweep finds it. */
+const GRACE_MS = HOUR;
+
+export type StoredMail = Omit<ReadMail, 'parts'> & { contentId: string; bytes: number };
+
+const blobKeyOf = (contentId: string, part: string) => `mail/${contentId}-${part}`;
+
+export async function openPart({ blobs }: Context, contentId: string, part = ORIGINAL): Promise<Readable> {
+  const blob = await blobs.get(blobKeyOf(contentId, part));
+  if (!blob) throw new Refusal('not_found');
+  return blob;
+}
+
+/** The blob store must be told the size, which a mail does not have until it ends. */
+async function spool(
+  { settings }: Context,
+  source: Readable,
+  maxBytes: number,
+  use: (spooled: Readable, bytes: number) => Promise<void>,
+) {
+  // An error before the reading starts is met when it does.
+  source.on('error', () => undefined);
+  await mkdir(settings.DATA_DIR, { recursive: true, mode: 0o700 });
+  const path = join(settings.DATA_DIR, `spool-${newId()}`);
+  const file = await open(path, 'w+', 0o600);
+  try {
+    // The open file outlives its name, and so a crash leaves nothing behind.
+    await rm(path);
+    let bytes = 0;
+    // Read to the end even past the limit, since a sender listens for our answer only then.
+    for await (const piece of source as AsyncIterable<Buffer>)
+      if ((bytes += piece.length) <= maxBytes) await file.appendFile(piece);
+    if (bytes > maxBytes) throw new Refusal('too_large');
+    await use(file.createReadStream({ start: 0, highWaterMark: 1024 * 1024 }), bytes);
+    return bytes;
+  } finally {
+    await file.close();
+  }
+}
+
+/** Stores the bytes and hands them to `use`. They stay only if a mail, an upload or the queue then refers to them. */
+export async function withStoredBytes<Value>(
+  context: Context,
+  source: Readable,
+  maxBytes: number,
+  use: (contentId: string, bytes: number) => Promise<Value>,
+): Promise<Value> {
+  const { db, blobs, now } = context;
+  const id = newId();
+  try {
+    const bytes = await spool(context, source, maxBytes, async (spooled, size) => {
+      await db
+        .insertInto('mailContents')
+        .values({ id, parts: 0, sweepAt: now() + GRACE_MS })
+        .execute();
+      await blobs.put(blobKeyOf(id, ORIGINAL), spooled, size);
+    });
+    return await use(id, bytes);
+  } catch (error) {
+    await sweepContent(context, id);
+    throw error;
+  }
+}
+
+/** The same for a mail, which is also read and has its attachments stored beside it. */
+export function withStoredMail<Value>(context: Context, raw: Readable, use: (mail: StoredMail) => Promise<Value>) {
+  return withStoredBytes(context, raw, MAX_MAIL_BYTES, async (contentId, bytes) => {
+    const load = async () => Buffer.concat((await (await openPart(context, contentId)).toArray()) as Buffer[]);
+    const { parts, ...mail } = await readMail(load);
+    await context.db
+      .updateTable('mailContents')
+      .set({ parts: parts.length, body: JSON.stringify(mail.body) })
+      .where('id', '=', contentId)
+      .execute();
+    for (const [index, part] of parts.entries()) await context.blobs.put(blobKeyOf(contentId, String(index)), part);
+    return use({ ...mail, contentId, bytes });
+  });
+}
+
+export async function bodyOf(db: Database, contentId: string): Promise<StoredBody> {
+  const row = await db.selectFrom('mailContents').select('body').where('id', '=', contentId).executeTakeFirst();
+  if (!row?.body) throw new Refusal('not_found');
+  return JSON.parse(row.body) as StoredBody;
+}
+
+/** Says that something has stopped using these. Each goes once nothing else does. */
+export async function releaseContents({ jobs }: Context, work: Work, ids: string[]) {
+  if (ids.length === 0) return;
+  await work.db.updateTable('mailContents').set({ sweepAt: 0 }).where('id', 'in', ids).execute();
+  work.afterCommit(() => jobs.runSoon(SWEEP_JOB));
+}
+
+export async function sweepContent({ db, blobs }: Context, id: string) {
+  const kept = await db
+    .updateTable('mailContents')
+    .set({ sweepAt: null })
+    .where('id', '=', id)
+    .where((row) =>
+      row.or([
+        row.exists(row.selectFrom('mails').select('id').where('contentId', '=', id)),
+        row.exists(row.selectFrom('mailQueue').select('contentId').where('contentId', '=', id)),
+        row.exists(row.selectFrom('mailUploads').select('id').where('id', '=', id)),
+      ]),
+    )
+    .returning('id')
+    .executeTakeFirst();
+  if (kept) return;
+  const content = await db.selectFrom('mailContents').select('parts').where('id', '=', id).executeTakeFirst();
+  const parts = Array.from({ length: content?.parts ?? 0 }, (_, index) => String(index));
+  for (const part of [ORIGINAL, ...parts]) await blobs.remove(blobKeyOf(id, part));
+  await db.deleteFrom('mailContents').where('id', '=', id).execute();
+}

@@ -1,0 +1,91 @@
+import { hashedId, timedId } from '@eme/protocol/core/ids';
+import { handleIn } from '@eme/protocol/features/mail/address';
+import { mailArrivedEvent } from '@eme/protocol/features/mail/api';
+import { boxOf, type Folder } from '@eme/protocol/features/mail/model';
+import { randomBytes } from 'node:crypto';
+import { domainToASCII } from 'node:url';
+import type { Context } from '../../core/context';
+import type { Database, Work } from '../../core/database/database';
+import { appendEvent, lockLogs } from '../../core/logs/append';
+import { chargeStorage } from '../../core/quota';
+import type { StoredMail } from './contents';
+import { mailSettingsOf } from './settings';
+import { categoryFor, isKnownSender } from './sorting';
+
+/** `suspect`: nothing proves the sender. `service`: we wrote it ourselves. */
+export type Origin = 'proven' | 'suspect' | 'service';
+
+const withAsciiDomain = (address: string) => address.replace(/[^@]*$/, (domain) => domainToASCII(domain));
+
+export const isLocal = ({ settings }: Context, address: string) =>
+  handleIn(settings.MAIL_DOMAIN, withAsciiDomain(address)) !== undefined;
+
+/** The account that a local address belongs to. */
+export async function ownerOf(context: Context, db: Database, address: string) {
+  let handle = handleIn(context.settings.MAIL_DOMAIN, withAsciiDomain(address));
+  if (handle === 'postmaster' || handle === 'abuse') handle = mailSettingsOf(context).MAIL_POSTMASTER;
+  if (!handle) return undefined;
+  return db.selectFrom('users').select(['id', 'storedBytes']).where('handle', '=', handle).executeTakeFirst();
+}
+
+/** By the ids that mails give each other, and never by subject. */
+async function threadFor(db: Database, ownerId: string, { body, messageId, contentId }: StoredMail) {
+  const parent =
+    body.references.length > 0 &&
+    (await db
+      .selectFrom('mails')
+      .select('threadId')
+      .where('ownerId', '=', ownerId)
+      .where('messageId', 'in', body.references)
+      .executeTakeFirst());
+  // Made from the first mail's id, so that a reply which overtakes its parent still ends up beside it.
+  return parent ? parent.threadId : hashedId('thread', ownerId, body.references[0] ?? messageId ?? contentId);
+}
+
+interface Filing {
+  id: string;
+  ownerId: string;
+  folder: Folder;
+  categoryId: string | null;
+  suspect: boolean;
+}
+
+export async function fileMail(context: Context, work: Work, mail: StoredMail, filing: Filing) {
+  const outgoing = Number(filing.folder === 'sent');
+  await work.db
+    .insertInto('mails')
+    .values({
+      ...filing,
+      box: boxOf(filing),
+      contentId: mail.contentId,
+      sender: mail.heading.from.toLowerCase(),
+      messageId: mail.messageId,
+      threadId: await threadFor(work.db, filing.ownerId, mail),
+      receivedAt: context.now(),
+      suspect: Number(filing.suspect),
+      read: outgoing,
+      outgoing,
+      bytes: mail.bytes,
+      heading: JSON.stringify(mail.heading),
+    })
+    .execute();
+  await appendEvent(context, work, filing.ownerId, mailArrivedEvent, { id: filing.id });
+}
+
+/** Sorts a mail into each of these inboxes. Room is checked beforehand, so one full box cannot fail the others. */
+export async function deliver(context: Context, work: Work, mail: StoredMail, ownerIds: string[], origin: Origin) {
+  if (ownerIds.length === 0) return;
+  const sender = mail.heading.from.toLowerCase();
+  const suspect = origin === 'suspect';
+  for (const ownerId of (await lockLogs(work, ownerIds)).keys()) {
+    const isKnown = origin === 'service' || (!suspect && (await isKnownSender(context, work.db, ownerId, sender)));
+    await chargeStorage(work, ownerId, mail.bytes);
+    await fileMail(context, work, mail, {
+      id: timedId(context.now(), randomBytes),
+      ownerId,
+      folder: isKnown ? 'focused' : 'other',
+      categoryId: await categoryFor(work.db, ownerId, sender),
+      suspect,
+    });
+  }
+}

@@ -1,0 +1,132 @@
+import { Refusal } from '@eme/protocol/core/errors';
+import { mailChangedEvent, type MailChange } from '@eme/protocol/features/mail/api';
+import {
+  boxOf,
+  isInInbox,
+  MAILS_PER_PAGE,
+  ORIGINAL,
+  positionOf,
+  type MailSummary,
+} from '@eme/protocol/features/mail/model';
+import contentDisposition from 'content-disposition';
+import type { Context } from '../../core/context';
+import { transact, type Database, type Work } from '../../core/database/database';
+import type { Tables } from '../../core/database/tables';
+import type { Exchange } from '../../core/http/router';
+import { appendEvent, lockLogs } from '../../core/logs/append';
+import { pageOf } from '../../core/paging';
+import { releaseStorage } from '../../core/quota';
+import { requireCategory } from './categories';
+import { bodyOf, openPart, releaseContents } from './contents';
+import { originalOf, type Heading } from './mime';
+
+const mailsOf = (db: Database, ownerId: string) => db.selectFrom('mails').selectAll().where('ownerId', '=', ownerId);
+
+function summaryOf({ id, ownerId, folder, categoryId, receivedAt, threadId, ...row }: Tables['mails']): MailSummary {
+  const flags = { read: row.read === 1, suspect: row.suspect === 1, outgoing: row.outgoing === 1 };
+  return { id, ownerId, folder, categoryId, receivedAt, threadId, ...flags, ...(JSON.parse(row.heading) as Heading) };
+}
+
+export const findMail = (db: Database, ownerId: string, id: string) =>
+  mailsOf(db, ownerId).where('id', '=', id).executeTakeFirst();
+
+async function requireMail(db: Database, ownerId: string, id: string) {
+  const mail = await findMail(db, ownerId, id);
+  if (!mail) throw new Refusal('not_found');
+  return mail;
+}
+
+export async function listMail(db: Database, ownerId: string, box: string, cursor?: string) {
+  let query = mailsOf(db, ownerId).where('box', '=', box);
+  if (cursor) {
+    const [receivedAt, id = ''] = cursor.split('-');
+    query = query.where((row) => row(row.refTuple('receivedAt', 'id'), '<', row.tuple(Number(receivedAt), id)));
+  }
+  const rows = await query.orderBy('receivedAt', 'desc').orderBy('id', 'desc').limit(MAILS_PER_PAGE).execute();
+  return pageOf(rows.map(summaryOf), MAILS_PER_PAGE, positionOf);
+}
+
+export async function lookUpMail(db: Database, ownerId: string, ids: string[]) {
+  if (ids.length === 0) return [];
+  // By id alone, so that the database cannot choose to walk the owner's whole mailbox.
+  const rows = await db.selectFrom('mails').selectAll().where('id', 'in', ids).execute();
+  return rows.filter((row) => row.ownerId === ownerId).map(summaryOf);
+}
+
+export async function getMail(db: Database, ownerId: string, id: string) {
+  const mail = await requireMail(db, ownerId, id);
+  const { references, ...body } = await bodyOf(db, mail.contentId);
+  return { ...summaryOf(mail), ...body };
+}
+
+export async function findAttachment(db: Database, ownerId: string, id: string, attachmentId: string) {
+  const { contentId: storedIn, bytes } = await requireMail(db, ownerId, id);
+  const attachment =
+    attachmentId === ORIGINAL
+      ? originalOf(bytes)
+      : (await bodyOf(db, storedIn)).attachments.find((each) => each.id === attachmentId);
+  if (!attachment) throw new Refusal('not_found');
+  return { storedIn, attachment };
+}
+
+/** Never as the type that the sender claims, so that no browser runs it as a page of ours. */
+export async function sendAttachment(context: Context, ownerId: string, id: string, part: string, { reply }: Exchange) {
+  const { storedIn, attachment } = await findAttachment(context.db, ownerId, id, part);
+  const bytes = await openPart(context, storedIn, attachment.id);
+  return reply
+    .type('application/octet-stream')
+    .header(
+      'content-disposition',
+      contentDisposition(attachment.filename, { fallback: attachment.filename.replace(/[^ -~]/g, '_') }),
+    )
+    .header('content-length', attachment.bytes)
+    .send(bytes);
+}
+
+function placeAfter(mail: Tables['mails'], change: MailChange) {
+  const isMovedToInbox = change.folder !== undefined && isInInbox({ folder: change.folder });
+  const categoryId = change.categoryId === undefined ? (isMovedToInbox ? null : mail.categoryId) : change.categoryId;
+  // A category is part of the inbox, so moving to one brings a mail back from Archive or Trash.
+  const folder = change.folder ?? (change.categoryId && !isInInbox(mail) ? 'other' : mail.folder);
+  if (folder === 'sent' && !mail.outgoing) throw new Refusal('invalid', { fields: { folder: 'not_sent' } });
+  return { folder, categoryId, box: boxOf({ folder, categoryId }) };
+}
+
+export function changeMail(context: Context, ownerId: string, change: MailChange) {
+  return transact(context.db, async (work) => {
+    await lockLogs(work, [ownerId]);
+    const mail = await requireMail(work.db, ownerId, change.id);
+    if (change.categoryId) await requireCategory(work.db, ownerId, change.categoryId);
+    const place = placeAfter(mail, change);
+    const trashedAt = place.folder === 'trash' ? (mail.trashedAt ?? context.now()) : null;
+    const changed = { ...place, trashedAt, read: Number(change.read ?? mail.read) };
+    await work.db.updateTable('mails').set(changed).where('id', '=', mail.id).execute();
+    await appendEvent(context, work, ownerId, mailChangedEvent, { ids: [mail.id] });
+    return summaryOf({ ...mail, ...changed });
+  });
+}
+
+/** The owner's log must be locked, and the mails must be the owner's. */
+export async function eraseMails(context: Context, work: Work, ownerId: string, ids: string[]) {
+  const erased = await work.db.deleteFrom('mails').where('id', 'in', ids).returning(['contentId', 'bytes']).execute();
+  await releaseStorage(
+    work,
+    ownerId,
+    erased.reduce((sum, { bytes }) => sum + bytes, 0),
+  );
+  await releaseContents(
+    context,
+    work,
+    erased.map(({ contentId }) => contentId),
+  );
+  await appendEvent(context, work, ownerId, mailChangedEvent, { ids });
+}
+
+export function eraseMail(context: Context, ownerId: string, id: string) {
+  return transact(context.db, async (work) => {
+    await lockLogs(work, [ownerId]);
+    await requireMail(work.db, ownerId, id);
+    await eraseMails(context, work, ownerId, [id]);
+    return {};
+  });
+}

@@ -1,0 +1,74 @@
+import { HOUR, MINUTE } from '@eme/protocol/core/time';
+import {
+  changeMailEndpoint,
+  dkimRecordEndpoint,
+  downloadAttachmentEndpoint,
+  eraseMailEndpoint,
+  getMailEndpoint,
+  listMailEndpoint,
+  lookUpMailEndpoint,
+} from '@eme/protocol/features/mail/api';
+import {
+  changeCategoryEndpoint,
+  createCategoryEndpoint,
+  deleteCategoryEndpoint,
+  listCategoriesEndpoint,
+} from '@eme/protocol/features/mail/categories';
+import { discardUploadEndpoint, sendMailEndpoint, uploadAttachmentEndpoint } from '@eme/protocol/features/mail/send';
+import type { ServerFeature } from '../../core/context';
+import { transact } from '../../core/database/database';
+import { changeCategory, createCategory, deleteCategory, overviewOf } from './categories';
+import { SWEEP_JOB } from './contents';
+import { dkimRecordOf } from './dkim';
+import { changeMail, eraseMail, getMail, listMail, lookUpMail, sendAttachment } from './mailbox';
+import { RELAY_JOB, relayDueMail } from './relay';
+import { sendMail } from './send';
+import { SERVICE_MAIL_JOB } from './service-mail';
+import { writeServiceMails } from './service-writer';
+import { listenForMail } from './smtp';
+import { releaseAccountMail, sweepMail } from './sweep';
+import { mailMigrations } from './tables';
+import { dropUploads, receiveAttachment } from './uploads';
+
+export const mailFeature: ServerFeature = {
+  migrations: mailMigrations,
+  async register(context, { router }) {
+    const { db, jobs, hooks } = context;
+    router.on(listMailEndpoint, ({ folder, categoryId, cursor }, { userId }) =>
+      listMail(db, userId, categoryId ?? folder, cursor),
+    );
+    router.on(lookUpMailEndpoint, async ({ ids }, { userId }) => ({
+      items: await lookUpMail(db, userId, ids),
+      overview: await overviewOf(db, userId),
+    }));
+    router.on(getMailEndpoint, ({ id }, { userId }) => getMail(db, userId, id));
+    router.on(changeMailEndpoint, (change, { userId }) => changeMail(context, userId, change));
+    router.on(eraseMailEndpoint, ({ id }, { userId }) => eraseMail(context, userId, id));
+    router.on(downloadAttachmentEndpoint, ({ id, attachmentId }, { userId }, exchange) =>
+      sendAttachment(context, userId, id, attachmentId, exchange),
+    );
+
+    router.on(sendMailEndpoint, (input, { userId }) => sendMail(context, userId, input));
+    router.on(uploadAttachmentEndpoint, (_input, { userId }, exchange) => receiveAttachment(context, userId, exchange));
+    router.on(discardUploadEndpoint, async ({ id }, { userId }) => {
+      await transact(db, (work) => dropUploads(context, work, userId, [id]));
+      return {};
+    });
+    router.on(dkimRecordEndpoint, () => dkimRecordOf(context));
+
+    router.on(listCategoriesEndpoint, (_input, { userId }) => overviewOf(db, userId));
+    router.on(createCategoryEndpoint, ({ name, senderRules }, { userId }) =>
+      createCategory(context, userId, name, senderRules),
+    );
+    router.on(changeCategoryEndpoint, (change, { userId }) => changeCategory(context, userId, change));
+    router.on(deleteCategoryEndpoint, ({ id }, { userId }) => deleteCategory(context, userId, id));
+
+    let isStopping = false;
+    hooks.stopping.add(() => Promise.resolve(void (isStopping = true)));
+    hooks.accountDeleted.add((work, userId) => releaseAccountMail(context, work, userId));
+    jobs.every(MINUTE, SERVICE_MAIL_JOB, () => writeServiceMails(context));
+    jobs.every(MINUTE, RELAY_JOB, () => relayDueMail(context, () => isStopping));
+    jobs.every(HOUR, SWEEP_JOB, () => sweepMail(context));
+    await listenForMail(context);
+  },
+};

@@ -1,0 +1,51 @@
+import dns from 'node:dns';
+import { SECOND } from '@eme/protocol/core/time';
+import { domainOf } from '@eme/protocol/features/mail/address';
+import { domainToASCII } from 'node:url';
+import type { AuthenticateOptions, AuthenticateResult } from 'mailauth';
+import type { Context } from '../../core/context';
+import { openPart, type StoredMail } from './contents';
+import type { Origin } from './delivery';
+
+const CHECK_TIMEOUT_MS = 10 * SECOND;
+
+function proves({ dmarc, dkim, spf, dmarcSkipReason }: AuthenticateResult, domain: string) {
+  const checked = dkim.headerFrom.map((address) => domainToASCII(domainOf(address)));
+  if (dmarcSkipReason || checked.some((each) => each !== domain)) return false;
+  if (dmarc && dmarc.status.result !== 'none') return dmarc.status.result === 'pass';
+  // The domain has no DMARC record, so SPF or DKIM must speak for it directly.
+  const isAligned = (other = '') => domain === other.toLowerCase() || other.toLowerCase().endsWith(`.${domain}`);
+  return (
+    (spf && spf.status.result === 'pass' && isAligned(spf.domain)) ||
+    dkim.results.some(({ status }) => status.result === 'pass' && status.aligned && !status.underSized)
+  );
+}
+
+/** Whether a mail from outside is from whom it says. A check that does not end in time proves nothing. */
+export async function checkSender(
+  context: Context,
+  mail: StoredMail,
+  connection: Pick<AuthenticateOptions, 'ip' | 'helo' | 'sender'>,
+): Promise<Origin> {
+  const { MAIL_DOMAIN } = context.settings;
+  const domain = domainToASCII(domainOf(mail.heading.from)).replace(/\.$/, '');
+  if (!mail.hasOneSender || !domain || domain === MAIL_DOMAIN) return 'suspect';
+  if (MAIL_DOMAIN.endsWith('.test')) return 'proven';
+
+  // Loaded here because it takes a while, and a server on a .test name never needs it.
+  const { authenticate } = await import('mailauth');
+  let timer: NodeJS.Timeout | undefined;
+  const outOfTime = new Promise<never>(
+    (_, reject) => (timer = setTimeout(reject, CHECK_TIMEOUT_MS, new Error('late'))),
+  );
+  const resolver = (name: string, type: string) => Promise.race([outOfTime, dns.promises.resolve(name, type)]);
+  const options = { ...connection, mta: MAIL_DOMAIN, disableArc: true, disableBimi: true, resolver };
+  const checking = openPart(context, mail.contentId).then((raw) => authenticate(raw, options as AuthenticateOptions));
+  try {
+    return proves(await Promise.race([checking, outOfTime]), domain) ? 'proven' : 'suspect';
+  } catch {
+    return 'suspect';
+  } finally {
+    clearTimeout(timer);
+  }
+}

@@ -1,0 +1,37 @@
+import type { Context } from '../../core/context';
+import { transact } from '../../core/database/database';
+import { composeMail } from './compose';
+import { releaseContents, withStoredMail } from './contents';
+import { deliver, isLocal, ownerOf } from './delivery';
+import { queueForRelay } from './relay';
+import type { ServiceMail } from './service-mail';
+
+const SERVICE_NAME = 'Encrypted Messaging Email';
+
+function write(context: Context, id: string, { from = 'no-reply', fromName, to, ...letter }: ServiceMail) {
+  const raw = composeMail(context, {
+    ...letter,
+    from: { name: fromName ?? SERVICE_NAME, address: `${from}@${context.settings.MAIL_DOMAIN}` },
+    to: [to],
+    headers: { 'Auto-Submitted': 'auto-generated' },
+  });
+  return withStoredMail(context, raw, (mail) =>
+    transact(context.db, async (work) => {
+      // Of two servers that wrote it at once, the one that removes the row sends it.
+      const taken = await work.db.deleteFrom('serviceMails').where('id', '=', id).returning('id').executeTakeFirst();
+      const owner = await ownerOf(context, work.db, to);
+      if (taken && owner) await deliver(context, work, mail, [owner.id], 'service');
+      else if (taken && !isLocal(context, to)) await queueForRelay(context, work, mail, null, [to]);
+      else await releaseContents(context, work, [mail.contentId]);
+    }),
+  );
+}
+
+/** Turns what `queueServiceMail` stored into mail. One that fails is tried again, and holds up no other. */
+export async function writeServiceMails(context: Context) {
+  for (const { id, mail } of await context.db.selectFrom('serviceMails').selectAll().orderBy('createdAt').execute()) {
+    await write(context, id, JSON.parse(mail) as ServiceMail).catch((error: unknown) =>
+      context.log.error({ err: error }, 'A service mail could not be written'),
+    );
+  }
+}

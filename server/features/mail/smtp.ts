@@ -1,0 +1,134 @@
+import { readFileSync } from 'node:fs';
+import type { AddressInfo } from 'node:net';
+import type { Readable } from 'node:stream';
+import { createSecureContext } from 'node:tls';
+import { isRefusal } from '@eme/protocol/core/errors';
+import { DAY, SECOND } from '@eme/protocol/core/time';
+import { MAX_MAIL_BYTES } from '@eme/protocol/features/mail/model';
+import { SMTPServer, type SMTPServerSession } from 'smtp-server';
+import type { Context } from '../../core/context';
+import { transact } from '../../core/database/database';
+import { hasRoom } from '../../core/quota';
+import { StartupError } from '../../core/settings';
+import { withStoredMail } from './contents';
+import { deliver, isLocal, ownerOf } from './delivery';
+import { checkSender } from './sender-check';
+import { mailSettingsOf } from './settings';
+
+const MAX_CONNECTIONS = 100;
+/** The least that RFC 5321 allows. */
+const MAX_ENVELOPE_RECIPIENTS = 100;
+
+class SmtpReply extends Error {
+  constructor(
+    readonly responseCode: number,
+    message: string,
+  ) {
+    super(message);
+  }
+}
+
+const ports = new WeakMap<Context, number>();
+export const smtpPortOf = (context: Context) => ports.get(context);
+
+async function checkRecipient(context: Context, address: string, { envelope }: SMTPServerSession) {
+  if (envelope.rcptTo.length >= MAX_ENVELOPE_RECIPIENTS) throw new SmtpReply(452, 'Too many recipients');
+  if (!isLocal(context, address)) throw new SmtpReply(550, 'Relaying is not allowed');
+  const owner = await ownerOf(context, context.db, address);
+  if (!owner) throw new SmtpReply(550, 'No such mailbox');
+  if (!hasRoom(context, owner)) throw new SmtpReply(452, 'The mailbox is full');
+}
+
+function receive(context: Context, raw: Readable, { envelope, remoteAddress, hostNameAppearsAs }: SMTPServerSession) {
+  const { mailFrom, rcptTo } = envelope;
+  return withStoredMail(context, raw, async (mail) => {
+    const connection = {
+      ip: remoteAddress,
+      helo: hostNameAppearsAs || undefined,
+      sender: mailFrom ? mailFrom.address : '',
+    };
+    const origin = await checkSender(context, mail, connection);
+    await transact(context.db, async (work) => {
+      const owners = await Promise.all(rcptTo.map(({ address }) => ownerOf(context, work.db, address)));
+      await deliver(
+        context,
+        work,
+        mail,
+        owners.flatMap((owner) => owner?.id ?? []),
+        origin,
+      );
+    });
+  });
+}
+
+function readCertificate(context: Context) {
+  const { SMTP_TLS_CERT, SMTP_TLS_KEY } = mailSettingsOf(context);
+  if (!SMTP_TLS_CERT && !SMTP_TLS_KEY) return undefined;
+  if (!SMTP_TLS_CERT || !SMTP_TLS_KEY) throw new StartupError('Set both SMTP_TLS_CERT and SMTP_TLS_KEY, or neither.');
+  try {
+    const certificate = { cert: readFileSync(SMTP_TLS_CERT), key: readFileSync(SMTP_TLS_KEY) };
+    createSecureContext(certificate);
+    return certificate;
+  } catch (error) {
+    throw new StartupError(`SMTP_TLS_CERT and SMTP_TLS_KEY cannot be used: ${(error as Error).message}.`);
+  }
+}
+
+export async function listenForMail(context: Context) {
+  const { SMTP_HOST, SMTP_PORT } = mailSettingsOf(context);
+  const certificate = readCertificate(context);
+  const underWay = new Set<Promise<void>>();
+
+  /** Success is answered only once `work` is done. Any fault of ours asks the sender to try again. */
+  function answer(work: Promise<void>, reply: (error?: Error) => void) {
+    const answering = work.then(
+      () => reply(),
+      (error: unknown) => {
+        if (error instanceof SmtpReply) return reply(error);
+        if (isRefusal(error, 'too_large')) return reply(new SmtpReply(552, 'The mail is too large'));
+        context.log.warn({ err: error }, 'A mail was not taken');
+        reply(new SmtpReply(451, 'Try again later'));
+      },
+    );
+    underWay.add(answering);
+    void answering.finally(() => underWay.delete(answering));
+  }
+
+  const server = new SMTPServer({
+    ...certificate,
+    name: context.settings.MAIL_DOMAIN,
+    // Without a certificate the library would offer one whose key is public.
+    disabledCommands: certificate ? ['AUTH'] : ['AUTH', 'STARTTLS'],
+    disableReverseLookup: true,
+    size: MAX_MAIL_BYTES,
+    maxClients: MAX_CONNECTIONS,
+    socketTimeout: 300 * SECOND,
+    closeTimeout: 2 * SECOND,
+    onRcptTo: ({ address }, session, reply) => answer(checkRecipient(context, address, session), reply),
+    onData: (raw, session, reply) => answer(receive(context, raw, session), reply),
+  });
+
+  await new Promise<void>((resolve, reject) => {
+    // Once it listens, these are faults of single connections, which end by themselves.
+    server.on('error', ({ code, message }: NodeJS.ErrnoException) =>
+      reject(
+        new StartupError(
+          code === 'EADDRINUSE'
+            ? `Port ${SMTP_PORT} is in use. Stop what uses it, or set SMTP_PORT.`
+            : `Cannot listen for mail on ${SMTP_HOST} port ${SMTP_PORT} (${code ?? message}). Check SMTP_HOST and SMTP_PORT.`,
+        ),
+      ),
+    );
+    server.listen(SMTP_PORT, SMTP_HOST, resolve);
+  });
+  ports.set(context, (server.server.address() as AddressInfo).port);
+
+  if (certificate) {
+    const reload = () => Promise.resolve().then(() => server.updateSecureContext({ ...readCertificate(context) }));
+    context.jobs.every(DAY, 'reload the SMTP certificate', reload);
+  }
+  context.hooks.stopping.add(async () => {
+    await new Promise<void>((resolve) => server.close(resolve));
+    await Promise.all(underWay);
+  });
+}
