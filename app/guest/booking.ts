@@ -3,7 +3,7 @@ import { MINUTE } from '@eme/protocol/core/time';
 import type { GuestBooking, PublicPage, Slot } from '@eme/protocol/features/meetings/guest-api';
 import { bookingPathOf, GUEST_SECRET_BYTES, guestPathOf } from '@eme/protocol/features/meetings/limits';
 import { timeZone } from './dates';
-import { button, card, element, heading, hint, showPage, warning, whileBusy, type Child } from './dom';
+import { button, card, element, fill, heading, hint, showPage, warning, whileBusy, type Child } from './dom';
 import { createField } from './field';
 import { showMeeting } from './meeting';
 import { request } from './request';
@@ -39,7 +39,8 @@ export function showBookingPage(page: PublicPage, now: number) {
   }
 
   function showSlots(near: string, problem?: Problem) {
-    show(problem && warning(problemText(problem.code)), slotPicker(page.slug, now, new Date(near), showForm));
+    const why = problem && fill(warning(), element('strong', {}, problemText(problem.code)), texts.chooseAgain);
+    show(why, slotPicker(page.slug, now, new Date(near), showForm));
   }
 
   async function book(slot: Slot, failure: HTMLElement) {

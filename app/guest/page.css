@@ -77,7 +77,7 @@ main {
 .when {
   border-left: 3px solid var(--gold);
 }
-.when strong {
+.when strong, .warning strong {
   display: block;
   font-weight: 600;
 }

@@ -144,7 +144,10 @@ describe('booking', () => {
 
     await publishPage(ada, { slug: 'lind' });
     expect((await fetch(`${world.url}/book/ada`)).status).toBe(404);
-    setClock(world, onMonday('10:31'));
+    setClock(world, onMonday('11:29'));
+    expect(upcoming(await world.anotherDevice(ada))).toEqual([onMonday('10:00')]);
+    setClock(world, onMonday('11:31'));
+    expect(upcoming(ada)).toEqual([]);
     expect((await asGuest('read', secretOf(booking))).body).toMatchObject({ slug: 'lind', hasEnded: true });
     expect((await asGuest('cancel', secretOf(booking))).body.code).toBe('meeting_over');
     world.advance(30 * DAY);

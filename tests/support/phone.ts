@@ -7,6 +7,8 @@ import type { World } from './world';
 export interface PhoneOptions extends BrowserContextOptions {
   /** The browser's text size: 2 is 200%. */
   textScale?: number;
+  /** A page to open in place of the app. */
+  address?: string;
 }
 
 /** Writes a headless device's disk where the web app keeps its own. */
@@ -50,7 +52,7 @@ export class Phone {
   }
 
   /** With `device`, that device moves into the browser, signed in and with all that it held; its Node client stops. */
-  static async open(browser: Browser, world: World, { textScale, ...options }: PhoneOptions = {}, device?: Device) {
+  static async open(browser: Browser, world: World, { textScale, address = world.url, ...options }: PhoneOptions = {}, device?: Device) {
     const context = await browser.newContext({ viewport: { width: 390, height: 844 }, locale: 'en-GB', ...options });
     const phone = new Phone(await context.newPage(), world);
     if (textScale) {
@@ -62,7 +64,7 @@ export class Phone {
       await phone.page.goto(`${world.url}/healthz`);
       await copyDisk(phone.page, device.disk);
     }
-    await phone.page.goto(world.url);
+    await phone.page.goto(address);
     return phone;
   }
 

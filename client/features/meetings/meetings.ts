@@ -4,6 +4,7 @@ import {
   bookingPageChangedEvent,
   cancelBookingEndpoint,
   getBookingPageEndpoint,
+  hasEnded,
   listBookingsEndpoint,
   saveBookingPageEndpoint,
   searchZonesEndpoint,
@@ -23,8 +24,6 @@ declare module '../../core/notices' {
     booking: { booking: Booking };
   }
 }
-
-const hasEnded = (booking: Booking, now: number) => Date.parse(booking.end) <= now;
 
 /** Soonest first. One that is under way is still listed. */
 export const upcomingOf = (bookings: Iterable<Booking>, now: number) =>

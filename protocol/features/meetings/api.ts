@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { defineEndpoint, defineEvent } from '../../core/contract';
 import { idSchema } from '../../core/ids';
+import { MEETING_OVERRUN_MS } from '../calls/call';
 import { bookingPageSchema, savedPageSchema } from './page';
 
 export const bookingSchema = z.object({
@@ -14,6 +15,9 @@ export const bookingSchema = z.object({
   state: z.enum(['confirmed', 'cancelled']),
 });
 export type Booking = z.infer<typeof bookingSchema>;
+
+/** A meeting can run late, so it stays listed for as long as it can be joined. */
+export const hasEnded = ({ end }: Pick<Booking, 'end'>, now: number) => now > Date.parse(end) + MEETING_OVERRUN_MS;
 
 const ownedPageSchema = savedPageSchema.extend({ ownerId: idSchema });
 

@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { Refusal } from '@eme/protocol/core/errors';
 import { DAY } from '@eme/protocol/core/time';
-import { bookingChangedEvent } from '@eme/protocol/features/meetings/api';
+import { bookingChangedEvent, hasEnded } from '@eme/protocol/features/meetings/api';
 import type { bookSlotEndpoint, GuestBooking } from '@eme/protocol/features/meetings/guest-api';
 import { GUEST_SECRET_BYTES, guestPathOf } from '@eme/protocol/features/meetings/limits';
 import type { z } from 'zod';
@@ -64,7 +64,7 @@ export class Bookings {
       await lockLogs(work, [ownerId]);
       const before = await bookingOfOwner(work.db, ownerId, id);
       if (before.state === 'cancelled') return before;
-      if (before.endsAt <= context.now()) throw new Refusal('meeting_over');
+      if (hasEnded(bookingFrom(before), context.now())) throw new Refusal('meeting_over');
       const booking: StoredBooking = { ...before, state: 'cancelled' };
       await work.db.updateTable('bookings').set({ state: booking.state }).where('id', '=', id).execute();
       await appendEvent(context, work, ownerId, bookingChangedEvent, { booking: bookingFrom(booking), by });
@@ -78,7 +78,7 @@ export class Bookings {
     const { ownerName, slug } = await pageOfOwner(db, ownerId);
     const link = this.publicUrl() + guestPathOf(secret);
     const calendar = calendarFileOf(booking, now(), ownerName, link);
-    return { ...shown, ownerName, slug, link, calendar, hasEnded: booking.endsAt <= now() };
+    return { ...shown, ownerName, slug, link, calendar, hasEnded: hasEnded(shown, now()) };
   }
 
   async sweep() {

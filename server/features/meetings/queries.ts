@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
 import { Refusal } from '@eme/protocol/core/errors';
+import { MEETING_OVERRUN_MS } from '@eme/protocol/features/calls/call';
 import type { Booking } from '@eme/protocol/features/meetings/api';
 import type { Context } from '../../core/context';
 import type { Database } from '../../core/database/database';
@@ -35,12 +36,13 @@ export const bookingOfOwner = async (db: Database, ownerId: string, id: string) 
 
 export async function listBookings({ db, now }: Context, ownerId: string, after = '0-') {
   const [afterStart, afterId = ''] = after.split('-');
+  const earliestEnd = now() - MEETING_OVERRUN_MS;
   const rows = await db
     .selectFrom('bookings')
     .selectAll()
     .where('ownerId', '=', ownerId)
-    .where('startsAt', '>', now() - LONGEST_BOOKING_MS)
-    .where('endsAt', '>', now())
+    .where('startsAt', '>=', earliestEnd - LONGEST_BOOKING_MS)
+    .where('endsAt', '>=', earliestEnd)
     .where((row) => row(row.refTuple('startsAt', 'id'), '>', row.tuple(Number(afterStart), afterId)))
     .orderBy('startsAt')
     .orderBy('id')

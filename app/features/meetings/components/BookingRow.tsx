@@ -1,65 +1,61 @@
+import { MINUTE } from '@eme/protocol/core/time';
 import type { Booking } from '@eme/protocol/features/meetings/api';
-import CalendarX from 'lucide-react-native/icons/calendar-x';
+import Video from 'lucide-react-native/icons/video';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
+import { Button } from '@/components/Button';
 import { askToConfirm } from '@/components/confirm';
-import { IconButton } from '@/components/IconButton';
 import { runAction, showToast } from '@/components/toasts';
 import { Txt } from '@/components/Txt';
 import { useDates } from '@/core/i18n/use-dates';
 import { useSession } from '@/core/session';
+import { useNow } from '@/core/use-now';
+import { joinMeeting } from '@/features/calls/join-call';
 import { meetingDay } from '../days';
 import { useMeetingTexts } from '../texts';
+
+/** Join always works, and stands out from this long before the start. */
+const DUE_MS = 10 * MINUTE;
 
 /** Its times are in this device's zone, whatever the page's is. */
 export function BookingRow({ booking }: { booking: Booking }) {
   const t = useMeetingTexts();
   const { time } = useDates();
-  const { meetings } = useSession();
+  const session = useSession();
   const { guestName: name, guestEmail, start, end } = booking;
+  const isDue = useNow() >= Date.parse(start) - DUE_MS;
   const when = `${meetingDay(start)}, ${time(Date.parse(start))}–${time(Date.parse(end))}`;
 
   async function cancel() {
     const question = { title: t('cancelQuestion'), message: t('cancelWarning', { name, when }), danger: true };
     if (!(await askToConfirm({ ...question, action: t('cancelMeeting'), refusal: t('keepMeeting') }))) return;
     await runAction(
-      () => meetings.cancel(booking.id),
+      () => session.meetings.cancel(booking.id),
       () => showToast({ text: t('cancelled') }),
     );
   }
 
   return (
-    <View style={styles.row}>
-      <View style={styles.texts}>
-        <Txt size="small" weight="semibold" color="goldText">
-          {when}
-        </Txt>
-        <Txt weight="semibold" numberOfLines={2} style={styles.line}>
-          {name}
-        </Txt>
-        <Txt selectable size="small" color="quiet" style={styles.line}>
-          {guestEmail}
-        </Txt>
-      </View>
+    <View role="listitem" style={styles.row}>
+      <Txt size="small" weight="semibold" color="goldText">
+        {when}
+      </Txt>
+      <Txt weight="semibold" style={styles.line}>
+        {name}
+      </Txt>
+      <Txt selectable size="small" color="quiet" style={styles.line}>
+        {guestEmail}
+      </Txt>
       <View style={styles.actions}>
-        <IconButton icon={CalendarX} color="quiet" label={t('cancelMeetingWith', { name })} onPress={cancel} />
+        <Button grow look={isDue ? 'gold' : 'outline'} icon={Video} label={t('join')} onPress={() => joinMeeting(session, booking)} />
+        <Button grow look="quiet" label={t('cancelMeeting')} onPress={cancel} />
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create((theme) => ({
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    gap: theme.space.sm,
-    paddingLeft: theme.space.lg,
-    paddingRight: theme.space.xs,
-    paddingVertical: theme.space.md,
-  },
-  // Wide enough for the date. With less room, the buttons move under the texts.
-  texts: { flexGrow: 1, flexShrink: 1, flexBasis: theme.type.small.fontSize * 13, gap: 2 },
+  row: { gap: 2, paddingHorizontal: theme.space.lg, paddingVertical: theme.space.md },
   line: { textAlign: 'left' },
-  actions: { flexDirection: 'row', alignItems: 'center', gap: theme.space.xs },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: theme.space.sm, marginTop: theme.space.sm },
 }));

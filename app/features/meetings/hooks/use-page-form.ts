@@ -45,13 +45,16 @@ export function usePageForm() {
     void mayLeave.then((yes) => yes && navigation.dispatch(data.action));
   });
 
+  // The form is long, so the field at fault may be out of sight.
+  const sayNotSaved = () => showToast({ text: t('notSaved'), isError: true });
+
   const save = form.handleSubmit(async (page): Promise<void> => {
     const result = await session.meetings.savePage(page);
     if (!result.ok) return showFormProblem(form, result.problem, save);
     hasSaved.current = true;
     showToast({ text: t('saved') });
     goHome();
-  });
+  }, sayNotSaved);
 
   return { form, windows, save, savedSlug: saved?.slug };
 }

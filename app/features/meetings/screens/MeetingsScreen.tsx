@@ -1,6 +1,6 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useState } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { CardSection } from '@/components/CardSection';
 import { EmptyState } from '@/components/EmptyState';
@@ -23,9 +23,9 @@ function UpcomingCard() {
   return (
     <CardSection title={t('upcoming')}>
       {bookings.length === 0 && <Paragraph text={t('noBookings')} />}
-      {bookings.slice(0, shown).map((booking) => (
+      <View role="list">{bookings.slice(0, shown).map((booking) => (
         <BookingRow key={booking.id} booking={booking} />
-      ))}
+      ))}</View>
       {bookings.length > shown && (
         <Button look="text" label={t('showMore')} onPress={() => setShown(shown + ROWS_AT_A_TIME)} />
       )}
