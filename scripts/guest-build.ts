@@ -1,15 +1,18 @@
+import { createRequire } from 'node:module';
 import { join } from 'node:path';
 import { buildSync } from 'esbuild';
-import { createThemes, type Theme } from '../app/core/theme/themes';
+import type * as Themes from '../app/core/theme/themes';
 import { APP_DIR } from './run';
 
-const variablesOf = ({ colors }: Theme) =>
+const variablesOf = ({ colors }: Themes.Theme) =>
   `:root{${Object.entries(colors)
     .map(([role, value]) => `--${role}:${value}`)
     .join(';')}}`;
 
 /** The pages that guests see. They share the app's colours and none of its weight. */
 export function buildGuestPages(webRoot: string) {
+  // The app's package is CommonJS, whose named exports not every loader of this module can see.
+  const { createThemes } = createRequire(import.meta.url)('../app/core/theme/themes.ts') as typeof Themes;
   const { light, dark } = createThemes(1);
   buildSync({
     entryPoints: ['page.ts', 'page.css'].map((name) => join(APP_DIR, 'guest', name)),

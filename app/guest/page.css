@@ -77,7 +77,8 @@ main {
 .when {
   border-left: 3px solid var(--gold);
 }
-.when strong, .warning strong {
+.when strong,
+.warning strong {
   display: block;
   font-weight: 600;
 }

@@ -15,7 +15,11 @@ async function confirmAs(guest, name, email = 'gus@example.org') {
   await guest.button('Confirm booking').click();
 }
 
-test('acceptance 10: from setting up the page, through a race for 10:00, to cancelling', async ({ world, openPhone, openAsGuest }) => {
+test('acceptance 10: from setting up the page, through a race for 10:00, to cancelling', async ({
+  world,
+  openPhone,
+  openAsGuest,
+}) => {
   setClock(world, FRIDAY);
   const permissions = ['clipboard-read', 'clipboard-write'];
   const ada = await openPhone(await world.signUp('Ada Lind'), { timezoneId: 'Europe/Oslo', permissions });
@@ -67,7 +71,10 @@ test('acceptance 10: from setting up the page, through a race for 10:00, to canc
   await expect(gus.text('This meeting is cancelled')).toBeVisible();
 });
 
-test("B2: Kolkata's Monday morning is under Sunday in Los Angeles, and names stay text", async ({ world, openAsGuest }) => {
+test("B2: Kolkata's Monday morning is under Sunday in Los Angeles, and names stay text", async ({
+  world,
+  openAsGuest,
+}) => {
   const ada = await adaWithPage(world, { timezone: 'Asia/Kolkata' });
   const markup = '"></title><img src=x onerror=alert(1)>';
   await ada.session.profile.rename(markup);

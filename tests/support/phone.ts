@@ -52,7 +52,12 @@ export class Phone {
   }
 
   /** With `device`, that device moves into the browser, signed in and with all that it held; its Node client stops. */
-  static async open(browser: Browser, world: World, { textScale, address = world.url, ...options }: PhoneOptions = {}, device?: Device) {
+  static async open(
+    browser: Browser,
+    world: World,
+    { textScale, address = world.url, ...options }: PhoneOptions = {},
+    device?: Device,
+  ) {
     const context = await browser.newContext({ viewport: { width: 390, height: 844 }, locale: 'en-GB', ...options });
     const phone = new Phone(await context.newPage(), world);
     if (textScale) {

@@ -47,7 +47,13 @@ export function BookingRow({ booking }: { booking: Booking }) {
         {guestEmail}
       </Txt>
       <View style={styles.actions}>
-        <Button grow look={isDue ? 'gold' : 'outline'} icon={Video} label={t('join')} onPress={() => joinMeeting(session, booking)} />
+        <Button
+          grow
+          look={isDue ? 'gold' : 'outline'}
+          icon={Video}
+          label={t('join')}
+          onPress={() => joinMeeting(session, booking)}
+        />
         <Button grow look="quiet" label={t('cancelMeeting')} onPress={cancel} />
       </View>
     </View>

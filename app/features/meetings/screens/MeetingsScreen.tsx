@@ -23,9 +23,11 @@ function UpcomingCard() {
   return (
     <CardSection title={t('upcoming')}>
       {bookings.length === 0 && <Paragraph text={t('noBookings')} />}
-      <View role="list">{bookings.slice(0, shown).map((booking) => (
-        <BookingRow key={booking.id} booking={booking} />
-      ))}</View>
+      <View role="list">
+        {bookings.slice(0, shown).map((booking) => (
+          <BookingRow key={booking.id} booking={booking} />
+        ))}
+      </View>
       {bookings.length > shown && (
         <Button look="text" label={t('showMore')} onPress={() => setShown(shown + ROWS_AT_A_TIME)} />
       )}
