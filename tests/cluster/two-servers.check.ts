@@ -4,6 +4,7 @@ import { DAY, HOUR } from '@eme/protocol/core/time';
 import { typingCommand } from '@eme/protocol/features/chat/typing';
 import { listDevicesEndpoint, removeDeviceEndpoint } from '@eme/protocol/features/trust/api';
 import { describe, expect, test } from 'vitest';
+import { answer, callLines, dial } from '../calls/support';
 import { restoreFrom, takeBackup } from '../hosting/support';
 import { CLUSTER, clusterStorage } from '../support/cluster';
 import { unwrap } from '../support/device';
@@ -90,6 +91,14 @@ describe('two servers', () => {
 
     unwrap(await ada.session.chat.actions.deleteForEveryone(chatId, await ada.nthMessage(chatId, 1)));
     await eventually(() => keysIn(south)).toEqual([]);
+  });
+
+  test('a call rings, connects and ends across them', async () => {
+    const { ada, bo, chatId } = await twoServers();
+    const [caller, callee] = [dial(ada, chatId), await answer(bo)];
+    await Promise.all([caller.connectedTo(1), callee.connectedTo(1)]);
+    callee.call.hangUp();
+    for (const device of [ada, bo]) expect(await callLines(device, chatId, 1)).toEqual(['answered']);
   });
 
   test('B3: of twenty guests who take one slot on both, one wins', async () => {

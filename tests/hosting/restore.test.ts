@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { statusOf } from '@eme/client/features/chat/model';
+import { DEVICE_IDLE_LIMIT_MS } from '@eme/protocol/core/devices';
 import { DAY, HOUR, MINUTE } from '@eme/protocol/core/time';
 import { describe, expect, test } from 'vitest';
 import { unwrap, type Device } from '../support/device';
@@ -57,7 +58,8 @@ describe('after a restore from an older backup', () => {
     await bo.session.chat.receipts.markRead(chatId);
     await eventually(lastStatus).toBe('read');
 
-    // The same backup, a second time.
+    // The same backup a second time, when it is older than a device may stay idle.
+    world.advance(DEVICE_IDLE_LIMIT_MS);
     await restoreAndReturn(world, backup, bo, ada);
     await bo.say(chatId, 'again');
     await ada.message(chatId, 'again');
