@@ -1,12 +1,6 @@
 import { isRefusal, type Problem } from '@eme/protocol/core/errors';
-import {
-  signInEndpoint,
-  signOutEndpoint,
-  signUpEndpoint,
-  type SignedIn,
-  type SignInInput,
-  type SignUpInput,
-} from '@eme/protocol/features/account/api';
+import { signOutEndpoint, signUpEndpoint, type SignedIn, type SignUpInput } from '@eme/protocol/features/account/api';
+import { deleteAccountEndpoint } from '@eme/protocol/features/account/upkeep';
 import type { Person } from '@eme/protocol/features/people/profile';
 import { createStore } from 'zustand/vanilla';
 import { createCore } from './core/core';
@@ -16,6 +10,7 @@ import { callEndpoint } from './core/net/http';
 import type { Platform } from './core/platform';
 import { attempt, type Result } from './core/result';
 import { LocalStore } from './core/store/local-store';
+import { authenticate, createEntrance, type Proof } from './features/account/entrance';
 import { accountKeyOf, forgetSignIn, loadSignIn, saveSignIn, type SavedSignIn } from './features/account/saved-sign-in';
 import { createSession, type Session } from './session';
 
@@ -32,7 +27,11 @@ export class Client {
   /** Tokens from a try that stopped before the device was registered, so that trying again does not sign up twice. */
   private unfinished?: { request: string; signedIn: SignedIn };
 
-  constructor(private readonly platform: Platform) {}
+  readonly entrance: ReturnType<typeof createEntrance>;
+
+  constructor(private readonly platform: Platform) {
+    this.entrance = createEntrance(platform);
+  }
 
   get session(): Session | undefined {
     const state = this.state.getState();
@@ -55,26 +54,22 @@ export class Client {
   }
 
   /** After `too_many_devices`, call again with the device to remove. */
-  signIn(serverUrl: string, input: SignInInput, replaceDeviceId?: string) {
+  signIn(serverUrl: string, proof: Proof, replaceDeviceId?: string) {
     const { platform } = this;
-    const authenticate = () => callEndpoint({ platform, serverUrl }, signInEndpoint, input);
-    return this.enter(serverUrl, input, authenticate, replaceDeviceId);
+    return this.enter(serverUrl, proof, () => authenticate({ platform, serverUrl }, proof), replaceDeviceId);
   }
 
   /** Erasing needs the server: a device that vanished unannounced would go on being sent messages that nobody can read. */
   signOut({ erase }: { erase: boolean }): Promise<Result> {
-    return attempt(async () => {
-      const { platform, session } = this;
-      const saved = await loadSignIn(platform);
-      if (!session || !saved) return;
-      const ending = session.core.api.call(signOutEndpoint, { retireDevice: erase });
-      await (erase ? ending : ending.catch(() => undefined));
-      await this.leave(false);
-      if (!erase) return;
-      await OwnKeys.erase(platform, accountKeyOf(saved));
-      await LocalStore.erase(platform, accountKeyOf(saved));
-      await session.core.files.clear();
+    return this.endSession(erase, (api) => {
+      const ending = api.call(signOutEndpoint, { retireDevice: erase });
+      return erase ? ending : ending.catch(() => undefined);
     });
+  }
+
+  /** Erases the account on the server, and then all that this device holds of it. */
+  deleteAccount(password?: string): Promise<Result> {
+    return this.endSession(true, (api) => api.call(deleteAccountEndpoint, { password }));
   }
 
   /** Stops all work and leaves everything as it is, for `start` to open again. */
@@ -85,10 +80,24 @@ export class Client {
     await core?.store.close();
   }
 
-  private enter(serverUrl: string, input: object, authenticate: () => Promise<SignedIn>, replaceDeviceId?: string) {
+  private endSession(erase: boolean, tellServer: (api: Api) => Promise<unknown>) {
+    return attempt(async () => {
+      const { platform, session } = this;
+      const saved = await loadSignIn(platform);
+      if (!session || !saved) return;
+      await tellServer(session.core.api);
+      await this.leave(false);
+      if (!erase) return;
+      await OwnKeys.erase(platform, accountKeyOf(saved));
+      await LocalStore.erase(platform, accountKeyOf(saved));
+      await session.core.files.clear();
+    });
+  }
+
+  private enter(serverUrl: string, input: object, getTokens: () => Promise<SignedIn>, replaceDeviceId?: string) {
     return attempt(async () => {
       const request = JSON.stringify([serverUrl, input]);
-      if (this.unfinished?.request !== request) this.unfinished = { request, signedIn: await authenticate() };
+      if (this.unfinished?.request !== request) this.unfinished = { request, signedIn: await getTokens() };
       const { signedIn } = this.unfinished;
       const { user, ...tokens } = signedIn;
       const saved = { serverUrl, userId: user.id, tokens };

@@ -1,4 +1,5 @@
 import type { Core } from './core/core';
+import { createAccount } from './features/account/account';
 import { createProfile } from './features/account/profile';
 import { createBlurbs } from './features/blurbs/blurbs';
 import { Calls } from './features/calls/calls';
@@ -30,6 +31,7 @@ export function createSession(core: Core) {
     people,
     relations,
     profile,
+    account: createAccount(core),
     chat,
     blurbs,
     media,

@@ -1,4 +1,3 @@
-import type { AddressInfo } from 'node:net';
 import type { Context, Registries } from './core/context';
 import type { Migrations } from './core/database/database';
 import { coreMigrations } from './core/database/migrations';
@@ -6,6 +5,7 @@ import { closeHttpApp, createHttpApp } from './core/http/app';
 import { Router } from './core/http/router';
 import { serveMetrics } from './core/metrics';
 import { openContext, type ContextOptions } from './core/open-context';
+import { listeningUrlOf } from './core/own-url';
 import { registerCore } from './core/routes';
 import { StartupError, type ServerSettings } from './core/settings';
 import { Commands } from './core/socket/commands';
@@ -70,8 +70,5 @@ export async function startServer({ webRoot, ...options }: ServerOptions) {
   }
   void context.jobs.start();
 
-  const { address, port } = app.server.address() as AddressInfo;
-  // Browsers grant WebCrypto to localhost, but not to the wildcard address.
-  const host = ['0.0.0.0', '::'].includes(address) ? 'localhost' : address.includes(':') ? `[${address}]` : address;
-  return { url: `http://${host}:${port}`, context, registries, stop } satisfies RunningServer;
+  return { url: listeningUrlOf(settings, app.server), context, registries, stop } satisfies RunningServer;
 }

@@ -26,6 +26,8 @@ const SHOWN_MS = 5000;
 /** Failures that the same request may well get past. */
 const PASSING_CODES: ErrorCode[] = ['unreachable', 'timeout', 'internal', 'revision_conflict', 'device_failed'];
 
+export const isPassing = ({ code }: Pick<Problem, 'code'>) => PASSING_CODES.includes(code);
+
 let shownId: string | undefined;
 
 export function showToast(content: ToastContent) {
@@ -36,7 +38,7 @@ export function showToast(content: ToastContent) {
 export const hideToast = (id: string) => void (id === shownId && Toast.hide());
 
 export function showProblem({ code }: Problem, retry?: () => unknown) {
-  const onPress = PASSING_CODES.includes(code) ? retry : undefined;
+  const onPress = isPassing({ code }) ? retry : undefined;
   showToast({
     text: useErrorTexts.now(code),
     isError: true,

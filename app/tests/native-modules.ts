@@ -52,6 +52,7 @@ jest.mock('expo-file-system', () => require('./file-system'));
 jest.mock('expo-media-library', () => ({}));
 jest.mock('expo-video', () => ({}));
 jest.mock('expo-audio', () => ({ RecordingPresets: {}, useAudioRecorder: () => ({}) }));
+jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 
 jest.mock('expo-notifications', () => {

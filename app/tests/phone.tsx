@@ -16,7 +16,7 @@ const PASSWORD = 'correct horse battery';
 export const PATIENTLY = { timeout: 30_000 };
 
 /** The whole phone app against the real server, which runs in a process of its own. */
-export function usePhoneAndServer() {
+export function usePhoneAndServer(serverScript = 'scripts/dev-server.ts') {
   const dataDir = mkdtempSync(join(tmpdir(), 'eme-phone-'));
   const friends = [];
   let server;
@@ -25,7 +25,7 @@ export function usePhoneAndServer() {
   beforeAll(async () => {
     const { fetch, openSocket } = createHeadlessPlatform();
     Object.assign(platform, { fetch, openSocket });
-    server = spawn(process.execPath, ['--import', 'tsx', 'scripts/dev-server.ts'], {
+    server = spawn(process.execPath, ['--import', 'tsx', serverScript], {
       cwd: join(__dirname, '../..'),
       env: { ...process.env, PORT: '0', SMTP_PORT: '0', DATA_DIR: dataDir },
       stdio: ['ignore', 'pipe', 'inherit'],
@@ -46,6 +46,7 @@ export function usePhoneAndServer() {
   return {
     press,
     type,
+    serverUrl: () => url,
     /** Starts the app and creates an account through its screens. */
     async signUp(displayName, handle) {
       render(<App />);

@@ -14,6 +14,10 @@ export const RATES = {
   /** Attempts to book or cancel as a guest, and views of booking pages and their slots, for each network address. */
   booking: { points: 30, seconds: 60 },
   visit: { points: 300, seconds: 60 },
+  /** Uses of one-time links, and steps of social and sister-app logins, for each network address. */
+  link: { points: 200, seconds: 900 },
+  /** Reset and verification mails, for each email. */
+  link_mail: { points: 5, seconds: 3600 },
   /** The rest are for each account. */
   request: { points: 50, seconds: 86_400 },
   send: { points: 200, seconds: 10 },

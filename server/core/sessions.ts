@@ -20,7 +20,7 @@ export interface DeviceCaller extends Caller {
   identityKey: string;
 }
 
-const hashOf = (token: string) => createHash('sha256').update(token).digest('base64url');
+export const hashOf = (token: string) => createHash('sha256').update(token).digest('base64url');
 
 /** A refresh token is a part that lasts as long as its session, a dot, and a part that rotates. */
 const lastingPartOf = (refreshToken: string) => refreshToken.split('.')[0] as string;

@@ -21,6 +21,8 @@ const en = {
   time_format: 'Write a time like 09:30 or 17:00.',
   window_empty: 'It must differ from the start.',
   zone_unknown: 'That time zone is not known. Choose another.',
+  wrong_password: 'That is not your password.',
+  invitation_used: 'This invitation has expired, or was already used.',
   password_short: `Use at least ${MIN_PASSWORD_LENGTH} characters.`,
   server_format: 'Write an address like https://chat.example.org.',
 };
@@ -45,6 +47,8 @@ const useFieldTexts = defineTexts('fields', {
     time_format: 'Skriv et klokkeslett som 09:30 eller 17:00.',
     window_empty: 'Det kan ikke være likt starten.',
     zone_unknown: 'Den tidssonen er ukjent. Velg en annen.',
+    wrong_password: 'Det er ikke passordet ditt.',
+    invitation_used: 'Invitasjonen er utløpt eller allerede brukt.',
     password_short: `Bruk minst ${MIN_PASSWORD_LENGTH} tegn.`,
     server_format: 'Skriv en adresse som https://chat.example.org.',
   },

@@ -1,23 +1,58 @@
 import type { AppFeature } from '@/core/feature';
+import { SignedInArrival } from './arrival';
 import { ProfileMenuGroup, SettingsMenuGroup } from './components/menu-groups';
+import { AccountScreen } from './screens/AccountScreen';
+import { ChangePassword } from './screens/ChangePassword';
+import { OwnConsent, VisitorConsent } from './screens/ConsentScreen';
+import { DeleteAccount } from './screens/DeleteAccount';
+import { ForgotPassword } from './screens/ForgotPassword';
+import { NewPassword } from './screens/NewPassword';
 import { OwnProfile } from './screens/OwnProfile';
 import { SettingsScreen } from './screens/SettingsScreen';
 import { SignInScreen } from './screens/SignInScreen';
 import { SignUpScreen } from './screens/SignUpScreen';
+import { SocialLoginScreen } from './screens/SocialLoginScreen';
+import { VerifyEmail } from './screens/VerifyEmail';
 
 declare module '@/core/navigation/routes' {
   interface Routes {
     SignIn: undefined;
     SignUp: undefined;
+    SocialLogin: { serverUrl: string; code: string; verifier: string };
+    ForgotPassword: { email: string };
+    NewPassword: { code: string };
+    VerifyEmail: { code: string };
+    Consent: { consentId: string };
     Profile: undefined;
     Settings: { signOut?: boolean };
+    Account: undefined;
+    ChangePassword: undefined;
+    DeleteAccount: { hasPassword: boolean };
   }
 }
 
+/** A mailed link works whether or not someone is signed in where it opens. */
+const linkScreens = { NewPassword, VerifyEmail };
+
 export const accountFeature: AppFeature = {
-  signedOutScreens: { SignIn: SignInScreen, SignUp: SignUpScreen },
-  screens: { Profile: OwnProfile },
+  signedOutScreens: {
+    SignIn: SignInScreen,
+    SignUp: SignUpScreen,
+    SocialLogin: SocialLoginScreen,
+    ForgotPassword,
+    Consent: VisitorConsent,
+    ...linkScreens,
+  },
+  screens: {
+    Profile: OwnProfile,
+    Account: AccountScreen,
+    ChangePassword,
+    DeleteAccount,
+    Consent: OwnConsent,
+    ...linkScreens,
+  },
   MenuGroup: ProfileMenuGroup,
+  Overlay: SignedInArrival,
 };
 
 export const settingsFeature: AppFeature = { screens: { Settings: SettingsScreen }, MenuGroup: SettingsMenuGroup };

@@ -3,8 +3,9 @@ import { defineEndpoint } from '../../core/contract';
 import { tokensSchema } from '../../core/session';
 import { personSchema } from '../people/profile';
 import { displayNameSchema, emailSchema, handleSchema, newPasswordSchema, passwordSchema } from './fields';
+import { invitationSchema } from './links';
 
-const signedInSchema = tokensSchema.extend({ user: personSchema });
+export const signedInSchema = tokensSchema.extend({ user: personSchema });
 export type SignedIn = z.infer<typeof signedInSchema>;
 
 export const signUpEndpoint = defineEndpoint({
@@ -18,6 +19,8 @@ export const signUpEndpoint = defineEndpoint({
     password: newPasswordSchema,
     handle: handleSchema,
     displayName: displayNameSchema,
+    /** Needed where the operator has closed sign-up. */
+    invitation: invitationSchema.optional(),
   }),
   reply: signedInSchema,
 });
@@ -49,4 +52,16 @@ export const editProfileEndpoint = defineEndpoint({
   access: 'user',
   input: z.object({ displayName: displayNameSchema }),
   reply: personSchema,
+});
+
+const signInOptionsSchema = z.object({ socialName: z.string().nullable(), needsInvitation: z.boolean() });
+export type SignInOptions = z.infer<typeof signInOptionsSchema>;
+
+export const signInOptionsEndpoint = defineEndpoint({
+  method: 'GET',
+  path: '/auth/options',
+  summary: "Get the social login provider's name, if there is one, and whether signing up needs an invitation",
+  access: 'public',
+  input: z.object({}),
+  reply: signInOptionsSchema,
 });

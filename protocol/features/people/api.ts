@@ -8,13 +8,17 @@ import { personSchema } from './profile';
 export const MAX_FRIENDS = 5000;
 export const MAX_SEARCH_LENGTH = 254;
 
+/** Anyone can sign up with an email that is not theirs, so a match on one that was never verified says so. */
+const foundPersonSchema = personSchema.extend({ byUnverifiedEmail: z.literal(true).optional() });
+export type FoundPerson = z.infer<typeof foundPersonSchema>;
+
 export const searchPeopleEndpoint = defineEndpoint({
   method: 'GET',
   path: '/users/search',
   summary: 'Find people by the start of a handle or name, or by a whole email address',
   access: 'user',
   input: z.object({ q: z.string().overwrite(toOneLine).min(1, 'required').max(MAX_SEARCH_LENGTH, 'too_long') }),
-  reply: z.object({ items: z.array(personSchema) }),
+  reply: z.object({ items: z.array(foundPersonSchema) }),
 });
 
 export const getPersonEndpoint = defineEndpoint({

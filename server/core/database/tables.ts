@@ -9,7 +9,9 @@ export interface Tables {
     handle: string;
     displayName: string;
     avatarUrl: string | null;
-    passwordHash: string;
+    emailVerifiedAt: number | null;
+    /** Null for someone who has only used social login. */
+    passwordHash: string | null;
     storedBytes: Generated<number>;
     createdAt: number;
     updatedAt: number;

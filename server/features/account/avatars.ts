@@ -16,12 +16,18 @@ export async function setAvatar(context: Context, userId: string, jpeg: string |
   if (bytes) await blobs.put(key, bytes);
   const old = await db.selectFrom('users').select('avatarUrl').where('id', '=', userId).executeTakeFirstOrThrow();
   const person = await editProfile(context, userId, { avatarUrl: bytes ? `/${key}` : null });
-  if (old.avatarUrl) await blobs.remove(old.avatarUrl.slice(1));
+  await removeAvatarBlob(context, old.avatarUrl);
   return person;
+}
+
+export async function removeAvatarBlob({ blobs }: Context, avatarUrl: string | null | undefined) {
+  if (avatarUrl) await blobs.remove(avatarUrl.slice(1));
 }
 
 export async function sendAvatar({ blobs }: Context, id: string, { reply }: Exchange) {
   const picture = await blobs.get(`avatars/${id}`);
   if (!picture) throw new Refusal('not_found');
+  // Sister apps show it from their own origins.
+  reply.header('cross-origin-resource-policy', 'cross-origin');
   return reply.type('image/jpeg').header('cache-control', 'private, max-age=31536000, immutable').send(picture);
 }

@@ -1,25 +1,81 @@
+import { Refusal } from '@eme/protocol/core/errors';
+import { HOUR, MINUTE, SECOND } from '@eme/protocol/core/time';
 import {
   editProfileEndpoint,
   signInEndpoint,
+  signInOptionsEndpoint,
   signOutEndpoint,
   signUpEndpoint,
 } from '@eme/protocol/features/account/api';
 import { getAvatarEndpoint, setAvatarEndpoint } from '@eme/protocol/features/account/avatar';
+import {
+  askToResetEndpoint,
+  askToVerifyEndpoint,
+  changePasswordEndpoint,
+  deleteAccountEndpoint,
+  getAccountEndpoint,
+  resetPasswordEndpoint,
+  verifyEmailEndpoint,
+} from '@eme/protocol/features/account/upkeep';
 import type { ServerFeature } from '../../core/context';
+import type { Router } from '../../core/http/router';
 import { sendAvatar, setAvatar } from './avatars';
-import { editProfile, signIn, signOut, signUp } from './service';
+import { accountContextOf, type AccountContext } from './context';
+import { deleteAccount } from './deletion';
+import { askToReset, askToVerify, mailResetLinks, RESET_JOB, verifyEmail } from './mailed-links';
+import { changePassword, redeemResetLink } from './passwords';
+import { accountWith, editProfile, signIn, signOut, signUp } from './service';
+import { serveSisterApps, sweepSisterAppRecords } from './sister-apps/routes';
+import { serveSocialLogin } from './social/routes';
+import { disconnectSuspended } from './suspension';
+import { accountMigrations } from './tables';
+import { ticketsOf } from './tickets';
+
+const done = (work: Promise<unknown>) => work.then(() => ({}));
+
+function serveUpkeep(context: AccountContext, router: Router) {
+  router.on(getAccountEndpoint, async (_input, { userId }) => {
+    const account = await accountWith(context.db, 'id', userId);
+    if (!account) throw new Refusal('unauthorized');
+    const { email, emailVerifiedAt, passwordHash } = account;
+    return { email, emailVerified: emailVerifiedAt !== null, hasPassword: passwordHash !== null };
+  });
+  router.on(changePasswordEndpoint, (change, caller) => done(changePassword(context, caller, change)));
+  router.on(askToVerifyEndpoint, ({ language }, { userId }) => done(askToVerify(context, userId, language)));
+  router.on(verifyEmailEndpoint, ({ code }, _caller, { request }) => done(verifyEmail(context, request.ip, code)));
+  router.on(askToResetEndpoint, async (input, _caller, { request, reply }) => {
+    await askToReset(context, request.ip, input);
+    reply.raw.once('close', () => context.jobs.runSoon(RESET_JOB));
+    return {};
+  });
+  router.on(resetPasswordEndpoint, ({ code, newPassword }, _caller, { request }) =>
+    done(redeemResetLink(context, request.ip, code, newPassword)),
+  );
+  router.on(deleteAccountEndpoint, ({ password }, { userId }) => done(deleteAccount(context, userId, password)));
+}
 
 export const accountFeature: ServerFeature = {
-  migrations: {},
-  register(context, { router }) {
+  migrations: accountMigrations,
+  async register(shared, { router }) {
+    const context = accountContextOf(shared, router.app.server);
+    const { jobs, social, needsInvitation } = context;
+
+    router.on(signInOptionsEndpoint, () => ({ socialName: social?.name ?? null, needsInvitation }));
     router.on(signUpEndpoint, (input, _caller, { request }) => signUp(context, request.ip, input));
     router.on(signInEndpoint, (input, _caller, { request }) => signIn(context, request.ip, input));
-    router.on(signOutEndpoint, async ({ retireDevice }, caller) => {
-      await signOut(context, caller, retireDevice);
-      return {};
-    });
+    router.on(signOutEndpoint, ({ retireDevice }, caller) => done(signOut(context, caller, retireDevice)));
     router.on(setAvatarEndpoint, ({ jpeg }, { userId }) => setAvatar(context, userId, jpeg));
     router.on(getAvatarEndpoint, ({ id }, _caller, exchange) => sendAvatar(context, id, exchange));
     router.on(editProfileEndpoint, (change, { userId }) => editProfile(context, userId, change));
+    serveUpkeep(context, router);
+    serveSocialLogin(context, router);
+    await serveSisterApps(context, router);
+
+    jobs.every(MINUTE, RESET_JOB, () => mailResetLinks(context));
+    jobs.every(10 * SECOND, 'disconnect suspended accounts', () => disconnectSuspended(context));
+    jobs.every(HOUR, 'sweep one-time codes', async () => {
+      await ticketsOf(context, context.db).sweep();
+      await sweepSisterAppRecords(context);
+    });
   },
 };

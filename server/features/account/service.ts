@@ -2,41 +2,69 @@ import { Refusal } from '@eme/protocol/core/errors';
 import type { SignedIn, SignInInput, SignUpInput } from '@eme/protocol/features/account/api';
 import { hash, verify } from '@node-rs/argon2';
 import type { Context } from '../../core/context';
-import { transact } from '../../core/database/database';
+import { transact, type Database, type Work } from '../../core/database/database';
 import type { Tables } from '../../core/database/tables';
 import { retireDevice } from '../../core/devices/service';
 import { addReaders, createLog } from '../../core/logs/append';
 import { newId } from '../../core/random';
 import { endSessions, startSession, type Caller } from '../../core/sessions';
 import { getPerson } from '../people/directory';
+import type { AccountContext } from './context';
+import { isSuspended } from './suspension';
+import { ticketsOf } from './tickets';
 
-const signedIn = async (context: Context, userId: string): Promise<SignedIn> => ({
-  ...(await startSession(context, userId)),
-  user: await getPerson(context, context.db, userId),
-});
+export const accountWith = (db: Database, column: 'id' | 'email' | 'handle', value: string) =>
+  db
+    .selectFrom('users')
+    .select(['id', 'email', 'handle', 'emailVerifiedAt', 'passwordHash'])
+    .where(column, '=', value)
+    .executeTakeFirst();
 
-export async function signUp(context: Context, address: string, { password, ...fields }: SignUpInput) {
+/** `passwordHash` is the one that was checked, if any was. */
+export async function openSession(context: Context, userId: string, passwordHash?: string | null): Promise<SignedIn> {
+  const { db } = context;
+  const tokens = await startSession(context, userId);
+  // Looked at once the session exists, so that a reset or a suspension at this very moment cannot miss it.
+  const isStale = passwordHash && passwordHash !== (await accountWith(db, 'id', userId))?.passwordHash;
+  if (isStale || (await isSuspended(db, userId))) {
+    await db.deleteFrom('sessions').where('id', '=', tokens.sessionId).execute();
+    throw new Refusal(isStale ? 'wrong_credentials' : 'account_suspended');
+  }
+  return { ...tokens, user: await getPerson(context, db, userId) };
+}
+
+type NewAccount = Omit<SignUpInput, 'password'> & { passwordHash?: string; emailVerifiedAt?: number };
+
+const taken = (field: 'email' | 'handle') => new Refusal(`${field}_taken`, { fields: { [field]: `${field}_taken` } });
+
+export async function createAccount(context: AccountContext, work: Work, { invitation, ...fields }: NewAccount) {
+  const { db } = work;
+  if (context.needsInvitation && !(await ticketsOf(context, db).take('invite', invitation ?? ''))) {
+    throw new Refusal('invitation_needed', { fields: { invitation: invitation ? 'invitation_used' : 'required' } });
+  }
+  const [id, now] = [newId(), context.now()];
+  const created = await db
+    .insertInto('users')
+    .values({ id, ...fields, createdAt: now, updatedAt: now })
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('id')
+    .executeTakeFirst();
+  if (!created) throw taken((await accountWith(db, 'email', fields.email)) ? 'email' : 'handle');
+  // After the insert, which waits for a deletion of the same handle to commit.
+  if (await db.selectFrom('retiredHandles').selectAll().where('handle', '=', fields.handle).executeTakeFirst())
+    throw taken('handle');
+  await createLog(work, id);
+  await addReaders(work, id, [id]);
+  await context.hooks.profileChanged.run(work, id);
+  return id;
+}
+
+export async function signUp(context: AccountContext, address: string, { password, ...fields }: SignUpInput) {
   await context.limits.spend('signup', address);
   // The library's defaults are Argon2id with 19 MiB and two passes.
   const passwordHash = await hash(password);
-  const [id, now] = [newId(), context.now()];
-  await transact(context.db, async (work) => {
-    const created = await work.db
-      .insertInto('users')
-      .values({ id, ...fields, passwordHash, createdAt: now, updatedAt: now })
-      .onConflict((conflict) => conflict.doNothing())
-      .returning('id')
-      .executeTakeFirst();
-    if (!created) {
-      const sameEmail = await work.db.selectFrom('users').select('id').where('email', '=', fields.email).execute();
-      const field = sameEmail.length > 0 ? 'email' : 'handle';
-      throw new Refusal(`${field}_taken`, { fields: { [field]: `${field}_taken` } });
-    }
-    await createLog(work, id);
-    await addReaders(work, id, [id]);
-    await context.hooks.profileChanged.run(work, id);
-  });
-  return signedIn(context, id);
+  const id = await transact(context.db, (work) => createAccount(context, work, { ...fields, passwordHash }));
+  return openSession(context, id);
 }
 
 export async function signIn(context: Context, address: string, { email, password }: SignInInput) {
@@ -45,17 +73,13 @@ export async function signIn(context: Context, address: string, { email, passwor
   // Spent first and given back on success, so that guesses made side by side all count.
   await limits.spend('signin', attempt);
   await limits.spend('guess', address);
-  const user = await db
-    .selectFrom('users')
-    .select(['id', 'passwordHash'])
-    .where('email', '=', email)
-    .executeTakeFirst();
-  // An unknown email costs the same time as a wrong password.
-  const matches = user ? await verify(user.passwordHash, password) : await hash(password).then(() => false);
+  const user = await accountWith(db, 'email', email);
+  // An unknown email, or an account with no password, costs the same time as a wrong password.
+  const matches = await (user?.passwordHash ? verify(user.passwordHash, password) : hash(password).then(() => false));
   if (!user || !matches) throw new Refusal('wrong_credentials');
   await limits.refund('signin', attempt);
   await limits.refund('guess', address);
-  return signedIn(context, user.id);
+  return openSession(context, user.id, user.passwordHash);
 }
 
 export function signOut(context: Context, { sessionId, userId, deviceId }: Caller, retire: boolean) {

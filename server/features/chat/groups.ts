@@ -74,54 +74,55 @@ async function removeMember(
 }
 
 /** Asking for what already holds changes nothing, so a repeated request is harmless. */
-export function changeGroup(context: Context, byId: string, id: string, asked: GroupChange) {
-  return transact(context.db, async (work) => {
-    const { db } = work;
-    const head = (await lockLogs(work, [id])).get(id) ?? 0;
-    const group = await db
-      .selectFrom('conversations')
-      .select('title')
-      .where('id', '=', id)
-      .where('type', '=', 'group')
-      .executeTakeFirst();
-    const members = await membersIn(db, [id]);
-    const find = (userId: string) => members.find((member) => member.userId === userId);
-    const actor = find(byId);
-    if (!group || !actor) throw new Refusal('not_found');
-    const isLeaving = asked.type === 'remove' && asked.userId === byId;
-    if (!isLeaving && (actor.role !== 'admin' || actor.state !== 'active')) throw new Refusal('admins_only');
+export async function applyGroupChange(context: Context, work: Work, byId: string, id: string, asked: GroupChange) {
+  const { db } = work;
+  const head = (await lockLogs(work, [id])).get(id) ?? 0;
+  const group = await db
+    .selectFrom('conversations')
+    .select('title')
+    .where('id', '=', id)
+    .where('type', '=', 'group')
+    .executeTakeFirst();
+  const members = await membersIn(db, [id]);
+  const find = (userId: string) => members.find((member) => member.userId === userId);
+  const actor = find(byId);
+  if (!group || !actor) throw new Refusal('not_found');
+  const isLeaving = asked.type === 'remove' && asked.userId === byId;
+  if (!isLeaving && (actor.role !== 'admin' || actor.state !== 'active')) throw new Refusal('admins_only');
 
-    let change = asked;
-    let { title } = group;
-    if (change.type === 'rename') {
-      if (change.title === title) return {};
-      title = change.title;
-      await db.updateTable('conversations').set({ title }).where('id', '=', id).execute();
-    } else if (change.type === 'add') {
-      change = { type: 'add', userIds: unique(change.userIds).filter((userId) => !find(userId)) };
-      if (change.userIds.length === 0) return {};
-      if (members.length + change.userIds.length > MAX_GROUP_MEMBERS) throw new Refusal('group_full');
-      await addMembers(context, work, actor, change.userIds);
-    } else {
-      const subject = find(change.userId);
-      if (!subject || (change.type === 'role' && change.isAdmin === (subject.role === 'admin'))) return {};
-      if (change.type === 'remove') await removeMember(work, subject, members, { title, asOf: head + 1 });
-      else if (
-        change.isAdmin ||
-        members.some((other) => other !== subject && other.role === 'admin' && other.state === 'active')
-      ) {
-        await setRole(work, subject, change.isAdmin);
-      } else throw new Refusal('last_admin');
-    }
+  let change = asked;
+  let { title } = group;
+  if (change.type === 'rename') {
+    if (change.title === title) return {};
+    title = change.title;
+    await db.updateTable('conversations').set({ title }).where('id', '=', id).execute();
+  } else if (change.type === 'add') {
+    change = { type: 'add', userIds: unique(change.userIds).filter((userId) => !find(userId)) };
+    if (change.userIds.length === 0) return {};
+    if (members.length + change.userIds.length > MAX_GROUP_MEMBERS) throw new Refusal('group_full');
+    await addMembers(context, work, actor, change.userIds);
+  } else {
+    const subject = find(change.userId);
+    if (!subject || (change.type === 'role' && change.isAdmin === (subject.role === 'admin'))) return {};
+    if (change.type === 'remove') await removeMember(work, subject, members, { title, asOf: head + 1 });
+    else if (
+      change.isAdmin ||
+      members.some((other) => other !== subject && other.role === 'admin' && other.state === 'active')
+    ) {
+      await setRole(work, subject, change.isAdmin);
+    } else throw new Refusal('last_admin');
+  }
 
-    await appendEvent(context, work, id, groupChangedEvent, {
-      byId,
-      change,
-      title,
-      ...rolesOf(await membersIn(db, [id])),
-    });
-    // After the entry, so that they learn of it.
-    if (change.type === 'remove') await closeReader(work, id, change.userId);
-    return {};
+  await appendEvent(context, work, id, groupChangedEvent, {
+    byId,
+    change,
+    title,
+    ...rolesOf(await membersIn(db, [id])),
   });
+  // After the entry, so that they learn of it.
+  if (change.type === 'remove') await closeReader(work, id, change.userId);
+  return {};
 }
+
+export const changeGroup = (context: Context, byId: string, id: string, asked: GroupChange) =>
+  transact(context.db, (work) => applyGroupChange(context, work, byId, id, asked));

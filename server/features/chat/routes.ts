@@ -10,6 +10,7 @@ import { typingCommand } from '@eme/protocol/features/chat/typing';
 import type { ServerFeature } from '../../core/context';
 import { transact } from '../../core/database/database';
 import { answerInvitation, createConversation, describeConversations } from './conversations';
+import { leaveConversations } from './farewell';
 import { changeGroup } from './groups';
 import { createReceiptPath, listReceipts } from './receipts';
 import { createSendPath } from './send';
@@ -29,6 +30,8 @@ export const chatFeature: ServerFeature = {
     router.on(answerInvitationEndpoint, ({ id, accept }, { userId }) => answerInvitation(context, userId, id, accept));
     router.on(changeGroupEndpoint, ({ id, change }, { userId }) => changeGroup(context, userId, id, change));
     router.on(listReceiptsEndpoint, ({ after }, { userId }) => listReceipts(db, userId, after));
+
+    context.hooks.accountDeleted.add((work, userId) => leaveConversations(context, work, userId));
 
     commands.on(sendCommand, createSendPath(context), 'send');
     commands.on(typingCommand, ({ conversationId }, { userId }) => relayTyping(context, userId, conversationId));

@@ -2,6 +2,7 @@ import { unique } from '@eme/protocol/core/collections';
 import { Refusal } from '@eme/protocol/core/errors';
 import { foldForSearch } from '@eme/protocol/core/text';
 import { normalizeEmail, normalizeHandle } from '@eme/protocol/features/account/fields';
+import type { FoundPerson } from '@eme/protocol/features/people/api';
 import type { Person } from '@eme/protocol/features/people/profile';
 import type { Context } from '../../core/context';
 import type { Database } from '../../core/database/database';
@@ -37,12 +38,14 @@ export async function indexForSearch(db: Database, { id, handle, displayName }: 
 }
 
 /** An address must match in full, so that nobody can list addresses a letter at a time. */
-function idsByAddress({ db, settings }: Context, address: string) {
+async function matchOfAddress({ db, settings }: Context, address: string) {
   const [handle = '', domain] = address.split('@');
-  const users = db.selectFrom('users').select('id');
-  return (
-    domain === settings.MAIL_DOMAIN ? users.where('handle', '=', handle) : users.where('email', '=', address)
-  ).execute();
+  const isOurs = domain === settings.MAIL_DOMAIN;
+  const users = db.selectFrom('users').select(['id', 'emailVerifiedAt']);
+  const user = await (
+    isOurs ? users.where('handle', '=', handle) : users.where('email', '=', address)
+  ).executeTakeFirst();
+  return user && { id: user.id, isProven: isOurs || user.emailVerifiedAt !== null };
 }
 
 function idsByPrefix(db: Database, prefix: string) {
@@ -56,15 +59,17 @@ function idsByPrefix(db: Database, prefix: string) {
     .execute();
 }
 
-export async function searchDirectory(context: Context, callerId: string, query: string): Promise<Person[]> {
+export async function searchDirectory(context: Context, callerId: string, query: string): Promise<FoundPerson[]> {
   const prefix = foldForSearch(normalizeHandle(query));
   if (!prefix) return [];
   const { db } = context;
   // The exact handle comes first, however many names start like it.
   const address = prefix.includes('@') ? normalizeEmail(query) : `${prefix}@${context.settings.MAIL_DOMAIN}`;
   const found = prefix.includes('@') ? [] : await idsByPrefix(db, prefix);
-  const ids = unique([...(await idsByAddress(context, address)), ...found].map(({ id }) => id))
+  const match = await matchOfAddress(context, address);
+  const ids = unique((match ? [match, ...found] : found).map(({ id }) => id))
     .filter((id) => id !== callerId)
     .slice(0, MAX_RESULTS);
-  return (await findPeople(context, db, ids)).sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id));
+  const people = (await findPeople(context, db, ids)).sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id));
+  return match?.isProven === false ? people.map((person) => ({ ...person, byUnverifiedEmail: true })) : people;
 }

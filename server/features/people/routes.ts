@@ -11,6 +11,7 @@ import {
 import type { ServerFeature } from '../../core/context';
 import type { Work } from '../../core/database/database';
 import { findPeople, getPerson, indexForSearch, searchDirectory } from './directory';
+import { endRelationsOf } from './farewell';
 import { acquaintancesOf, listRelations, setStance } from './relations';
 import { peopleMigrations } from './tables';
 
@@ -40,6 +41,7 @@ export const peopleFeature: ServerFeature = {
     router.on(listRelationsEndpoint, ({ after }, { userId }) => listRelations(db, userId, after));
     router.on(setStanceEndpoint, ({ userId, stance }, caller) => setStance(context, caller.userId, userId, stance));
 
+    hooks.accountDeleted.add((work, userId) => endRelationsOf(context, work, userId));
     hooks.devicesChanged.add(async (work, userId) => {
       const audience = await acquaintanceIds(work, userId);
       work.afterCommit(() => fanOut.tell(audience, devicesChangedEvent, { userId }));

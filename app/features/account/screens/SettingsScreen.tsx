@@ -1,14 +1,17 @@
 import LogOut from 'lucide-react-native/icons/log-out';
+import UserRoundCog from 'lucide-react-native/icons/user-round-cog';
 import { useState } from 'react';
 import { CardSection } from '@/components/CardSection';
 import { ChoiceRow, OptionRow } from '@/components/OptionRow';
 import { Screen, ScrollColumn } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { useFeatureParts } from '@/core/feature';
+import { goTo } from '@/core/navigation/navigator';
 import { useRouteParams } from '@/core/navigation/routes';
 import { usePreferences } from '@/core/preferences';
 import { SignOutSheet } from '../components/SignOutSheet';
 import { useAccountTexts } from '../texts';
+import { useUpkeepTexts } from '../upkeep-texts';
 
 const CHOICES = { theme: ['system', 'light', 'dark'], language: ['system', 'en', 'nb'] } as const;
 
@@ -31,11 +34,20 @@ function PreferenceCard({ name }: { name: keyof typeof CHOICES }) {
 
 export function SettingsScreen() {
   const t = useAccountTexts();
+  const upkeep = useUpkeepTexts();
   const sections = useFeatureParts('SettingsSection');
   const [isSigningOut, setSigningOut] = useState(useRouteParams<'Settings'>().signOut);
   return (
     <Screen header={<ScreenHeader title={t('settings')} />}>
       <ScrollColumn>
+        <CardSection>
+          <OptionRow
+            icon={UserRoundCog}
+            label={upkeep('account')}
+            hint={upkeep('accountHint')}
+            onPress={() => goTo('Account')}
+          />
+        </CardSection>
         {sections.map((Section, index) => (
           <Section key={index} />
         ))}

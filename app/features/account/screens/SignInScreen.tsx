@@ -1,58 +1,68 @@
+import { signInEndpoint } from '@eme/protocol/features/account/api';
 import Info from 'lucide-react-native/icons/info';
+import { useEffect } from 'react';
+import { FormProvider } from 'react-hook-form';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { useStore } from 'zustand';
 import { Button } from '@/components/Button';
 import { CardSection } from '@/components/CardSection';
-import { ControlledField } from '@/components/ControlledField';
 import { NoticeStrip } from '@/components/NoticeStrip';
 import { Screen, ScrollColumn } from '@/components/Screen';
 import { Txt } from '@/components/Txt';
 import { client } from '@/core/client';
 import { goTo } from '@/core/navigation/navigator';
-import { DeviceLimitSheet } from '../components/DeviceLimitSheet';
-import { ServerField } from '../components/ServerField';
+import { useErrand, useOpeningLink } from '../arrival';
+import { ConsentNotice } from '../components/ConsentNotice';
+import { EmailField, PasswordField, ServerField } from '../components/fields';
+import { SocialButton } from '../components/SocialButton';
 import { Welcome } from '../components/Welcome';
-import { useSignInForm } from '../hooks/use-sign-in-form';
-import { EMAIL_INPUT } from '../inputs';
+import { useActionForm } from '../hooks/use-action-form';
+import { useEntry } from '../hooks/use-entry';
+import { lastServerAddress, serverAddressSchema } from '../server-address';
+import { loadSignInOptions } from '../sign-in-options';
 import { useAccountTexts } from '../texts';
+
+const schema = signInEndpoint.input.extend({ server: serverAddressSchema });
 
 export function SignInScreen() {
   const t = useAccountTexts();
-  const { form, submit, devicesAtLimit, keepDevices } = useSignInForm();
-  const { control, formState, setFocus } = form;
+  const { enter, sheet } = useEntry();
+  const { form, submit, isSubmitting } = useActionForm({
+    schema,
+    defaultValues: { email: '', password: '', server: lastServerAddress() },
+    action: ({ server, ...credentials }) => enter(server, credentials),
+    onDone: () => useErrand.getState().visitor && form.resetField('password'),
+  });
   const hasExpired = useStore(client.state, (state) => state.status === 'signed-out' && state.expired);
+  const consentId = useErrand((errand) => errand.consentId);
+  useOpeningLink();
+  useEffect(() => void loadSignInOptions(), []);
+  const forgot = () => goTo('ForgotPassword', { email: form.getValues('email') });
+
   return (
     <Screen>
       <ScrollColumn form top={<Welcome />}>
         {hasExpired && <NoticeStrip icon={Info} text={t('sessionEnded')} />}
+        {consentId !== undefined && <ConsentNotice consentId={consentId} />}
         <CardSection padded>
-          <ServerField control={control} />
-          <ControlledField
-            control={control}
-            name="email"
-            label={t('email')}
-            {...EMAIL_INPUT}
-            onSubmitEditing={() => setFocus('password')}
-          />
-          <ControlledField
-            control={control}
-            name="password"
-            label={t('password')}
-            secureTextEntry
-            autoCapitalize="none"
-            autoComplete="current-password"
-            enterKeyHint="go"
-            onSubmitEditing={() => void submit()}
-          />
-          <Button large label={t('signIn')} busy={formState.isSubmitting} onPress={() => submit()} />
-          <View style={styles.signUp}>
-            <Txt color="quiet">{t('newHere')}</Txt>
-            <Button look="text" label={t('createAccount')} onPress={() => goTo('SignUp')} />
+          <FormProvider {...form}>
+            <ServerField next="email" />
+            <EmailField next="password" />
+            <PasswordField next={submit} />
+          </FormProvider>
+          <Button large label={t('signIn')} busy={isSubmitting} onPress={submit} />
+          <SocialButton />
+          <View>
+            <Button look="text" label={t('forgotPassword')} onPress={forgot} />
+            <View style={styles.signUp}>
+              <Txt color="quiet">{t('newHere')}</Txt>
+              <Button look="text" label={t('createAccount')} onPress={() => goTo('SignUp')} />
+            </View>
           </View>
         </CardSection>
       </ScrollColumn>
-      {devicesAtLimit && <DeviceLimitSheet devices={devicesAtLimit} onChoose={submit} onClose={keepDevices} />}
+      {sheet}
     </Screen>
   );
 }

@@ -1,56 +1,38 @@
-import { MIN_PASSWORD_LENGTH } from '@eme/protocol/features/account/fields';
+import { signUpEndpoint } from '@eme/protocol/features/account/api';
+import { FormProvider } from 'react-hook-form';
 import { Button } from '@/components/Button';
-import { ControlledField } from '@/components/ControlledField';
 import { Screen, ScrollColumn } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
-import { ServerField } from '../components/ServerField';
-import { useSignUpForm } from '../hooks/use-sign-up-form';
-import { EMAIL_INPUT, HANDLE_INPUT } from '../inputs';
+import { client } from '@/core/client';
+import { useErrand } from '../arrival';
+import { EmailField, NewProfileFields, PasswordField, ServerField } from '../components/fields';
+import { SocialButton } from '../components/SocialButton';
+import { useActionForm } from '../hooks/use-action-form';
+import { lastServerAddress, serverAddressSchema } from '../server-address';
+import { noteInvitationNeeded } from '../sign-in-options';
 import { useAccountTexts } from '../texts';
+
+const schema = signUpEndpoint.input.extend({ server: serverAddressSchema });
 
 export function SignUpScreen() {
   const t = useAccountTexts();
-  const { form, submit } = useSignUpForm();
-  const { control, formState, setFocus } = form;
+  const invitation = useErrand((errand) => errand.invitation ?? '');
+  const { form, submit, isSubmitting } = useActionForm({
+    schema,
+    defaultValues: { invitation, displayName: '', handle: '', email: '', password: '', server: lastServerAddress() },
+    action: ({ server, ...fields }) => client.signUp(server, fields).then(noteInvitationNeeded),
+  });
   return (
     <Screen header={<ScreenHeader title={t('createAccount')} />}>
       <ScrollColumn form>
-        <ServerField control={control} />
-        <ControlledField
-          control={control}
-          name="displayName"
-          label={t('displayName')}
-          autoComplete="name"
-          enterKeyHint="next"
-          onSubmitEditing={() => setFocus('handle')}
-        />
-        <ControlledField
-          control={control}
-          name="handle"
-          label={t('handle')}
-          hint={t('handleHint')}
-          {...HANDLE_INPUT}
-          onSubmitEditing={() => setFocus('email')}
-        />
-        <ControlledField
-          control={control}
-          name="email"
-          label={t('email')}
-          {...EMAIL_INPUT}
-          onSubmitEditing={() => setFocus('password')}
-        />
-        <ControlledField
-          control={control}
-          name="password"
-          label={t('password')}
-          hint={t('passwordHint', { count: MIN_PASSWORD_LENGTH })}
-          secureTextEntry
-          autoCapitalize="none"
-          autoComplete="new-password"
-          enterKeyHint="go"
-          onSubmitEditing={() => void submit()}
-        />
-        <Button large label={t('createAccount')} busy={formState.isSubmitting} onPress={submit} />
+        <FormProvider {...form}>
+          <ServerField next="displayName" />
+          <NewProfileFields next="email" />
+          <EmailField next="password" />
+          <PasswordField isNew next={submit} />
+        </FormProvider>
+        <Button large label={t('createAccount')} busy={isSubmitting} onPress={submit} />
+        <SocialButton />
       </ScrollColumn>
     </Screen>
   );

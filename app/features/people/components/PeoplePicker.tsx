@@ -1,6 +1,7 @@
 import { MAX_SEARCH_LENGTH } from '@eme/protocol/features/people/api';
 import type { Person } from '@eme/protocol/features/people/profile';
 import { FlashList } from '@shopify/flash-list';
+import MailWarning from 'lucide-react-native/icons/mail-warning';
 import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -10,6 +11,7 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
+import { NoticeStrip } from '@/components/NoticeStrip';
 import { Spinner } from '@/components/Spinner';
 import { TextField } from '@/components/TextField';
 import { useCommonTexts } from '@/core/i18n/common-texts';
@@ -19,7 +21,7 @@ import { usePeopleTexts } from '../texts';
 import { ChosenPeople } from './ChosenPeople';
 import { PersonCheckRow } from './PersonCheckRow';
 
-function SearchStatus({ people, query, isSearching, problem, retry }: ReturnType<typeof usePeopleSearch>) {
+function SearchStatus({ people, query, isSearching, problem, retry, ...search }: ReturnType<typeof usePeopleSearch>) {
   const t = usePeopleTexts();
   const common = useCommonTexts();
   const errorText = useErrorTexts();
@@ -37,7 +39,8 @@ function SearchStatus({ people, query, isSearching, problem, retry }: ReturnType
       </EmptyState>
     );
   }
-  if (people.length > 0) return null;
+  if (people.length > 0)
+    return search.isByUnverifiedEmail && <NoticeStrip icon={MailWarning} text={t('unverifiedEmail')} />;
   if (query) return <EmptyState icon={SearchX} title={t('nobodyFound')} hint={t('nobodyFoundHint')} />;
   return <EmptyState icon={UserSearch} title={t('searchTitle')} hint={t('searchHint')} />;
 }

@@ -20,9 +20,11 @@ export function usePeopleSearch(typed: string) {
   const { found, ...progress } = useTypedSearch(query, search);
 
   const people = useMemo(() => {
-    const all = [...friends.filter((friend) => matchesPerson(friend, query)), ...(found ?? [])];
+    const others = found?.map(({ byUnverifiedEmail, ...person }) => person) ?? [];
+    const all = [...friends.filter((friend) => matchesPerson(friend, query)), ...others];
     return [...new Map(all.map((person) => [person.id, person])).values()];
   }, [friends, query, found]);
 
-  return { people, query, ...progress };
+  const isByUnverifiedEmail = found?.some((person) => person.byUnverifiedEmail) ?? false;
+  return { people, query, isByUnverifiedEmail, ...progress };
 }

@@ -1,0 +1,7 @@
+import { useCallback } from 'react';
+import { useLoaded } from '@/components/use-loaded';
+import { client } from '@/core/client';
+import { lastServerAddress } from '../server-address';
+
+export const useConsentRequest = (consentId: string) =>
+  useLoaded(useCallback(() => client.entrance.consentRequest(lastServerAddress(), consentId), [consentId]));

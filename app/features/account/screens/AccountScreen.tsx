@@ -1,0 +1,60 @@
+import KeyRound from 'lucide-react-native/icons/key-round';
+import LogIn from 'lucide-react-native/icons/log-in';
+import MailCheck from 'lucide-react-native/icons/mail-check';
+import MailWarning from 'lucide-react-native/icons/mail-warning';
+import Send from 'lucide-react-native/icons/send';
+import UserX from 'lucide-react-native/icons/user-x';
+import { CardSection } from '@/components/CardSection';
+import { DetailRow, OptionRow } from '@/components/OptionRow';
+import { Screen, ScrollColumn } from '@/components/Screen';
+import { ScreenHeader } from '@/components/ScreenHeader';
+import { runAction, showToast } from '@/components/toasts';
+import { useLoaded } from '@/components/use-loaded';
+import { goTo } from '@/core/navigation/navigator';
+import { useSession } from '@/core/session';
+import { UnfinishedStep } from '../components/UnfinishedStep';
+import { mailLanguage } from '../mail-language';
+import { useUpkeepTexts } from '../upkeep-texts';
+
+export function AccountScreen() {
+  const t = useUpkeepTexts();
+  const { account } = useSession();
+  const { value, problem, reload } = useLoaded(account.details);
+  if (!value) return <UnfinishedStep title={t('account')} problem={problem} retry={reload} />;
+
+  const { email, emailVerified, hasPassword } = value;
+  const sendLink = () =>
+    runAction(
+      () => account.askToVerify(mailLanguage()),
+      () => showToast({ text: t('linkSent', { email }) }),
+    );
+  return (
+    <Screen header={<ScreenHeader title={t('account')} />}>
+      <ScrollColumn>
+        <CardSection title={t('signInEmail')}>
+          <DetailRow
+            icon={emailVerified ? MailCheck : MailWarning}
+            label={email}
+            hint={t(emailVerified ? 'verified' : 'notVerified')}
+          />
+          {!emailVerified && <OptionRow icon={Send} label={t('verifyEmail')} onPress={sendLink} />}
+        </CardSection>
+        <CardSection>
+          {hasPassword ? (
+            <OptionRow icon={KeyRound} label={t('changePassword')} onPress={() => goTo('ChangePassword')} />
+          ) : (
+            <DetailRow icon={LogIn} label={t('noPassword')} hint={t('noPasswordHint')} />
+          )}
+        </CardSection>
+        <CardSection>
+          <OptionRow
+            danger
+            icon={UserX}
+            label={t('deleteAccount')}
+            onPress={() => goTo('DeleteAccount', { hasPassword })}
+          />
+        </CardSection>
+      </ScrollColumn>
+    </Screen>
+  );
+}

@@ -1,0 +1,60 @@
+import type { Consenter } from '@eme/client/features/account/entrance';
+import Fingerprint from 'lucide-react-native/icons/fingerprint-pattern';
+import Link from 'lucide-react-native/icons/link';
+import Mail from 'lucide-react-native/icons/mail';
+import UserRound from 'lucide-react-native/icons/user-round';
+import { Button } from '@/components/Button';
+import { CardSection } from '@/components/CardSection';
+import { DetailRow } from '@/components/OptionRow';
+import { runAction } from '@/components/toasts';
+import { useCommonTexts } from '@/core/i18n/common-texts';
+import { useRouteParams } from '@/core/navigation/routes';
+import { useSession } from '@/core/session';
+import { useMe } from '@/features/people/hooks/use-person';
+import { useErrand } from '../arrival';
+import { browser } from '../browser';
+import { StepScreen } from '../components/StepScreen';
+import { UnfinishedStep } from '../components/UnfinishedStep';
+import { useConsentRequest } from '../hooks/use-consent-request';
+import { useAccountTexts } from '../texts';
+import { useUpkeepTexts } from '../upkeep-texts';
+
+function Consent({ person, answer }: Consenter) {
+  const t = useUpkeepTexts();
+  const account = useAccountTexts();
+  const common = useCommonTexts();
+  const { consentId } = useRouteParams<'Consent'>();
+  const { value, problem, reload } = useConsentRequest(consentId);
+  const title = account('signIn');
+  if (!value) return <UnfinishedStep title={title} problem={problem} retry={reload} advice={t('consentAgain')} />;
+
+  const { appName: app, scopes } = value;
+  const reply = (allow: boolean) =>
+    runAction(
+      () => answer(consentId, allow),
+      (url) => void browser.visit(url),
+    );
+  const text = t('consentHint', { app, handle: `@${person.handle}` });
+  return (
+    <StepScreen title={title} icon={Link} heading={t('consentQuestion', { app })} text={text}>
+      <CardSection title={t('itGets', { app })}>
+        <DetailRow icon={Fingerprint} label={t('accountId')} />
+        {scopes.includes('profile') && (
+          <DetailRow icon={UserRound} label={t('profileClaims')} hint={person.displayName} />
+        )}
+        {scopes.includes('email') && <DetailRow icon={Mail} label={t('mailClaim')} hint={person.mailAddress} />}
+      </CardSection>
+      <Button large label={t('allow')} onPress={() => reply(true)} />
+      <Button look="quiet" label={common('cancel')} onPress={() => reply(false)} />
+    </StepScreen>
+  );
+}
+
+export function OwnConsent() {
+  return <Consent person={useMe()} answer={useSession().account.answerConsent} />;
+}
+
+export function VisitorConsent() {
+  const visitor = useErrand((errand) => errand.visitor);
+  return visitor && <Consent {...visitor} />;
+}

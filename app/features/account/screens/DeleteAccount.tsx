@@ -1,0 +1,38 @@
+import { deleteAccountEndpoint } from '@eme/protocol/features/account/upkeep';
+import UserX from 'lucide-react-native/icons/user-x';
+import { FormProvider } from 'react-hook-form';
+import { Button } from '@/components/Button';
+import { askToConfirm } from '@/components/confirm';
+import { showToast } from '@/components/toasts';
+import { client } from '@/core/client';
+import { useRouteParams } from '@/core/navigation/routes';
+import { useMe } from '@/features/people/hooks/use-person';
+import { PasswordField } from '../components/fields';
+import { StepScreen } from '../components/StepScreen';
+import { useActionForm } from '../hooks/use-action-form';
+import { useUpkeepTexts } from '../upkeep-texts';
+
+export function DeleteAccount() {
+  const t = useUpkeepTexts();
+  const { hasPassword } = useRouteParams<'DeleteAccount'>();
+  const handle = `@${useMe().handle}`;
+  const { form, submit, isSubmitting } = useActionForm({
+    schema: deleteAccountEndpoint.input,
+    defaultValues: hasPassword ? { password: '' } : {},
+    action: ({ password }) => client.deleteAccount(password),
+    onDone: () => showToast({ text: t('accountDeleted') }),
+  });
+
+  async function confirm() {
+    if (!(await form.trigger())) return;
+    const question = { title: t('deleteQuestion', { handle }), message: t('deleteWarning'), action: t('delete') };
+    if (await askToConfirm({ ...question, danger: true })) await submit();
+  }
+
+  return (
+    <StepScreen title={t('deleteAccount')} icon={UserX} heading={t('deleteWarning')} text={t('deleteHint', { handle })}>
+      <FormProvider {...form}>{hasPassword && <PasswordField next={confirm} />}</FormProvider>
+      <Button large look="red" label={t('deleteAccount')} busy={isSubmitting} onPress={confirm} />
+    </StepScreen>
+  );
+}

@@ -1,0 +1,65 @@
+import type { Result } from '@eme/client/core/result';
+import {
+  newcomerSchema,
+  newProfileSchema,
+  type Newcomer,
+  type NewProfile,
+} from '@eme/protocol/features/account/social';
+import AtSign from 'lucide-react-native/icons/at-sign';
+import { useState } from 'react';
+import { FormProvider } from 'react-hook-form';
+import { Button } from '@/components/Button';
+import { useLoaded } from '@/components/use-loaded';
+import { goBack } from '@/core/navigation/navigator';
+import { useRouteParams } from '@/core/navigation/routes';
+import { useErrand } from '../arrival';
+import { NewProfileFields } from '../components/fields';
+import { StepScreen } from '../components/StepScreen';
+import { UnfinishedStep } from '../components/UnfinishedStep';
+import { useActionForm } from '../hooks/use-action-form';
+import { useEntry } from '../hooks/use-entry';
+import { noteInvitationNeeded } from '../sign-in-options';
+import { useAccountTexts } from '../texts';
+import { useUpkeepTexts } from '../upkeep-texts';
+
+function FirstLogin({ email, name, enter }: Newcomer & { enter: (profile: NewProfile) => Promise<Result> }) {
+  const t = useUpkeepTexts();
+  const account = useAccountTexts();
+  const invitation = useErrand((errand) => errand.invitation ?? '');
+  const { form, submit, isSubmitting } = useActionForm({
+    schema: newProfileSchema,
+    defaultValues: { invitation, displayName: name, handle: '' },
+    action: (profile) => enter(profile).then(noteInvitationNeeded),
+  });
+  const title = account('createAccount');
+  return (
+    <StepScreen title={title} icon={AtSign} heading={t('chooseHandle')} text={t('firstLogin', { email })}>
+      <FormProvider {...form}>
+        <NewProfileFields next={submit} />
+      </FormProvider>
+      <Button large label={title} busy={isSubmitting} onPress={submit} />
+    </StepScreen>
+  );
+}
+
+/** Where the provider sends someone back to. For a known person it shows only for a moment. */
+export function SocialLoginScreen() {
+  const account = useAccountTexts();
+  const { serverUrl, ...proof } = useRouteParams<'SocialLogin'>();
+  const { enter, sheet } = useEntry(goBack);
+  const [tryCode] = useState(() => () => enter(serverUrl, proof));
+  const { problem, reload } = useLoaded(tryCode);
+  return (
+    <>
+      {problem?.code === 'handle_needed' ? (
+        <FirstLogin
+          {...newcomerSchema.parse(problem.context)}
+          enter={(profile) => enter(serverUrl, { ...proof, profile })}
+        />
+      ) : (
+        <UnfinishedStep title={account('signIn')} problem={problem} retry={reload} />
+      )}
+      {sheet}
+    </>
+  );
+}

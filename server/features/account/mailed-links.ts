@@ -1,0 +1,80 @@
+import { Refusal } from '@eme/protocol/core/errors';
+import { linkTo } from '@eme/protocol/features/account/links';
+import type { MailLanguage, ResetRequest } from '@eme/protocol/features/account/upkeep';
+import type { Context } from '../../core/context';
+import { transact, type Work } from '../../core/database/database';
+import { canReach, queueServiceMail } from '../mail/service-mail';
+import type { AccountContext } from './context';
+import { linkMailOf, type MailedKind } from './mail-texts';
+import { accountWith } from './service';
+import { ticketsOf } from './tickets';
+
+export const RESET_JOB = 'mail reset links';
+
+interface Addressee {
+  id: string;
+  email: string;
+  handle: string;
+}
+
+export async function mailLink(
+  context: AccountContext,
+  work: Work,
+  kind: MailedKind,
+  { id: userId, email, handle }: Addressee,
+  language?: MailLanguage,
+) {
+  const code = await ticketsOf(context, work.db).issue(kind, { userId, mailed: true });
+  const mail = linkMailOf(kind, handle, linkTo(context.publicUrl(), kind, code), language);
+  await queueServiceMail(context, work, { to: email, ...mail });
+}
+
+/** Depends on the address alone, never on whether it has an account. */
+async function admitMail(context: Context, email: string) {
+  if (!(await canReach(context, email))) throw new Refusal('mail_not_set_up');
+  await context.limits.spend('link_mail', email);
+}
+
+export async function askToVerify(context: AccountContext, userId: string, language?: MailLanguage) {
+  const account = await accountWith(context.db, 'id', userId);
+  if (!account || account.emailVerifiedAt) return;
+  await admitMail(context, account.email);
+  await transact(context.db, (work) => mailLink(context, work, 'verify', account, language));
+}
+
+/** False if it was verified already. */
+export async function markEmailVerified({ now }: Context, { db }: Work, userId: string) {
+  const marked = await db
+    .updateTable('users')
+    .set({ emailVerifiedAt: now() })
+    .where('id', '=', userId)
+    .where('emailVerifiedAt', 'is', null)
+    .returning('id')
+    .executeTakeFirst();
+  return marked !== undefined;
+}
+
+export async function verifyEmail(context: Context, address: string, code: string) {
+  await context.limits.spend('link', address);
+  await transact(context.db, async (work) => {
+    const ticket = await ticketsOf(context, work.db).take('verify', code);
+    if (!ticket) throw new Refusal('link_expired');
+    await markEmailVerified(context, work, ticket.userId);
+  });
+}
+
+/** Only notes the request. A job looks the account up, so that neither the answer nor its time tells whether there is one. */
+export async function askToReset(context: Context, address: string, request: ResetRequest) {
+  await context.limits.spend('link', address);
+  await admitMail(context, request.email);
+  await ticketsOf(context, context.db).issue('reset-request', request);
+}
+
+export function mailResetLinks(context: AccountContext) {
+  return transact(context.db, async (work) => {
+    for (const { email, language } of await ticketsOf(context, work.db).takeAll('reset-request')) {
+      const account = await accountWith(work.db, 'email', email);
+      if (account) await mailLink(context, work, 'reset', account, language);
+    }
+  });
+}
