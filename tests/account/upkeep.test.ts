@@ -58,7 +58,9 @@ test('a reset link works once, for an hour, and signs every device out without e
   const [first, second] = [await ask(), await ask()];
   expect(await codeOf(entrance.verifyEmail(world.url, first.code))).toBe('link_expired');
   expect(await codeOf(entrance.redeemResetLink(world.url, first.code, 'short'))).toBe('invalid');
-  const uses = await Promise.all([1, 2].map(() => codeOf(entrance.redeemResetLink(world.url, first.code, NEW_PASSWORD))));
+  const uses = await Promise.all(
+    [1, 2].map(() => codeOf(entrance.redeemResetLink(world.url, first.code, NEW_PASSWORD))),
+  );
   expect(uses.sort()).toEqual(['link_expired', undefined]);
   expect(await codeOf(entrance.redeemResetLink(world.url, second.code, PASSWORD))).toBe('link_expired');
 
