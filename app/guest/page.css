@@ -231,3 +231,9 @@ input[aria-invalid='true'] {
     align-items: start;
   }
 }
+@media (prefers-color-scheme: dark) {
+  /* The wash alone is too near the card's colour. */
+  .month button:enabled {
+    border: 1px solid var(--gold);
+  }
+}

@@ -23,6 +23,8 @@ export const RATES = {
   send: { points: 200, seconds: 10 },
   mail: { points: 200, seconds: 3600 },
   avatar: { points: 30, seconds: 3600 },
+  /** Mails to the guests of its booking page. Past it, bookings are made without one. */
+  invite: { points: 200, seconds: 86_400 },
   /** Joining a call. A guest's connecting counts for each network address too. */
   call: { points: 30, seconds: 60 },
   search: { points: 120, seconds: 60 },

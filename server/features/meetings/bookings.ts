@@ -6,11 +6,12 @@ import type { bookSlotEndpoint, GuestBooking } from '@eme/protocol/features/meet
 import { GUEST_SECRET_BYTES, guestPathOf } from '@eme/protocol/features/meetings/limits';
 import type { z } from 'zod';
 import type { Context } from '../../core/context';
-import { transact } from '../../core/database/database';
+import { transact, type Work } from '../../core/database/database';
 import { appendEvent, lockLogs } from '../../core/logs/append';
 import { newId } from '../../core/random';
 import { requireFreeSlot } from './availability';
 import { calendarFileOf } from './calendar';
+import { lettersAbout } from './letters';
 import { pageAtSlug, pageOfOwner } from './pages';
 import { bookingFrom, bookingOfOwner, findBySecret, hashOfSecret } from './queries';
 import type { StoredBooking } from './tables';
@@ -52,6 +53,7 @@ export class Bookings {
       };
       await work.db.insertInto('bookings').values(booking).execute();
       await appendEvent(context, work, ownerId, bookingChangedEvent, { booking: bookingFrom(booking), by: 'guest' });
+      await lettersAbout(context, work, page, booking).booked(this.linkOf(secret));
       return booking;
     });
     return this.showToGuest(booked, secret);
@@ -68,6 +70,8 @@ export class Bookings {
       const booking: StoredBooking = { ...before, state: 'cancelled' };
       await work.db.updateTable('bookings').set({ state: booking.state }).where('id', '=', id).execute();
       await appendEvent(context, work, ownerId, bookingChangedEvent, { booking: bookingFrom(booking), by });
+      const letters = lettersAbout(context, work, await pageOfOwner(work.db, ownerId), booking);
+      await (by === 'guest' ? letters.cancelledByGuest() : letters.cancelledByOwner(this.publicUrl()));
       return booking;
     });
   }
@@ -76,9 +80,26 @@ export class Bookings {
     const { db, now } = this.context;
     const { ownerId, ...shown } = bookingFrom(booking);
     const { ownerName, slug } = await pageOfOwner(db, ownerId);
-    const link = this.publicUrl() + guestPathOf(secret);
+    const link = this.linkOf(secret);
     const calendar = calendarFileOf(booking, now(), ownerName, link);
     return { ...shown, ownerName, slug, link, calendar, hasEnded: hasEnded(shown, now()) };
+  }
+
+  /** The rows go with the account, but its guests must not be left waiting. */
+  async warnGuestsOf(work: Work, ownerId: string) {
+    const upcoming = await work.db
+      .selectFrom('bookings')
+      .selectAll()
+      .where('ownerId', '=', ownerId)
+      .where('startsAt', '>', this.context.now())
+      .where('state', '=', 'confirmed')
+      .orderBy('startsAt')
+      .execute();
+    if (upcoming.length === 0) return;
+    const page = await pageOfOwner(work.db, ownerId);
+    for (const booking of upcoming) {
+      await lettersAbout(this.context, work, page, { ...booking, state: 'cancelled' }).ownerLeft();
+    }
   }
 
   async sweep() {
@@ -87,5 +108,9 @@ export class Bookings {
       .deleteFrom('bookings')
       .where('endsAt', '<', now() - KEPT_MS)
       .execute();
+  }
+
+  private linkOf(secret: string) {
+    return this.publicUrl() + guestPathOf(secret);
   }
 }

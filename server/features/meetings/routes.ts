@@ -63,6 +63,7 @@ export const meetingsFeature: ServerFeature = {
     serveOwners(context, router, bookings);
     serveGuests(context, router, bookings);
     serveGuestPages(context, router.app);
+    context.hooks.accountDeleted.add((work, userId) => bookings.warnGuestsOf(work, userId));
     context.jobs.every(HOUR, 'bookings', () => bookings.sweep());
   },
 };
