@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { Signal } from '@eme/client/core/concurrency';
+import { useEffect, type ReactNode } from 'react';
 import { Modal, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -6,6 +7,11 @@ import { StyleSheet } from 'react-native-unistyles';
 import { ToastHost } from './toasts';
 
 const FILL = { flex: 1 };
+
+const closing = new Signal();
+
+/** For a move that comes from outside, which would otherwise happen unseen behind a sheet. */
+export const closeLayers = () => closing.emit();
 
 interface Props {
   label: string;
@@ -16,6 +22,7 @@ interface Props {
 
 /** A scrim over the app that keeps the keyboard's and a screen reader's focus. It is open while it is mounted. */
 export function ModalLayer({ label, onClose, children }: Props) {
+  useEffect(() => closing.listen(onClose), [onClose]);
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={label} onRequestClose={onClose}>
       <GestureHandlerRootView>

@@ -2,6 +2,8 @@ import type { ComponentProps } from 'react';
 import { Platform, Pressable, type GestureResponderEvent, type StyleProp, type ViewStyle } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
+export const DOUBLE_TAP_MS = 350;
+
 export type TouchableProps = Omit<ComponentProps<typeof Pressable>, 'style'> & { style?: StyleProp<ViewStyle> };
 
 /** On the web, Space should work a checkbox, radio or tab, but react-native-web gives it only to buttons. */

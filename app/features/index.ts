@@ -3,6 +3,7 @@ import { accountFeature, settingsFeature } from './account/feature';
 import { blurbsFeature } from './blurbs/feature';
 import { callsFeature } from './calls/feature';
 import { chatFeature } from './chat/feature';
+import { mediaFeature } from './media/feature';
 import { meetingsFeature } from './meetings/feature';
 import { notificationsFeature } from './notifications/feature';
 import { peopleFeature } from './people/feature';
@@ -17,6 +18,7 @@ export const appFeatures: AppFeature[] = [
   blurbsFeature,
   peopleFeature,
   trustFeature,
+  mediaFeature,
   callsFeature,
   settingsFeature,
 ];

@@ -33,6 +33,8 @@ test('C10: a photo and a video arrive upright and with no location, and C9: dele
   const { sender, receiver, witness, chatId } = await twoPhones(world, openPhone);
   await choose(sender, 'Photo', { name: 'a.jpg', mimeType: 'image/jpeg', buffer: await sidewaysPhoto() });
   await expect(sender.button('Remove attachment')).toBeVisible();
+  await sender.button('Back').click();
+  await sender.confirm('Stay');
   await sender.send('the harbour');
   await expect(receiver.timeline.getByText('the harbour')).toBeVisible();
   const photo = await save(receiver, 'Photo');
@@ -113,8 +115,12 @@ test('a voice note is held, slid away or tapped, and plays with seeking', async 
   await hold();
   await mouse.up();
 
+  await expect(sender.button('Record a voice note')).toHaveAttribute('aria-busy', 'false');
   await sender.button('Record a voice note').press('Enter');
   await expect(timer).toHaveText(/0:0[2-9]/);
+  await sender.button('Chat settings').click();
+  await expect(sender.page.getByText('Stopped')).toBeAttached();
+  await sender.button('Back').click();
   await sender.button('Send voice note').press('Enter');
   const note = await witness.nthMessage(chatId, 1);
   const wav = await witness.fileOf(note);
@@ -156,4 +162,9 @@ test('a request’s photo is not fetched until it is accepted, and a damaged one
   await expect(phone.text('The file arrived damaged.')).toBeVisible();
   await phone.button('Fetch again').click();
   expect(await save(phone, 'Photo')).toEqual(photo);
+  await phone.page.goBack();
+  await expect(phone.dialog).toBeHidden();
+  await expect(phone.button('Photo')).toBeVisible();
+  await phone.button('Back').click();
+  await expect(phone.button('New chat')).toBeVisible();
 });

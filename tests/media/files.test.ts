@@ -134,6 +134,20 @@ describe('sending files', () => {
     expect(await bo.fileOf(await bo.nthMessage(chatId, 1))).toHaveLength(700_000);
   });
 
+  test('clearing old files makes room, and leaves newer ones, other people’s and fetched copies', async () => {
+    const { world, ada, bo, chatId } = await twoFriends();
+    for (const [index, sender] of [ada, ada, bo, ada].entries()) {
+      if (index === 3) world.advance(31 * DAY);
+      unwrap(await sender.attach(chatId, randomBytes(1000)));
+      await bo.nthMessage(chatId, index);
+    }
+    const [fetched, unfetched, theirs, newer] = await bo.messages(chatId);
+    await bo.fileOf(fetched);
+    expect(unwrap(await ada.session.media.clearFromServer(30)).usedBytes).toBe(1016);
+    const outcomes = [bo.fileOf(fetched), bo.fileOf(unfetched), ada.fileOf(theirs), bo.fileOf(newer)];
+    expect(await Promise.all(outcomes.map(codeOf))).toEqual([undefined, 'file_gone', undefined, undefined]);
+  });
+
   test('a broken upload fails after five tries, time offline uses none, and a cancelled one leaves nothing', async () => {
     const { world, ada, bo, chatId } = await twoFriends();
     const { media, chat } = ada.session;

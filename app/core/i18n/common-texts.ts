@@ -33,6 +33,9 @@ export const useCommonTexts = defineTexts('common', {
     copy: 'Copy',
     openSettings: 'Open Settings',
     siteSettings: 'It is set under the icon at the start of the address bar.',
+    leaveTitle: 'Leave this screen?',
+    discard: 'Discard',
+    stay: 'Stay',
   },
   nb: {
     appName: 'Encrypted Messaging Email',
@@ -66,5 +69,8 @@ export const useCommonTexts = defineTexts('common', {
     copy: 'Kopier',
     openSettings: 'Åpne Innstillinger',
     siteSettings: 'Det stilles inn under ikonet først i adressefeltet.',
+    leaveTitle: 'Forlate denne skjermen?',
+    discard: 'Forkast',
+    stay: 'Bli',
   },
 });

@@ -19,7 +19,7 @@ export const useErrorTexts = defineTexts<Record<ErrorCode, string>>('errors', {
     store_too_new: 'The data on this device is from a newer version. Update the app.',
 
     // Account
-    storage_full: 'Your storage on this server is full. Delete some mail or files to make room.',
+    storage_full: 'Your storage on this server is full. Make room under Settings, or by deleting mail.',
     wrong_credentials: 'Wrong email or password.',
     email_taken: 'That email already has an account.',
     handle_taken: 'That handle is taken.',
@@ -106,7 +106,8 @@ export const useErrorTexts = defineTexts<Record<ErrorCode, string>>('errors', {
     store_too_new: 'Dataene på enheten er fra en nyere versjon. Oppdater appen.',
 
     // Account
-    storage_full: 'Lagringsplassen din på denne serveren er full. Slett e-post eller filer for å få plass.',
+    storage_full:
+      'Lagringsplassen din på denne serveren er full. Frigjør plass under Innstillinger, eller ved å slette e-post.',
     wrong_credentials: 'Feil e-post eller passord.',
     email_taken: 'Den e-postadressen har allerede en konto.',
     handle_taken: 'Det brukernavnet er opptatt.',

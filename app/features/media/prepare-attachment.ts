@@ -16,6 +16,7 @@ const PREVIEW_PIXELS = { photo: 32, video: 200 };
 export interface PickedFile {
   uri: string;
   mime: string;
+  name?: string | null;
 }
 
 /** `uri` is the picker's copy, which is discarded once this is sent or removed. */
@@ -54,7 +55,8 @@ async function attachmentOf({ uri, mime }: PickedFile): Promise<Attachment> {
   }
   const preview = await previewOf(uri, PREVIEW_PIXELS.photo);
   if (mime === 'image/gif') return { ...preview, kind: 'photo', mime, source: await files.sourceOf(uri) };
-  const isPng = mime === 'image/png';
+  // Only a camera's formats are sure to have no transparent parts, which a JPEG would make black.
+  const isPng = !/^image\/(jpeg|hei[cf])$/.test(mime);
   const { base64, width, height } = await redraw(uri, PHOTO_PIXELS, isPng ? SaveFormat.PNG : SaveFormat.JPEG, 0.85);
   const source = sourceOfBytes(fromBase64(base64));
   return { ...preview, kind: 'photo', mime: isPng ? 'image/png' : 'image/jpeg', width, height, source };

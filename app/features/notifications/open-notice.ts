@@ -1,3 +1,4 @@
+import { closeLayers } from '@/components/ModalLayer';
 import { showOverHome } from '@/core/navigation/navigator';
 import { openSheet, readBlurbOf } from '@/features/blurbs/open-sheet';
 import { openChat } from '@/features/chat/open-chat';
@@ -5,6 +6,12 @@ import { openMeetings } from '@/features/meetings/feature';
 import type { Opening } from './system-types';
 
 export function openNotice(opening: Opening) {
+  closeLayers();
+  // Once they have gone, since a layer can hold its screen open.
+  setTimeout(() => show(opening));
+}
+
+function show(opening: Opening) {
   switch (opening.screen) {
     case 'chat':
       return openChat(opening.id);

@@ -1,5 +1,6 @@
 import { parseOrRefuse, Refusal } from '@eme/protocol/core/errors';
 import { captionedSchema, type MediaContent, type MessageContent } from '@eme/protocol/features/chat/content';
+import { clearMediaEndpoint, storageUseEndpoint } from '@eme/protocol/features/media/api';
 import { fileLookSchema, maxBytesOf, type FileLook, type LocalFile } from '@eme/protocol/features/media/file';
 import type { Core } from '../../core/core';
 import type { ByteSource } from '../../core/files';
@@ -70,6 +71,14 @@ export class Media {
         chats.table.patch(tx, chatId, { lastActivityAt: clock.now() });
       });
     });
+  }
+
+  storageUse() {
+    return attempt(() => this.core.api.call(storageUseEndpoint, {}));
+  }
+
+  clearFromServer(olderThanDays: number) {
+    return attempt(() => this.core.api.call(clearMediaEndpoint, { olderThanDays }));
   }
 
   /** A chat's unsent messages, then its files that are still to be uploaded. */

@@ -29,6 +29,27 @@ export const downloadMediaEndpoint = defineEndpoint({
   reply: z.unknown(),
 });
 
+const storageUseSchema = z.object({ usedBytes: z.number(), quotaBytes: z.number() });
+export type StorageUse = z.infer<typeof storageUseSchema>;
+
+export const storageUseEndpoint = defineEndpoint({
+  method: 'GET',
+  path: '/storage',
+  summary: 'Say how much of its room for media and mail this account uses',
+  access: 'user',
+  input: z.object({}),
+  reply: storageUseSchema,
+});
+
+export const clearMediaEndpoint = defineEndpoint({
+  method: 'DELETE',
+  path: '/media',
+  summary: "Remove the files of this account's messages from the server. The messages stay",
+  access: 'user',
+  input: z.object({ olderThanDays: z.coerce.number<number>().int().min(0).max(36_500) }),
+  reply: storageUseSchema,
+});
+
 export const GALLERY_KINDS = ['sticker', 'gif'] as const;
 export const MAX_GALLERY_ITEMS = 500;
 export const MAX_GALLERY_FILE_BYTES = 2 * 1024 * 1024;

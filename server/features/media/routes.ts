@@ -2,14 +2,17 @@ import { createReadStream } from 'node:fs';
 import { Refusal } from '@eme/protocol/core/errors';
 import { HOUR } from '@eme/protocol/core/time';
 import {
+  clearMediaEndpoint,
   downloadMediaEndpoint,
   galleryFileEndpoint,
   listGalleryEndpoint,
+  storageUseEndpoint,
   uploadMediaEndpoint,
 } from '@eme/protocol/features/media/api';
 import type { ServerFeature } from '../../core/context';
 import { dropMedia, SWEEP_JOB, sweepMedia } from './claims';
 import { readGallery } from './gallery';
+import { clearMedia, storageUseOf } from './storage';
 import { mediaMigrations } from './tables';
 import { receiveUpload, sendDownload } from './transfer';
 
@@ -21,6 +24,8 @@ export const mediaFeature: ServerFeature = {
 
     router.on(uploadMediaEndpoint, (_input, { userId }, exchange) => receiveUpload(context, userId, exchange));
     router.on(downloadMediaEndpoint, ({ id }, { userId }, exchange) => sendDownload(context, userId, id, exchange));
+    router.on(storageUseEndpoint, (_input, { userId }) => storageUseOf(context, userId));
+    router.on(clearMediaEndpoint, ({ olderThanDays }, { userId }) => clearMedia(context, userId, olderThanDays));
     router.on(listGalleryEndpoint, async () => ({ items: [...(await gallery()).values()].map(({ item }) => item) }));
     router.on(galleryFileEndpoint, async ({ id }, _caller, { reply }) => {
       const found = (await gallery()).get(id);

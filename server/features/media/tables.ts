@@ -8,6 +8,7 @@ declare module '../../core/database/tables' {
       id: string;
       ownerId: string;
       bytes: number;
+      createdAt: number;
       conversationId: string | null;
       messageId: string | null;
       /** Null while a message claims it. */
@@ -24,6 +25,7 @@ export const mediaMigrations: Record<string, Migration> = {
         .addColumn('id', 'text', primary)
         .addColumn('ownerId', 'text', required)
         .addColumn('bytes', 'integer', required)
+        .addColumn('createdAt', 'bigint', required)
         .addColumn('conversationId', 'text')
         .addColumn('messageId', 'text')
         .addColumn('sweepAt', 'bigint')

@@ -15,8 +15,9 @@ export async function receiveUpload(context: Context, ownerId: string, { request
   const id = newId();
   await transact(context.db, async (work) => {
     await reserveStorage(context, work, ownerId, bytes);
-    const sweepAt = context.now() + UNCLAIMED_UPLOAD_MS;
-    await work.db.insertInto('media').values({ id, ownerId, bytes, sweepAt }).execute();
+    const createdAt = context.now();
+    const sweepAt = createdAt + UNCLAIMED_UPLOAD_MS;
+    await work.db.insertInto('media').values({ id, ownerId, bytes, createdAt, sweepAt }).execute();
   });
   try {
     await context.blobs.put(blobKeyOf(id), request.raw, bytes);

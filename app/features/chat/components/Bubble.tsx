@@ -99,9 +99,9 @@ function MediaBubble(props: Props & { content: PendingMedia }) {
   const isBare = kind === 'sticker' && !content.replyTo;
   return (
     <View style={[!isBare && styles.frame(isOwn), status === 'failed' && styles.failed]}>
-      <View style={kind !== 'voice' && { width }}>
+      <View style={[styles.parts, kind !== 'voice' && { width }]}>
         <Quote replyTo={content.replyTo} />
-        {kind === 'voice' && <VoiceNote key={file.key} file={file} isOwn={isOwn} />}
+        {kind === 'voice' && <VoiceNote key={file.key} file={file} isOwn={isOwn} onMenu={onMenu} />}
         {kind === 'video' && <VideoPoster {...picture} />}
         {kind !== 'voice' && kind !== 'video' && <MediaPicture {...picture} />}
         <View style={isBare ? styles.tag(isOwn) : styles.caption}>
@@ -130,7 +130,8 @@ const styles = StyleSheet.create((theme) => ({
     backgroundColor: isOwn ? theme.colors.gold : theme.colors.card,
   }),
   padded: { gap: theme.space.xs, paddingHorizontal: theme.space.md, paddingVertical: theme.space.sm },
-  caption: { paddingHorizontal: theme.space.sm, paddingTop: theme.space.xs, paddingBottom: 2 },
+  parts: { gap: theme.space.xs },
+  caption: { paddingHorizontal: theme.space.sm, paddingBottom: 2 },
   // A sticker has no bubble, so its time gets one.
   tag: (isOwn: boolean) => ({
     alignSelf: isOwn ? 'flex-end' : 'flex-start',
@@ -143,7 +144,7 @@ const styles = StyleSheet.create((theme) => ({
   lines: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', columnGap: theme.space.sm },
   failed: { borderWidth: 2, borderColor: theme.colors.error },
   text: { flexShrink: 1, maxWidth: '100%' },
-  footer: { marginLeft: 'auto', flexDirection: 'row', alignItems: 'center', gap: 2 },
+  footer: { marginLeft: 'auto', flexDirection: 'row', alignItems: 'center', gap: theme.space.xs },
   mark: (isRead: boolean) => ({
     paddingHorizontal: 2,
     paddingVertical: 1,

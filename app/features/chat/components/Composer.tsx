@@ -6,6 +6,7 @@ import { Platform, TextInput, View, type TextInputKeyPressEvent } from 'react-na
 import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 import { IconButton } from '@/components/IconButton';
 import { Txt } from '@/components/Txt';
+import { useConfirmLeave } from '@/components/use-confirm-leave';
 import { directionOf, type Direction } from '@/core/i18n/direction';
 import { directionProps } from '@/core/i18n/direction-props';
 import { AttachButton } from '@/features/media/components/AttachButton';
@@ -13,6 +14,7 @@ import { AttachmentTray } from '@/features/media/components/AttachmentTray';
 import { GalleryPanel } from '@/features/media/components/GalleryPanel';
 import { RecordButton, RecordingStatus } from '@/features/media/components/recording';
 import { useRecorder } from '@/features/media/hooks/use-recorder';
+import { useMediaTexts } from '@/features/media/texts';
 import { useComposer } from '../hooks/use-composer';
 import { useChatTexts } from '../texts';
 import { MessageQuote } from './MessageQuote';
@@ -33,6 +35,7 @@ export const Composer = memo(function Composer() {
   const [galleryKind, setGalleryKind] = useState<GalleryItem['kind']>();
   const isRecording = recorder.phase !== 'idle';
   const isEmpty = text === '' && attachments.chosen.length + attachments.preparing === 0;
+  useConfirmLeave(isRecording || attachments.chosen.length > 0, useMediaTexts()('unsent'));
   const input = useRef<TextInput>(null);
   const direction = directionOf(text);
 

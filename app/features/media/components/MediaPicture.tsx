@@ -7,6 +7,7 @@ import { Icon } from '@/components/Icon';
 import { Touchable } from '@/components/Touchable';
 import { Txt } from '@/components/Txt';
 import { clockText } from '@/core/i18n/clock-text';
+import { sizeText } from '@/core/i18n/size-text';
 import { useMediaFile } from '../hooks/use-media-file';
 import { SHOWS_TEXT, useMediaTexts } from '../texts';
 import { FetchFailure, ProgressLine } from './transfer-parts';
@@ -73,7 +74,6 @@ export function MediaPicture(props: Props) {
 /** A video is fetched only when it is opened. */
 export function VideoPoster(props: Props) {
   const { file } = props;
-  const megabytes = Math.max(0.1, file.bytes / 1024 / 1024).toLocaleString(undefined, { maximumFractionDigits: 1 });
   return (
     <Frame {...props}>
       {file.preview && <Image source={previewSourceOf(file)} style={styles.fill} />}
@@ -81,7 +81,7 @@ export function VideoPoster(props: Props) {
         <Icon of={Play} size={24} color="onBar" />
       </View>
       <Txt size="caption" color="onBar" style={styles.length}>
-        {`${clockText(file.durationMs ?? 0)} · ${megabytes} MB`}
+        {`${clockText(file.durationMs ?? 0)} · ${sizeText(file.bytes)}`}
       </Txt>
     </Frame>
   );

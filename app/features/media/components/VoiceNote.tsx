@@ -4,13 +4,13 @@ import { setAudioModeAsync, useAudioPlayer, useAudioPlayerStatus } from 'expo-au
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import { useEffect } from 'react';
-import { View, type GestureResponderEvent } from 'react-native';
+import { Pressable, View, type GestureResponderEvent } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import { create } from 'zustand';
 import { IconButton } from '@/components/IconButton';
 import { Txt } from '@/components/Txt';
 import { clockText } from '@/core/i18n/clock-text';
 import { useMediaFile } from '../hooks/use-media-file';
+import { letNotePlay, usePlayingNote } from '../playing-note';
 import { useMediaTexts } from '../texts';
 import { FetchFailure, ProgressLine } from './transfer-parts';
 
@@ -18,23 +18,23 @@ const BAR_PITCH = 4;
 const STEP = 0.1;
 const KEY_STEPS: Record<string, number> = { ArrowLeft: -STEP, ArrowRight: STEP };
 
-/** The note that was started last. Any other pauses. */
-const useLastStarted = create<string | undefined>(() => undefined);
-
 interface WaveformProps {
   file: LocalFile;
   isOwn: boolean;
   share: number;
   onSeek: (share: number) => void;
+  onMenu?: () => void;
 }
 
-function Waveform({ file, isOwn, share, onSeek }: WaveformProps) {
+function Waveform({ file, isOwn, share, onSeek, onMenu }: WaveformProps) {
   const t = useMediaTexts();
   const levels = file.waveform ? fromBase64(file.waveform) : new Uint8Array(WAVEFORM_BARS);
-  const follow = ({ nativeEvent }: GestureResponderEvent) => onSeek(nativeEvent.locationX / BAR_PITCH / WAVEFORM_BARS);
+  // A key press has no place.
+  const follow = ({ nativeEvent: { locationX } }: GestureResponderEvent) =>
+    locationX >= 0 && onSeek(locationX / BAR_PITCH / WAVEFORM_BARS);
   const onKeyDown = ({ key }: { key: string }) => KEY_STEPS[key] && onSeek(share + KEY_STEPS[key]);
   return (
-    <View
+    <Pressable
       role="slider"
       accessible
       tabIndex={0}
@@ -46,25 +46,25 @@ function Waveform({ file, isOwn, share, onSeek }: WaveformProps) {
       onAccessibilityAction={({ nativeEvent }) =>
         onSeek(share + (nativeEvent.actionName === 'increment' ? STEP : -STEP))
       }
-      onStartShouldSetResponder={() => true}
-      onResponderGrant={follow}
-      onResponderMove={follow}
+      onPressIn={follow}
+      onPressMove={follow}
+      onLongPress={onMenu}
       {...{ onKeyDown }}
       style={styles.waveform}
     >
       {[...levels].map((level, index) => (
         <View key={index} style={styles.bar(Math.round(3 + level / 10), isOwn, index < share * WAVEFORM_BARS)} />
       ))}
-    </View>
+    </Pressable>
   );
 }
 
-export function VoiceNote({ file, isOwn }: { file: LocalFile; isOwn: boolean }) {
+export function VoiceNote({ file, isOwn, onMenu }: Pick<WaveformProps, 'file' | 'isOwn' | 'onMenu'>) {
   const t = useMediaTexts();
   const { plain, problem, retry } = useMediaFile('voice', file);
   const player = useAudioPlayer(plain?.uri ?? null, { updateInterval: 100 });
   const { playing, currentTime, didJustFinish } = useAudioPlayerStatus(player);
-  const isDisplaced = useLastStarted((key) => key !== file.key);
+  const isDisplaced = usePlayingNote((key) => key !== file.key);
   const seconds = (file.durationMs ?? 0) / 1000;
 
   useEffect(() => {
@@ -75,7 +75,7 @@ export function VoiceNote({ file, isOwn }: { file: LocalFile; isOwn: boolean }) 
 
   async function toggle() {
     if (playing) return player.pause();
-    useLastStarted.setState(file.key, true);
+    letNotePlay(file.key);
     await setAudioModeAsync({ playsInSilentMode: true });
     player.play();
   }
@@ -94,6 +94,7 @@ export function VoiceNote({ file, isOwn }: { file: LocalFile; isOwn: boolean }) 
       <Waveform
         file={file}
         isOwn={isOwn}
+        onMenu={onMenu}
         share={Math.min(1, currentTime / seconds || 0)}
         onSeek={(share) => plain && void player.seekTo(seconds * Math.min(1, Math.max(0, share)))}
       />

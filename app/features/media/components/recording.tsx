@@ -1,12 +1,12 @@
 import Mic from 'lucide-react-native/icons/mic';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import Trash from 'lucide-react-native/icons/trash';
-import { useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
-import { Touchable } from '@/components/Touchable';
+import { DOUBLE_TAP_MS, Touchable } from '@/components/Touchable';
 import { Txt } from '@/components/Txt';
 import { clockText } from '@/core/i18n/clock-text';
 import type { Recorder } from '../hooks/use-recorder';
@@ -18,13 +18,23 @@ const CANCEL_DISTANCE = 90;
 export function RecordButton({ recorder: { phase, start, finish, release } }: { recorder: Recorder }) {
   const t = useMediaTexts();
   const startX = useRef(0);
-  const sends = phase === 'free' || phase === 'full';
+  const sends = phase === 'free' || phase === 'stopped';
+  // The microphone takes Send's place, so the second half of a double tap on Send must not count.
+  const [isArmed, setArmed] = useState(false);
+  useEffect(() => {
+    const timer = sends ? undefined : setTimeout(() => setArmed(true), DOUBLE_TAP_MS);
+    return () => {
+      clearTimeout(timer);
+      setArmed(false);
+    };
+  }, [sends]);
   return (
     <Touchable
       aria-label={t(sends ? 'sendRecording' : 'record')}
+      aria-busy={!sends && !isArmed}
       delayLongPress={250}
       pressRetentionOffset={2000}
-      onPress={() => void (sends ? finish(true) : start(false))}
+      onPress={() => void (sends ? finish(true) : isArmed && start(false))}
       onPressIn={({ nativeEvent }) => (startX.current = nativeEvent.pageX)}
       onLongPress={sends ? undefined : () => void start(true)}
       onPressMove={({ nativeEvent }) => startX.current - nativeEvent.pageX > CANCEL_DISTANCE && release(false)}
@@ -47,7 +57,7 @@ export function RecordingStatus({ recorder: { phase, elapsedMs, finish } }: { re
         {clockText(elapsedMs)}
       </Txt>
       <Txt role="status" size="small" color="onBarQuiet" centered style={styles.hint}>
-        {t(phase === 'held' ? 'slideToCancel' : phase === 'full' ? 'recordingFull' : 'recording')}
+        {t(phase === 'held' ? 'slideToCancel' : phase === 'stopped' ? 'recordingStopped' : 'recording')}
       </Txt>
     </View>
   );

@@ -1,6 +1,7 @@
 import { launchImageLibraryAsync, UIImagePickerPreferredAssetRepresentationMode } from 'expo-image-picker';
 import { useEffect, useRef, useState } from 'react';
-import { showProblem, showToast } from '@/components/toasts';
+import { showToast } from '@/components/toasts';
+import { useErrorTexts } from '@/core/i18n/error-texts';
 import { files } from '@/core/platform/files';
 import { prepareAttachment, type PickedFile, type Prepared } from '../prepare-attachment';
 import { useMediaTexts } from '../texts';
@@ -11,6 +12,7 @@ const MAX_AT_ONCE = 10;
 /** The photos and videos that wait above the composer for a caption. */
 export function useAttachments() {
   const t = useMediaTexts();
+  const errorText = useErrorTexts();
   const [chosen, setChosen] = useState<Prepared[]>([]);
   const [preparing, setPreparing] = useState(0);
   /** The pickers' copies that are still ours to discard. */
@@ -26,7 +28,7 @@ export function useAttachments() {
     for (const file of taken) {
       const result = await prepareAttachment(file);
       if (result.ok) setChosen((before) => [...before, result.value]);
-      else showProblem(result.problem);
+      else showToast({ title: file.name ?? undefined, text: errorText(result.problem.code), isError: true });
       setPreparing((count) => count - 1);
     }
   }
@@ -41,7 +43,9 @@ export function useAttachments() {
       preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Compatible,
     });
     const usualMime = kind === 'photo' ? 'image/jpeg' : 'video/mp4';
-    await add((assets ?? []).map(({ uri, mimeType }) => ({ uri, mime: mimeType ?? usualMime })));
+    await add(
+      (assets ?? []).map(({ uri, mimeType, fileName }) => ({ uri, name: fileName, mime: mimeType ?? usualMime })),
+    );
   }
 
   function remove(attachment: Prepared) {

@@ -9,7 +9,7 @@ export function useDroppedFiles(onFiles: (files: PickedFile[]) => void) {
     // A word processor puts a picture of copied text beside the text.
     if (!transfer?.files.length || transfer.types.includes('text/rtf')) return;
     event.preventDefault();
-    onFiles([...transfer.files].map((file) => ({ uri: URL.createObjectURL(file), mime: file.type })));
+    onFiles([...transfer.files].map((file) => ({ uri: URL.createObjectURL(file), mime: file.type, name: file.name })));
   });
   useEffect(() => {
     if (!isWatched) return;

@@ -6,7 +6,9 @@ import { RecordingPresets, requestRecordingPermissionsAsync, setAudioModeAsync, 
 import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
 import { explainPermission } from '@/components/explain-permission';
 import { showProblem } from '@/components/toasts';
+import { useIsWatched } from '@/core/navigation/use-is-watched';
 import { files } from '@/core/platform/files';
+import { letNotePlay } from '../playing-note';
 import { useMediaTexts } from '../texts';
 import { voiceFileOf } from '../voice-file';
 
@@ -27,12 +29,13 @@ function waveformOf(decibels: number[]) {
   return toBase64(bars);
 }
 
-/** `held` ends when the finger lifts; `free` by its buttons; `full` has reached the limit, and waits for them. */
-type Phase = 'idle' | 'starting' | 'held' | 'free' | 'full';
+/** `held` ends when the finger lifts; `free` by its buttons; `stopped` records no more, and waits for them. */
+type Phase = 'idle' | 'starting' | 'held' | 'free' | 'stopped';
 
 export function useRecorder(send: (attachment: Attachment) => Promise<unknown>) {
   const t = useMediaTexts();
   const recorder = useAudioRecorder(OPTIONS);
+  const isWatched = useIsWatched();
   const [phase, setPhase] = useState<Phase>('idle');
   const [elapsedMs, setElapsedMs] = useState(0);
   const take = useRef({ isHeld: false, isLive: false, decibels: [] as number[] }).current;
@@ -40,6 +43,7 @@ export function useRecorder(send: (attachment: Attachment) => Promise<unknown>) 
   async function start(isHeld: boolean) {
     if (phase !== 'idle') return;
     Object.assign(take, { isHeld, decibels: [] });
+    letNotePlay(undefined);
     setElapsedMs(0);
     setPhase('starting');
     const started = await attempt(async () => {
@@ -80,9 +84,10 @@ export function useRecorder(send: (attachment: Attachment) => Promise<unknown>) 
     const { durationMillis, metering = -160 } = recorder.getStatus();
     take.decibels.push(metering);
     setElapsedMs(Math.round(durationMillis));
-    if (durationMillis + TICK_MS < MAX_VOICE_MS) return;
+    // Nothing is recorded behind another screen, where the user could forget it.
+    if (isWatched && durationMillis + TICK_MS < MAX_VOICE_MS) return;
     take.isHeld = false;
-    setPhase('full');
+    setPhase('stopped');
     void stop();
   });
   useEffect(() => {

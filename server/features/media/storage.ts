@@ -1,0 +1,26 @@
+import { DAY } from '@eme/protocol/core/time';
+import type { Context } from '../../core/context';
+import { removeMedia } from './claims';
+
+export async function storageUseOf({ db, settings }: Context, userId: string) {
+  const { storedBytes } = await db
+    .selectFrom('users')
+    .select('storedBytes')
+    .where('id', '=', userId)
+    .executeTakeFirstOrThrow();
+  return { usedBytes: storedBytes, quotaBytes: settings.STORAGE_QUOTA_MB * 1024 * 1024 };
+}
+
+/** Uploads that are still waiting for their message are left alone. */
+export async function clearMedia(context: Context, userId: string, olderThanDays: number) {
+  const cleared = await context.db
+    .updateTable('media')
+    .set({ conversationId: null, sweepAt: 0 })
+    .where('ownerId', '=', userId)
+    .where('sweepAt', 'is', null)
+    .where('createdAt', '<=', context.now() - olderThanDays * DAY)
+    .returning('id')
+    .execute();
+  for (const { id } of cleared) await removeMedia(context, id);
+  return storageUseOf(context, userId);
+}
