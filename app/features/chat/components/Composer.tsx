@@ -1,7 +1,7 @@
 import type { GalleryItem } from '@eme/protocol/features/media/api';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import X from 'lucide-react-native/icons/x';
-import { memo, useEffect, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { Platform, TextInput, View, type TextInputKeyPressEvent } from 'react-native';
 import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 import { IconButton } from '@/components/IconButton';
@@ -27,7 +27,8 @@ function isSendKey({ nativeEvent }: TextInputKeyPressEvent) {
   return Platform.OS === 'web' && key === 'Enter' && !shiftKey && !isComposing && keyCode !== IME_KEY_CODE;
 }
 
-export const Composer = memo(function Composer() {
+// Not in `memo`: there React 19.2 never updates the effect events that its hooks use.
+export function Composer() {
   const t = useChatTexts();
   const { theme } = useUnistyles();
   const { text, type, canSend, send, sendAlone, attachments, replyKey, cancelReply } = useComposer();
@@ -105,7 +106,7 @@ export const Composer = memo(function Composer() {
       </View>
     </>
   );
-});
+}
 
 /** Stands in the composer's place, and says why. `children` is the button that lifts it. */
 export function LockedComposer({ reason, children }: { reason: string; children?: ReactNode }) {
