@@ -1,37 +1,14 @@
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 import { rowsThatHold } from '../support/rows';
 import { createScene } from './scene';
+import { operationsOf, send } from './send';
 import { triesIn } from './table';
 
-const BYTES = 'application/octet-stream';
-
-/** Puts each part of the input where the OpenAPI operation takes it. */
-async function send(url: string, route: string, operation: any, input: Record<string, any>, token?: string) {
-  const [method, template] = route.split(' ');
-  const path = template.replace(/{(\w+)}/g, (_whole, name) => input[name]);
-  const [type] = Object.keys(operation.requestBody?.content ?? {});
-  const isJson = type !== undefined && type !== BYTES;
-  const response = await fetch(`${url}${path}${isJson ? '' : `?${new URLSearchParams(input)}`}`, {
-    method,
-    redirect: 'manual',
-    headers: { ...(token && { authorization: `Bearer ${token}` }), ...(type && { 'content-type': type }) },
-    body: isJson ? JSON.stringify(input) : type && 'some bytes',
-  });
-  const text = await response.text();
-  const reply = response.headers.get('content-type')?.includes('json') ? JSON.parse(text) : undefined;
-  return { text, reply, got: (response.status >= 400 && reply?.code) || response.status };
-}
-
 test("every route refuses a caller with no token, and gives a stranger nothing of another person's", async () => {
-  const scene = await createScene();
+  const scene = await createScene(onTestFinished);
   const { world, tokens, secrets } = scene;
   const tries = triesIn(scene);
-  const { paths } = (await world.request('GET', '/openapi.json')).body;
-  const operations = Object.fromEntries(
-    Object.entries<object>(paths).flatMap(([path, methods]) =>
-      Object.entries(methods).map(([method, operation]) => [`${method.toUpperCase()} ${path}`, operation]),
-    ),
-  );
+  const operations = await operationsOf(world);
   expect(Object.keys(tries).sort(), 'Each route needs a row in tests/access/table.ts').toEqual(
     Object.keys(operations).sort(),
   );

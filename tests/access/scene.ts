@@ -1,10 +1,9 @@
 import { DAY } from '@eme/protocol/core/time';
-import { onTestFinished } from 'vitest';
 import { PASSWORD, unwrap, type Device } from '../support/device';
 import { startSocialProvider } from '../support/identity';
 import { sendBySmtp } from '../support/mail';
-import { twoFriends } from '../support/setup';
 import { until } from '../support/until';
+import { World } from '../support/world';
 
 /** In every private text of Ada's. No answer to anyone else may hold it. */
 const MARK = 'adas-own';
@@ -13,11 +12,14 @@ const JPEG = Buffer.from([0xff, 0xd8, 0xff, 0]).toString('base64');
 const tokenOf = (device: Device) => JSON.parse(device.disk.secrets.get('sign-in')).tokens.accessToken;
 
 /** Ada, who has one of everything, and Eve, who is a stranger to her. A new kind of record gets one here. */
-export async function createScene() {
+export async function createScene(onEnd: (cleanUp: () => Promise<unknown>) => void) {
   const provider = await startSocialProvider();
-  onTestFinished(provider.close);
+  onEnd(provider.close);
   const SISTER_APPS = JSON.stringify([{ id: 'music', name: 'Music', redirectUris: ['https://music.example.org/'] }]);
-  const { world, ada, bo, chatId } = await twoFriends({ ...provider.environment, SISTER_APPS });
+  const world = await World.create({ ...provider.environment, SISTER_APPS });
+  onEnd(() => world.close());
+  const [ada, bo] = await Promise.all([world.signUp('Ada Lind'), world.signUp('Bo Berg')]);
+  const chatId = await world.befriend(ada, bo);
   provider.trust(world.url);
   const [cy, eve] = await Promise.all([world.signUp('Cy Dahl'), world.signUp('Eve Falk')]);
   unwrap(await eve.session.account.changePassword({ password: PASSWORD, newPassword: "not ada's password" }));

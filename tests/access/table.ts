@@ -101,6 +101,8 @@ export const triesIn = (scene: Scene): Record<string, Try | Try[]> => {
     'GET /blurbs/coverage': asEve(200, { ownerId: ada.id, slot: 'blurb' }, { readerIds: [] }),
     'POST /media': asEve(201),
     'GET /media/{id}': asEve('not_found', { id: scene.mediaId }),
+    'GET /storage': asEve(200, { userId: ada.id }),
+    'DELETE /media': asEve(200, { ownerId: ada.id, olderThanDays: 0 }),
     'GET /gallery': asEve(200),
     'GET /gallery/{id}': asEve('not_found', { id: scene.mediaId }),
 
