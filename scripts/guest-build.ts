@@ -15,9 +15,10 @@ export function buildGuestPages(webRoot: string) {
   const { createThemes } = createRequire(import.meta.url)('../app/core/theme/themes.ts') as typeof Themes;
   const { light, dark } = createThemes(1);
   buildSync({
-    entryPoints: ['page.ts', 'page.css'].map((name) => join(APP_DIR, 'guest', name)),
+    entryPoints: ['page.ts', 'page.css', 'call.ts', 'call.css'].map((name) => join(APP_DIR, 'guest', name)),
     outdir: join(webRoot, 'guest'),
     bundle: true,
+    external: ['./call.js'],
     minify: true,
     format: 'esm',
     target: ['es2020', 'safari15'],

@@ -1,6 +1,7 @@
 import type { GuestBooking } from '@eme/protocol/features/meetings/guest-api';
 import { bookingPathOf, GUEST_PAGE_PATH } from '@eme/protocol/features/meetings/limits';
 import { button, card, element, heading, hint, showPage, warning, whileBusy } from './dom';
+import { joinControls } from './join';
 import { showRefusal } from './refusal';
 import { request } from './request';
 import { problemText, texts } from './texts';
@@ -51,7 +52,7 @@ export function showMeeting(booking: GuestBooking, secret: string) {
   showPage(
     title,
     undefined,
-    card(heading(texts.confirmed), whenBox(booking), guest, calendarLink(booking)),
+    card(heading(texts.confirmed), whenBox(booking), guest, ...joinControls(secret), calendarLink(booking)),
     privateLinkCard(),
     ...cancelControls(secret),
   );

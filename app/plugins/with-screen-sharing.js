@@ -2,6 +2,8 @@
 // The iOS extension that captures the screen is in ../targets/screen-share.
 const { AndroidConfig, withEntitlementsPlist, withInfoPlist, withMainApplication } = require('expo/config-plugins');
 
+const withAppleTargets = require('@bacons/apple-targets/app.plugin');
+
 const APP_GROUPS = 'com.apple.security.application-groups';
 const ANDROID_ANCHOR = 'super.onCreate()';
 const ANDROID_SWITCH = 'com.oney.WebRTCModule.WebRTCModuleOptions.getInstance().enableMediaProjectionService = true';
@@ -41,4 +43,8 @@ function withBroadcastExtension(config) {
   });
 }
 
-module.exports = (config) => withBroadcastExtension(withProjectionService(config));
+// Bundling generates no project, and should not warn someone who only runs the web app that they have no Apple team.
+const isBundling = process.argv.includes('export') || process.argv.includes('start');
+
+module.exports = (config) =>
+  isBundling ? config : withAppleTargets(withBroadcastExtension(withProjectionService(config)));

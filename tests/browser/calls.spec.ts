@@ -1,4 +1,5 @@
 import { isOnPath } from '../../scripts/programs';
+import { bookMeeting } from '../calls/booking';
 import { startCoturn } from '../support/coturn';
 import type { Phone } from '../support/phone';
 import { PERMITTED, probe, seesPicture } from './call-probe';
@@ -61,6 +62,7 @@ test('a missed call leaves a line and a notification, and a denied microphone is
   const { a, b } = await twoPhones(world, openPhone);
   await a.button('Voice call').click();
   await b.button('Answer').waitFor();
+  await b.page.keyboard.press('Enter');
   await a.button('Hang up').click();
   await expect(a.timeline.getByText('Voice call · No answer')).toBeVisible();
   await expect(b.page.getByRole('button', { name: /Ada Lind.*Missed voice call/ }).first()).toBeVisible();
@@ -75,6 +77,33 @@ test('a missed call leaves a line and a notification, and a denied microphone is
   expect(await a.accessibilityFaults()).toEqual([]);
   await a.button('Close').click();
   await expect(a.dialog).toHaveCount(0);
+});
+
+test('a guest joins from their private link, and meets the owner, who joins from the app', async ({ world, openPhone }) => {
+  const ada = await world.signUp('Ada Lind');
+  const { link } = await bookMeeting(world, ada);
+  const [owner, guest] = await Promise.all([openPhone(ada, PERMITTED), openPhone(undefined, PERMITTED)]);
+  await guest.page.goto(new URL(link, world.url).href);
+  const [atOwner, atGuest] = [await probe(owner.page), await probe(guest.page)];
+  await guest.button('Join call').click();
+  await expect(guest.dialog.getByText(/Waiting for .Ada Lind/)).toBeVisible();
+  expect(await atGuest.connections()).toBe(0);
+
+  await owner.page.getByRole('tab', { name: 'Meetings' }).click();
+  await owner.page.getByRole('button', { name: /^Join/ }).click();
+  for (const at of [atOwner, atGuest]) await at.receives(['audioBytes', 'cameraFrames']);
+  await seesPicture(owner.page, 'Gus <b>Guest</b>');
+  await owner.button('Share screen').click();
+  await seesPicture(guest.page, 'Screen of');
+  await atGuest.receives(['screenFrames']);
+  expect(await guest.accessibilityFaults()).toEqual([]);
+
+  await guest.button('Hang up').click();
+  await expect(guest.text('Call ended')).toBeVisible();
+  expect(await atGuest.captures()).toEqual([]);
+  await expect(owner.dialog.getByText(/Waiting for .Gus/)).toBeVisible();
+  await guest.button('Join call').click();
+  await atOwner.receives(['audioBytes', 'cameraFrames']);
 });
 
 const relayed = test.extend({

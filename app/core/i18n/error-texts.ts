@@ -1,4 +1,5 @@
 import type { ErrorCode } from '@eme/protocol/core/errors';
+import { CALL_ERROR_TEXTS } from './call-error-texts';
 import { defineTexts } from './define-texts';
 
 export const useErrorTexts = defineTexts<Record<ErrorCode, string>>('errors', {
@@ -72,16 +73,7 @@ export const useErrorTexts = defineTexts<Record<ErrorCode, string>>('errors', {
     daily_mail_cap: 'You have reached the daily limit for mail to other domains. Try again tomorrow.',
     too_many_categories: 'You have as many categories as you can have.',
     // Calls
-    cannot_ring: 'You can call once your message request or invitation has been accepted.',
-    call_full: 'This call is full. A call has room for four people.',
-    call_over: 'The call has ended.',
-    already_in_call: 'You are in a call on another device. Hang up there first.',
-    meeting_closed: 'This meeting has been cancelled, or is over.',
-    microphone_denied: 'A call needs the microphone, so that the others can hear you.',
-    microphone_unavailable: 'No microphone was found, or another app is using it.',
-    camera_denied: 'The others can see you only if you allow the camera.',
-    camera_unavailable: 'No camera was found, or another app is using it.',
-    screen_unavailable: 'The screen cannot be shared from this device.',
+    ...CALL_ERROR_TEXTS.en,
     // Meetings
     slug_taken: 'That link name is taken.',
     slot_taken: 'Slot taken.',
@@ -160,16 +152,7 @@ export const useErrorTexts = defineTexts<Record<ErrorCode, string>>('errors', {
     daily_mail_cap: 'Du har nådd dagsgrensen for e-post til andre domener. Prøv igjen i morgen.',
     too_many_categories: 'Du har så mange kategorier som du kan ha.',
     // Calls
-    cannot_ring: 'Du kan ringe når forespørselen eller invitasjonen er godtatt.',
-    call_full: 'Samtalen er full. Det er plass til fire personer.',
-    call_over: 'Samtalen er avsluttet.',
-    already_in_call: 'Du er i en samtale på en annen enhet. Legg på der først.',
-    meeting_closed: 'Møtet er avlyst eller over.',
-    microphone_denied: 'En samtale trenger mikrofonen, så de andre kan høre deg.',
-    microphone_unavailable: 'Fant ingen mikrofon, eller en annen app bruker den.',
-    camera_denied: 'De andre kan bare se deg hvis du tillater kameraet.',
-    camera_unavailable: 'Fant ikke noe kamera, eller en annen app bruker det.',
-    screen_unavailable: 'Skjermen kan ikke deles fra denne enheten.',
+    ...CALL_ERROR_TEXTS.nb,
     // Meetings
     slug_taken: 'Det lenkenavnet er opptatt.',
     slot_taken: 'Tiden er tatt.',

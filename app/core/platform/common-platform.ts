@@ -2,6 +2,7 @@ import type { Platform } from '@eme/client/core/platform';
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { random } from './random';
 import { secrets } from './secrets';
+import { socketPlatform } from './socket-platform';
 
 /** The part that needs no screen, which the service worker shares. */
 export const commonPlatform: Omit<Platform, 'deviceName' | 'subtle' | 'openFiles' | 'watchNetwork'> = {
@@ -11,13 +12,5 @@ export const commonPlatform: Omit<Platform, 'deviceName' | 'subtle' | 'openFiles
   now: () => Date.now(),
   elapsed: () => performance.now(),
   fetch: (url, init) => fetch(url, init),
-  openSocket(url, listener) {
-    const socket = new WebSocket(url);
-    socket.onopen = () => listener.onOpen();
-    socket.onmessage = ({ data }) => listener.onMessage(String(data));
-    socket.onclose = () => listener.onClose();
-    return socket;
-  },
-  reportError: (error) => console.error(error),
-  retryDelayMs: 500,
+  ...socketPlatform,
 };

@@ -1,11 +1,12 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Icon } from '@/components/Icon';
 import { Touchable } from '@/components/Touchable';
 import { Txt } from '@/components/Txt';
 import type { ColorRole } from '@/core/theme/themes';
+import { useTextScale } from '@/core/theme/use-text-scale';
 import { CallLayer } from './playback';
 import type { LayerProps } from './playback-types';
 
@@ -14,7 +15,8 @@ export function Stage({ buttons, children, ...layer }: LayerProps & { buttons: R
   return (
     <CallLayer {...layer}>
       <View style={styles.stage}>
-        <View style={styles.body}>{children}</View>
+        {/* A browser puts the focus here, so that a key meant for the chat cannot answer or decline. */}
+        <View tabIndex={-1} style={styles.body}>{children}</View>
         <View style={styles.bar}>
           <View style={styles.buttons}>{buttons}</View>
         </View>
@@ -52,6 +54,9 @@ const LOOKS = {
   red: { fill: 'alert', ink: 'onBar' },
 } as const;
 
+/** Below this width, at the usual text size, four labels would break inside their words. */
+const NARROWEST_LABELLED = 190;
+
 interface ButtonProps {
   icon: LucideIcon;
   label: string;
@@ -63,6 +68,7 @@ interface ButtonProps {
 
 export function RoundButton({ icon, label, onPress, isOn, look = isOn ? 'gold' : 'plain' }: ButtonProps) {
   const { fill, ink } = LOOKS[look];
+  const hasRoomForLabel = useWindowDimensions().width / useTextScale() >= NARROWEST_LABELLED;
   // Browsers say "pressed" of a toggle button, and phones "selected".
   const state = isOn === undefined ? {} : { 'aria-pressed': isOn, accessibilityState: { selected: isOn } };
   return (
@@ -70,16 +76,16 @@ export function RoundButton({ icon, label, onPress, isOn, look = isOn ? 'gold' :
       <View style={styles.circle(fill)}>
         <Icon of={icon} size={24} color={ink} />
       </View>
-      <Txt size="caption" color="onBarQuiet" centered numberOfLines={2}>
+      {hasRoomForLabel && <Txt size="caption" color="onBarQuiet" centered numberOfLines={2}>
         {label}
-      </Txt>
+      </Txt>}
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create((theme, { insets }) => ({
   stage: { flex: 1, paddingTop: insets.top, backgroundColor: theme.colors.stage },
-  body: { flex: 1 },
+  body: { flex: 1, _web: { outlineStyle: 'none' } },
   poster: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: theme.space.md, padding: theme.space.xl },
   bar: {
     alignItems: 'center',

@@ -120,7 +120,8 @@ const styles = StyleSheet.create((theme) => ({
     width: 96,
     height: 132,
     borderRadius: theme.radius.md,
-    boxShadow: theme.lift,
+    borderWidth: 1,
+    borderColor: theme.colors.stage,
   },
   tile: {
     flex: 1,
