@@ -51,6 +51,9 @@ export interface CallPlan {
 /** `elsewhere`: the same person took the call on another device. */
 export type Ending = Outcome | 'hung-up' | 'elsewhere' | 'lost' | 'failed';
 
+/** A meeting rings nobody, so it never goes unanswered. */
+const endingOf = ({ bookingId, outcome }: CallView): Ending => (bookingId ? 'answered' : outcome);
+
 export interface CallState {
   view?: CallView;
   own: Streams;
@@ -161,7 +164,7 @@ export class LiveCall {
       this.adopt(await this.line.request(stayInCallCommand, { callId: this.view.id, seatId: this.seatId }));
     } catch (error) {
       if (!isRefusal(error, 'call_over')) throw error;
-      this.end(this.view.outcome);
+      this.end(endingOf(this.view));
     }
   }
 
@@ -169,7 +172,7 @@ export class LiveCall {
     const before = this.view;
     if (this.isOver || view.revision < (before?.revision ?? 0)) return;
     this.state.setState({ view });
-    if (view.endedAt !== null) return this.end(view.outcome);
+    if (view.endedAt !== null) return this.end(endingOf(view));
     if (!view.seats.some(({ id }) => id === this.seatId)) {
       const ownId = before?.seats.find(({ id }) => id === this.seatId)?.personId;
       return this.end(view.seats.some(({ personId }) => personId === ownId) ? 'elsewhere' : 'lost');
