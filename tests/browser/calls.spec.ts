@@ -101,7 +101,7 @@ test('a guest joins from their private link, and meets the owner, who joins from
   await guest.button('Hang up').click();
   await expect(guest.text('Call ended')).toBeVisible();
   expect(await atGuest.captures()).toEqual([]);
-  await expect(owner.dialog.getByText(/Waiting for .Gus/)).toBeVisible();
+  await expect(owner.dialog.getByText(/Waiting for Gus/)).toBeVisible();
   await guest.button('Join call').click();
   await atOwner.receives(['audioBytes', 'cameraFrames']);
 });
