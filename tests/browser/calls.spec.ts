@@ -79,7 +79,10 @@ test('a missed call leaves a line and a notification, and a denied microphone is
   await expect(a.dialog).toHaveCount(0);
 });
 
-test('a guest joins from their private link, and meets the owner, who joins from the app', async ({ world, openPhone }) => {
+test('a guest joins from their private link, and meets the owner, who joins from the app', async ({
+  world,
+  openPhone,
+}) => {
   const ada = await world.signUp('Ada Lind');
   const { link } = await bookMeeting(world, ada);
   const [owner, guest] = await Promise.all([openPhone(ada, PERMITTED), openPhone(undefined, PERMITTED)]);

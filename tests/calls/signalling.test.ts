@@ -1,7 +1,15 @@
 import { randomBytes } from 'node:crypto';
 import { joinAsGuest } from '@eme/client/features/calls/guest';
+import { Link } from '@eme/client/core/net/link';
 import { DAY } from '@eme/protocol/core/time';
-import { relayAccessCommand, signalCommand } from '@eme/protocol/features/calls/api';
+import { typingCommand } from '@eme/protocol/features/chat/typing';
+import {
+  GUEST_SOCKET_PATH,
+  guestHelloCommand,
+  joinCallCommand,
+  relayAccessCommand,
+  signalCommand,
+} from '@eme/protocol/features/calls/api';
 import { SEAT_TIMEOUT_MS } from '@eme/protocol/features/calls/call';
 import { expect, test } from 'vitest';
 import { createHeadlessPlatform } from '../../headless/platform';
@@ -148,4 +156,22 @@ test("a booking's room admits its owner and the holder of its link, rings nobody
   const past = await bookMeeting(world, ada);
   world.advance(2 * DAY);
   expect((await knock(past.secret)).problem.code).toBe('meeting_closed');
+});
+
+test("a guest's link gives nothing but its own room, even under a real device's public key", async () => {
+  const { world, ada, bo, chatId } = await twoFriends();
+  const [own, other] = [await bookMeeting(world, ada), await bookMeeting(world, ada)];
+  const frames = [];
+  const url = world.url.replace('http', 'ws') + GUEST_SOCKET_PATH;
+  const link = new Link(createHeadlessPlatform(), url, (frame) => frames.push(frame));
+  const key = ada.core.keys.current;
+  await link.request(guestHelloCommand, { secret: own.secret, identityKey: key.identityKey });
+
+  await bo.say(chatId, 'hello');
+  await ada.message(chatId, 'hello');
+  const enter = (room) => link.request(joinCallCommand, { room, kind: 'voice', seatId: own.id, key });
+  await expect(enter({ bookingId: other.id })).rejects.toThrow('not_found');
+  await expect(enter({ conversationId: chatId })).rejects.toThrow('cannot_ring');
+  await expect(link.request(typingCommand, { conversationId: chatId })).rejects.toThrow('invalid');
+  expect(frames).toEqual([]);
 });

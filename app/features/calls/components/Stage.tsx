@@ -16,7 +16,9 @@ export function Stage({ buttons, children, ...layer }: LayerProps & { buttons: R
     <CallLayer {...layer}>
       <View style={styles.stage}>
         {/* A browser puts the focus here, so that a key meant for the chat cannot answer or decline. */}
-        <View tabIndex={-1} style={styles.body}>{children}</View>
+        <View tabIndex={-1} style={styles.body}>
+          {children}
+        </View>
         <View style={styles.bar}>
           <View style={styles.buttons}>{buttons}</View>
         </View>
@@ -76,9 +78,11 @@ export function RoundButton({ icon, label, onPress, isOn, look = isOn ? 'gold' :
       <View style={styles.circle(fill)}>
         <Icon of={icon} size={24} color={ink} />
       </View>
-      {hasRoomForLabel && <Txt size="caption" color="onBarQuiet" centered numberOfLines={2}>
-        {label}
-      </Txt>}
+      {hasRoomForLabel && (
+        <Txt size="caption" color="onBarQuiet" centered numberOfLines={2}>
+          {label}
+        </Txt>
+      )}
     </Touchable>
   );
 }
