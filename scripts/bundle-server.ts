@@ -1,4 +1,4 @@
-import { readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { cpSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { buildSync, type Metafile } from 'esbuild';
 import packageJson from '../package.json' with { type: 'json' };
@@ -18,12 +18,18 @@ function licencesOf({ inputs }: Metafile) {
   });
 }
 
-/** Everything but the native modules goes in, so an installed server runs the versions that were tested. */
+/** Loaded by its path, on a thread of its own. */
+const MIME_WORKER = 'server/features/mail/mime-worker';
+
+/**
+ * Everything goes in but the root package's few dependencies, which load files of their own. So an installed
+ * server runs the versions that were tested. What it finds by `packagePath` lies as it does in a checkout.
+ */
 export function bundleServer(outdir: string) {
   rmSync(outdir, { recursive: true, force: true });
   const { metafile } = buildSync({
     absWorkingDir: ROOT,
-    entryPoints: { eme: 'server/cli/main.ts' },
+    entryPoints: { eme: 'server/cli/main.ts', [MIME_WORKER]: `${MIME_WORKER}.mjs` },
     outdir,
     outExtension: { '.js': '.mjs' },
     bundle: true,
@@ -36,6 +42,7 @@ export function bundleServer(outdir: string) {
     metafile: true,
     logLevel: 'error',
   });
+  cpSync(join(ROOT, 'server/gallery'), join(outdir, 'server/gallery'), { recursive: true });
   writeFileSync(join(outdir, 'LICENCES.md'), licencesOf(metafile).join('\n\n'));
   return join(outdir, 'eme.mjs');
 }

@@ -46,7 +46,10 @@ export async function startDeviceAtHeads({ db }: Work, userId: string, deviceId:
     .selectFrom('logReaders')
     .innerJoin('logs', 'logs.id', 'logReaders.logId')
     .select((row) => [row.val(deviceId).as('deviceId'), 'logId', 'head'])
-    .where('userId', '=', userId);
+    .where('userId', '=', userId)
+    // A send that is under way elsewhere then either counts as earlier, or waits and meets this device.
+    .orderBy('logs.id')
+    .forNoKeyUpdate('logs');
   await db.insertInto('deviceStarts').columns(['deviceId', 'logId', 'startSeq']).expression(heads).execute();
 }
 

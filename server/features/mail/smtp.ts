@@ -125,7 +125,7 @@ export async function listenForMail(context: Context) {
 
   if (certificate) {
     const reload = () => Promise.resolve().then(() => server.updateSecureContext({ ...readCertificate(context) }));
-    context.jobs.every(DAY, 'reload the SMTP certificate', reload);
+    context.jobs.every(DAY, 'reload the SMTP certificate', reload, { isLocal: true });
   }
   context.hooks.stopping.add(async () => {
     await new Promise<void>((resolve) => server.close(resolve));
