@@ -3,11 +3,12 @@ import { connect } from 'node:net';
 import { DAY, HOUR } from '@eme/protocol/core/time';
 import { typingCommand } from '@eme/protocol/features/chat/typing';
 import { listDevicesEndpoint, removeDeviceEndpoint } from '@eme/protocol/features/trust/api';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, onTestFinished, test } from 'vitest';
 import { answer, callLines, dial } from '../calls/support';
 import { restoreFrom, takeBackup } from '../hosting/support';
 import { CLUSTER, clusterStorage } from '../support/cluster';
 import { unwrap } from '../support/device';
+import { sendBySmtp, startRelay } from '../support/mail';
 import { createWorld, eventually } from '../support/setup';
 import { createBucket } from './services';
 import { twoServers } from './two-servers';
@@ -99,6 +100,29 @@ describe('two servers', () => {
     await Promise.all([caller.connectedTo(1), callee.connectedTo(1)]);
     callee.call.hangUp();
     for (const device of [ada, bo]) expect(await callLines(device, chatId, 1)).toEqual(['answered']);
+  });
+
+  test('mail that comes in at one is read at the other, and what goes out is handed over once', async () => {
+    const relay = await startRelay();
+    onTestFinished(relay.close);
+    const { north, south, bo } = await twoServers({ SMTP_RELAY_URL: relay.url });
+    const attachments = [{ filename: 'a.txt', content: 'kept in the bucket' }];
+    await sendBySmtp(north, { from: 'shop@sender.example', to: 'bo@eme.test', subject: 'Receipt', attachments });
+    const token = tokenOf(bo);
+    const [{ id }] = (await south.request('GET', '/mail?folder=other', { token })).body.items;
+    const file = await fetch(`${south.url}/mail/${id}/attachments/0`, {
+      headers: { authorization: `Bearer ${token}` },
+    });
+    expect(await file.text()).toBe('kept in the bucket');
+
+    const subjects = ['a', 'b', 'c', 'd', 'e', 'f'];
+    await Promise.all(
+      subjects.map((subject, index) =>
+        [north, south][index % 2].request('POST', '/mail/send', { token, body: { to: ['out@example.org'], subject } }),
+      ),
+    );
+    await Promise.all([north.runJobs(), south.runJobs()]);
+    expect(relay.received.map(({ mail }) => mail.subject).sort()).toEqual(subjects);
   });
 
   test('B3: of twenty guests who take one slot on both, one wins', async () => {
