@@ -14,6 +14,7 @@ import {
 } from '@eme/protocol/features/meetings/guest-api';
 import type { Context, ServerFeature } from '../../core/context';
 import type { Router } from '../../core/http/router';
+import { publicUrlOf } from '../../core/own-url';
 import { freeSlots } from './availability';
 import { Bookings } from './bookings';
 import { serveGuestPages } from './guest-pages';
@@ -58,8 +59,7 @@ function serveGuests({ db, now, limits }: Context, router: Router, bookings: Boo
 export const meetingsFeature: ServerFeature = {
   migrations: meetingsMigrations,
   register(context, { router }) {
-    // Never from the Host header, or a caller could choose where a mailed link leads.
-    const bookings = new Bookings(context, () => context.settings.PUBLIC_URL ?? router.app.listeningOrigin);
+    const bookings = new Bookings(context, () => publicUrlOf(context.settings, router.app.server));
     serveOwners(context, router, bookings);
     serveGuests(context, router, bookings);
     serveGuestPages(context, router.app);
