@@ -15,7 +15,7 @@ if (isFromGit && isGlobal && !copies) {
 if (!isInCheckout || ['pack', 'publish'].includes(command)) {
   // Options of the outer command, such as --global, --prefix and --dry-run, are not meant for the build's own install.
   const isOuterOption = (name) =>
-    /^npm_config_(global|location|install_links|(local_|global_)?prefix|omit|dry_run)$/i.test(name);
+    /^npm_config_(global|location|install_links|allow_scripts|(local_|global_)?prefix|omit|dry_run)$/i.test(name);
   const env = Object.fromEntries(Object.entries(process.env).filter(([name]) => !isOuterOption(name)));
   // Standard output is for the name of the tarball.
   const options = { env, shell: true, stdio: ['ignore', 2, 2] };

@@ -60,7 +60,14 @@ function withStatementCache(sqlite: Sqlite.Database): SqliteDatabase {
   });
   // A pragma does its work as it is prepared.
   const prepare = (sql: string) => (sql.startsWith('pragma') ? sqlite.prepare(sql) : statements.memo(sql));
-  return { prepare, close: () => sqlite.close() };
+  return {
+    prepare,
+    close: () => sqlite.close(),
+    // SQLite rolls back by itself on a full disk. Unless Kysely sees that, its own failed rollback hides the cause.
+    get inTransaction() {
+      return sqlite.inTransaction;
+    },
+  };
 }
 
 const sqliteDialectOn = (database: SqliteDatabase): Dialect =>
