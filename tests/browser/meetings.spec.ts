@@ -97,6 +97,21 @@ test("B2: Kolkata's Monday morning is under Sunday in Los Angeles, and names sta
   await expect(gus.button('20:30')).toBeVisible();
 });
 
+test('a Norwegian guest can tell apart the two times of a night when the clocks go back', async ({
+  world,
+  openAsGuest,
+}) => {
+  await adaWithPage(world, {
+    timezone: 'Europe/Oslo',
+    durationMin: 60,
+    windows: [{ weekday: 0, start: '01:00', end: '04:00' }],
+  });
+  const kari = await openAsGuest('Europe/Oslo', { locale: 'nb-NO' });
+  await kari.button('søndag 31. oktober').click();
+  await expect(kari.page.locator('.times button')).toHaveText(['01:00', /2:00 CEST/, /2:00 CET/, '03:00']);
+  await expect(kari.button('Neste måned')).toBeVisible();
+});
+
 test('B5: the page says when a slot has come too near, and explains every dead end', async ({ world, openAsGuest }) => {
   const ada = await adaWithPage(world);
   setClock(world, onMonday('07:55'));
