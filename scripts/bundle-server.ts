@@ -35,6 +35,8 @@ export function bundleServer(outdir: string) {
     bundle: true,
     splitting: true,
     format: 'esm',
+    // The OpenID Connect provider finds its models' lifetimes and storage by their class names.
+    keepNames: true,
     platform: 'node',
     target: 'node20',
     external: Object.keys(packageJson.dependencies),
