@@ -1,6 +1,7 @@
 import { MINUTE } from '@eme/protocol/core/time';
 import { readLink } from '@eme/protocol/features/account/links';
 import { readAccountSettings } from '@eme/server/features/account/settings';
+import { ticketsOf } from '@eme/server/features/account/tickets';
 import { expect, onTestFinished, test } from 'vitest';
 import { CookieBrowser } from '../support/cookie-browser';
 import { PASSWORD, unwrap } from '../support/device';
@@ -92,6 +93,11 @@ test('a matching email never joins an existing account, and an unproven one stay
   const unproven = await logIn('unproven');
   unwrap(await unproven.finish('unproven'));
   expect(unwrap(await unproven.device.session.account.details()).emailVerified).toBe(false);
+
+  // Whoever reads that mailbox takes the account, and the login that never proved it is cut off.
+  const code = await ticketsOf(world, world.db).issue('reset', { userId: unproven.device.id, mailed: true });
+  unwrap(await same.device.client.entrance.redeemResetLink(world.url, code, PASSWORD));
+  expect(await codeOf((await logIn('unproven')).finish())).toBe('use_password');
 });
 
 test('a refusal at the provider leads back to the app, and closed sign-up holds for social login too', async () => {

@@ -1,3 +1,4 @@
+import { randomInt } from 'node:crypto';
 import { Refusal } from '@eme/protocol/core/errors';
 import { linkTo } from '@eme/protocol/features/account/links';
 import type { MailLanguage, ResetRequest } from '@eme/protocol/features/account/upkeep';
@@ -68,6 +69,8 @@ export async function askToReset(context: Context, address: string, request: Res
   await context.limits.spend('link', address);
   await admitMail(context, request.email);
   await ticketsOf(context, context.db).issue('reset-request', request);
+  // At no set moment, or the work would show in the time of the caller's next request.
+  setTimeout(() => context.jobs.runSoon(RESET_JOB), randomInt(100, 600)).unref();
 }
 
 export function mailResetLinks(context: AccountContext) {

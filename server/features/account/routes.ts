@@ -43,11 +43,7 @@ function serveUpkeep(context: AccountContext, router: Router) {
   router.on(changePasswordEndpoint, (change, caller) => done(changePassword(context, caller, change)));
   router.on(askToVerifyEndpoint, ({ language }, { userId }) => done(askToVerify(context, userId, language)));
   router.on(verifyEmailEndpoint, ({ code }, _caller, { request }) => done(verifyEmail(context, request.ip, code)));
-  router.on(askToResetEndpoint, async (input, _caller, { request, reply }) => {
-    await askToReset(context, request.ip, input);
-    reply.raw.once('close', () => context.jobs.runSoon(RESET_JOB));
-    return {};
-  });
+  router.on(askToResetEndpoint, (input, _caller, { request }) => done(askToReset(context, request.ip, input)));
   router.on(resetPasswordEndpoint, ({ code, newPassword }, _caller, { request }) =>
     done(redeemResetLink(context, request.ip, code, newPassword)),
   );
