@@ -1,6 +1,9 @@
 // Modules that ship only as ES modules or as untranspiled source.
 const TRANSPILED =
-  '(jest-)?react-native|@react-native|expo|@expo|@react-navigation|@noble|@gorhom|@shopify|lucide|rn-emoji|standard-navigation';
+  '(jest-)?react-native|@react-native|expo|@expo|@react-navigation|@noble|@gorhom|@shopify|lucide|rn-emoji|standard-navigation|marked|github-slugger|@jsamr';
+/** Those that mail's HTML goes through. */
+const HTML_TOOLS =
+  'hast-util|unist-util|property-information|\\w+-separated-tokens|stringify-entities|character-entities|html-void|ccount|zwitch|@ungap';
 
 // Leaves Node's fetch in place of Expo's native one, so that the tests reach a real server.
 process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
@@ -17,10 +20,14 @@ const project = (platform) => {
     transform: {
       '\\.(m?js|tsx?)$': [
         'babel-jest',
-        { ...preset.transform['\\.[jt]sx?$'][1], configFile: `${__dirname}/babel.config.js` },
+        {
+          ...preset.transform['\\.[jt]sx?$'][1],
+          configFile: `${__dirname}/babel.config.js`,
+          plugins: ['dynamic-import-node'],
+        },
       ],
     },
-    transformIgnorePatterns: [`/node_modules/(?!${TRANSPILED})`],
+    transformIgnorePatterns: [`/node_modules/(?!${TRANSPILED}|${HTML_TOOLS})`],
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1', '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src' },
   };
 };

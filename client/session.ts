@@ -4,6 +4,7 @@ import { createProfile } from './features/account/profile';
 import { createBlurbs } from './features/blurbs/blurbs';
 import { Calls } from './features/calls/calls';
 import { createChat } from './features/chat/chat';
+import { createMail } from './features/mail/mail';
 import { Media } from './features/media/media';
 import { Meetings } from './features/meetings/meetings';
 import { Notifications } from './features/notifications/notifications';
@@ -35,6 +36,7 @@ export function createSession(core: Core) {
     chat,
     blurbs,
     media,
+    mail: createMail(core),
     notifications,
     calls,
     meetings: new Meetings(core),

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native-unistyles';
 
 const SAFE_ADDRESS = /^(https?|mailto):/i;
 
-function Link({ href, label }: { href: string; label: string }) {
+export function Link({ href, label }: { href: string; label: ReactNode }) {
   const opening =
     Platform.OS === 'web'
       ? { href, hrefAttrs: { target: '_blank', rel: 'noopener noreferrer' } }

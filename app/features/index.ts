@@ -5,6 +5,7 @@ import { callsFeature } from './calls/feature';
 import { chatFeature } from './chat/feature';
 import { mediaFeature } from './media/feature';
 import { meetingsFeature } from './meetings/feature';
+import { mailFeature } from './mail/feature';
 import { notificationsFeature } from './notifications/feature';
 import { peopleFeature } from './people/feature';
 import { trustFeature } from './trust/feature';
@@ -13,6 +14,7 @@ import { trustFeature } from './trust/feature';
 export const appFeatures: AppFeature[] = [
   accountFeature,
   chatFeature,
+  mailFeature,
   notificationsFeature,
   meetingsFeature,
   blurbsFeature,

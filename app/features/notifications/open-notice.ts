@@ -15,6 +15,8 @@ function show(opening: Opening) {
   switch (opening.screen) {
     case 'chat':
       return openChat(opening.id);
+    case 'mail':
+      return showOverHome(`mail/${opening.id}`, 'MailDetail', { mailId: opening.id });
     case 'requests':
       return showOverHome('requests', 'Requests');
     case 'meetings':

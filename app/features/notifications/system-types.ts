@@ -1,6 +1,7 @@
 /** Where a tap leads. It outlives the app in the system's list, so it holds only ids. */
 export type Opening =
   | { screen: 'chat'; id: string }
+  | { screen: 'mail'; id: string }
   | { screen: 'requests' }
   | { screen: 'meetings' }
   | { screen: 'blurb'; id: string }

@@ -7,6 +7,7 @@ import { useBlurbTexts } from '@/features/blurbs/texts';
 import { callWording } from '@/features/calls/call-wording';
 import { nameOf, titleOf } from '@/features/chat/chat-title';
 import { useChatTexts } from '@/features/chat/texts';
+import { mailWording } from '@/features/mail/wording';
 import { summaryOf } from '@/features/media/texts';
 import { bookingWording } from '@/features/meetings/wording';
 import type { Wording } from './system-types';
@@ -49,6 +50,8 @@ export function wordingOf(session: Session, notice: Notice): Wording {
   switch (notice.type) {
     case 'chat':
       return chatWording(session, notice);
+    case 'mail':
+      return mailWording(notice);
     case 'request':
       return { title: t('newRequest'), body: '', opens: { screen: 'requests' } };
     case 'ring':

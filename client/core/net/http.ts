@@ -1,3 +1,4 @@
+import type { Bytes } from '@eme/protocol/core/bytes';
 import { hasBody, pathParametersOf, type Endpoint } from '@eme/protocol/core/contract';
 import { problemSchema, Refusal } from '@eme/protocol/core/errors';
 import { REQUEST_TIMEOUT_MS } from '@eme/protocol/core/socket';
@@ -35,22 +36,22 @@ function requestFor(endpoint: Endpoint, input: Record<string, unknown>) {
   return { path: query ? `${path}?${query}` : path };
 }
 
-export async function callEndpoint<Input extends z.ZodObject, Reply extends z.ZodType>(
+async function exchange<Reply extends z.ZodType>(
   { platform, serverUrl, accessToken }: ServerAccess,
-  endpoint: Endpoint<Input, Reply>,
-  input: z.input<Input>,
+  { method, reply: schema }: Endpoint<z.ZodObject, Reply>,
+  { path, body }: { path: string; body?: string | Bytes },
+  timeoutMs: number,
 ): Promise<z.output<Reply>> {
-  const { path, body } = requestFor(endpoint, input);
   const headers = {
     ...(accessToken && { authorization: `Bearer ${accessToken}` }),
-    ...(body && { 'content-type': 'application/json' }),
+    ...(body && { 'content-type': typeof body === 'string' ? 'application/json' : 'application/octet-stream' }),
   };
   const abort = new AbortController();
-  const timer = setTimeout(() => abort.abort(), REQUEST_TIMEOUT_MS);
+  const timer = setTimeout(() => abort.abort(), timeoutMs);
   let response: Response;
   let reply: unknown;
   try {
-    response = await platform.fetch(serverUrl + path, { method: endpoint.method, headers, body, signal: abort.signal });
+    response = await platform.fetch(serverUrl + path, { method, headers, body, signal: abort.signal });
     reply = await response.json();
   } catch {
     throw new Refusal(abort.signal.aborted ? 'timeout' : 'unreachable');
@@ -58,5 +59,24 @@ export async function callEndpoint<Input extends z.ZodObject, Reply extends z.Zo
     clearTimeout(timer);
   }
   if (!response.ok) throw refusalFrom(reply);
-  return parseReply(endpoint.reply, reply);
+  return parseReply(schema, reply);
+}
+
+export const callEndpoint = <Input extends z.ZodObject, Reply extends z.ZodType>(
+  access: ServerAccess,
+  endpoint: Endpoint<Input, Reply>,
+  input: z.input<Input>,
+) => exchange(access, endpoint, requestFor(endpoint, input), REQUEST_TIMEOUT_MS);
+
+/** A slow mobile connection, which an upload is given the time for. */
+const SLOWEST_BYTES_PER_MS = 20;
+
+export function postBytes<Reply extends z.ZodType>(
+  access: ServerAccess,
+  endpoint: Endpoint<z.ZodObject, Reply>,
+  query: Record<string, string>,
+  body: Bytes,
+) {
+  const path = `${endpoint.path}?${new URLSearchParams(query).toString()}`;
+  return exchange(access, endpoint, { path, body }, REQUEST_TIMEOUT_MS + body.length / SLOWEST_BYTES_PER_MS);
 }

@@ -71,6 +71,14 @@ const attachmentSchema = z.object({
 });
 export type MailAttachment = z.infer<typeof attachmentSchema>;
 
+/** The attachment that a picture's `cid:` address names. Such an address may be percent-encoded. */
+export const attachmentShownAs = (address: string, attachments: MailAttachment[]) =>
+  attachments.find(
+    ({ contentId }) =>
+      contentId &&
+      [contentId, encodeURI(contentId), encodeURIComponent(contentId)].some((id) => address === `cid:${id}`),
+  );
+
 export const mailBodySchema = z.object({
   /** As the sender wrote it. It is not safe to show. */
   html: z.string(),

@@ -11,7 +11,8 @@ const CONTENT_SECURITY_POLICY = {
   'script-src': ["'self'"],
   // react-native-web and Unistyles write their rules into style elements.
   'style-src': ["'self'", "'unsafe-inline'"],
-  'img-src': ["'self'", 'blob:', 'data:'],
+  // Outside addresses are for the pictures in a mail, once its reader asks for them.
+  'img-src': ["'self'", 'blob:', 'data:', 'https:', 'http:'],
   'media-src': ["'self'", 'blob:'],
   'connect-src': ["'self'", 'blob:'],
   'worker-src': ["'self'"],

@@ -113,7 +113,7 @@ function tidy(parsed: Parsed, bytes: number, isWhole: boolean): ReadMail {
     filename: tidyFilename(part.filename, fallbackNameOf(part.mimeType, index)),
     mime: tidyMime(part.mimeType),
     bytes: parts[index]?.length ?? 0,
-    contentId: line(part.contentId, 500).replace(/^<|>$/g, '') || undefined,
+    contentId: line(part.contentId, 500).replace(/^<|>$|\p{Cs}/gu, '') || undefined,
   }));
   if (clipped) attachments.push(originalOf(bytes));
   const references = [...new Set([...messageIdsIn(parsed.references), ...messageIdsIn(parsed.inReplyTo)])];

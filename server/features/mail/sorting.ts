@@ -18,11 +18,12 @@ export async function categoryFor(db: Database, ownerId: string, sender: string)
 /** The owner, a contact, or someone whom the owner has replied to. */
 export async function isKnownSender({ settings }: Context, db: Database, ownerId: string, sender: string) {
   const handle = handleIn(settings.MAIL_DOMAIN, sender);
-  const user = await db
-    .selectFrom('users')
-    .select('id')
-    .where('handle', '=', handle ?? '')
-    .executeTakeFirst();
+  const users = db.selectFrom('users').select('id');
+  const user = await (
+    handle
+      ? users.where('handle', '=', handle)
+      : users.where('email', '=', sender).where('emailVerifiedAt', 'is not', null)
+  ).executeTakeFirst();
   if (user?.id === ownerId) return true;
   if (
     user &&

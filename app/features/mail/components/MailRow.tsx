@@ -1,0 +1,68 @@
+import type { MailSummary } from '@eme/protocol/features/mail/model';
+import Paperclip from 'lucide-react-native/icons/paperclip';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { Avatar } from '@/components/Avatar';
+import { Icon } from '@/components/Icon';
+import { Touchable } from '@/components/Touchable';
+import { Txt } from '@/components/Txt';
+import { useDates } from '@/core/i18n/use-dates';
+import { goTo } from '@/core/navigation/navigator';
+import { useMailTexts } from '../texts';
+import { senderOf, subjectOf } from '../wording';
+
+export function SenderAvatar({ name, suspect }: { name: string; suspect: boolean }) {
+  return <Avatar name={name} size={44} icon={suspect ? TriangleAlert : undefined} />;
+}
+
+export function MailRow({ mail }: { mail: MailSummary }) {
+  const t = useMailTexts();
+  const { id, read, suspect, outgoing, to, snippet, hasAttachments } = mail;
+  const name = outgoing ? t('toLine', { names: to.join(', ') }) : senderOf(mail);
+  const time = useDates().brief(mail.receivedAt);
+  const facts = [!read && t('unread'), suspect && t('unverified'), hasAttachments && t('hasAttachments')];
+  return (
+    <Touchable
+      aria-label={[name, subjectOf(mail), ...facts, snippet, time].filter(Boolean).join(', ')}
+      onPress={() => goTo('MailDetail', { mailId: id })}
+      style={styles.row}
+    >
+      <SenderAvatar name={outgoing ? (to[0] ?? '') : name} suspect={suspect} />
+      <View style={styles.texts}>
+        <View style={styles.line}>
+          <Txt weight={read ? 'regular' : 'bold'} numberOfLines={1} style={styles.fill}>
+            {name}
+          </Txt>
+          {hasAttachments && <Icon of={Paperclip} size={14} color="quiet" />}
+          <Txt size="caption" weight={read ? 'regular' : 'semibold'} color={read ? 'quiet' : 'goldText'}>
+            {time}
+          </Txt>
+        </View>
+        <View style={styles.line}>
+          <Txt size="small" weight={read ? 'regular' : 'semibold'} numberOfLines={1} style={styles.fill}>
+            {subjectOf(mail)}
+          </Txt>
+          {!read && <View style={styles.dot} />}
+        </View>
+        <Txt size="small" color="quiet" numberOfLines={1} style={styles.left}>
+          {snippet}
+        </Txt>
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  row: {
+    flexDirection: 'row',
+    gap: theme.space.md,
+    paddingHorizontal: theme.space.lg,
+    paddingVertical: theme.space.md,
+  },
+  texts: { flex: 1 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  fill: { flex: 1, textAlign: 'left' },
+  left: { textAlign: 'left' },
+  dot: { width: 10, height: 10, borderRadius: theme.radius.pill, backgroundColor: theme.colors.gold },
+}));

@@ -1,0 +1,36 @@
+import SquarePen from 'lucide-react-native/icons/square-pen';
+import Tags from 'lucide-react-native/icons/tags';
+import { useState } from 'react';
+import { useStore } from 'zustand';
+import { IconButton } from '@/components/IconButton';
+import { Screen } from '@/components/Screen';
+import { TopBar } from '@/core/frame/TopBar';
+import { goTo } from '@/core/navigation/navigator';
+import { useSession } from '@/core/session';
+import { DraftList, MailList } from '../components/box-lists';
+import { BoxTabs } from '../components/BoxTabs';
+import { DRAFTS, useBoxes, type Box } from '../hooks/use-boxes';
+import { useMailTexts } from '../texts';
+
+export function MailHome() {
+  const t = useMailTexts();
+  const [chosenId, choose] = useState('focused');
+  const hasDrafts = useStore(useSession().mail.drafts.table.rows, (rows) => rows.size > 0);
+  const boxes = useBoxes().flatMap((box) =>
+    box.id === 'sent' && hasDrafts ? [{ id: DRAFTS, name: t('drafts'), unread: 0 }, box] : box,
+  );
+  const [first] = boxes as [Box, ...Box[]];
+  const chosen = boxes.find(({ id }) => id === chosenId) ?? first;
+  const bar = (
+    <TopBar title={t('mail')}>
+      <IconButton icon={Tags} label={t('categories')} onPress={() => goTo('MailCategories')} />
+      <IconButton icon={SquarePen} label={t('compose')} onPress={() => goTo('ComposeMail', { draftKey: 'new' })} />
+    </TopBar>
+  );
+  return (
+    <Screen header={bar}>
+      <BoxTabs boxes={boxes} chosen={chosen} onChoose={choose} />
+      {chosen.id === DRAFTS ? <DraftList /> : <MailList key={chosen.id} box={chosen} />}
+    </Screen>
+  );
+}

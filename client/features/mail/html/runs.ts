@@ -1,0 +1,48 @@
+import { find } from 'linkifyjs';
+import { isSafeLink } from '../links';
+import type { Inline } from '../shown-body';
+
+export interface Look {
+  marks: ('strong' | 'em' | 'del')[];
+  href?: string;
+}
+
+/** A stretch of text that looks the same throughout. */
+export interface Run {
+  text: string;
+  look: Look;
+}
+
+/** With what newsletters pad their preview line with. */
+const VISIBLE = /[^\s\p{Default_Ignorable_Code_Point}]/u;
+export const isVisible = (text: string) => VISIBLE.test(text);
+
+const MAX_LINKS_FOUND = 300;
+
+/** Cuts out the addresses in a text as links. A bare "notes.md" is more often a file than a site. */
+function linkified({ text, look }: Run): Run[] {
+  if (look.href || !/@|\/\/|www\./i.test(text)) return [{ text, look }];
+  const runs: Run[] = [];
+  let at = 0;
+  for (const { start, end, href, value } of find(text, { defaultProtocol: 'https' }).slice(0, MAX_LINKS_FOUND)) {
+    if (!isSafeLink(href) || !/@|\/\/|^www\./i.test(value)) continue;
+    runs.push({ text: text.slice(at, start), look }, { text: value, look: { ...look, href } });
+    at = end;
+  }
+  return [...runs, { text: text.slice(at), look }].filter((run) => run.text !== '');
+}
+
+function tokenOf({ text, look: { marks, href } }: Run): Inline {
+  const marked = marks.reduce<Inline>((inner, type) => ({ type, tokens: [inner] }), { type: 'escape', text });
+  return href && isVisible(text) ? { type: 'link', href, text, tokens: [marked] } : marked;
+}
+
+/** Without the blank that ends the paragraph. */
+export function tokensOf(runs: Run[]): Inline[] {
+  let end = runs.length;
+  while (end > 0 && !isVisible(runs[end - 1]?.text ?? '')) end--;
+  const trimmed = runs
+    .slice(0, end)
+    .map((run, index) => (index === end - 1 ? { ...run, text: run.text.trimEnd() } : run));
+  return trimmed.flatMap(linkified).map(tokenOf);
+}

@@ -1,0 +1,2 @@
+export { shownBodyOf } from './shown';
+export { htmlOfFormatted, quotedHtmlOf } from './written';

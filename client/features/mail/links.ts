@@ -1,0 +1,25 @@
+const LINK = /^(?:https?:\/\/[^\s/?#\\@]+(?:[/?#]|$)|mailto:|tel:)/i;
+const REMOTE_PICTURE = /^https?:/i;
+const EMBEDDED_PICTURE = /^(?:cid:|data:image\/(?:png|jpeg|gif|webp);base64,)/i;
+
+/** Whitespace inside an address means nothing to a browser, and can hide its scheme. */
+export const tidyAddress = (address: string) =>
+  address
+    .trim()
+    .replace(/\p{Cc}/gu, '')
+    .replace(/ /g, '%20')
+    .replace(/^\/\//, 'https://')
+    .replace(/^[a-z]+:/i, (scheme) => scheme.toLowerCase());
+
+/** Not "https://bank.example@evil.example" either, which shows one site and leads to another. */
+export const isSafeLink = (address: string) => LINK.test(address);
+export const isRemotePicture = (address: string) => REMOTE_PICTURE.test(address) && isSafeLink(address);
+export const isEmbeddedPicture = (address: string) => EMBEDDED_PICTURE.test(address);
+
+/** The renderer has no place for a picture's width or for the link around it, so both travel as its title. */
+export const pictureTitleOf = (width: number, href: string) => `${width} ${href}`;
+
+export function readPictureTitle(title = '') {
+  const [width, href = ''] = title.split(' ');
+  return { width: Number(width) || undefined, href: isSafeLink(href) ? href : undefined };
+}

@@ -1,0 +1,34 @@
+import {
+  changeCategoryEndpoint,
+  createCategoryEndpoint,
+  deleteCategoryEndpoint,
+  type CategoryChange,
+} from '@eme/protocol/features/mail/categories';
+import type { Core } from '../../core/core';
+import { attempt } from '../../core/result';
+import { Bodies } from './bodies';
+import { MailDrafts } from './drafts';
+import { Mailbox } from './mailbox';
+import { raiseMailNotices } from './notices';
+
+function createCategories({ api, logs, userId }: Core) {
+  /** The change comes back through the log, so it is on the screen when the action ends. */
+  const andCatchUp = <Value>(call: () => Promise<Value>) =>
+    attempt(async () => {
+      const value = await call();
+      await logs.catchUp([userId]);
+      return value;
+    });
+  return {
+    create: (name: string) => andCatchUp(() => api.call(createCategoryEndpoint, { name })),
+    change: (change: CategoryChange) => andCatchUp(() => api.call(changeCategoryEndpoint, change)),
+    delete: (id: string) => andCatchUp(() => api.call(deleteCategoryEndpoint, { id })),
+  };
+}
+
+export function createMail(core: Core) {
+  const mailbox = new Mailbox(core);
+  const bodies = new Bodies(core, mailbox);
+  raiseMailNotices(core, mailbox);
+  return { mailbox, bodies, drafts: new MailDrafts(core, bodies), categories: createCategories(core) };
+}

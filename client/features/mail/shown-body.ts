@@ -1,0 +1,21 @@
+/** The tokens that react-native-marked draws. A mail's text never passes through Markdown, so it cannot turn into markup. */
+export type Inline =
+  | { type: 'escape'; text: string }
+  | { type: 'strong' | 'em' | 'del'; tokens: Inline[] }
+  | { type: 'link'; href: string; text: string; tokens: Inline[] }
+  | { type: 'image'; href: string; text: string; title: string };
+
+export type Block =
+  /** In a list, `text` is a paragraph without its margins. */
+  | { type: 'paragraph' | 'text'; tokens: Inline[] }
+  | { type: 'heading'; depth: number; tokens: Inline[] }
+  | { type: 'blockquote'; tokens: Block[] }
+  | { type: 'list'; ordered: boolean; start: number; items: { tokens: Block[] }[] }
+  | { type: 'hr' };
+
+export interface ShownBody {
+  blocks: Block[];
+  /** The `cid:` address of each attachment that it shows. */
+  pictures: string[];
+  hasRemotePictures: boolean;
+}

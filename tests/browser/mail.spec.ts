@@ -1,0 +1,189 @@
+import { once } from 'node:events';
+import { readFile } from 'node:fs/promises';
+import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import { MAX_ATTACHMENT_BYTES } from '@eme/protocol/features/mail/model';
+import { unwrap } from '../support/device';
+import { sendBySmtp } from '../support/mail';
+import { listedIn, NOTIFIED, respondTo } from '../support/notifications';
+import type { Phone } from '../support/phone';
+import { expect, friends, test } from './fixtures';
+
+const to = 'ada@eme.test';
+const DOT = Buffer.from(
+  'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mP8z8DwHwAFBQIAX8jx0gAAAABJRU5ErkJggg==',
+  'base64',
+);
+
+const tab = (phone: Phone, name: string) => phone.page.getByRole('tab', { name: new RegExp(`^${name}`) });
+const row = (phone: Phone, subject: string) => phone.page.getByRole('button', { name: `, ${subject},` });
+
+test('acceptance 7: with the email banner off, mail shows no banner but is in the notification list', async ({
+  world,
+  openPhone,
+}) => {
+  const phone = await openPhone(await world.signUp('Ada Lind'), NOTIFIED);
+  const banner = (subject: string) => phone.page.getByRole('alert').filter({ hasText: subject });
+  await phone.openFromMenu('Settings');
+  await sendBySmtp(world, { from: 'Cy Dahl <cy@sender.example>', to, subject: 'With a banner', text: 'One' });
+  await expect(banner('With a banner')).toBeVisible();
+
+  await phone.page.getByRole('switch', { name: 'Email' }).click();
+  await expect(phone.page.getByRole('switch', { name: 'Email' })).not.toBeChecked();
+  await sendBySmtp(world, { from: 'Di Moe <di@sender.example>', to, subject: 'Without one', text: 'The second mail' });
+  const listed = async () => (await listedIn(phone)).find(({ title }) => title === 'Di Moe');
+  await expect.poll(listed).toMatchObject({ body: 'Without one' });
+  expect(await banner('Without one').count()).toBe(0);
+
+  await respondTo(phone, (await listed()).tag);
+  await expect(phone.text('The second mail')).toBeVisible();
+  await expect.poll(listed).toBeUndefined();
+});
+
+test('acceptance 11: mail from the shop is listed under Receipts and only there; it can be moved, and read offline', async ({
+  world,
+  openPhone,
+}) => {
+  const phone = await openPhone(await world.signUp('Ada Lind'));
+  await sendBySmtp(world, { from: 'cy@sender.example', to, subject: 'Hello', text: 'From a stranger' });
+  await tab(phone, 'Mail').click();
+  await phone.button('Categories').click();
+  await phone.field('Category name').fill('Receipts');
+  await phone.button('Create category').click();
+  await phone.field('Address or domain').fill('the shop');
+  await phone.button('Add rule').click();
+  await expect(phone.text(/^Write an address like shop@/)).toBeVisible();
+  await phone.field('Address or domain').fill('Till@Shop.example');
+  await phone.button('Add rule').click();
+  await expect(phone.text('till@shop.example').last()).toBeVisible();
+  expect(await phone.accessibilityFaults()).toEqual([]);
+  await phone.button('Back').click();
+  await expect(phone.button('Create category')).toBeVisible();
+  await phone.button('Back').click();
+
+  await tab(phone, 'Receipts').click();
+  await sendBySmtp(world, { from: 'The Shop <till@shop.example>', to, subject: 'Your order', text: 'Two coffees' });
+  await expect(row(phone, 'Your order')).toHaveAccessibleName(/^The Shop, Your order, Unread, Two coffees/);
+  expect(await phone.accessibilityFaults()).toEqual([]);
+  await tab(phone, 'Other').click();
+  await expect(row(phone, 'Hello')).toBeVisible();
+  await expect(row(phone, 'Your order')).toHaveCount(0);
+
+  await row(phone, 'Hello').click();
+  await phone.button('Delete').click();
+  await phone.text('Undo').click();
+  await expect(row(phone, 'Hello')).not.toHaveAccessibleName(/Unread/);
+  await row(phone, 'Hello').click();
+  await phone.button('Move').click();
+  await phone.confirm('Receipts');
+  await expect(phone.text('No mail here')).toBeVisible();
+
+  await phone.page.evaluate('navigator.serviceWorker.ready');
+  await phone.page.context().setOffline(true);
+  await phone.page.reload();
+  await tab(phone, 'Mail').click();
+  await tab(phone, 'Receipts').click();
+  await row(phone, 'Your order').click();
+  await expect(phone.page.getByRole('article')).toHaveText('Two coffees');
+  await expect(phone.text('Offline').last()).toBeVisible();
+});
+
+test('M3, M7, M8: an attached picture shows, nothing remote loads until it is asked for, and a file saves under its name', async ({
+  world,
+  openPhone,
+}) => {
+  const requests: string[] = [];
+  const pictures = createServer((request, response) => {
+    requests.push(request.url);
+    response.setHeader('content-type', 'image/png').end(DOT);
+  }).listen(0, '127.0.0.1');
+  await once(pictures, 'listening');
+  const remote = `http://127.0.0.1:${(pictures.address() as AddressInfo).port}`;
+  const filename = `${'Årsmøte på Vågsøy, '.repeat(5)}résumé.pdf`;
+  const phone = await openPhone(await world.signUp('Ada Lind'));
+  await sendBySmtp(world, {
+    from: 'bo@eme.test',
+    to,
+    subject: 'News',
+    html: `<link rel="stylesheet" href="${remote}/link"><style>td { background: url(${remote}/css) }</style>
+      <table background="${remote}/attribute"><tr><td style="background: url(${remote}/inline)">
+      <img src="cid:logo@x" alt="Logo" width="40"><img src="${remote}/photo.svg" alt="Photo" width="40" onerror="alert(1)">
+      <p>**Plain** <b>bold</b> <a href="javascript:alert(1)">unsafe</a> <a href="${remote}/page">safe</a></p></td></tr></table>`,
+    attachments: [
+      { filename: false, cid: 'logo@x', contentType: 'image/png', content: DOT },
+      { filename, content: 'minutes' },
+    ],
+  });
+  await tab(phone, 'Mail').click();
+  await tab(phone, 'Other').click();
+  await row(phone, 'News').click();
+  const body = phone.page.getByRole('article');
+  await expect(body.getByRole('img', { name: 'Logo' })).toBeVisible();
+  await expect(body).toHaveText('Photo**Plain** bold unsafe safe');
+  await expect(body.getByRole('link')).toHaveText(['safe']);
+  await expect(phone.text(/^We could not confirm/)).toBeVisible();
+  await expect(phone.text('Mail is not end-to-end encrypted.')).toBeVisible();
+  expect(await phone.accessibilityFaults()).toEqual([]);
+
+  const [download] = await Promise.all([phone.page.waitForEvent('download'), phone.row(filename).click()]);
+  expect([download.suggestedFilename(), await readFile(await download.path(), 'utf8')]).toEqual([filename, 'minutes']);
+  expect(requests).toEqual([]);
+  await phone.row('Show images').click();
+  await expect(body.getByRole('img', { name: 'Photo' })).toBeVisible();
+  expect([...new Set(requests)]).toEqual(['/photo.svg']);
+  pictures.close();
+});
+
+test('a draft is formatted, survives a refusal and a reload with its attachment, and is sent and answered', async ({
+  world,
+  openPhone,
+}) => {
+  const { ada, bo } = await friends(world);
+  const phone = await openPhone(ada);
+  async function attach(name: string, buffer: Buffer) {
+    const [chooser] = await Promise.all([phone.page.waitForEvent('filechooser'), phone.button('Attach').click()]);
+    await chooser.setFiles({ name, mimeType: 'text/plain', buffer });
+  }
+  await tab(phone, 'Mail').click();
+  await phone.button('Compose').click();
+  await phone.button('Send').click();
+  await expect(phone.text('Fill this in.')).toBeVisible();
+  await phone.field('To').fill('cy@outside.example');
+  await phone.field('Subject').fill('Trip');
+  await phone.field('Message').pressSequentially('Bring ');
+  await phone.button('Bold').click();
+  await phone.page.keyboard.type('boots');
+  await expect(phone.field('Message')).toHaveValue('Bring **boots**');
+  await attach('list.txt', Buffer.from('boots'));
+  await expect(phone.text('list.txt')).toBeVisible();
+  await attach('film.mp4', Buffer.alloc(MAX_ATTACHMENT_BYTES));
+  await expect(phone.text('Attachments can be up to 25 MB in total.')).toBeVisible();
+  await phone.button('Send').click();
+  await expect(phone.text(/^cy@outside.example: This server is not set up/)).toBeVisible();
+  expect(await phone.accessibilityFaults()).toEqual([]);
+
+  await phone.page.reload();
+  await tab(phone, 'Mail').click();
+  await tab(phone, 'Drafts').click();
+  await phone.row('Trip').click();
+  await phone.field('To').fill('bo@eme.test');
+  await phone.button('Send').click();
+  await expect(phone.text('Mail sent')).toBeVisible();
+  const { mailbox, bodies, drafts } = bo.session.mail;
+  await expect.poll(() => mailbox.list('focused')).toHaveLength(1);
+  const received = unwrap(await bodies.open(mailbox.list('focused')[0].id));
+  expect(received).toMatchObject({
+    html: expect.stringContaining('<strong>boots</strong>'),
+    attachments: [{ filename: 'list.txt' }],
+  });
+
+  unwrap(await drafts.send('new', { to, cc: '', subject: 'When?', body: 'Friday?', attachments: [] }));
+  await row(phone, 'When?').click();
+  await phone.button('Reply').click();
+  await expect(phone.field('To')).toHaveValue('bo@eme.test');
+  await phone.field('Message').fill('Yes');
+  await phone.button('Send').click();
+  await expect
+    .poll(() => mailbox.list('focused')[0])
+    .toMatchObject({ subject: 'Re: When?', snippet: expect.stringMatching(/^Yes On .* wrote: Friday\?$/) });
+});
