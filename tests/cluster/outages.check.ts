@@ -1,6 +1,11 @@
+import { randomBytes } from 'node:crypto';
+import { once } from 'node:events';
+import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
+import { pipeline } from 'node:stream';
+import { MAX_SEND_ATTEMPTS } from '@eme/client/core/outbox';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { bundledCommand } from '../hosting/support';
-import { createDatabase } from '../support/cluster';
+import { CLUSTER, createDatabase } from '../support/cluster';
 import { startPostgres } from '../support/programs';
 import { eventually } from '../support/setup';
 import { startRedis } from './services';
@@ -49,6 +54,32 @@ describe('outages', () => {
     await bo.message(chatId, 'while it is down');
     expect(await bo.texts(chatId)).toEqual(['hi', ...texts, 'while it is down']);
     expect((await north.request('GET', '/healthz')).status).toBe(200);
+  });
+
+  test('while the S3 store is away a file waits, using no attempts, and goes when it is back', async () => {
+    const sockets = new Set<Socket>();
+    let isAway = false;
+    const gate = createServer((socket) => {
+      if (isAway) return void socket.destroy();
+      sockets.add(socket);
+      pipeline(socket, connect(Number(new URL(CLUSTER.s3.S3_ENDPOINT).port), '127.0.0.1'), socket, () => undefined);
+    });
+    await once(gate.listen(0, '127.0.0.1'), 'listening');
+    onTestFinished(() => void gate.close());
+    const { north, ada, bo, chatId } = await twoServers({
+      S3_ENDPOINT: `http://127.0.0.1:${(gate.address() as AddressInfo).port}`,
+    });
+    isAway = true;
+    for (const socket of sockets) socket.destroy();
+
+    let uploads = 0;
+    ada.faults.upload = () => (uploads += 1);
+    const photo = randomBytes(500_000);
+    await ada.attach(chatId, photo);
+    await eventually(() => uploads).toBeGreaterThan(MAX_SEND_ATTEMPTS);
+    expect(north.serverLog.join()).toContain('The S3 store cannot be reached');
+    isAway = false;
+    expect((await bo.fileOf(await bo.nthMessage(chatId, 1))).equals(photo)).toBe(true);
   });
 
   test('what a server stored but never passed on before it died still reaches devices on the other', async () => {

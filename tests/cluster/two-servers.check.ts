@@ -13,8 +13,6 @@ import { createWorld, eventually } from '../support/setup';
 import { createBucket } from './services';
 import { twoServers } from './two-servers';
 
-const tokenOf = (device) => JSON.parse(device.disk.secrets.get('sign-in')).tokens.accessToken;
-
 async function keysIn({ server }) {
   const keys = [];
   for await (const { key } of server.context.blobs.list()) keys.push(key);
@@ -83,7 +81,7 @@ describe('two servers', () => {
     expect([await keysIn(south), north.blobKeys('media')]).toEqual([[`media/${message.content.file.id}`], []]);
 
     const socket = connect(Number(new URL(north.url).port), '127.0.0.1');
-    const headers = `authorization: Bearer ${tokenOf(ada)}\r\ncontent-type: application/octet-stream\r\ncontent-length: 999999`;
+    const headers = `authorization: Bearer ${ada.accessToken}\r\ncontent-type: application/octet-stream\r\ncontent-length: 999999`;
     socket.write(`POST /media HTTP/1.1\r\nhost: test\r\n${headers}\r\n\r\nonly the start`);
     const uploads = () => north.db.selectFrom('media').select('id').execute();
     await eventually(uploads).toHaveLength(2);
@@ -108,7 +106,7 @@ describe('two servers', () => {
     const { north, south, bo } = await twoServers({ SMTP_RELAY_URL: relay.url });
     const attachments = [{ filename: 'a.txt', content: 'kept in the bucket' }];
     await sendBySmtp(north, { from: 'shop@sender.example', to: 'bo@eme.test', subject: 'Receipt', attachments });
-    const token = tokenOf(bo);
+    const token = bo.accessToken;
     const [{ id }] = (await south.request('GET', '/mail?folder=other', { token })).body.items;
     const file = await fetch(`${south.url}/mail/${id}/attachments/0`, {
       headers: { authorization: `Bearer ${token}` },
@@ -129,7 +127,7 @@ describe('two servers', () => {
     const { north, south, ada } = await twoServers();
     const windows = [0, 1, 2, 3, 4, 5, 6].map((weekday) => ({ weekday, start: '09:00', end: '12:00' }));
     const body = { slug: 'ada', durationMin: 30, timezone: 'UTC', windows };
-    expect((await north.request('PUT', '/booking-page', { token: tokenOf(ada), body })).status).toBe(200);
+    expect((await north.request('PUT', '/booking-page', { token: ada.accessToken, body })).status).toBe(200);
     const start = new Date((Math.floor(Date.now() / DAY) + 2) * DAY + 10 * HOUR).toISOString();
     const answers = await Promise.all(
       Array.from({ length: 20 }, (_, guest) =>

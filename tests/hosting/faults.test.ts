@@ -26,7 +26,7 @@ describe('faults', () => {
     const server = await eme.takeOver(world, { DATA_DIR: disk });
     await ada.reconnect();
 
-    const { accessToken } = JSON.parse(ada.disk.secrets.get('sign-in')).tokens;
+    const { accessToken } = ada;
     const headers = { authorization: `Bearer ${accessToken}`, 'content-type': 'application/octet-stream' };
     const upload = await fetch(`${world.url}/media`, { method: 'POST', headers, body: randomBytes(20 * MEGABYTE) });
     expect([upload.status, (await upload.json()).code]).toEqual([507, 'server_full']);

@@ -25,7 +25,7 @@ describe('kill -9', () => {
           return { from, to, chatId: await world.befriend(from, to), sent: [] as string[] };
         }),
       );
-      const { accessToken: token } = JSON.parse(pairs[0].from.disk.secrets.get('sign-in')).tokens;
+      const { accessToken: token } = pairs[0].from;
       const smtpPort = await freePort();
       const server = await eme.takeOver(world, { SMTP_PORT: `${smtpPort}` });
 

@@ -16,7 +16,7 @@ export async function rawSocket(world) {
 
 /** Takes the device's place on a bare socket. */
 export async function socketAs(world, device) {
-  const { accessToken } = JSON.parse(device.disk.secrets.get('sign-in')).tokens;
+  const { accessToken } = device;
   await device.kill();
   const raw = await rawSocket(world);
   expect(await raw.ask({ type: 'hello', ref: 1, data: { accessToken } })).toHaveProperty('data.epoch');

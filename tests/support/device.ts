@@ -67,6 +67,9 @@ export class Device {
     const { session } = this.client;
     return (this.lastPerson = session ? session.people.profiles.get(session.core.userId) : this.lastPerson);
   }
+  get accessToken(): string {
+    return JSON.parse(this.disk.secrets.get('sign-in')).tokens.accessToken;
+  }
   get credentials() {
     return { email: `${this.handle}@example.org`, password: PASSWORD };
   }
