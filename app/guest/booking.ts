@@ -50,6 +50,7 @@ export function showBookingPage(page: PublicPage, now: number) {
     const guest = { guestName: name.input.value, guestEmail: email.input.value, guestTimezone: timeZone };
     const result = await request<GuestBooking>(bookingPathOf(page.slug), { ...slot, ...guest, secret });
     if (result.ok) {
+      window.onpopstate = () => location.reload();
       history.replaceState(null, '', guestPathOf(secret));
       return showMeeting(result.value, secret);
     }
@@ -62,6 +63,9 @@ export function showBookingPage(page: PublicPage, now: number) {
   }
 
   function showForm(slot: Slot) {
+    // The browser's Back returns to the slots.
+    if (!history.state) history.pushState('details', '');
+    window.onpopstate = () => showSlots(slot.start);
     page.durationMin = (Date.parse(slot.end) - Date.parse(slot.start)) / MINUTE;
     const [failure, confirm] = [warning(), element('button', { className: 'gold' }, texts.confirm)];
     function onsubmit(event: Event) {

@@ -6,7 +6,7 @@ const texts = locale.startsWith('en')
   : { join: 'Bli med i samtalen', insecure: 'Samtaler trenger en sikker forbindelse. Åpne lenken med https.' };
 
 /** The call is a script of its own, fetched on the first press, so that the page stays light. */
-export function joinControls(secret: string) {
+export function joinControls(secret: string, onLeft: () => unknown) {
   const outcome = warning();
   const control = button('gold', texts.join, () =>
     whileBusy(control, async () => {
@@ -14,6 +14,7 @@ export function joinControls(secret: string) {
       if (!isSecureContext) return;
       const script = await import('./call.js').catch(() => undefined);
       outcome.textContent = script ? await script.runCall(secret) : problemText('unreachable');
+      onLeft();
     }),
   );
   return [outcome, control];

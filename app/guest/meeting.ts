@@ -7,6 +7,8 @@ import { request } from './request';
 import { problemText, texts } from './texts';
 import { whenBox } from './when';
 
+const readBooking = (secret: string) => request<GuestBooking>(`${GUEST_PAGE_PATH}/read`, { secret });
+
 function calendarLink({ calendar }: GuestBooking) {
   const href = URL.createObjectURL(new Blob([calendar], { type: 'text/calendar' }));
   return element('a', { className: 'outline', href, download: 'meeting.ics' }, texts.addToCalendar);
@@ -36,6 +38,12 @@ function cancelControls(secret: string) {
   return [failure, control];
 }
 
+/** A call also ends when its meeting is cancelled. */
+async function showIfCancelled(secret: string) {
+  const result = await readBooking(secret);
+  if (result.ok && result.value.state === 'cancelled') showMeeting(result.value, secret);
+}
+
 /** The confirmation, which is also what the private link opens. */
 export function showMeeting(booking: GuestBooking, secret: string) {
   const title = texts.meetingWith(booking.ownerName);
@@ -52,7 +60,7 @@ export function showMeeting(booking: GuestBooking, secret: string) {
   showPage(
     title,
     undefined,
-    card(heading(texts.confirmed), whenBox(booking), guest, ...joinControls(secret), calendarLink(booking)),
+    card(heading(texts.confirmed), whenBox(booking), guest, ...joinControls(secret, () => showIfCancelled(secret)), calendarLink(booking)),
     privateLinkCard(),
     ...cancelControls(secret),
   );
@@ -60,7 +68,7 @@ export function showMeeting(booking: GuestBooking, secret: string) {
 
 export async function openPrivateLink() {
   const secret = location.hash.slice(1);
-  const result = await request<GuestBooking>(`${GUEST_PAGE_PATH}/read`, { secret });
+  const result = await readBooking(secret);
   if (result.ok) showMeeting(result.value, secret);
   else showRefusal(result.problem.code === 'invalid' ? 'not_found' : result.problem.code);
 }

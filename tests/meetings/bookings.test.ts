@@ -188,7 +188,7 @@ describe('bad input', () => {
     for (const [changes, fields] of cases) expect((await save(ada, changes)).problem.fields).toEqual(fields);
 
     const bo = await world.signUp('Bo Berg');
-    await publishPage(bo, { slug: ' Bo.Berg ', ...hours('930', '17.00') });
+    await publishPage(bo, { slug: ' Bo.Berg ', ...hours('930', '5 PM') });
     expect((await save(bo, { slug: 'ADA' })).problem).toMatchObject({ status: 409, fields: { slug: 'slug_taken' } });
     expect(bo.session.meetings.page.get()).toMatchObject({ slug: 'bo.berg', ...hours('09:30', '17:00') });
     expect((await world.request('GET', '/book/bo.berg/slots')).status).toBe(200);

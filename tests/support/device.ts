@@ -39,6 +39,8 @@ export class Device {
     /** Runs before each write to the disk. */
     write?: () => void;
   } = {};
+  /** An address that stands for the world's server, for a device whose data must outlive that server's port. */
+  serverAlias?: string;
   onStart?: () => void;
   private lastPerson?: Person;
   private online = true;
@@ -206,6 +208,8 @@ export class Device {
 
   private platform(life: { alive: boolean }): Platform {
     const real = createHeadlessPlatform(this.disk);
+    const located = (url: string) =>
+      this.serverAlias ? url.replace(new URL(this.serverAlias).host, new URL(this.world.url).host) : url;
     const reachable = () => life.alive && this.online;
     const guarded =
       <Args extends unknown[]>(write: (...args: Args) => Promise<void>) =>
@@ -234,17 +238,17 @@ export class Device {
       },
       openFiles: (name) => {
         const files = real.openFiles(name);
-        const upload = async (...args: Parameters<typeof files.upload>) => {
+        const upload = async (name, url, options) => {
           if (!reachable()) throw new TypeError('offline');
           await this.faults.upload?.();
-          return files.upload(...args);
+          return files.upload(name, located(url), options);
         };
         return { ...files, upload };
       },
       fetch: async (url, init) => {
         const pass = async () => {
           if (!reachable()) throw new TypeError('offline');
-          const response = await fetch(url, init);
+          const response = await fetch(located(url), init);
           this.traffic.push(url, typeof init.body === 'string' ? init.body : '', await response.clone().text());
           return response;
         };
@@ -255,7 +259,7 @@ export class Device {
           setImmediate(listener.onClose);
           return { send() {}, close() {} };
         }
-        const socket = real.openSocket(url, {
+        const socket = real.openSocket(located(url), {
           ...listener,
           onMessage: (text) => relay(text, 'incoming', listener.onMessage),
           onClose: () => {

@@ -17,12 +17,14 @@ export const useCallTexts = defineTexts('calls', {
     'missed-video': 'Missed video call',
     fromPerson: '{{what}} from {{name}}',
     calling: 'Calling…',
+    alone: 'Nobody else is in the call',
+    lasted: 'lasted {{time}}',
   },
   nb: {
     ...CALL_WORDS.nb,
     voice: 'Taleanrop',
     video: 'Videoanrop',
-    joinCall: 'Bli med i samtalen',
+    joinCall: 'Bli med',
     answer: 'Svar',
     decline: 'Avvis',
     'ring-voice': 'Innkommende taleanrop',
@@ -31,6 +33,8 @@ export const useCallTexts = defineTexts('calls', {
     'missed-video': 'Tapt videoanrop',
     fromPerson: '{{what}} fra {{name}}',
     calling: 'Ringer …',
+    alone: 'Ingen andre er i samtalen',
+    lasted: 'varte {{time}}',
   },
 });
 
@@ -38,5 +42,5 @@ export const useCallTexts = defineTexts('calls', {
 export function callLineOf({ kind, result, durationMs }: CallRecord) {
   const t = useCallTexts.now;
   if (result === 'missed') return t(`missed-${kind}`);
-  return `${t(kind)} · ${result === 'answered' ? clockText(durationMs) : t(result)}`;
+  return `${t(kind)} · ${result === 'answered' ? t('lasted', { time: clockText(durationMs) }) : t(result)}`;
 }

@@ -15,10 +15,19 @@ export const slugSchema = z
   .max(60, { error: 'too_long', abort: true })
   .regex(/^[a-z0-9]+([._-][a-z0-9]+)*$/, 'slug_format');
 
-/** "9", "930", "9.30" and "09:30" are all ways to type a time. */
+/** "9", "930", "9.30", "09:30" and "9:30 am" are all ways to type a time. */
 function normalizeClockTime(text: string) {
-  const [, hours, minutes = '00'] = /^(\d{1,2})(?:[:.,]?(\d\d))?$/.exec(text.trim()) ?? [];
-  return hours ? `${hours.padStart(2, '0')}:${minutes}` : text;
+  const [, typed, minutes = '00', half] = /^(\d{1,2})(?:[:.,]?(\d\d))?\s*(?:([ap])\.?m\.?)?$/.exec(text.trim().toLowerCase()) ?? [];
+  if (!typed || (half && Number(typed) > 12)) return text;
+  const hours = half ? (Number(typed) % 12) + (half === 'p' ? 12 : 0) : Number(typed);
+  return `${String(hours).padStart(2, '0')}:${minutes}`;
+}
+
+/** "9" to "5" means an afternoon far more often than 20 hours, so it is asked about. "05:00" and "5 am" are clear. */
+export function isEndUnclear(typed: { start: string; end: string }) {
+  const [start, end] = [normalizeClockTime(typed.start), normalizeClockTime(typed.end)];
+  const { opens, closes } = boundsOf({ weekday: 0, start, end });
+  return /^[1-9]([:.,]?\d\d)?$/.test(typed.end.trim()) && end < start && closes - opens > MINUTES_A_DAY / 2;
 }
 
 const clockTimeSchema = (pattern: RegExp) =>

@@ -30,6 +30,7 @@ export async function createHttpApp({ settings, log }: Context, webRoot: string 
     logController: new LogController({ disableRequestLogging: true }),
     // One hop: the nearest proxy's word is taken, and not what a caller told that proxy.
     trustProxy: settings.TRUST_PROXY && ((_address, hop) => hop === 0),
+    routerOptions: { ignoreTrailingSlash: true },
     forceCloseConnections: 'idle',
     frameworkErrors: (error, _request, reply) => void sendProblem(reply, problemFor(error, log)),
   });

@@ -4,6 +4,7 @@ import type { CallKind } from '@eme/protocol/features/calls/call';
 import Phone from 'lucide-react-native/icons/phone';
 import Video from 'lucide-react-native/icons/video';
 import { useStore } from 'zustand';
+import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
 import { useWatchThread } from '@/core/navigation/use-is-watched';
 import { useSession } from '@/core/session';
@@ -21,12 +22,7 @@ export function CallButtons({ chat }: { chat: Chat }) {
   if (chat.state !== 'active' || !isMemberOf(chat, session.core.userId)) return null;
 
   const join = (kind: CallKind) => joinCall(session, { room: { conversationId: chat.id }, kind, callId: underWay?.id });
-  if (underWay) {
-    const { kind } = underWay;
-    return (
-      <IconButton icon={KIND_ICONS[kind]} label={t('joinCall')} fill="gold" color="onGold" onPress={() => join(kind)} />
-    );
-  }
+  if (underWay) return <Button label={t('joinCall')} onPress={() => join(underWay.kind)} />;
   return (['voice', 'video'] as const).map((kind) => (
     <IconButton key={kind} icon={KIND_ICONS[kind]} label={t(kind)} onPress={() => join(kind)} />
   ));

@@ -10,6 +10,7 @@ import X from 'lucide-react-native/icons/x';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Txt } from '@/components/Txt';
+import { useIsSettled } from '@/components/use-is-settled';
 import { clockText } from '@/core/i18n/clock-text';
 import { useCommonTexts } from '@/core/i18n/common-texts';
 import { useSession } from '@/core/session';
@@ -25,22 +26,25 @@ import { useCallTexts } from '../texts';
 function Controls({ call, state: { own, isMuted } }: { call: LiveCall; state: CallState }) {
   const t = useCallTexts();
   const [isSeen, isSharing] = [own.camera !== undefined, own.screen !== undefined];
+  // These take the place of Answer.
+  const isSettled = useIsSettled() || call.plan.callId === undefined;
+  const toggle = (part: Parameters<LiveCall['toggle']>[0]) => isSettled && call.toggle(part);
   return (
     <>
       <RoundButton
         icon={isMuted ? MicOff : Mic}
         label={t('mute')}
         isOn={isMuted}
-        onPress={() => call.toggle('microphone')}
+        onPress={() => toggle('microphone')}
       />
       <RoundButton
         icon={isSeen ? Video : VideoOff}
         label={t('camera')}
         isOn={isSeen}
-        onPress={() => call.toggle('camera')}
+        onPress={() => toggle('camera')}
       />
-      <RoundButton icon={ScreenShare} label={t('shareScreen')} isOn={isSharing} onPress={() => call.toggle('screen')} />
-      <RoundButton icon={PhoneOff} look="red" label={t('hangUp')} onPress={() => call.hangUp()} />
+      <RoundButton icon={ScreenShare} label={t('shareScreen')} isOn={isSharing} onPress={() => toggle('screen')} />
+      <RoundButton icon={PhoneOff} look="red" label={t('hangUp')} onPress={() => isSettled && call.hangUp()} />
     </>
   );
 }
@@ -79,7 +83,8 @@ export function CallScreen({ call }: { call: LiveCall }) {
       </Stage>
     );
   }
-  const waiting = !view ? t('connecting') : view.bookingId ? t('waitingFor', { name: look.title }) : t('calling');
+  const waitingFor = view?.bookingId ? 'waitingFor' : view?.answeredAt ? 'alone' : 'calling';
+  const waiting = t(view ? waitingFor : 'connecting', { name: look.title });
   return (
     // A stray Back or Escape does not hang up.
     <Stage label={label} onBack={() => undefined} buttons={<Controls call={call} state={state} />}>

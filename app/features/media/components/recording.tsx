@@ -1,13 +1,14 @@
 import Mic from 'lucide-react-native/icons/mic';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import Trash from 'lucide-react-native/icons/trash';
-import { useEffect, useRef, useState } from 'react';
+import { useRef } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
-import { DOUBLE_TAP_MS, Touchable } from '@/components/Touchable';
+import { Touchable } from '@/components/Touchable';
 import { Txt } from '@/components/Txt';
+import { useIsSettled } from '@/components/use-is-settled';
 import { clockText } from '@/core/i18n/clock-text';
 import type { Recorder } from '../hooks/use-recorder';
 import { useMediaTexts } from '../texts';
@@ -19,15 +20,8 @@ export function RecordButton({ recorder: { phase, start, finish, release } }: { 
   const t = useMediaTexts();
   const startX = useRef(0);
   const sends = phase === 'free' || phase === 'stopped';
-  // The microphone takes Send's place, so the second half of a double tap on Send must not count.
-  const [isArmed, setArmed] = useState(false);
-  useEffect(() => {
-    const timer = sends ? undefined : setTimeout(() => setArmed(true), DOUBLE_TAP_MS);
-    return () => {
-      clearTimeout(timer);
-      setArmed(false);
-    };
-  }, [sends]);
+  // The microphone takes Send's place.
+  const isArmed = useIsSettled(!sends);
   return (
     <Touchable
       aria-label={t(sends ? 'sendRecording' : 'record')}

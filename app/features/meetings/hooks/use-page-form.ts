@@ -1,14 +1,13 @@
 import type { Session } from '@eme/client/session';
-import { bookingPageSchema } from '@eme/protocol/features/meetings/page';
+import { bookingPageSchema, isEndUnclear } from '@eme/protocol/features/meetings/page';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { getCalendars } from 'expo-localization';
-import { useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useFieldArray, useForm } from 'react-hook-form';
 import { z } from 'zod';
-import { askToConfirm } from '@/components/confirm';
 import { showFormProblem } from '@/components/show-form-problem';
 import { showToast } from '@/components/toasts';
+import { useConfirmLeave } from '@/components/use-confirm-leave';
 import { goHome } from '@/core/navigation/navigator';
 import { useSession } from '@/core/session';
 import { useMeetingTexts } from '../texts';
@@ -29,7 +28,6 @@ const suggestedPage = ({ people, core }: Session) => ({
 export function usePageForm() {
   const t = useMeetingTexts();
   const session = useSession();
-  const navigation = useNavigation();
   const [saved] = useState(() => session.meetings.page.get());
   const initial = saved ?? suggestedPage(session);
   const form = useForm({
@@ -37,23 +35,23 @@ export function usePageForm() {
     defaultValues: { ...initial, durationMin: String(initial.durationMin) },
   });
   const windows = useFieldArray({ control: form.control, name: 'windows' });
-  const hasSaved = useRef(false);
-
-  usePreventRemove(form.formState.isDirty, ({ data }) => {
-    const question = { title: t('discardQuestion'), message: t('discardWarning'), action: t('discard'), danger: true };
-    const mayLeave = hasSaved.current ? Promise.resolve(true) : askToConfirm(question);
-    void mayLeave.then((yes) => yes && navigation.dispatch(data.action));
-  });
+  const [hasSaved, setSaved] = useState(false);
+  useConfirmLeave(form.formState.isDirty && !hasSaved, t('discardWarning'));
+  useEffect(() => void (hasSaved && goHome()), [hasSaved]);
 
   // The form is long, so the field at fault may be out of sight.
   const sayNotSaved = () => showToast({ text: t('notSaved'), isError: true });
 
   const save = form.handleSubmit(async (page): Promise<void> => {
+    const unclear = form.getValues('windows').findIndex(isEndUnclear);
+    if (unclear >= 0) {
+      form.setError(`windows.${unclear}.end`, { message: 'end_unclear' }, { shouldFocus: true });
+      return sayNotSaved();
+    }
     const result = await session.meetings.savePage(page);
     if (!result.ok) return showFormProblem(form, result.problem, save);
-    hasSaved.current = true;
+    setSaved(true);
     showToast({ text: t('saved') });
-    goHome();
   }, sayNotSaved);
 
   return { form, windows, save, savedSlug: saved?.slug };

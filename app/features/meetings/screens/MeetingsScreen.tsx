@@ -44,8 +44,8 @@ export function MeetingsScreen() {
       {page ? (
         <ScrollColumn>
           <LinkCard page={page} />
-          <HoursCard page={page} />
           <UpcomingCard />
+          <HoursCard page={page} />
         </ScrollColumn>
       ) : (
         <ScrollView contentContainerStyle={FILL_HEIGHT}>
