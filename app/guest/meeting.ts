@@ -60,7 +60,13 @@ export function showMeeting(booking: GuestBooking, secret: string) {
   showPage(
     title,
     undefined,
-    card(heading(texts.confirmed), whenBox(booking), guest, ...joinControls(secret, () => showIfCancelled(secret)), calendarLink(booking)),
+    card(
+      heading(texts.confirmed),
+      whenBox(booking),
+      guest,
+      ...joinControls(secret, () => showIfCancelled(secret)),
+      calendarLink(booking),
+    ),
     privateLinkCard(),
     ...cancelControls(secret),
   );

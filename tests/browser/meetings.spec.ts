@@ -34,7 +34,10 @@ test('acceptance 10: from setting up the page, through a race for 10:00, to canc
   await ada.button('Save').click();
   await expect(ada.text('Write a time like 09:30 or 17:00.')).toBeVisible();
   await ada.button('Back').click();
-  await ada.confirm('Cancel');
+  await ada.confirm('Stay');
+  await ada.field('Monday to').fill('5');
+  await ada.button('Save').click();
+  await expect(ada.text(/^Write 17:00 or 5 pm/)).toBeVisible();
   await ada.field('Monday to').fill('12');
   expect(await ada.accessibilityFaults()).toEqual([]);
   await ada.button('Save').click();
@@ -45,6 +48,8 @@ test('acceptance 10: from setting up the page, through a race for 10:00, to canc
   await tab('Chats').click();
 
   const [gus, hal] = [await openAsGuest(), await openAsGuest('UTC', { colorScheme: 'dark' })];
+  await gus.button('09:00').click();
+  await gus.page.goBack();
   for (const guest of [gus, hal]) await guest.button('10:00').click();
   await confirmAs(gus, 'Gus Holm');
   await ada.text('New booking: Gus Holm').click();

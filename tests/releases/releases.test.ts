@@ -20,7 +20,12 @@ test.each(releases)('what release %s stored on its server and its devices opens 
   expect([mailbox.mails.all()[0].subject, mailbox.overview.get().items[0].name]).toEqual(['Receipt', 'Receipts']);
 
   for (const device of [ada, bo]) device.setOnline(true);
-  await eventually(() => bo.texts(chatId)).toEqual(['read', 'caption', 'waiting on the server', 'waiting in the outbox']);
+  await eventually(() => bo.texts(chatId)).toEqual([
+    'read',
+    'caption',
+    'waiting on the server',
+    'waiting in the outbox',
+  ]);
   await eventually(() => [bo.blurbText(ada), bo.blurbs.feed.moodOf(ada.id)?.label]).toEqual(['a blurb', 'a mood']);
   expect(`${await bo.fileOf(await bo.nthMessage(chatId, 1))}`).toBe('a photo');
 
