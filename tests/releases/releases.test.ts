@@ -17,7 +17,7 @@ test.each(releases)('what release %s stored on its server and its devices opens 
   expect(ada.session.chat.drafts.get(chatId).text).toBe('a draft');
   expect(ada.core.settings.get(muteKeyOf(chatId))).toBe(true);
   const { mailbox } = ada.session.mail;
-  expect([mailbox.mails.all()[0].subject, mailbox.overview.get().items[0].name]).toEqual(['Receipt', 'Receipts']);
+  expect([mailbox.list('other')[0].subject, mailbox.overview.get().items[0].name]).toEqual(['Receipt', 'Receipts']);
 
   for (const device of [ada, bo]) device.setOnline(true);
   await eventually(() => bo.texts(chatId)).toEqual([
