@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { S3 } from '@aws-sdk/client-s3';
+// Turns off the SDK's notice about Node 20.
 import '@eme/server/core/blobs/s3';
 import { freePort, scratchDirectory, startProgram } from '../support/programs';
 import { until } from '../support/until';
