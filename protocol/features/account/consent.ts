@@ -9,7 +9,6 @@ const consentRequestSchema = z.object({
   /** What it asks for beside the account's id. */
   scopes: z.array(z.enum(['profile', 'email'])),
 });
-export type ConsentRequest = z.infer<typeof consentRequestSchema>;
 
 export const getConsentEndpoint = defineEndpoint({
   method: 'GET',

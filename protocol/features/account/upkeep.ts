@@ -7,7 +7,6 @@ const mailLanguageSchema = z.enum(['en', 'nb']).catch('en');
 export type MailLanguage = z.infer<typeof mailLanguageSchema>;
 
 const accountSchema = z.object({ email: z.string(), emailVerified: z.boolean(), hasPassword: z.boolean() });
-export type AccountDetails = z.infer<typeof accountSchema>;
 
 export const getAccountEndpoint = defineEndpoint({
   method: 'GET',

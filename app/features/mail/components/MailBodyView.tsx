@@ -13,9 +13,9 @@ import { NoticeStrip } from '@/components/NoticeStrip';
 import { OptionRow } from '@/components/OptionRow';
 import { runAction } from '@/components/toasts';
 import { files } from '@/core/platform/files';
+import { sizeText } from '@/core/i18n/size-text';
 import { useSession } from '@/core/session';
 import { useMailTexts } from '../texts';
-import { sizeOf } from '../wording';
 import { FormattedText } from './FormattedText';
 import { PictureSources } from './MailPicture';
 
@@ -38,7 +38,7 @@ function AttachmentRow({
     await files.export(file).finally(() => setTimeout(() => file.dispose(), HANDOVER_MS));
   }
   return (
-    <OptionRow icon={FileIcon} label={filename} hint={sizeOf(bytes)} onPress={() => runAction(() => attempt(save))} />
+    <OptionRow icon={FileIcon} label={filename} hint={sizeText(bytes)} onPress={() => runAction(() => attempt(save))} />
   );
 }
 

@@ -15,13 +15,13 @@ import { ScreenHeader } from '@/components/ScreenHeader';
 import { Spinner } from '@/components/Spinner';
 import { TextField } from '@/components/TextField';
 import { useErrorTexts } from '@/core/i18n/error-texts';
+import { sizeText } from '@/core/i18n/size-text';
 import { useRouteParams } from '@/core/navigation/routes';
 import { BodyEditor } from '../components/BodyEditor';
 import { NotEncrypted } from '../components/NotEncrypted';
 import { useMyAddress } from '../hooks/use-boxes';
 import { useMailDraft } from '../hooks/use-mail-draft';
 import { useMailTexts } from '../texts';
-import { sizeOf } from '../wording';
 
 const ADDRESS_INPUT = { inputMode: 'email', autoCapitalize: 'none', autoCorrect: false } as const;
 /** The refusals whose `detail` is the address at fault. */
@@ -84,7 +84,7 @@ export function ComposeMail() {
                 key={JSON.stringify(attachment.source)}
                 icon={FileIcon}
                 label={attachment.filename}
-                hint={sizeOf(attachment.bytes)}
+                hint={sizeText(attachment.bytes)}
                 trailing={remover(t('removeNamed', { name: attachment.filename }), () => detach(attachment))}
               />
             ))}
