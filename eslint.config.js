@@ -23,6 +23,7 @@ const features = {
 const appImports = [
   packages('server'),
   { regex: '^lucide-react-native$', allowTypeImports: true, message: 'Import each icon from its own module.' },
+  { regex: '^react-native$', importNames: ['TextInput'], allowTypeImports: true, message: 'Use PrivateInput.' },
   { regex: '^expo-crypto$', importNamePattern: '^getRandomBytes', message: 'It uses Math.random in development.' },
 ];
 const importRules = {

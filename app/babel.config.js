@@ -3,6 +3,6 @@ module.exports = (api) => {
   return {
     presets: ['babel-preset-expo'],
     // Files outside the root are processed too when they import Unistyles.
-    plugins: [['react-native-unistyles/plugin', { root: 'features' }]],
+    plugins: [['react-native-unistyles/plugin', { root: 'features', autoProcessPaths: ['components/PrivateInput'] }]],
   };
 };

@@ -2,13 +2,14 @@ import type { LucideIcon } from 'lucide-react-native';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useId, useState, type Ref } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { type TextInput, View, type TextInputProps } from 'react-native';
 import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 import { useCommonTexts } from '@/core/i18n/common-texts';
 import { useReasonText } from '@/core/i18n/field-texts';
 import type { ColorRole } from '@/core/theme/themes';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
+import { PrivateInput } from './PrivateInput';
 import { Txt } from './Txt';
 
 export interface TextFieldProps extends TextInputProps {
@@ -43,7 +44,7 @@ export function TextField({ label, icon, hint, reason, secureTextEntry, onFocus,
             <Icon of={icon} color="quiet" />
           </View>
         )}
-        <TextInput
+        <PrivateInput
           aria-label={label}
           aria-invalid={error !== undefined}
           aria-describedby={note && noteId}

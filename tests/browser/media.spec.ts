@@ -13,7 +13,8 @@ async function choose(phone: Phone, kind: string, file: { name: string; mimeType
 
 /** Opens a message in the viewer, and gives the bytes that Save does. */
 async function save(phone: Phone, name: string) {
-  await phone.timeline.getByRole('button', { name, exact: true }).click();
+  // By the keyboard, since a slow machine can turn a click into a long press.
+  await phone.timeline.getByRole('button', { name, exact: true }).press('Enter');
   const [download] = await Promise.all([phone.page.waitForEvent('download'), phone.confirm('Save')]);
   return readFileSync(await download.path());
 }

@@ -29,6 +29,8 @@ test('marked text is in no database file, log, network frame or browser storage'
 
   const phone = await Phone.open({ newContext: async () => context } as never, world, {}, ada);
   await phone.button('Bo Berg').click();
+  // What keeps typed text out of the session files, which the browser writes only now and then.
+  await expect(phone.field('Message')).toHaveAttribute('autocomplete', 'off');
   await phone.send(SENT);
   await expect.poll(() => bo.texts(chatId)).toEqual([SENT]);
   await bo.say(chatId, RECEIVED);

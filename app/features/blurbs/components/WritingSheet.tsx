@@ -2,12 +2,13 @@ import type { BlurbColor } from '@eme/protocol/features/blurbs/content';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Smile from 'lucide-react-native/icons/face-slightly-smiling';
 import { useEffect, useRef, useState } from 'react';
-import { TextInput, View } from 'react-native';
+import { type TextInput, View } from 'react-native';
 import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
 import { OptionRow } from '@/components/OptionRow';
 import { Gutter, Paragraph } from '@/components/Paragraph';
+import { PrivateInput } from '@/components/PrivateInput';
 import { Sheet } from '@/components/Sheet';
 import { Txt } from '@/components/Txt';
 import { directionOf } from '@/core/i18n/direction';
@@ -47,7 +48,7 @@ function BubbleEditor({ writer }: { writer: BlurbWriter }) {
 
   const bubble = (
     <SpeechBubble large color={words.color} isRefused={isRefused}>
-      <TextInput
+      <PrivateInput
         ref={input}
         aria-label={t('blurbText')}
         aria-invalid={isRefused}

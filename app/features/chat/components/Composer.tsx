@@ -2,9 +2,10 @@ import type { GalleryItem } from '@eme/protocol/features/media/api';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { Platform, TextInput, View, type TextInputKeyPressEvent } from 'react-native';
+import { Platform, type TextInput, View, type TextInputKeyPressEvent } from 'react-native';
 import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 import { IconButton } from '@/components/IconButton';
+import { PrivateInput } from '@/components/PrivateInput';
 import { Txt } from '@/components/Txt';
 import { useConfirmLeave } from '@/components/use-confirm-leave';
 import { directionOf, type Direction } from '@/core/i18n/direction';
@@ -72,7 +73,7 @@ export function Composer() {
           ) : (
             <>
               <AttachButton onPick={attachments.pick} onGallery={setGalleryKind} />
-              <TextInput
+              <PrivateInput
                 ref={input}
                 aria-label={t('message')}
                 placeholder={t('message')}

@@ -2,10 +2,10 @@ import { FlashList } from '@shopify/flash-list';
 import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
-import { TextInput } from 'react-native';
 import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 import { EmptyState } from '@/components/EmptyState';
 import { Gutter } from '@/components/Paragraph';
+import { PrivateInput } from '@/components/PrivateInput';
 import { BottomInset, Screen } from '@/components/Screen';
 import { BackButton, HeaderBar } from '@/components/ScreenHeader';
 import { Spinner } from '@/components/Spinner';
@@ -27,7 +27,7 @@ export function ChatSearch() {
   const header = (
     <HeaderBar>
       <BackButton />
-      <TextInput
+      <PrivateInput
         aria-label={label}
         placeholder={label}
         placeholderTextColor={theme.colors.onBarQuiet}

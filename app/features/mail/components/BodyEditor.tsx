@@ -8,10 +8,11 @@ import LinkIcon from 'lucide-react-native/icons/link';
 import List from 'lucide-react-native/icons/list';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import { useEffect, useRef, useState } from 'react';
-import { TextInput, View } from 'react-native';
+import { type TextInput, View } from 'react-native';
 import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 import { IconButton } from '@/components/IconButton';
 import { Gutter } from '@/components/Paragraph';
+import { PrivateInput } from '@/components/PrivateInput';
 import { Sheet } from '@/components/Sheet';
 import { useMailTexts } from '../texts';
 import { FormattedText } from './FormattedText';
@@ -65,7 +66,7 @@ export function BodyEditor({ text, onChange, ...props }: Props) {
         <View style={styles.gap} />
         <IconButton icon={Eye} label={t('preview')} color="goldText" disabled={!text.trim()} onPress={showPreview} />
       </View>
-      <TextInput
+      <PrivateInput
         {...props}
         ref={input}
         multiline
