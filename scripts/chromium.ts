@@ -26,6 +26,7 @@ export function ensureChromium() {
 export const chromiumOptions = () => ({
   executablePath: findChromium(),
   args: [
+    '--disable-gpu',
     '--disable-quic',
     '--disable-background-networking',
     '--disable-component-update',
