@@ -87,9 +87,12 @@ function ToastCard({ props, isVisible, hide }: ToastConfigParams<ToastContent>) 
 
 const TOAST_TYPES = { card: (params: ToastConfigParams<ToastContent>) => <ToastCard {...params} /> };
 
+/** Sliding in, it would cross the header and take a tap that was meant for a button there. */
+const NO_SLIDE = { type: 'timing', duration: 0 } as const;
+
 export function ToastHost() {
   // Under the header, so that a toast never covers Back.
-  return <Toast config={TOAST_TYPES} type="card" topOffset={useSafeAreaInsets().top + 60} />;
+  return <Toast config={TOAST_TYPES} type="card" topOffset={useSafeAreaInsets().top + 60} animationConfig={NO_SLIDE} />;
 }
 
 const styles = StyleSheet.create((theme) => ({
