@@ -43,6 +43,7 @@ test('both get a confirmation, and whoever did not cancel is told of it', async 
   for (let count = 0; count < 2; count++) await closed.request('POST', '/meeting/cancel', { body: { secret } });
   await closed.runJobs();
   expect(await subjectsOf(owner)).toEqual(['Cancelled: meeting with Gus Holm', 'Confirmed: meeting with Gus Holm']);
+  expect((await owner.core.api.call(listMailEndpoint, {})).items).toMatchObject([{ read: true }, { read: true }]);
 });
 
 test('guests are told when the account closes, and a page sends only so many mails', async () => {

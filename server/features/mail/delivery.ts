@@ -12,8 +12,8 @@ import type { StoredMail } from './contents';
 import { mailSettingsOf } from './settings';
 import { categoryFor, isKnownSender } from './sorting';
 
-/** `suspect`: nothing proves the sender. `service`: we wrote it ourselves. */
-export type Origin = 'proven' | 'suspect' | 'service';
+/** `suspect`: nothing proves the sender. `service`: we wrote it ourselves. `record`: the same, but it is no news. */
+export type Origin = 'proven' | 'suspect' | 'service' | 'record';
 
 const withAsciiDomain = (address: string) => address.replace(/[^@]*$/, (domain) => domainToASCII(domain));
 
@@ -48,6 +48,7 @@ interface Filing {
   folder: Folder;
   categoryId: string | null;
   suspect: boolean;
+  read?: boolean;
 }
 
 export async function fileMail(context: Context, work: Work, mail: StoredMail, filing: Filing) {
@@ -63,7 +64,7 @@ export async function fileMail(context: Context, work: Work, mail: StoredMail, f
       threadId: await threadFor(work.db, filing.ownerId, mail),
       receivedAt: context.now(),
       suspect: Number(filing.suspect),
-      read: outgoing,
+      read: Number(filing.read ?? outgoing),
       outgoing,
       bytes: mail.bytes,
       heading: JSON.stringify(mail.heading),
@@ -77,8 +78,9 @@ export async function deliver(context: Context, work: Work, mail: StoredMail, ow
   if (ownerIds.length === 0) return;
   const sender = mail.heading.from.toLowerCase();
   const suspect = origin === 'suspect';
+  const isOurs = origin === 'service' || origin === 'record';
   for (const ownerId of (await lockLogs(work, ownerIds)).keys()) {
-    const isKnown = origin === 'service' || (!suspect && (await isKnownSender(context, work.db, ownerId, sender)));
+    const isKnown = isOurs || (!suspect && (await isKnownSender(context, work.db, ownerId, sender)));
     await chargeStorage(work, ownerId, mail.bytes);
     await fileMail(context, work, mail, {
       id: timedId(context.now(), randomBytes),
@@ -86,6 +88,7 @@ export async function deliver(context: Context, work: Work, mail: StoredMail, ow
       folder: isKnown ? 'focused' : 'other',
       categoryId: await categoryFor(work.db, ownerId, sender),
       suspect,
+      read: origin === 'record',
     });
   }
 }

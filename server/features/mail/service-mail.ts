@@ -18,6 +18,8 @@ export interface ServiceMail {
   replyTo?: string;
   /** The Message-ID of a mail that this one belongs with. */
   inReplyTo?: string;
+  /** Repeats what the app has notified of, so an account here gets it as read, with no second alert. */
+  isRecord?: boolean;
   /** Text files, such as an invitation with `text/calendar; method=REQUEST`. */
   attachments?: { filename: string; contentType: string; content: string }[];
 }

@@ -8,7 +8,7 @@ import type { ServiceMail } from './service-mail';
 
 const SERVICE_NAME = 'Encrypted Messaging Email';
 
-function write(context: Context, id: string, { from = 'no-reply', fromName, to, ...letter }: ServiceMail) {
+function write(context: Context, id: string, { from = 'no-reply', fromName, to, isRecord, ...letter }: ServiceMail) {
   const raw = composeMail(context, {
     ...letter,
     from: { name: fromName ?? SERVICE_NAME, address: `${from}@${context.settings.MAIL_DOMAIN}` },
@@ -20,7 +20,7 @@ function write(context: Context, id: string, { from = 'no-reply', fromName, to, 
       // Of two servers that wrote it at once, the one that removes the row sends it.
       const taken = await work.db.deleteFrom('serviceMails').where('id', '=', id).returning('id').executeTakeFirst();
       const owner = await ownerOf(context, work.db, to);
-      if (taken && owner) await deliver(context, work, mail, [owner.id], 'service');
+      if (taken && owner) await deliver(context, work, mail, [owner.id], isRecord ? 'record' : 'service');
       else if (taken && !isLocal(context, to)) await queueForRelay(context, work, mail, null, [to]);
       else await releaseContents(context, work, [mail.contentId]);
     }),

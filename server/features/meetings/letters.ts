@@ -46,7 +46,7 @@ export function lettersAbout(context: Context, work: Work, page: OwnedPage, book
 
   async function toOwner(last: string) {
     const mail = letter(guestName, page.timezone, last);
-    await queueServiceMail(context, work, { ...mail, to: ownerAddress, replyTo: guestEmail });
+    await queueServiceMail(context, work, { ...mail, to: ownerAddress, replyTo: guestEmail, isRecord: true });
   }
 
   return {
