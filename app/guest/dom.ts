@@ -10,16 +10,20 @@ export function fill<Parent extends Element>(parent: Parent, ...children: Child[
   return parent;
 }
 
+function setProperties(node: HTMLElement, properties: Record<string, unknown>) {
+  for (const [name, value] of Object.entries(properties)) {
+    if (/^(aria-|role$)/.test(name)) node.setAttribute(name, value as string);
+    else Object.assign(node, { [name]: value });
+  }
+}
+
 export function element<Tag extends keyof HTMLElementTagNameMap>(
   tag: Tag,
   properties: Properties<Tag> = {},
   ...children: Child[]
 ) {
   const node = document.createElement(tag);
-  for (const [name, value] of Object.entries(properties)) {
-    if (/^(aria-|role$)/.test(name)) node.setAttribute(name, value as string);
-    else Object.assign(node, { [name]: value });
-  }
+  setProperties(node, properties);
   return fill(node, ...children);
 }
 
