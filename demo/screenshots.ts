@@ -16,7 +16,12 @@ const server = await startServer({
 });
 const stopFriends = await addDemoFriends(server);
 const browser = await chromium.launch(chromiumOptions());
-const page = await browser.newPage({ viewport: { width: 390, height: 844 }, deviceScaleFactor: 1.5, locale: 'en-GB' });
+const page = await browser.newPage({
+  viewport: { width: 390, height: 844 },
+  deviceScaleFactor: 1.5,
+  locale: 'en-GB',
+  permissions: ['notifications'],
+});
 
 const press = (name: string | RegExp) => page.getByRole('button', { name }).first().click();
 const type = (name: string, text: string) => page.getByRole('textbox', { name, exact: true }).fill(text);
