@@ -3,6 +3,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import InCallManager from 'react-native-incall-manager';
 import * as WebRTC from 'react-native-webrtc';
+import { DOUBLE_TAP_MS } from '@/components/Touchable';
 import { client } from '@/core/client';
 import { StandInRtc } from '../../tests/calls/stand-in-rtc';
 
@@ -37,6 +38,8 @@ test('a phone rings, leads to Settings when the microphone is denied, and releas
   });
   await phone.press('Answer');
   await waitFor(() => expect(screen.UNSAFE_getAllByType('RTCView')).toHaveLength(2), PATIENTLY);
+  // Any sooner, the press would count as a double tap on Answer.
+  await act(() => new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP_MS)));
   await phone.press('Hang up');
   await waitFor(() => expect(caller.isOver).toBe(true), PATIENTLY);
   expect(captured.map(({ release }) => release.mock.calls.length)).toEqual([1, 1]);
