@@ -36,7 +36,7 @@ describe.skipIf(!existsSync(UNICODE))("Unicode's own test files", () => {
 });
 
 describe('limits', () => {
-  test('S7: 119 letters and a family emoji post; one more, blank text and a pile of marks are refused, and the draft is kept', async () => {
+  test('119 letters and a family emoji post; one more, blank text and a pile of marks are refused, and the draft is kept', async () => {
     const { ada, bo } = await twoFriends();
     const full = 'a'.repeat(119) + FAMILY;
     await ada.blurbs.own.saveDraft({ text: `${full}!`, color: 'sky' });

@@ -32,7 +32,7 @@ const wrappedDevices = async (world) =>
   ).map(({ deviceId }) => deviceId);
 
 describe('audiences', () => {
-  test('S1: a stale second device with a post queued gives no wrap to someone who was removed', async () => {
+  test('a stale second device with a post queued gives no wrap to someone who was removed', async () => {
     const { world, ada, bo, cy } = await threeFriends();
     await editList(ada, 'close', [], [bo, cy]);
     const tablet = await world.approvedDevice(ada);
@@ -46,7 +46,7 @@ describe('audiences', () => {
     expect(await wrappedDevices(world)).not.toContain(cy.core.deviceId);
   });
 
-  test('S1: so does a connected device that has not yet heard of the change', async () => {
+  test('a connected device that has not yet heard of a removal gives no wrap either', async () => {
     const { world, ada, bo, cy } = await threeFriends();
     await editList(ada, 'close', [], [bo, cy]);
     const tablet = await world.approvedDevice(ada);
@@ -60,7 +60,7 @@ describe('audiences', () => {
     expect(await wrappedDevices(world)).not.toContain(cy.core.deviceId);
   });
 
-  test("S2: after a block neither sees the other's blurb or mood, after a restart or through a shared group", async () => {
+  test("after a block neither sees the other's blurb or mood, after a restart or through a shared group", async () => {
     const { ada, bo, cy } = await threeFriends();
     await ada.say(await ada.startChat([bo, cy]), 'a shared group');
     const publish = async (device: Device, text: string) => {
@@ -88,7 +88,7 @@ describe('audiences', () => {
     }
   });
 
-  test('S5: a friend with no device and one with a bad key do not hold up the rest, and the author is told', async () => {
+  test('a friend with no device and one with a bad key do not hold up the rest, and the author is told', async () => {
     const { world, ada, bo, cy } = await threeFriends();
     const others = await Promise.all(Array.from({ length: 98 }, (_, index) => world.signUp(`Friend${index}`)));
     for (const other of others) await other.session.relations.setStance(ada.id, 'open');
@@ -108,7 +108,7 @@ describe('audiences', () => {
     expect([...ada.blurbs.own.publisher.unreachedIds.get()].sort()).toEqual(unreached);
   });
 
-  test('S8: list changes on two devices both hold, and a device without the list cannot use it', async () => {
+  test('list changes on two devices both hold, and a device without the list cannot use it', async () => {
     const { world, ada, bo, cy } = await threeFriends();
     await editList(ada, 'except', [], [cy]);
     const tablet = await world.approvedDevice(ada);
@@ -160,7 +160,7 @@ describe('audiences', () => {
 });
 
 describe('ending', () => {
-  test('S3: a cleared blurb leaves devices that were offline, and a late older update cannot bring it back', async () => {
+  test('a cleared blurb leaves devices that were offline, and a late older update cannot bring it back', async () => {
     const { world, ada, bo } = await twoFriends();
     const tablet = await world.approvedDevice(ada);
     await ada.post('short-lived');
@@ -178,7 +178,7 @@ describe('ending', () => {
     expect(bo.blurbText(ada)).toBeUndefined();
   });
 
-  test("S4: it lasts exactly 24 elapsed hours, offline, whatever the reader's clock says", async () => {
+  test("it lasts exactly 24 elapsed hours, offline, whatever the reader's clock says", async () => {
     const { world, ada, bo } = await twoFriends();
     bo.clockErrorMs = 9 * HOUR;
     await bo.restart();
@@ -197,7 +197,7 @@ describe('ending', () => {
     expect([ada.blurbText(ada), bo.blurbText(ada)]).toEqual([undefined, undefined]);
   });
 
-  test('S6: a reply at hour 23 is there at hour 30, pointing at the blurb that has expired', async () => {
+  test('a reply at hour 23 is there at hour 30, pointing at the blurb that has expired', async () => {
     const { world, ada, bo, chatId } = await twoFriends();
     await ada.post('anyone for lunch?');
     const blurb = await blurbFrom(bo, ada);

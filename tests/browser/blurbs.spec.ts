@@ -173,7 +173,7 @@ test('React, and Seen by: the author is told, and sees a count and who', async (
   await expect(a.button('Your blurb')).toHaveAccessibleName(/1 reaction$/);
 });
 
-test('Reply, and S4: it quotes the blurb while that lives; at 24 hours it leaves an open list, offline', async ({
+test('a reply quotes the blurb while that lives; at 24 hours it leaves an open list, offline', async ({
   world,
   openPhone,
 }) => {

@@ -19,7 +19,7 @@ async function twoPhones(world, openPhone) {
   return { a, b, atA: await probe(a.page), atB: await probe(b.page) };
 }
 
-test('acceptance 12: in a video call A shares the screen, and B sees it in a tile', async ({ world, openPhone }) => {
+test('in a video call A shares the screen, and B sees it in a tile', async ({ world, openPhone }) => {
   const { a, b, atA, atB } = await twoPhones(world, openPhone);
   await a.button('Video call').click();
   await expect(b.text('Incoming video call')).toBeVisible();

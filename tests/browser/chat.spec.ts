@@ -2,7 +2,7 @@ import { MINUTE } from '@eme/protocol/core/time';
 import { holdsTraceOf } from '../support/traces';
 import { expect, friends, test } from './fixtures';
 
-test('acceptance 1: a message arrives, and the database row holds only ciphertext', async ({ world, openPhone }) => {
+test('a message arrives, and the database row holds only ciphertext', async ({ world, openPhone }) => {
   const { ada, bo, chatId } = await friends(world);
   const [a, b] = [await openPhone(ada), await openPhone(bo)];
   await a.button('Bo Berg').click();
@@ -17,7 +17,7 @@ test('acceptance 1: a message arrives, and the database row holds only ciphertex
   expect(holdsTraceOf('"text":"hi"', [JSON.stringify(row), Buffer.from(stored.ciphertext, 'base64')])).toBe(false);
 });
 
-test('acceptance 3: accepting a request moves it to Chats, and sends the read receipt', async ({ openPhone }) => {
+test('accepting a request moves it to Chats, and sends the read receipt', async ({ openPhone }) => {
   const [a, c] = [await openPhone(), await openPhone()];
   await Promise.all([a.signUp('Ada Lind'), c.signUp('Cy Dahl')]);
   await c.startChat('Ada Lind');
@@ -36,7 +36,7 @@ test('acceptance 3: accepting a request moves it to Chats, and sends the read re
   await expect(a.button('Requests')).toHaveAccessibleName('Requests');
 });
 
-test('acceptance 6: messages written offline show as sending, then arrive in order', async ({ world, openPhone }) => {
+test('messages written offline show as sending, then arrive in order', async ({ world, openPhone }) => {
   const { ada, bo, chatId } = await friends(world);
   const a = await openPhone(ada);
   await a.button('Bo Berg').click();
@@ -51,7 +51,7 @@ test('acceptance 6: messages written offline show as sending, then arrive in ord
   expect(await bo.texts(chatId)).toEqual(['one', 'two', 'three']);
 });
 
-test('acceptance 9: a new chat shows the name before any message', async ({ world, openPhone }) => {
+test('a new chat shows the name before any message', async ({ world, openPhone }) => {
   await world.signUp('Dina Moe');
   const a = await openPhone(await world.signUp('Ada Lind'));
   await a.startChat('Dina Moe');
@@ -85,10 +85,7 @@ test('chats are sorted by last activity, with their unread counts', async ({ wor
   await expect.poll(async () => (await top('Bo Berg')) < (await top('Cy Dahl'))).toBe(true);
 });
 
-test('C5: a message that failed shows the reason, and Retry sends it and those behind it', async ({
-  world,
-  openPhone,
-}) => {
+test('a message that failed shows the reason, and Retry sends it and those behind it', async ({ world, openPhone }) => {
   const { ada, bo, chatId } = await friends(world);
   ada.faults.outgoing = (frame) => [frame.type === 'message.send' ? { ...frame, data: {} } : frame];
   await ada.queue(chatId, 'one');
@@ -103,7 +100,7 @@ test('C5: a message that failed shows the reason, and Retry sends it and those b
   await expect.poll(() => bo.texts(chatId)).toEqual(['one', 'two']);
 });
 
-test('C18: the app opens offline after one visit, with its chats', async ({ world, openPhone }) => {
+test('the app opens offline after one visit, with its chats', async ({ world, openPhone }) => {
   const { ada, bo, chatId } = await friends(world);
   await bo.say(chatId, 'see you at six');
   const a = await openPhone(ada);

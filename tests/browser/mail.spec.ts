@@ -18,7 +18,7 @@ const DOT = Buffer.from(
 const tab = (phone: Phone, name: string) => phone.page.getByRole('tab', { name: new RegExp(`^${name}`) });
 const row = (phone: Phone, subject: string) => phone.page.getByRole('button', { name: `, ${subject},` });
 
-test('acceptance 7: with the email banner off, mail shows no banner but is in the notification list', async ({
+test('with the email banner off, mail shows no banner but is in the notification list', async ({
   world,
   openPhone,
 }) => {
@@ -40,7 +40,7 @@ test('acceptance 7: with the email banner off, mail shows no banner but is in th
   await expect.poll(listed).toBeUndefined();
 });
 
-test('acceptance 11: mail from the shop is listed under Receipts and only there; it can be moved, and read offline', async ({
+test('mail from the shop is listed under Receipts and only there; it can be moved, and read offline', async ({
   world,
   openPhone,
 }) => {
@@ -88,7 +88,7 @@ test('acceptance 11: mail from the shop is listed under Receipts and only there;
   await expect(phone.text('Offline').last()).toBeVisible();
 });
 
-test('M3, M7, M8: an attached picture shows, nothing remote loads until it is asked for, and a file saves under its name', async ({
+test('an attached picture shows, nothing remote loads until it is asked for, and a file saves under its name', async ({
   world,
   openPhone,
 }) => {

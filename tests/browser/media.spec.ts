@@ -27,7 +27,7 @@ async function twoPhones(world, openPhone, options = {}) {
   return { sender: phones[0] as Phone, receiver: phones[1] as Phone, witness, chatId };
 }
 
-test('C10: a photo and a video arrive upright and with no location, and C9: deleting closes the viewer', async ({
+test('a photo and a video arrive upright and with no location, and deleting closes the viewer', async ({
   world,
   openPhone,
 }) => {

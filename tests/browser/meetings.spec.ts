@@ -15,11 +15,7 @@ async function confirmAs(guest, name, email = 'gus@example.org') {
   await guest.button('Confirm booking').click();
 }
 
-test('acceptance 10: from setting up the page, through a race for 10:00, to cancelling', async ({
-  world,
-  openPhone,
-  openAsGuest,
-}) => {
+test('from setting up the page, through a race for 10:00, to cancelling', async ({ world, openPhone, openAsGuest }) => {
   setClock(world, FRIDAY);
   const permissions = ['clipboard-read', 'clipboard-write'];
   const ada = await openPhone(await world.signUp('Ada Lind'), { timezoneId: 'Europe/Oslo', permissions });
@@ -76,10 +72,7 @@ test('acceptance 10: from setting up the page, through a race for 10:00, to canc
   await expect(gus.text('This meeting is cancelled')).toBeVisible();
 });
 
-test("B2: Kolkata's Monday morning is under Sunday in Los Angeles, and names stay text", async ({
-  world,
-  openAsGuest,
-}) => {
+test("Kolkata's Monday morning is under Sunday in Los Angeles, and names stay text", async ({ world, openAsGuest }) => {
   const ada = await adaWithPage(world, { timezone: 'Asia/Kolkata' });
   const markup = '"></title><img src=x onerror=alert(1)>';
   await ada.session.profile.rename(markup);
@@ -117,7 +110,7 @@ test('a Norwegian guest can tell apart the two times of a night when the clocks 
   await expect(kari.button('Neste måned')).toBeVisible();
 });
 
-test('B5: the page says when a slot has come too near, and explains every dead end', async ({ world, openAsGuest }) => {
+test('the page says when a slot has come too near, and explains every dead end', async ({ world, openAsGuest }) => {
   const ada = await adaWithPage(world);
   setClock(world, onMonday('07:55'));
   const gus = await openAsGuest();

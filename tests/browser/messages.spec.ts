@@ -6,7 +6,7 @@ async function fill(device, chatId, count, prefix = 'message') {
   await device.drained();
 }
 
-test('acceptance 4: a message that is an hour old is deleted for everyone', async ({ world, openPhone }) => {
+test('a message that is an hour old is deleted for everyone', async ({ world, openPhone }) => {
   const { ada, bo, chatId } = await friends(world);
   await ada.say(chatId, 'regretted');
   world.advance(HOUR);
@@ -24,12 +24,12 @@ test('acceptance 4: a message that is an hour old is deleted for everyone', asyn
   await a.button('Delete for everyone').click();
   await a.confirm('Delete');
   for (const phone of [a, b]) await expect(phone.timeline.getByText('Message deleted')).toBeVisible();
-  // C9: the reply that was being written loses it too.
+  // The reply that was being written loses it too.
   await expect(b.button('Cancel reply')).toBeHidden();
   expect(await b.page.content()).not.toContain('regretted');
 });
 
-test('acceptance 5: after 25 hours, deleting for everyone is not offered', async ({ world, openPhone }) => {
+test('after 25 hours, deleting for everyone is not offered', async ({ world, openPhone }) => {
   const { ada, chatId } = await friends(world);
   await ada.say(chatId, 'old');
   world.advance(25 * HOUR);
@@ -80,7 +80,7 @@ test('reply, react, copy and typing; a quote jumps to an original that is pages 
   await expect(a.page.getByRole('banner')).toContainText('@bo');
 });
 
-test('C7: a double tap, and then another way in, open the chat once', async ({ world, openPhone }) => {
+test('a double tap, and then another way in, open the chat once', async ({ world, openPhone }) => {
   const { ada, bo, chatId } = await friends(world);
   await bo.say(chatId, 'hello');
   const a = await openPhone(ada);
@@ -93,7 +93,7 @@ test('C7: a double tap, and then another way in, open the chat once', async ({ w
   await expect(a.button('Menu')).toBeVisible();
 });
 
-test('C11 and C12: an emoji initial is whole, and Hebrew that starts with a link runs right to left everywhere', async ({
+test('an emoji initial is whole, and Hebrew that starts with a link runs right to left everywhere', async ({
   world,
   openPhone,
 }) => {
@@ -116,7 +116,7 @@ test('C11 and C12: an emoji initial is whole, and Hebrew that starts with a link
   await expect(a.timeline.getByRole('button', { name: /שלום/ }).getByText(text)).toHaveCSS('direction', 'rtl');
 });
 
-test('C13: a draft and its reply target survive a reload; Enter in the middle of a composition does not send', async ({
+test('a draft and its reply target survive a reload; Enter in the middle of a composition does not send', async ({
   world,
   openPhone,
 }) => {
@@ -140,7 +140,7 @@ test('C13: a draft and its reply target survive a reload; Enter in the middle of
   await expect(a.button('Bo Berg')).toContainText('You: 日本');
 });
 
-test('C15: the visible message stays put while an older page loads and 50 arrive, and a button offers the newest', async ({
+test('the visible message stays put while an older page loads and 50 arrive, and a button offers the newest', async ({
   world,
   openPhone,
 }) => {

@@ -2,7 +2,7 @@ import { unwrap } from '../support/device';
 import { listedIn, NOTIFIED, respondTo } from '../support/notifications';
 import { expect, friends, test } from './fixtures';
 
-test('acceptance 2: a stranger’s message waits in Requests with no preview, and notifies as "New message request"', async ({
+test('a stranger’s message waits in Requests with no preview, and notifies as "New message request"', async ({
   world,
   openPhone,
 }) => {
@@ -19,7 +19,7 @@ test('acceptance 2: a stranger’s message waits in Requests with no preview, an
   await expect(phone.page.getByText('a secret opening line')).toHaveCount(0);
 });
 
-test('acceptance 8 and C7: four messages make one notification, which opens the chat once, from a cold start too', async ({
+test('four messages make one notification, which opens the chat once, from a cold start too', async ({
   world,
   openPhone,
 }) => {

@@ -20,7 +20,7 @@ describe('delivery', () => {
     expect(bo.chat(chatId).unread).toBe(0);
   });
 
-  test('C2: a device that the sender has not heard of still gets the message, after one notice', async () => {
+  test('a device that the sender has not heard of still gets the message, after one notice', async () => {
     const { world, ada, bo, chatId } = await twoFriends();
     await ada.say(chatId, 'before');
     await bo.say(chatId, 'also before');
@@ -38,7 +38,7 @@ describe('delivery', () => {
     ]);
   });
 
-  test('C3: a group message whose acknowledgement is lost three times arrives once', async () => {
+  test('a group message whose acknowledgement is lost three times arrives once', async () => {
     const { world, ada, bo } = await twoFriends();
     const cy = await world.signUp('Cy Dahl');
     await world.befriend(ada, cy);
@@ -61,7 +61,7 @@ describe('delivery', () => {
     expect([bo.chat(groupId).unread, cy.chat(groupId).unread]).toEqual([1, 1]);
   });
 
-  test('C4: a slow clock does not put the answer before the question', async () => {
+  test('a slow clock does not put the answer before the question', async () => {
     const { ada, bo, chatId } = await twoFriends();
     bo.clockErrorMs = -10 * MINUTE;
     await bo.restart();
@@ -70,7 +70,7 @@ describe('delivery', () => {
     for (const device of [ada, bo]) await eventually(() => device.texts(chatId)).toEqual(['question', 'answer']);
   });
 
-  test('C5: later messages wait behind one that failed five times, until it is retried', async () => {
+  test('later messages wait behind one that failed five times, until it is retried', async () => {
     const { ada, bo, chatId } = await twoFriends();
     let tries = 0;
     ada.faults.outgoing = (frame) => {
@@ -102,7 +102,7 @@ describe('delivery', () => {
     await eventually(() => bo.texts(chatId)).toEqual(['patient']);
   });
 
-  test('C18: an offline start with an expired token shows the chats and signs nobody out', async () => {
+  test('an offline start with an expired token shows the chats and signs nobody out', async () => {
     const { world, ada, bo, chatId } = await twoFriends();
     await ada.say(chatId, 'kept');
     ada.setOnline(false);
@@ -115,7 +115,7 @@ describe('delivery', () => {
     await eventually(() => bo.texts(chatId)).toEqual(['kept', 'back']);
   });
 
-  test('C19: a message to someone with no device waits, and arrives when they sign in', async () => {
+  test('a message to someone with no device waits, and arrives when they sign in', async () => {
     const { ada, bo, chatId } = await twoFriends();
     await ada.say(chatId, 'first');
     unwrap(await bo.client.signOut({ erase: true }));
@@ -128,7 +128,7 @@ describe('delivery', () => {
     await eventually(() => bo.texts(chatId)).toEqual(['are you there?']);
   });
 
-  test('C20: two people who start a chat with each other offline end in one, as contacts', async () => {
+  test('two people who start a chat with each other offline end in one, as contacts', async () => {
     const world = await createWorld();
     const [ada, bo] = await Promise.all([world.signUp('Ada Lind'), world.signUp('Bo Berg')]);
     const chatId = ada.chatIdWith(bo);

@@ -18,7 +18,7 @@ async function trio() {
 }
 
 describe('groups', () => {
-  test('C16: someone who joins late, or leaves and comes back, reads only what was sent while they were in', async () => {
+  test('someone who joins late, or leaves and comes back, reads only what was sent while they were in', async () => {
     const { world, ada, bo, cy, groupId, change } = await trio();
     const dina = await world.signUp('Dina Moe');
     await world.befriend(ada, dina);

@@ -76,7 +76,7 @@ describe('deleting for everyone', () => {
     await eventually(() => kinds(bo, chatId)).toEqual(['mine', 'set-aside']);
   });
 
-  test('C6: a message that is written offline and deleted reaches nobody, even after a restart', async () => {
+  test('a message that is written offline and deleted reaches nobody, even after a restart', async () => {
     const { ada, bo, chatId } = await twoFriends();
     ada.setOnline(false);
     unwrap(await ada.session.chat.actions.takeBack(chatId, await ada.queue(chatId, 'regretted')));
@@ -87,7 +87,7 @@ describe('deleting for everyone', () => {
     await eventually(() => kinds(bo, chatId)).toEqual(['kept']);
   });
 
-  test('C6: if it was already in flight, a deletion follows it', async () => {
+  test('a message that is deleted while in flight is followed by its deletion', async () => {
     const { ada, bo, chatId } = await twoFriends();
     await ada.say(chatId, 'first');
     ada.faults.incoming = (frame) => (frame.data?.seq ? [] : [frame]);
@@ -99,7 +99,7 @@ describe('deleting for everyone', () => {
     for (const device of [ada, bo]) await eventually(() => kinds(device, chatId)).toEqual(['first', 'deleted']);
   });
 
-  test('C9: the draft, the snippet, search and the store all lose it', async () => {
+  test('the draft, the snippet, search and the store all lose it', async () => {
     const { ada, bo, chatId } = await twoFriends();
     await ada.say(chatId, 'a secret');
     const { key } = await bo.message(chatId, 'a secret');
@@ -114,7 +114,7 @@ describe('deleting for everyone', () => {
     expect(await storedRecordsOf(bo)).not.toContain('a secret');
   });
 
-  test("C14: the count is 2 of 3 after a deletion, then 0 after opening, on the reader's other device too", async () => {
+  test("the count is 2 of 3 after a deletion, then 0 after opening, on the reader's other device too", async () => {
     const { world, ada, bo, chatId } = await twoFriends();
     const tablet = await world.anotherDevice(ada);
     for (const text of ['one', 'two', 'three']) await bo.say(chatId, text);
@@ -173,7 +173,7 @@ describe('the rest of a message', () => {
     ]);
   });
 
-  test('C13: a draft and its reply target survive a restart, and a sent draft never returns', async () => {
+  test('a draft and its reply target survive a restart, and a sent draft never returns', async () => {
     const { ada, bo, chatId } = await twoFriends();
     await bo.say(chatId, 'question');
     const draft = { text: 'half an ans', replyKey: (await ada.message(chatId, 'question')).key };

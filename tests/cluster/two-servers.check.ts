@@ -123,7 +123,7 @@ describe('two servers', () => {
     expect(relay.received.map(({ mail }) => mail.subject).sort()).toEqual(subjects);
   });
 
-  test('B3: of twenty guests who take one slot on both, one wins', async () => {
+  test('of twenty guests who take one slot on both, one wins', async () => {
     const { north, south, ada } = await twoServers();
     const windows = [0, 1, 2, 3, 4, 5, 6].map((weekday) => ({ weekday, start: '09:00', end: '12:00' }));
     const body = { slug: 'ada', durationMin: 30, timezone: 'UTC', windows };

@@ -23,7 +23,7 @@ describe('day keys', () => {
     await eventually(() => ada.texts(chatId)).toEqual(['under key 1', 'under a later key']);
   });
 
-  test('C17: a device that is away for 60 days reads everything sent meanwhile', async () => {
+  test('a device that is away for 60 days reads everything sent meanwhile', async () => {
     const { world, ada, bo, chatId } = await twoFriends();
     await bo.say(chatId, 'day 0');
     ada.setOnline(false);
@@ -37,7 +37,7 @@ describe('day keys', () => {
     expect(await ada.texts(chatId)).toEqual(['day 0', 'day 20', 'day 40', 'day 60']);
   });
 
-  test.each(['before', 'after'])('C17: a device killed just %s uploading a key loses nothing', async (moment) => {
+  test.each(['before', 'after'])('a device killed just %s uploading a key loses nothing', async (moment) => {
     const { world, ada, bo, chatId } = await twoFriends();
     world.advance(DAY);
     let killed: Promise<void>;

@@ -12,7 +12,7 @@ async function adasMail() {
   };
 }
 
-test('M1, M2, M8: a Korean charset, a letter split across encoded words, and a file name in pieces all read whole', async () => {
+test('a Korean charset, a letter split across encoded words, and a file name in pieces all read whole', async () => {
   const { ada, receive } = await adasMail();
   const hello = Buffer.from('bec8b3e7c7cfbcbcbfe4', 'hex');
   await receive(
@@ -39,7 +39,7 @@ test('M1, M2, M8: a Korean charset, a letter split across encoded words, and a f
   expect(String(await bytesOf(ada, mail.id, '0'))).toBe('a document');
 });
 
-test('M4: threads follow References and never the subject, whichever mail comes first', async () => {
+test('threads follow References and never the subject, whichever mail comes first', async () => {
   const { ada, receive } = await adasMail();
   await receive('From: cy@one.example', 'Subject: Lunch', 'Message-ID: <1@one.example>', '', 'Cy');
   await receive('From: di@two.example', 'Subject: Early', 'References: <1@two.example>', '', 'Di again');
@@ -53,7 +53,7 @@ test('M4: threads follow References and never the subject, whichever mail comes 
   expect([threadOf['Cy again'], threadOf['Di again']]).toEqual([threadOf.Cy, threadOf.Di]);
 });
 
-test('M5, M6: replies go to Reply-To, leave out the owner and repeats, and are not split by a comma in a name', async () => {
+test('replies go to Reply-To, leave out the owner and repeats, and are not split by a comma in a name', async () => {
   const { ada, receive } = await adasMail();
   await receive(
     'From: cy@one.example',

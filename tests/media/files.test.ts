@@ -110,7 +110,7 @@ describe('sending files', () => {
     expect((await bo.fileOf(message)).equals(marked)).toBe(true);
   });
 
-  test('C9: deleting for everyone removes the blob, the devices’ copies and the key, and frees the room', async () => {
+  test('deleting for everyone removes the blob, the devices’ copies and the key, and frees the room', async () => {
     const { world, ada, bo, chatId } = await twoFriends({ STORAGE_QUOTA_MB: '1' });
     unwrap(await ada.attach(chatId, randomBytes(700_000)));
     const message = await bo.nthMessage(chatId, 0);

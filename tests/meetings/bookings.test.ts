@@ -21,18 +21,18 @@ const noticed = (device) =>
   device.core.notices.table.all().flatMap(({ kind, booking }) => (kind === 'meetings' ? [booking.state] : []));
 
 describe('slots', () => {
-  test('B1: New York keeps 09:00 when its clocks go back', async () => {
+  test('New York keeps 09:00 when its clocks go back', async () => {
     const { starts } = await withPage({ timezone: 'America/New_York' });
     expect((await starts('2027-11-01', '2027-11-02'))[0]).toBe('2027-11-01T13:00:00.000Z');
     expect((await starts('2027-11-08', '2027-11-09'))[0]).toBe('2027-11-08T14:00:00.000Z');
   });
 
-  test('B2: Monday 09:00 in Kolkata is 03:30Z', async () => {
+  test('Monday 09:00 in Kolkata is 03:30Z', async () => {
     const { starts } = await withPage({ timezone: 'Asia/Kolkata' });
     expect((await starts())[0]).toBe(onMonday('03:30'));
   });
 
-  test('B4: a window runs past midnight, and one that ends at midnight keeps its last slot', async () => {
+  test('a window runs past midnight, and one that ends at midnight keeps its last slot', async () => {
     const { world, ada, starts } = await withPage();
     const evening = (start, end) => publishPage(ada, { durationMin: 60, windows: [{ weekday: 1, start, end }] });
     await evening('22:30', '01:30');
@@ -45,7 +45,7 @@ describe('slots', () => {
     }
   });
 
-  test('B5: a slot that was offered at 07:55 is refused at 08:05, with the reason', async () => {
+  test('a slot that was offered at 07:55 is refused at 08:05, with the reason', async () => {
     const { world, starts } = await withPage();
     setClock(world, onMonday('07:55'));
     expect((await starts())[0]).toBe(onMonday('10:00'));
@@ -72,7 +72,7 @@ describe('slots', () => {
 });
 
 describe('booking', () => {
-  test('acceptance 10: the second guest at 10:00 gets "Slot taken", and learns nothing of the first', async () => {
+  test('the second guest at 10:00 gets "Slot taken", and learns nothing of the first', async () => {
     const { world, ada, slots } = await withPage();
     const first = await book(world, onMonday('10:00'), { guestName: ' Gus\nHolm ', guestEmail: ' Gus@Example.org' });
     expect(first).toMatchObject({
@@ -96,7 +96,7 @@ describe('booking', () => {
     expect(noticed(ada)).toEqual(['confirmed']);
   });
 
-  test('B3: one of ten wins a slot, and no overlap gets in after the duration changes', async () => {
+  test('one of ten wins a slot, and no overlap gets in after the duration changes', async () => {
     const { world, ada } = await withPage();
     const race = async (times) =>
       (await Promise.all(times.map((time) => book(world, onMonday(time))))).map(({ status }) => status).sort();
@@ -109,7 +109,7 @@ describe('booking', () => {
     expect(await race(['10:30', '10:45', '11:00', '10:45', '10:30'])).toEqual([201, 409, 409, 409, 409]);
   });
 
-  test('B6: a slot that either side cancels can be taken at once', async () => {
+  test('a slot that either side cancels can be taken at once', async () => {
     const { world, ada, asGuest } = await withPage();
     const first = (await book(world, onMonday('10:00'))).body;
     const cancelled = (await asGuest('cancel', secretOf(first))).body;

@@ -20,7 +20,7 @@ function alertsOf(device) {
 const previewOn = ({ core, session }, payload) =>
   previewOf({ core, chats: session.chat.chats, verification: session.trust.verification }, payload);
 
-test('C1: a payload is opened with no write, and after a kill the message shows once and later ones open', async () => {
+test('a payload is opened with no write, and after a kill the message shows once and later ones open', async () => {
   const { ada, bo, chatId } = await twoFriends();
   await bo.say(chatId, 'first');
   await eventually(() => noticesOf(ada)).toEqual([[1, 'first']]);
@@ -48,7 +48,7 @@ test('C1: a payload is opened with no write, and after a kill the message shows 
   expect(await ada.texts(chatId)).toEqual(['first', 'second', 'third']);
 });
 
-test('C8: deleted text leaves the notification, and never alerts a device that was offline', async () => {
+test('deleted text leaves the notification, and never alerts a device that was offline', async () => {
   const { world, ada, bo, chatId } = await twoFriends();
   const tablet = await world.approvedDevice(ada);
   const alerts = alertsOf(tablet);
@@ -66,7 +66,7 @@ test('C8: deleted text leaves the notification, and never alerts a device that w
   await eventually(() => [noticesOf(ada), noticesOf(tablet)]).toEqual([[], []]);
 });
 
-test('C3: a repeat, one’s own message, the open chat and a muted chat do not alert', async () => {
+test('a repeat, one’s own message, the open chat and a muted chat do not alert', async () => {
   const { world, ada, bo, chatId } = await twoFriends();
   const tablet = await world.approvedDevice(ada);
   const alerts = alertsOf(ada);
