@@ -49,7 +49,7 @@ async function answerAlone(response: NoticeResponse) {
       presentNotices(client.session, list, () => false);
       return storeAnswer(client.session, response);
     }));
-    await client.session?.notifications.sendOff(response.data.thread);
+    await client.session?.notifications.finishSending(response.data.thread);
   } finally {
     releaseStore();
   }

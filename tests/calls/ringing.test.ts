@@ -47,7 +47,7 @@ test('declined, given up, unanswered and busy calls each say so, and a missed on
 
   bo.setOnline(false);
   const unanswered = dial(ada, chatId);
-  await unanswered.seated();
+  await unanswered.joined();
   world.advance(RING_MS);
   await world.runJobs();
   expect(await unanswered.ended()).toBe('unanswered');
@@ -128,7 +128,7 @@ test("a verified contact's unknown device does not ring, and is sent nothing", a
   await until(() => ada.session.calls.rings.underWay.getState()[chatId]?.isRinging);
   expect(ringOn(ada)).toBeNull();
   const callee = dial(ada, chatId);
-  await callee.seated();
+  await callee.joined();
   await world.runJobs();
   await until(() => callee.state().peers[0]?.status === 'unapproved');
   expect(caller.rtc.connections.flatMap(({ remoteDescriptions }) => remoteDescriptions)).toEqual([]);

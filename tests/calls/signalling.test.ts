@@ -10,7 +10,7 @@ import {
   relayAccessCommand,
   signalCommand,
 } from '@eme/protocol/features/calls/api';
-import { SEAT_TIMEOUT_MS } from '@eme/protocol/features/calls/call';
+import { PARTICIPANT_TIMEOUT_MS } from '@eme/protocol/features/calls/call';
 import { expect, test } from 'vitest';
 import { createHeadlessPlatform } from '../../headless/platform';
 import { unwrap } from '../support/device';
@@ -37,13 +37,13 @@ test('the server sees no fingerprint or address, and what it alters or replays i
     .map((text) => JSON.parse(text));
   expect(recorded).not.toEqual([]);
 
-  // Bo takes a new seat in the same call, and is given only the old signals and spoilt new ones.
+  // Bo joins the same call again, and is given only the old signals and spoilt new ones.
   const spoil = (frame) => ({ ...frame, data: { ...frame.data, ciphertext: randomBytes(64).toString('base64') } });
   let spoilt = 0;
   bo.faults.incoming = (frame) => (frame.type === 'call.signal' && ++spoilt ? [...recorded, spoil(frame)] : [frame]);
   bo.session.calls.current.setState(null, true);
   const again = dial(bo, chatId);
-  await again.seated();
+  await again.joined();
   callee.call.hangUp();
   await world.runJobs();
   await until(() => spoilt > 0);
@@ -94,7 +94,7 @@ test('a call ends when a device dies, restarts or hangs up offline, and moves wh
   const third = dial(ada, chatId);
   await (await answer(bo)).connectedTo(1);
   await bo.kill();
-  world.advance(SEAT_TIMEOUT_MS);
+  world.advance(PARTICIPANT_TIMEOUT_MS);
   await world.runJobs();
   await third.ended();
   expect(third.rtc.open.size).toBe(0);
@@ -133,7 +133,7 @@ test("a booking's room admits its owner and the holder of its link, rings nobody
 
   const rtc = new StandInRtc();
   const guest = watched(unwrap(await knock(booking.secret, rtc)).call, rtc);
-  await guest.seated();
+  await guest.joined();
   expect(ada.traffic.join()).not.toContain('call.changed');
   const owner = join(ada, room);
   await Promise.all([guest.connectedTo(1), owner.connectedTo(1)]);
@@ -169,7 +169,7 @@ test("a guest's link gives nothing but its own room, even under a real device's 
 
   await bo.say(chatId, 'hello');
   await ada.message(chatId, 'hello');
-  const enter = (room) => link.request(joinCallCommand, { room, kind: 'voice', seatId: own.id, key });
+  const enter = (room) => link.request(joinCallCommand, { room, kind: 'voice', participantId: own.id, key });
   await expect(enter({ bookingId: other.id })).rejects.toThrow('not_found');
   await expect(enter({ conversationId: chatId })).rejects.toThrow('cannot_ring');
   await expect(link.request(typingCommand, { conversationId: chatId })).rejects.toThrow('invalid');

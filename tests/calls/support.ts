@@ -11,7 +11,7 @@ export function watched(call: LiveCall, rtc: StandInRtc) {
     call,
     rtc,
     state,
-    seated: () => until(() => state().view),
+    joined: () => until(() => state().view),
     connectedTo: (count: number) => until(() => connectedPeers().length === count && state().peers.length === count),
     /** The problem if it failed, and otherwise how it ended. */
     ended: () => until(() => state().ending).then(() => state().problem ?? state().ending),

@@ -108,7 +108,7 @@ test('a reply given offline, and given again after a restart, is sent once and m
   await ada.restart();
   unwrap(await ada.session.notifications.answer('answer-1', chatId, 'yes'));
   ada.setOnline(true);
-  await ada.session.notifications.sendOff(chatId);
+  await ada.session.notifications.finishSending(chatId);
   await eventually(() => bo.chat(chatId).theirs.read).toBe(1);
   expect([await ada.texts(chatId), noticesOf(ada)]).toEqual([['lunch?', 'yes'], []]);
 });

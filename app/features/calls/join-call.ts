@@ -1,4 +1,4 @@
-import type { CallPlan } from '@eme/client/features/calls/live-call';
+import type { CallTarget } from '@eme/client/features/calls/live-call';
 import type { Session } from '@eme/client/session';
 import { Keyboard } from 'react-native';
 import { create } from 'zustand';
@@ -8,9 +8,9 @@ import { rtc } from './rtc';
 export const useGuestNames = create<Record<string, string | undefined>>(() => ({}));
 
 /** Opens the Call screen, which says how it goes. */
-export function joinCall({ calls }: Session, plan: CallPlan) {
+export function joinCall({ calls }: Session, target: CallTarget) {
   Keyboard.dismiss();
-  calls.join(plan, rtc);
+  calls.join(target, rtc);
 }
 
 export function joinMeeting(session: Session, { id, guestName }: { id: string; guestName: string }) {

@@ -89,7 +89,7 @@ export const system: SystemNotifications = {
       const response = 'actionIdentifier' in data ? responseOf(data) : undefined;
       if (!response || response.action === 'open') return;
       await handle(response);
-      await client.session?.notifications.sendOff(response.data.thread);
+      await client.session?.notifications.finishSending(response.data.thread);
     });
     void Notifications.registerTaskAsync(RESPONSE_TASK);
   },

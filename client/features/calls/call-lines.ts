@@ -1,7 +1,10 @@
 import { callEndedEvent, type EndedCall } from '@eme/protocol/features/calls/api';
 import type { CallKind } from '@eme/protocol/features/calls/call';
 import { muteKeyOf, type CallRecord } from '../chat/model';
-import { isCallable, type CallParts } from './account-line';
+import { isCallable } from './account-signalling';
+import type { CallParts } from './parts';
+
+export type CallLineNeeds = 'logs' | 'notices' | 'settings';
 
 declare module '../../core/notices' {
   interface NoticeSubjects {
@@ -18,7 +21,7 @@ function resultFor(userId: string, call: EndedCall): CallRecord['result'] | unde
 }
 
 /** Writes a line into the chat for each call that has ended, and notifies of a missed one. */
-export function writeCallLines(parts: CallParts) {
+export function writeCallLines(parts: CallParts<CallLineNeeds>) {
   const { core, chat, relations } = parts;
   const { chats } = chat;
   core.logs.on(callEndedEvent, {

@@ -9,20 +9,21 @@ import {
 import type { CallView } from '@eme/protocol/features/calls/call';
 import { createStore } from 'zustand/vanilla';
 import { createQueue } from '../../core/concurrency';
-import { accountLine, type CallParts } from './account-line';
-import { writeCallLines } from './call-lines';
-import { LiveCall, type CallPlan } from './live-call';
-import { Rings } from './rings';
+import { accountSignalling, type SignallingNeeds } from './account-signalling';
+import { writeCallLines, type CallLineNeeds } from './call-lines';
+import { LiveCall, type CallTarget } from './live-call';
+import type { CallParts } from './parts';
+import { Rings, type RingNeeds } from './rings';
 import type { Rtc } from './rtc';
 
 /** An account's calls on this device. It is in one at a time. */
 export class Calls {
-  /** One that has ended stays until it is dismissed, so that the screen can say why. */
+  /** A call that has ended stays until it is dismissed, so that the screen can say why. */
   readonly current = createStore<LiveCall | null>(() => null);
   readonly rings: Rings;
   private readonly inTurn = createQueue();
 
-  constructor(private readonly parts: CallParts) {
+  constructor(private readonly parts: CallParts<'sync' | 'api' | SignallingNeeds | RingNeeds | CallLineNeeds>) {
     const { sync, api, connection, lifetime } = parts.core;
     this.rings = new Rings(parts);
     writeCallLines(parts);
@@ -46,10 +47,10 @@ export class Calls {
   }
 
   /** Starts, answers or joins. How it goes is in the call's state. Asking during a call gives that call. */
-  join(plan: CallPlan, rtc: Rtc) {
+  join(target: CallTarget, rtc: Rtc) {
     if (this.live) return this.live;
-    const seatId = randomId(this.parts.core.platform.random);
-    const call = new LiveCall(plan, seatId, accountLine(this.parts, plan.room), rtc);
+    const participantId = randomId(this.parts.core.platform.random);
+    const call = new LiveCall(target, participantId, accountSignalling(this.parts, target.room), rtc);
     this.current.setState(call, true);
     void call.join();
     return call;
@@ -63,11 +64,11 @@ export class Calls {
 
   private learn(views: CallView[], isComplete: boolean) {
     const { keys, connection, lifetime } = this.parts.core;
-    // A seat that this device holds without being in the call: it was restarted, or hung up while offline.
-    for (const { id: callId, seats } of views) {
-      const seatId = seats.find(({ key }) => key.identityKey === keys.current.identityKey)?.id;
-      if (seatId && seatId !== this.live?.seatId)
-        lifetime.background(connection.request(leaveCallCommand, { callId, seatId }));
+    // The server may still list this device in a call, if it was restarted or hung up while offline.
+    for (const { id: callId, participants } of views) {
+      const participantId = participants.find(({ key }) => key.identityKey === keys.current.identityKey)?.id;
+      if (participantId && participantId !== this.live?.participantId)
+        lifetime.background(connection.request(leaveCallCommand, { callId, participantId }));
     }
     return this.rings.learn(views, isComplete);
   }

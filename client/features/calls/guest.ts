@@ -21,7 +21,7 @@ import { makeDayKey, makeIdentity } from '../../core/keys/make-keys';
 import { Link } from '../../core/net/link';
 import type { Platform } from '../../core/platform';
 import { attempt } from '../../core/result';
-import { LiveCall, type CallLine } from './live-call';
+import { LiveCall, type Signalling } from './live-call';
 import type { Rtc } from './rtc';
 
 export type GuestPlatform = Pick<Platform, 'subtle' | 'random' | 'openSocket' | 'reportError' | 'retryDelayMs'>;
@@ -50,7 +50,7 @@ function guestSealing(subtle: SubtleCrypto, random: RandomBytes, guestId: string
       const json = openEnvelope(delivery, wrap, await pairKeyWith(header.senderKey.publicKey));
       return json ? signalSchema.safeParse(JSON.parse(json)).data : undefined;
     },
-  } satisfies Partial<CallLine>;
+  } satisfies Partial<Signalling>;
 }
 
 /** A booking's guest, from presenting their link until the call ends. */
@@ -86,12 +86,12 @@ export function joinAsGuest(platform: GuestPlatform, rtc: Rtc, serverUrl: string
 
   return attempt(async () => {
     const { bookingId, ownerName } = await connect();
-    const line: CallLine = {
+    const signalling: Signalling = {
       ...guestSealing(subtle, random, bookingId, identitySecret),
       request: (command, data) => link.request(command, data),
       report: (error) => platform.reportError(error),
     };
-    const live = (call = new LiveCall({ room: { bookingId }, kind }, randomId(random), line, rtc));
+    const live = (call = new LiveCall({ room: { bookingId }, kind }, randomId(random), signalling, rtc));
     // Not at once: the server drops what is still unread on a closing socket, which would be the hanging up.
     live.state.subscribe(({ ending }) => ending && setTimeout(() => link.close(), platform.retryDelayMs));
     void stayConnected(live);

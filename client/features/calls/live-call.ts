@@ -11,11 +11,11 @@ import {
   type Room,
 } from '@eme/protocol/features/calls/api';
 import {
-  SEAT_TIMEOUT_MS,
+  PARTICIPANT_TIMEOUT_MS,
   type CallKind,
   type CallView,
   type Outcome,
-  type Seat,
+  type Participant,
 } from '@eme/protocol/features/calls/call';
 import type { CallSignal, Source } from '@eme/protocol/features/calls/signal';
 import type { z } from 'zod';
@@ -27,28 +27,28 @@ import { PeerLink, type Peer } from './peer-link';
 import type { Rtc, Streams } from './rtc';
 
 /** How one side, an account's device or a guest's page, reaches the server and the others. */
-export interface CallLine {
+export interface Signalling {
   /** Does what must come before joining, and gives the key that signals are to be sealed to. */
   prepare(): Promise<SignedDayKey>;
   request<Input extends z.ZodType, Reply extends z.ZodType>(
     command: Command<Input, Reply>,
     data: z.input<Input>,
   ): Promise<z.output<Reply>>;
-  /** Refuses with `device_unapproved` a seat that is not to be trusted. */
-  seal(to: Seat, callId: string, signal: CallSignal): Promise<Envelope>;
-  /** Undefined unless it is genuine and the seat is to be trusted. */
-  open(from: Seat, callId: string, delivery: Delivery): Promise<CallSignal | undefined>;
+  /** Refuses with `device_unapproved` a participant that is not to be trusted. */
+  seal(to: Participant, callId: string, signal: CallSignal): Promise<Envelope>;
+  /** Gives undefined unless the signal is genuine and its sender is trusted. */
+  open(from: Participant, callId: string, delivery: Delivery): Promise<CallSignal | undefined>;
   report(error: unknown): void;
 }
 
-export interface CallPlan {
+export interface CallTarget {
   room: Room;
   kind: CallKind;
   /** The call being answered. */
   callId?: string;
 }
 
-/** `elsewhere`: the same person took the call on another device. */
+/** Why a call ended on this device. `elsewhere` means that the same person took the call on another device. */
 export type Ending = Outcome | 'hung-up' | 'elsewhere' | 'lost' | 'failed';
 
 /** A meeting rings nobody, so it never goes unanswered. */
@@ -73,9 +73,9 @@ export class LiveCall {
   private givingUp?: ReturnType<typeof setTimeout>;
 
   constructor(
-    readonly plan: CallPlan,
-    readonly seatId: string,
-    private readonly line: CallLine,
+    readonly target: CallTarget,
+    readonly participantId: string,
+    private readonly signalling: Signalling,
     private readonly rtc: Rtc,
   ) {
     this.media = new OwnMedia(rtc, () => {
@@ -94,11 +94,15 @@ export class LiveCall {
 
   async join() {
     try {
-      const key = await this.line.prepare();
+      const key = await this.signalling.prepare();
       await this.media.open('microphone');
-      if (this.plan.kind === 'video') await this.toggle('camera');
+      if (this.target.kind === 'video') await this.toggle('camera');
       if (this.isOver) return;
-      const view = await this.line.request(joinCallCommand, { ...this.plan, seatId: this.seatId, key });
+      const view = await this.signalling.request(joinCallCommand, {
+        ...this.target,
+        participantId: this.participantId,
+        key,
+      });
       if (this.isOver) this.leave(view.id);
       else this.adopt(view);
     } catch (error) {
@@ -122,23 +126,23 @@ export class LiveCall {
     this.end('hung-up');
   }
 
-  /** The event can overtake the reply to joining, so a view that shows our seat is ours. */
+  /** The event can overtake the reply to joining, so any view that lists this device is of this call. */
   onView(view: CallView) {
-    if (view.id === this.view?.id || view.seats.some(({ id }) => id === this.seatId)) this.adopt(view);
+    if (view.id === this.view?.id || view.participants.some(({ id }) => id === this.participantId)) this.adopt(view);
   }
 
   onSignal(delivery: Delivery) {
     const { senderId, senderKey } = delivery.header;
-    const isSender = ({ seat }: PeerLink) =>
-      seat.personId === senderId && seat.key.identityKey === senderKey.identityKey;
+    const isSender = ({ participant }: PeerLink) =>
+      participant.personId === senderId && participant.key.identityKey === senderKey.identityKey;
     const link = [...this.links.values()].find(isSender);
     const { view } = this;
-    const ownKey = view?.seats.find(({ id }) => id === this.seatId)?.key;
+    const ownKey = view?.participants.find(({ id }) => id === this.participantId)?.key;
     if (!link || !view || !ownKey || delivery.wrap.deviceId !== deviceIdOf(ownKey.identityKey)) return;
     this.inBackground(
       this.inTurn(async () => {
-        const signal = await this.line.open(link.seat, view.id, delivery);
-        if (signal?.to === this.seatId && signal.from === link.seat.id) link.receive(signal);
+        const signal = await this.signalling.open(link.participant, view.id, delivery);
+        if (signal?.to === this.participantId && signal.from === link.participant.id) link.receive(signal);
       }),
     );
   }
@@ -147,9 +151,9 @@ export class LiveCall {
     this.inBackground(this.stay().then(() => this.links.forEach((link) => link.check())));
   }
 
-  /** Sound and picture go on without the server, for as long as it keeps the seat. */
+  /** Sound and picture go on without the server, for as long as the server would wait for this device. */
   onServerLost() {
-    if (!this.isOver) this.givingUp ??= setTimeout(() => this.end('lost'), SEAT_TIMEOUT_MS);
+    if (!this.isOver) this.givingUp ??= setTimeout(() => this.end('lost'), PARTICIPANT_TIMEOUT_MS);
   }
 
   onServerBack() {
@@ -161,7 +165,9 @@ export class LiveCall {
   private async stay() {
     if (!this.view || this.isOver) return;
     try {
-      this.adopt(await this.line.request(stayInCallCommand, { callId: this.view.id, seatId: this.seatId }));
+      this.adopt(
+        await this.signalling.request(stayInCallCommand, { callId: this.view.id, participantId: this.participantId }),
+      );
     } catch (error) {
       if (!isRefusal(error, 'call_over')) throw error;
       this.end(endingOf(this.view));
@@ -173,30 +179,32 @@ export class LiveCall {
     if (this.isOver || view.revision < (before?.revision ?? 0)) return;
     this.state.setState({ view });
     if (view.endedAt !== null) return this.end(endingOf(view));
-    if (!view.seats.some(({ id }) => id === this.seatId)) {
-      const ownId = before?.seats.find(({ id }) => id === this.seatId)?.personId;
-      return this.end(view.seats.some(({ personId }) => personId === ownId) ? 'elsewhere' : 'lost');
+    if (!view.participants.some(({ id }) => id === this.participantId)) {
+      const ownId = before?.participants.find(({ id }) => id === this.participantId)?.personId;
+      return this.end(view.participants.some(({ personId }) => personId === ownId) ? 'elsewhere' : 'lost');
     }
-    for (const [seatId, link] of this.links) {
-      if (view.seats.some(({ id }) => id === seatId)) continue;
+    for (const [participantId, link] of this.links) {
+      if (view.participants.some(({ id }) => id === participantId)) continue;
       link.close();
-      this.links.delete(seatId);
+      this.links.delete(participantId);
     }
-    for (const seat of view.seats)
-      if (seat.id !== this.seatId && !this.links.has(seat.id)) this.links.set(seat.id, this.linkTo(seat, view.id));
+    for (const participant of view.participants)
+      if (participant.id !== this.participantId && !this.links.has(participant.id))
+        this.links.set(participant.id, this.linkTo(participant, view.id));
     this.showPeers();
   }
 
-  private linkTo(seat: Seat, callId: string) {
-    const { line, rtc, media } = this;
-    return new PeerLink(seat, {
+  private linkTo(participant: Participant, callId: string) {
+    const { signalling, rtc, media } = this;
+    return new PeerLink(participant, {
       rtc,
       media,
-      ownSeatId: this.seatId,
-      relayAccess: () => line.request(relayAccessCommand, { callId }),
-      send: async (signal) => void (await line.request(signalCommand, await line.seal(seat, callId, signal))),
+      ownParticipantId: this.participantId,
+      relayAccess: () => signalling.request(relayAccessCommand, { callId }),
+      send: async (signal) =>
+        void (await signalling.request(signalCommand, await signalling.seal(participant, callId, signal))),
       onChange: () => this.showPeers(),
-      report: (error) => line.report(error),
+      report: (error) => signalling.report(error),
     });
   }
 
@@ -205,7 +213,7 @@ export class LiveCall {
   }
 
   private leave(callId: string) {
-    this.inBackground(this.line.request(leaveCallCommand, { callId, seatId: this.seatId }));
+    this.inBackground(this.signalling.request(leaveCallCommand, { callId, participantId: this.participantId }));
   }
 
   private end(ending: Ending, problem?: ErrorCode) {
@@ -218,6 +226,6 @@ export class LiveCall {
   }
 
   private inBackground(work: Promise<unknown>) {
-    work.catch((error: unknown) => isRefusal(error) || this.line.report(error));
+    work.catch((error: unknown) => isRefusal(error) || this.signalling.report(error));
   }
 }

@@ -1,6 +1,6 @@
 import { isRefusal } from '@eme/protocol/core/errors';
 import type { RelayAccess } from '@eme/protocol/features/calls/api';
-import type { Seat } from '@eme/protocol/features/calls/call';
+import type { Participant } from '@eme/protocol/features/calls/call';
 import { MAX_CANDIDATES, SOURCES, type CallSignal } from '@eme/protocol/features/calls/signal';
 import { coalesce, createQueue } from '../../core/concurrency';
 import type { OwnMedia } from './own-media';
@@ -10,7 +10,7 @@ import { trackOf, type Description, type PeerConnection, type Rtc, type Streams 
 export type LinkStatus = 'connecting' | 'connected' | 'reconnecting' | 'unreachable' | 'unapproved';
 
 export interface Peer {
-  seatId: string;
+  participantId: string;
   personId: string;
   status: LinkStatus;
   /** What they are sending. */
@@ -20,7 +20,7 @@ export interface Peer {
 interface LinkParts {
   rtc: Rtc;
   media: OwnMedia;
-  ownSeatId: string;
+  ownParticipantId: string;
   relayAccess: () => Promise<RelayAccess>;
   send: (signal: CallSignal) => Promise<void>;
   onChange: () => void;
@@ -34,7 +34,7 @@ const CHECKS_PER_RESTART = 2;
 const inLipSync = (sdp: string) => sdp.replace('a=msid:- ', 'a=msid:speaker ').replace('a=msid:- ', 'a=msid:speaker ');
 
 /**
- * The connection to one other device. The lower seat id always makes the offers, so they never cross. Each source has
+ * The connection to one other device. The lower participant id always makes the offers, so they never cross. Each source has
  * its transceiver from the start, so turning one on or off needs no new offer.
  */
 export class PeerLink {
@@ -50,18 +50,18 @@ export class PeerLink {
   private readonly inTurn = createQueue();
 
   constructor(
-    readonly seat: Seat,
+    readonly participant: Participant,
     private readonly parts: LinkParts,
   ) {
-    this.isOfferer = parts.ownSeatId < seat.id;
-    this.ours = { from: parts.ownSeatId, to: seat.id, serial: 0, round: 0, returns: 0, candidates: [] };
+    this.isOfferer = parts.ownParticipantId < participant.id;
+    this.ours = { from: parts.ownParticipantId, to: participant.id, serial: 0, round: 0, returns: 0, candidates: [] };
     this.step(() => this.offer());
   }
 
   get peer(): Peer {
     const sending = this.theirs?.sending ?? [];
     const streams = Object.fromEntries(sending.map((source) => [source, this.received[source]]));
-    return { seatId: this.seat.id, personId: this.seat.personId, status: this.status, streams };
+    return { participantId: this.participant.id, personId: this.participant.personId, status: this.status, streams };
   }
 
   receive(signal: CallSignal) {

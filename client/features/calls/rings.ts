@@ -2,7 +2,10 @@ import { declineCallCommand } from '@eme/protocol/features/calls/api';
 import { RING_MS, type CallKind, type CallView } from '@eme/protocol/features/calls/call';
 import { createStore } from 'zustand/vanilla';
 import { muteKeyOf } from '../chat/model';
-import { isCallable, isTrustedIn, type CallParts } from './account-line';
+import { isCallable, isTrustedIn } from './account-signalling';
+import type { CallParts } from './parts';
+
+export type RingNeeds = 'connection' | 'lifetime' | 'settings' | 'clock' | 'notices' | 'store';
 
 declare module '../../core/notices' {
   interface NoticeSubjects {
@@ -16,16 +19,16 @@ const RING_THREAD = 'ring';
 
 /** The calls under way in the user's chats, and which of them rings on this device. */
 export class Rings {
-  /** By chat. */
+  /** The key is the chat's id. */
   readonly underWay = createStore<Record<string, ChatCall | undefined>>(() => ({}));
   readonly incoming = createStore<ChatCall | null>(() => null);
-  /** Declined here. The server is told again if it turns out not to know. */
+  /** Calls that were declined on this device. The server is told again if it turns out not to know. */
   private readonly declinedIds = new Set<string>();
   private cancelTimeout?: () => void;
 
-  constructor(private readonly parts: CallParts) {}
+  constructor(private readonly parts: CallParts<RingNeeds>) {}
 
-  /** `isComplete`: these are all the calls that there are. */
+  /** With `isComplete`, these are all the calls that there are, so any other is over. */
   async learn(views: CallView[], isComplete: boolean) {
     const calls = views.filter((view): view is ChatCall => view.conversationId !== null);
     await this.parts.chat.chats.ensure(calls.map(({ conversationId }) => conversationId));
@@ -59,7 +62,7 @@ export class Rings {
       !isMutedGroup &&
       isCallable(this.parts, chatId) &&
       relations.stanceTo(call.callerId) !== 'blocked' &&
-      call.seats.some((seat) => isTrustedIn(this.parts, chatId, seat))
+      call.participants.some((participant) => isTrustedIn(this.parts, chatId, participant))
     );
   }
 
@@ -69,7 +72,7 @@ export class Rings {
     const call = Object.values(this.underWay.getState()).find((each) => each && this.ringsHere(each)) ?? null;
     this.incoming.setState(call, true);
     this.cancelTimeout?.();
-    // It stops in time also if the server has gone.
+    // The ringing stops in time even if the server has gone.
     if (call) this.cancelTimeout = lifetime.after(call.startedAt + RING_MS - clock.now(), () => this.update());
 
     if (call && call.id !== before?.id) {

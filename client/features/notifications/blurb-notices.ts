@@ -9,7 +9,10 @@ declare module '../../core/notices' {
 }
 
 /** Mentions and reactions notify, and go when their blurb does. */
-export function raiseBlurbNotices({ notices, store, lifetime, userId }: Core, feed: Feed) {
+export function raiseBlurbNotices(
+  { notices, store, lifetime, userId }: Pick<Core, 'notices' | 'store' | 'lifetime' | 'userId'>,
+  feed: Feed,
+) {
   function isOver(notice: Notice) {
     if (notice.type !== 'blurb') return false;
     const { type, blurbId, userId: otherId, text } = notice.alert;

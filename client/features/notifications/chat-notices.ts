@@ -8,7 +8,7 @@ import type { Verification } from '../trust/verification';
 import { previewOf, type Preview } from './preview';
 import { LINES_PER_NOTICE, type PushChannel, type PushPayload } from './push-channel';
 
-/** `seq` is the position that reading must pass to take it away. */
+/** One line of a chat's notification. It is taken away once the chat is read as far as `seq`. */
 export type NoticeLine = Exclude<Preview, { type: 'request' }> & { seq: number };
 
 declare module '../../core/notices' {
@@ -19,6 +19,8 @@ declare module '../../core/notices' {
   }
 }
 
+export type ChatNoticeNeeds = 'deviceId' | 'notices' | 'lifetime' | 'store' | 'settings' | 'sealer';
+
 type ChatNotice = Notice & { type: 'chat' };
 
 /** Keeps one notification for each conversation that has something unread. */
@@ -26,7 +28,7 @@ export class ChatNotices {
   private readonly inTurn = createQueue();
 
   constructor(
-    private readonly core: Core,
+    private readonly core: Pick<Core, ChatNoticeNeeds>,
     private readonly chats: Chats,
     private readonly verification: Verification,
     channel: PushChannel,
@@ -64,7 +66,7 @@ export class ChatNotices {
       const chat = chats.table.get(thread, tx);
       const before = notices.table.get(thread, tx);
       if (!chat || preview.type === 'request') {
-        // A stranger gets to alert once.
+        // A request alerts only once, however many messages it holds.
         if ((chat?.state ?? 'request') === 'request' && !before)
           notices.show(tx, { thread, kind: 'messages', type: 'request' });
         return;
@@ -97,7 +99,7 @@ export class ChatNotices {
     else if (lines.length < notice.lines.length || revised.count !== notice.count) notices.revise(tx, revised);
   }
 
-  /** 0 for a message that is not in the chat. */
+  /** Gives 0 for a message that is not in the chat. */
   private async seqOf(tx: Transaction, chatId: string, key: string) {
     const item = (await this.chats.timelines.find(tx, chatId, key))?.item;
     return item?.type === 'message' ? item.seq : 0;

@@ -9,7 +9,7 @@ import type { Feed } from '../blurbs/feed';
 import type { ChatFeature } from '../chat/chat';
 import type { Verification } from '../trust/verification';
 import { raiseBlurbNotices } from './blurb-notices';
-import { ChatNotices } from './chat-notices';
+import { ChatNotices, type ChatNoticeNeeds } from './chat-notices';
 import { SocketPushChannel } from './push-channel';
 
 const REMEMBERED_ANSWERS = 50;
@@ -21,8 +21,8 @@ export class Notifications {
   private readonly answered: StoredValue<string[]>;
 
   constructor(
-    private readonly core: Core,
-    private readonly chat: ChatFeature,
+    private readonly core: Pick<Core, ChatNoticeNeeds | 'logs' | 'userId' | 'outbox' | 'sync'>,
+    private readonly chat: Pick<ChatFeature, 'chats' | 'outbound' | 'receipts'>,
     verification: Verification,
     feed: Feed,
   ) {
@@ -50,7 +50,7 @@ export class Notifications {
   }
 
   /** For a task that is about to end: waits, within its time, until the answer has gone out. What has not stays queued. */
-  async sendOff(chatId: string) {
+  async finishSending(chatId: string) {
     const { lifetime, outbox, sync } = this.core;
     const stops: (() => void)[] = [];
     await new Promise<void>((resolve) => {

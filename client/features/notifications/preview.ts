@@ -15,7 +15,7 @@ export type Preview =
 
 /** Turns a payload into what its notification says. It needs no screen, and writes nothing. */
 export async function previewOf(
-  { core, chats, verification }: { core: Core; chats: Chats; verification: Verification },
+  { core, chats, verification }: { core: Pick<Core, 'sealer'>; chats: Chats; verification: Verification },
   { conversationId, ciphertext }: PushPayload,
 ): Promise<Preview> {
   if (chats.table.get(conversationId)?.state !== 'active') return { type: 'request' };

@@ -25,7 +25,7 @@ export interface PushChannel {
 export class SocketPushChannel implements PushChannel {
   private readonly payloads = new Signal<[PushPayload]>();
 
-  constructor(private readonly core: Core) {}
+  constructor(private readonly core: Pick<Core, 'logs' | 'userId'>) {}
 
   register(deviceId: string) {
     this.core.logs.applied.listen((entries) => {

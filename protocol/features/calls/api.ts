@@ -10,7 +10,7 @@ import { MAX_SIGNAL_BYTES } from './signal';
 const roomSchema = z.union([z.strictObject({ conversationId: idSchema }), z.strictObject({ bookingId: idSchema })]);
 export type Room = z.infer<typeof roomSchema>;
 
-/** Joins the room's call, or starts one. It takes over the seat of the person's other device. */
+/** Joins the room's call, or starts one. If the person is in it on another device, this one takes over. */
 export const joinCallCommand = defineCommand({
   type: 'call.join',
   input: z.object({
@@ -18,7 +18,7 @@ export const joinCallCommand = defineCommand({
     kind: callKindSchema,
     /** The call being answered. If it is over, no new one starts. */
     callId: idSchema.optional(),
-    seatId: idSchema,
+    participantId: idSchema,
     key: signedDayKeySchema,
   }),
   reply: callViewSchema,
@@ -26,14 +26,14 @@ export const joinCallCommand = defineCommand({
 export type Joining = z.infer<typeof joinCallCommand.input>;
 
 const inCall = z.object({ callId: idSchema });
-const atSeat = inCall.extend({ seatId: idSchema });
+const asParticipant = inCall.extend({ participantId: idSchema });
 
 export const declineCallCommand = defineCommand({ type: 'call.decline', input: inCall, reply: z.object({}) });
-export const leaveCallCommand = defineCommand({ type: 'call.leave', input: atSeat, reply: z.object({}) });
+export const leaveCallCommand = defineCommand({ type: 'call.leave', input: asParticipant, reply: z.object({}) });
 /** The answer to `call.check`. */
-export const stayInCallCommand = defineCommand({ type: 'call.stay', input: atSeat, reply: callViewSchema });
+export const stayInCallCommand = defineCommand({ type: 'call.stay', input: asParticipant, reply: callViewSchema });
 
-/** Refused until someone else is in the call too. */
+/** Gives credentials for the TURN server. It is refused until someone else is in the call too. */
 export const relayAccessCommand = defineCommand({
   type: 'call.relay',
   input: inCall,
@@ -65,7 +65,7 @@ export const callSignalEvent = defineEvent('call.signal', deliverySchema);
 /** The server keeps the beat, since phones and browsers stop the timers of an app that is not in front. */
 export const callCheckEvent = defineEvent('call.check', inCall);
 
-/** In the conversation's log. */
+/** This entry is written to the conversation's log. */
 export const callEndedEvent = defineEvent(
   'call.ended',
   callSchema.extend({

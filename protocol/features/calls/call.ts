@@ -8,15 +8,15 @@ export const MAX_IN_CALL = 4;
 export const RING_MS = 40 * SECOND;
 /** How often the server asks those in a call whether they are still there. */
 export const CHECK_INTERVAL_MS = 5 * SECOND;
-/** How long someone who does not answer those checks keeps their seat. */
-export const SEAT_TIMEOUT_MS = 60 * SECOND;
+/** How long someone who does not answer those checks stays in the call. */
+export const PARTICIPANT_TIMEOUT_MS = 60 * SECOND;
 /** How long after its booked end a meeting can still be joined. */
 export const MEETING_OVERRUN_MS = HOUR;
 
 export const callKindSchema = z.enum(['voice', 'video']);
 export type CallKind = z.infer<typeof callKindSchema>;
 
-/** It belongs to a conversation or to a booking. A room has one call at a time. */
+/** A call belongs to a conversation or to a booking. A room has one call at a time. */
 export const callSchema = z.object({
   id: idSchema,
   conversationId: idSchema.nullable(),
@@ -28,15 +28,15 @@ export const callSchema = z.object({
 });
 export type Call = z.infer<typeof callSchema>;
 
-/** One device's place in a call. */
-export const seatSchema = z.object({
+/** One device in a call. */
+export const participantSchema = z.object({
   /** Chosen by the device each time that it joins, so that no earlier signal can be played to it again. */
   id: idSchema,
   /** A user's id, or for a guest their booking's. */
   personId: idSchema,
   key: signedDayKeySchema,
 });
-export type Seat = z.infer<typeof seatSchema>;
+export type Participant = z.infer<typeof participantSchema>;
 
 /** How a call went for its caller. */
 export const outcomeSchema = z.enum(['answered', 'unanswered', 'declined', 'busy']);
@@ -47,7 +47,7 @@ export const callViewSchema = callSchema.extend({
   revision: sequenceSchema,
   callerId: idSchema,
   answeredAt: instantSchema.nullable(),
-  seats: z.array(seatSchema).max(MAX_IN_CALL),
+  participants: z.array(participantSchema).max(MAX_IN_CALL),
   /** Whether it is ringing for this person. */
   isRinging: z.boolean(),
   outcome: outcomeSchema,

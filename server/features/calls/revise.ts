@@ -3,11 +3,11 @@ import type { Context } from '../../core/context';
 import { transact, type Work } from '../../core/database/database';
 import { appendEvent } from '../../core/logs/append';
 import { peopleAllowedIn } from './rooms';
-import { inState, isOver, lapsed, personIdsOf, seatsOf, viewOf } from './seats';
-import type { StoredCall, StoredSeat } from './tables';
+import { inState, isOver, afterTimeouts, personIdsOf, participantsOf, viewOf } from './participants';
+import type { StoredCall, StoredParticipant } from './tables';
 
-/** Gives the same object for each seat that it leaves alone. */
-type Edit = (seats: StoredSeat[]) => StoredSeat[];
+/** Gives the same object for each participant that it leaves alone. */
+type Edit = (participants: StoredParticipant[]) => StoredParticipant[];
 
 /** Holds a call that is under way until the commit. */
 export const lockCall = ({ db }: Work, column: 'id' | 'openRoomId', value: string) =>
@@ -19,11 +19,11 @@ export const lockCall = ({ db }: Work, column: 'id' | 'openRoomId', value: strin
     .returningAll()
     .executeTakeFirst();
 
-async function saveSeats({ db }: Work, seats: StoredSeat[]) {
+async function saveParticipants({ db }: Work, participants: StoredParticipant[]) {
   const columns = ['state', 'seatId', 'deviceId', 'key', 'seenAt'] as const;
   await db
     .insertInto('callSeats')
-    .values(seats)
+    .values(participants)
     .onConflict((conflict) =>
       conflict
         .columns(['callId', 'personId'])
@@ -32,54 +32,56 @@ async function saveSeats({ db }: Work, seats: StoredSeat[]) {
     .execute();
 }
 
-async function finish(context: Context, work: Work, call: StoredCall, seats: StoredSeat[]) {
+async function finish(context: Context, work: Work, call: StoredCall, participants: StoredParticipant[]) {
   await work.db.deleteFrom('callSeats').where('callId', '=', call.id).execute();
   if (!call.conversationId) return;
-  const { callerId, outcome } = viewOf(call, seats);
+  const { callerId, outcome } = viewOf(call, participants);
   const { id, conversationId, bookingId, roomId, kind, startedAt, answeredAt, endedAt } = call;
   await appendEvent(context, work, conversationId, callEndedEvent, {
     ...{ id, conversationId, bookingId, roomId, kind, startedAt, endedAt, callerId, outcome },
     durationMs: answeredAt === null ? 0 : Math.max(0, (endedAt as number) - answeredAt),
-    joinedIds: personIdsOf(inState(seats, 'joined', 'left')),
-    declinedIds: personIdsOf(inState(seats, 'declined')),
-    missedIds: personIdsOf(inState(seats, 'ringing', 'missed', 'busy')),
+    joinedIds: personIdsOf(inState(participants, 'joined', 'left')),
+    declinedIds: personIdsOf(inState(participants, 'declined')),
+    missedIds: personIdsOf(inState(participants, 'ringing', 'missed', 'busy')),
   });
 }
 
 /** Every change to a locked call comes through here: it is stored, the call ends if it is over, and everyone is told. */
 export async function reviseCall(context: Context, work: Work, locked: StoredCall, edit: Edit) {
   const now = context.now();
-  const before = await seatsOf(work.db, locked.id);
+  const before = await participantsOf(work.db, locked.id);
   const allowed = await peopleAllowedIn(work.db, locked);
-  const seats = edit(before.map((seat) => lapsed(seat, allowed, now)));
-  const changed = seats.filter((seat) => !before.includes(seat));
-  if (changed.length === 0) return { call: locked, seats };
+  const participants = edit(before.map((participant) => afterTimeouts(participant, allowed, now)));
+  const changed = participants.filter((participant) => !before.includes(participant));
+  if (changed.length === 0) return { call: locked, participants };
 
   const changes = {
     revision: locked.revision + 1,
-    answeredAt: locked.answeredAt ?? (inState(seats, 'joined').length > 1 ? now : null),
-    ...(isOver(locked, seats) && { endedAt: now, openRoomId: null }),
+    answeredAt: locked.answeredAt ?? (inState(participants, 'joined').length > 1 ? now : null),
+    ...(isOver(locked, participants) && { endedAt: now, openRoomId: null }),
   };
   const call = { ...locked, ...changes };
   await work.db.updateTable('calls').set(changes).where('id', '=', call.id).execute();
-  await (call.endedAt === null ? saveSeats(work, changed) : finish(context, work, call, seats));
+  await (call.endedAt === null ? saveParticipants(work, changed) : finish(context, work, call, participants));
 
   work.afterCommit(() => {
-    const ringing = personIdsOf(inState(seats, 'ringing'));
+    const ringing = personIdsOf(inState(participants, 'ringing'));
     // Someone who was put out of the room is told of that, and of nothing after.
-    const others = personIdsOf(seats.filter((seat) => allowed.includes(seat.personId) || changed.includes(seat)));
-    context.fanOut.tell(ringing, callChangedEvent, viewOf(call, seats, ringing[0]));
+    const others = personIdsOf(
+      participants.filter((participant) => allowed.includes(participant.personId) || changed.includes(participant)),
+    );
+    context.fanOut.tell(ringing, callChangedEvent, viewOf(call, participants, ringing[0]));
     context.fanOut.tell(
       others.filter((id) => !ringing.includes(id)),
       callChangedEvent,
-      viewOf(call, seats),
+      viewOf(call, participants),
     );
   });
-  return { call, seats };
+  return { call, participants };
 }
 
 /** Does nothing to a call that is over. */
-export function reviseCallById(context: Context, callId: string, edit: Edit = (seats) => seats) {
+export function reviseCallById(context: Context, callId: string, edit: Edit = (participants) => participants) {
   return transact(context.db, async (work) => {
     const call = await lockCall(work, 'id', callId);
     return call && reviseCall(context, work, call, edit);

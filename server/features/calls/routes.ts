@@ -29,9 +29,11 @@ export const callsFeature: ServerFeature = {
 
     for (const each of [commands, guestCommands]) {
       each.on(joinCallCommand, (joining, caller) => joinCall(context, joining, caller), 'call');
-      each.on(stayInCallCommand, ({ callId, seatId }, { userId }) => stayInCall(context, callId, userId, seatId));
-      each.on(leaveCallCommand, ({ callId, seatId }, { userId }) =>
-        leaveCall(context, callId, userId, seatId).then(nothing),
+      each.on(stayInCallCommand, ({ callId, participantId }, { userId }) =>
+        stayInCall(context, callId, userId, participantId),
+      );
+      each.on(leaveCallCommand, ({ callId, participantId }, { userId }) =>
+        leaveCall(context, callId, userId, participantId).then(nothing),
       );
       each.on(signalCommand, (envelope, caller) => relaySignal(context, envelope, caller).then(nothing));
       each.on(relayAccessCommand, ({ callId }, caller) =>

@@ -12,11 +12,11 @@ import { checkSender } from '../../core/envelopes';
 import type { DeviceCaller } from '../../core/sessions';
 import { lockCall, reviseCall, reviseCallById } from './revise';
 import { enterRoom, peopleAllowedIn } from './rooms';
-import { inState, personIdsOf, seatsOf, shownSeat, viewOf } from './seats';
-import type { StoredSeat } from './tables';
+import { inState, personIdsOf, participantsOf, shownParticipant, viewOf } from './participants';
+import type { StoredParticipant } from './tables';
 
-/** Seats in calls of other rooms. */
-const seatsElsewhere = (db: Database, roomId: string, personIds: string[], state: StoredSeat['state']) =>
+/** Finds these people in the calls of other rooms. */
+const participantsElsewhere = (db: Database, roomId: string, personIds: string[], state: StoredParticipant['state']) =>
   db
     .selectFrom('callSeats')
     .innerJoin('calls', 'calls.id', 'callSeats.callId')
@@ -26,29 +26,40 @@ const seatsElsewhere = (db: Database, roomId: string, personIds: string[], state
     .where('roomId', '!=', roomId)
     .execute();
 
-function moveSeat(context: Context, callId: string, from: Partial<StoredSeat>, state: StoredSeat['state']) {
-  const matches = (seat: StoredSeat) =>
-    Object.entries(from).every(([name, value]) => seat[name as keyof StoredSeat] === value);
-  return reviseCallById(context, callId, (seats) => seats.map((seat) => (matches(seat) ? { ...seat, state } : seat)));
+function moveParticipant(
+  context: Context,
+  callId: string,
+  from: Partial<StoredParticipant>,
+  state: StoredParticipant['state'],
+) {
+  const matches = (participant: StoredParticipant) =>
+    Object.entries(from).every(([name, value]) => participant[name as keyof StoredParticipant] === value);
+  return reviseCallById(context, callId, (participants) =>
+    participants.map((participant) => (matches(participant) ? { ...participant, state } : participant)),
+  );
 }
 
 export const declineCall = (context: Context, callId: string, personId: string) =>
-  moveSeat(context, callId, { personId, state: 'ringing' }, 'declined');
+  moveParticipant(context, callId, { personId, state: 'ringing' }, 'declined');
 
-export const leaveCall = (context: Context, callId: string, personId: string, seatId: string | null) =>
-  moveSeat(context, callId, { personId, seatId, state: 'joined' }, 'left');
+export const leaveCall = (context: Context, callId: string, personId: string, participantId: string | null) =>
+  moveParticipant(context, callId, { personId, seatId: participantId, state: 'joined' }, 'left');
 
-export async function joinCall(context: Context, { room, kind, callId, seatId, key }: Joining, caller: DeviceCaller) {
+export async function joinCall(
+  context: Context,
+  { room, kind, callId, participantId, key }: Joining,
+  caller: DeviceCaller,
+) {
   const { db } = context;
   const { userId: personId, deviceId } = caller;
   const now = context.now();
   if (key.identityKey !== caller.identityKey) throw new Refusal('forbidden', { detail: "The key is another device's" });
   const { place, calleeIds } = await enterRoom(db, room, personId, now);
 
-  const engaged = await seatsElsewhere(db, place.roomId, [personId, ...calleeIds], 'joined');
-  for (const seat of engaged.filter((each) => each.personId === personId)) {
-    if (seat.deviceId !== deviceId) throw new Refusal('already_in_call');
-    await leaveCall(context, seat.callId, personId, seat.seatId);
+  const engaged = await participantsElsewhere(db, place.roomId, [personId, ...calleeIds], 'joined');
+  for (const participant of engaged.filter((each) => each.personId === personId)) {
+    if (participant.deviceId !== deviceId) throw new Refusal('already_in_call');
+    await leaveCall(context, participant.callId, personId, participant.seatId);
   }
   // A call that everyone has dropped out of ends first, so that this one rings.
   const open = await db.selectFrom('calls').select('id').where('openRoomId', '=', place.roomId).executeTakeFirst();
@@ -65,42 +76,57 @@ export async function joinCall(context: Context, { room, kind, callId, seatId, k
     if (!call || (callId && call.id !== callId)) throw new Refusal('call_over');
 
     const blank = { callId: call.id, role: 'callee', seatId: null, deviceId: null, key: null, seenAt: now } as const;
-    const own = { ...blank, personId, state: 'joined', seatId, deviceId, key: JSON.stringify(key) } as const;
-    const ring = (calleeId: string): StoredSeat => {
+    const own = {
+      ...blank,
+      personId,
+      state: 'joined',
+      seatId: participantId,
+      deviceId,
+      key: JSON.stringify(key),
+    } as const;
+    const ring = (calleeId: string): StoredParticipant => {
       return { ...blank, personId: calleeId, state: personIdsOf(engaged).includes(calleeId) ? 'busy' : 'ringing' };
     };
-    return reviseCall(context, work, call, (seats) => {
+    return reviseCall(context, work, call, (participants) => {
       if (call.id === id) return [{ ...own, role: 'caller' }, ...calleeIds.map(ring)];
-      const others = seats.filter((seat) => seat.personId !== personId);
+      const others = participants.filter((participant) => participant.personId !== personId);
       if (inState(others, 'joined').length >= MAX_IN_CALL) throw new Refusal('call_full');
-      if (others.some((seat) => seat.seatId === seatId)) throw new Refusal('invalid', { fields: { seatId: 'taken' } });
-      return [...others, { ...own, role: seats.find((seat) => seat.personId === personId)?.role ?? 'callee' }];
+      if (others.some((participant) => participant.seatId === participantId))
+        throw new Refusal('invalid', { fields: { participantId: 'taken' } });
+      return [
+        ...others,
+        { ...own, role: participants.find((participant) => participant.personId === personId)?.role ?? 'callee' },
+      ];
     });
   });
 
-  for (const seat of await seatsElsewhere(db, place.roomId, [personId], 'ringing'))
-    await moveSeat(context, seat.callId, { personId, state: 'ringing' }, 'busy');
-  return viewOf(joined.call, joined.seats);
+  for (const participant of await participantsElsewhere(db, place.roomId, [personId], 'ringing'))
+    await moveParticipant(context, participant.callId, { personId, state: 'ringing' }, 'busy');
+  return viewOf(joined.call, joined.participants);
 }
 
 async function viewFor(db: Database, callId: string, personId: string) {
-  // In this order, the seats are never older than the revision says.
+  // In this order, the participants are never older than the revision says.
   const call = await db.selectFrom('calls').selectAll().where('id', '=', callId).executeTakeFirst();
-  const seats = await seatsOf(db, callId);
-  const isTheirs = call && personIdsOf(seats).includes(personId);
-  return isTheirs && (await peopleAllowedIn(db, call)).includes(personId) ? viewOf(call, seats, personId) : undefined;
+  const participants = await participantsOf(db, callId);
+  const isTheirs = call && personIdsOf(participants).includes(personId);
+  return isTheirs && (await peopleAllowedIn(db, call)).includes(personId)
+    ? viewOf(call, participants, personId)
+    : undefined;
 }
 
 export async function listCalls(db: Database, personId: string) {
-  const seats = await db.selectFrom('callSeats').select('callId').where('personId', '=', personId).execute();
-  return (await Promise.all(seats.map(({ callId }) => viewFor(db, callId, personId)))).flatMap((view) => view ?? []);
+  const participants = await db.selectFrom('callSeats').select('callId').where('personId', '=', personId).execute();
+  return (await Promise.all(participants.map(({ callId }) => viewFor(db, callId, personId)))).flatMap(
+    (view) => view ?? [],
+  );
 }
 
-export async function stayInCall({ db, now }: Context, callId: string, personId: string, seatId: string) {
+export async function stayInCall({ db, now }: Context, callId: string, personId: string, participantId: string) {
   await db
     .updateTable('callSeats')
     .set({ seenAt: now() })
-    .where((row) => row.and({ callId, personId, seatId, state: 'joined' }))
+    .where((row) => row.and({ callId, personId, seatId: participantId, state: 'joined' }))
     .execute();
   const view = await viewFor(db, callId, personId);
   if (!view) throw new Refusal('call_over');
@@ -109,10 +135,10 @@ export async function stayInCall({ db, now }: Context, callId: string, personId:
 
 /** The other devices in a call that this one is in. */
 export async function peersOf(db: Database, callId: string, { deviceId }: DeviceCaller) {
-  const joined = inState(await seatsOf(db, callId), 'joined');
-  const peers = joined.filter((seat) => seat.deviceId !== deviceId);
+  const joined = inState(await participantsOf(db, callId), 'joined');
+  const peers = joined.filter((participant) => participant.deviceId !== deviceId);
   if (peers.length === joined.length || peers.length === 0) throw new Refusal('call_over');
-  return peers.map(shownSeat);
+  return peers.map(shownParticipant);
 }
 
 export async function relaySignal({ db, fanOut }: Context, envelope: Envelope, caller: DeviceCaller) {
@@ -127,11 +153,11 @@ export async function relaySignal({ db, fanOut }: Context, envelope: Envelope, c
   fanOut.tell([peer.personId], callSignalEvent, { header, nonce, ciphertext, wrap });
 }
 
-/** Ends rings and seats whose time is up, and asks the rest whether they are still there. */
+/** Ends rings and participants whose time is up, and asks the rest whether they are still there. */
 export async function checkCalls(context: Context) {
   const open = await context.db.selectFrom('calls').select('id').where('openRoomId', 'is not', null).execute();
   for (const { id } of open) {
-    const { seats = [] } = (await reviseCallById(context, id)) ?? {};
-    context.fanOut.tell(personIdsOf(inState(seats, 'joined')), callCheckEvent, { callId: id });
+    const { participants = [] } = (await reviseCallById(context, id)) ?? {};
+    context.fanOut.tell(personIdsOf(inState(participants, 'joined')), callCheckEvent, { callId: id });
   }
 }

@@ -9,13 +9,13 @@ export interface StoredCall extends Call {
   answeredAt: number | null;
 }
 
-/** Kept only while the call lasts. */
-export interface StoredSeat {
+/** One person who was rung for a call or has joined it. The row is kept only while the call lasts. */
+export interface StoredParticipant {
   callId: string;
   personId: string;
   role: 'caller' | 'callee';
   state: 'ringing' | 'joined' | 'left' | 'declined' | 'busy' | 'missed';
-  /** These three are null until they join. `key` is JSON. */
+  /** These three are null until they join. `seatId` holds the participant's id, and `key` is JSON. */
   seatId: string | null;
   deviceId: string | null;
   key: string | null;
@@ -25,7 +25,7 @@ export interface StoredSeat {
 declare module '../../core/database/tables' {
   interface Tables {
     calls: StoredCall;
-    callSeats: StoredSeat;
+    callSeats: StoredParticipant;
   }
 }
 

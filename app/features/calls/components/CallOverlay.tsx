@@ -8,6 +8,6 @@ export function CallOverlay() {
   const { calls } = useSession();
   const call = useStore(calls.current);
   const ring = useStore(calls.rings.incoming);
-  if (call) return <CallScreen key={call.seatId} call={call} />;
+  if (call) return <CallScreen key={call.participantId} call={call} />;
   return ring && <RingScreen key={ring.id} ring={ring} />;
 }

@@ -80,12 +80,12 @@ export function OwnCorner({ camera }: { camera: Stream }) {
 /** People share the stage equally. A shared screen takes it, and they move to a strip below. */
 export function Tiles({ peers, ownCamera }: { peers: Peer[]; ownCamera: Stream | undefined }) {
   const { width, height } = useWindowDimensions();
-  const screens = peers.flatMap(({ seatId, personId, streams: { screen } }) =>
-    screen ? <ScreenTile key={seatId} personId={personId} stream={screen} /> : [],
+  const screens = peers.flatMap(({ participantId, personId, streams: { screen } }) =>
+    screen ? <ScreenTile key={participantId} personId={personId} stream={screen} /> : [],
   );
   const isShared = screens.length > 0;
   const isOneToOne = peers.length === 1 && !isShared;
-  const people = peers.map((peer) => <PersonTile key={peer.seatId} peer={peer} isSmall={isShared} />);
+  const people = peers.map((peer) => <PersonTile key={peer.participantId} peer={peer} isSmall={isShared} />);
   if (ownCamera && !isOneToOne) people.push(<OwnTile key="own" camera={ownCamera} />);
   const large = isShared ? screens : people;
   const columns = width > height || large.length > 2 ? 2 : 1;

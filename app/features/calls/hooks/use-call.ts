@@ -17,9 +17,9 @@ export function useCall(call: LiveCall) {
   const { ending } = state;
   const isLive = ending === undefined;
   // An old call's last words must not hide a new one that rings.
-  const isInTheWay = ring !== null && ring.id !== call.plan.callId;
+  const isInTheWay = ring !== null && ring.id !== call.target.callId;
 
-  useEffect(() => (isLive ? holdForCall(call.plan.kind, () => call.hangUp()) : undefined), [call, isLive]);
+  useEffect(() => (isLive ? holdForCall(call.target.kind, () => call.hangUp()) : undefined), [call, isLive]);
   useEffect(() => {
     if (!ending) return undefined;
     const close = () => calls.current.getState() === call && calls.dismiss();

@@ -27,7 +27,7 @@ function Controls({ call, state: { own, isMuted } }: { call: LiveCall; state: Ca
   const t = useCallTexts();
   const [isSeen, isSharing] = [own.camera !== undefined, own.screen !== undefined];
   // These take the place of Answer.
-  const isSettled = useIsSettled() || call.plan.callId === undefined;
+  const isSettled = useIsSettled() || call.target.callId === undefined;
   const toggle = (part: Parameters<LiveCall['toggle']>[0]) => isSettled && call.toggle(part);
   return (
     <>
@@ -69,8 +69,8 @@ export function CallScreen({ call }: { call: LiveCall }) {
   const { calls } = useSession();
   const state = useCall(call);
   const { view, own, peers, ending, problem } = state;
-  const look = useRoomLook(call.plan.room);
-  const label = t(call.plan.kind);
+  const look = useRoomLook(call.target.room);
+  const label = t(call.target.kind);
   const trouble = problem && <Trouble code={problem} />;
 
   if (ending) {
@@ -97,7 +97,9 @@ export function CallScreen({ call }: { call: LiveCall }) {
       )}
       {peers.length > 0 ? <Tiles peers={peers} ownCamera={own.camera} /> : <Poster {...look} status={waiting} />}
       {peers.length === 0 && own.camera && <OwnCorner camera={own.camera} />}
-      {peers.map(({ seatId, streams }) => streams.microphone && <Sound key={seatId} stream={streams.microphone} />)}
+      {peers.map(
+        ({ participantId, streams }) => streams.microphone && <Sound key={participantId} stream={streams.microphone} />,
+      )}
     </Stage>
   );
 }

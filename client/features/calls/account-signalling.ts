@@ -2,24 +2,16 @@ import { deviceIdOf } from '@eme/protocol/core/devices';
 import { Refusal } from '@eme/protocol/core/errors';
 import { randomId } from '@eme/protocol/core/ids';
 import type { Room } from '@eme/protocol/features/calls/api';
-import type { Seat } from '@eme/protocol/features/calls/call';
+import type { Participant } from '@eme/protocol/features/calls/call';
 import { SIGNAL_CLASS, signalSchema } from '@eme/protocol/features/calls/signal';
 import { isContact } from '@eme/protocol/features/people/api';
-import type { Core } from '../../core/core';
-import type { ChatFeature } from '../chat/chat';
 import { isMemberOf, peerIdOf } from '../chat/model';
-import type { Relations } from '../people/relations';
-import type { Verification } from '../trust/verification';
-import type { CallLine } from './live-call';
+import type { Signalling } from './live-call';
+import type { CallParts } from './parts';
 
-export interface CallParts {
-  core: Core;
-  chat: ChatFeature;
-  relations: Relations;
-  verification: Verification;
-}
+export type SignallingNeeds = 'keys' | 'connection' | 'platform' | 'sealer' | 'pins' | 'store' | 'lifetime';
 
-/** A contact's chat, or a group that the user has accepted. */
+/** Calls are possible in a contact's chat, and in a group that the user has accepted. */
 export function isCallable({ core, chat, relations }: CallParts, chatId: string) {
   const known = chat.chats.table.get(chatId);
   if (known?.state !== 'active' || !isMemberOf(known, core.userId)) return false;
@@ -27,15 +19,18 @@ export function isCallable({ core, chat, relations }: CallParts, chatId: string)
   return !peerId || isContact(relations.table.get(peerId));
 }
 
-export const isTrustedIn = ({ chat, verification }: CallParts, chatId: string, { personId, key }: Seat) =>
+export const isTrustedIn = ({ chat, verification }: CallParts, chatId: string, { personId, key }: Participant) =>
   chat.chats.table.get(chatId)?.memberIds.includes(personId) === true &&
   !verification.awaitsApproval(personId, deviceIdOf(key.identityKey));
 
-export function accountLine(parts: CallParts, room: Room): CallLine {
+/** Signals go over the account's own socket, sealed with this device's keys. */
+export function accountSignalling(parts: CallParts<SignallingNeeds>, room: Room): Signalling {
   const { core, chat } = parts;
   const chatId = 'conversationId' in room ? room.conversationId : undefined;
-  const isTrusted = (seat: Seat) =>
-    'bookingId' in room ? seat.personId === room.bookingId : isTrustedIn(parts, room.conversationId, seat);
+  const isTrusted = (participant: Participant) =>
+    'bookingId' in room
+      ? participant.personId === room.bookingId
+      : isTrustedIn(parts, room.conversationId, participant);
 
   return {
     async prepare() {
