@@ -1,5 +1,6 @@
 import { devicesChangedEvent } from '@eme/protocol/core/devices';
 import { ServerClock } from './clock';
+import { EncryptedFiles } from './encrypted-files/encrypted-files';
 import type { FileStore } from './files';
 import type { OwnKeys } from './keys/own-keys';
 import { Pins } from './keys/pins';
@@ -54,6 +55,7 @@ export function createCore({ platform, userId, api, keys, store, files }: CoreIn
     clock,
     store,
     files,
+    encryptedFiles: new EncryptedFiles({ platform, api, connection, store, files, lifetime }),
     api,
     connection,
     logs,

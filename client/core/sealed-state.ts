@@ -29,6 +29,8 @@ export interface StateWrite extends Omit<Sealing, 'header'> {
   /** A random one unless given. */
   id?: string;
   expiresAt?: number;
+  /** The uploads that the value points at. Those that the last value named, and this one does not, are erased. */
+  mediaIds?: string[];
   /** The private settings that `userIds` came from. If they have changed since, `revision_conflict`. */
   settingsRevision?: number;
 }
@@ -53,12 +55,13 @@ export class SealedState {
       replaces,
       after = 0,
       expiresAt,
+      mediaIds,
       settingsRevision,
       id = randomId(this.platform.random),
       ...sealing
     } = write;
     const revision = nextRevision(Math.max(replaces, after), this.clock.now());
-    const header = { class: classOfSlot(slot), scope: slot, id, revision, expiresAt };
+    const header = { class: classOfSlot(slot), scope: slot, id, revision, expiresAt, mediaIds };
     const sealed = await this.sealer.seal({ ...sealing, header });
     try {
       await this.api.call(writeStateEndpoint, { slot, replaces, settingsRevision, envelope: sealed.envelope });

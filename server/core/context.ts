@@ -1,3 +1,4 @@
+import type { EnvelopeHeader } from '@eme/protocol/core/envelope/format';
 import type { Migration } from 'kysely';
 import type { Logger } from 'pino';
 import type { BlobStore } from './blobs/store';
@@ -32,6 +33,8 @@ export interface Context {
     profileChanged: Hook<[work: Work, userId: string]>;
     /** Two people are no longer contacts. */
     contactEnded: Hook<[work: Work, userId: string, otherId: string]>;
+    /** A sealed state was written, or with no header erased. A listener refuses the write by throwing. */
+    stateReplaced: Hook<[work: Work, ownerId: string, slot: string, header?: EnvelopeHeader]>;
     /** The account is about to go, with every row that refers to it. */
     accountDeleted: Hook<[work: Work, userId: string]>;
     /** The server takes no more requests, and its database is about to close. */

@@ -62,6 +62,7 @@ export async function openContext({ environment, now = Date.now, logTo }: Contex
         devicesChanged: new Hook(),
         profileChanged: new Hook(),
         contactEnded: new Hook(),
+        stateReplaced: new Hook(),
         accountDeleted: new Hook(),
         stopping: new Hook(),
       },

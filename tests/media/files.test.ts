@@ -2,11 +2,11 @@ import { randomBytes } from 'node:crypto';
 import { mkdirSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { sourceOfBytes } from '@eme/client/core/files';
-import { openFile, sealFile } from '@eme/client/features/media/file-cipher';
+import { openFile, sealFile } from '@eme/client/core/encrypted-files/cipher';
 import { searchGallery } from '@eme/client/features/media/gallery';
 import { gifWithoutMetadata, videoWithoutMetadata } from '@eme/client/features/media/without-metadata';
 import { DAY } from '@eme/protocol/core/time';
-import { CHUNK_BYTES, MAX_VIDEO_BYTES } from '@eme/protocol/features/media/file';
+import { CHUNK_BYTES, MAX_FILE_BYTES } from '@eme/protocol/core/encrypted-file';
 import fc from 'fast-check';
 import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
@@ -192,7 +192,7 @@ describe('sending files', () => {
 
   test('a video over 100 MB, an empty file and an unknown format are refused before any upload', async () => {
     const { world, ada, chatId } = await twoFriends();
-    const source = { size: MAX_VIDEO_BYTES + 1, read: () => Promise.reject(new Error('It was read')) };
+    const source = { size: MAX_FILE_BYTES + 1, read: () => Promise.reject(new Error('It was read')) };
     expect(await codeOf(ada.session.media.send(chatId, { ...VIDEO, source } as never))).toBe('video_too_large');
     expect(await codeOf(ada.attach(chatId, Buffer.alloc(0)))).toBe('file_unreadable');
     expect(await codeOf(ada.attach(chatId, Buffer.from('not a video at all'), VIDEO))).toBe('video_format');

@@ -166,7 +166,7 @@ export class Device {
   /** The decrypted bytes of a message's file. */
   async fileOf({ content }: { content: any }) {
     const pieces = [];
-    await this.session.media.vault.reveal(content.file, async (bytes) => void pieces.push(bytes));
+    await this.session.media.files.read(content.file, async (bytes) => void pieces.push(bytes));
     return Buffer.concat(pieces);
   }
 

@@ -1,11 +1,17 @@
 import { Refusal } from '@eme/protocol/core/errors';
 import { REQUEST_TIMEOUT_MS } from '@eme/protocol/core/socket';
-import type { Core } from '../core';
 import type { Append } from '../files';
+import type { Platform } from '../platform';
+import type { Api } from './api';
 import { refusalFrom } from './http';
 
 /** Streams a route's bytes to `append`. It times out when the server stalls, however long the whole takes. */
-export function download({ api, platform }: Core, path: string, append: Append, signal?: AbortSignal) {
+export function download(
+  { api, platform }: { api: Api; platform: Platform },
+  path: string,
+  append: Append,
+  signal?: AbortSignal,
+) {
   return api.authorized(async (accessToken) => {
     const abort = new AbortController();
     signal?.addEventListener('abort', () => abort.abort());

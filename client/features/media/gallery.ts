@@ -23,7 +23,7 @@ export class Gallery {
   readonly items: StoredValue<GalleryItem[]>;
   readonly status = createStore<{ isLoading: boolean; problem?: Problem }>(() => ({ isLoading: false }));
 
-  constructor(private readonly core: Core) {
+  constructor(private readonly core: Pick<Core, 'api' | 'files' | 'platform' | 'store'>) {
     this.items = core.store.value<GalleryItem[]>('gallery', []);
   }
 

@@ -9,7 +9,6 @@ import { attempt } from '../../core/result';
 import type { ChatFeature } from '../chat/chat';
 import { uploadQueueOf } from '../chat/model';
 import { Gallery } from './gallery';
-import { Vault } from './vault';
 import { gifWithoutMetadata, videoWithoutMetadata } from './without-metadata';
 
 /** A message's content, before or after its file is uploaded. */
@@ -36,20 +35,20 @@ function withoutMetadata({ mime, source }: Attachment) {
 
 /** Sends files. Each waits in a queue beside its chat's, so that text goes on flowing while it is uploaded. */
 export class Media {
-  readonly vault: Vault;
+  readonly files;
   readonly gallery: Gallery;
   private readonly enqueue;
 
   constructor(
-    private readonly core: Core,
+    private readonly core: Pick<Core, 'api' | 'clock' | 'encryptedFiles' | 'files' | 'outbox' | 'platform' | 'store'>,
     private readonly chat: ChatFeature,
   ) {
-    this.vault = new Vault(core);
+    this.files = core.encryptedFiles;
     this.gallery = new Gallery(core);
     this.enqueue = core.outbox.define<Upload>('upload', (item) => this.upload(item));
-    chat.outbound.uploadAgain = (file) => this.vault.upload(file);
+    chat.outbound.uploadAgain = (file) => this.files.upload(file);
 
-    const discardFileOf = (content: PendingContent) => 'file' in content && this.vault.discard(content.file);
+    const discardFileOf = (content: PendingContent) => 'file' in content && this.files.discard(content.file);
     chat.chats.timelines.dropped.listen(({ content }) => discardFileOf(content));
     core.outbox.discarded.listen(({ kind, payload }) => {
       if (kind === 'upload' || kind === 'message') discardFileOf(payload as PendingContent);
@@ -65,7 +64,8 @@ export class Media {
       const words = parseOrRefuse(captionedSchema, { text: '', ...caption, kind });
       outbound.checkWritable(chatId);
       checkSize(attachment, source.size);
-      const file = await this.vault.add(await withoutMetadata(attachment), parseOrRefuse(fileLookSchema, attachment));
+      const look = parseOrRefuse(fileLookSchema, attachment);
+      const file = { ...look, ...(await this.files.add(await withoutMetadata(attachment))) };
       await store.transact((tx) => {
         this.enqueue(tx, { id: chats.newId(), queue: uploadQueueOf(chatId), payload: { ...words, file, chatId } });
         chats.table.patch(tx, chatId, { lastActivityAt: clock.now() });
@@ -88,7 +88,7 @@ export class Media {
 
   private async upload({ id, payload: { chatId, ...content } }: OutboxItem<Upload>) {
     const { store, outbox } = this.core;
-    const file = { ...content.file, id: await this.vault.upload(content.file) };
+    const file = { ...content.file, id: await this.files.upload(content.file) };
     await store.transact((tx) => {
       // It was cancelled as the upload ended.
       if (!outbox.items.get(id, tx)) return;

@@ -20,7 +20,8 @@ export const headerSchema = z.object({
   id: idSchema,
   /** The message that a deletion removes. */
   target: idSchema.optional(),
-  mediaIds: z.array(idSchema).max(16).optional(),
+  /** The uploads that it claims. */
+  mediaIds: z.array(idSchema).max(256).optional(),
   revision: sequenceSchema.optional(),
   expiresAt: instantSchema.optional(),
   senderId: idSchema,

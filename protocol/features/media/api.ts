@@ -1,33 +1,6 @@
 import { z } from 'zod';
 import { defineEndpoint } from '../../core/contract';
 import { idSchema } from '../../core/ids';
-import { DAY } from '../../core/time';
-import { MAX_VIDEO_BYTES, sealedSizeOf } from './file';
-
-export const MAX_UPLOAD_BYTES = sealedSizeOf(MAX_VIDEO_BYTES);
-/** An upload that no message has claimed by then is removed. */
-export const UNCLAIMED_UPLOAD_MS = DAY;
-
-export const uploadMediaEndpoint = defineEndpoint({
-  method: 'POST',
-  path: '/media',
-  summary: 'Upload an encrypted file, which a message then claims by naming its id',
-  access: 'user',
-  raw: 'request',
-  input: z.object({}),
-  reply: z.object({ id: idSchema, objectKey: z.string() }),
-  status: 201,
-});
-
-export const downloadMediaEndpoint = defineEndpoint({
-  method: 'GET',
-  path: '/media/:id',
-  summary: "Download an encrypted file, as a member of its message's conversation",
-  access: 'user',
-  raw: 'reply',
-  input: z.object({ id: idSchema }),
-  reply: z.unknown(),
-});
 
 const storageUseSchema = z.object({ usedBytes: z.number(), quotaBytes: z.number() });
 export type StorageUse = z.infer<typeof storageUseSchema>;

@@ -1,20 +1,14 @@
 import { z } from 'zod';
 import { base64Of, base64UpTo } from '../../core/bytes';
-import { idSchema } from '../../core/ids';
+import { encryptedFileSchema, MAX_FILE_BYTES } from '../../core/encrypted-file';
 import { MINUTE } from '../../core/time';
 
 const MB = 1024 * 1024;
-export const MAX_VIDEO_BYTES = 100 * MB;
 /** For everything but video. Small enough to fetch without being asked. */
 export const MAX_SMALL_FILE_BYTES = 20 * MB;
 export const MAX_VOICE_MS = 5 * MINUTE;
 export const MAX_PREVIEW_BYTES = 8 * 1024;
 export const WAVEFORM_BARS = 36;
-
-/** Part of the stored format: each chunk is sealed alone, and gains a tag. */
-export const CHUNK_BYTES = 256 * 1024;
-export const CHUNK_TAG_BYTES = 16;
-export const sealedSizeOf = (bytes: number) => bytes + Math.ceil(bytes / CHUNK_BYTES) * CHUNK_TAG_BYTES;
 
 /** The only types that are ever handed to a viewer or a player. None of them can carry a script. */
 export const FILE_EXTENSIONS = {
@@ -31,7 +25,7 @@ export type MediaMime = keyof typeof FILE_EXTENSIONS;
 export const MEDIA_KINDS = ['photo', 'video', 'voice', 'sticker', 'gif'] as const;
 export type MediaKind = (typeof MEDIA_KINDS)[number];
 
-export const maxBytesOf = (mime: MediaMime) => (mime.startsWith('video/') ? MAX_VIDEO_BYTES : MAX_SMALL_FILE_BYTES);
+export const maxBytesOf = (mime: MediaMime) => (mime.startsWith('video/') ? MAX_FILE_BYTES : MAX_SMALL_FILE_BYTES);
 
 const pixels = z.number().int().positive().max(65_535);
 
@@ -49,13 +43,7 @@ export const fileLookSchema = z.object({
 export type FileLook = z.infer<typeof fileLookSchema>;
 
 export const sealedFileSchema = fileLookSchema
-  .extend({
-    id: idSchema,
-    key: base64Of(32),
-    /** SHA-256 of the sealed chunks' SHA-256s. Every member has the key, so the tags alone would not show a swap. */
-    hash: base64Of(32),
-    bytes: z.number().int().positive(),
-  })
+  .extend(encryptedFileSchema.shape)
   .refine(({ mime, bytes }) => bytes <= maxBytesOf(mime), 'too_large');
 export type SealedFile = z.infer<typeof sealedFileSchema>;
 /** Before the server has given it an id. */

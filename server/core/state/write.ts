@@ -99,6 +99,7 @@ export function writeState(context: Context, rules: StateRules, caller: DeviceCa
     const devices = envelope ? await addressedDevices(work, envelope, now) : [];
     const formerReaderIds = former.filter(({ opens }) => opens).map(({ deviceId }) => deviceId);
     await rules.onWrite(work, { caller, slot, header: envelope?.header, devices, formerReaderIds });
+    await context.hooks.stateReplaced.run(work, ownerId, slot, envelope?.header);
 
     const gone = goneFrameOf(rules, { ownerId, slot, revision: old?.revision ?? 0 });
     const frames = new Map(former.map(({ deviceId }) => [deviceId, gone]));
@@ -138,7 +139,10 @@ export async function withdrawState(
   const theirs = (userId: string) =>
     all.where('deviceId', 'in', db.selectFrom('devices').select('id').where('userId', '=', userId));
   const withdrawn = await (fromUserId ? theirs(fromUserId) : all).execute();
-  if (!fromUserId) await db.deleteFrom('states').where('ownerId', '=', ownerId).where('slot', '=', slot).execute();
+  if (!fromUserId) {
+    await db.deleteFrom('states').where('ownerId', '=', ownerId).where('slot', '=', slot).execute();
+    await context.hooks.stateReplaced.run(work, ownerId, slot);
+  }
   const frame = goneFrameOf(rules, { ownerId, slot, revision: state.revision });
   work.afterCommit(() => withdrawn.forEach(({ deviceId }) => context.fanOut.toDevice(deviceId, frame)));
 }

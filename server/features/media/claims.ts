@@ -1,25 +1,70 @@
 import type { EnvelopeHeader } from '@eme/protocol/core/envelope/format';
+import { Refusal } from '@eme/protocol/core/errors';
 import type { Context } from '../../core/context';
 import { transact, type Work } from '../../core/database/database';
 import { releaseStorage } from '../../core/quota';
 
 export const blobKeyOf = (id: string) => `media/${id}`;
 
-/** Ties the sender's uploads to their message. False, with nothing claimed, if one is not there to claim. */
-export async function claimMedia({ db }: Work, { mediaIds = [], senderId, scope, id }: EnvelopeHeader, now: number) {
-  const claimable = db.selectFrom('media').select('id').where('ownerId', '=', senderId).where('sweepAt', '>', now);
-  if ((await claimable.where('id', 'in', mediaIds).execute()).length < mediaIds.length) return false;
-  await db
+/** What makes an upload nobody's, and due to be swept. */
+export const DROPPED = { conversationId: null, slot: null, sweepAt: 0 };
+
+async function areUnclaimed({ db }: Work, ownerId: string, ids: string[], now: number) {
+  const unclaimed = await db
+    .selectFrom('media')
+    .select('id')
+    .where('id', 'in', ids)
+    .where('ownerId', '=', ownerId)
+    .where('messageId', 'is', null)
+    .where('slot', 'is', null)
+    .where('sweepAt', '>', now)
+    .execute();
+  return unclaimed.length === ids.length;
+}
+
+/** Ties the sender's uploads to their message, and to its deadline. False, with nothing claimed, if one is missing. */
+export async function claimMedia(work: Work, header: EnvelopeHeader, now: number) {
+  const { mediaIds = [], senderId, scope, id, expiresAt = null } = header;
+  if (!(await areUnclaimed(work, senderId, mediaIds, now))) return false;
+  await work.db
     .updateTable('media')
-    .set({ conversationId: scope, messageId: id, sweepAt: null })
+    .set({ conversationId: scope, messageId: id, sweepAt: expiresAt })
     .where('id', 'in', mediaIds)
     .execute();
   return true;
 }
 
+/** A sealed state keeps the uploads that its new value names, and lets go of the others. */
+export async function claimMediaForState(
+  context: Context,
+  work: Work,
+  ownerId: string,
+  slot: string,
+  header?: EnvelopeHeader,
+) {
+  const { db } = work;
+  const now = context.now();
+  const named = header?.mediaIds ?? [];
+  const held = await db
+    .selectFrom('media')
+    .select(['id', 'sweepAt'])
+    .where('ownerId', '=', ownerId)
+    .where('slot', '=', slot)
+    .execute();
+  const kept = held.filter(({ id, sweepAt }) => named.includes(id) && (sweepAt ?? Infinity) > now).map(({ id }) => id);
+  const added = named.filter((id) => !kept.includes(id));
+  if (added.length > 0 && !(await areUnclaimed(work, ownerId, added, now))) throw new Refusal('media_missing');
+  if (held.length > kept.length) {
+    await db.updateTable('media').set(DROPPED).where('ownerId', '=', ownerId).where('slot', '=', slot).execute();
+    work.afterCommit(() => context.jobs.runSoon(SWEEP_JOB));
+  }
+  const sweepAt = header?.expiresAt ?? null;
+  if (named.length > 0) await db.updateTable('media').set({ slot, sweepAt }).where('id', 'in', named).execute();
+}
+
 /** Nobody can fetch these once `work` commits. Without a message, it is all that the account has uploaded. */
 export async function dropMedia(context: Context, work: Work, ownerId: string, of?: { scope: string; id: string }) {
-  let dropping = work.db.updateTable('media').set({ conversationId: null, sweepAt: 0 }).where('ownerId', '=', ownerId);
+  let dropping = work.db.updateTable('media').set(DROPPED).where('ownerId', '=', ownerId);
   if (of) dropping = dropping.where('messageId', '=', of.id).where('conversationId', '=', of.scope);
   const { numUpdatedRows } = await dropping.executeTakeFirst();
   if (numUpdatedRows > 0) work.afterCommit(() => context.jobs.runSoon(SWEEP_JOB));

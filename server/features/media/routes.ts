@@ -1,16 +1,15 @@
 import { createReadStream } from 'node:fs';
+import { downloadMediaEndpoint, uploadMediaEndpoint } from '@eme/protocol/core/encrypted-file';
 import { Refusal } from '@eme/protocol/core/errors';
-import { HOUR } from '@eme/protocol/core/time';
+import { SECOND } from '@eme/protocol/core/time';
 import {
   clearMediaEndpoint,
-  downloadMediaEndpoint,
   galleryFileEndpoint,
   listGalleryEndpoint,
   storageUseEndpoint,
-  uploadMediaEndpoint,
 } from '@eme/protocol/features/media/api';
 import type { ServerFeature } from '../../core/context';
-import { dropMedia, SWEEP_JOB, sweepMedia } from './claims';
+import { claimMediaForState, dropMedia, SWEEP_JOB, sweepMedia } from './claims';
 import { readGallery } from './gallery';
 import { clearMedia, storageUseOf } from './storage';
 import { mediaMigrations } from './tables';
@@ -33,7 +32,8 @@ export const mediaFeature: ServerFeature = {
       return reply.type(found.item.mime).send(createReadStream(found.path));
     });
 
-    context.jobs.every(HOUR, SWEEP_JOB, () => sweepMedia(context));
+    context.jobs.every(20 * SECOND, SWEEP_JOB, () => sweepMedia(context));
+    context.hooks.stateReplaced.add((...replaced) => claimMediaForState(context, ...replaced));
     context.hooks.accountDeleted.add((work, userId) => dropMedia(context, work, userId));
   },
 };

@@ -1,6 +1,6 @@
 import { DAY } from '@eme/protocol/core/time';
 import type { Context } from '../../core/context';
-import { removeMedia } from './claims';
+import { DROPPED, removeMedia } from './claims';
 
 export async function storageUseOf({ db, settings }: Context, userId: string) {
   const { storedBytes } = await db
@@ -11,13 +11,13 @@ export async function storageUseOf({ db, settings }: Context, userId: string) {
   return { usedBytes: storedBytes, quotaBytes: settings.STORAGE_QUOTA_MB * 1024 * 1024 };
 }
 
-/** Uploads that are still waiting for their message are left alone. */
+/** Only the files of messages are cleared: not those of sealed state, or uploads that still wait to be claimed. */
 export async function clearMedia(context: Context, userId: string, olderThanDays: number) {
   const cleared = await context.db
     .updateTable('media')
-    .set({ conversationId: null, sweepAt: 0 })
+    .set(DROPPED)
     .where('ownerId', '=', userId)
-    .where('sweepAt', 'is', null)
+    .where('conversationId', 'is not', null)
     .where('createdAt', '<=', context.now() - olderThanDays * DAY)
     .returning('id')
     .execute();

@@ -11,7 +11,9 @@ declare module '../../core/database/tables' {
       createdAt: number;
       conversationId: string | null;
       messageId: string | null;
-      /** Null while a message claims it. */
+      /** The owner's sealed state that claims it. */
+      slot: string | null;
+      /** Null while something with no deadline claims it. */
       sweepAt: number | null;
     };
   }
@@ -32,6 +34,12 @@ export const mediaMigrations: Record<string, Migration> = {
         .execute();
       await schema.createIndex('mediaByMessage').on('media').columns(['ownerId', 'messageId']).execute();
       await schema.createIndex('mediaByDeadline').on('media').column('sweepAt').execute();
+    },
+  },
+  'media-002': {
+    async up({ schema }) {
+      await schema.alterTable('media').addColumn('slot', 'text').execute();
+      await schema.createIndex('mediaBySlot').on('media').columns(['ownerId', 'slot']).execute();
     },
   },
 };

@@ -1,7 +1,10 @@
 import { Refusal } from '@eme/protocol/core/errors';
-import { MAX_UPLOAD_BYTES, UNCLAIMED_UPLOAD_MS } from '@eme/protocol/features/media/api';
+import { MAX_UPLOAD_BYTES, UNCLAIMED_UPLOAD_MS } from '@eme/protocol/core/encrypted-file';
+import type { Selectable } from 'kysely';
 import type { Context } from '../../core/context';
 import { transact } from '../../core/database/database';
+import type { Tables } from '../../core/database/tables';
+import { currentDevices } from '../../core/devices/queries';
 import type { Exchange } from '../../core/http/router';
 import { reserveStorage } from '../../core/quota';
 import { newId } from '../../core/random';
@@ -31,18 +34,32 @@ export async function receiveUpload(context: Context, ownerId: string, { request
 /** The sender went away, which is no fault of ours. */
 const isReset = (error: unknown) => (error as NodeJS.ErrnoException).code === 'ECONNRESET';
 
-export async function sendDownload({ db, blobs, now }: Context, userId: string, id: string, { reply }: Exchange) {
-  const media = await db
-    .selectFrom('media')
-    .leftJoin('members', (join) =>
-      join.onRef('members.conversationId', '=', 'media.conversationId').on('members.userId', '=', userId),
-    )
-    .select(['ownerId', 'bytes', 'sweepAt', 'members.state'])
-    .where('id', '=', id)
+async function mayRead(
+  { db }: Context,
+  userId: string,
+  { ownerId, conversationId, slot }: Selectable<Tables['media']>,
+) {
+  if (ownerId === userId) return true;
+  if (conversationId) {
+    const member = db.selectFrom('members').select('state').where('conversationId', '=', conversationId);
+    return (await member.where('userId', '=', userId).executeTakeFirst())?.state === 'active';
+  }
+  if (!slot) return false;
+  const wrap = await db
+    .selectFrom('stateWraps')
+    .select('deviceId')
+    .where('ownerId', '=', ownerId)
+    .where('slot', '=', slot)
+    .where('opens', '=', 1)
+    .where('deviceId', 'in', currentDevices(db).select('id').where('userId', '=', userId))
     .executeTakeFirst();
-  const isAllowed =
-    media && (media.ownerId === userId ? (media.sweepAt ?? Infinity) > now() : media.state === 'active');
-  const blob = isAllowed && (await blobs.get(blobKeyOf(id)));
+  return wrap !== undefined;
+}
+
+export async function sendDownload(context: Context, userId: string, id: string, { reply }: Exchange) {
+  const media = await context.db.selectFrom('media').selectAll().where('id', '=', id).executeTakeFirst();
+  const isAllowed = media && (media.sweepAt ?? Infinity) > context.now() && (await mayRead(context, userId, media));
+  const blob = isAllowed && (await context.blobs.get(blobKeyOf(id)));
   if (!blob) throw new Refusal('not_found');
   return reply.type('application/octet-stream').header('content-length', media.bytes).send(blob);
 }

@@ -1,4 +1,4 @@
-import { localNameOf } from '@eme/client/features/media/vault';
+import { localNameOf } from '@eme/client/core/encrypted-files/encrypted-files';
 import { FILE_EXTENSIONS, type LocalFile, type MediaKind } from '@eme/protocol/features/media/file';
 import { useEffect, useEffectEvent } from 'react';
 import { useStore } from 'zustand';
@@ -8,14 +8,14 @@ import { useSession } from '@/core/session';
 /** From 0 to 1 while the file is on its way, in either direction. */
 export function useProgress(file: LocalFile) {
   const name = localNameOf(file);
-  return useStore(useSession().media.vault.progress, (progress) => progress[name]);
+  return useStore(useSession().media.files.progress, (progress) => progress[name]);
 }
 
 export function useMediaFile(kind: MediaKind, file: LocalFile) {
   const { core, media } = useSession();
   const id = localNameOf(file);
   const facts = { name: `${kind}-${id.slice(0, 8)}.${FILE_EXTENSIONS[file.mime]}`, mime: file.mime };
-  const state = usePlainFile(`${id}/${file.hash}`, facts, (append) => media.vault.reveal(file, append));
+  const state = usePlainFile(`${id}/${file.hash}`, facts, (append) => media.files.read(file, append));
   const retryIfOffline = useEffectEvent(() => state.problem?.code === 'unreachable' && state.retry());
   useEffect(() => core.sync.finished.listen(() => retryIfOffline()), [core]);
   return state;

@@ -1,7 +1,7 @@
 import { fromBase64, toBase64, type Bytes } from '@eme/protocol/core/bytes';
 import { Refusal } from '@eme/protocol/core/errors';
-import { CHUNK_BYTES, CHUNK_TAG_BYTES, sealedSizeOf, type LocalFile } from '@eme/protocol/features/media/file';
-import type { Append, ByteSource } from '../../core/files';
+import { CHUNK_BYTES, CHUNK_TAG_BYTES, sealedSizeOf, type LocalEncryptedFile } from '@eme/protocol/core/encrypted-file';
+import type { Append, ByteSource } from '../files';
 
 /** Chunks being read and ciphered while an earlier one is written. */
 const CHUNKS_AT_ONCE = 4;
@@ -60,7 +60,7 @@ export async function sealFile(subtle: SubtleCrypto, key: string, source: ByteSo
 }
 
 /** What was appended must be thrown away if this rejects: the hash is known only at the end. */
-export async function openFile(subtle: SubtleCrypto, file: LocalFile, source: ByteSource, append: Append) {
+export async function openFile(subtle: SubtleCrypto, file: LocalEncryptedFile, source: ByteSource, append: Append) {
   if (source.size !== sealedSizeOf(file.bytes)) throw new Refusal('file_damaged');
   const secret = await importKey(subtle, file.key);
   const count = Math.ceil(file.bytes / CHUNK_BYTES);
@@ -72,4 +72,24 @@ export async function openFile(subtle: SubtleCrypto, file: LocalFile, source: By
     return { sealed, output: new Uint8Array(plain) };
   };
   if ((await transform(subtle, count, open, append)) !== file.hash) throw new Refusal('file_damaged');
+}
+
+/** Seals a file's content under another key, a chunk at a time. Gives the new hash. */
+export async function resealFile(
+  subtle: SubtleCrypto,
+  file: LocalEncryptedFile,
+  source: ByteSource,
+  key: string,
+  append: Append,
+) {
+  const secret = await importKey(subtle, key);
+  const count = Math.ceil(file.bytes / CHUNK_BYTES);
+  const digests = new Uint8Array(count * DIGEST_BYTES);
+  let index = 0;
+  await openFile(subtle, file, source, async (plain) => {
+    const sealed = new Uint8Array(await subtle.encrypt(cipherAt(index, count), secret, plain));
+    digests.set(new Uint8Array(await subtle.digest('SHA-256', sealed)), index++ * DIGEST_BYTES);
+    await append(sealed);
+  });
+  return toBase64(new Uint8Array(await subtle.digest('SHA-256', digests)));
 }

@@ -1,21 +1,36 @@
-import { toBase64 } from '@eme/protocol/core/bytes';
+import { toBase64, type Bytes } from '@eme/protocol/core/bytes';
+import { sealedSizeOf, uploadMediaEndpoint, type LocalEncryptedFile } from '@eme/protocol/core/encrypted-file';
 import { isRefusal, Refusal } from '@eme/protocol/core/errors';
 import { hashedId } from '@eme/protocol/core/ids';
-import { uploadMediaEndpoint } from '@eme/protocol/features/media/api';
-import { sealedSizeOf, type FileLook, type LocalFile } from '@eme/protocol/features/media/file';
 import { createStore } from 'zustand/vanilla';
-import type { Core } from '../../core/core';
-import type { Append, ByteSource } from '../../core/files';
-import { download } from '../../core/net/download';
-import { parseReply, refusalFrom } from '../../core/net/http';
-import { openFile, sealFile } from './file-cipher';
+import type { Append, ByteSource, FileStore } from '../files';
+import type { Lifetime } from '../lifetime';
+import type { Api } from '../net/api';
+import type { Connection } from '../net/connection';
+import { download } from '../net/download';
+import { parseReply, refusalFrom } from '../net/http';
+import type { Platform } from '../platform';
+import type { LocalStore } from '../store/local-store';
+import type { Transaction } from '../store/transaction';
+import { openFile, resealFile, sealFile } from './cipher';
 
 const PROGRESS_STEPS = 50;
 /** Longer than for a request: the server answers only once the whole file is on its disk. */
 const UPLOAD_STALL_MS = 60_000;
 
 /** Known before the server has named the file, and says nothing of its key. */
-export const localNameOf = ({ key }: Pick<LocalFile, 'key'>) => hashedId('file', key);
+export const localNameOf = ({ key }: Pick<LocalEncryptedFile, 'key'>) => hashedId('file', key);
+
+const holdersRecordOf = (file: LocalEncryptedFile) => `file-holders/${localNameOf(file)}`;
+
+interface Needs {
+  platform: Platform;
+  api: Api;
+  connection: Connection;
+  store: LocalStore;
+  files: FileStore;
+  lifetime: Lifetime;
+}
 
 function parseJson(text: string): unknown {
   try {
@@ -26,45 +41,62 @@ function parseJson(text: string): unknown {
 }
 
 /** The encrypted files on this device, and their way to and from the server. */
-export class Vault {
+export class EncryptedFiles {
   /** From 0 to 1 for each transfer that is under way, by local name. */
   readonly progress = createStore<Record<string, number>>(() => ({}));
   private readonly transfers = new Map<string, AbortController>();
   private readonly downloads = new Map<string, Promise<void>>();
 
-  constructor(private readonly core: Core) {
+  constructor(private readonly core: Needs) {
     core.lifetime.onEnd(() => this.transfers.forEach((transfer) => transfer.abort()));
   }
 
-  async add(source: ByteSource, look: FileLook): Promise<LocalFile> {
+  /** Encrypts under a new key, into this device's storage. */
+  async add(source: ByteSource): Promise<LocalEncryptedFile> {
     const { files, platform } = this.core;
-    const file = { ...look, key: toBase64(platform.random(32)), bytes: source.size, hash: '' };
+    const file = { key: toBase64(platform.random(32)), bytes: source.size, hash: '' };
     await files.write(localNameOf(file), async (append) => {
       file.hash = await sealFile(platform.subtle, file.key, source, append);
     });
     return file;
   }
 
-  async has(file: LocalFile) {
+  async has(file: LocalEncryptedFile) {
     return (await this.core.files.open(localNameOf(file))) !== undefined;
   }
 
-  /** Decrypts a file, fetching it first if it is not here. A damaged copy is dropped, so that the next try fetches it. */
-  async reveal(file: LocalFile, append: Append) {
+  /** Decrypts a file, fetching it first if it is not here. */
+  read(file: LocalEncryptedFile, append: Append) {
+    return this.withSealed(file, (sealed) => openFile(this.core.platform.subtle, file, sealed, append));
+  }
+
+  /** For a file that is small enough to hold in memory. */
+  async readBytes(file: LocalEncryptedFile): Promise<Bytes> {
+    const whole = new Uint8Array(file.bytes);
+    let at = 0;
+    await this.read(file, (bytes) => {
+      whole.set(bytes, at);
+      at += bytes.length;
+      return Promise.resolve();
+    });
+    return whole;
+  }
+
+  /** The same content under a new key and with no id, so that neither file depends on the other. */
+  async copy<File extends LocalEncryptedFile>(file: File): Promise<Omit<File, 'id'>> {
     const { files, platform } = this.core;
-    if (!(await this.has(file))) await this.fetch(file);
-    const source = await files.open(localNameOf(file));
-    if (!source) throw new Refusal('file_gone');
-    try {
-      await openFile(platform.subtle, file, source, append);
-    } catch (error) {
-      if (isRefusal(error, 'file_damaged')) await files.remove(localNameOf(file));
-      throw error;
-    }
+    const { id: _id, ...rest } = file;
+    const copy = { ...rest, key: toBase64(platform.random(32)), hash: '' };
+    await this.withSealed(file, (sealed) =>
+      files.write(localNameOf(copy), async (append) => {
+        copy.hash = await resealFile(platform.subtle, file, sealed, copy.key, append);
+      }),
+    );
+    return copy;
   }
 
   /** Gives the id that the server has for it. */
-  async upload(file: LocalFile) {
+  async upload(file: LocalEncryptedFile) {
     const { api, files, lifetime, connection } = this.core;
     if (!(await this.has(file))) throw new Refusal('file_gone');
     return api.authorized((accessToken) =>
@@ -92,16 +124,44 @@ export class Vault {
     );
   }
 
-  stop(file: LocalFile) {
-    this.transfers.get(localNameOf(file))?.abort();
+  /** Notes that `holder`, such as a message, points at a file. The file stays until its last holder lets go. */
+  async hold(tx: Transaction, holder: string, file: LocalEncryptedFile) {
+    const holders = (await tx.get<string[]>(holdersRecordOf(file))) ?? [];
+    if (!holders.includes(holder)) tx.set(holdersRecordOf(file), [...holders, holder]);
   }
 
-  discard(file: LocalFile) {
-    this.stop(file);
-    this.core.lifetime.background(this.core.files.remove(localNameOf(file)));
+  async release(tx: Transaction, holder: string, file: LocalEncryptedFile) {
+    const others = ((await tx.get<string[]>(holdersRecordOf(file))) ?? []).filter((each) => each !== holder);
+    tx.set(holdersRecordOf(file), others.length > 0 ? others : undefined);
+    tx.afterCommit(() => this.discard(file));
   }
 
-  private fetch(file: LocalFile) {
+  /** Stops a file's transfer and removes it from this device, unless something holds it. */
+  discard(file: LocalEncryptedFile) {
+    const { store, files, lifetime } = this.core;
+    const removing = store.transact(async (tx) => {
+      if (await tx.get(holdersRecordOf(file))) return;
+      this.transfers.get(localNameOf(file))?.abort();
+      await files.remove(localNameOf(file));
+    });
+    lifetime.background(removing);
+  }
+
+  /** A damaged copy is dropped, so that the next try fetches it. */
+  private async withSealed(file: LocalEncryptedFile, use: (sealed: ByteSource) => Promise<void>) {
+    const { files } = this.core;
+    if (file.id && !(await this.has(file))) await this.fetch(file);
+    const sealed = await files.open(localNameOf(file));
+    if (!sealed) throw new Refusal('file_gone');
+    try {
+      await use(sealed);
+    } catch (error) {
+      if (isRefusal(error, 'file_damaged')) await files.remove(localNameOf(file));
+      throw error;
+    }
+  }
+
+  private fetch(file: LocalEncryptedFile) {
     const name = localNameOf(file);
     const fetching =
       this.downloads.get(name) ??
@@ -123,7 +183,7 @@ export class Vault {
   }
 
   private async transfer<Value>(
-    file: LocalFile,
+    file: LocalEncryptedFile,
     run: (transfer: AbortController, onProgress: (bytes: number) => void) => Promise<Value>,
   ) {
     const name = localNameOf(file);
