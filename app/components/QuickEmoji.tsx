@@ -1,14 +1,16 @@
+import { defineSetting } from '@eme/client/core/setting-keys';
 import { unique } from '@eme/protocol/core/collections';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { Text, useWindowDimensions, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { useCommonTexts } from '@/core/i18n/common-texts';
+import { z } from 'zod';
 import { useSession, useSetting } from '@/core/session';
 import { IconButton } from './IconButton';
 import { Touchable } from './Touchable';
 
-const RECENT_KEY = 'recent-emoji';
+const RECENT_KEY = defineSetting('recent-emoji', z.array(z.string()));
 const USUAL = ['❤️', '👍', '😂', '😮', '😢', '🙏', '🔥'];
 const GUTTERS = 32;
 const PITCH = 48;
@@ -17,8 +19,8 @@ const PITCH = 48;
 export function useRememberEmoji() {
   const { settings, lifetime } = useSession().core;
   return (emoji: string) => {
-    const recent = (settings.get(RECENT_KEY) ?? []) as string[];
-    lifetime.background(settings.change({ [RECENT_KEY]: unique([emoji, ...recent]).slice(0, USUAL.length) }));
+    const recent = settings.get(RECENT_KEY) ?? [];
+    lifetime.background(settings.set(RECENT_KEY, unique([emoji, ...recent]).slice(0, USUAL.length)));
   };
 }
 
@@ -37,7 +39,7 @@ export function QuickEmoji({ chosen, choices, onPick, onMore, ...props }: Props)
   const count = props.count ?? Math.min(USUAL.length, Math.floor((width - GUTTERS) / PITCH) - 1);
   const t = useCommonTexts();
   // Fixed while it is shown, so that nothing moves under a finger.
-  const [recent] = useState((useSetting(RECENT_KEY) ?? []) as string[]);
+  const [recent] = useState(useSetting(RECENT_KEY) ?? []);
   const offered = (choices ?? unique([...recent, ...USUAL])).slice(0, count);
   if (chosen && !offered.includes(chosen)) offered[count - 1] = chosen;
   return (

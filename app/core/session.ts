@@ -1,3 +1,4 @@
+import type { SettingKey } from '@eme/client/core/setting-keys';
 import type { StoredValue } from '@eme/client/core/store/stored-value';
 import type { Table } from '@eme/client/core/store/table';
 import type { Session } from '@eme/client/session';
@@ -17,6 +18,9 @@ export const useTableRow = <Row>(table: Table<Row>, id: string | undefined) =>
   useStore(table.rows, (rows) => (id === undefined ? undefined : rows.get(id)));
 
 /** A private setting, which follows the user to their other devices. */
-export const useSetting = (key: string) => useStore(useSession().core.settings.values, (values) => values.get(key));
+export function useSetting<Value>(key: SettingKey<Value>) {
+  const { settings } = useSession().core;
+  return useStore(settings.values, () => settings.get(key));
+}
 
 export const useStoredValue = <Value>(value: StoredValue<Value>) => useStore(value.rows, value.select);

@@ -45,7 +45,7 @@ export function createCore({ platform, userId, api, keys, store, files }: CoreIn
     if (pins.people.get(changed.userId)) await pins.refresh([changed.userId]);
     outbox.wake();
   });
-  const settings = new PrivateSettings({ userId, keys, platform, store, sync, sealer, states, lifetime });
+  const settings = new PrivateSettings({ userId, keys, platform, clock, store, sync, sealer, states, lifetime });
 
   const identity = { userId, deviceId, keys };
   return {

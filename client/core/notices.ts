@@ -1,6 +1,8 @@
+import { z } from 'zod';
 import { Signal } from './concurrency';
 import type { Lifetime } from './lifetime';
 import type { PrivateSettings } from './private-settings';
+import { defineSettingFamily } from './setting-keys';
 import type { LocalStore } from './store/local-store';
 import type { Table } from './store/table';
 import type { Transaction } from './store/transaction';
@@ -9,7 +11,7 @@ export const NOTICE_KINDS = ['messages', 'email', 'meetings', 'other'] as const;
 export type NoticeKind = (typeof NOTICE_KINDS)[number];
 
 /** In the private settings. */
-export const bannerOffKeyOf = (kind: NoticeKind) => `banner-off/${kind}`;
+export const bannerOffKeyOf = defineSettingFamily('banner-off/', z.boolean(), { narrower: 'set' });
 
 /** What each type of notice says. Features add theirs to this interface. */
 // eslint-disable-next-line @typescript-eslint/no-empty-object-type

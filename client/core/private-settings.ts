@@ -1,82 +1,72 @@
-import { isRefusal } from '@eme/protocol/core/errors';
-import { SETTINGS_SLOT, settingsUpdatedEvent, type StateUpdate } from '@eme/protocol/core/sealed-state';
-import { z } from 'zod';
+import { isRefusal, parseOrRefuse } from '@eme/protocol/core/errors';
+import { nextRevision, SETTINGS_SLOT, settingsUpdatedEvent, type StateUpdate } from '@eme/protocol/core/sealed-state';
 import { createStore } from 'zustand/vanilla';
-import { approvalKeyOf, devicesMarked, isVouchedFor } from './approvals';
+import { approvalKeyOf, Approvals, type ApprovalParts } from './approvals';
+import type { ServerClock } from './clock';
 import { coalesce, createQueue } from './concurrency';
-import type { OwnKeys } from './keys/own-keys';
-import type { Sealer } from './keys/sealer';
 import type { Lifetime } from './lifetime';
-import type { Platform } from './platform';
-import { revisionIn, type SealedState } from './sealed-state';
-import type { LocalStore } from './store/local-store';
+import { retryOnConflict, type SealedState } from './sealed-state';
+import type { SettingFamily, SettingKey } from './setting-keys';
+import {
+  copyFrom,
+  isSameCopy,
+  mergeCopies,
+  sealedSettingsSchema,
+  type SettingRecord,
+  type SettingsCopy,
+  type SettingValue,
+} from './settings-copy';
 import type { StoredValue } from './store/stored-value';
 import type { Rows, Table } from './store/table';
 import type { Transaction } from './store/transaction';
 import type { Sync } from './sync/sync';
 
-const settingsSchema = z.record(z.string(), z.json());
-type Settings = z.infer<typeof settingsSchema>;
-export type SettingValue = Settings[string];
-
-/** `unknown` until the server has been asked. An `unapproved` device has no settings, which is not the same as empty ones. */
-export type SettingsAccess = 'unknown' | 'approved' | 'unapproved';
-
-interface Standing {
-  access: SettingsAccess;
-  /** The identity that the access belongs to. A removed device comes back under a new one. */
-  deviceId?: string;
+interface Progress {
   /** The highest revision accepted. */
   revision: number;
-  /** What the server says that it holds. When that is not `revision`, an approved device writes its own again. */
+  /** What the server says that it holds. When that is not `revision`, this device writes its own copy again. */
   onServer: number;
-  /** Devices whose code the user has compared on this one, so that it may take settings from them. */
-  comparedIds: string[];
+  /** This device knows something that the server's copy lacks. */
+  isUnsent: boolean;
+  /** All of the copy but its records, with any field that a later version has added. */
+  fields: Pick<SettingsCopy, 'format' | 'baseline'>;
 }
 
-const MAX_CONFLICTS = 8;
-
-interface SettingsParts {
-  userId: string;
-  keys: OwnKeys;
-  platform: Platform;
-  store: LocalStore;
+interface SettingsParts extends ApprovalParts {
+  clock: ServerClock;
   sync: Sync;
-  sealer: Sealer;
   states: SealedState;
   lifetime: Lifetime;
 }
 
 /**
- * Flat keys and values, sealed to the user's approved devices. An edit names only its own keys and
- * is applied again after a conflict, so edits from two devices both hold.
+ * Typed keys and their values, sealed to the user's own devices. Copies merge key by key, so changes
+ * from two devices both hold, and an older copy undoes nothing.
  */
 export class PrivateSettings {
-  /** What the server has, with this device's unsent edits on top. */
+  /** Subscribe to this to hear of changes, and read a value with `get`. */
   readonly values = createStore<Rows<SettingValue>>(() => new Map());
-  readonly standing: StoredValue<Standing>;
-  private readonly confirmed: Table<SettingValue>;
-  /** A null value removes its key. */
-  private readonly edits: Table<{ value: SettingValue }>;
+  readonly approvals: Approvals;
+  private readonly records: Table<SettingRecord>;
+  private readonly progress: StoredValue<Progress>;
+  private readonly parsed = new WeakMap<SettingRecord, unknown>();
   private readonly inTurn = createQueue();
 
   constructor(private readonly parts: SettingsParts) {
-    const { store, sync, sealer } = parts;
-    this.standing = store.value<Standing>('settings-standing', {
-      access: 'unknown',
+    const { store, sync } = parts;
+    this.approvals = new Approvals(parts);
+    this.records = store.table('settings-records', 8);
+    this.progress = store.value<Progress>('settings-progress', {
       revision: 0,
       onServer: 0,
-      comparedIds: [],
+      isUnsent: false,
+      fields: { format: 2, baseline: 0 },
     });
-    this.confirmed = store.table('settings', 8);
-    this.edits = store.table('settings-edits');
-    for (const table of [this.confirmed, this.edits])
-      table.rows.subscribe(() => this.values.setState(this.merged(), true));
+    this.records.rows.subscribe((records) => {
+      const present = [...records].flatMap(([name, { value }]) => (value === null ? [] : [[name, value] as const]));
+      this.values.setState(new Map(present), true);
+    });
 
-    sealer.addGate(
-      ({ deviceId }, { header, content }) =>
-        header.class === SETTINGS_SLOT && !(content as Settings)[approvalKeyOf(deviceId)],
-    );
     sync.beforeLogs(({ since }) => this.catchUp({ afresh: since === 0 }));
     sync.onEvent(settingsUpdatedEvent, async (update) => {
       await this.inTurn(() => this.receive(update));
@@ -84,41 +74,63 @@ export class PrivateSettings {
     });
   }
 
-  get access(): SettingsAccess {
-    const { access, deviceId } = this.standing.get();
-    return access === 'approved' && deviceId !== this.parts.keys.deviceId ? 'unapproved' : access;
+  get access() {
+    return this.approvals.access;
   }
 
-  get(key: string): SettingValue | undefined {
-    return this.values.getState().get(key);
-  }
-
-  /** The rest of each key that starts with `prefix`. */
-  keysUnder(prefix: string): string[] {
-    return [...this.values.getState().keys()].flatMap((key) =>
-      key.startsWith(prefix) ? key.slice(prefix.length) : [],
-    );
+  get standing() {
+    return this.approvals.standing;
   }
 
   isApproved(deviceId: string) {
     return this.get(approvalKeyOf(deviceId)) === true;
   }
 
-  /** Takes effect here at once, and reaches the other devices when it can. Null removes a key. */
-  edit(tx: Transaction, changes: Settings) {
-    for (const [key, value] of Object.entries(changes)) {
-      const current = this.edits.get(key, tx) ?? { value: this.confirmed.get(key, tx) };
-      // A removal is always sent: another device may have set the key unknown to this one.
-      if (value === null || current.value !== value) this.edits.put(tx, key, { value });
-    }
+  /** The user has seen the same code here and on that device. */
+  async trustDevice(deviceId: string) {
+    await this.parts.store.transact((tx) => this.approvals.noteCompared(tx, deviceId));
+    await this.catchUp({ afresh: true });
+  }
+
+  /** The newest revision that this device has read or written. */
+  get revision() {
+    return this.progress.get().revision;
+  }
+
+  /** A value that only a later version understands reads as missing, and is kept. It keeps its identity until it changes. */
+  get<Value>({ name, schema }: SettingKey<Value>, tx?: Transaction): Value | undefined {
+    const record = this.records.get(name, tx);
+    if (!record || record.value === null) return undefined;
+    if (!this.parsed.has(record)) this.parsed.set(record, schema.safeParse(record.value).data);
+    return this.parsed.get(record) as Value | undefined;
+  }
+
+  /** The subjects that have a value in this family. */
+  idsOf<Value>(family: SettingFamily<Value>, tx?: Transaction): string[] {
+    return [...this.records.entries(tx).keys()]
+      .flatMap((name) => (name.startsWith(family.prefix) ? name.slice(family.prefix.length) : []))
+      .filter((id) => this.get(family(id), tx) !== undefined);
+  }
+
+  /** Takes effect here at once, and reaches the other devices when it can. Null removes the key. */
+  edit<Value>(tx: Transaction, key: SettingKey<Value>, change: NoInfer<Value> | null) {
+    const { clock, sync, lifetime } = this.parts;
+    const value = (change === null ? null : parseOrRefuse(key.schema, change)) as SettingValue;
+    const before = this.records.get(key.name, tx);
+    // A removal is always recorded: another device may have set the key unknown to this one.
+    if (value !== null && JSON.stringify(before?.value) === JSON.stringify(value)) return;
+    const counter = nextRevision(before?.counter ?? this.progress.get(tx).fields.baseline, clock.now());
+    const isNarrow = (value === null) === (key.narrower === 'removed');
+    this.records.put(tx, key.name, isNarrow ? { counter, value, isNarrow } : { counter, value });
+    this.patch(tx, { isUnsent: true });
     tx.afterCommit(() => {
-      if (this.parts.sync.phase.getState() !== 'idle') this.parts.lifetime.background(this.flush());
+      if (sync.phase.getState() !== 'idle') lifetime.background(this.flush());
     });
   }
 
   /** `edit`, in a transaction of its own. */
-  change(changes: Settings) {
-    return this.parts.store.transact((tx) => this.edit(tx, changes));
+  set<Value>(key: SettingKey<Value>, value: NoInfer<Value> | null) {
+    return this.parts.store.transact((tx) => this.edit(tx, key, value));
   }
 
   /** Gets what the other devices wrote, and sends what this one did. */
@@ -127,74 +139,53 @@ export class PrivateSettings {
     await this.flush();
   }
 
-  /** The user has seen the same code here and on that device. */
-  async trustDevice(deviceId: string) {
-    await this.parts.store.transact((tx) =>
-      this.patch(tx, { comparedIds: [...this.standing.get(tx).comparedIds, deviceId] }),
-    );
-    await this.catchUp({ afresh: true });
+  /** Seals the settings again though nothing in them has changed, since their readers have. */
+  async reseal() {
+    await this.parts.store.transact((tx) => this.patch(tx, { isUnsent: true }));
+    await this.flush();
   }
 
   /** Makes this the only approved device. The server allows it once no device that can read the old settings is left. */
   startOver() {
-    return this.inTurn(() =>
-      this.write().catch(async (error: unknown) => {
-        if (!isRefusal(error, 'revision_conflict')) throw error;
-        await this.fetch(true, revisionIn(error));
-        await this.write();
-      }),
-    );
+    return this.inTurn(() => this.writeIf(() => true));
   }
 
   readonly flush = coalesce(() =>
     this.inTurn(async () => {
-      for (let conflicts = 0; this.hasSomethingToWrite(); conflicts++) {
-        try {
-          return await this.write();
-        } catch (error) {
-          if (isRefusal(error, 'device_unapproved'))
-            return this.parts.store.transact((tx) => this.patch(tx, { access: 'unapproved' }));
-          if (!isRefusal(error, 'revision_conflict') || conflicts === MAX_CONFLICTS) throw error;
-          await this.fetch(true, revisionIn(error));
-        }
+      try {
+        await this.writeIf(() => this.hasSomethingToWrite());
+      } catch (error) {
+        if (!isRefusal(error, 'device_unapproved')) throw error;
+        await this.parts.store.transact((tx) => this.approvals.noteUnapproved(tx));
       }
     }),
   );
 
   /** A device that finds no settings at all is the account's first, and creates them. */
   private hasSomethingToWrite() {
-    const { revision, onServer } = this.standing.get();
-    return (
-      this.access === 'unknown' ||
-      (this.access === 'approved' && (this.edits.entries().size > 0 || onServer !== revision))
-    );
+    const { revision, onServer, isUnsent } = this.progress.get();
+    return this.access === 'unknown' || (this.access === 'approved' && (isUnsent || onServer !== revision));
   }
 
-  private merged(): Map<string, SettingValue> {
-    const merged = new Map(this.confirmed.entries());
-    for (const [key, { value }] of this.edits.entries()) {
-      if (value === null) merged.delete(key);
-      else merged.set(key, value);
-    }
-    return merged;
+  private writeIf(isNeeded: () => boolean) {
+    return retryOnConflict({
+      write: async () => (isNeeded() ? this.write() : undefined),
+      catchUp: (claimed) => this.fetch(true, claimed),
+    });
   }
 
   private async write() {
-    const { userId, keys, states, store } = this.parts;
-    const sent = this.edits.entries();
-    const content = { ...Object.fromEntries(this.merged()), [approvalKeyOf(keys.deviceId)]: true };
-    const { onServer: replaces, revision: after } = this.standing.get();
+    const { userId, states, store } = this.parts;
+    const content = this.approvals.withThisDevice(this.ownCopy());
+    const { onServer: replaces, revision: after } = this.progress.get();
     const { revision } = await states.write({ slot: SETTINGS_SLOT, replaces, after, content, userIds: [userId] });
-    await store.transact((tx) => {
-      this.confirm(tx, revision, content);
-      for (const [key, edit] of sent) if (this.edits.get(key, tx) === edit) this.edits.remove(tx, key);
-    });
+    await store.transact((tx) => this.accept(tx, revision, content));
   }
 
   /** `afresh` assumes nothing of what the server holds. `claimed` is its revision, if it turns out not to be for this device. */
   private async fetch(afresh: boolean, claimed?: number) {
     const { userId: ownerId, states, store } = this.parts;
-    const { onServer } = this.standing.get();
+    const { onServer } = this.progress.get();
     const updates: StateUpdate[] = [];
     const held = onServer > 0 && !afresh ? [{ ownerId, slot: SETTINGS_SLOT, revision: onServer }] : [];
     await states.catchUp([SETTINGS_SLOT], held, (page) => Promise.resolve(void updates.push(...page)));
@@ -203,42 +194,45 @@ export class PrivateSettings {
   }
 
   private receive(update: StateUpdate) {
-    const { userId, keys, platform, states, store } = this.parts;
+    const { userId, states, store } = this.parts;
     return store.transact(async (tx) => {
       if (update.ownerId !== userId || update.slot !== SETTINGS_SLOT) return;
-      const { revision, comparedIds } = this.standing.get(tx);
-      const opened = update.revision > revision ? await states.open(update, settingsSchema, tx) : null;
-      const known = this.confirmed.entries(tx);
-      const trustedIds = [keys.deviceId, ...comparedIds, ...devicesMarked(true, known)];
-      const lineage = { subtle: platform.subtle, userId, trustedIds, removedIds: devicesMarked(false, known) };
-      if (opened?.ok && (await isVouchedFor(opened.senderDeviceId, { ...lineage, offered: opened.content }))) {
-        this.confirm(tx, update.revision, opened.content);
-      } else this.noteUnreadable(tx, update.delivery ? update.revision : 0);
+      // An older copy may hold what this device never saw, but it gives no device its access back.
+      const isWanted = update.revision > this.progress.get(tx).revision || this.access === 'approved';
+      const opened = isWanted ? await states.open(update, sealedSettingsSchema, tx) : null;
+      if (opened?.ok) {
+        const offered = copyFrom(opened.content, update.revision);
+        if (await this.approvals.mayWrite(tx, opened.senderDeviceId, this.ownCopy(tx), offered))
+          return this.accept(tx, update.revision, offered);
+      }
+      this.noteUnreadable(tx, update.delivery ? update.revision : 0);
     });
   }
 
   /** Nothing that this device holds is given up on the server's word. */
   private noteUnreadable(tx: Transaction, onServer: number) {
-    const isLatecomer = onServer > 0 && this.standing.get(tx).access === 'unknown';
-    this.patch(tx, isLatecomer ? { onServer, access: 'unapproved' } : { onServer });
+    if (onServer > 0 && this.access === 'unknown') this.approvals.noteUnapproved(tx);
+    this.patch(tx, { onServer });
   }
 
-  private confirm(tx: Transaction, revision: number, content: Settings) {
-    for (const key of this.confirmed.entries(tx).keys())
-      if (!Object.hasOwn(content, key)) this.confirmed.remove(tx, key);
-    for (const [key, value] of Object.entries(content)) {
-      if (JSON.stringify(this.confirmed.get(key, tx)) !== JSON.stringify(value)) this.confirmed.put(tx, key, value);
-    }
-    this.patch(tx, {
-      access: 'approved',
-      deviceId: this.parts.keys.deviceId,
-      revision,
-      onServer: revision,
-      comparedIds: [],
-    });
+  /** Merges in the copy that the server now holds. */
+  private accept(tx: Transaction, onServer: number, offered: SettingsCopy) {
+    const own = this.ownCopy(tx);
+    const merged = mergeCopies(own, offered);
+    const { records, ...fields } = merged;
+    for (const name of Object.keys(own.records)) if (!records[name]) this.records.remove(tx, name);
+    for (const [name, record] of Object.entries(records))
+      if (own.records[name] !== record) this.records.put(tx, name, record);
+    const revision = Math.max(this.progress.get(tx).revision, onServer);
+    this.progress.set(tx, { revision, onServer, fields, isUnsent: !isSameCopy(merged, offered) });
+    this.approvals.noteApproved(tx);
   }
 
-  private patch(tx: Transaction, change: Partial<Standing>) {
-    this.standing.set(tx, { ...this.standing.get(tx), ...change });
+  private ownCopy(tx?: Transaction): SettingsCopy {
+    return { ...this.progress.get(tx).fields, records: Object.fromEntries(this.records.entries(tx)) };
+  }
+
+  private patch(tx: Transaction, change: Partial<Progress>) {
+    this.progress.set(tx, { ...this.progress.get(tx), ...change });
   }
 }

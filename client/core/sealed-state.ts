@@ -1,5 +1,5 @@
 import { rosterChangedSchema } from '@eme/protocol/core/devices';
-import { isRefusal, type Refusal } from '@eme/protocol/core/errors';
+import { isRefusal, type ErrorCode } from '@eme/protocol/core/errors';
 import { randomId } from '@eme/protocol/core/ids';
 import {
   classOfSlot,
@@ -35,8 +35,29 @@ export interface StateWrite extends Omit<Sealing, 'header'> {
   settingsRevision?: number;
 }
 
-/** The revision that the server holds, from its `revision_conflict`. */
-export const revisionIn = (conflict: Refusal) => parseReply(revisionConflictSchema, conflict.problem.context).revision;
+const MAX_CONFLICTS = 8;
+
+interface CompareAndSet<Value> {
+  /** Works out the value from what the device knows now, and writes it. */
+  write: () => Promise<Value>;
+  /** Learns what was written first. `claimed` is the revision that the server says it holds: 0 for an empty slot. */
+  catchUp: (claimed?: number) => unknown;
+  /** Other refusals that mean that the device was behind. They claim no revision. */
+  alsoOn?: ErrorCode[];
+}
+
+/** The one way to write a slot that another device may write too. */
+export async function retryOnConflict<Value>({ write, catchUp, alsoOn = [] }: CompareAndSet<Value>): Promise<Value> {
+  for (let conflicts = 0; ; conflicts++) {
+    try {
+      return await write();
+    } catch (error) {
+      if (!isRefusal(error, 'revision_conflict', ...alsoOn) || conflicts === MAX_CONFLICTS) throw error;
+      const { code, context } = error.problem;
+      await catchUp(code === 'revision_conflict' ? parseReply(revisionConflictSchema, context).revision : undefined);
+    }
+  }
+}
 
 /** Current values rather than history: one in each of an owner's slots, replaced by compare-and-set. */
 export class SealedState {
@@ -75,13 +96,12 @@ export class SealedState {
   }
 
   /** For a slot where the last writer wins. */
-  async overwrite(write: StateWrite) {
-    try {
-      return await this.write(write);
-    } catch (error) {
-      if (!isRefusal(error, 'revision_conflict')) throw error;
-      return this.write({ ...write, replaces: revisionIn(error) });
-    }
+  overwrite(write: StateWrite) {
+    let { replaces } = write;
+    return retryOnConflict({
+      write: () => this.write({ ...write, replaces }),
+      catchUp: (claimed = 0) => (replaces = claimed),
+    });
   }
 
   erase(slot: string, replaces: number) {

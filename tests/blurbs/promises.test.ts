@@ -217,7 +217,7 @@ describe('ending', () => {
 
   test("the server never has a word of it, and after expiry no trace is left there or in a device's store", async () => {
     const { world, ada, bo } = await twoFriends();
-    for (const { core } of [ada, bo]) await core.settings.change({ [SEEN_BY_KEY]: true });
+    for (const { core } of [ada, bo]) await core.settings.set(SEEN_BY_KEY, true);
     const [text, label] = ['marked-blurb-text-41d7', 'marked-mood-text-77be'];
     unwrap(await ada.blurbs.mood.set({ emoji: '🙂', label }));
     await ada.post(text);
@@ -301,8 +301,8 @@ describe('responses', () => {
     [false, true, 0],
   ])('seen by, with the author at %s and the reader at %s', async (author, reader, count) => {
     const { world, ada, bo } = await twoFriends();
-    await ada.core.settings.change({ [SEEN_BY_KEY]: author });
-    await bo.core.settings.change({ [SEEN_BY_KEY]: reader });
+    await ada.core.settings.set(SEEN_BY_KEY, author);
+    await bo.core.settings.set(SEEN_BY_KEY, reader);
     await ada.post('look');
     await bo.blurbs.reading.markSeen(await blurbFrom(bo, ada));
     await bo.drained();

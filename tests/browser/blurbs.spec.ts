@@ -153,7 +153,7 @@ test('Read: unseen and close friends first; arrows and swipes; links are not fet
 test('React, and Seen by: the author is told, and sees a count and who', async ({ world, openPhone }) => {
   const { ada, bo, others } = await friends(world, 'Cy Dahl');
   const [cy] = others;
-  await cy.core.settings.change({ [SEEN_BY_KEY]: true });
+  await cy.core.settings.set(SEEN_BY_KEY, true);
   await ada.post('Got the job');
   const [a, b] = [await openPhone(ada), await openPhone(bo)];
   await a.openFromMenu('Settings');

@@ -176,6 +176,13 @@ export class Device {
     return (await this.messages(chatId))[index] as ChatMessage & { content: any };
   }
 
+  /** Marks the other's safety number as compared. */
+  async verify(other: { id: string }) {
+    const { verification } = this.session.trust;
+    unwrap(await verification.refresh(other.id));
+    unwrap(await verification.markVerified(other.id, verification.safetyNumberWith(other.id).deviceIds));
+  }
+
   get blurbs() {
     return this.session.blurbs;
   }

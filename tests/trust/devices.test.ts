@@ -1,9 +1,13 @@
 import { approvalKeyOf } from '@eme/client/core/approvals';
+import { defineSetting } from '@eme/client/core/setting-keys';
 import { DAY } from '@eme/protocol/core/time';
 import { describe, expect, test } from 'vitest';
+import { z } from 'zod';
 import { unwrap, type Device } from '../support/device';
 import { codeOf, eventually, threeFriends, twoFriends } from '../support/setup';
 import { until } from '../support/until';
+
+const [COLOUR, SHAPE] = ['colour', 'shape'].map((name) => defineSetting(name, z.string()));
 
 const lines = async (device: Device, chatId) =>
   (await device.timeline(chatId)).map((item) => item.content?.text ?? item.notice ?? item.reason ?? item.type);
@@ -17,9 +21,9 @@ async function verify(by: Device, other: Device) {
 describe("one's own devices", () => {
   test('a new device gets no settings until both sides have compared the code, and never overwrites them', async () => {
     const { world, ada: phone } = await twoFriends();
-    await phone.core.settings.change({ colour: 'gold' });
+    await phone.core.settings.set(COLOUR, 'gold');
     const tablet = await world.anotherDevice(phone);
-    await tablet.core.settings.change({ shape: 'round' });
+    await tablet.core.settings.set(SHAPE, 'round');
     await tablet.reconnect();
     expect(await codeOf(tablet.core.settings.startOver())).toBe('device_unapproved');
 
@@ -30,30 +34,32 @@ describe("one's own devices", () => {
     unwrap(await phone.session.trust.devices.approve(tablet.core.deviceId));
     await phone.drained();
     await tablet.reconnect();
-    expect([tablet.core.settings.access, tablet.core.settings.get('colour')]).toEqual(['unapproved', undefined]);
+    expect([tablet.core.settings.access, tablet.core.settings.get(COLOUR)]).toEqual(['unapproved', undefined]);
 
     unwrap(await tablet.session.trust.devices.confirmCode(phone.core.deviceId));
-    expect(tablet.core.settings.get('colour')).toBe('gold');
-    await eventually(() => phone.core.settings.get('shape')).toBe('round');
+    expect(tablet.core.settings.get(COLOUR)).toBe('gold');
+    await eventually(() => phone.core.settings.get(SHAPE)).toBe('round');
   });
 
   test('settings forged by a device that a lying server added are ignored, and the real ones are written again', async () => {
     const { world, ada: phone } = await twoFriends();
-    await phone.core.settings.change({ colour: 'gold' });
+    await phone.core.settings.set(COLOUR, 'gold');
     const [tablet, fake] = [await world.anotherDevice(phone), await world.anotherDevice(phone)];
     await Promise.all([phone.reconnect(), fake.reconnect()]);
-    const everyone = Object.fromEntries([phone, tablet, fake].map(({ core }) => [approvalKeyOf(core.deviceId), true]));
+    const everyone = Object.fromEntries(
+      [phone, tablet, fake].map(({ core }) => [approvalKeyOf(core.deviceId).name, { counter: 1, value: true }]),
+    );
     await world.db.deleteFrom('states').where('ownerId', '=', phone.id).execute();
     const { revision } = await fake.core.states.write({
       slot: 'settings',
       replaces: 0,
-      content: { ...everyone, colour: 'forged' },
+      content: { format: 2, baseline: 0, records: { ...everyone, colour: { counter: 2 ** 50, value: 'forged' } } },
       userIds: [phone.id],
     });
 
-    await eventually(() => phone.core.settings.standing.get().revision).toBeGreaterThan(revision);
+    await eventually(() => phone.core.settings.revision).toBeGreaterThan(revision);
     await tablet.reconnect();
-    expect([phone, tablet].map(({ core }) => [core.settings.access, core.settings.get('colour')])).toEqual([
+    expect([phone, tablet].map(({ core }) => [core.settings.access, core.settings.get(COLOUR)])).toEqual([
       ['approved', 'gold'],
       ['unapproved', undefined],
     ]);
@@ -65,10 +71,10 @@ describe("one's own devices", () => {
     const tablet = await world.approvedDevice(phone);
     phone.setOnline(false);
     const laptop = await world.approvedDevice(tablet);
-    await laptop.core.settings.change({ colour: 'gold' });
+    await laptop.core.settings.set(COLOUR, 'gold');
     await laptop.core.settings.flush();
     await phone.reconnect();
-    expect(phone.core.settings.get('colour')).toBe('gold');
+    expect(phone.core.settings.get(COLOUR)).toBe('gold');
 
     const removedId = tablet.core.deviceId;
     unwrap(await phone.session.trust.devices.remove(removedId));

@@ -4,6 +4,7 @@ import { isContact } from '@eme/protocol/features/people/api';
 import { z } from 'zod';
 import type { Core } from '../../core/core';
 import { attempt } from '../../core/result';
+import { defineSetting, defineSettingFamily } from '../../core/setting-keys';
 import type { Transaction } from '../../core/store/transaction';
 import type { Relations } from '../people/relations';
 
@@ -18,8 +19,9 @@ export type ListKind = Exclude<Audience['kind'], 'all' | 'once'>;
 const chosenSchema = audienceSchema.extend({ secret: z.string() });
 export type ChosenAudience = z.infer<typeof chosenSchema>;
 
-const CHOICE_KEY = 'blurb-audience';
-const listPrefix = (kind: ListKind) => `blurb-list/${kind}/`;
+const CHOICE_KEY = defineSetting('blurb-audience', chosenSchema);
+const listOf = (kind: ListKind) =>
+  defineSettingFamily(`blurb-list/${kind}/`, z.boolean(), { narrower: kind === 'except' ? 'set' : 'removed' });
 const hasList = (kind: Audience['kind']): kind is ListKind => kind !== 'all' && kind !== 'once';
 const isSame = (a: Audience, b: Audience) => a.kind === b.kind && [...a.ids].sort().join() === [...b.ids].sort().join();
 
@@ -47,7 +49,7 @@ export class Audiences {
   }
 
   ofKind(kind: Audience['kind']): Audience {
-    return { kind, ids: hasList(kind) ? this.core.settings.keysUnder(listPrefix(kind)) : [] };
+    return { kind, ids: hasList(kind) ? this.core.settings.idsOf(listOf(kind)) : [] };
   }
 
   /** What the next blurb starts with: the kind last chosen, with its list as it is now. */
@@ -90,22 +92,21 @@ export class Audiences {
     const last = this.lastChosen();
     if (last && isSame(last, audience)) return last;
     const chosen = { kind: audience.kind, ids: audience.ids, secret: randomId(platform.random) };
-    settings.edit(tx, { [CHOICE_KEY]: chosen });
+    settings.edit(tx, CHOICE_KEY, chosen);
     return chosen;
   }
 
   setCloseFriend(userId: string, isClose: boolean) {
-    return attempt(() => this.core.settings.change({ [listPrefix('close') + userId]: isClose || null }));
+    return attempt(() => this.core.settings.set(listOf('close')(userId), isClose || null));
   }
 
   editList(tx: Transaction, kind: ListKind, before: string[], after: string[]) {
     const [was, is] = [new Set(before), new Set(after)];
     const changed = [...before, ...after].filter((id) => was.has(id) !== is.has(id));
-    if (changed.length > 0)
-      this.core.settings.edit(tx, Object.fromEntries(changed.map((id) => [listPrefix(kind) + id, is.has(id) || null])));
+    for (const id of changed) this.core.settings.edit(tx, listOf(kind)(id), is.has(id) || null);
   }
 
   private lastChosen() {
-    return chosenSchema.safeParse(this.core.settings.get(CHOICE_KEY)).data;
+    return this.core.settings.get(CHOICE_KEY);
   }
 }

@@ -10,7 +10,7 @@ import { Audiences } from './audiences';
 import { Feed } from './feed';
 import { OwnBlurb } from './own-blurb';
 import { OwnMood } from './own-mood';
-import { SEEN_PREFIX } from './preferences';
+import { seenKeyOf } from './preferences';
 import { Reading } from './reading';
 import { Shelves } from './shelves';
 
@@ -47,7 +47,7 @@ export function createBlurbs(
     if (after?.ownerId === core.userId && after.senderDeviceId !== core.deviceId) reconcileSoon();
   });
   core.settings.values.subscribe((now, before) => {
-    const differs = (key: string) => !key.startsWith(SEEN_PREFIX) && now.get(key) !== before.get(key);
+    const differs = (key: string) => !key.startsWith(seenKeyOf.prefix) && now.get(key) !== before.get(key);
     if ([...now.keys()].some(differs) || [...before.keys()].some(differs)) reconcileSoon();
   });
 

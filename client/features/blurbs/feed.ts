@@ -5,7 +5,7 @@ import { Signal } from '../../core/concurrency';
 import type { Core } from '../../core/core';
 import type { Relations } from '../people/relations';
 import type { Verification } from '../trust/verification';
-import { MUTED_PREFIX, SEEN_BY_KEY, SEEN_PREFIX } from './preferences';
+import { blurbsMutedKeyOf, SEEN_BY_KEY, seenKeyOf } from './preferences';
 import type { Note, Shelf } from './shelf';
 import type { Shelves } from './shelves';
 
@@ -72,12 +72,11 @@ export class Feed {
   }
 
   isMuted(userId: string) {
-    return this.core.settings.get(MUTED_PREFIX + userId) === true;
+    return this.core.settings.get(blurbsMutedKeyOf(userId)) === true;
   }
 
   isSeen({ ownerId, id }: Blurb) {
-    const seen = this.core.settings.get(SEEN_PREFIX + ownerId);
-    return Array.isArray(seen) && seen[0] === id;
+    return this.core.settings.get(seenKeyOf(ownerId))?.[0] === id;
   }
 
   /** Whose blurbs the strip shows: unseen before seen, and within each, close friends' first, then the newest. */

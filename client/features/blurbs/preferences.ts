@@ -1,7 +1,10 @@
+import { z } from 'zod';
+import { defineSetting, defineSettingFamily } from '../../core/setting-keys';
+
 // Keys in the private settings, so that each follows the user to their other devices.
 
-export const SEEN_BY_KEY = 'blurbs/seen-by';
-export const STRIP_HIDDEN_KEY = 'blurbs/hidden';
-export const MUTED_PREFIX = 'blurb-muted/';
+export const SEEN_BY_KEY = defineSetting('blurbs/seen-by', z.boolean());
+export const STRIP_HIDDEN_KEY = defineSetting('blurbs/hidden', z.boolean(), { narrower: 'set' });
+export const blurbsMutedKeyOf = defineSettingFamily('blurb-muted/', z.boolean(), { narrower: 'set' });
 /** Holds the id and deadline of the blurb that was seen, and is removed at that deadline. */
-export const SEEN_PREFIX = 'blurb-seen/';
+export const seenKeyOf = defineSettingFamily('blurb-seen/', z.tuple([z.string(), z.number()]));

@@ -1,15 +1,12 @@
-import { isRefusal } from '@eme/protocol/core/errors';
 import { BLURB_SLOT, coverageEndpoint, MOOD_SLOT } from '@eme/protocol/features/blurbs/api';
 import { BLURB_PADDING_BYTES } from '@eme/protocol/features/blurbs/content';
 import { createQueue } from '../../core/concurrency';
 import type { Core } from '../../core/core';
-import { revisionIn } from '../../core/sealed-state';
+import { retryOnConflict } from '../../core/sealed-state';
 import type { StoredValue } from '../../core/store/stored-value';
 import { ifStillAllowed } from '../../core/sync/restore';
 import type { Note, Shelf } from './shelf';
 import type { Shelves } from './shelves';
-
-const MAX_CONFLICTS = 5;
 
 /** A value and its readers; `erase`; or nothing, when there turns out to be nothing to do. */
 export type Plan<Content> =
@@ -45,19 +42,19 @@ export class Publisher<Content> {
     return this.inTurn(async () => {
       const { settings, logs, userId } = this.core;
       let onServer: number | undefined;
-      for (let conflicts = 0; ; conflicts++) {
-        try {
+      return retryOnConflict({
+        write: async () => {
           await settings.flush();
-          return await this.write(plan(this.shelf.noteOf(userId)), onServer);
-        } catch (error) {
-          if (!isRefusal(error, 'revision_conflict', 'not_a_friend') || conflicts === MAX_CONFLICTS) throw error;
+          await this.write(plan(this.shelf.noteOf(userId)), onServer);
+        },
+        alsoOn: ['not_a_friend'],
+        catchUp: async (claimed) => {
           await Promise.all([settings.catchUp(), logs.catchUp([userId]), this.shelves.catchUp()]);
           // Only the refusal tells of a value that this device was not given, or of an older one that a restore brought back.
           const { replaces } = this.shelf.basisOf();
-          const claimed = isRefusal(error, 'revision_conflict') ? revisionIn(error) : undefined;
           onServer = replaces === 0 || (claimed ?? replaces) < replaces ? claimed : undefined;
-        }
-      }
+        },
+      });
     });
   }
 
@@ -114,7 +111,7 @@ export class Publisher<Content> {
       return store.transact((tx) => shelf.markGone(tx, { ownerId: userId, slot, revision: replaces + 1 }));
     }
     const { readerIds, ...note } = plan;
-    const settingsRevision = settings.access === 'approved' ? settings.standing.get().revision : undefined;
+    const settingsRevision = settings.access === 'approved' ? settings.revision : undefined;
     const userIds = [userId, ...readerIds];
     const sealed = await states.write({
       ...basis,

@@ -9,7 +9,7 @@ import type { Transaction } from '../../core/store/transaction';
 import type { ChatFeature } from '../chat/chat';
 import type { People } from '../people/people';
 import type { Blurb, Feed } from './feed';
-import { MUTED_PREFIX, SEEN_BY_KEY, SEEN_PREFIX } from './preferences';
+import { blurbsMutedKeyOf, SEEN_BY_KEY, seenKeyOf } from './preferences';
 import type { Shelves } from './shelves';
 
 interface Response {
@@ -52,7 +52,7 @@ export class Reading {
       this.core.store.transact((tx) => {
         const { settings } = this.core;
         if (this.feed.isSeen(blurb)) return;
-        settings.edit(tx, { [SEEN_PREFIX + blurb.ownerId]: [blurb.id, blurb.expiresAt ?? 0] });
+        settings.edit(tx, seenKeyOf(blurb.ownerId), [blurb.id, blurb.expiresAt ?? 0]);
         if (blurb.content.wantsSeen && settings.get(SEEN_BY_KEY)) this.respond(tx, blurb, { seen: true });
       }),
     );
@@ -79,7 +79,7 @@ export class Reading {
   }
 
   setMuted(userId: string, muted: boolean) {
-    return attempt(() => this.core.settings.change({ [MUTED_PREFIX + userId]: muted || null }));
+    return attempt(() => this.core.settings.set(blurbsMutedKeyOf(userId), muted || null));
   }
 
   private respond(tx: Transaction, { ownerId: authorId, id: blurbId }: Blurb, change: Response['change']) {
@@ -120,9 +120,9 @@ export class Reading {
   private forgetEnded() {
     const { store, settings, outbox, clock } = this.core;
     return store.transact((tx) => {
-      for (const authorId of settings.keysUnder(SEEN_PREFIX)) {
-        const [, expiresAt] = settings.get(SEEN_PREFIX + authorId) as [string, number];
-        if (expiresAt <= clock.now()) settings.edit(tx, { [SEEN_PREFIX + authorId]: null });
+      for (const authorId of settings.idsOf(seenKeyOf)) {
+        const expiresAt = settings.get(seenKeyOf(authorId))?.[1] ?? 0;
+        if (expiresAt <= clock.now()) settings.edit(tx, seenKeyOf(authorId), null);
       }
       for (const { id, kind, payload } of outbox.items.all(tx) as OutboxItem<Response>[]) {
         if (kind === RESPONSE_CLASS && this.feed.blurbOf(payload.authorId)?.id !== payload.blurbId)

@@ -124,7 +124,7 @@ export class Chats {
   }
 
   setMuted(chatId: string, muted: boolean) {
-    return attempt(() => this.core.settings.change({ [muteKeyOf(chatId)]: muted || null }));
+    return attempt(() => this.core.settings.set(muteKeyOf(chatId), muted || null));
   }
 
   /** Erases its messages from this device, and takes it off the list until the next one. */

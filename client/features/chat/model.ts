@@ -4,6 +4,8 @@ import type { MessageContent } from '@eme/protocol/features/chat/content';
 import type { ConversationFacts } from '@eme/protocol/features/chat/conversations';
 import type { Position } from '@eme/protocol/features/chat/receipts';
 import type { UnopenedReason } from '../../core/keys/sealer';
+import { z } from 'zod';
+import { defineSettingFamily } from '../../core/setting-keys';
 
 interface Placed {
   /** Unique in its conversation, and starts with a timed id. */
@@ -93,7 +95,7 @@ export const otherMemberIds = (chat: Chat, userId: string) => chat.memberIds.fil
 export const isMemberOf = (chat: Chat, userId: string) => chat.memberIds.includes(userId);
 
 /** In the private settings. */
-export const muteKeyOf = (chatId: string) => `muted/${chatId}`;
+export const muteKeyOf = defineSettingFamily('muted/', z.boolean(), { narrower: 'set' });
 
 /** In the outbox. A chat's messages wait under its own id, and its files here until they are uploaded. */
 export const uploadQueueOf = (chatId: string) => `upload/${chatId}`;

@@ -6,9 +6,11 @@ import {
   type Relation,
   type Stance,
 } from '@eme/protocol/features/people/api';
+import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 import type { Core } from '../../core/core';
 import { attempt } from '../../core/result';
+import { defineSettingFamily } from '../../core/setting-keys';
 import type { Table } from '../../core/store/table';
 import type { Transaction } from '../../core/store/transaction';
 import { ifStillAllowed } from '../../core/sync/restore';
@@ -17,7 +19,7 @@ import type { People } from './people';
 type RelationListener = (tx: Transaction, relation: Relation) => void | Promise<void>;
 
 /** In private settings: the user asked or accepted this person themselves. */
-export const consentKeyOf = (userId: string) => `friend/${userId}`;
+export const consentKeyOf = defineSettingFamily('friend/', z.boolean());
 
 export class Relations {
   /** The server's account of things. */
@@ -65,7 +67,7 @@ export class Relations {
   /** Needs the server, and throws its refusal. Resolves once this device shows the result. */
   async setStance(userId: string, stance: Stance) {
     const { api, logs, settings } = this.core;
-    const consent = () => settings.change({ [consentKeyOf(userId)]: stance === 'open' || null });
+    const consent = () => settings.set(consentKeyOf(userId), stance === 'open' || null);
     // Consent alone makes no friend, so it is given first and withdrawn last: a failure halfway changes nothing.
     if (stance === 'open') await consent();
     await api.call(setStanceEndpoint, { userId, stance });

@@ -2,7 +2,7 @@ import { unique } from '@eme/protocol/core/collections';
 import { Refusal } from '@eme/protocol/core/errors';
 import { listDevicesEndpoint, removeDeviceEndpoint } from '@eme/protocol/features/trust/api';
 import { approvalCodeOf } from '@eme/protocol/features/trust/codes';
-import { approvalKeyOf, devicesMarked, voucherFrom } from '../../core/approvals';
+import { approvalKeyOf, voucherFrom, voucherKeyOf } from '../../core/approvals';
 import type { Core } from '../../core/core';
 import { attempt } from '../../core/result';
 import { consentKeyOf, type Relations } from '../people/relations';
@@ -46,9 +46,10 @@ export class OwnDevices {
     return attempt(async () => {
       const { settings, store, keys, userId } = this.core;
       if (settings.access !== 'approved') throw new Refusal('device_unapproved');
-      const approvedIds = unique([...devicesMarked(true, settings.values.getState()), deviceId]);
+      const approvedIds = unique([...settings.idsOf(approvalKeyOf).filter((id) => settings.isApproved(id)), deviceId]);
       await store.transact((tx) => {
-        settings.edit(tx, { [approvalKeyOf(deviceId)]: true, ...voucherFrom(keys, userId, approvedIds) });
+        settings.edit(tx, approvalKeyOf(deviceId), true);
+        settings.edit(tx, voucherKeyOf(keys.deviceId), voucherFrom(keys, userId, approvedIds));
         this.history.begin(tx, deviceId);
       });
     });
@@ -69,7 +70,7 @@ export class OwnDevices {
       const { settings, pins, userId } = this.core;
       await pins.refresh([userId]);
       await this.retire(this.otherIds());
-      await settings.change(Object.fromEntries(friendIds.map((id) => [consentKeyOf(id), true])));
+      await this.core.store.transact((tx) => friendIds.forEach((id) => settings.edit(tx, consentKeyOf(id), true)));
       await settings.startOver();
     });
   }
@@ -84,7 +85,7 @@ export class OwnDevices {
     for (const id of deviceIds) {
       await api.call(removeDeviceEndpoint, { id });
       // So that it gets nothing more, even from a server that goes on listing it.
-      await settings.change({ [approvalKeyOf(id)]: false });
+      await settings.set(approvalKeyOf(id), false);
     }
     await pins.refresh([userId]);
   }

@@ -1,12 +1,14 @@
 import { unique } from '@eme/protocol/core/collections';
 import { Refusal } from '@eme/protocol/core/errors';
 import { safetyNumberOf } from '@eme/protocol/features/trust/codes';
+import { z } from 'zod';
 import type { Core } from '../../core/core';
 import type { Sealing } from '../../core/keys/sealer';
 import { attempt } from '../../core/result';
+import { defineSettingFamily } from '../../core/setting-keys';
 
 /** In the private settings: the devices that the user has verified this person with. */
-const verifiedKeyOf = (userId: string) => `verified/${userId}`;
+const verifiedKeyOf = defineSettingFamily('verified/', z.array(z.string()), { narrower: 'set' });
 
 /** `changed`: verified, and since then a device has appeared that the user has not approved. */
 export type VerificationStatus = 'unverified' | 'verified' | 'changed';
@@ -49,14 +51,15 @@ export class Verification {
   markVerified(userId: string, deviceIds: string[] | null) {
     return attempt(async () => {
       if (this.core.settings.access !== 'approved') throw new Refusal('device_unapproved');
-      await this.core.settings.change({
-        [verifiedKeyOf(userId)]: deviceIds && unique([...(this.verifiedIdsOf(userId) ?? []), ...deviceIds]),
-      });
+      await this.core.settings.set(
+        verifiedKeyOf(userId),
+        deviceIds && unique([...(this.verifiedIdsOf(userId) ?? []), ...deviceIds]),
+      );
     });
   }
 
   private verifiedIdsOf(userId: string) {
-    return this.core.settings.get(verifiedKeyOf(userId)) as string[] | undefined;
+    return this.core.settings.get(verifiedKeyOf(userId));
   }
 
   private deviceIdsOf(userId: string) {

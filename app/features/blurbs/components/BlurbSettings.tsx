@@ -1,4 +1,5 @@
-import { MUTED_PREFIX, SEEN_BY_KEY, STRIP_HIDDEN_KEY } from '@eme/client/features/blurbs/preferences';
+import type { SettingKey } from '@eme/client/core/setting-keys';
+import { blurbsMutedKeyOf, SEEN_BY_KEY, STRIP_HIDDEN_KEY } from '@eme/client/features/blurbs/preferences';
 import Eye from 'lucide-react-native/icons/eye';
 import MessageCircleMore from 'lucide-react-native/icons/message-circle-more';
 import { Button } from '@/components/Button';
@@ -13,8 +14,8 @@ import { useBlurbTexts } from '../texts';
 export function BlurbSettings() {
   const t = useBlurbTexts();
   const { core, blurbs } = useSession();
-  const mutedIds = useBlurbs(() => core.settings.keysUnder(MUTED_PREFIX));
-  const set = (key: string, on: boolean) => core.lifetime.background(core.settings.change({ [key]: on || null }));
+  const mutedIds = useBlurbs(() => core.settings.idsOf(blurbsMutedKeyOf));
+  const set = (key: SettingKey<boolean>, on: boolean) => core.lifetime.background(core.settings.set(key, on || null));
   return (
     <CardSection title={t('blurbs')}>
       <SwitchRow

@@ -31,7 +31,8 @@ export function useUnreadChatCount() {
   const settings = useStore(core.settings.values);
   return useStore(
     chat.chats.table.rows,
-    (chats) => listed(chats, 'active').filter(({ id, unread }) => unread > 0 && !settings.get(muteKeyOf(id))).length,
+    (chats) =>
+      listed(chats, 'active').filter(({ id, unread }) => unread > 0 && !settings.get(muteKeyOf(id).name)).length,
   );
 }
 

@@ -22,7 +22,7 @@ function BannerSwitch({ kind }: { kind: NoticeKind }) {
       icon={ICONS[kind]}
       label={useNotificationTexts()(kind)}
       value={!useSetting(bannerOffKeyOf(kind))}
-      onChange={(on) => lifetime.background(settings.change({ [bannerOffKeyOf(kind)]: !on || null }))}
+      onChange={(on) => lifetime.background(settings.set(bannerOffKeyOf(kind), !on || null))}
     />
   );
 }
