@@ -2,7 +2,7 @@ import { Refusal } from '@eme/protocol/core/errors';
 import type { Room } from '@eme/protocol/features/calls/api';
 import { MEETING_OVERRUN_MS, type Call } from '@eme/protocol/features/calls/call';
 import type { Database } from '../../core/database/database';
-import { sharingIn, standings } from '../chat/standing';
+import { sharingIn, memberships } from '../chat/membership';
 import type { StoredBooking } from '../meetings/tables';
 
 type Place = Pick<Call, 'conversationId' | 'bookingId'>;
@@ -13,7 +13,7 @@ const bookingOf = (db: Database, id: string | null) =>
 /** Who may be in a call here now: two contacts, those who have accepted a group, or a booking's owner and guest. */
 export async function peopleAllowedIn(db: Database, { conversationId, bookingId }: Place): Promise<string[]> {
   if (conversationId) {
-    const members = await standings(db).where('members.conversationId', '=', conversationId).execute();
+    const members = await memberships(db).where('members.conversationId', '=', conversationId).execute();
     return sharingIn(members).map(({ userId }) => userId);
   }
   const booking = await bookingOf(db, bookingId);

@@ -5,14 +5,14 @@ import type { Database, Work } from '../../core/database/database';
 import { groupCommits } from '../../core/database/group-commit';
 import { lockLogs } from '../../core/logs/append';
 import { pageOf } from '../../core/paging';
-import { sharingIn, standings } from './standing';
+import { sharingIn, memberships } from './membership';
 
 const CONVERSATIONS_PER_PAGE = 2000;
 
 type Report = PositionReport & { userId: string };
 
 const positionsIn = (db: Database, conversationIds: string[]) =>
-  standings(db)
+  memberships(db)
     .innerJoin('logs', 'logs.id', 'members.conversationId')
     .select(['delivered', 'read', 'head'])
     .where('members.conversationId', 'in', conversationIds)

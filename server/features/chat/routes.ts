@@ -10,7 +10,7 @@ import { typingCommand } from '@eme/protocol/features/chat/typing';
 import type { ServerFeature } from '../../core/context';
 import { transact } from '../../core/database/database';
 import { answerInvitation, createConversation, describeConversations } from './conversations';
-import { leaveConversations } from './farewell';
+import { leaveConversations } from './account-deletion';
 import { changeGroup } from './groups';
 import { createReceiptPath, listReceipts } from './receipts';
 import { createSendPath } from './send';

@@ -17,7 +17,7 @@ import { bodyJsonOf, checkSender, deliveryJsonOf, wrapsByDevice } from '../../co
 import { entryFrameOf, insertEntries, lockLogs, type StoredEntry } from '../../core/logs/append';
 import type { DeviceCaller } from '../../core/sessions';
 import { claimMedia, dropMedia } from '../media/claims';
-import { hasAccepted, hasDeclined, standings } from './standing';
+import { hasAccepted, hasDeclined, memberships } from './membership';
 
 interface Send {
   caller: DeviceCaller;
@@ -33,7 +33,7 @@ interface Committed {
 
 /** A row for each current device of each member; a member with no device has one row, with none. */
 const seatsIn = (db: Database, conversationIds: string[]) =>
-  standings(db)
+  memberships(db)
     .leftJoin('devices', (join) => join.onRef('devices.userId', '=', 'members.userId').on('retiredAt', 'is', null))
     .select(['devices.id as deviceId', 'counter', 'replacedKeys'])
     .where('members.conversationId', 'in', conversationIds)
