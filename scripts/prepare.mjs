@@ -1,5 +1,7 @@
-// npm runs this before packing, and for an install from git. It also runs it for `npm install` in a checkout, which needs no package.
+// npm runs this before packing, and for an install from git. It also runs it after `npm install` or `npm ci` in a checkout,
+// which needs no package, only the changes in patches/. An installed package has no phone libraries, and never runs it.
 import { spawnSync } from 'node:child_process';
+import { existsSync } from 'node:fs';
 import { sep } from 'node:path';
 
 const { npm_command: command, INIT_CWD: calledFrom = '' } = process.env;
@@ -21,3 +23,8 @@ if (!isInCheckout || ['pack', 'publish'].includes(command)) {
   const options = { env, shell: true, stdio: ['ignore', 2, 2] };
   process.exit(spawnSync('npm run --silent build:package', options).status ?? 1);
 }
+
+// An install without the development tools builds no phone app, so it needs no patches.
+const PATCHER = 'node_modules/patch-package/index.js';
+if (existsSync(PATCHER))
+  process.exit(spawnSync(process.execPath, [PATCHER, '--error-on-fail'], { stdio: ['ignore', 2, 2] }).status ?? 1);

@@ -78,8 +78,20 @@ export const system: SystemNotifications = {
     await Notifications.requestPermissionsAsync();
   },
   onResponse(handle) {
-    const respond = (response: Notifications.NotificationResponse) =>
-      handle(responseOf(response)).then(() => Notifications.clearLastNotificationResponse());
+    async function answer(response: NoticeResponse) {
+      await handle(response);
+      if (response.action !== 'open') await client.session?.notifications.finishSending(response.data.thread);
+    }
+    let unfinished = 0;
+    async function respond(response: Notifications.NotificationResponse) {
+      unfinished += 1;
+      try {
+        await answer(responseOf(response));
+      } finally {
+        // With the change in patches/, this is what tells iOS that it may suspend the app again.
+        if (--unfinished === 0) Notifications.clearLastNotificationResponse();
+      }
+    }
     Notifications.addNotificationResponseReceivedListener((response) => void respond(response));
     const launching = Notifications.getLastNotificationResponse();
     if (launching) void respond(launching);
@@ -87,9 +99,7 @@ export const system: SystemNotifications = {
     if (Platform.OS !== 'android') return;
     defineTask<Notifications.NotificationTaskPayload>(RESPONSE_TASK, async ({ data }) => {
       const response = 'actionIdentifier' in data ? responseOf(data) : undefined;
-      if (!response || response.action === 'open') return;
-      await handle(response);
-      await client.session?.notifications.finishSending(response.data.thread);
+      if (response && response.action !== 'open') await answer(response);
     });
     void Notifications.registerTaskAsync(RESPONSE_TASK);
   },
