@@ -37,7 +37,7 @@ function keepBlurbing({ core, blurbs }: Session, { blurb, mood, reaction }: Role
     post();
     void blurbs.mood.set(mood);
   });
-  blurbs.shelves.blurbs.changed.listen((_slot, before, after) => {
+  blurbs.tables.blurbs.changed.listen((_slot, before, after) => {
     if (before?.ownerId === core.userId && !after) post();
     if (after && after.ownerId !== core.userId && before?.id !== after.id) {
       core.lifetime.after(PAUSE_MS, () => void blurbs.reading.react(after, reaction));

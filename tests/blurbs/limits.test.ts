@@ -100,8 +100,8 @@ describe('limits', () => {
         revision: envelope.header.revision,
         delivery: { ...envelope, wrap: envelope.wraps[0] },
       };
-      await bo.core.store.transact((tx) => bo.blurbs.shelves.blurbs.receive(tx, update));
-      expect(bo.blurbs.shelves.blurbs.rowOf(ada.id)).toMatchObject({ revision: update.revision, note: undefined });
+      await bo.core.store.transact((tx) => bo.blurbs.tables.blurbs.receive(tx, update));
+      expect(bo.blurbs.tables.blurbs.rowOf(ada.id)).toMatchObject({ revision: update.revision, note: undefined });
     }
     unwrap(await ada.blurbs.mood.set({ emoji: '🙂', label: 'x'.repeat(40) }));
     expect(await codeOf(ada.blurbs.mood.set({ emoji: '🙂', label: 'x'.repeat(41) }))).toBe('invalid');

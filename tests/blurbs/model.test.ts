@@ -1,3 +1,4 @@
+import { randomInt } from 'node:crypto';
 import { DAY, HOUR, MINUTE } from '@eme/protocol/core/time';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
@@ -154,8 +155,10 @@ async function play(steps) {
 
 test('whatever people do, each device shows exactly the blurbs that it should, and nobody outside an audience gets a wrap', async () => {
   const numRuns = Number(process.env.BLURB_RUNS ?? 3);
+  const seed = Number(process.env.BLURB_SEED ?? randomInt(2 ** 31));
+  console.log(`To play these blurbs again, set BLURB_SEED=${seed}`);
   await fc.assert(fc.asyncProperty(fc.array(step, { minLength: 40, maxLength: 40 }), play), {
-    seed: 7,
+    seed,
     numRuns,
     endOnFailure: true,
   });

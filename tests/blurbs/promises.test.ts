@@ -84,7 +84,7 @@ describe('audiences', () => {
       await reader.restart();
       await reader.synced();
       expect(sees(reader, author)).toEqual([undefined, undefined]);
-      expect(reader.blurbs.shelves.blurbs.noteOf(author.id)).toBeUndefined();
+      expect(reader.blurbs.tables.blurbs.currentOf(author.id)).toBeUndefined();
     }
   });
 
@@ -235,7 +235,7 @@ describe('ending', () => {
     expect(holdsTraceOf(blurb.id, world.dataFiles())).toBe(false);
     for (const device of [ada, bo]) {
       await device.core.connection.checkTime();
-      await device.blurbs.shelves.sweep();
+      await device.blurbs.tables.sweep();
       await eventually(async () => {
         const stored = await storedRecordsOf(device);
         return [text, blurb.id, '🦄'].filter((each) => stored.includes(each));

@@ -48,7 +48,7 @@ describe('two servers', () => {
     await ada.post('Swim at six?');
     await eventually(() => bo.blurbText(ada)).toBe('Swim at six?');
     unwrap(await bo.blurbs.reading.react(bo.blurbs.feed.blurbOf(ada.id), '👍'));
-    await eventually(() => ada.blurbs.shelves.responses.table.all()).toMatchObject([
+    await eventually(() => ada.blurbs.tables.responses.table.all()).toMatchObject([
       { note: { content: { emoji: '👍' } } },
     ]);
     unwrap(await ada.blurbs.own.clear());

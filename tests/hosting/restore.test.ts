@@ -98,8 +98,8 @@ describe('after a restore from an older backup', () => {
 
     await restoreAndReturn(world, backup, bo, tablet, ada, cy);
     for (const reader of [bo, cy, tablet]) {
-      await eventually(() => reader.blurbs.shelves.moods.noteOf(ada.id)?.content.label).toBe('Fine');
-      expect(reader.blurbs.shelves.blurbs.noteOf(ada.id)).toMatchObject({
+      await eventually(() => reader.blurbs.tables.moods.currentOf(ada.id)?.content.label).toBe('Fine');
+      expect(reader.blurbs.tables.blurbs.currentOf(ada.id)).toMatchObject({
         id,
         expiresAt,
         content: { text: 'new news' },

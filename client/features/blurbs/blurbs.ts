@@ -12,7 +12,7 @@ import { OwnBlurb } from './own-blurb';
 import { OwnMood } from './own-mood';
 import { seenKeyOf } from './preferences';
 import { Reading } from './reading';
-import { Shelves } from './shelves';
+import { StateTables } from './state-tables';
 
 export function createBlurbs(
   core: Core,
@@ -21,12 +21,12 @@ export function createBlurbs(
   verification: Verification,
   chat: ChatFeature,
 ) {
-  const shelves = new Shelves(core);
+  const tables = new StateTables(core);
   const audiences = new Audiences(core, relations);
-  const feed = new Feed(core, relations, verification, shelves);
-  const reading = new Reading(core, people, chat, shelves, feed);
-  const own = new OwnBlurb(core, people, shelves, audiences);
-  const mood = new OwnMood(core, shelves, audiences);
+  const feed = new Feed(core, relations, verification, tables);
+  const reading = new Reading(core, people, chat, tables, feed);
+  const own = new OwnBlurb(core, people, tables, audiences);
+  const mood = new OwnMood(core, tables, audiences);
 
   // Latecomers get the live blurb and mood from whichever of the author's devices is online.
   let isOwed = false;
@@ -43,7 +43,7 @@ export function createBlurbs(
   core.sync.onEvent(devicesChangedEvent, reconcileSoon);
   relations.friendIds.subscribe(reconcileSoon);
   core.outbox.items.rows.subscribe(() => isOwed && reconcileSoon());
-  shelves.blurbs.changed.listen((_slot, _before, after) => {
+  tables.blurbs.changed.listen((_slot, _before, after) => {
     if (after?.ownerId === core.userId && after.senderDeviceId !== core.deviceId) reconcileSoon();
   });
   core.settings.values.subscribe((now, before) => {
@@ -51,5 +51,5 @@ export function createBlurbs(
     if ([...now.keys()].some(differs) || [...before.keys()].some(differs)) reconcileSoon();
   });
 
-  return { shelves, audiences, feed, reading, own, mood, reconcile };
+  return { tables, audiences, feed, reading, own, mood, reconcile };
 }

@@ -6,10 +6,10 @@ import type { Core } from '../../core/core';
 import type { Relations } from '../people/relations';
 import type { Verification } from '../trust/verification';
 import { blurbsMutedKeyOf, SEEN_BY_KEY, seenKeyOf } from './preferences';
-import type { Note, Shelf } from './shelf';
-import type { Shelves } from './shelves';
+import type { StateValue, StateTable } from './state-table';
+import type { StateTables } from './state-tables';
 
-export type Blurb = Note<BlurbContent>;
+export type Blurb = StateValue<BlurbContent>;
 
 export interface BlurbAlert {
   type: 'mention' | 'reaction';
@@ -29,10 +29,10 @@ export class Feed {
     private readonly core: Core,
     private readonly relations: Relations,
     private readonly verification: Verification,
-    private readonly shelves: Shelves,
+    private readonly tables: StateTables,
   ) {
-    const { blurbs, moods, responses } = shelves;
-    const tables = [
+    const { blurbs, moods, responses } = tables;
+    const watched = [
       blurbs.table,
       moods.table,
       responses.table,
@@ -40,7 +40,7 @@ export class Feed {
       core.outbox.items,
       core.settings.standing,
     ];
-    for (const store of [...tables.map(({ rows }) => rows), core.settings.values])
+    for (const store of [...watched.map(({ rows }) => rows), core.settings.values])
       store.subscribe(() => this.changed.emit());
 
     blurbs.changed.listen((_slot, before, after) => {
@@ -64,11 +64,11 @@ export class Feed {
 
   /** The user's own too. */
   blurbOf(userId: string): Blurb | undefined {
-    return this.shown(this.shelves.blurbs, userId);
+    return this.shown(this.tables.blurbs, userId);
   }
 
   moodOf(userId: string) {
-    return this.shown(this.shelves.moods, userId)?.content;
+    return this.shown(this.tables.moods, userId)?.content;
   }
 
   isMuted(userId: string) {
@@ -82,7 +82,7 @@ export class Feed {
   /** Whose blurbs the strip shows: unseen before seen, and within each, close friends' first, then the newest. */
   authorIds(): string[] {
     const rank = (blurb: Blurb) => (this.isSeen(blurb) ? 2 : 0) + (blurb.content.closeFriends ? 0 : 1);
-    return this.shelves.blurbs.table
+    return this.tables.blurbs.table
       .all()
       .flatMap(({ ownerId }) =>
         ownerId === this.core.userId || this.isMuted(ownerId) ? [] : (this.blurbOf(ownerId) ?? []),
@@ -97,14 +97,14 @@ export class Feed {
     const { userId, settings } = this.core;
     const blurbId = this.blurbOf(userId)?.id;
     const slot = responseSlotFor(userId);
-    return this.shelves.responses.table
+    return this.tables.responses.table
       .all()
-      .flatMap((row) => (row.slot === slot ? (this.shown(this.shelves.responses, row.ownerId, slot) ?? []) : []))
+      .flatMap((row) => (row.slot === slot ? (this.shown(this.tables.responses, row.ownerId, slot) ?? []) : []))
       .filter(({ id, content }) => id === blurbId && (content.emoji || (content.seen && settings.get(SEEN_BY_KEY))));
   }
 
-  private shown<Content>(shelf: Shelf<Content>, ownerId: string, slot?: string) {
-    const note = shelf.noteOf(ownerId, slot);
+  private shown<Content>(stateTable: StateTable<Content>, ownerId: string, slot?: string) {
+    const note = stateTable.currentOf(ownerId, slot);
     if (!note || ownerId === this.core.userId) return note;
     return isContact(this.relations.table.get(ownerId)) &&
       !this.verification.awaitsApproval(ownerId, note.senderDeviceId)

@@ -20,9 +20,9 @@ import type { Transaction } from '../../core/store/transaction';
 import type { People } from '../people/people';
 import { audienceTagOf, type Audience, type Audiences, type ChosenAudience } from './audiences';
 import { SEEN_BY_KEY } from './preferences';
-import { Publisher, type Plan } from './publisher';
-import type { Note } from './shelf';
-import type { Shelves } from './shelves';
+import { Publisher, type Publication } from './publisher';
+import type { StateValue } from './state-table';
+import type { StateTables } from './state-tables';
 
 export interface BlurbWords {
   text: string;
@@ -53,18 +53,18 @@ export class OwnBlurb {
   constructor(
     private readonly core: Core,
     private readonly people: People,
-    private readonly shelves: Shelves,
+    private readonly tables: StateTables,
     private readonly audiences: Audiences,
   ) {
     this.draft = core.store.value('blurb-draft', NO_DRAFT);
     this.wasDropped = core.store.value('blurb-dropped', false);
-    this.publisher = new Publisher(core, shelves, shelves.blurbs, BLURB_SLOT);
+    this.publisher = new Publisher(core, tables, tables.blurbs, BLURB_SLOT);
     this.enqueue = core.outbox.define<BlurbChange>(BLURB_SLOT, (item) => this.send(item));
-    core.sync.onRestored((restoredTo) => this.publisher.reinstate(restoredTo, (live) => this.planFor(live)));
+    core.sync.onRestored((restoredTo) => this.publisher.reinstate(restoredTo, (live) => this.publicationOf(live)));
   }
 
   get live() {
-    return this.shelves.blurbs.noteOf(this.core.userId);
+    return this.tables.blurbs.currentOf(this.core.userId);
   }
 
   get waiting(): OutboxItem<BlurbChange> | undefined {
@@ -110,11 +110,11 @@ export class OwnBlurb {
 
   /** Seals the live blurb again if its audience has gained or lost someone, or a device. */
   async reconcile() {
-    const plan = (live?: Note<BlurbContent>) => this.planFor(live);
-    const wanted = plan(this.live);
+    const prepare = (live?: StateValue<BlurbContent>) => this.publicationOf(live);
+    const wanted = prepare(this.live);
     if (typeof wanted !== 'object') return;
     const isOutdated = this.live?.content.wantsSeen !== this.wantsSeen && this.audiences.hasLists;
-    if (isOutdated || (await this.publisher.isMisplaced(wanted.readerIds))) await this.publisher.publish(plan);
+    if (isOutdated || (await this.publisher.isMisplaced(wanted.readerIds))) await this.publisher.publish(prepare);
   }
 
   mentionsIn(text: string, readerIds: string[]): Mention[] {
@@ -131,7 +131,7 @@ export class OwnBlurb {
   }
 
   /** The same blurb, for its audience as that is now. */
-  private planFor(live?: Note<BlurbContent>): Plan<BlurbContent> {
+  private publicationOf(live?: StateValue<BlurbContent>): Publication<BlurbContent> {
     const audience = live && this.audiences.ofBlurb(live.id, live.content.audienceTag);
     if (!live || !audience || this.waiting) return undefined;
     const readerIds = this.audiences.resolve(audience);

@@ -7,8 +7,8 @@ import type { OutboxItem } from '../../core/outbox';
 import { attempt } from '../../core/result';
 import type { Audiences } from './audiences';
 import { Publisher } from './publisher';
-import type { Note } from './shelf';
-import type { Shelves } from './shelves';
+import type { StateValue } from './state-table';
+import type { StateTables } from './state-tables';
 
 /** The user's own mood. It is for all friends, until it is changed or cleared. */
 export class OwnMood {
@@ -17,12 +17,12 @@ export class OwnMood {
 
   constructor(
     private readonly core: Core,
-    private readonly shelves: Shelves,
+    private readonly tables: StateTables,
     private readonly audiences: Audiences,
   ) {
-    this.publisher = new Publisher(core, shelves, shelves.moods, MOOD_SLOT);
+    this.publisher = new Publisher(core, tables, tables.moods, MOOD_SLOT);
     this.enqueue = core.outbox.define<Mood | null>(MOOD_SLOT, (item) => this.send(item), { untiring: true });
-    core.sync.onRestored((restoredTo) => this.publisher.reinstate(restoredTo, (live) => this.planFor(live)));
+    core.sync.onRestored((restoredTo) => this.publisher.reinstate(restoredTo, (live) => this.publicationOf(live)));
   }
 
   /** Counts one that is still waiting to go out. */
@@ -47,15 +47,15 @@ export class OwnMood {
   async reconcile() {
     if (!this.live || this.waiting || !this.audiences.hasLists) return;
     if (!(await this.publisher.isMisplaced(this.readerIds()))) return;
-    await this.publisher.publish((live) => this.planFor(live));
+    await this.publisher.publish((live) => this.publicationOf(live));
   }
 
-  private planFor(live?: Note<MoodContent>) {
+  private publicationOf(live?: StateValue<MoodContent>) {
     return live && { id: live.id, content: live.content, readerIds: this.readerIds() };
   }
 
   private get live() {
-    return this.shelves.moods.noteOf(this.core.userId);
+    return this.tables.moods.currentOf(this.core.userId);
   }
 
   private get waiting() {

@@ -5,12 +5,12 @@ import type { Core } from '../../core/core';
 import { retryOnConflict } from '../../core/sealed-state';
 import type { StoredValue } from '../../core/store/stored-value';
 import { ifStillAllowed } from '../../core/sync/restore';
-import type { Note, Shelf } from './shelf';
-import type { Shelves } from './shelves';
+import type { StateValue, StateTable } from './state-table';
+import type { StateTables } from './state-tables';
 
 /** A value and its readers; `erase`; or nothing, when there turns out to be nothing to do. */
-export type Plan<Content> =
-  (Pick<Note<Content>, 'id' | 'content' | 'expiresAt'> & { readerIds: string[] }) | 'erase' | undefined;
+export type Publication<Content> =
+  (Pick<StateValue<Content>, 'id' | 'content' | 'expiresAt'> & { readerIds: string[] }) | 'erase' | undefined;
 
 /** Writes one of the user's own slots, the blurb or the mood, and keeps it in the hands of exactly its audience. */
 export class Publisher<Content> {
@@ -20,8 +20,8 @@ export class Publisher<Content> {
 
   constructor(
     private readonly core: Core,
-    private readonly shelves: Shelves,
-    private readonly shelf: Shelf<Content>,
+    private readonly tables: StateTables,
+    private readonly stateTable: StateTable<Content>,
     private readonly slot: typeof BLURB_SLOT | typeof MOOD_SLOT,
   ) {
     this.unreachedIds = core.store.value<string[]>(`${slot}-unreached`, []);
@@ -35,23 +35,23 @@ export class Publisher<Content> {
   }
 
   /**
-   * `plan` is asked again, with fresh state, whenever another device wrote the slot or the private
+   * `prepare` is asked again, with fresh state, whenever another device wrote the slot or the private
    * settings first. So no wrap is ever stored that was worked out from stale lists.
    */
-  publish(plan: (live: Note<Content> | undefined) => Plan<Content>) {
+  publish(prepare: (live: StateValue<Content> | undefined) => Publication<Content>) {
     return this.inTurn(async () => {
       const { settings, logs, userId } = this.core;
       let onServer: number | undefined;
       return retryOnConflict({
         write: async () => {
           await settings.flush();
-          await this.write(plan(this.shelf.noteOf(userId)), onServer);
+          await this.write(prepare(this.stateTable.currentOf(userId)), onServer);
         },
         alsoOn: ['not_a_friend'],
         catchUp: async (claimed) => {
-          await Promise.all([settings.catchUp(), logs.catchUp([userId]), this.shelves.catchUp()]);
+          await Promise.all([settings.catchUp(), logs.catchUp([userId]), this.tables.catchUp()]);
           // Only the refusal tells of a value that this device was not given, or of an older one that a restore brought back.
-          const { replaces } = this.shelf.basisOf();
+          const { replaces } = this.stateTable.basisOf();
           onServer = replaces === 0 || (claimed ?? replaces) < replaces ? claimed : undefined;
         },
       });
@@ -62,9 +62,9 @@ export class Publisher<Content> {
    * After a restore, writes again what the server has lost: the erasure, or the value if this device
    * wrote it. Another device's value is left to that device, which knows better whether it still holds.
    */
-  async reinstate(restoredTo: number, plan: (live: Note<Content> | undefined) => Plan<Content>) {
+  async reinstate(restoredTo: number, prepare: (live: StateValue<Content> | undefined) => Publication<Content>) {
     const { states, userId, deviceId } = this.core;
-    const [row, live] = [this.shelf.rowOf(userId), this.shelf.noteOf(userId)];
+    const [row, live] = [this.stateTable.rowOf(userId), this.stateTable.currentOf(userId)];
     if (!row) return;
     let onServer = 0;
     await states.catchUp([this.slot], [], (updates) => {
@@ -73,7 +73,7 @@ export class Publisher<Content> {
     });
     if (onServer >= row.revision) return;
     const isLost = live?.senderDeviceId === deviceId && row.revision > restoredTo;
-    const wanted = isLost ? plan(live) : !live && onServer > 0 ? 'erase' : undefined;
+    const wanted = isLost ? prepare(live) : !live && onServer > 0 ? 'erase' : undefined;
     await ifStillAllowed(this.inTurn(() => this.write(wanted, onServer)));
   }
 
@@ -100,17 +100,17 @@ export class Publisher<Content> {
     return false;
   }
 
-  private async write(plan: Plan<Content>, onServer?: number) {
-    if (!plan) return;
+  private async write(prepare: Publication<Content>, onServer?: number) {
+    if (!prepare) return;
     const { states, settings, store, userId } = this.core;
-    const { slot, shelf } = this;
-    const basis = shelf.basisOf();
+    const { slot, stateTable } = this;
+    const basis = stateTable.basisOf();
     const replaces = onServer ?? basis.replaces;
-    if (plan === 'erase') {
+    if (prepare === 'erase') {
       await states.erase(slot, replaces);
-      return store.transact((tx) => shelf.markGone(tx, { ownerId: userId, slot, revision: replaces + 1 }));
+      return store.transact((tx) => stateTable.markGone(tx, { ownerId: userId, slot, revision: replaces + 1 }));
     }
-    const { readerIds, ...note } = plan;
+    const { readerIds, ...note } = prepare;
     const settingsRevision = settings.access === 'approved' ? settings.revision : undefined;
     const userIds = [userId, ...readerIds];
     const sealed = await states.write({
@@ -123,7 +123,7 @@ export class Publisher<Content> {
       padToBytes: BLURB_PADDING_BYTES,
     });
     await store.transact((tx) => {
-      shelf.record(tx, slot, sealed.revision, note);
+      stateTable.record(tx, slot, sealed.revision, note);
       this.unreachedIds.set(tx, sealed.unreachedIds);
     });
   }

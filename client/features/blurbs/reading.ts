@@ -10,7 +10,7 @@ import type { ChatFeature } from '../chat/chat';
 import type { People } from '../people/people';
 import type { Blurb, Feed } from './feed';
 import { blurbsMutedKeyOf, SEEN_BY_KEY, seenKeyOf } from './preferences';
-import type { Shelves } from './shelves';
+import type { StateTables } from './state-tables';
 
 interface Response {
   authorId: string;
@@ -28,12 +28,12 @@ export class Reading {
     private readonly core: Core,
     private readonly people: People,
     private readonly chat: ChatFeature,
-    private readonly shelves: Shelves,
+    private readonly tables: StateTables,
     private readonly feed: Feed,
   ) {
     this.enqueue = core.outbox.define<Response>(RESPONSE_CLASS, (item) => this.send(item), { untiring: true });
     // A row goes at its blurb's deadline, also when the blurb was cleared before that.
-    shelves.blurbs.table.rows.subscribe(
+    tables.blurbs.table.rows.subscribe(
       (now, before) => now.size < before.size && core.lifetime.background(this.forgetEnded()),
     );
     core.sync.afterLogs(() => this.forgetEnded());
@@ -92,13 +92,13 @@ export class Reading {
   }
 
   private sentTo({ ownerId, id }: Blurb): ResponseContent {
-    const sent = this.shelves.responses.noteOf(this.core.userId, responseSlotFor(ownerId));
+    const sent = this.tables.responses.currentOf(this.core.userId, responseSlotFor(ownerId));
     return sent?.id === id ? sent.content : NO_RESPONSE;
   }
 
   private async send({ queue: slot, payload: { authorId, blurbId, change } }: OutboxItem<Response>) {
     const { states, store, userId } = this.core;
-    const { responses } = this.shelves;
+    const { responses } = this.tables;
     const blurb = this.feed.blurbOf(authorId);
     if (blurb?.id !== blurbId) return;
     const note = { id: blurbId, expiresAt: blurb.expiresAt, content: { ...this.sentTo(blurb), ...change } };

@@ -5,7 +5,7 @@ import type { Core } from '../../core/core';
 import type { Table } from '../../core/store/table';
 import type { Transaction } from '../../core/store/transaction';
 
-export interface Note<Content> {
+export interface StateValue<Content> {
   id: string;
   ownerId: string;
   senderDeviceId: string;
@@ -14,8 +14,8 @@ export interface Note<Content> {
 }
 
 /** A row with no note stays for its revision, so that a late, older update cannot bring anything back. */
-export interface Shelved<Content> extends StateVersion {
-  note?: Note<Content>;
+export interface StateRow<Content> extends StateVersion {
+  note?: StateValue<Content>;
   /** The server no longer has it for this device. Otherwise it is there, and could not be opened. */
   gone?: true;
   keepUntil?: number;
@@ -24,10 +24,12 @@ export interface Shelved<Content> extends StateVersion {
 const keyOf = (ownerId: string, slot: string) => `${slot}/${ownerId}`;
 
 /** The current values of one class of sealed state, everyone's that this device has been given. */
-export class Shelf<Content> {
-  readonly table: Table<Shelved<Content>>;
+export class StateTable<Content> {
+  readonly table: Table<StateRow<Content>>;
   /** After a commit, with the note that was there and the one that is now. */
-  readonly changed = new Signal<[slot: string, before: Note<Content> | undefined, after: Note<Content> | undefined]>();
+  readonly changed = new Signal<
+    [slot: string, before: StateValue<Content> | undefined, after: StateValue<Content> | undefined]
+  >();
 
   constructor(
     private readonly core: Core,
@@ -43,7 +45,7 @@ export class Shelf<Content> {
   }
 
   /** Never past its deadline, even if the sweep has not run. */
-  noteOf(ownerId: string, slot = this.className): Note<Content> | undefined {
+  currentOf(ownerId: string, slot = this.className): StateValue<Content> | undefined {
     const note = this.rowOf(ownerId, slot)?.note;
     return note && (note.expiresAt ?? Infinity) > this.core.clock.now() ? note : undefined;
   }
@@ -80,7 +82,12 @@ export class Shelf<Content> {
   }
 
   /** For what this device has just written. */
-  record(tx: Transaction, slot: string, revision: number, note: Pick<Note<Content>, 'id' | 'content' | 'expiresAt'>) {
+  record(
+    tx: Transaction,
+    slot: string,
+    revision: number,
+    note: Pick<StateValue<Content>, 'id' | 'content' | 'expiresAt'>,
+  ) {
     const { userId: ownerId, deviceId: senderDeviceId } = this.core;
     const version = { ownerId, slot, revision };
     if (this.isNews(tx, version, true))
@@ -115,7 +122,7 @@ export class Shelf<Content> {
     return !held || revision > held.revision || (revision === held.revision && hasValue && held.gone === true);
   }
 
-  private put(tx: Transaction, row: Shelved<Content>) {
+  private put(tx: Transaction, row: StateRow<Content>) {
     const before = this.rowOf(row.ownerId, row.slot, tx)?.note;
     this.table.put(tx, keyOf(row.ownerId, row.slot), row);
     if (before || row.note) tx.afterCommit(() => this.changed.emit(row.slot, before, row.note));

@@ -16,13 +16,13 @@ import {
 } from '@eme/protocol/features/blurbs/content';
 import { createQueue } from '../../core/concurrency';
 import type { Core } from '../../core/core';
-import { Shelf } from './shelf';
+import { StateTable } from './state-table';
 
 /** Timers stop while a device sleeps, so deadlines are looked at this often as well. */
 const SWEEP_AT_LEAST_EVERY_MS = 20 * SECOND;
 
 /** Keeps the blurbs, moods and responses on this device in step with the server, and erases them on time. */
-export class Shelves {
+export class StateTables {
   readonly blurbs;
   readonly moods;
   readonly responses;
@@ -31,9 +31,9 @@ export class Shelves {
   private cancelSweep?: () => void;
 
   constructor(private readonly core: Core) {
-    this.blurbs = new Shelf(core, BLURB_SLOT, blurbContentSchema, BLURB_LIFETIME_MS);
-    this.moods = new Shelf(core, MOOD_SLOT, moodContentSchema);
-    this.responses = new Shelf(core, RESPONSE_CLASS, responseContentSchema, BLURB_LIFETIME_MS);
+    this.blurbs = new StateTable(core, BLURB_SLOT, blurbContentSchema, BLURB_LIFETIME_MS);
+    this.moods = new StateTable(core, MOOD_SLOT, moodContentSchema);
+    this.responses = new StateTable(core, RESPONSE_CLASS, responseContentSchema, BLURB_LIFETIME_MS);
     this.all = [this.blurbs, this.moods, this.responses];
 
     for (const event of [blurbUpdatedEvent, moodUpdatedEvent, responseUpdatedEvent]) {
@@ -48,7 +48,7 @@ export class Shelves {
     return this.inTurn(() =>
       this.core.states.catchUp(
         this.all.map(({ className }) => className),
-        this.all.flatMap((shelf) => shelf.versions()),
+        this.all.flatMap((stateTable) => stateTable.versions()),
         (updates) => this.receive(updates),
       ),
     );
@@ -57,7 +57,7 @@ export class Shelves {
   /** It runs by itself at each deadline. */
   async sweep() {
     try {
-      await this.core.store.transact((tx) => this.all.forEach((shelf) => shelf.sweep(tx)));
+      await this.core.store.transact((tx) => this.all.forEach((stateTable) => stateTable.sweep(tx)));
     } finally {
       this.scheduleSweep(SECOND);
     }
@@ -66,14 +66,14 @@ export class Shelves {
   private async receive(updates: StateUpdate[]) {
     await this.core.pins.ensure(updates.flatMap(({ ownerId, delivery }) => (delivery ? ownerId : [])));
     await this.core.store.transact(async (tx) => {
-      for (const update of updates) for (const shelf of this.all) await shelf.receive(tx, update);
+      for (const update of updates) for (const stateTable of this.all) await stateTable.receive(tx, update);
     });
   }
 
   private scheduleSweep(noSoonerThanMs = 0) {
     const { clock, lifetime } = this.core;
     this.cancelSweep?.();
-    const deadline = Math.min(...this.all.map((shelf) => shelf.nextDeadline()));
+    const deadline = Math.min(...this.all.map((stateTable) => stateTable.nextDeadline()));
     if (deadline === Infinity) return;
     const delayMs = Math.max(noSoonerThanMs, Math.min(deadline - clock.now(), SWEEP_AT_LEAST_EVERY_MS));
     this.cancelSweep = lifetime.after(delayMs, () => lifetime.background(this.sweep()));

@@ -1,0 +1,1 @@
+export type { Blurb, BlurbAlert, Feed } from './feed';
