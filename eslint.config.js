@@ -33,6 +33,39 @@ const importRules = {
   app: appImports,
 };
 
+/** Lowest first. A feature imports only those before it. */
+const FLOORS = [
+  'people',
+  'account',
+  'trust',
+  'chat',
+  'media',
+  'polls',
+  'invitations',
+  'blurbs',
+  'calls',
+  'meetings',
+  'mail',
+  'archive',
+  'notifications',
+];
+
+/** In the app, a feature's `wording.ts` is a second way in, for the service worker, which can hold no screens. */
+const appFloorRules = FLOORS.map((feature, floor) => ({
+  files: [`app/features/${feature}/**`],
+  rules: forbidImports(
+    ...appImports,
+    {
+      regex: `^@/features(?!/(${FLOORS.slice(0, floor).join('|')})(/wording)?$)`,
+      message: "Import only a lower feature, through its index.ts. To show a higher one's part, offer a slot.",
+    },
+    {
+      regex: `^(\\.\\./)+(features/|(${FLOORS.join('|')})(/|$))`,
+      message: 'Import another feature as @/features/<name>.',
+    },
+  ),
+}));
+
 const hermesLacks = 'Hermes does not have it.';
 
 export default defineConfig(
@@ -55,6 +88,7 @@ export default defineConfig(
     { files: [`${name}/**`], ignores: TESTS, rules: forbidImports(...patterns) },
     { files: [`${name}/{core,components}/**`], rules: forbidImports(...patterns, features) },
   ]),
+  ...appFloorRules,
   {
     files: ['{protocol,client,server,app}/**/*.{ts,tsx}'],
     ignores: TESTS,
@@ -94,6 +128,10 @@ export default defineConfig(
       'no-restricted-syntax': [
         'error',
         { selector: 'Literal[value=/^(#[0-9a-fA-F]{3,8}$|rgba?\\()/]', message: 'Use a colour role from the theme.' },
+        {
+          selector: "MemberExpression[property.name='core'], ObjectPattern > Property[key.name='core']",
+          message: "Use a feature's actions and stores, or a named part of the session.",
+        },
         { selector: 'JSXText[value=/[A-Za-z]/]', message: 'Use a translation key.' },
         {
           selector: 'JSXAttribute[name.name=/^(label|title|hint|placeholder|aria-label)$/] > Literal[value=/[A-Za-z]/]',

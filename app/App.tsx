@@ -5,7 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { StyleSheet } from 'react-native-unistyles';
-import { ConfirmationHost } from '@/components/confirm';
+import { DialogOutlet } from '@/components/modal-host';
 import { ToastHost } from '@/components/toasts';
 import { launched } from '@/core/client';
 import { FeaturesContext } from '@/core/feature';
@@ -23,7 +23,7 @@ export function App() {
             <View style={styles.window}>
               <View style={styles.column}>
                 <Root />
-                <ConfirmationHost />
+                <DialogOutlet />
                 <ToastHost />
               </View>
             </View>

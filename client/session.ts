@@ -28,7 +28,21 @@ export function createSession(core: Core) {
   const history = new Handover(core, people, chat);
   const devices = new OwnDevices(core, relations, history);
   return {
+    /** For `Client` and for tests. Screens use what follows. */
     core,
+    userId: core.userId,
+    deviceId: core.deviceId,
+    serverUrl: core.api.serverUrl,
+    /** The server's time. */
+    now: () => core.clock.now(),
+    lifetime: core.lifetime as Pick<Core['lifetime'], 'background' | 'after' | 'onEnd' | 'ended'>,
+    settings: core.settings,
+    notices: core.notices,
+    /** What is still to be sent, to show. A feature's actions add to it and take from it. */
+    outbox: core.outbox as Pick<Core['outbox'], 'items' | 'queued'>,
+    connectionStatus: core.connection.status,
+    syncPhase: core.sync.phase,
+    syncFinished: core.sync.finished,
     people,
     relations,
     profile,
@@ -40,7 +54,7 @@ export function createSession(core: Core) {
     notifications,
     calls,
     meetings: new Meetings(core),
-    trust: { verification, devices, history },
+    trust: { verification, devices, history, knownDevices: core.pins.people },
   };
 }
 

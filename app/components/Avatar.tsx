@@ -2,6 +2,8 @@ import { firstCharacters } from '@eme/protocol/core/text';
 import type { LucideIcon } from 'lucide-react-native';
 import { Image, Text, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
+import { personColorOf } from '@/core/theme/person-color';
+import type { ColorRole } from '@/core/theme/themes';
 import { Icon } from './Icon';
 
 export function initialsOf(name: string): string {
@@ -14,6 +16,8 @@ export function initialsOf(name: string): string {
 
 interface Props {
   name: string;
+  /** Chooses the colour. The name does, for someone with no account. */
+  personId?: string;
   size?: number;
   /** In place of initials, for a group. */
   icon?: LucideIcon;
@@ -22,9 +26,9 @@ interface Props {
 }
 
 /** Always beside the name, so screen readers skip it. */
-export function Avatar({ name, size = 50, icon, pictureUrl }: Props) {
+export function Avatar({ name, personId = name, size = 50, icon, pictureUrl }: Props) {
   return (
-    <View aria-hidden style={styles.circle(size)}>
+    <View aria-hidden style={styles.circle(size, icon ? 'goldWash' : personColorOf(personId))}>
       {icon ? (
         <Icon of={icon} size={size * 0.46} color="goldText" />
       ) : (
@@ -38,7 +42,7 @@ export function Avatar({ name, size = 50, icon, pictureUrl }: Props) {
 }
 
 const styles = StyleSheet.create((theme) => ({
-  circle: (size: number) => ({
+  circle: (size: number, fill: ColorRole) => ({
     width: size,
     height: size,
     alignItems: 'center',
@@ -47,8 +51,8 @@ const styles = StyleSheet.create((theme) => ({
     borderRadius: size / 2,
     borderWidth: 1,
     borderColor: theme.colors.neutral,
-    backgroundColor: theme.colors.goldWash,
+    backgroundColor: theme.colors[fill],
   }),
   picture: { position: 'absolute', width: '100%', height: '100%' },
-  initials: (size: number) => ({ fontSize: size * 0.38, fontWeight: '600', color: theme.colors.goldText }),
+  initials: (size: number) => ({ fontSize: size * 0.38, fontWeight: '600', color: theme.colors.initials }),
 }));

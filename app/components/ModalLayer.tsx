@@ -1,28 +1,26 @@
-import { Signal } from '@eme/client/core/concurrency';
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Modal, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { StyleSheet } from 'react-native-unistyles';
+import { DialogOutlet, useLayer } from './modal-host';
 import { ToastHost } from './toasts';
 
 const FILL = { flex: 1 };
-
-const closing = new Signal();
-
-/** For a move that comes from outside, which would otherwise happen unseen behind a sheet. */
-export const closeLayers = () => closing.emit();
 
 interface Props {
   label: string;
   /** Escape, Android's back button, and a tap outside. */
   onClose: () => void;
+  /** For what `showDialog` draws. */
+  isDialog?: boolean;
   children: ReactNode;
 }
 
 /** A scrim over the app that keeps the keyboard's and a screen reader's focus. It is open while it is mounted. */
-export function ModalLayer({ label, onClose, children }: Props) {
-  useEffect(() => closing.listen(onClose), [onClose]);
+export function ModalLayer({ label, onClose, isDialog = false, children }: Props) {
+  const layer = useLayer(onClose, isDialog);
+  if (!layer) return null;
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={label} onRequestClose={onClose}>
       <GestureHandlerRootView>
@@ -33,6 +31,7 @@ export function ModalLayer({ label, onClose, children }: Props) {
           </View>
         </KeyboardAvoidingView>
         <ToastHost />
+        <DialogOutlet layer={layer} />
       </GestureHandlerRootView>
     </Modal>
   );

@@ -8,7 +8,7 @@ import { NoticeStrip } from './NoticeStrip';
 
 function WhileOffline({ session }: { session: Session }) {
   const t = useCommonTexts();
-  const isOffline = useStore(session.core.connection.status, (status) => status === 'offline');
+  const isOffline = useStore(session.connectionStatus, (status) => status === 'offline');
   return isOffline && <NoticeStrip icon={CloudOff} text={t('offline')} />;
 }
 

@@ -17,7 +17,7 @@ const PITCH = 48;
 
 /** Remembers an emoji that was chosen from the full grid. */
 export function useRememberEmoji() {
-  const { settings, lifetime } = useSession().core;
+  const { settings, lifetime } = useSession();
   return (emoji: string) => {
     const recent = settings.get(RECENT_KEY) ?? [];
     lifetime.background(settings.set(RECENT_KEY, unique([emoji, ...recent]).slice(0, USUAL.length)));

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import { create } from 'zustand';
 import { useCommonTexts } from '@/core/i18n/common-texts';
 import { Button } from './Button';
+import { showDialog } from './modal-host';
 import { ModalLayer } from './ModalLayer';
 import { Txt } from './Txt';
 
@@ -16,27 +16,29 @@ interface Question {
   danger?: boolean;
 }
 
-const useOpenQuestion = create<(Question & { answer: (yes: boolean) => void }) | null>(() => null);
+let answerOpen: ((yes: boolean) => void) | undefined;
 
-/** Asks in a centred card. Close any sheet or menu first: iOS shows one such layer at a time. */
+/** Answers no to the open question, if there is one. */
+export const dismissQuestion = () => answerOpen?.(false);
+
+/** Asks in a centred card, above any sheet or menu. */
 export function askToConfirm(question: Question): Promise<boolean> {
-  useOpenQuestion.getState()?.answer(false);
+  dismissQuestion();
   return new Promise((resolve) => {
-    const answer = (yes: boolean) => {
-      useOpenQuestion.setState(null, true);
+    answerOpen = (yes) => {
+      answerOpen = undefined;
+      showDialog(undefined);
       resolve(yes);
     };
-    useOpenQuestion.setState({ ...question, answer }, true);
+    showDialog(<Confirmation {...question} answer={answerOpen} />);
   });
 }
 
-export function ConfirmationHost() {
+function Confirmation(question: Question & { answer: (yes: boolean) => void }) {
   const t = useCommonTexts();
-  const question = useOpenQuestion();
-  if (!question) return null;
   const { title, message, action, refusal = t('cancel'), danger, answer } = question;
   return (
-    <ModalLayer label={title} onClose={() => answer(false)}>
+    <ModalLayer isDialog label={title} onClose={() => answer(false)}>
       <View style={styles.card}>
         <Txt role="heading" aria-level={2} size="title" weight="semibold" centered>
           {title}

@@ -37,6 +37,14 @@ export function showToast(content: ToastContent) {
 
 export const hideToast = (id: string) => void (id === shownId && Toast.hide());
 
+let endings = 0;
+
+/** At sign-out, so that the next person sees nothing of it. An action that is still running ends in silence. */
+export function endToasts() {
+  endings += 1;
+  Toast.hide();
+}
+
 export function showProblem({ code }: Problem, retry?: () => unknown) {
   const onPress = isPassing({ code }) ? retry : undefined;
   showToast({
@@ -49,7 +57,9 @@ export function showProblem({ code }: Problem, retry?: () => unknown) {
 
 /** Runs an action. A failure becomes a toast, whose Retry runs it again. */
 export async function runAction<Value>(action: () => Promise<Result<Value>>, onDone?: (value: Value) => void) {
+  const startedAt = endings;
   const result = await action();
+  if (endings !== startedAt) return;
   if (result.ok) onDone?.(result.value);
   else showProblem(result.problem, () => runAction(action, onDone));
 }

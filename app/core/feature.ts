@@ -12,7 +12,10 @@ export interface HomeTab {
   Content: ComponentType;
 }
 
-/** What a feature adds to the app. Parts of the same kind appear in the order of `features/index.ts`. */
+/**
+ * What a feature adds to the app. Parts of the same kind appear in the order of `features/index.ts`.
+ * A feature whose screens show something of a higher one adds a slot to this interface, in its `slots.ts`.
+ */
 export interface AppFeature {
   screens?: Screens;
   signedOutScreens?: Screens;
@@ -29,5 +32,7 @@ export interface AppFeature {
 export const FeaturesContext = createContext<AppFeature[]>([]);
 
 export function useFeatureParts<Part extends keyof AppFeature>(part: Part) {
-  return use(FeaturesContext).flatMap((feature) => feature[part] ?? []) as NonNullable<AppFeature[Part]>[];
+  return use(FeaturesContext)
+    .map((feature) => feature[part])
+    .filter((found) => found !== undefined);
 }

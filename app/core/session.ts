@@ -19,7 +19,7 @@ export const useTableRow = <Row>(table: Table<Row>, id: string | undefined) =>
 
 /** A private setting, which follows the user to their other devices. */
 export function useSetting<Value>(key: SettingKey<Value>) {
-  const { settings } = useSession().core;
+  const { settings } = useSession();
   return useStore(settings.values, () => settings.get(key));
 }
 

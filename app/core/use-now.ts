@@ -4,11 +4,11 @@ import { useSession } from './session';
 
 /** The server's time; by default often enough for ages shown in minutes. */
 export function useNow(everyMs = 20 * SECOND) {
-  const { clock } = useSession().core;
-  const [now, setNow] = useState(() => clock.now());
+  const session = useSession();
+  const [now, setNow] = useState(() => session.now());
   useEffect(() => {
-    const timer = setInterval(() => setNow(clock.now()), everyMs);
+    const timer = setInterval(() => setNow(session.now()), everyMs);
     return () => clearInterval(timer);
-  }, [clock, everyMs]);
+  }, [session, everyMs]);
   return now;
 }

@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { hex } from 'wcag-contrast';
+import { PERSON_COLORS } from '../../app/core/theme/person-color';
 import { createThemes } from '../../app/core/theme/themes';
 
 /** Text that is not named `onX` for its ground `x`, with the grounds that it stands on. */
@@ -7,6 +8,8 @@ const GROUNDS = {
   text: ['page', 'card', 'inset', 'neutral', 'goldWash'],
   quiet: ['page', 'card', 'inset', 'goldWash'],
   goldText: ['page', 'card', 'inset', 'goldWash'],
+  initials: PERSON_COLORS,
+  ...Object.fromEntries(PERSON_COLORS.map((role) => [role, ['page', 'card', 'inset']])),
   placeholder: ['card'],
   error: ['page', 'card'],
   success: ['page', 'card'],

@@ -5,7 +5,9 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useEffect, type ComponentType } from 'react';
 import { useStore } from 'zustand';
 import { Button } from '@/components/Button';
+import { dismissQuestion } from '@/components/confirm';
 import { EmptyState } from '@/components/EmptyState';
+import { endToasts } from '@/components/toasts';
 import { client, launch, obstacle } from '../client';
 import { useFeatureParts } from '../feature';
 import { useCommonTexts } from '../i18n/common-texts';
@@ -16,6 +18,12 @@ import { SessionContext } from '../session';
 import { HomeFrame } from './HomeFrame';
 
 const merged = (parts: object[]) => Object.assign({}, ...parts) as Record<string, ComponentType>;
+
+client.state.subscribe((_state, before) => {
+  if (before.status !== 'signed-in') return;
+  dismissQuestion();
+  endToasts();
+});
 
 function SignedIn({ session }: { session: Session }) {
   const screens = merged([{ Home: HomeFrame }, ...useFeatureParts('screens')]);

@@ -16,7 +16,7 @@ export function useIsWatched() {
 
 /** Keeps a thread's notification away for as long as this screen is watched. */
 export function useWatchThread(thread: string) {
-  const { notices } = useSession().core;
+  const { notices } = useSession();
   const isWatched = useIsWatched();
   useEffect(() => (isWatched ? notices.watch(thread) : undefined), [notices, thread, isWatched]);
 }

@@ -1,7 +1,7 @@
 import { otherMemberIds, type Chat } from '@eme/client/features/chat/model';
 import type { Session } from '@eme/client/session';
 import { isolate } from '@/core/i18n/direction';
-import { usePeopleTexts } from '@/features/people/texts';
+import { usePeopleTexts } from '@/features/people/wording';
 import { useGroupTexts } from './group-texts';
 
 /** More would not fit on a row. */
@@ -12,7 +12,7 @@ export const nameOf = ({ people }: Session, userId: string) =>
 
 /** A group's title, or the other people's names. */
 export function titleOf(session: Session, chat: Chat) {
-  const names = otherMemberIds(chat, session.core.userId)
+  const names = otherMemberIds(chat, session.userId)
     .slice(0, NAMES_IN_TITLE)
     .map((id) => nameOf(session, id));
   return chat.title ?? ((names.length === 1 ? names : names.map(isolate)).join(', ') || useGroupTexts.now('group'));

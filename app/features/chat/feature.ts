@@ -1,5 +1,7 @@
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { AppFeature } from '@/core/feature';
+import { TextBubble } from './components/Bubble';
+import { MessageButton } from './components/MessageButton';
 import { useUnreadChatCount } from './hooks/use-chats';
 import { AddMembers } from './screens/AddMembers';
 import { ChatSearch } from './screens/ChatSearch';
@@ -28,6 +30,8 @@ export const chatFeature: AppFeature = {
     useBadge: useUnreadChatCount,
     Content: ChatsScreen,
   },
+  messageKinds: { text: { Bubble: TextBubble, snippet: ({ text }) => text, showsText: true } },
+  PersonButton: MessageButton,
   screens: {
     Conversation: ChatScreen,
     NewChat: NewChatScreen,

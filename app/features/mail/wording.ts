@@ -1,6 +1,6 @@
 import type { Notice } from '@eme/client/core/notices';
 import type { MailSummary } from '@eme/protocol/features/mail/model';
-import type { Wording } from '@/features/notifications/system-types';
+import type { Wording } from '@/core/notice-wording';
 import { useMailTexts } from './texts';
 
 const t = useMailTexts.now;

@@ -1,14 +1,14 @@
-import { closeLayers } from '@/components/ModalLayer';
+import { afterModals, closeLayers } from '@/components/modal-host';
 import { showOverHome } from '@/core/navigation/navigator';
-import { openSheet, readBlurbOf } from '@/features/blurbs/open-sheet';
-import { openChat } from '@/features/chat/open-chat';
-import { openMeetings } from '@/features/meetings/feature';
-import type { Opening } from './system-types';
+import type { Opening } from '@/core/notice-wording';
+import { openSheet, readBlurbOf } from '@/features/blurbs';
+import { openChat } from '@/features/chat';
+import { openMeetings } from '@/features/meetings';
 
 export function openNotice(opening: Opening) {
   closeLayers();
   // Once they have gone, since a layer can hold its screen open.
-  setTimeout(() => show(opening));
+  afterModals(() => show(opening));
 }
 
 function show(opening: Opening) {

@@ -3,19 +3,20 @@ import type { Notice } from '@eme/client/core/notices';
 import type { Session } from '@eme/client/session';
 import { hashedId, randomId } from '@eme/protocol/core/ids';
 import i18next from 'i18next';
+import { random } from '@/core/platform/random';
 import type { NoticeResponse, SystemList } from './system-types';
 import { wordingOf } from './wording';
 
 /** Keeps the system's list in step with the session's notices. In front, the app shows its own banner instead. */
 export function presentNotices(session: Session, list: SystemList, isInFront: () => boolean) {
-  const { notices, lifetime, userId, platform } = session.core;
+  const { notices, lifetime, userId } = session;
   const inTurn = createQueue();
   const enqueue = (task: () => Promise<void>) => lifetime.background(inTurn(task));
 
   async function show(notice: Notice, isQuiet: boolean) {
     if (lifetime.ended) return;
     const wording = wordingOf(session, notice);
-    const [stamp, { language }] = [randomId(platform.random), i18next];
+    const [stamp, { language }] = [randomId(random), i18next];
     await list.show(
       { ...wording, data: { userId, thread: notice.thread, opens: wording.opens, stamp, language } },
       isQuiet,
@@ -35,8 +36,8 @@ export function presentNotices(session: Session, list: SystemList, isInFront: ()
 }
 
 /** Reply and Mark as read. Resolves once the answer is stored. */
-export async function storeAnswer({ core, notifications }: Session, { action, text = '', data }: NoticeResponse) {
-  if (data.userId !== core.userId) return;
+export async function storeAnswer({ userId, notifications }: Session, { action, text = '', data }: NoticeResponse) {
+  if (data.userId !== userId) return;
   const reply = action === 'reply' ? text : '';
   await notifications.answer(hashedId('answer', data.stamp, reply), data.thread, reply);
 }

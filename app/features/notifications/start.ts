@@ -19,7 +19,7 @@ export function startNotifications() {
   system.onResponse(async (response) => {
     await launched();
     const { session } = client;
-    if (session?.core.userId !== response.data.userId) return false;
+    if (session?.userId !== response.data.userId) return false;
     // Some systems show the button without a field to type in.
     if (response.action === 'open' || (response.action === 'reply' && !response.text)) openNotice(response.data.opens);
     else await storeAnswer(session, response);

@@ -1,21 +1,4 @@
-/** Where a tap leads. It outlives the app in the system's list, so it holds only ids. */
-export type Opening =
-  | { screen: 'chat'; id: string }
-  | { screen: 'mail'; id: string }
-  | { screen: 'requests' }
-  | { screen: 'meetings' }
-  | { screen: 'blurb'; id: string }
-  | { screen: 'own-blurb' };
-
-export interface Wording {
-  title: string;
-  body: string;
-  opens: Opening;
-  /** Offers Reply and Mark as read. */
-  canReply?: boolean;
-  /** Whose picture the in-app banner shows. */
-  personId?: string;
-}
+import type { Opening, Wording } from '@/core/notice-wording';
 
 /** What comes back with a response. */
 export interface CardData {

@@ -2,21 +2,19 @@ import type { Notice } from '@eme/client/core/notices';
 import type { NoticeLine } from '@eme/client/features/notifications/chat-notices';
 import { isMemberOf, peerIdOf } from '@eme/client/features/chat/model';
 import type { Session } from '@eme/client/session';
-import { piecesOf } from '@/features/blurbs/shown-words';
-import { useBlurbTexts } from '@/features/blurbs/texts';
-import { callWording } from '@/features/calls/call-wording';
-import { nameOf, titleOf } from '@/features/chat/chat-title';
-import { useChatTexts } from '@/features/chat/texts';
+import type { Wording } from '@/core/notice-wording';
+import { piecesOf, useBlurbTexts } from '@/features/blurbs/wording';
+import { callWording } from '@/features/calls/wording';
+import { nameOf, titleOf, useChatTexts } from '@/features/chat/wording';
 import { mailWording } from '@/features/mail/wording';
-import { summaryOf } from '@/features/media/texts';
+import { summaryOf } from '@/features/media/wording';
 import { bookingWording } from '@/features/meetings/wording';
-import type { Wording } from './system-types';
 import { useNotificationTexts } from './texts';
 
 const t = useNotificationTexts.now;
 
 function chatWording(session: Session, { thread, lines, count }: Notice & { type: 'chat' }): Wording {
-  const { userId } = session.core;
+  const { userId } = session;
   const chat = session.chat.chats.table.get(thread);
   const title = chat ? titleOf(session, chat) : '';
   const textOf = (line: NoticeLine) => {

@@ -4,7 +4,7 @@ import { CardSection } from '@/components/CardSection';
 import { OptionRow } from '@/components/OptionRow';
 import type { AppFeature } from '@/core/feature';
 import { goTo } from '@/core/navigation/navigator';
-import { DevicesRow } from '@/features/trust/components/DeviceNotice';
+import { Slot } from '@/core/Slot';
 import { LinkOpener } from './components/LinkOpener';
 import { BlockedPeople } from './screens/BlockedPeople';
 import { FriendList } from './screens/FriendList';
@@ -31,7 +31,7 @@ function PrivacyCard() {
   const t = usePeopleTexts();
   return (
     <CardSection title={t('privacy')}>
-      <DevicesRow />
+      <Slot name="PrivacyRow" />
       <OptionRow icon={Ban} label={t('blockedPeople')} onPress={() => goTo('Blocked')} />
     </CardSection>
   );

@@ -1,4 +1,6 @@
 import type { AppFeature } from '@/core/feature';
+import { DevicesRow } from './components/DeviceNotice';
+import { SafetyNumberRow } from './components/VerificationNotice';
 import { OwnDeviceList } from './screens/OwnDeviceList';
 import { SafetyNumber } from './screens/SafetyNumber';
 import { StartOver } from './screens/StartOver';
@@ -11,4 +13,8 @@ declare module '@/core/navigation/routes' {
   }
 }
 
-export const trustFeature: AppFeature = { screens: { Devices: OwnDeviceList, StartOver, SafetyNumber } };
+export const trustFeature: AppFeature = {
+  screens: { Devices: OwnDeviceList, StartOver, SafetyNumber },
+  PrivacyRow: DevicesRow,
+  PersonRow: SafetyNumberRow,
+};

@@ -7,8 +7,8 @@ export function useTrust<Value>(select: (session: Session) => Value): Value {
   const session = useSession();
   const subscribe = useCallback(
     (onChange: () => void) => {
-      const { pins, settings } = session.core;
-      const stops = [pins.people.rows, settings.values, settings.standing.rows].map((store) =>
+      const { trust, settings } = session;
+      const stops = [trust.knownDevices.rows, settings.values, settings.standing.rows].map((store) =>
         store.subscribe(onChange),
       );
       return () => stops.forEach((stop) => stop());

@@ -154,6 +154,11 @@ export class OwnBlurb {
     });
   }
 
+  /** The user has been told that a post was dropped. */
+  forgetDropped() {
+    return this.core.store.transact((tx) => this.wasDropped.set(tx, false));
+  }
+
   private replaceWaiting(tx: Transaction, payload: BlurbChange) {
     this.core.outbox.clear(tx, BLURB_SLOT);
     this.wasDropped.set(tx, false);

@@ -39,6 +39,7 @@ export function createChat(core: Core, people: People, relations: Relations, ver
     actions: new MessageActions(core, chats, outbound),
     groups: new Groups(core, people, chats),
     start: (others: Person[], title?: string) => startChat(core, people, chats, others, title),
+    findItem: (chatId: string, key: string) => core.store.transact((tx) => chats.timelines.find(tx, chatId, key)),
     windowOn: (chatId: string) => new TimelineWindow(core, chats, chatId),
     search: (query: string, chatId: string | undefined, onHits: (hits: SearchHit[]) => boolean) =>
       attempt(() => searchMessages(core, chats, query, chatId, onHits)),

@@ -3,20 +3,23 @@ import Trash from 'lucide-react-native/icons/trash';
 import { askToConfirm } from '@/components/confirm';
 import { OptionRow } from '@/components/OptionRow';
 import { Sheet } from '@/components/Sheet';
-import { runAction } from '@/components/toasts';
+import { showProblem } from '@/components/toasts';
 import { client } from '@/core/client';
 import { useSession } from '@/core/session';
 import { useAccountTexts } from '../texts';
 
-const signOut = (erase: boolean) => runAction(() => client.signOut({ erase }));
+async function signOut(erase: boolean) {
+  const result = await client.signOut({ erase });
+  if (!result.ok) showProblem(result.problem, () => signOut(erase));
+}
 
 export function SignOutSheet({ onClose }: { onClose: () => void }) {
   const t = useAccountTexts();
-  const { pins, userId } = useSession().core;
+  const { devices } = useSession().trust;
 
   async function confirmErasing() {
     onClose();
-    const message = t(pins.devicesOf(userId).length > 1 ? 'eraseOneCopy' : 'eraseLastCopy');
+    const message = t(devices.otherIds().length > 0 ? 'eraseOneCopy' : 'eraseLastCopy');
     if (await askToConfirm({ title: t('eraseTitle'), message, action: t('erase'), danger: true })) await signOut(true);
   }
 

@@ -3,8 +3,7 @@ import Settings from 'lucide-react-native/icons/settings';
 import { ListRow } from '@/components/ListRow';
 import { OptionRow } from '@/components/OptionRow';
 import { goTo } from '@/core/navigation/navigator';
-import { PersonAvatar } from '@/features/people/components/PersonAvatar';
-import { useMe } from '@/features/people/hooks/use-person';
+import { PersonAvatar, useMe } from '@/features/people';
 import { useAccountTexts } from '../texts';
 
 export function ProfileMenuGroup({ close }: { close: () => void }) {

@@ -10,7 +10,7 @@ import { runAction } from '@/components/toasts';
 import { useCommonTexts } from '@/core/i18n/common-texts';
 import { useRouteParams } from '@/core/navigation/routes';
 import { useSession } from '@/core/session';
-import { useMe } from '@/features/people/hooks/use-person';
+import { useMe } from '@/features/people';
 import { useErrand } from '../arrival';
 import { browser } from '../browser';
 import { StepScreen } from '../components/StepScreen';

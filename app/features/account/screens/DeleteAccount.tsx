@@ -6,7 +6,7 @@ import { askToConfirm } from '@/components/confirm';
 import { showToast } from '@/components/toasts';
 import { client } from '@/core/client';
 import { useRouteParams } from '@/core/navigation/routes';
-import { useMe } from '@/features/people/hooks/use-person';
+import { useMe } from '@/features/people';
 import { PasswordField } from '../components/fields';
 import { StepScreen } from '../components/StepScreen';
 import { useActionForm } from '../hooks/use-action-form';

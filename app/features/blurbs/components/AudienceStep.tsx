@@ -9,7 +9,7 @@ import { Button } from '@/components/Button';
 import { ChoiceRow } from '@/components/OptionRow';
 import { Gutter, Paragraph } from '@/components/Paragraph';
 import { useCommonTexts } from '@/core/i18n/common-texts';
-import { PeopleChecklist } from '@/features/people/components/PeopleChecklist';
+import { PeopleChecklist } from '@/features/people';
 import type { BlurbWriter } from '../hooks/use-blurb-writer';
 import { useBlurbs } from '../hooks/use-blurbs';
 import { useBlurbTexts } from '../texts';

@@ -3,7 +3,7 @@ import MessageCircleMore from 'lucide-react-native/icons/message-circle-more';
 import { StyleSheet } from 'react-native-unistyles';
 import { Icon } from '@/components/Icon';
 import { Touchable } from '@/components/Touchable';
-import { useNameOf } from '@/features/people/hooks/use-person';
+import { useNameOf } from '@/features/people';
 import { useBlurbs } from '../hooks/use-blurbs';
 import { piecesOf } from '../shown-words';
 import { readBlurbOf } from '../open-sheet';

@@ -10,16 +10,16 @@ import { WritingSheet } from './WritingSheet';
 
 function useDroppedBlurbNotice() {
   const t = useBlurbTexts();
-  const { core, blurbs } = useSession();
+  const { lifetime, blurbs } = useSession();
   const wasDropped = useStoredValue(blurbs.own.wasDropped);
 
   useEffect(() => {
     if (!wasDropped) return;
     void askToConfirm({ title: t('failed'), message: t('dropped'), action: t('newBlurb') }).then((yes) => {
-      core.lifetime.background(core.store.transact((tx) => blurbs.own.wasDropped.set(tx, false)));
+      lifetime.background(blurbs.own.forgetDropped());
       if (yes) openSheet({ type: 'write', isEdit: false });
     });
-  }, [wasDropped, core, blurbs, t]);
+  }, [wasDropped, lifetime, blurbs, t]);
 }
 
 export function BlurbOverlay() {

@@ -1,6 +1,6 @@
 import { QuoteBox } from '@/components/QuoteBox';
 import { useSession } from '@/core/session';
-import { useNameOf } from '@/features/people/hooks/use-person';
+import { useNameOf } from '@/features/people';
 import { useBlurbOf } from '../hooks/use-blurbs';
 import { piecesOf } from '../shown-words';
 import { useBlurbTexts } from '../texts';
@@ -10,7 +10,7 @@ export function BlurbQuote({ authorId, blurbId }: { authorId: string; blurbId: s
   const t = useBlurbTexts();
   const name = useNameOf(authorId);
   const blurb = useBlurbOf(authorId);
-  const title = authorId === useSession().core.userId ? t('yourBlurb') : t('quoteOf', { name });
+  const title = authorId === useSession().userId ? t('yourBlurb') : t('quoteOf', { name });
   return blurb?.id === blurbId ? (
     <QuoteBox title={title} text={piecesOf(blurb.content).join('')} />
   ) : (

@@ -7,15 +7,15 @@ import { CardSection } from '@/components/CardSection';
 import { SwitchRow } from '@/components/OptionRow';
 import { runAction } from '@/components/toasts';
 import { useSession, useSetting } from '@/core/session';
-import { PersonRow } from '@/features/people/components/PersonRow';
+import { PersonRow } from '@/features/people';
 import { useBlurbs } from '../hooks/use-blurbs';
 import { useBlurbTexts } from '../texts';
 
 export function BlurbSettings() {
   const t = useBlurbTexts();
-  const { core, blurbs } = useSession();
-  const mutedIds = useBlurbs(() => core.settings.idsOf(blurbsMutedKeyOf));
-  const set = (key: SettingKey<boolean>, on: boolean) => core.lifetime.background(core.settings.set(key, on || null));
+  const { settings, lifetime, blurbs } = useSession();
+  const mutedIds = useBlurbs(() => settings.idsOf(blurbsMutedKeyOf));
+  const set = (key: SettingKey<boolean>, on: boolean) => lifetime.background(settings.set(key, on || null));
   return (
     <CardSection title={t('blurbs')}>
       <SwitchRow

@@ -1,9 +1,7 @@
 import type { Person } from '@eme/protocol/features/people/profile';
 import { ScrollView, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import { PersonChip } from '@/features/people/components/ChosenPeople';
-import { matchesPerson } from '@/features/people/hooks/use-people-search';
-import { useSortedPeople } from '@/features/people/hooks/use-sorted-friends';
+import { matchesPerson, PersonChip, useSortedPeople } from '@/features/people';
 import { useBlurbTexts } from '../texts';
 
 const MAX_CHOICES = 8;

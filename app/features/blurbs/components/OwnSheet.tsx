@@ -15,7 +15,7 @@ import { useCommonTexts } from '@/core/i18n/common-texts';
 import { useErrorTexts } from '@/core/i18n/error-texts';
 import { useSession, useStoredValue } from '@/core/session';
 import { useNow } from '@/core/use-now';
-import { PersonRow } from '@/features/people/components/PersonRow';
+import { PersonRow } from '@/features/people';
 import { useAudienceLine, useBlurbs, useBlurbTimes, useOwnBlurb } from '../hooks/use-blurbs';
 import { closeSheet, openSheet } from '../open-sheet';
 import { useBlurbTexts } from '../texts';
@@ -46,7 +46,7 @@ export function OwnSheet() {
   const t = useBlurbTexts();
   const common = useCommonTexts();
   const errorText = useErrorTexts();
-  const { core, blurbs } = useSession();
+  const { userId, blurbs } = useSession();
   const { own } = blurbs;
   const { words, waiting, live } = useOwnBlurb();
   const audienceLine = useAudienceLine(own.audience);
@@ -69,7 +69,7 @@ export function OwnSheet() {
     : [times?.age, times?.left, live?.content.edited && t('edited')];
   return (
     <Sheet title={t('yourBlurb')} onClose={closeSheet}>
-      <BlurbFigure userId={core.userId} words={words} isForCloseFriends={live?.content.closeFriends} lines={[status]} />
+      <BlurbFigure userId={userId} words={words} isForCloseFriends={live?.content.closeFriends} lines={[status]} />
       {hasFailed && (
         <NoticeStrip
           icon={TriangleAlert}

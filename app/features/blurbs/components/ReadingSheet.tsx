@@ -20,7 +20,7 @@ import { runAction, showToast } from '@/components/toasts';
 import { Txt } from '@/components/Txt';
 import { useSession } from '@/core/session';
 import { useNow } from '@/core/use-now';
-import { useNameOf } from '@/features/people/hooks/use-person';
+import { useNameOf } from '@/features/people';
 import { moodLineOf, useBlurbOf, useBlurbs, useBlurbTimes, useMoodOf } from '../hooks/use-blurbs';
 import { useConfirmMute } from '../hooks/use-confirm-mute';
 import { closeSheet, readBlurbOf } from '../open-sheet';

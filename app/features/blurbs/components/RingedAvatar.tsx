@@ -3,8 +3,7 @@ import { Text, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Icon } from '@/components/Icon';
 import type { ColorRole } from '@/core/theme/themes';
-import { PersonAvatar } from '@/features/people/components/PersonAvatar';
-import { usePerson } from '@/features/people/hooks/use-person';
+import { PersonAvatar, usePerson } from '@/features/people';
 import { useMoodOf } from '../hooks/use-blurbs';
 
 /** The ring and its gap, on each side. */

@@ -14,7 +14,7 @@ import { Txt } from '@/components/Txt';
 import { directionOf } from '@/core/i18n/direction';
 import { directionProps } from '@/core/i18n/direction-props';
 import { useSession } from '@/core/session';
-import { AddFriendRow, ShareLinkRow } from '@/features/people/components/friend-actions';
+import { AddFriendRow, ShareLinkRow } from '@/features/people';
 import { useBlurbWriter, type BlurbWriter } from '../hooks/use-blurb-writer';
 import { moodLineOf, useAudienceLine, useMoodOf } from '../hooks/use-blurbs';
 import { closeSheet } from '../open-sheet';
@@ -34,7 +34,7 @@ const chevron = <Icon of={ChevronRight} color="quiet" />;
 function BubbleEditor({ writer }: { writer: BlurbWriter }) {
   const t = useBlurbTexts();
   const { colors } = useUnistyles().theme;
-  const { userId } = useSession().core;
+  const { userId } = useSession();
   const { words, change, left, isRefused, audience, readerIds } = writer;
   const input = useRef<TextInput>(null);
   // Counted from the end, where typing leaves it unchanged.
@@ -107,7 +107,7 @@ const FOCUS_DELAY_MS = 380;
 export function WritingSheet({ isEdit, step: firstStep }: { isEdit: boolean; step?: 'audience' }) {
   const t = useBlurbTexts();
   const writer = useBlurbWriter(isEdit);
-  const mood = useMoodOf(useSession().core.userId);
+  const mood = useMoodOf(useSession().userId);
   const audienceLine = useAudienceLine(writer.audience);
   const [step, setStep] = useState<'audience' | 'mood' | undefined>(firstStep);
   const back = () => setStep(undefined);

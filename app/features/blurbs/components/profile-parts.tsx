@@ -18,7 +18,7 @@ import { BlurbWordsText, SpeechBubble } from './SpeechBubble';
 export function OwnBlurbCard() {
   const t = useBlurbTexts();
   const { words } = useOwnBlurb();
-  const mood = useMoodOf(useSession().core.userId);
+  const mood = useMoodOf(useSession().userId);
   return (
     <CardSection>
       <OptionRow

@@ -12,7 +12,7 @@ import { Txt } from '@/components/Txt';
 import { useSession } from '@/core/session';
 import { useTextScale } from '@/core/theme/use-text-scale';
 import { useNow } from '@/core/use-now';
-import { useNameOf } from '@/features/people/hooks/use-person';
+import { useNameOf } from '@/features/people';
 import { moodLineOf, useBlurbOf, useBlurbs, useBlurbTimes, useMoodOf, useOwnBlurb } from '../hooks/use-blurbs';
 import { piecesOf } from '../shown-words';
 import { useConfirmMute } from '../hooks/use-confirm-mute';
@@ -63,7 +63,7 @@ function Tile({
 
 export function OwnTile() {
   const t = useBlurbTexts();
-  const { userId } = useSession().core;
+  const { userId } = useSession();
   const { words, waiting, live } = useOwnBlurb();
   const reactions = useBlurbs(({ feed }) =>
     live && words ? feed.responses().filter(({ content }) => content.emoji).length : 0,

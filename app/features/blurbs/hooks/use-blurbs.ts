@@ -21,7 +21,7 @@ export function useBlurbs<Value>(select: (blurbs: Session['blurbs']) => Value): 
 export const useBlurbOf = (userId: string) => useBlurbs(({ feed }) => feed.blurbOf(userId));
 
 export function useMoodOf(userId: string | undefined) {
-  const isOwn = userId === useSession().core.userId;
+  const isOwn = userId === useSession().userId;
   return useBlurbs(({ feed, mood }) => (isOwn ? mood.current : userId === undefined ? undefined : feed.moodOf(userId)));
 }
 

@@ -1,7 +1,7 @@
 import { askToConfirm } from '@/components/confirm';
 import { runAction } from '@/components/toasts';
 import { useSession } from '@/core/session';
-import { useNameOf } from '@/features/people/hooks/use-person';
+import { useNameOf } from '@/features/people';
 import { closeSheet } from '../open-sheet';
 import { useBlurbTexts } from '../texts';
 

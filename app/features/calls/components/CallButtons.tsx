@@ -19,7 +19,7 @@ export function CallButtons({ chat }: { chat: Chat }) {
   const session = useSession();
   const underWay = useStore(session.calls.rings.underWay, (calls) => calls[chat.id]);
   useWatchThread(missedThreadOf(chat.id));
-  if (chat.state !== 'active' || !isMemberOf(chat, session.core.userId)) return null;
+  if (chat.state !== 'active' || !isMemberOf(chat, session.userId)) return null;
 
   const join = (kind: CallKind) => joinCall(session, { room: { conversationId: chat.id }, kind, callId: underWay?.id });
   if (underWay) return <Button label={t('joinCall')} onPress={() => join(underWay.kind)} />;

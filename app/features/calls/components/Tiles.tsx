@@ -9,7 +9,7 @@ import { Avatar } from '@/components/Avatar';
 import { Icon } from '@/components/Icon';
 import { Txt } from '@/components/Txt';
 import { useSession } from '@/core/session';
-import { pictureUrlOf } from '@/features/people/components/PersonAvatar';
+import { pictureUrlOf } from '@/features/people';
 import { useNameInCall } from '../hooks/use-names';
 import { useCallTexts } from '../texts';
 import { Picture } from './playback';
@@ -31,16 +31,16 @@ function Tile({ name, isMuted = false, children }: { name: string; isMuted?: boo
 
 function PersonTile({ peer: { personId, status, streams }, isSmall }: { peer: Peer; isSmall: boolean }) {
   const t = useCallTexts();
-  const { people, core } = useSession();
+  const { people, serverUrl } = useSession();
   const name = useNameInCall(personId);
   const isConnected = status === 'connected';
-  const pictureUrl = pictureUrlOf(people.profiles.get(personId), core.api.serverUrl);
+  const pictureUrl = pictureUrlOf(people.profiles.get(personId), serverUrl);
   return (
     <Tile name={name} isMuted={isConnected && !streams.microphone}>
       {isConnected && streams.camera ? (
         <Picture stream={streams.camera} fit="cover" />
       ) : (
-        <Avatar name={name} size={isSmall ? 48 : 96} pictureUrl={pictureUrl} />
+        <Avatar name={name} personId={personId} size={isSmall ? 48 : 96} pictureUrl={pictureUrl} />
       )}
       {!isConnected && (
         <Txt role="status" size="small" color="onBarQuiet" centered style={styles.status}>

@@ -1,9 +1,8 @@
 import type { Room } from '@eme/protocol/features/calls/api';
 import { Avatar } from '@/components/Avatar';
 import { useSession, useTableRow } from '@/core/session';
-import { titleOf } from '@/features/chat/chat-title';
-import { ChatAvatar } from '@/features/chat/components/ChatAvatar';
-import { usePeopleTexts } from '@/features/people/texts';
+import { ChatAvatar, titleOf } from '@/features/chat';
+import { usePeopleTexts } from '@/features/people';
 import { useGuestNames } from '../join-call';
 
 const POSTER_AVATAR = 120;

@@ -1,10 +1,9 @@
-import type { SentStatus } from '@eme/client/features/chat/model';
-import type { PendingContent, PendingMedia } from '@eme/client/features/media/media';
 import { countLoneEmoji } from '@eme/protocol/core/text';
 import Check from 'lucide-react-native/icons/check';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Icon } from '@/components/Icon';
@@ -12,15 +11,10 @@ import { LinkedText } from '@/components/LinkedText';
 import { Txt } from '@/components/Txt';
 import { directionOf } from '@/core/i18n/direction';
 import { useDates } from '@/core/i18n/use-dates';
-import { BlurbQuote } from '@/features/blurbs/components/BlurbQuote';
-import { MediaPicture, usePictureSize, VideoPoster } from '@/features/media/components/MediaPicture';
-import { VoiceNote } from '@/features/media/components/VoiceNote';
-import { SHOWS_TEXT } from '@/features/media/texts';
-import { useOpenChat } from '../hooks/use-open-chat';
+import { Slot } from '@/core/Slot';
+import { useMessageKinds, type AnyContent, type BubbleProps, type BubbleStatus } from '../message-kinds';
 import { useChatTexts } from '../texts';
 import { MessageQuote } from './MessageQuote';
-
-export type BubbleStatus = SentStatus | 'sending' | 'waiting' | 'failed';
 
 const STATUS_ICONS = {
   sending: Clock,
@@ -41,33 +35,25 @@ function StatusMark({ status }: { status: BubbleStatus }) {
   );
 }
 
-interface Props {
-  content: PendingContent;
-  /** Missing until it is sent. */
-  messageKey?: string;
-  at: number;
-  /** Only one's own messages have one. */
-  status?: BubbleStatus;
-  /** Makes the text offer the message's menu to screen readers. */
-  onMenu?: () => void;
-}
-
 /** A few emoji on their own are drawn large. */
 const MAX_LARGE_EMOJI = 3;
 
-function Quote({ replyTo }: Pick<PendingContent, 'replyTo'>) {
+export function BubbleQuote({ replyTo }: Pick<AnyContent, 'replyTo'>) {
   if (replyTo?.type === 'message') return <MessageQuote messageKey={replyTo.key} canJump />;
-  return replyTo && <BlurbQuote authorId={replyTo.authorId} blurbId={replyTo.blurbId} />;
+  return replyTo && <Slot name="BlurbQuote" authorId={replyTo.authorId} blurbId={replyTo.blurbId} />;
 }
 
-function Lines({ content: { kind, text }, at, status, onMenu }: Props) {
+/** A message's text, if its kind shows one, with the time and the status. */
+export function BubbleLines({ content, at, status, onMenu }: BubbleProps) {
+  const { text } = content;
+  const showsText = useMessageKinds().viewOf(content)?.showsText;
   const t = useChatTexts();
   const dates = useDates();
   const isOwn = status !== undefined;
   const emojiCount = text.length < 64 ? countLoneEmoji(text) : 0;
   return (
     <View style={styles.lines}>
-      {SHOWS_TEXT.includes(kind) && text !== '' && (
+      {showsText && text !== '' && (
         <Txt
           size={emojiCount > 0 && emojiCount <= MAX_LARGE_EMOJI ? 'display' : 'body'}
           color={isOwn ? 'onGold' : 'text'}
@@ -89,38 +75,47 @@ function Lines({ content: { kind, text }, at, status, onMenu }: Props) {
   );
 }
 
-function MediaBubble(props: Props & { content: PendingMedia }) {
-  const { content, messageKey, status, onMenu } = props;
-  const { state } = useOpenChat();
-  const { kind, file } = content;
-  const isOwn = status !== undefined;
-  const { width } = usePictureSize(kind, file);
-  const picture = { ...content, onMenu, onOpen: () => state.setState({ viewing: { content, messageKey } }) };
-  const isBare = kind === 'sticker' && !content.replyTo;
+/** The bubble's shape and colour. `tight` leaves only a thin edge, for a picture. */
+export function BubbleFrame({
+  status,
+  tight,
+  children,
+}: {
+  status?: BubbleStatus;
+  tight?: boolean;
+  children: ReactNode;
+}) {
   return (
-    <View style={[!isBare && styles.frame(isOwn), status === 'failed' && styles.failed]}>
-      <View style={[styles.parts, kind !== 'voice' && { width }]}>
-        <Quote replyTo={content.replyTo} />
-        {kind === 'voice' && <VoiceNote key={file.key} file={file} isOwn={isOwn} onMenu={onMenu} />}
-        {kind === 'video' && <VideoPoster {...picture} />}
-        {kind !== 'voice' && kind !== 'video' && <MediaPicture {...picture} />}
-        <View style={isBare ? styles.tag(isOwn) : styles.caption}>
-          <Lines {...props} />
-        </View>
-      </View>
+    <View style={[styles.frame(status !== undefined), !tight && styles.padded, status === 'failed' && styles.failed]}>
+      {children}
     </View>
   );
 }
 
-export function Bubble(props: Props) {
-  const { content, status } = props;
-  if (content.kind !== 'text') return <MediaBubble {...props} content={content} />;
+export function TextBubble(props: BubbleProps) {
   return (
-    <View style={[styles.frame(status !== undefined), styles.padded, status === 'failed' && styles.failed]}>
-      <Quote replyTo={content.replyTo} />
-      <Lines {...props} />
-    </View>
+    <BubbleFrame status={props.status}>
+      <BubbleQuote replyTo={props.content.replyTo} />
+      <BubbleLines {...props} />
+    </BubbleFrame>
   );
+}
+
+function UnknownBubble(props: BubbleProps) {
+  return (
+    <BubbleFrame status={props.status}>
+      <Txt size="small" color={props.status ? 'onGoldQuiet' : 'quiet'} style={styles.unknown}>
+        {useChatTexts()('unknownKind')}
+      </Txt>
+      <BubbleLines {...props} />
+    </BubbleFrame>
+  );
+}
+
+/** Draws a message as the feature that owns its kind has registered. */
+export function Bubble(props: BubbleProps) {
+  const KindBubble = useMessageKinds().viewOf(props.content)?.Bubble ?? UnknownBubble;
+  return <KindBubble {...props} />;
 }
 
 const styles = StyleSheet.create((theme) => ({
@@ -130,16 +125,7 @@ const styles = StyleSheet.create((theme) => ({
     backgroundColor: isOwn ? theme.colors.gold : theme.colors.card,
   }),
   padded: { gap: theme.space.xs, paddingHorizontal: theme.space.md, paddingVertical: theme.space.sm },
-  parts: { gap: theme.space.xs },
-  caption: { paddingHorizontal: theme.space.sm, paddingBottom: 2 },
-  // A sticker has no bubble, so its time gets one.
-  tag: (isOwn: boolean) => ({
-    alignSelf: isOwn ? 'flex-end' : 'flex-start',
-    paddingHorizontal: theme.space.sm,
-    paddingVertical: 2,
-    borderRadius: theme.radius.pill,
-    backgroundColor: isOwn ? theme.colors.gold : theme.colors.card,
-  }),
+  unknown: { fontStyle: 'italic' },
   // The time shares the last line when there is room, and takes its own when there is not.
   lines: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', columnGap: theme.space.sm },
   failed: { borderWidth: 2, borderColor: theme.colors.error },

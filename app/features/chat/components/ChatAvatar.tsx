@@ -2,11 +2,10 @@ import { peerIdOf, type Chat } from '@eme/client/features/chat/model';
 import Users from 'lucide-react-native/icons/users';
 import { Avatar } from '@/components/Avatar';
 import { useSession } from '@/core/session';
-import { PersonAvatar } from '@/features/people/components/PersonAvatar';
-import { usePerson } from '@/features/people/hooks/use-person';
+import { PersonAvatar, usePerson } from '@/features/people';
 
 export function ChatAvatar({ chat, size }: { chat: Chat; size?: number }) {
-  const peer = usePerson(peerIdOf(chat, useSession().core.userId));
+  const peer = usePerson(peerIdOf(chat, useSession().userId));
   return chat.type === 'group' ? (
     <Avatar name="" icon={Users} size={size} />
   ) : (

@@ -12,11 +12,11 @@ import { ListRow } from '@/components/ListRow';
 import { Txt } from '@/components/Txt';
 import { useDates } from '@/core/i18n/use-dates';
 import { useSession, useSetting, useTableRow } from '@/core/session';
-import { summaryOf } from '@/features/media/texts';
-import { useNameOf } from '@/features/people/hooks/use-person';
+import { useNameOf } from '@/features/people';
 import { useChat, useChatTitle } from '../hooks/use-chats';
 import { useItemText } from '../hooks/use-item-text';
 import { useTypingText } from '../hooks/use-typing-text';
+import { useMessageKinds } from '../message-kinds';
 import { openChat } from '../open-chat';
 import { useChatTexts } from '../texts';
 import { ChatAvatar } from './ChatAvatar';
@@ -24,8 +24,9 @@ import { ChatAvatar } from './ChatAvatar';
 function useSnippet(chat: Chat) {
   const { id, type, latest } = chat;
   const t = useChatTexts();
+  const { snippetOf } = useMessageKinds();
   const session = useSession();
-  const { userId, outbox } = session.core;
+  const { userId, outbox } = session;
   const unsent = useStore(outbox.items.rows, () => session.media.unsentIn(id).at(-1));
   const draft = useTableRow(session.chat.drafts.table, id)?.text.trim();
   const typing = useTypingText(chat);
@@ -36,17 +37,15 @@ function useSnippet(chat: Chat) {
   if (typing) return typing;
   if (draft && chat.unread === 0) return t('draft', { text: brief(draft) });
   if (!unsent && !latestSenderId) return latestText;
-  const text = brief(unsent ? summaryOf(unsent.payload) : latestText);
+  const text = brief(unsent ? snippetOf(unsent.payload) : latestText);
   if (unsent || latestSenderId === userId) return t('said', { name: t('you'), text });
   return type === 'group' ? t('said', { name: senderName, text }) : text;
 }
 
 function LoadedRow({ chat }: { chat: Chat }) {
   const t = useChatTexts();
-  const { core, media } = useSession();
-  const hasFailed = useStore(core.outbox.items.rows, () =>
-    media.unsentIn(chat.id).some(({ state }) => state === 'failed'),
-  );
+  const { outbox, media } = useSession();
+  const hasFailed = useStore(outbox.items.rows, () => media.unsentIn(chat.id).some(({ state }) => state === 'failed'));
   const title = useChatTitle(chat);
   const snippet = useSnippet(chat);
   const time = useDates().brief(chat.lastActivityAt ?? chat.createdAt);

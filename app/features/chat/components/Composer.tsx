@@ -1,21 +1,13 @@
-import type { GalleryItem } from '@eme/protocol/features/media/api';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { Platform, type TextInput, View, type TextInputKeyPressEvent } from 'react-native';
 import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 import { IconButton } from '@/components/IconButton';
 import { PrivateInput } from '@/components/PrivateInput';
 import { Txt } from '@/components/Txt';
-import { useConfirmLeave } from '@/components/use-confirm-leave';
 import { directionOf, type Direction } from '@/core/i18n/direction';
 import { directionProps } from '@/core/i18n/direction-props';
-import { AttachButton } from '@/features/media/components/AttachButton';
-import { AttachmentTray } from '@/features/media/components/AttachmentTray';
-import { GalleryPanel } from '@/features/media/components/GalleryPanel';
-import { RecordButton, RecordingStatus } from '@/features/media/components/recording';
-import { useRecorder } from '@/features/media/hooks/use-recorder';
-import { useMediaTexts } from '@/features/media/texts';
 import { useComposer } from '../hooks/use-composer';
 import { useChatTexts } from '../texts';
 import { MessageQuote } from './MessageQuote';
@@ -32,12 +24,8 @@ function isSendKey({ nativeEvent }: TextInputKeyPressEvent) {
 export function Composer() {
   const t = useChatTexts();
   const { theme } = useUnistyles();
-  const { text, type, canSend, send, sendAlone, attachments, replyKey, cancelReply } = useComposer();
-  const recorder = useRecorder(sendAlone);
-  const [galleryKind, setGalleryKind] = useState<GalleryItem['kind']>();
-  const isRecording = recorder.phase !== 'idle';
-  const isEmpty = text === '' && attachments.chosen.length + attachments.preparing === 0;
-  useConfirmLeave(isRecording || attachments.chosen.length > 0, useMediaTexts()('unsent'));
+  const { text, type, canSend, send, attachments, replyKey, cancelReply } = useComposer();
+  const isEmpty = text === '' && attachments.count === 0 && !attachments.isPreparing;
   const input = useRef<TextInput>(null);
   const direction = directionOf(text);
 
@@ -54,9 +42,7 @@ export function Composer() {
 
   return (
     <>
-      {galleryKind && (
-        <GalleryPanel kind={galleryKind} onChoose={sendAlone} onClose={() => setGalleryKind(undefined)} />
-      )}
+      {attachments.panel}
       <View style={styles.bar}>
         {replyKey !== undefined && (
           <View style={styles.line}>
@@ -66,13 +52,11 @@ export function Composer() {
             <IconButton icon={X} label={t('cancelReply')} onPress={cancelReply} />
           </View>
         )}
-        <AttachmentTray attachments={attachments} />
+        {attachments.tray}
         <View style={styles.line}>
-          {isRecording ? (
-            <RecordingStatus recorder={recorder} />
-          ) : (
+          {attachments.takeover ?? (
             <>
-              <AttachButton onPick={attachments.pick} onGallery={setGalleryKind} />
+              {attachments.button}
               <PrivateInput
                 ref={input}
                 aria-label={t('message')}
@@ -91,8 +75,8 @@ export function Composer() {
               />
             </>
           )}
-          {isRecording || isEmpty ? (
-            <RecordButton recorder={recorder} />
+          {attachments.idleAction && (attachments.takeover || isEmpty) ? (
+            attachments.idleAction
           ) : (
             <IconButton
               icon={SendHorizontal}

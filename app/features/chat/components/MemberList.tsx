@@ -14,9 +14,7 @@ import { Txt } from '@/components/Txt';
 import { useCommonTexts } from '@/core/i18n/common-texts';
 import { goTo } from '@/core/navigation/navigator';
 import { useSession } from '@/core/session';
-import { PersonRow } from '@/features/people/components/PersonRow';
-import { useNameOf } from '@/features/people/hooks/use-person';
-import { usePeopleTexts } from '@/features/people/texts';
+import { PersonRow, useNameOf, usePeopleTexts } from '@/features/people';
 import { useGroupTexts } from '../group-texts';
 import { useChatTexts } from '../texts';
 
@@ -27,7 +25,7 @@ function MemberSheet({ chat, userId, close }: { chat: Chat; userId: string; clos
   const session = useSession();
   const name = useNameOf(userId);
   const isAdmin = chat.adminIds.includes(userId);
-  const isOther = userId !== session.core.userId;
+  const isOther = userId !== session.userId;
   const change = (asked: GroupChange) => runAction(() => session.chat.groups.change(chat.id, asked), close);
 
   async function remove() {
@@ -63,7 +61,7 @@ function MemberSheet({ chat, userId, close }: { chat: Chat; userId: string; clos
 export function MemberList({ chat, canManage }: { chat: Chat; canManage: boolean }) {
   const t = useGroupTexts();
   const chatTexts = useChatTexts();
-  const { userId: ownId } = useSession().core;
+  const { userId: ownId } = useSession();
   const [managedId, setManagedId] = useState<string>();
   const open = (userId: string) =>
     canManage ? setManagedId(userId) : userId === ownId ? goTo('Profile') : goTo('Person', { userId });

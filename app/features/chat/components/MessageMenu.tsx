@@ -1,5 +1,4 @@
 import type { ChatMessage } from '@eme/client/features/chat/model';
-import type { PendingContent } from '@eme/client/features/media/media';
 import type { LucideIcon } from 'lucide-react-native';
 import Copy from 'lucide-react-native/icons/copy';
 import Eraser from 'lucide-react-native/icons/eraser';
@@ -21,9 +20,9 @@ import { Touchable } from '@/components/Touchable';
 import { Txt } from '@/components/Txt';
 import { useCommonTexts } from '@/core/i18n/common-texts';
 import { useSession } from '@/core/session';
-import { SHOWS_TEXT } from '@/features/media/texts';
 import { useOpenChat } from '../hooks/use-open-chat';
 import { useTimelineItem } from '../hooks/use-timeline-item';
+import { useMessageKinds, type AnyContent } from '../message-kinds';
 import { useChatTexts } from '../texts';
 import { useReactionsTo } from './reactions';
 
@@ -60,10 +59,10 @@ function MenuAction({
   );
 }
 
-function CopyAction({ content: { kind, text } }: { content: PendingContent }) {
+function CopyAction({ content }: { content: AnyContent }) {
   const common = useCommonTexts();
-  const hasText = SHOWS_TEXT.includes(kind) && text !== '';
-  return hasText && <MenuAction icon={Copy} label={common('copy')} run={() => copyText(text)} />;
+  const hasText = useMessageKinds().viewOf(content)?.showsText && content.text !== '';
+  return hasText && <MenuAction icon={Copy} label={common('copy')} run={() => copyText(content.text)} />;
 }
 
 /** Under the message when it is in the top half of the screen, and over it otherwise. */
@@ -85,12 +84,12 @@ function MenuCard({ y, top, children }: { y: number; top?: ReactNode; children: 
 
 function SentMenu({ message, y, canWrite }: { message: ChatMessage; y: number; canWrite: boolean }) {
   const t = useChatTexts();
-  const { core, chat } = useSession();
+  const { userId, chat } = useSession();
   const { actions } = chat;
   const { chatId, state } = useOpenChat();
   const close = useClose();
   const remember = useRememberEmoji();
-  const chosen = useReactionsTo(message)[core.userId];
+  const chosen = useReactionsTo(message)[userId];
   const [isChoosing, setChoosing] = useState(false);
 
   const react = (emoji: string) =>

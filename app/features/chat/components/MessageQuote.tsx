@@ -2,22 +2,23 @@ import { SNIPPET_CHARACTERS } from '@eme/client/features/chat/model';
 import { firstCharacters, toOneLine } from '@eme/protocol/core/text';
 import { QuoteBox } from '@/components/QuoteBox';
 import { useSession } from '@/core/session';
-import { summaryOf } from '@/features/media/texts';
-import { useNameOf } from '@/features/people/hooks/use-person';
+import { useNameOf } from '@/features/people';
 import { useOpenChat } from '../hooks/use-open-chat';
 import { useTimelineItem } from '../hooks/use-timeline-item';
+import { useMessageKinds } from '../message-kinds';
 import { useChatTexts } from '../texts';
 
 export function MessageQuote({ messageKey, canJump = false }: { messageKey: string; canJump?: boolean }) {
   const t = useChatTexts();
+  const { snippetOf } = useMessageKinds();
   const { jumps } = useOpenChat();
   const item = useTimelineItem(messageKey);
   const senderId = messageKey.split(':')[1];
   const name = useNameOf(senderId);
-  const title = senderId === useSession().core.userId ? t('you') : name;
+  const title = senderId === useSession().userId ? t('you') : name;
   if (item === undefined) return <QuoteBox title={title} text=" " />;
   if (item?.type !== 'message')
     return <QuoteBox title={title} text={t(item?.type === 'deleted' ? 'deleted' : 'notHere')} isGone />;
-  const text = toOneLine(firstCharacters(summaryOf(item.content), 2 * SNIPPET_CHARACTERS));
+  const text = toOneLine(firstCharacters(snippetOf(item.content), 2 * SNIPPET_CHARACTERS));
   return <QuoteBox title={title} text={text} onPress={canJump ? () => jumps.emit(messageKey) : undefined} />;
 }

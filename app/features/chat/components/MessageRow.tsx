@@ -7,8 +7,7 @@ import { useStore } from 'zustand';
 import { Icon } from '@/components/Icon';
 import { Txt } from '@/components/Txt';
 import { useSession } from '@/core/session';
-import { PersonAvatar } from '@/features/people/components/PersonAvatar';
-import { useNameOf, usePerson } from '@/features/people/hooks/use-person';
+import { PersonAvatar, useNameOf, usePerson } from '@/features/people';
 import { useOpenChat } from '../hooks/use-open-chat';
 import { useChatTexts } from '../texts';
 import { Bubble } from './Bubble';
@@ -39,12 +38,9 @@ function Tombstone({ isOwn, text }: { isOwn: boolean; text: string }) {
 
 function LiveMessage({ message, isOwn }: { message: ChatMessage; isOwn: boolean }) {
   const t = useChatTexts();
-  const { core, chat } = useSession();
+  const { outbox, chat } = useSession();
   const { chatId } = useOpenChat();
-  const isDeleting = useStore(
-    core.outbox.items.rows,
-    () => isOwn && core.outbox.queued(deletionQueueOf(message.key)).length > 0,
-  );
+  const isDeleting = useStore(outbox.items.rows, () => isOwn && outbox.queued(deletionQueueOf(message.key)).length > 0);
   const status = useStore(chat.chats.table.rows, (chats) => {
     const theirs = chats.get(chatId)?.theirs;
     return isOwn && theirs ? statusOf(message, theirs) : undefined;
@@ -75,7 +71,7 @@ interface Props {
 
 export function MessageRow({ message, startsRun, inGroup }: Props) {
   const t = useChatTexts();
-  const isOwn = message.senderId === useSession().core.userId;
+  const isOwn = message.senderId === useSession().userId;
   const isHighlighted = useStore(useOpenChat().state, ({ highlightedKey }) => highlightedKey === message.key);
   return (
     <View style={[styles.row(startsRun), isHighlighted && styles.highlighted]}>

@@ -8,7 +8,6 @@ import { Txt } from '@/components/Txt';
 import { useCommonTexts } from '@/core/i18n/common-texts';
 import { useErrorTexts } from '@/core/i18n/error-texts';
 import { useSession } from '@/core/session';
-import { useMediaTexts } from '@/features/media/texts';
 import { useOpenChat } from '../hooks/use-open-chat';
 import { useChatTexts } from '../texts';
 import { Bubble } from './Bubble';
@@ -22,7 +21,6 @@ interface Props {
 export const OutgoingRow = memo(function OutgoingRow({ outgoing, isBehindFailed }: Props) {
   const t = useChatTexts();
   const common = useCommonTexts();
-  const mediaTexts = useMediaTexts();
   const errorText = useErrorTexts();
   const { outbound, actions } = useSession().chat;
   const { chatId } = useOpenChat();
@@ -48,7 +46,7 @@ export const OutgoingRow = memo(function OutgoingRow({ outgoing, isBehindFailed 
           )}
           <Button
             look="text"
-            label={state === 'sending' ? mediaTexts('cancelUpload') : common('remove')}
+            label={state === 'sending' ? t('cancelUpload') : common('remove')}
             onPress={() => runAction(() => actions.takeBack(chatId, id))}
           />
         </View>

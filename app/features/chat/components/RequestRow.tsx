@@ -6,8 +6,7 @@ import { ListRow } from '@/components/ListRow';
 import { Touchable } from '@/components/Touchable';
 import { goTo } from '@/core/navigation/navigator';
 import { useSession } from '@/core/session';
-import { usePerson } from '@/features/people/hooks/use-person';
-import { usePeopleTexts } from '@/features/people/texts';
+import { usePeopleTexts, usePerson } from '@/features/people';
 import { useChat, useChatTitle } from '../hooks/use-chats';
 import { useRequestAnswers } from '../hooks/use-request-answers';
 import { useChatTexts } from '../texts';
@@ -17,7 +16,7 @@ function LoadedRow({ chat }: { chat: Chat }) {
   const t = useChatTexts();
   const peopleTexts = usePeopleTexts();
   const title = useChatTitle(chat);
-  const asker = usePerson(peerIdOf(chat, useSession().core.userId) ?? chat.requestedBy ?? undefined);
+  const asker = usePerson(peerIdOf(chat, useSession().userId) ?? chat.requestedBy ?? undefined);
   const { accept, decline } = useRequestAnswers(chat.id, title);
   // Anyone can take any name, so the handle says who is really asking.
   const handle = asker && `@${asker.handle}`;

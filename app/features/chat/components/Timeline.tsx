@@ -34,7 +34,7 @@ function End() {
 
 export const Timeline = memo(function Timeline({ inGroup }: { inGroup: boolean }) {
   const t = useChatTexts();
-  const { core, chat } = useSession();
+  const { lifetime, chat } = useSession();
   const { chatId } = useOpenChat();
   const timeline = useMemo(() => chat.windowOn(chatId), [chat, chatId]);
   const { hasOlder, hasNewer, moves, anchorKey } = useStore(timeline.state);
@@ -64,9 +64,9 @@ export const Timeline = memo(function Timeline({ inGroup }: { inGroup: boolean }
             renderItem={renderRow}
             initialScrollIndex={startIndex}
             maintainVisibleContentPosition={hasNewer ? STAY_IN_PLACE : STAY_AT_NEWEST}
-            onStartReached={() => hasOlder && core.lifetime.background(timeline.loadOlder())}
+            onStartReached={() => hasOlder && lifetime.background(timeline.loadOlder())}
             onStartReachedThreshold={1}
-            onEndReached={() => hasNewer && core.lifetime.background(timeline.loadNewer())}
+            onEndReached={() => hasNewer && lifetime.background(timeline.loadNewer())}
             onScroll={onScroll}
             ListHeaderComponent={hasOlder ? null : Beginning}
             ListFooterComponent={End}

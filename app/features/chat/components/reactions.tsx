@@ -11,14 +11,14 @@ import { runAction } from '@/components/toasts';
 import { Touchable } from '@/components/Touchable';
 import { Txt } from '@/components/Txt';
 import { useSession } from '@/core/session';
-import { PersonAvatar } from '@/features/people/components/PersonAvatar';
+import { PersonAvatar } from '@/features/people';
 import { useOpenChat } from '../hooks/use-open-chat';
 import { useTimelineItem } from '../hooks/use-timeline-item';
 import { useChatTexts } from '../texts';
 
 /** With one's own shown at once, while it is still on its way. */
 export function useReactionsTo(message: ChatMessage) {
-  const { outbox, userId } = useSession().core;
+  const { outbox, userId } = useSession();
   const waiting = useStore(outbox.items.rows, () =>
     outbox.queued<OutgoingReaction>(reactionQueueOf(message.key)).at(-1),
   );
@@ -27,7 +27,7 @@ export function useReactionsTo(message: ChatMessage) {
 
 export function ReactionPills({ message, isOwn }: { message: ChatMessage; isOwn: boolean }) {
   const t = useChatTexts();
-  const { userId } = useSession().core;
+  const { userId } = useSession();
   const { state } = useOpenChat();
   const reactions = useReactionsTo(message);
   const pills = [...groupBy(Object.values(reactions), (emoji) => emoji)].map(([emoji, { length }]) => ({
@@ -53,12 +53,12 @@ export function ReactionPills({ message, isOwn }: { message: ChatMessage; isOwn:
 
 function Reactors({ message, close }: { message: ChatMessage; close: () => void }) {
   const t = useChatTexts();
-  const { core, people, chat } = useSession();
+  const { userId: ownId, people, chat } = useSession();
   const { chatId } = useOpenChat();
   const takeBack = () => void runAction(() => chat.actions.react(chatId, message.key, null), close);
   return Object.entries(useReactionsTo(message)).map(([userId, emoji]) => {
     const person = people.profiles.get(userId);
-    const isOwn = userId === core.userId;
+    const isOwn = userId === ownId;
     return (
       <ListRow
         key={userId}

@@ -7,7 +7,7 @@ const TYPING_PAUSE_MS = 60;
 
 /** Chats whose names match, at once; then messages, as they are found. */
 export function useChatSearch(query: string, chatId?: string) {
-  const { chat, people, core } = useSession();
+  const { chat, people, userId: ownId } = useSession();
   const chatIds = useChatIds('active');
   const words = useMemo(() => searchWordsOf(query), [query]);
   const [found, setFound] = useState<{ query: string; hits: SearchHit[]; isDone: boolean }>();
@@ -44,13 +44,13 @@ export function useChatSearch(query: string, chatId?: string) {
     if (chatId || words.length === 0) return [];
     return chatIds.filter((id) => {
       const { title, memberIds = [] } = chat.chats.table.get(id) ?? {};
-      const others = memberIds.flatMap((userId) => (userId === core.userId ? [] : (people.profiles.get(userId) ?? [])));
+      const others = memberIds.flatMap((userId) => (userId === ownId ? [] : (people.profiles.get(userId) ?? [])));
       return hasAllWords(
         title ?? others.map(({ displayName, handle }) => `${displayName} @${handle}`).join(' '),
         words,
       );
     });
-  }, [chat, people, core, chatIds, chatId, words]);
+  }, [chat, people, ownId, chatIds, chatId, words]);
 
   const current = found?.query === query ? found : undefined;
   return { words, namedIds, hits: current?.hits ?? [], isDone: current?.isDone ?? false };

@@ -27,12 +27,11 @@ export const useRequestCount = () =>
   useStore(useSession().chat.chats.table.rows, (chats) => listed(chats, 'request').length);
 
 export function useUnreadChatCount() {
-  const { core, chat } = useSession();
-  const settings = useStore(core.settings.values);
+  const { settings, chat } = useSession();
+  const values = useStore(settings.values);
   return useStore(
     chat.chats.table.rows,
-    (chats) =>
-      listed(chats, 'active').filter(({ id, unread }) => unread > 0 && !settings.get(muteKeyOf(id).name)).length,
+    (chats) => listed(chats, 'active').filter(({ id, unread }) => unread > 0 && !values.get(muteKeyOf(id).name)).length,
   );
 }
 

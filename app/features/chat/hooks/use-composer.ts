@@ -1,20 +1,22 @@
-import type { Attachment } from '@eme/client/features/media/media';
 import type { Problem } from '@eme/protocol/core/errors';
 import { isBlank } from '@eme/protocol/core/text';
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { useStore } from 'zustand';
 import { showProblem, showToast } from '@/components/toasts';
+import { useFeatureParts } from '@/core/feature';
 import { useSession } from '@/core/session';
-import { useAttachments } from '@/features/media/hooks/use-attachments';
+import type { ComposerAttachments } from '../slots';
 import { useChatTexts } from '../texts';
 import { useOpenChat } from './use-open-chat';
 import { useTimelineItem } from './use-timeline-item';
 
+const useNoAttachments = (): ComposerAttachments => ({ count: 0, isPreparing: false, send: () => Promise.resolve() });
+
 export function useComposer() {
   const t = useChatTexts();
-  const { core, chat, media } = useSession();
-  const attachments = useAttachments();
+  const { lifetime, chat } = useSession();
+  const [useAttachments = useNoAttachments] = useFeatureParts('useComposerAttachments');
   const { drafts, outbound, typing } = chat;
   const { chatId, state, jumps } = useOpenChat();
   const [text, setText] = useState(() => drafts.get(chatId).text);
@@ -28,13 +30,13 @@ export function useComposer() {
   }, [drafts, chatId, text, replyKey]);
 
   useEffect(() => {
-    const saveNow = () => core.lifetime.background(drafts.save());
+    const saveNow = () => lifetime.background(drafts.save());
     const leaving = AppState.addEventListener('change', saveNow);
     return () => {
       leaving.remove();
       saveNow();
     };
-  }, [core, drafts]);
+  }, [lifetime, drafts]);
 
   useEffect(() => {
     if (replied !== undefined && replied?.type !== 'message') state.setState({ replyKey: undefined });
@@ -46,7 +48,13 @@ export function useComposer() {
   }
 
   const replyTo = replyKey ? ({ type: 'message', key: replyKey } as const) : undefined;
-  const canSend = attachments.preparing === 0 && (attachments.chosen.length > 0 || !isBlank(text));
+  const attachments = useAttachments({ chatId, takeReply, onSent: () => jumps.emit(), onRefused: giveBack });
+  const canSend = !attachments.isPreparing && (attachments.count > 0 || !isBlank(text));
+
+  function takeReply() {
+    cancelReply();
+    return replyTo;
+  }
 
   function giveBack(problem: Problem, unsent: string) {
     setText((typedSince) => unsent + typedSince);
@@ -55,29 +63,14 @@ export function useComposer() {
     else showProblem(problem);
   }
 
-  /** For a voice note, a sticker or a GIF, which leave what is typed where it is. */
-  async function sendAlone(attachment: Attachment, name = '') {
-    cancelReply();
-    const result = await media.send(chatId, attachment, { text: name, replyTo });
-    if (result.ok) jumps.emit();
-    else giveBack(result.problem, '');
-  }
-
   async function send() {
     if (!canSend) return;
     setText('');
     cancelReply();
-    if (attachments.chosen.length === 0) {
-      const result = await outbound.send(chatId, { kind: 'text', text, replyTo });
-      return result.ok ? jumps.emit() : giveBack(result.problem, text);
-    }
-    await attachments.sendAll(async (attachment, index) => {
-      const result = await media.send(chatId, attachment, index === 0 ? { text, replyTo } : {});
-      if (result.ok) jumps.emit();
-      else giveBack(result.problem, index === 0 ? text : '');
-      return result.ok;
-    });
+    if (attachments.count > 0) return attachments.send({ text, replyTo });
+    const result = await outbound.send(chatId, { kind: 'text', text, replyTo });
+    return result.ok ? jumps.emit() : giveBack(result.problem, text);
   }
 
-  return { text, type, canSend, send, sendAlone, attachments, replyKey, cancelReply };
+  return { text, type, canSend, send, attachments, replyKey, cancelReply };
 }

@@ -1,10 +1,10 @@
 import type { TimelineItem } from '@eme/client/features/chat/model';
 import { useStore } from 'zustand';
+import { useFeatureParts } from '@/core/feature';
 import { isolate } from '@/core/i18n/direction';
 import { useSession } from '@/core/session';
-import { callLineOf } from '@/features/calls/texts';
-import { summaryOf } from '@/features/media/texts';
-import { usePeopleTexts } from '@/features/people/texts';
+import { usePeopleTexts } from '@/features/people';
+import { useMessageKinds } from '../message-kinds';
 import { useChatTexts } from '../texts';
 
 const NAMES_IN_NOTICE = 4;
@@ -12,17 +12,19 @@ const NAMES_IN_NOTICE = 4;
 /** What an item says, in words: a message's text, or the line for anything else. */
 export function useItemText(item: TimelineItem | undefined): string {
   const t = useChatTexts();
+  const { snippetOf } = useMessageKinds();
+  const [callLineOf] = useFeatureParts('callLineOf');
   const peopleTexts = usePeopleTexts();
-  const { core, people } = useSession();
+  const { userId, people } = useSession();
   return useStore(people.profiles.rows, (profiles) => {
     if (!item) return t('noMessages');
-    if (item.type === 'message') return summaryOf(item.content);
-    if (item.type === 'call') return callLineOf(item);
+    if (item.type === 'message') return snippetOf(item.content);
+    if (item.type === 'call') return callLineOf?.(item) ?? t('unknownKind');
     if (item.type !== 'notice') return t(item.type === 'deleted' ? 'deleted' : item.reason);
 
     const { notice, userIds = [], byId, title } = item;
     const nameOf = (id: string | undefined, you: 'you' | 'youAsObject') =>
-      id === core.userId ? t(you) : (profiles.get(id ?? '')?.displayName ?? peopleTexts('someone'));
+      id === userId ? t(you) : (profiles.get(id ?? '')?.displayName ?? peopleTexts('someone'));
     const isSubject = notice === 'left' || notice === 'joined';
     const shown = userIds.slice(0, NAMES_IN_NOTICE).map((id) => nameOf(id, isSubject ? 'you' : 'youAsObject'));
     const names = (shown.length > 1 ? shown.map(isolate) : shown).join(', ');

@@ -1,5 +1,5 @@
 import type { ChatMessage } from '@eme/client/features/chat/model';
-import type { OutgoingMessage, PendingMedia } from '@eme/client/features/media/media';
+import type { OutgoingMessage } from '@eme/client/features/media/media';
 import { Signal } from '@eme/client/core/concurrency';
 import { createContext, use } from 'react';
 import { createStore } from 'zustand/vanilla';
@@ -13,8 +13,6 @@ interface OpenChatState {
   menu?: MenuSubject & { y: number };
   /** The message whose reactions are listed. */
   reactionsOf?: string;
-  /** What fills the screen. One that is not sent yet has no key. */
-  viewing?: { content: PendingMedia; messageKey?: string };
 }
 
 /** What the parts of one open conversation share. Each selects its own piece, so that a change redraws little. */

@@ -5,7 +5,7 @@ import { useOpenChat } from './use-open-chat';
 
 /** An item from anywhere in the open chat, kept up to date. Null when it is not on this device; undefined while it is read. */
 export function useTimelineItem(key: string | undefined): TimelineItem | null | undefined {
-  const { core, chat } = useSession();
+  const { lifetime, chat } = useSession();
   const { chatId } = useOpenChat();
   const [found, setFound] = useState<{ key: string; item: TimelineItem | null }>();
 
@@ -13,9 +13,8 @@ export function useTimelineItem(key: string | undefined): TimelineItem | null | 
     if (key === undefined) return;
     const { timelines } = chat.chats;
     let position: number | undefined;
-    core.lifetime.background(
-      core.store.transact(async (tx) => {
-        const place = await timelines.find(tx, chatId, key);
+    lifetime.background(
+      chat.findItem(chatId, key).then((place) => {
         position = place?.position;
         setFound({ key, item: place?.item ?? null });
       }),
@@ -27,7 +26,7 @@ export function useTimelineItem(key: string | undefined): TimelineItem | null | 
         setFound({ key, item });
       }
     });
-  }, [core, chat, chatId, key]);
+  }, [lifetime, chat, chatId, key]);
 
   return found?.key === key ? found?.item : undefined;
 }

@@ -15,7 +15,7 @@ const NEAR_END = 160;
 
 /** Where in the conversation the list is: opening it, jumping about in it, and marking it read at its end. */
 export function useTimelinePosition(timeline: TimelineWindow) {
-  const { core, chat } = useSession();
+  const { lifetime, chat } = useSession();
   const { chatId, state, jumps } = useOpenChat();
   const params = useRouteParams<'Conversation'>();
   const list = useRef<FlashListRef<TimelineRow>>(null);
@@ -29,18 +29,18 @@ export function useTimelinePosition(timeline: TimelineWindow) {
     function jump(key?: string, isOpening = false) {
       const window = timeline.state.getState();
       const index = window.items.findIndex((item) => item.key === key);
-      if (isOpening) core.lifetime.background(timeline.open(key));
+      if (isOpening) lifetime.background(timeline.open(key));
       else if (index >= 0) void list.current?.scrollToIndex({ index, viewPosition: 0.3 });
       else if (key === undefined && !window.hasNewer) list.current?.scrollToEnd({ animated: false });
-      else core.lifetime.background(timeline.jumpTo(key));
+      else lifetime.background(timeline.jumpTo(key));
       clearHighlight?.();
       state.setState({ highlightedKey: key });
-      if (key) clearHighlight = core.lifetime.after(HIGHLIGHT_MS, () => state.setState({ highlightedKey: undefined }));
+      if (key) clearHighlight = lifetime.after(HIGHLIGHT_MS, () => state.setState({ highlightedKey: undefined }));
     }
     const isOpening = timeline.state.getState().moves === 0;
     if (isOpening || params.messageKey) jump(params.messageKey, isOpening);
     return jumps.listen(jump);
-  }, [core, timeline, state, jumps, params]);
+  }, [lifetime, timeline, state, jumps, params]);
 
   useEffect(() => timeline.follow(), [timeline]);
 

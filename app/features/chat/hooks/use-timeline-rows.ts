@@ -18,8 +18,7 @@ const senderOf = (item: TimelineItem | undefined) =>
   item?.type === 'message' || item?.type === 'deleted' ? item.senderId : undefined;
 
 export function useTimelineRows(timeline: TimelineWindow) {
-  const { core, media } = useSession();
-  const { outbox, userId } = core;
+  const { outbox, userId, media } = useSession();
   const { chatId } = useOpenChat();
   const { items, hasOlder, hasNewer, firstUnreadKey } = useStore(timeline.state);
   const outgoing = useStore(

@@ -1,7 +1,7 @@
 import type { Chat } from '@eme/client/features/chat/model';
 import { useStore } from 'zustand';
 import { useSession } from '@/core/session';
-import { useNameOf } from '@/features/people/hooks/use-person';
+import { useNameOf } from '@/features/people';
 import { useChatTexts } from '../texts';
 
 export function useTypingText({ id, type }: Chat) {

@@ -8,7 +8,7 @@ import { runAction } from '@/components/toasts';
 import { goBack } from '@/core/navigation/navigator';
 import { useRouteParams } from '@/core/navigation/routes';
 import { useSession } from '@/core/session';
-import { PeoplePicker } from '@/features/people/components/PeoplePicker';
+import { PeoplePicker } from '@/features/people';
 import { useGroupTexts } from '../group-texts';
 import { useChat } from '../hooks/use-chats';
 

@@ -9,13 +9,12 @@ import { goHome } from '@/core/navigation/navigator';
 import { useRouteParams } from '@/core/navigation/routes';
 import { useWatchThread } from '@/core/navigation/use-is-watched';
 import { useSession, useTableRow } from '@/core/session';
-import { BlurbBanner } from '@/features/blurbs/components/BlurbBanner';
-import { usePeopleTexts } from '@/features/people/texts';
-import { VerificationNotice } from '@/features/trust/components/VerificationNotice';
+import { Slot } from '@/core/Slot';
+import { usePeopleTexts } from '@/features/people';
+import { VerificationNotice } from '@/features/trust';
 import { ChatHeader } from '../components/ChatHeader';
 import { Composer, LockedComposer } from '../components/Composer';
 import { MessageMenu } from '../components/MessageMenu';
-import { OpenViewer } from '../components/OpenViewer';
 import { ReactorsSheet } from '../components/reactions';
 import { RequestGate } from '../components/RequestGate';
 import { Timeline } from '../components/Timeline';
@@ -45,7 +44,7 @@ const OpenChat = memo(function OpenChat({ chatId, title, peerId, isMember }: Pro
         <NoticeStrip icon={Hourglass} text={t('awaitingAcceptance', { name: title })} />
       )}
       {peerId && <VerificationNotice userId={peerId} />}
-      {peerId && <BlurbBanner userId={peerId} />}
+      <Slot name="ChatBanner" chatId={chatId} peerId={peerId} />
       <Timeline inGroup={!peerId} />
       {canWrite && <Composer />}
       {!isMember && <LockedComposer reason={t('lockedOut')} />}
@@ -59,13 +58,13 @@ const OpenChat = memo(function OpenChat({ chatId, title, peerId, isMember }: Pro
       )}
       <MessageMenu canWrite={canWrite} />
       <ReactorsSheet />
-      <OpenViewer />
+      <Slot name="ChatOverlay" />
     </OpenChatContext>
   );
 });
 
 function LoadedScreen({ chat }: { chat: Chat }) {
-  const { userId } = useSession().core;
+  const { userId } = useSession();
   const title = useChatTitle(chat);
   useWatchThread(chat.id);
   const isDeclined = chat.state === 'declined';

@@ -14,8 +14,9 @@ import { runAction } from '@/components/toasts';
 import { goBack, goHome, goTo } from '@/core/navigation/navigator';
 import { useRouteParams } from '@/core/navigation/routes';
 import { useSession, useSetting } from '@/core/session';
-import { usePeopleTexts } from '@/features/people/texts';
-import { SafetyNumberRow } from '@/features/trust/components/VerificationNotice';
+import { Slot } from '@/core/Slot';
+import { usePeopleTexts } from '@/features/people';
+import { SafetyNumberRow } from '@/features/trust';
 import { ChatAvatar } from '../components/ChatAvatar';
 import { GroupNameCard } from '../components/GroupNameCard';
 import { MemberList } from '../components/MemberList';
@@ -29,7 +30,7 @@ function Cards({ chat }: { chat: Chat }) {
   const peopleTexts = usePeopleTexts();
   const session = useSession();
   const { chats, groups } = session.chat;
-  const { userId } = session.core;
+  const { userId } = session;
   const chatId = chat.id;
   const peerId = peerIdOf(chat, userId);
   const isInGroup = !peerId && isMemberOf(chat, userId);
@@ -76,6 +77,7 @@ function Cards({ chat }: { chat: Chat }) {
           value={isMuted}
           onChange={(on) => void runAction(() => chats.setMuted(chatId, on))}
         />
+        <Slot name="ChatSettingsRow" chat={chat} />
         {peerId && <SafetyNumberRow userId={peerId} />}
       </CardSection>
       {isInGroup && <MemberList chat={chat} canManage={canManage} />}

@@ -10,9 +10,8 @@ import { BottomInset, Screen } from '@/components/Screen';
 import { TopBar } from '@/core/frame/TopBar';
 import { useCommonTexts } from '@/core/i18n/common-texts';
 import { goTo } from '@/core/navigation/navigator';
-import { BlurbStrip } from '@/features/blurbs/components/BlurbStrip';
-import { PermissionInvitation } from '@/features/notifications/components/PermissionInvitation';
-import { DeviceNotice } from '@/features/trust/components/DeviceNotice';
+import { Slot } from '@/core/Slot';
+import { DeviceNotice } from '@/features/trust';
 import { ChatRow } from '../components/ChatRow';
 import { useChatIds, useRequestCount } from '../hooks/use-chats';
 import { useChatTexts } from '../texts';
@@ -44,12 +43,12 @@ export function ChatsScreen() {
   return (
     <Screen header={<ChatsBar />}>
       <DeviceNotice />
-      <PermissionInvitation />
+      <Slot name="ChatListNotice" />
       <FlashList
         data={useChatIds('active')}
         keyExtractor={(chatId) => chatId}
         renderItem={renderRow}
-        ListHeaderComponent={BlurbStrip}
+        ListHeaderComponent={<Slot name="ChatListHeader" />}
         ListEmptyComponent={NoChats}
         ListFooterComponent={BottomInset}
         contentContainerStyle={FILL_HEIGHT}

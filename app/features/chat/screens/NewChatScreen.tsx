@@ -8,7 +8,7 @@ import { ScreenHeader } from '@/components/ScreenHeader';
 import { TextField } from '@/components/TextField';
 import { showProblem } from '@/components/toasts';
 import { useSession } from '@/core/session';
-import { PeoplePicker } from '@/features/people/components/PeoplePicker';
+import { PeoplePicker } from '@/features/people';
 import { openChat } from '../open-chat';
 import { useChatTexts } from '../texts';
 

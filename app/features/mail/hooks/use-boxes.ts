@@ -19,8 +19,8 @@ export const DRAFTS = 'drafts';
 export const useOverview = () => useStoredValue(useSession().mail.mailbox.overview);
 
 export function useMyAddress() {
-  const { people, core } = useSession();
-  return useTableRow(people.profiles, core.userId)?.mailAddress ?? '';
+  const { people, userId } = useSession();
+  return useTableRow(people.profiles, userId)?.mailAddress ?? '';
 }
 
 /** Other is left out, since it is where mail goes that need not be noticed. */
@@ -43,11 +43,11 @@ export function useBoxes(): Box[] {
 
 /** What the device holds of a box. Its first page is fetched when it is missing, and again on reconnecting. */
 export function useBoxMail(box: string) {
-  const { mail, core } = useSession();
+  const { mail, syncPhase } = useSession();
   const { mailbox } = mail;
   const rows = useStore(mailbox.mails.rows);
   const cursor = useTableRow(mailbox.cursors, box);
-  const isSynced = useStore(core.sync.phase) === 'synced';
+  const isSynced = useStore(syncPhase) === 'synced';
   const mails = useMemo(() => listOf(rows.values(), box, cursor), [rows, box, cursor]);
   const [problem, setProblem] = useState<Problem>();
   const isLoading = useRef(false);

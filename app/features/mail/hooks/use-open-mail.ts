@@ -14,13 +14,13 @@ import { useBoxes, useMyAddress, type Box } from './use-boxes';
 
 /** Loads a mail's body, and marks the mail as read once that can be shown. */
 export function useMailBody(id: string) {
-  const { mail, core } = useSession();
+  const { mail, lifetime } = useSession();
   const [result, setResult] = useState<Result<OpenedMail>>();
   const load = useCallback(async () => {
     const opened = await mail.bodies.open(id);
     setResult(opened);
-    if (opened.ok) core.lifetime.background(mail.mailbox.markRead(id));
-  }, [mail, core, id]);
+    if (opened.ok) lifetime.background(mail.mailbox.markRead(id));
+  }, [mail, lifetime, id]);
   useEffect(() => void load(), [load]);
   return {
     body: result?.ok ? result.value : undefined,

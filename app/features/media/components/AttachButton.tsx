@@ -6,9 +6,11 @@ import Plus from 'lucide-react-native/icons/plus';
 import Sticker from 'lucide-react-native/icons/sticker';
 import { useState } from 'react';
 import { IconButton } from '@/components/IconButton';
+import { afterModals } from '@/components/modal-host';
 import { OptionRow } from '@/components/OptionRow';
 import { Paragraph } from '@/components/Paragraph';
 import { Sheet } from '@/components/Sheet';
+import { Slot } from '@/core/Slot';
 import { useMediaTexts } from '../texts';
 
 interface Props {
@@ -22,8 +24,7 @@ export function AttachButton({ onPick, onGallery }: Props) {
   const close = () => setOpen(false);
   const choose = (run: () => unknown) => () => {
     close();
-    // iOS cannot present the picker from a sheet that is still closing.
-    setTimeout(run, 50);
+    afterModals(run);
   };
   return (
     <>
@@ -34,6 +35,7 @@ export function AttachButton({ onPick, onGallery }: Props) {
           <OptionRow icon={Clapperboard} label={t('video')} onPress={choose(() => onPick('video'))} />
           <OptionRow icon={Sticker} label={t('sticker')} onPress={choose(() => onGallery('sticker'))} />
           <OptionRow icon={ImagePlay} label={t('gif')} onPress={choose(() => onGallery('gif'))} />
+          <Slot name="AttachRow" choose={choose} />
           <Paragraph text={t('attachHint')} />
         </Sheet>
       )}

@@ -12,11 +12,11 @@ export function useProgress(file: LocalFile) {
 }
 
 export function useMediaFile(kind: MediaKind, file: LocalFile) {
-  const { core, media } = useSession();
+  const { syncFinished, media } = useSession();
   const id = localNameOf(file);
   const facts = { name: `${kind}-${id.slice(0, 8)}.${FILE_EXTENSIONS[file.mime]}`, mime: file.mime };
   const state = usePlainFile(`${id}/${file.hash}`, facts, (append) => media.files.read(file, append));
   const retryIfOffline = useEffectEvent(() => state.problem?.code === 'unreachable' && state.retry());
-  useEffect(() => core.sync.finished.listen(() => retryIfOffline()), [core]);
+  useEffect(() => syncFinished.listen(() => retryIfOffline()), [syncFinished]);
   return state;
 }

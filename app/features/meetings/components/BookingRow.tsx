@@ -10,7 +10,7 @@ import { Txt } from '@/components/Txt';
 import { useDates } from '@/core/i18n/use-dates';
 import { useSession } from '@/core/session';
 import { useNow } from '@/core/use-now';
-import { joinMeeting } from '@/features/calls/join-call';
+import { joinMeeting } from '@/features/calls';
 import { meetingDay } from '../days';
 import { useMeetingTexts } from '../texts';
 

@@ -13,7 +13,7 @@ export function useUpcomingBookings() {
 
 export const useUnseenBookingCount = () =>
   useStore(
-    useSession().core.notices.table.rows,
+    useSession().notices.table.rows,
     (rows) => [...rows.values()].filter(({ type }) => type === 'booking').length,
   );
 

@@ -18,8 +18,8 @@ const formSchema = bookingPageSchema.extend({
   durationMin: z.string().transform(Number).pipe(bookingPageSchema.shape.durationMin),
 });
 
-const suggestedPage = ({ people, core }: Session) => ({
-  slug: people.profiles.get(core.userId)?.handle ?? '',
+const suggestedPage = ({ people, userId }: Session) => ({
+  slug: people.profiles.get(userId)?.handle ?? '',
   durationMin: 30,
   windows: [1, 2, 3, 4, 5].map((weekday) => ({ weekday, ...WORKING_DAY })),
   timezone: getCalendars()[0].timeZone ?? 'UTC',

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { Avatar } from '@/components/Avatar';
 import { hideToast, showToast } from '@/components/toasts';
 import { useSession } from '@/core/session';
-import { pictureUrlOf } from '@/features/people/components/PersonAvatar';
+import { pictureUrlOf } from '@/features/people';
 import { openNotice } from '../open-notice';
 import { isInFront } from '../start';
 import { wordingOf } from '../wording';
@@ -11,7 +11,7 @@ import { wordingOf } from '../wording';
 export function Banners() {
   const session = useSession();
   useEffect(() => {
-    const { notices, api } = session.core;
+    const { notices, serverUrl } = session;
     const stops = [
       notices.raised.listen((notice) => {
         // A call that rings fills the screen already.
@@ -22,7 +22,12 @@ export function Banners() {
           id: notice.thread,
           // The toast is drawn outside the session, so it is given the picture's address rather than the person.
           avatar: person && (
-            <Avatar name={person.displayName} size={40} pictureUrl={pictureUrlOf(person, api.serverUrl)} />
+            <Avatar
+              name={person.displayName}
+              personId={person.id}
+              size={40}
+              pictureUrl={pictureUrlOf(person, serverUrl)}
+            />
           ),
           ...(body ? { title, text: body.split('\n').at(-1) as string } : { text: title }),
           onPress: () => openNotice(opens),

@@ -16,7 +16,7 @@ import { askForPermission, usePermission } from '../use-permission';
 const ICONS = { messages: MessageCircle, email: Mail, meetings: CalendarClock, other: Sparkles };
 
 function BannerSwitch({ kind }: { kind: NoticeKind }) {
-  const { lifetime, settings } = useSession().core;
+  const { lifetime, settings } = useSession();
   return (
     <SwitchRow
       icon={ICONS[kind]}

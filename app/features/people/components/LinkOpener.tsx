@@ -8,15 +8,13 @@ import { usePeopleTexts } from '../texts';
 
 /** Shows the profile that a shared link names. */
 export function LinkOpener() {
-  const { core, people } = useSession();
+  const { userId, people } = useSession();
   useEffect(() => {
     async function open(url: string | null) {
       const handle = handleInLink(url);
       if (!handle) return;
       const found =
-        handle.toLowerCase() === people.profiles.get(core.userId)?.handle
-          ? undefined
-          : await people.findByHandle(handle);
+        handle.toLowerCase() === people.profiles.get(userId)?.handle ? undefined : await people.findByHandle(handle);
       if (!found) goTo('Profile');
       else if (found.ok) goTo('Person', { userId: found.value.id });
       else if (found.problem.code === 'not_found')
@@ -28,6 +26,6 @@ export function LinkOpener() {
     if (Platform.OS === 'web') return undefined;
     const subscription = Linking.addEventListener('url', ({ url }) => void open(url));
     return () => subscription.remove();
-  }, [core, people]);
+  }, [userId, people]);
   return null;
 }

@@ -6,6 +6,13 @@ export const pictureUrlOf = (person: Person | undefined, serverUrl: string) =>
   person?.avatarUrl ? serverUrl + person.avatarUrl : undefined;
 
 export function PersonAvatar({ person, size }: { person: Person | undefined; size?: number }) {
-  const { serverUrl } = useSession().core.api;
-  return <Avatar name={person?.displayName ?? '?'} size={size} pictureUrl={pictureUrlOf(person, serverUrl)} />;
+  const { serverUrl } = useSession();
+  return (
+    <Avatar
+      name={person?.displayName ?? '?'}
+      personId={person?.id}
+      size={size}
+      pictureUrl={pictureUrlOf(person, serverUrl)}
+    />
+  );
 }

@@ -11,7 +11,7 @@ import { usePeopleTexts } from '../texts';
 export const addFriend = () => goTo('NewChat');
 
 export function useShareLink() {
-  const { serverUrl } = useSession().core.api;
+  const { serverUrl } = useSession();
   const { handle } = useMe();
   return () => shareProfileLink(serverUrl, handle);
 }

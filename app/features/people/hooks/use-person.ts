@@ -5,7 +5,7 @@ import { usePeopleTexts } from '../texts';
 export const usePerson = (userId: string | undefined) => useTableRow(useSession().people.profiles, userId);
 
 /** One's own profile is stored before a session opens, so it is always there. */
-export const useMe = () => usePerson(useSession().core.userId) as Person;
+export const useMe = () => usePerson(useSession().userId) as Person;
 
 export function useNameOf(userId: string | undefined) {
   const t = usePeopleTexts();

@@ -2,9 +2,9 @@ import { consentKeyOf } from '@eme/client/features/people/relations';
 import { isContact, type Relation } from '@eme/protocol/features/people/api';
 import type { Person } from '@eme/protocol/features/people/profile';
 import Ban from 'lucide-react-native/icons/ban';
-import MessageCircle from 'lucide-react-native/icons/message-circle';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import UserPlus from 'lucide-react-native/icons/user-plus';
+import { useStore } from 'zustand';
 import { Button } from '@/components/Button';
 import { CardSection } from '@/components/CardSection';
 import { askToConfirm } from '@/components/confirm';
@@ -14,11 +14,8 @@ import { Screen, ScrollColumn } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { runAction } from '@/components/toasts';
 import { useRouteParams } from '@/core/navigation/routes';
-import { useSession, useTableRow } from '@/core/session';
-import { FriendBlurb, FriendBlurbRows } from '@/features/blurbs/components/profile-parts';
-import { openChat } from '@/features/chat/open-chat';
-import { SafetyNumberRow } from '@/features/trust/components/VerificationNotice';
-import { useTrust } from '@/features/trust/use-trust';
+import { useSession, useSetting, useTableRow } from '@/core/session';
+import { Slot, WrappingSlot } from '@/core/Slot';
 import { PersonAvatar } from '../components/PersonAvatar';
 import { usePerson } from '../hooks/use-person';
 import { usePeopleTexts } from '../texts';
@@ -28,13 +25,13 @@ const standingOf = (relation?: Relation) => (isContact(relation) ? 'isFriend' : 
 
 function Cards({ person }: { person: Person }) {
   const t = usePeopleTexts();
-  const { relations, chat } = useSession();
+  const { relations, settings } = useSession();
   const { id: userId, displayName: name } = person;
   const relation = useTableRow(relations.table, userId);
+  const hasSettings = useStore(settings.standing.rows, () => settings.access === 'approved');
+  const hasConsent = Boolean(useSetting(consentKeyOf(userId)));
   // Left out when starting over: a contact by the server's word, whom the user has yet to confirm.
-  const isUnconfirmed =
-    useTrust(({ core }) => core.settings.access === 'approved' && !core.settings.get(consentKeyOf(userId))) &&
-    isContact(relation);
+  const isUnconfirmed = hasSettings && !hasConsent && isContact(relation);
   const standing = isUnconfirmed ? undefined : standingOf(relation);
   const isBlocked = standing === 'isBlocked';
 
@@ -53,11 +50,11 @@ function Cards({ person }: { person: Person }) {
 
   return (
     <ScrollColumn>
-      <FriendBlurb userId={userId}>
+      <WrappingSlot name="PersonPortrait" userId={userId}>
         <Portrait name={name} detail={[`@${person.handle}`, standing && t(standing)].filter(Boolean).join(' · ')}>
           <PersonAvatar person={person} size={PORTRAIT_SIZE} />
         </Portrait>
-      </FriendBlurb>
+      </WrappingSlot>
       {isBlocked ? (
         <Button
           large
@@ -67,12 +64,7 @@ function Cards({ person }: { person: Person }) {
         />
       ) : (
         <>
-          <Button
-            large
-            icon={MessageCircle}
-            label={t('message')}
-            onPress={() => runAction(() => chat.start([person]), openChat)}
-          />
+          <Slot name="PersonButton" person={person} />
           <CardSection>
             {isUnconfirmed && (
               <OptionRow
@@ -81,8 +73,8 @@ function Cards({ person }: { person: Person }) {
                 onPress={() => runAction(() => relations.change(userId, 'open'))}
               />
             )}
-            {standing === 'isFriend' && <FriendBlurbRows userId={userId} />}
-            <SafetyNumberRow userId={userId} />
+            {standing === 'isFriend' && <Slot name="FriendRow" userId={userId} />}
+            <Slot name="PersonRow" userId={userId} />
           </CardSection>
           <CardSection>
             {standing === 'isFriend' && (

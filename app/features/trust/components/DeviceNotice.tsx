@@ -17,7 +17,7 @@ const percentOf = (share: number) => ({ percent: Math.floor(share * 100) });
 export function DeviceNotice() {
   const t = useTrustTexts();
   const { history } = useSession().trust;
-  const isUnapproved = useTrust(({ core }) => core.settings.access === 'unapproved');
+  const isUnapproved = useTrust(({ settings }) => settings.access === 'unapproved');
   const isAlone = useTrust(({ trust }) => trust.devices.otherIds().length === 0);
   const isAsked = useTrust(({ trust }) => trust.devices.waitingIds().length > 0);
   const [sending] = useStore(history.sending.rows).values();

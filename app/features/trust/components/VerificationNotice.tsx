@@ -4,7 +4,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { NoticeStrip } from '@/components/NoticeStrip';
 import { OptionRow } from '@/components/OptionRow';
 import { goTo } from '@/core/navigation/navigator';
-import { useNameOf } from '@/features/people/hooks/use-person';
+import { useNameOf } from '@/features/people';
 import { useTrustTexts } from '../texts';
 import { useTrust } from '../use-trust';
 

@@ -26,7 +26,7 @@ export function ApproveCard({ device: { id, name } }: { device: OwnDevice }) {
 export function CompareCard({ device: { id, name } }: { device: OwnDevice }) {
   const t = useTrustTexts();
   const { devices } = useSession().trust;
-  const isCompared = useTrust(({ core }) => core.settings.standing.get().comparedIds.includes(id));
+  const isCompared = useTrust(({ settings }) => settings.standing.get().comparedIds.includes(id));
   return (
     <CardSection padded title={t('approveThis')}>
       <Txt>{t(isCompared ? 'waitingForOther' : 'compareHint', { name })}</Txt>

@@ -49,8 +49,8 @@ function OtherDeviceRow({ device: { id, name, lastSeen }, showsCode }: { device:
 
 function Cards({ all }: { all: OwnDevice[] }) {
   const t = useTrustTexts();
-  const { deviceId } = useSession().core;
-  const isUnapproved = useTrust(({ core }) => core.settings.access === 'unapproved');
+  const { deviceId } = useSession();
+  const isUnapproved = useTrust(({ settings }) => settings.access === 'unapproved');
   const waitingIds = useTrust(({ trust }) => trust.devices.waitingIds().join());
   const others = all.filter(({ id }) => id !== deviceId);
   return (

@@ -8,7 +8,7 @@ import { runAction } from '@/components/toasts';
 import { Txt } from '@/components/Txt';
 import { useRouteParams } from '@/core/navigation/routes';
 import { useSession } from '@/core/session';
-import { useNameOf } from '@/features/people/hooks/use-person';
+import { useNameOf } from '@/features/people';
 import { Digits } from '../components/Digits';
 import { useVerificationOf, VERIFICATION_ICONS } from '../components/VerificationNotice';
 import { useTrustTexts } from '../texts';

@@ -7,7 +7,7 @@ import { ScreenHeader } from '@/components/ScreenHeader';
 import { runAction } from '@/components/toasts';
 import { goHome } from '@/core/navigation/navigator';
 import { useSession } from '@/core/session';
-import { PeopleChecklist } from '@/features/people/components/PeopleChecklist';
+import { PeopleChecklist } from '@/features/people';
 import { useTrustTexts } from '../texts';
 
 export function StartOver() {

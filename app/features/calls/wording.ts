@@ -1,7 +1,7 @@
 import type { Notice } from '@eme/client/core/notices';
 import type { Session } from '@eme/client/session';
-import { nameOf, titleOf } from '@/features/chat/chat-title';
-import type { Wording } from '@/features/notifications/system-types';
+import type { Wording } from '@/core/notice-wording';
+import { nameOf, titleOf } from '@/features/chat/wording';
 import { useCallTexts } from './texts';
 
 export function callWording(session: Session, notice: Notice & { type: 'ring' | 'missed-call' }): Wording {

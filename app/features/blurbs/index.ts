@@ -1,0 +1,2 @@
+// What higher features may use.
+export { openSheet, readBlurbOf } from './open-sheet';
