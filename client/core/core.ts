@@ -2,7 +2,9 @@ import { devicesChangedEvent } from '@eme/protocol/core/devices';
 import { ServerClock } from './clock';
 import { EncryptedFiles } from './encrypted-files/encrypted-files';
 import type { FileStore } from './files';
+import { DeviceLists } from './keys/device-lists';
 import type { OwnKeys } from './keys/own-keys';
+import { OwnList } from './keys/own-list';
 import { Pins } from './keys/pins';
 import { Sealer } from './keys/sealer';
 import { Lifetime } from './lifetime';
@@ -36,11 +38,13 @@ export function createCore({ platform, userId, api, keys, store, files }: CoreIn
   const logs = new LogReader(userId, api, store);
   const sync = new Sync({ api, connection, logs, keys, clock, store, lifetime, syncedUntil });
   const outbox = new Outbox(store, sync, clock, lifetime);
-  const pins = new Pins(platform, api, store, clock, syncedUntil);
-  const sealer = new Sealer(platform, userId, keys, pins);
+  const pins: Pins = new Pins(platform, () => deviceLists, store, clock, syncedUntil);
+  const deviceLists = new DeviceLists({ platform, api, store, dayKeys: pins, userId, deviceId });
+  const ownList = new OwnList({ platform, api, keys, deviceLists, userId });
+  const sealer = new Sealer(platform, userId, keys, pins, deviceLists);
   const states = new SealedState(platform, api, connection, clock, pins, sealer);
 
-  sync.beforeLogs(() => pins.refresh([userId]));
+  sync.beforeLogs(() => ownList.catchUp());
   sync.onEvent(devicesChangedEvent, async (changed) => {
     if (pins.people.get(changed.userId)) await pins.refresh([changed.userId]);
     outbox.wake();
@@ -62,6 +66,8 @@ export function createCore({ platform, userId, api, keys, store, files }: CoreIn
     sync,
     outbox,
     pins,
+    deviceLists,
+    ownList,
     sealer,
     states,
     settings,

@@ -1,10 +1,12 @@
 import { z } from 'zod';
 import { base64Of, fromBase64, toUtf8 } from './bytes';
 import { defineEndpoint, defineEvent } from './contract';
+import { listEntrySchema, MAX_DEVICES, MAX_LIST_ENTRIES } from './device-list/entry';
 import { hashedId, idSchema, instantSchema, sequenceSchema } from './ids';
 import { DAY, HOUR } from './time';
 
-export const MAX_DEVICES = 8;
+/** Those on the list, and a few that wait to be. One more takes the place of the one that has waited longest. */
+export const MAX_SIGNED_IN_DEVICES = MAX_DEVICES + 4;
 export const DAY_KEY_LIFETIME_MS = DAY;
 /** How long the server accepts a replaced day key, so that senders need not ask before each message. */
 export const DAY_KEY_GRACE_MS = 48 * HOUR;
@@ -20,8 +22,18 @@ export const signedDayKeySchema = z.object({
 });
 export type SignedDayKey = z.infer<typeof signedDayKeySchema>;
 
-/** The current devices of each person, by user id. */
-export const rosterSchema = z.record(idSchema, z.array(signedDayKeySchema).max(MAX_DEVICES));
+/** The server's word for a signed-in device. A `dormant` one is listed, and has been away while another was active. */
+export const deviceStatusSchema = z.enum(['listed', 'waiting', 'dormant']);
+export type DeviceStatus = z.infer<typeof deviceStatusSchema>;
+
+/** By user id: the day keys of each person's signed-in devices, and the entries that say which of them count. */
+export const rosterSchema = z.record(
+  idSchema,
+  z.object({
+    devices: z.array(signedDayKeySchema.extend({ status: deviceStatusSchema })).max(MAX_SIGNED_IN_DEVICES),
+    entries: z.array(listEntrySchema).max(MAX_LIST_ENTRIES),
+  }),
+);
 export type Roster = z.infer<typeof rosterSchema>;
 
 /** The context of `roster_changed`. For a conversation it lists every current member. */
@@ -92,6 +104,20 @@ export const lookUpDevicesEndpoint = defineEndpoint({
   access: 'device',
   input: z.object({ userIds: z.array(idSchema).max(USERS_PER_LOOKUP) }),
   reply: rosterSchema,
+});
+
+export const extendListEndpoint = defineEndpoint({
+  method: 'POST',
+  path: '/users/:userId/device-list',
+  summary: "Add signed entries to someone's device list. They prove themselves, so any device may bring them",
+  access: 'device',
+  input: z.object({
+    userId: idSchema,
+    entries: z.array(listEntrySchema).min(1).max(MAX_LIST_ENTRIES),
+    /** They are old entries that a restore lost, so they need not follow the newest. Otherwise `revision_conflict`. */
+    wereLost: z.boolean().default(false),
+  }),
+  reply: z.object({}),
 });
 
 /** A hint to look again. Nothing depends on its arrival. */

@@ -60,6 +60,8 @@ export async function openContext({ environment, now = Date.now, logTo }: Contex
       limits: new RateLimits(settings.rates, shared),
       hooks: {
         devicesChanged: new Hook(),
+        listExtending: new Hook(),
+        startedOver: new Hook(),
         profileChanged: new Hook(),
         contactEnded: new Hook(),
         stateReplaced: new Hook(),

@@ -1,5 +1,5 @@
 import { defineEndpoint } from '@eme/protocol/core/contract';
-import { lookUpDevicesEndpoint, registerDeviceEndpoint } from '@eme/protocol/core/devices';
+import { extendListEndpoint, lookUpDevicesEndpoint, registerDeviceEndpoint } from '@eme/protocol/core/devices';
 import { Refusal } from '@eme/protocol/core/errors';
 import { listLogsEndpoint, readLogsEndpoint, reportSyncedEndpoint } from '@eme/protocol/core/logs';
 import { classOfSlot, SETTINGS_SLOT, stateChangesEndpoint, writeStateEndpoint } from '@eme/protocol/core/sealed-state';
@@ -7,6 +7,7 @@ import { refreshEndpoint } from '@eme/protocol/core/session';
 import { HOUR, SECOND } from '@eme/protocol/core/time';
 import { z } from 'zod';
 import type { Context, Registries } from './context';
+import { addListEntries } from './devices/list';
 import { rosterOf } from './devices/queries';
 import { createSeenPath, registerDevice, retireIdleDevices } from './devices/service';
 import { openApiOf } from './http/openapi';
@@ -39,6 +40,7 @@ export function registerCore(context: Context, { router, stateRules }: Registrie
   router.on(refreshEndpoint, ({ refreshToken }) => refreshSession(context, refreshToken));
   router.on(registerDeviceEndpoint, (registration, caller) => registerDevice(context, caller, registration));
   router.on(lookUpDevicesEndpoint, ({ userIds }) => rosterOf(db, userIds));
+  router.on(extendListEndpoint, (request, caller) => addListEntries(context, caller, request).then(() => ({})));
 
   router.on(listLogsEndpoint, ({ after }, caller) => listLogs(db, caller, after));
   router.on(readLogsEndpoint, async ({ cursors }, caller) => ({ logs: await readLogs(db, caller, cursors) }));

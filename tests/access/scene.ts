@@ -55,7 +55,7 @@ export async function createScene(onEnd: (cleanUp: () => Promise<unknown>) => vo
   const booking = await asAda('POST', '/book/ada', { start, guestName: MARK, guestEmail: `${MARK}@example.org` });
 
   const { deviceId } = ada.core;
-  const { [ada.id]: dayKeys } = await asAda('POST', '/devices/lookup', { userIds: [ada.id] });
+  const { [ada.id]: roster } = await asAda('POST', '/devices/lookup', { userIds: [ada.id] });
   const ids = {
     deviceId,
     chatId,
@@ -67,6 +67,7 @@ export async function createScene(onEnd: (cleanUp: () => Promise<unknown>) => vo
     bookingId: booking.id,
   };
   const tokens = { ada: tokenOf(ada), eve: tokenOf(eve) };
+  const forgedEntry = eve.core.ownList.sign(ada.core.deviceLists.own, { type: 'remove', deviceId, keptDigests: [] });
   // From here on, only the test's own requests can change anything.
   await Promise.all([ada, bo, cy, eve].map((device) => device.kill()));
   await world.restartServer();
@@ -84,7 +85,8 @@ export async function createScene(onEnd: (cleanUp: () => Promise<unknown>) => vo
     ada: ada.person,
     bo: bo.person,
     eve: eve.person,
-    dayKey: dayKeys[0],
+    dayKey: roster.devices[0],
+    forgedEntry,
     attachmentId: mail.attachments[0].id,
     page,
     start,

@@ -57,6 +57,7 @@ export const triesIn = (scene: Scene): Record<string, Try | Try[]> => {
     ],
 
     // Devices, logs and sealed state
+    'POST /users/{userId}/device-list': asEve('bad_signature', { userId: ada.id, entries: [scene.forgedEntry] }),
     'POST /devices': asEve('forbidden', {
       name: 'Copy',
       dayKey: scene.dayKey,

@@ -77,7 +77,7 @@ describe('day keys', () => {
     world.advance(DAY);
     await bo.reconnect();
     await ada.core.pins.refresh([bo.id]);
-    await ada.core.pins.learn({ [bo.id]: [old] });
+    await ada.core.pins.learn({ [bo.id]: { devices: [{ ...old, status: 'listed' }], entries: [] } });
     const header = { class: 'message', scope: chatId, id: chatId };
     const { envelope } = await ada.core.sealer.seal({ header, content: {}, userIds: [bo.id] });
     expect(envelope.wraps).toMatchObject([{ counter: 2 }]);

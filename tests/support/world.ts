@@ -2,6 +2,7 @@ import { execFileSync } from 'node:child_process';
 import { existsSync, mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { consentStatement } from '@eme/protocol/core/device-list/entry';
 import { RATES } from '@eme/protocol/core/rates';
 import { startServer, type RunningServer } from '@eme/server/server';
 import { clusterStorage } from './cluster';
@@ -105,6 +106,10 @@ export class World {
 
   async approve(by: Device, device: Device) {
     await until(() => by.session.trust.devices.waitingIds().includes(device.core.deviceId));
+    const change = { type: 'add', identityKey: device.core.keys.identityKey } as const;
+    const consent = device.core.keys.sign(consentStatement(by.id, by.core.deviceLists.own.identity));
+    await by.core.ownList.append(change, { consent });
+    await device.core.deviceLists.refresh([by.id]);
     unwrap(await by.session.trust.devices.approve(device.core.deviceId));
     unwrap(await device.session.trust.devices.confirmCode(by.core.deviceId));
     await until(() => device.session.trust.history.receiving.get().progress === 1);

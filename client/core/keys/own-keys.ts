@@ -65,6 +65,10 @@ export class OwnKeys {
     return this.newest.signed;
   }
 
+  get identityKey() {
+    return this.current.identityKey;
+  }
+
   holds(counter: number) {
     return this.stored.dayKeys.some(({ signed }) => signed.counter === counter);
   }

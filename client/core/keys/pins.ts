@@ -1,14 +1,5 @@
-import { chunk, unique } from '@eme/protocol/core/collections';
-import {
-  deviceIdOf,
-  isDayKeyOf,
-  lookUpDevicesEndpoint,
-  USERS_PER_LOOKUP,
-  type Roster,
-  type SignedDayKey,
-} from '@eme/protocol/core/devices';
+import { deviceIdOf, isDayKeyOf, type DeviceStatus, type Roster, type SignedDayKey } from '@eme/protocol/core/devices';
 import type { ServerClock } from '../clock';
-import type { Api } from '../net/api';
 import type { Platform } from '../platform';
 import type { LocalStore } from '../store/local-store';
 import type { StoredValue } from '../store/stored-value';
@@ -16,8 +7,12 @@ import type { Table } from '../store/table';
 import type { Transaction } from '../store/transaction';
 import { isLongReplaced, isSameKey, UNKNOWN_DEVICE, withCheckedKey, type PinnedDevice } from './pinned-device';
 
-/** People whose signatures are checked side by side, between chances for the screen to draw. */
-const PEOPLE_PER_STEP = 128;
+type Lookup = (userIds: string[]) => Promise<void>;
+export interface CheckedKey {
+  key: SignedDayKey;
+  status: DeviceStatus;
+  genuine: boolean;
+}
 
 export type PinnedDevices = Record<string, PinnedDevice>;
 type NewDeviceListener = (tx: Transaction, userId: string, deviceId: string) => void | Promise<void>;
@@ -29,8 +24,8 @@ export class Pins {
 
   constructor(
     private readonly platform: Platform,
-    private readonly api: Api,
-    private readonly store: LocalStore,
+    private readonly lists: () => { ensure: Lookup; refresh: Lookup; learn(roster: Roster): Promise<void> },
+    store: LocalStore,
     private readonly clock: ServerClock,
     private readonly syncedUntil: StoredValue<number>,
   ) {
@@ -46,40 +41,34 @@ export class Pins {
     return Object.entries(this.people.get(userId) ?? {}).filter(([, device]) => device.listed);
   }
 
-  /** Looks up only those who have never been seen. */
   ensure(userIds: string[]) {
-    return this.refresh(userIds.filter((userId) => !this.people.get(userId)));
+    return this.lists().ensure(userIds);
   }
 
-  async refresh(userIds: string[]) {
-    for (const some of chunk(unique(userIds), USERS_PER_LOOKUP)) {
-      await this.learn(await this.api.call(lookUpDevicesEndpoint, { userIds: some }));
-    }
+  refresh(userIds: string[]) {
+    return this.lists().refresh(userIds);
   }
 
-  /** Takes the server's word for which devices are current, and nothing else. */
-  async learn(roster: Roster) {
-    const checked: { userId: string; keys: { key: SignedDayKey; genuine: boolean }[] }[] = [];
-    for (const some of chunk(Object.entries(roster), PEOPLE_PER_STEP)) {
-      const step = some.map(async ([userId, keys]) => ({
-        userId,
-        keys: await Promise.all(keys.map(async (key) => ({ key, genuine: await this.isGenuine(userId, key) }))),
-      }));
-      checked.push(...(await Promise.all(step)));
+  learn(roster: Roster) {
+    return this.lists().learn(roster);
+  }
+
+  check(userId: string, devices: Roster[string]['devices']): Promise<CheckedKey[]> {
+    return Promise.all(
+      devices.map(async ({ status, ...key }) => ({ key, status, genuine: await this.isGenuine(userId, key) })),
+    );
+  }
+
+  async record(tx: Transaction, userId: string, keys: CheckedKey[]) {
+    const known = this.people.get(userId, tx) ?? {};
+    const devices: PinnedDevices = {};
+    for (const [id, device] of Object.entries(known)) devices[id] = { ...device, listed: false };
+    for (const { key, genuine } of keys) {
+      const id = deviceIdOf(key.identityKey);
+      const device = { ...(known[id] ?? UNKNOWN_DEVICE), listed: true, suspect: !genuine };
+      devices[id] = genuine ? this.raise(device, key) : device;
     }
-    await this.store.transact(async (tx) => {
-      for (const { userId, keys } of checked) {
-        const known = this.people.get(userId, tx) ?? {};
-        const devices: PinnedDevices = {};
-        for (const [id, device] of Object.entries(known)) devices[id] = { ...device, listed: false };
-        for (const { key, genuine } of keys) {
-          const id = deviceIdOf(key.identityKey);
-          const device = { ...(known[id] ?? UNKNOWN_DEVICE), listed: true, suspect: !genuine };
-          devices[id] = genuine ? this.raise(device, key) : device;
-        }
-        await this.pin(tx, userId, devices);
-      }
-    });
+    await this.pin(tx, userId, devices);
   }
 
   /** Whether this key can be the sender's at all. Pins nothing, since the envelope may yet prove forged. */

@@ -14,6 +14,7 @@ import { sealEnvelope, type Addressee } from '@eme/protocol/core/envelope/seal';
 import type { z } from 'zod';
 import type { Platform } from '../platform';
 import type { Transaction } from '../store/transaction';
+import type { DeviceLists } from './device-lists';
 import type { OwnKeys } from './own-keys';
 import type { PinnedDevice } from './pinned-device';
 import type { Pins } from './pins';
@@ -26,6 +27,8 @@ export interface Sealing {
   content: unknown;
   /** Everyone whose devices get a wrap. Include oneself for one's own devices. */
   userIds: string[];
+  /** By user id: who they must be, as a group's revision or a repair's record names them. Anyone else gets no wrap. */
+  identities?: Record<string, string | undefined>;
   /** Pads at least to this size, where even the bucket would say too much. */
   padToBytes?: number;
 }
@@ -34,6 +37,8 @@ export interface Sealed {
   envelope: Envelope;
   /** Those of `userIds` with no device that can open it. */
   unreachedIds: string[];
+  /** By user id: the identity that it was meant for, also where every device was skipped. Null for someone with no list yet. */
+  addressed: Record<string, string | null>;
 }
 
 /** Says that a device must get nothing of this envelope until it is approved. */
@@ -42,7 +47,7 @@ export type ApprovalGate = (device: { userId: string; deviceId: string }, sealin
 export type UnopenedReason = SkipReason | 'forged' | 'key_destroyed' | 'unknown_format';
 
 export type Opened<Content> =
-  | { ok: true; content: Content; senderDeviceId: string }
+  | { ok: true; content: Content; senderDeviceId: string; senderIdentity: string | undefined }
   /** `json` is authentic content that this version cannot parse. Keep it: the key to open it again will be destroyed. */
   | { ok: false; reason: UnopenedReason; json?: string };
 
@@ -63,6 +68,7 @@ export class Sealer {
     private readonly userId: string,
     private readonly keys: OwnKeys,
     private readonly pins: Pins,
+    private readonly lists: DeviceLists,
   ) {}
 
   addGate(gate: ApprovalGate) {
@@ -96,7 +102,8 @@ export class Sealer {
     const header = { ...sealing.header, version: ENVELOPE_VERSION, senderId: this.userId, senderKey };
     const padded = padJson(sealing.content, sealing.padToBytes);
     const envelope = sealEnvelope(header, padded, { addressees, skips }, this.platform.random);
-    return { envelope, unreachedIds: [...unreached] };
+    const meant = sealing.userIds.map((id) => [id, sealing.identities?.[id] ?? this.lists.identityOf(id) ?? null]);
+    return { envelope, unreachedIds: [...unreached], addressed: Object.fromEntries(meant) as Sealed['addressed'] };
   }
 
   /** For one device, whose key came with what it is taking part in. Undefined if the key fails its check. */
@@ -151,7 +158,12 @@ export class Sealer {
 
     const parsed = parseContent(schema, json);
     if (!parsed) return { ok: false, reason: 'unknown_format', json };
-    return { ok: true, content: parsed.content, senderDeviceId: deviceIdOf(senderKey.identityKey) };
+    return {
+      ok: true,
+      content: parsed.content,
+      senderIdentity: this.lists.identityOf(senderId, tx),
+      senderDeviceId: deviceIdOf(senderKey.identityKey),
+    };
   }
 
   private keyFor(
@@ -160,6 +172,8 @@ export class Sealer {
     sealing: Sealing,
   ): SignedDayKey | SkipReason {
     if (device.deviceId === this.keys.deviceId) return this.keys.current;
+    if (sealing.identities && sealing.identities[device.userId] !== this.lists.identityOf(device.userId))
+      return 'unapproved';
     if (this.gates.some((awaitsApproval) => awaitsApproval(device, sealing))) return 'unapproved';
     return pinned.suspect || !pinned.key ? 'bad_key' : pinned.key;
   }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { defineCommand, defineEvent } from '../../core/contract';
-import { MAX_DEVICES } from '../../core/devices';
+import { MAX_SIGNED_IN_DEVICES } from '../../core/devices';
 import { deliverySchema, envelopeSchema } from '../../core/envelope/format';
 import { instantSchema, sequenceSchema } from '../../core/ids';
 import { DAY } from '../../core/time';
@@ -34,6 +34,6 @@ export const isChatClass = (name: string): name is ChatClass => Object.hasOwn(CH
 /** Sending the same id again stores nothing, and gets the first reply. */
 export const sendCommand = defineCommand({
   type: 'message.send',
-  input: envelopeSchema({ contentBytes: MAX_CONTENT_BYTES, devices: MAX_GROUP_MEMBERS * MAX_DEVICES }),
+  input: envelopeSchema({ contentBytes: MAX_CONTENT_BYTES, devices: MAX_GROUP_MEMBERS * MAX_SIGNED_IN_DEVICES }),
   reply: z.object({ seq: sequenceSchema, at: instantSchema }),
 });

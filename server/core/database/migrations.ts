@@ -118,8 +118,23 @@ const createStateTables: Migration = {
   },
 };
 
+const createDeviceLists: Migration = {
+  async up({ schema }) {
+    await schema
+      .createTable('deviceLists')
+      .addColumn('userId', 'text', (column) => belongsTo('users.id')(column).primaryKey())
+      .addColumn('list', 'text', required)
+      .execute();
+    await schema
+      .alterTable('devices')
+      .addColumn('status', 'text', (column) => column.notNull().defaultTo('waiting'))
+      .execute();
+  },
+};
+
 export const coreMigrations = {
   '001-accounts': createAccountTables,
   '002-logs': createLogTables,
   '003-states': createStateTables,
+  '004-device-lists': createDeviceLists,
 };

@@ -1,3 +1,4 @@
+import type { DeviceStatus } from '@eme/protocol/core/devices';
 import type { Generated } from 'kysely';
 
 /** Features add their own tables to this interface, beside their migrations. Times are milliseconds. */
@@ -44,7 +45,10 @@ export interface Tables {
     lastSeen: number;
     syncedUntil: number;
     retiredAt: number | null;
+    status: Generated<DeviceStatus>;
   };
+  /** `list` is JSON: the account's checked `DeviceList`. Starting over replaces it. */
+  deviceLists: { userId: string; list: string };
   logs: { id: string; head: number };
   logReaders: { userId: string; logId: string; afterSeq: number; untilSeq: number | null };
   /** Where each log stood when a device was added. Nothing up to there was sealed for it. */

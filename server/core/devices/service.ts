@@ -3,10 +3,10 @@ import {
   deviceIdOf,
   isDayKeyOf,
   isSignedBy,
-  MAX_DEVICES,
   possessionStatement,
   type registerDeviceEndpoint,
 } from '@eme/protocol/core/devices';
+import { MAX_DEVICES } from '@eme/protocol/core/device-list/entry';
 import { Refusal } from '@eme/protocol/core/errors';
 import type { z } from 'zod';
 import type { Context } from '../context';

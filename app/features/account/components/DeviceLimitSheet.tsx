@@ -1,4 +1,5 @@
-import { MAX_DEVICES, type OwnDevice } from '@eme/protocol/core/devices';
+import { MAX_DEVICES } from '@eme/protocol/core/device-list/entry';
+import type { OwnDevice } from '@eme/protocol/core/devices';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { OptionRow } from '@/components/OptionRow';
 import { Paragraph } from '@/components/Paragraph';

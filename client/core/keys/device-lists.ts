@@ -1,0 +1,229 @@
+import { chunk, unique } from '@eme/protocol/core/collections';
+import { entryHashOf, type ListEntry } from '@eme/protocol/core/device-list/entry';
+import { entriesInOrder, extendList, identityClaimedBy, type DeviceList } from '@eme/protocol/core/device-list/list';
+import { extendListEndpoint, lookUpDevicesEndpoint, USERS_PER_LOOKUP, type Roster } from '@eme/protocol/core/devices';
+import type { Api } from '../net/api';
+import type { Platform } from '../platform';
+import type { LocalStore } from '../store/local-store';
+import type { Table } from '../store/table';
+import type { Transaction } from '../store/transaction';
+import { ifStillAllowed } from '../sync/restore';
+import type { CheckedKey, Pins } from './pins';
+
+/** People whose signatures are checked side by side, between chances for the screen to draw. */
+const PEOPLE_PER_STEP = 128;
+
+interface KnownLists {
+  /** Missing for someone whose app has not made a list yet. */
+  current?: DeviceList;
+  /** Of their earlier identities. They are kept, so that a server that brings one back cannot undo its removals. */
+  former: DeviceList[];
+  /** By device id: heads that an envelope of that device named, and that the server had not shown. */
+  awaited?: Record<string, string[]>;
+}
+
+export type SignerStatus = 'listed' | 'removed' | 'unknown';
+type Listener<Rest extends unknown[] = []> = (tx: Transaction, userId: string, ...rest: Rest) => void | Promise<void>;
+
+interface Parts {
+  platform: Platform;
+  api: Api;
+  store: LocalStore;
+  dayKeys: Pins;
+  userId: string;
+  deviceId: string;
+}
+
+interface CheckedPerson {
+  userId: string;
+  entries: ListEntry[];
+  /** The list that `entries` were checked against, and what came of it. */
+  known?: DeviceList;
+  list?: DeviceList;
+  keys: CheckedKey[];
+}
+
+const listsOf = (known?: KnownLists) => (known?.current ? [known.current, ...known.former] : []);
+
+/** Everyone's signed device lists, as far as this device has seen them. A list only ever grows. */
+export class DeviceLists {
+  readonly table: Table<KnownLists>;
+  private readonly changeListeners: Listener<[before: DeviceList | undefined, after: DeviceList]>[] = [];
+  /** Numbers the lookups, so that a slow reply cannot put an older identity over a newer one. */
+  private lookups = 0;
+  private readonly lastLookupOf = new Map<string, number>();
+
+  constructor(private readonly parts: Parts) {
+    this.table = parts.store.table('device-lists', 32);
+  }
+
+  listOf(userId: string, tx?: Transaction) {
+    return this.table.get(userId, tx)?.current;
+  }
+
+  get own() {
+    return this.listOf(this.parts.userId);
+  }
+
+  /** This device is on its account's list. */
+  get isListed() {
+    return this.own?.devices[this.parts.deviceId] !== undefined;
+  }
+
+  /** The id of the account's newest recovery phrase. */
+  get recoveryDeviceId() {
+    const phrases = Object.entries(this.own?.devices ?? {}).filter(([, { recoveryKey }]) => recoveryKey);
+    return phrases.sort(([, a], [, b]) => b.n - a.n)[0]?.[0];
+  }
+
+  /** This device was signed in with a recovery phrase, so its first settings may have been an old copy. */
+  get wasRecovered() {
+    const { own } = this;
+    const addedBy = own?.devices[this.parts.deviceId]?.addedBy;
+    return addedBy !== undefined && own?.devices[addedBy]?.recoveryKey !== undefined;
+  }
+
+  identityOf(userId: string, tx?: Transaction) {
+    return this.listOf(userId, tx)?.identity;
+  }
+
+  /** The listed ones, without recovery phrases. */
+  deviceIdsOf(userId: string, tx?: Transaction) {
+    return Object.entries(this.listOf(userId, tx)?.devices ?? {}).flatMap(([id, { recoveryKey }]) =>
+      recoveryKey ? [] : id,
+    );
+  }
+
+  /** Every device of an earlier identity counts as removed. */
+  signerStatus(userId: string, identity: string, deviceId: string, tx?: Transaction): SignerStatus {
+    const known = this.table.get(userId, tx);
+    const list = listsOf(known).find((each) => each.identity === identity);
+    if (list?.devices[deviceId]) return list === known?.current ? 'listed' : 'removed';
+    return list?.removedIds.includes(deviceId) ? 'removed' : 'unknown';
+  }
+
+  /** The list, current or earlier, that has this entry. */
+  listWith(userId: string, entryHash: string, tx?: Transaction) {
+    return listsOf(this.table.get(userId, tx)).find(({ entries }) => entryHash in entries);
+  }
+
+  /** One of their listed devices has named entries that the server has not shown. Those may be removals. */
+  isBehind(userId: string) {
+    const { current, awaited } = this.table.get(userId) ?? {};
+    return (
+      awaited !== undefined &&
+      Object.entries(awaited).some(
+        ([id, heads]) => current?.devices[id] && heads.some((head) => !current.entries[head]),
+      )
+    );
+  }
+
+  /** Call with the heads in each envelope that has opened. */
+  noteHeads(tx: Transaction, userId: string, deviceId: string, heads: string[]) {
+    const known = this.table.get(userId, tx);
+    const missing = heads.filter((head) => !known?.current?.entries[head]);
+    if (known && missing.length > 0)
+      this.table.patch(tx, userId, { awaited: { ...known.awaited, [deviceId]: missing } });
+  }
+
+  /** Runs in the transaction that stores a list's first sight or a change to it. */
+  onChanged(listener: (typeof this.changeListeners)[number]) {
+    this.changeListeners.push(listener);
+  }
+
+  onIdentityChanged(listener: Listener) {
+    this.onChanged((tx, userId, before, after) =>
+      before && before.identity !== after.identity ? listener(tx, userId) : undefined,
+    );
+  }
+
+  onDeviceAdded(listener: Listener<[deviceId: string]>) {
+    this.onChanged(async (tx, userId, before, after) => {
+      if (before?.identity !== after.identity) return;
+      for (const id of Object.keys(after.devices)) if (!before.devices[id]) await listener(tx, userId, id);
+    });
+  }
+
+  onDeviceRemoved(listener: Listener<[deviceId: string]>) {
+    this.onChanged(async (tx, userId, before, after) => {
+      if (before?.identity !== after.identity) return;
+      for (const id of Object.keys(before.devices)) if (!after.devices[id]) await listener(tx, userId, id);
+    });
+  }
+
+  /** Looks up only those who have never been seen, and those whose lists are known to have moved on. */
+  ensure(userIds: string[]) {
+    return this.refresh(userIds.filter((userId) => !this.table.get(userId) || this.isBehind(userId)));
+  }
+
+  async refresh(userIds: string[]) {
+    for (const some of chunk(unique(userIds), USERS_PER_LOOKUP)) {
+      const lookup = ++this.lookups;
+      const roster = await this.parts.api.call(lookUpDevicesEndpoint, { userIds: some });
+      await this.learn(Object.fromEntries(some.map((id) => [id, roster[id] ?? { devices: [], entries: [] }])), lookup);
+    }
+  }
+
+  /** Takes the entries and the day keys that prove themselves, and gives back to the server what it has lost. */
+  async learn(roster: Roster, lookup = ++this.lookups) {
+    const { store, dayKeys } = this.parts;
+    const checked: CheckedPerson[] = [];
+    for (const some of chunk(Object.entries(roster), PEOPLE_PER_STEP)) {
+      const step = some.map(async ([userId, { entries, devices }]) => {
+        const known = this.knownListFor(userId, entries);
+        const [list, keys] = await Promise.all([this.extend(userId, known, entries), dayKeys.check(userId, devices)]);
+        return { userId, entries, known, list, keys };
+      });
+      checked.push(...(await Promise.all(step)));
+    }
+    await store.transact(async (tx) => {
+      for (const { userId, entries, known, list, keys } of checked) {
+        const isNewest = lookup >= (this.lastLookupOf.get(userId) ?? 0);
+        const knownNow = this.knownListFor(userId, entries, tx);
+        if (isNewest) this.lastLookupOf.set(userId, lookup);
+        if (isNewest) await dayKeys.record(tx, userId, keys);
+        if (isNewest || knownNow === this.listOf(userId, tx))
+          await this.put(tx, userId, knownNow === known ? list : await this.extend(userId, knownNow, entries));
+      }
+    });
+    for (const { userId, entries } of checked) await this.putBack(userId, entries);
+  }
+
+  /** For entries of the account's own that the server has just accepted. */
+  adoptOwn(entries: ListEntry[]) {
+    const { store, userId } = this.parts;
+    return store.transact(async (tx) => {
+      const known = identityClaimedBy(entries) ? this.knownListFor(userId, entries, tx) : this.listOf(userId, tx);
+      this.lastLookupOf.set(userId, ++this.lookups);
+      await this.put(tx, userId, await this.extend(userId, known, entries));
+    });
+  }
+
+  private knownListFor(userId: string, entries: ListEntry[], tx?: Transaction) {
+    const identity = identityClaimedBy(entries);
+    return listsOf(this.table.get(userId, tx)).find((list) => list.identity === identity);
+  }
+
+  private extend(userId: string, known: DeviceList | undefined, entries: ListEntry[]) {
+    return extendList(this.parts.platform.subtle, userId, known, entries);
+  }
+
+  private async put(tx: Transaction, userId: string, list: DeviceList | undefined) {
+    const known = this.table.get(userId, tx);
+    if (!list) return void (known ?? this.table.put(tx, userId, { former: [] }));
+    if (list === known?.current) return;
+    const former = listsOf(known).filter(({ identity }) => identity !== list.identity);
+    this.table.put(tx, userId, { ...known, current: list, former });
+    for (const listener of this.changeListeners) await listener(tx, userId, known?.current, list);
+  }
+
+  private async putBack(userId: string, onServer: ListEntry[]) {
+    const list = this.listOf(userId);
+    const held = new Set(onServer.map(entryHashOf));
+    if (!list || list.heads.every((head) => held.has(head))) return;
+    // Only its owner can give a server a whole list.
+    if (held.size === 0 ? userId !== this.parts.userId : !held.has(list.identity)) return;
+    const entries = entriesInOrder(list);
+    await ifStillAllowed(this.parts.api.call(extendListEndpoint, { userId, entries, wereLost: true }));
+  }
+}
