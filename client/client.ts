@@ -143,6 +143,7 @@ export class Client {
       await saveSignIn(platform, saved);
     }
     core.lifetime.onEnd(api.expired.listen(() => core.lifetime.background(this.leave(true))));
+    core.lifetime.start();
     core.sync.start();
     this.state.setState({ status: 'signed-in', session }, true);
   }

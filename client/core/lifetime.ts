@@ -6,8 +6,18 @@ import type { Platform } from './platform';
 export class Lifetime {
   ended = false;
   private readonly cleanUps = new Set<() => void>();
+  private readonly startTasks: (() => Promise<unknown>)[] = [];
 
   constructor(private readonly platform: Platform) {}
+
+  /** For work that needs the stored tables but no network. It runs in the background once the session is open. */
+  onStart(task: () => Promise<unknown>) {
+    this.startTasks.push(task);
+  }
+
+  start() {
+    this.after(0, () => this.startTasks.forEach((task) => this.background(task())));
+  }
 
   /** Gives the way to forget the clean-up without running it. */
   onEnd(cleanUp: () => void) {

@@ -174,13 +174,13 @@ describe('delivery', () => {
     await ada.say(chatId, 'altered');
     await ada.say(chatId, 'mangled');
     const header = { class: 'message', scope: chatId, id: ada.session.chat.chats.newId() } as const;
-    await ada.session.chat.outbound.transmit(header, { kind: 'hologram' });
+    await ada.session.chat.outbound.transmit(header, ['hologram']);
     await ada.say(chatId, 'fine');
 
     await eventually(() => bo.timeline(chatId)).toMatchObject([
       { type: 'set-aside', reason: 'forged' },
       { type: 'set-aside', reason: 'unknown_format' },
-      { type: 'set-aside', reason: 'unknown_format', json: '{"kind":"hologram"}' },
+      { type: 'set-aside', reason: 'unknown_format', json: '["hologram"]' },
       { content: { text: 'fine' } },
     ]);
   });

@@ -1,7 +1,7 @@
 import { LocalStore } from '@eme/client/core/store/local-store';
 import { deliverySchema } from '@eme/protocol/core/envelope/format';
 import { ERRORS } from '@eme/protocol/core/errors';
-import { messageContentSchema } from '@eme/protocol/features/chat/content';
+import { textContentSchema } from '@eme/protocol/features/chat/content';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { createHeadlessPlatform, emptyDisk } from '../../headless/platform';
@@ -102,7 +102,7 @@ describe('malformed input', () => {
     const { ada, bo, chatId } = await twoFriends();
     const { wraps, skips, ...body } = await envelopeFrom(ada, chatId, [bo.id]);
     const good = JSON.parse(JSON.stringify({ ...body, wrap: wraps[0] }));
-    const open = (delivery) => bo.core.sealer.open(delivery, { class: 'message', scope: chatId }, messageContentSchema);
+    const open = (delivery) => bo.core.sealer.open(delivery, { class: 'message', scope: chatId }, textContentSchema);
     expect(await open(good)).toMatchObject({ ok: true, content: { text: 'hi' } });
     const property = fc.asyncProperty(damaged(good), async (delivery) => {
       const parsed = deliverySchema.safeParse(delivery);

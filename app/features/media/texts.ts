@@ -89,7 +89,9 @@ const SIGNS = { photo: '📷', video: '🎬', voice: '🎤', sticker: '🏷️',
 
 /** A message as one line, for a row, a quote or a notification. */
 export const summaryOf = ({ kind, text }: Pick<MessageContent, 'kind' | 'text'>) =>
-  kind === 'text' ? text : `${SIGNS[kind]} ${(SHOWS_TEXT.includes(kind) && text) || useMediaTexts.now(kind)}`;
+  kind === 'text' || kind === 'unknown'
+    ? text
+    : `${SIGNS[kind]} ${(SHOWS_TEXT.includes(kind) && text) || useMediaTexts.now(kind)}`;
 
 /** A sticker's or a GIF's text is its name, which is for screen readers. */
 export const SHOWS_TEXT: MessageContent['kind'][] = ['text', 'photo', 'video'];

@@ -1,94 +1,102 @@
-import { messageKeyOf, type MessageContent, type ReactionContent } from '@eme/protocol/features/chat/content';
-import { canDeleteForEveryone } from '@eme/protocol/features/chat/messages';
+import {
+  deletionContentSchema,
+  messageKeyOf,
+  reactionContentSchema,
+  receivedContentSchema,
+  type ReceivedContent,
+} from '@eme/protocol/features/chat/content';
+import { canDeleteForEveryone, type ChatClass } from '@eme/protocol/features/chat/messages';
+import { z } from 'zod';
 import type { Core } from '../../core/core';
 import type { Transaction } from '../../core/store/transaction';
 import type { Chats } from './chats';
 import type { Drafts } from './drafts';
-import type { ChatMessage, TimelineItem } from './model';
+import { changeMessage, takeEarlyChanges, withEarlyChanges } from './message-changes';
+import type { DeletedMessage, StoredMessage } from './model';
 import type { Receipts } from './receipts';
 import type { Typing } from './typing';
 
 /** An entry that has been opened and found genuine. */
-export type Arrival = { chatId: string; seq: number; at: number; id: string; senderId: string } & (
-  | { class: 'message'; content: MessageContent; skippedSome?: true }
-  | { class: 'reaction'; content: ReactionContent }
-  | { class: 'deletion'; target: string; inPlace?: boolean }
-);
-
-export type Reactions = Record<string, string | null>;
-
-export function withReactions(message: ChatMessage, changes: Reactions): ChatMessage {
-  const kept = Object.entries({ ...message.reactions, ...changes }).filter(
-    (entry): entry is [string, string] => entry[1] !== null,
-  );
-  return { ...message, reactions: kept.length > 0 ? Object.fromEntries(kept) : undefined };
+export interface Arrival<Content = unknown> {
+  class: ChatClass;
+  chatId: string;
+  seq: number;
+  at: number;
+  id: string;
+  senderId: string;
+  content: Content;
+  /** The id of the sender's own message that it acts on. */
+  target?: string;
+  /** It is a deletion that the server serves where the message stood. */
+  inPlace?: boolean;
+  expiresAt?: number;
+  skippedSome?: true;
 }
 
-/** Reactions to a message that is not here yet: one that is held, or that is to come with handed-over history. */
-const earlyReactionsName = (chatId: string, key: string) => `early-reactions/${chatId}/${key}`;
+type Handler<Content> = (tx: Transaction, arrival: Arrival<Content>) => void | Promise<void>;
 
-export async function withEarlyReactions(tx: Transaction, chatId: string, message: ChatMessage) {
-  const early = await tx.get<Reactions>(earlyReactionsName(chatId, message.key));
-  if (early) tx.remove(earlyReactionsName(chatId, message.key));
-  return early ? withReactions(message, early) : message;
-}
-
-/** What each kind of entry does to its conversation. */
+/** What each class of entry does to its conversation. */
 export class Arrivals {
+  private readonly classes = new Map<ChatClass, { schema: z.ZodType; handle: Handler<never> }>();
+
   constructor(
-    private readonly core: Core,
+    private readonly core: Pick<Core, 'userId' | 'outbox'>,
     private readonly chats: Chats,
     private readonly receipts: Receipts,
     private readonly drafts: Drafts,
     private readonly typing: Typing,
-  ) {}
+  ) {
+    this.on('message', receivedContentSchema, (tx, arrival) => this.addMessage(tx, arrival));
+    this.on('deletion', deletionContentSchema, (tx, arrival) => this.delete(tx, arrival));
+    this.on('reaction', reactionContentSchema, (tx, { chatId, senderId, content: { key, emoji } }) =>
+      changeMessage(tx, chats, chatId, key, { type: 'reactions', reactions: { [senderId]: emoji } }),
+    );
+  }
+
+  on<Content>(name: ChatClass, schema: z.ZodType<Content>, handle: Handler<Content>) {
+    this.classes.set(name, { schema, handle });
+  }
+
+  schemaOf(name: ChatClass): z.ZodType {
+    return this.classes.get(name)?.schema ?? z.never();
+  }
 
   async apply(tx: Transaction, arrival: Arrival) {
     if (arrival.senderId === this.core.userId) this.core.outbox.items.remove(tx, arrival.id);
-    if (arrival.class === 'message') await this.addMessage(tx, arrival);
-    else if (arrival.class === 'reaction') await this.addReaction(tx, arrival);
-    else await this.delete(tx, arrival);
+    await this.classes.get(arrival.class)?.handle(tx, arrival as Arrival<never>);
   }
 
-  private async addMessage(tx: Transaction, { chatId, class: type, ...rest }: Arrival & { class: 'message' }) {
+  private async addMessage(tx: Transaction, arrival: Arrival<ReceivedContent>) {
     const { chats } = this;
-    const message = { ...rest, type, key: messageKeyOf(rest.senderId, rest.id) };
-    if (await chats.timelines.hasSeen(tx, chatId, message.key)) {
-      // It was held. Its place is still there, unless it was deleted meanwhile.
-      const place = await chats.timelines.find(tx, chatId, message.key);
+    const { chatId, id, senderId, seq, at, content, expiresAt, skippedSome } = arrival;
+    const key = messageKeyOf(senderId, id);
+    const message: StoredMessage = { type: 'message', key, id, senderId, seq, at, content, expiresAt, skippedSome };
+    if (await chats.timelines.hasSeen(tx, chatId, key)) {
+      // It could not be shown at first. Its place is still there, unless it was deleted meanwhile.
+      const place = await chats.timelines.find(tx, chatId, key);
       if (place?.item.type !== 'set-aside') return;
-      await chats.replace(tx, chatId, place, await withEarlyReactions(tx, chatId, message));
+      await chats.replace(tx, chatId, place, await withEarlyChanges(tx, chatId, message));
     } else await chats.add(tx, chatId, message);
-    if (message.senderId === this.core.userId) return;
-    this.receipts.noteDelivered(tx, chatId, message.seq);
-    tx.afterCommit(() => this.typing.stop(chatId, message.senderId));
-  }
-
-  private async addReaction(
-    tx: Transaction,
-    { chatId, senderId, content: { key, emoji } }: Arrival & { class: 'reaction' },
-  ) {
-    const { timelines } = this.chats;
-    const found = await timelines.find(tx, chatId, key);
-    if (found?.item.type === 'message')
-      return timelines.replace(tx, chatId, found.position, withReactions(found.item, { [senderId]: emoji }));
-    if (found?.item.type !== 'set-aside' && (await timelines.hasSeen(tx, chatId, key))) return;
-    const name = earlyReactionsName(chatId, key);
-    tx.set(name, { ...(await tx.get<Reactions>(name)), [senderId]: emoji });
+    if (senderId === this.core.userId) return;
+    this.receipts.noteDelivered(tx, chatId, seq);
+    tx.afterCommit(() => this.typing.stop(chatId, senderId));
   }
 
   /** The key holds the sender, so nobody can delete another's message. */
-  private async delete(tx: Transaction, { chatId, senderId, target, at, inPlace }: Arrival & { class: 'deletion' }) {
+  private async delete(tx: Transaction, { chatId, senderId, target, seq, at, inPlace }: Arrival) {
     const { chats, drafts } = this;
+    if (!target) return;
     const key = messageKeyOf(senderId, target);
     const found = await chats.timelines.find(tx, chatId, key);
-    const deleted: TimelineItem = { type: 'deleted', key, senderId, at: found?.item.at ?? at };
+    const place = found?.item ?? { seq, at };
+    const deleted: DeletedMessage = { type: 'deleted', key, senderId, seq: place.seq, at: place.at };
     if (found) {
       if (!canDeleteForEveryone(found.item.at, at)) return;
       await chats.replace(tx, chatId, found, deleted);
       if (drafts.table.get(chatId, tx)?.replyKey === key) drafts.table.patch(tx, chatId, { replyKey: undefined });
     } else if (inPlace && !(await chats.timelines.hasSeen(tx, chatId, key))) await chats.add(tx, chatId, deleted);
     else await chats.timelines.markSeen(tx, chatId, key);
+    await takeEarlyChanges(tx, chatId, key);
     // One's own message that was waiting on a lost acknowledgement must not be sent again.
     if (senderId === this.core.userId) this.core.outbox.items.remove(tx, target);
   }

@@ -4,11 +4,15 @@ import { attempt } from '../../core/result';
 import type { People } from '../people/people';
 import type { Relations } from '../people/relations';
 import type { Verification } from '../trust/verification';
+import type { Transaction } from '../../core/store/transaction';
+import { Annotations } from './annotations';
 import { Arrivals } from './arrivals';
 import { Chats } from './chats';
 import { Drafts } from './drafts';
 import { Groups } from './groups';
 import { Inbound } from './inbound';
+import { MessageKinds } from './kinds';
+import { mergeHistory } from './merge-history';
 import { MessageActions } from './message-actions';
 import { Outbound } from './outbound';
 import { Receipts } from './receipts';
@@ -16,20 +20,23 @@ import { Requests } from './requests';
 import { ChatRestore } from './restore';
 import { searchMessages, type SearchHit } from './search';
 import { startChat } from './start-chat';
+import type { LoggedItem } from './timelines';
 import { TimelineWindow } from './timeline-window';
 import { Typing } from './typing';
 
 export function createChat(core: Core, people: People, relations: Relations, verification: Verification) {
-  const chats = new Chats(core, people, relations);
+  const kinds = new MessageKinds();
+  const chats = new Chats(core, people, relations, kinds);
   const requests = new Requests(core, chats, relations);
   const receipts = new Receipts(core, chats);
   const drafts = new Drafts(core);
   const typing = new Typing(core);
   const arrivals = new Arrivals(core, chats, receipts, drafts, typing);
   const inbound = new Inbound(core, people, verification, chats, requests, arrivals);
-  const outbound = new Outbound(core, people, relations, chats, drafts, inbound);
+  const outbound = new Outbound(core, people, relations, chats, kinds, drafts, inbound);
   new ChatRestore(core, relations, chats, outbound);
   return {
+    kinds,
     chats,
     requests,
     receipts,
@@ -37,6 +44,9 @@ export function createChat(core: Core, people: People, relations: Relations, ver
     typing,
     outbound,
     actions: new MessageActions(core, chats, outbound),
+    annotations: new Annotations(core, chats, arrivals, outbound),
+    mergeHistory: (tx: Transaction, chatId: string, items: LoggedItem[]) =>
+      mergeHistory(tx, { userId: core.userId, chats, receipts }, chatId, items),
     groups: new Groups(core, people, chats),
     start: (others: Person[], title?: string) => startChat(core, people, chats, others, title),
     findItem: (chatId: string, key: string) => core.store.transact((tx) => chats.timelines.find(tx, chatId, key)),

@@ -14,7 +14,17 @@ import type { Table } from '../../core/store/table';
 import type { Transaction } from '../../core/store/transaction';
 import type { People } from '../people/people';
 import type { Relations } from '../people/relations';
-import { muteKeyOf, peerIdOf, snippetOf, uploadQueueOf, type Chat, type ChatNotice, type TimelineItem } from './model';
+import type { MessageKinds } from './kinds';
+import {
+  muteKeyOf,
+  peerIdOf,
+  uploadQueueOf,
+  type Chat,
+  type ChatNotice,
+  type StoredItem,
+  type TimelineItem,
+} from './model';
+import { readStoredItem } from './stored-items';
 import { Timelines, type Positioned } from './timelines';
 
 const START = { delivered: 0, read: 0 };
@@ -31,14 +41,32 @@ export const emptyChat = (facts: ConversationFacts, onServer: boolean): Chat => 
 /** The conversations on this device: a summary of each, kept in step with its timeline. */
 export class Chats {
   readonly table: Table<Chat>;
-  readonly timelines = new Timelines();
+  readonly timelines: Timelines;
   private readonly listedAs: StoredValue<string | null>;
 
   constructor(
-    private readonly core: Core,
+    private readonly core: Pick<
+      Core,
+      | 'userId'
+      | 'deviceId'
+      | 'platform'
+      | 'lifetime'
+      | 'clock'
+      | 'store'
+      | 'api'
+      | 'sync'
+      | 'outbox'
+      | 'pins'
+      | 'settings'
+    >,
     private readonly people: People,
     private readonly relations: Relations,
+    private readonly kinds: MessageKinds,
   ) {
+    this.timelines = new Timelines((stored, chatId) =>
+      readStoredItem(kinds, (senderId) => this.mayHaveWritten(chatId, senderId), stored),
+    );
+    core.lifetime.onStart(() => this.readUnknownSnippetsAgain());
     this.table = core.store.table('chats', 32);
     this.listedAs = core.store.value<string | null>('chats-listed-as', null);
     core.sync.onLogsListed((logs) =>
@@ -68,13 +96,13 @@ export class Chats {
     }
   }
 
-  async add(tx: Transaction, chatId: string, item: TimelineItem) {
-    await this.timelines.append(tx, chatId, item);
+  async add(tx: Transaction, chatId: string, added: TimelineItem | StoredItem) {
+    const item = await this.timelines.append(tx, chatId, added);
     const chat = this.table.get(chatId, tx) as Chat;
     // A notice is no reason to move a chat to the top, or to hide its last message.
     if (item.type === 'notice' && chat.latest) return;
     const unread = chat.unread + this.unreadCountOf(item, chat);
-    this.table.patch(tx, chatId, { latest: snippetOf(item), lastActivityAt: item.at, unread });
+    this.table.patch(tx, chatId, { latest: this.kinds.snippetOf(item), lastActivityAt: item.at, unread });
   }
 
   addNotice(
@@ -109,17 +137,22 @@ export class Chats {
       unread += this.unreadCountOf(item, chat);
       return item.type !== 'message' || item.seq > chat.mine.read;
     });
-    this.table.patch(tx, chatId, { latest: latest && snippetOf(latest), unread });
+    this.table.patch(tx, chatId, { latest: latest && this.kinds.snippetOf(latest), unread });
   }
 
   /** Puts something else, or nothing, in an item's place, and keeps the snippet and the unread count true. */
-  async replace(tx: Transaction, chatId: string, { position, item: old }: Positioned, item: TimelineItem | null) {
-    await this.timelines.replace(tx, chatId, position, item);
+  async replace(
+    tx: Transaction,
+    chatId: string,
+    { position, item: old }: Positioned,
+    replacement: TimelineItem | StoredItem | null,
+  ) {
+    const item = await this.timelines.replace(tx, chatId, position, replacement);
     const chat = this.table.get(chatId, tx) as Chat;
     const unread = chat.unread + this.unreadCountOf(item, chat) - this.unreadCountOf(old, chat);
     if (unread !== chat.unread) this.table.patch(tx, chatId, { unread });
     if (chat.latest?.key !== old.key) return;
-    if (item) this.table.patch(tx, chatId, { latest: snippetOf(item) });
+    if (item) this.table.patch(tx, chatId, { latest: this.kinds.snippetOf(item) });
     else await this.summarize(tx, chatId);
   }
 
@@ -140,6 +173,23 @@ export class Chats {
 
   newId() {
     return timedId(this.core.clock.now(), this.core.platform.random);
+  }
+
+  /** After an update of the app, a chat's last message may be of a kind that has become known. */
+  private readUnknownSnippetsAgain() {
+    const isUnknown = ({ latest }: Chat) =>
+      latest?.type === 'message'
+        ? latest.content.kind === 'unknown'
+        : latest?.type === 'set-aside' && latest.reason === 'unknown_format';
+    return this.core.store.transact(async (tx) => {
+      for (const { id } of this.table.all(tx).filter(isUnknown)) await this.summarize(tx, id);
+    });
+  }
+
+  /** A group's past members are not known, but a direct chat only ever has two. */
+  private mayHaveWritten(chatId: string, userId: string) {
+    const chat = this.table.get(chatId);
+    return chat?.type === 'group' || chat?.memberIds.includes(userId) === true;
   }
 
   private unreadCountOf(item: TimelineItem | null, { mine }: Chat) {

@@ -15,7 +15,7 @@ export class Drafts {
   private readonly unsaved = new Map<string, Draft>();
   private cancelSave?: () => void;
 
-  constructor(private readonly core: Core) {
+  constructor(private readonly core: Pick<Core, 'store' | 'lifetime'>) {
     this.table = core.store.table('drafts', 4);
   }
 
@@ -29,7 +29,7 @@ export class Drafts {
     this.cancelSave ??= lifetime.after(SAVE_DELAY_MS, () => lifetime.background(this.save()));
   }
 
-  /** So that a save which is still due cannot bring a sent draft back. */
+  /** Call on sending, so that a save which is still due cannot bring the draft back. */
   forgetUnsaved(chatId: string) {
     this.unsaved.delete(chatId);
   }

@@ -1,12 +1,7 @@
 import type { Delivery } from '@eme/protocol/core/envelope/format';
 import type { LogEntry } from '@eme/protocol/core/logs';
-import {
-  deletionContentSchema,
-  messageContentSchema,
-  messageKeyOf,
-  reactionContentSchema,
-} from '@eme/protocol/features/chat/content';
-import { CHAT_EVENTS, type ChatClass } from '@eme/protocol/features/chat/messages';
+import { messageKeyOf } from '@eme/protocol/features/chat/content';
+import { CHAT_EVENTS, hasTarget, type ChatClass } from '@eme/protocol/features/chat/messages';
 import type { Core } from '../../core/core';
 import type { Table } from '../../core/store/table';
 import type { Transaction } from '../../core/store/transaction';
@@ -19,21 +14,15 @@ import type { Requests } from './requests';
 
 type Entry = LogEntry<Delivery & { inPlace?: boolean }>;
 
-const CONTENT_SCHEMAS = {
-  message: messageContentSchema,
-  reaction: reactionContentSchema,
-  deletion: deletionContentSchema,
-};
-
 /** Opens the entries of conversations' logs, and decides which are let in. One's own come this way too. */
 export class Inbound {
-  /** Messages being sent that some member's device was skipped for, by id. */
+  /** The ids of messages being sent that some member's device gets no key for. */
   readonly partlySkipped = new Set<string>();
   /** What verified contacts' unknown devices sent. It is kept opened, since day keys do not wait for the user. */
   private readonly held: Table<{ deviceId: string; arrival: Arrival }>;
 
   constructor(
-    private readonly core: Core,
+    private readonly core: Pick<Core, 'userId' | 'lifetime' | 'store' | 'logs' | 'pins' | 'sealer' | 'settings'>,
     private readonly people: People,
     private readonly verification: Verification,
     private readonly chats: Chats,
@@ -61,13 +50,13 @@ export class Inbound {
   private async apply(tx: Transaction, name: ChatClass, entry: Entry) {
     const { core, chats } = this;
     const { logId: chatId, seq, at, data: delivery } = entry;
-    const { id, senderId, target } = delivery.header;
+    const { id, senderId, target, expiresAt } = delivery.header;
     const key = messageKeyOf(senderId, id);
     const isOwn = senderId === core.userId;
     const chat = chats.table.get(chatId, tx);
     if (!chat || (await chats.timelines.hasSeen(tx, chatId, key))) return;
 
-    const opened = await core.sealer.open(delivery, { class: name, scope: chatId }, CONTENT_SCHEMAS[name], tx);
+    const opened = await core.sealer.open(delivery, { class: name, scope: chatId }, this.arrivals.schemaOf(name), tx);
     if (!opened.ok) {
       const wasSkipped = 'reason' in delivery.wrap;
       if (wasSkipped && name !== 'message') return;
@@ -80,7 +69,7 @@ export class Inbound {
       );
     }
     const isMember = chat.memberIds.includes(senderId);
-    if ((!isMember && chat.type === 'direct') || (name === 'deletion' && !target))
+    if ((!isMember && chat.type === 'direct') || (hasTarget(name) && !target))
       return this.setAside(tx, entry, { reason: 'forged' });
     if (!isOwn && (name === 'message' ? !(await this.requests.admits(tx, chat, at)) : chat.state === 'declined'))
       return;
@@ -89,9 +78,9 @@ export class Inbound {
     if (name !== 'message') await chats.timelines.markSeen(tx, chatId, key);
 
     const skippedSome = (isOwn && this.partlySkipped.has(id)) || undefined;
-    const particulars =
-      name === 'deletion' ? { target, inPlace: delivery.inPlace } : { content: opened.content, skippedSome };
-    const arrival = { class: name, chatId, seq, at, id, senderId, ...particulars } as Arrival;
+    const { inPlace } = delivery;
+    const { content } = opened;
+    const arrival = { class: name, chatId, seq, at, id, senderId, content, target, inPlace, expiresAt, skippedSome };
     if (!this.verification.awaitsApproval(senderId, opened.senderDeviceId)) return this.arrivals.apply(tx, arrival);
     this.held.put(tx, `${chatId}/${seq}`, { deviceId: opened.senderDeviceId, arrival });
     if (name === 'message') await this.setAside(tx, entry, { senderId, reason: 'held' }, key);
@@ -109,15 +98,15 @@ export class Inbound {
     });
   }
 
-  /** Under a key of its own unless given one: a forgery must not be able to take the place of the real message. */
+  /** Leaves a line for an entry that cannot be shown. It gets a new key by default, so that a forgery cannot take a real message's place. */
   private async setAside(
     tx: Transaction,
-    { logId, at }: LogEntry,
+    { logId, seq, at }: LogEntry,
     why: Pick<SetAside, 'senderId' | 'reason' | 'json'>,
     key = this.chats.newId(),
   ) {
     const chat = this.chats.table.get(logId, tx);
     if (!chat || !(await this.requests.admits(tx, chat, at))) return;
-    await this.chats.add(tx, logId, { ...why, type: 'set-aside', key, at });
+    await this.chats.add(tx, logId, { ...why, type: 'set-aside', key, seq, at });
   }
 }

@@ -25,14 +25,15 @@ export class MessageActions {
   private readonly enqueueDeletion;
 
   constructor(
-    private readonly core: Core,
+    private readonly core: Pick<Core, 'userId' | 'clock' | 'store' | 'logs' | 'outbox'>,
     private readonly chats: Chats,
     private readonly outbound: Outbound,
   ) {
     const untiring = { untiring: true };
     this.enqueueReaction = core.outbox.define<OutgoingReaction>(
       'reaction',
-      (item) => this.sendReaction(item),
+      ({ id, payload: { chatId, ...content } }) =>
+        outbound.transmitAbout(content.key, { class: 'reaction', scope: chatId, id }, content),
       untiring,
     );
     this.enqueueDeletion = core.outbox.define<OutgoingDeletion>(
@@ -46,6 +47,7 @@ export class MessageActions {
   react(chatId: string, key: string, emoji: string | null) {
     return attempt(async () => {
       const payload = { ...parseOrRefuse(reactionContentSchema, { key, emoji }), chatId };
+      this.outbound.checkWritable(chatId);
       await this.core.store.transact((tx) => {
         this.core.outbox.clear(tx, reactionQueueOf(key));
         this.enqueueReaction(tx, { id: this.chats.newId(), queue: reactionQueueOf(key), payload });
@@ -85,14 +87,6 @@ export class MessageActions {
         if (found) await this.chats.replace(tx, chatId, found, null);
       }),
     );
-  }
-
-  private async sendReaction({ id, payload: { chatId, ...content } }: OutboxItem<OutgoingReaction>) {
-    try {
-      await this.outbound.transmit({ class: 'reaction', scope: chatId, id }, content);
-    } catch (error) {
-      if (!isRefusal(error, 'not_found', 'forbidden')) throw error;
-    }
   }
 
   private async sendDeletion({ id, payload: { chatId, target } }: OutboxItem<OutgoingDeletion>) {

@@ -1,39 +1,57 @@
-import { firstCharacters } from '@eme/protocol/core/text';
 import type { CallKind, Outcome } from '@eme/protocol/features/calls/call';
-import type { MessageContent } from '@eme/protocol/features/chat/content';
+import type { MessageContent, ReceivedContent } from '@eme/protocol/features/chat/content';
 import type { ConversationFacts } from '@eme/protocol/features/chat/conversations';
 import type { Position } from '@eme/protocol/features/chat/receipts';
 import type { UnopenedReason } from '../../core/keys/sealer';
 import { z } from 'zod';
 import { defineSettingFamily } from '../../core/setting-keys';
 
-interface Placed {
+interface ItemBase {
   /** Unique in its conversation, and starts with a timed id. */
   key: string;
   /** By the server's clock. */
   at: number;
+  /** Its place in the conversation's log, if it came from there. */
+  seq?: number;
 }
 
-export interface ChatMessage extends Placed {
+export interface ChatMessage extends ItemBase {
   type: 'message';
   id: string;
   senderId: string;
   seq: number;
+  /** What this version can read of it. */
   content: MessageContent;
+  /** The content as it arrived, with whatever this version does not know. This is what is stored. */
+  received: ReceivedContent;
+  /** When a disappearing message ends. */
+  expiresAt?: number;
+  /** When it was last edited, and that edit's place in the log. The content holds the edited text. */
+  editedAt?: number;
+  editSeq?: number;
   /** Some member's device was skipped, so it cannot read this. */
   skippedSome?: true;
   /** Emoji by user id. */
   reactions?: Record<string, string>;
+  /** Values by type and then by user id, as they arrived. */
+  annotations?: Record<string, Record<string, unknown>>;
 }
 
+export type StoredMessage = Omit<ChatMessage, 'content' | 'received'> & { content: ReceivedContent };
+
+export const storedFormOf = ({ received, ...message }: ChatMessage): StoredMessage => ({
+  ...message,
+  content: received,
+});
+
 /** What is left where a message was deleted for everyone. */
-export interface DeletedMessage extends Placed {
+export interface DeletedMessage extends ItemBase {
   type: 'deleted';
   senderId: string;
 }
 
 /** Something that arrived and could not be shown. Its sender is only what the server claims. */
-export interface SetAside extends Placed {
+export interface SetAside extends ItemBase {
   type: 'set-aside';
   senderId?: string;
   /** `held`: it came from a verified contact's unknown device, and is shown once that is approved. */
@@ -42,7 +60,7 @@ export interface SetAside extends Placed {
 }
 
 /** A line that this device wrote itself. */
-export interface ChatNotice extends Placed {
+export interface ChatNotice extends ItemBase {
   type: 'notice';
   notice:
     | 'earlier-history'
@@ -64,7 +82,7 @@ export interface ChatNotice extends Placed {
 }
 
 /** A call that has ended. `result` is how it went for this user. */
-export interface CallRecord extends Placed {
+export interface CallRecord extends ItemBase {
   type: 'call';
   kind: CallKind;
   result: Outcome | 'missed';
@@ -72,6 +90,8 @@ export interface CallRecord extends Placed {
 }
 
 export type TimelineItem = ChatMessage | DeletedMessage | SetAside | ChatNotice | CallRecord;
+
+export type StoredItem = Exclude<TimelineItem, ChatMessage> | StoredMessage;
 
 /** What the chat list needs, so that it reads no messages. */
 export interface Chat extends ConversationFacts {
@@ -109,13 +129,3 @@ export const statusOf = ({ seq }: ChatMessage, { delivered, read }: Position): S
   seq <= read ? 'read' : seq <= delivered ? 'delivered' : 'sent';
 
 export const SNIPPET_CHARACTERS = 100;
-
-/** The item, with no more of it than one row can show. */
-export function snippetOf(item: TimelineItem): TimelineItem {
-  if (item.type === 'set-aside') return { ...item, json: undefined };
-  if (item.type !== 'message') return item;
-  const text = firstCharacters(item.content.text, SNIPPET_CHARACTERS);
-  const content = { ...item.content, text, replyTo: undefined };
-  if ('file' in content) content.file = { ...content.file, preview: undefined };
-  return { ...item, reactions: undefined, content };
-}

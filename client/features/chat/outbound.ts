@@ -1,10 +1,9 @@
 import { rosterChangedSchema } from '@eme/protocol/core/devices';
 import type { Envelope } from '@eme/protocol/core/envelope/format';
-import { isRefusal, parseOrRefuse, Refusal } from '@eme/protocol/core/errors';
-import { messageContentSchema, type MessageContent } from '@eme/protocol/features/chat/content';
+import { isRefusal, Refusal } from '@eme/protocol/core/errors';
+import type { MessageContent, ReceivedContent } from '@eme/protocol/features/chat/content';
 import { createConversationEndpoint } from '@eme/protocol/features/chat/conversations';
 import { CHAT_EVENTS, sendCommand, type ChatClass } from '@eme/protocol/features/chat/messages';
-import type { SealedFile } from '@eme/protocol/features/media/file';
 import type { Core } from '../../core/core';
 import type { Sealing } from '../../core/keys/sealer';
 import { parseReply } from '../../core/net/http';
@@ -15,6 +14,7 @@ import type { Relations } from '../people/relations';
 import type { Chats } from './chats';
 import type { Drafts } from './drafts';
 import type { Inbound } from './inbound';
+import type { MessageKinds } from './kinds';
 import { isMemberOf, otherMemberIds, peerIdOf, type Chat } from './model';
 
 /** Members and devices change now and then. Only this many refusals in a row count as a failed attempt. */
@@ -26,15 +26,17 @@ type ChatHeader = Sealing['header'] & { class: ChatClass };
 export class Outbound {
   /** The tries that are under way, by message id. */
   readonly inFlight = new Map<string, Promise<void>>();
-  /** Gives the new id of a file that was swept while its message waited. */
-  uploadAgain?: (file: SealedFile) => Promise<string>;
   private readonly enqueue;
 
   constructor(
-    private readonly core: Core,
+    private readonly core: Pick<
+      Core,
+      'userId' | 'deviceId' | 'clock' | 'store' | 'api' | 'connection' | 'logs' | 'outbox' | 'pins' | 'sealer'
+    >,
     private readonly people: People,
     private readonly relations: Relations,
     private readonly chats: Chats,
+    private readonly kinds: MessageKinds,
     private readonly drafts: Drafts,
     private readonly inbound: Inbound,
   ) {
@@ -48,7 +50,7 @@ export class Outbound {
   /** Resolves, with the message's id, once it is safely in the outbox. The chat's draft ends in the same write. */
   send(chatId: string, content: MessageContent, { keepDraft = false } = {}) {
     return attempt(async () => {
-      const payload = parseOrRefuse(messageContentSchema, content);
+      const payload = this.kinds.check(content);
       this.checkWritable(chatId);
       if (!keepDraft) this.drafts.forgetUnsaved(chatId);
       return this.core.store.transact((tx) => {
@@ -101,17 +103,34 @@ export class Outbound {
     }
   }
 
-  async transmitMessage(chatId: string, id: string, content: MessageContent) {
-    const { store, outbox } = this.core;
-    const header = { class: 'message', scope: chatId, id } as const;
-    if (content.kind === 'text') return this.transmit(header, content);
+  /** For an entry that acts on a message. It is given up if the user is no longer in the chat. */
+  async transmitAbout(key: string, header: ChatHeader, content: unknown) {
+    const found = await this.core.store.transact((tx) => this.chats.timelines.find(tx, header.scope, key));
+    const expiresAt = found?.item.type === 'message' ? found.item.expiresAt : undefined;
     try {
-      await this.transmit({ ...header, mediaIds: [content.file.id] }, content);
+      // Like a message, it makes a request to someone who is no longer a friend.
+      await this.introduce(this.chatOf(header.scope));
+      await this.transmit({ ...header, ...(expiresAt && { expiresAt }) }, content);
     } catch (error) {
-      if (!isRefusal(error, 'media_missing') || !this.uploadAgain) throw error;
-      const payload = { ...content, file: { ...content.file, id: await this.uploadAgain(content.file) } };
+      if (!isRefusal(error, 'not_found', 'forbidden')) throw error;
+    }
+  }
+
+  /** If the server has swept its files while the message waited, they are uploaded again. */
+  async transmitMessage(chatId: string, id: string, content: ReceivedContent) {
+    const { store, outbox } = this.core;
+    const transmit = (sent: ReceivedContent) => {
+      const mediaIds = this.kinds.filesOf(this.kinds.read(sent)).map((file) => file.id);
+      return this.transmit({ class: 'message', scope: chatId, id, ...(mediaIds.length > 0 && { mediaIds }) }, sent);
+    };
+    try {
+      await transmit(content);
+    } catch (error) {
+      const known = this.kinds.read(content);
+      const payload = isRefusal(error, 'media_missing') && (await this.kinds.of(known).uploadAgain?.(known));
+      if (!payload) throw error;
       await store.transact((tx) => outbox.items.patch(tx, id, { payload }));
-      await this.transmit({ ...header, mediaIds: [payload.file.id] }, payload);
+      await transmit(payload);
     }
   }
 

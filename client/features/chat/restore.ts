@@ -91,6 +91,6 @@ export class ChatRestore {
   private async resend(chatId: string, key: string) {
     const found = await this.core.store.transact((tx) => this.chats.timelines.find(tx, chatId, key));
     if (found?.item.type === 'message')
-      await ifStillAllowed(this.outbound.transmitMessage(chatId, found.item.id, found.item.content));
+      await ifStillAllowed(this.outbound.transmitMessage(chatId, found.item.id, found.item.received));
   }
 }

@@ -1,7 +1,7 @@
 import { unique } from '@eme/protocol/core/collections';
 import { Signal } from '../../core/concurrency';
 import type { Transaction } from '../../core/store/transaction';
-import type { ChatMessage, TimelineItem } from './model';
+import { storedFormOf, type ChatMessage, type StoredItem, type TimelineItem } from './model';
 
 /** Part of the stored format. */
 export const ITEMS_PER_PAGE = 50;
@@ -17,7 +17,18 @@ export interface Positioned {
   item: TimelineItem;
 }
 
-type Page = (TimelineItem | null)[];
+/** An item that came from the conversation's log. */
+export type LoggedItem = StoredItem & { seq: number };
+
+/** Null for `before` is an addition, and for `after` a removal. */
+type WriteHook = (
+  tx: Transaction,
+  chatId: string,
+  before: TimelineItem | null,
+  after: TimelineItem | null,
+) => void | Promise<void>;
+
+type Page = (StoredItem | null)[];
 /** Null for a key that was seen and has no item. */
 type KeyIndex = Record<string, number | null>;
 
@@ -29,13 +40,31 @@ const boundsName = (chatId: string) => `timeline/${chatId}`;
 /** Keys start with the time, and eight digits of it span about a minute, so each index record stays small. */
 const indexName = (chatId: string, key: string) => `timeline-keys/${chatId}/${key.slice(0, 8)}`;
 
-/** Each conversation's items, in small pages, so that the cost of a change does not grow with its history. */
+const toStored = (item: TimelineItem | StoredItem): StoredItem => ('received' in item ? storedFormOf(item) : item);
+
+/** The log decides. Time places an item only among the lines that are in no log. */
+const comesBefore = (item: LoggedItem, other: StoredItem) => (other.seq ? item.seq < other.seq : item.at < other.at);
+
+/**
+ * Each conversation's items, in small pages, so that the cost of a change does not grow with its history.
+ * Nothing else writes these records. Features write through `Chats`, which keeps each chat's summary in step.
+ */
 export class Timelines {
   /** After a commit: the positions that were written. A null item was removed. */
   readonly changed = new Signal<[chatId: string, changes: Map<number, TimelineItem | null>]>();
   /** After a commit: a message that is no longer on this device. */
   readonly dropped = new Signal<[message: ChatMessage, chatId: string]>();
   private readonly changesIn = new WeakMap<Transaction, Map<string, Map<number, TimelineItem | null>>>();
+  private readonly writeHooks: WriteHook[] = [];
+  /** So that an item is parsed once, and keeps its identity until it changes. */
+  private readonly readItems = new WeakMap<StoredItem, TimelineItem>();
+
+  constructor(private readonly readStored: (stored: StoredItem, chatId: string) => TimelineItem) {}
+
+  /** For what must change in the same transaction as an item. An item that only moves is not reported. */
+  onWrite(hook: WriteHook) {
+    this.writeHooks.push(hook);
+  }
 
   async boundsOf(tx: Transaction, chatId: string): Promise<Bounds> {
     return (await tx.get<Bounds>(boundsName(chatId))) ?? { first: 0, next: 0 };
@@ -62,7 +91,7 @@ export class Timelines {
     for (const page of pageNumbers) pages.set(page, await tx.get<Page>(pageName(chatId, page)));
     return positions.flatMap((position) => {
       const item = pages.get(pageNumberOf(position))?.[slotOf(position)];
-      return item ? { position, item } : [];
+      return item ? { position, item: this.read(chatId, item) } : [];
     });
   }
 
@@ -75,19 +104,48 @@ export class Timelines {
     }
   }
 
-  async append(tx: Transaction, chatId: string, item: TimelineItem) {
+  async append(tx: Transaction, chatId: string, item: TimelineItem | StoredItem) {
     const { first, next } = await this.boundsOf(tx, chatId);
-    await this.place(tx, chatId, { first, next: next + 1 }, next, item);
+    tx.set(boundsName(chatId), { first, next: next + 1 });
+    await this.setPosition(tx, chatId, item.key, next);
+    return (await this.replace(tx, chatId, next, item)) as TimelineItem;
   }
 
-  async prepend(tx: Transaction, chatId: string, item: TimelineItem) {
+  /**
+   * Puts items that are not here yet into their places by the log's order. To make room, it shifts
+   * whichever side is shorter, so history that is older or newer than all the rest moves nothing.
+   */
+  async insertInOrder(tx: Transaction, chatId: string, items: LoggedItem[]) {
+    const added = [...items].sort((a, b) => a.seq - b.seq);
+    const [oldest, newest] = [added[0], added.at(-1)];
+    if (!oldest || !newest) return;
     const { first, next } = await this.boundsOf(tx, chatId);
-    await this.place(tx, chatId, { first: first - 1, next }, first - 1, item);
+    const from = await this.positionAfter(tx, chatId, oldest.seq);
+    const following = await this.firstLogged(tx, chatId, await this.positionAfter(tx, chatId, newest.seq), next);
+    const to = Math.max(from, following?.position ?? next);
+
+    const merged: (StoredItem | null)[] = [];
+    let taken = 0;
+    for (const existing of await this.slots(tx, chatId, from, to)) {
+      while (existing && taken < added.length && comesBefore(added[taken] as LoggedItem, existing))
+        merged.push(added[taken++] as LoggedItem);
+      merged.push(existing);
+    }
+    const shiftsOlder = from - first <= next - to;
+    const older = shiftsOlder ? await this.slots(tx, chatId, first, from) : [];
+    const newer = shiftsOlder ? [] : await this.slots(tx, chatId, to, next);
+    const start = shiftsOlder ? first - added.length : from;
+    tx.set(boundsName(chatId), shiftsOlder ? { first: start, next } : { first, next: next + added.length });
+    for (const [offset, item] of [...older, ...merged, ...added.slice(taken), ...newer].entries()) {
+      await this.writeSlot(tx, chatId, start + offset, item);
+      if (item) await this.setPosition(tx, chatId, item.key, start + offset);
+    }
+    for (const item of added) for (const hook of this.writeHooks) await hook(tx, chatId, null, this.read(chatId, item));
   }
 
-  async markSeen(tx: Transaction, chatId: string, key: string, position: number | null = null) {
-    const index = await this.editable<KeyIndex>(tx, indexName(chatId, key), (stored) => ({ ...stored }));
-    index[key] ??= position;
+  /** For an entry that leaves no item of its own. */
+  async markSeen(tx: Transaction, chatId: string, key: string) {
+    if (!(await this.hasSeen(tx, chatId, key))) await this.setPosition(tx, chatId, key, null);
   }
 
   /** One trip to storage for the pages that hold these positions. */
@@ -99,15 +157,15 @@ export class Timelines {
     return tx.prefetch(chatIds.map(boundsName));
   }
 
-  /** Null removes the item, and leaves a hole. */
-  async replace(tx: Transaction, chatId: string, position: number, item: TimelineItem | null) {
-    const page = await this.editable<Page>(tx, pageName(chatId, pageNumberOf(position)), (stored) => [
-      ...(stored ?? []),
-    ]);
-    const old = page[slotOf(position)];
-    if (old?.type === 'message' && item?.type !== 'message') tx.afterCommit(() => this.dropped.emit(old, chatId));
-    page[slotOf(position)] = item;
-    this.noteChange(tx, chatId, position, item);
+  /** Null removes the item, and leaves a hole. Gives the new item as it reads. */
+  async replace(tx: Transaction, chatId: string, position: number, item: TimelineItem | StoredItem | null) {
+    const stored = item && toStored(item);
+    const old = await this.writeSlot(tx, chatId, position, stored);
+    const [before, after] = [old && this.read(chatId, old), stored && this.read(chatId, stored)];
+    if (before?.type === 'message' && after?.type !== 'message')
+      tx.afterCommit(() => this.dropped.emit(before, chatId));
+    for (const hook of this.writeHooks) await hook(tx, chatId, before, after);
+    return after;
   }
 
   async removeFrom(tx: Transaction, chatId: string, from: number) {
@@ -119,10 +177,54 @@ export class Timelines {
     if (from <= first) tx.set(boundsName(chatId), { first: next, next });
   }
 
-  private async place(tx: Transaction, chatId: string, bounds: Bounds, position: number, item: TimelineItem) {
-    tx.set(boundsName(chatId), bounds);
-    await this.markSeen(tx, chatId, item.key, position);
-    await this.replace(tx, chatId, position, item);
+  private read(chatId: string, stored: StoredItem) {
+    const item = this.readItems.get(stored) ?? this.readStored(stored, chatId);
+    this.readItems.set(stored, item);
+    return item;
+  }
+
+  /** What is stored at each of these positions, holes included. */
+  private async slots(tx: Transaction, chatId: string, from: number, to: number) {
+    const slots: Page = [];
+    for (let position = from; position < to; position++)
+      slots.push((await tx.get<Page>(pageName(chatId, pageNumberOf(position))))?.[slotOf(position)] ?? null);
+    return slots;
+  }
+
+  /** The first item in this range that has a place in the log. */
+  private async firstLogged(tx: Transaction, chatId: string, from: number, to: number) {
+    for (let position = from; position < to; position++) {
+      const [stored] = await this.slots(tx, chatId, position, position + 1);
+      if (stored?.seq) return { position, seq: stored.seq };
+    }
+    return undefined;
+  }
+
+  /** The position just after the last item that comes before `seq` in the log, found by halving. */
+  private async positionAfter(tx: Transaction, chatId: string, seq: number) {
+    let { first: low, next: high } = await this.boundsOf(tx, chatId);
+    while (low < high) {
+      const middle = Math.floor((low + high) / 2);
+      const found = await this.firstLogged(tx, chatId, middle, high);
+      if (found && found.seq < seq) low = found.position + 1;
+      else high = middle;
+    }
+    return low;
+  }
+
+  /** Gives what was there. */
+  private async writeSlot(tx: Transaction, chatId: string, position: number, item: StoredItem | null) {
+    const name = pageName(chatId, pageNumberOf(position));
+    const page = await this.editable<Page>(tx, name, (stored) => [...(stored ?? [])]);
+    const old = page[slotOf(position)] ?? null;
+    page[slotOf(position)] = item;
+    this.noteChange(tx, chatId, position, item && this.read(chatId, item));
+    return old;
+  }
+
+  private async setPosition(tx: Transaction, chatId: string, key: string, position: number | null) {
+    const index = await this.editable<KeyIndex>(tx, indexName(chatId, key), (stored) => ({ ...stored }));
+    index[key] = position;
   }
 
   /** Copies a record once in a transaction, so that catching up does not copy it for each entry. */

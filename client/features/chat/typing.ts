@@ -8,7 +8,7 @@ export class Typing {
   private readonly lastSentAt = new Map<string, number>();
   private readonly expiries = new Map<string, () => void>();
 
-  constructor(private readonly core: Core) {
+  constructor(private readonly core: Pick<Core, 'platform' | 'lifetime' | 'connection' | 'sync'>) {
     core.sync.onEvent(typingEvent, ({ conversationId: chatId, userId }) => {
       this.expiries.get(chatId + userId)?.();
       this.expiries.set(

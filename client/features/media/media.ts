@@ -1,6 +1,7 @@
 import { parseOrRefuse, Refusal } from '@eme/protocol/core/errors';
-import { captionedSchema, type MediaContent, type MessageContent } from '@eme/protocol/features/chat/content';
+import type { MessageContent } from '@eme/protocol/features/chat/content';
 import { clearMediaEndpoint, storageUseEndpoint } from '@eme/protocol/features/media/api';
+import { captionedSchema, type MediaContent } from '@eme/protocol/features/media/content';
 import { fileLookSchema, maxBytesOf, type FileLook, type LocalFile } from '@eme/protocol/features/media/file';
 import type { Core } from '../../core/core';
 import type { ByteSource } from '../../core/files';
@@ -9,6 +10,7 @@ import { attempt } from '../../core/result';
 import type { ChatFeature } from '../chat/chat';
 import { uploadQueueOf } from '../chat/model';
 import { Gallery } from './gallery';
+import { registerMediaKinds } from './message-kind';
 import { gifWithoutMetadata, videoWithoutMetadata } from './without-metadata';
 
 /** A message's content, before or after its file is uploaded. */
@@ -46,7 +48,7 @@ export class Media {
     this.files = core.encryptedFiles;
     this.gallery = new Gallery(core);
     this.enqueue = core.outbox.define<Upload>('upload', (item) => this.upload(item));
-    chat.outbound.uploadAgain = (file) => this.files.upload(file);
+    registerMediaKinds(chat.kinds, this.files);
 
     const discardFileOf = (content: PendingContent) => 'file' in content && this.files.discard(content.file);
     chat.chats.timelines.dropped.listen(({ content }) => discardFileOf(content));

@@ -3,6 +3,7 @@ import type { Core } from '../../core/core';
 import type { Notice } from '../../core/notices';
 import type { Transaction } from '../../core/store/transaction';
 import type { Chats } from '../chat/chats';
+import type { MessageKinds } from '../chat';
 import { muteKeyOf, type Chat } from '../chat/model';
 import type { Verification } from '../trust/verification';
 import { previewOf, type Preview } from './preview';
@@ -30,6 +31,7 @@ export class ChatNotices {
   constructor(
     private readonly core: Pick<Core, ChatNoticeNeeds>,
     private readonly chats: Chats,
+    private readonly kinds: MessageKinds,
     private readonly verification: Verification,
     channel: PushChannel,
   ) {
@@ -57,11 +59,11 @@ export class ChatNotices {
   }
 
   private async receive(payload: PushPayload) {
-    const { core, chats, verification } = this;
+    const { core, chats, kinds, verification } = this;
     const { notices, settings, store } = core;
     const thread = payload.conversationId;
     if (notices.isWatched(thread) || settings.get(muteKeyOf(thread))) return;
-    const preview = await previewOf({ core, chats, verification }, payload);
+    const preview = await previewOf({ core, chats, kinds, verification }, payload);
     await store.transact(async (tx) => {
       const chat = chats.table.get(thread, tx);
       const before = notices.table.get(thread, tx);

@@ -1,7 +1,7 @@
 import { parseOrRefuse } from '@eme/protocol/core/errors';
 import { isBlank } from '@eme/protocol/core/text';
 import { SECOND } from '@eme/protocol/core/time';
-import { messageContentSchema } from '@eme/protocol/features/chat/content';
+import { textContentSchema } from '@eme/protocol/features/chat/content';
 import type { Core } from '../../core/core';
 import { attempt } from '../../core/result';
 import type { StoredValue } from '../../core/store/stored-value';
@@ -22,12 +22,12 @@ export class Notifications {
 
   constructor(
     private readonly core: Pick<Core, ChatNoticeNeeds | 'logs' | 'userId' | 'outbox' | 'sync'>,
-    private readonly chat: Pick<ChatFeature, 'chats' | 'outbound' | 'receipts'>,
+    private readonly chat: Pick<ChatFeature, 'kinds' | 'chats' | 'outbound' | 'receipts'>,
     verification: Verification,
     feed: Feed,
   ) {
     this.answered = core.store.value<string[]>('answered-notices', []);
-    new ChatNotices(core, chat.chats, verification, new SocketPushChannel(core));
+    new ChatNotices(core, chat.chats, chat.kinds, verification, new SocketPushChannel(core));
     raiseBlurbNotices(core, feed);
   }
 
@@ -37,7 +37,7 @@ export class Notifications {
       const { store, notices } = this.core;
       const { outbound, receipts, chats } = this.chat;
       if (chats.table.get(chatId)?.state !== 'active') return;
-      const content = isBlank(reply) ? undefined : parseOrRefuse(messageContentSchema, { kind: 'text', text: reply });
+      const content = isBlank(reply) ? undefined : parseOrRefuse(textContentSchema, { kind: 'text', text: reply });
       const isNew = await store.transact((tx) => {
         if (this.answered.get(tx).includes(id)) return false;
         this.answered.set(tx, [...this.answered.get(tx), id].slice(-REMEMBERED_ANSWERS));

@@ -1,7 +1,8 @@
 import { deliverySchema } from '@eme/protocol/core/envelope/format';
 import { firstCharacters, toOneLine } from '@eme/protocol/core/text';
-import { messageContentSchema, messageKeyOf, type MessageContent } from '@eme/protocol/features/chat/content';
+import { receivedContentSchema, messageKeyOf, type MessageContent } from '@eme/protocol/features/chat/content';
 import type { Core } from '../../core/core';
+import type { MessageKinds } from '../chat';
 import type { Chats } from '../chat/chats';
 import type { Verification } from '../trust/verification';
 import type { PushPayload } from './push-channel';
@@ -15,17 +16,23 @@ export type Preview =
 
 /** Turns a payload into what its notification says. It needs no screen, and writes nothing. */
 export async function previewOf(
-  { core, chats, verification }: { core: Pick<Core, 'sealer'>; chats: Chats; verification: Verification },
+  {
+    core,
+    chats,
+    kinds,
+    verification,
+  }: { core: Pick<Core, 'sealer'>; chats: Chats; kinds: MessageKinds; verification: Verification },
   { conversationId, ciphertext }: PushPayload,
 ): Promise<Preview> {
   if (chats.table.get(conversationId)?.state !== 'active') return { type: 'request' };
   try {
     const delivery = deliverySchema.parse(JSON.parse(ciphertext));
     const { senderId, id } = delivery.header;
-    const opened = await core.sealer.open(delivery, { class: 'message', scope: conversationId }, messageContentSchema);
+    const opened = await core.sealer.open(delivery, { class: 'message', scope: conversationId }, receivedContentSchema);
     if (!opened.ok || verification.awaitsApproval(senderId, opened.senderDeviceId)) return { type: 'unopened' };
-    const text = toOneLine(firstCharacters(opened.content.text, PREVIEW_CHARACTERS));
-    return { type: 'opened', key: messageKeyOf(senderId, id), senderId, kind: opened.content.kind, text };
+    const content = kinds.read(opened.content);
+    const text = toOneLine(firstCharacters(content.text, PREVIEW_CHARACTERS));
+    return { type: 'opened', key: messageKeyOf(senderId, id), senderId, kind: content.kind, text };
   } catch {
     return { type: 'unopened' };
   }

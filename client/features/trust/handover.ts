@@ -139,7 +139,7 @@ export class Handover {
     await this.chat.chats.ensure(chatIds);
     await this.people.ensure(part.chats.flatMap(({ messages }) => messages.map(({ senderId }) => senderId)));
     await store.transact(async (tx) => {
-      await mergePart(tx, this.chat, userId, part);
+      await mergePart(tx, this.chat, part);
       this.receiving.set(tx, { deviceId, next: next + 1, progress: part.progress });
     });
     await this.erase(update);

@@ -16,6 +16,7 @@ export const canDeleteForEveryone = (sentAt: number, now: number) => now - sentA
 export const messageNewEvent = defineEvent('message.new', deliverySchema);
 
 export const reactionEvent = defineEvent('reaction', deliverySchema);
+export const annotationEvent = defineEvent('annotation', deliverySchema);
 /** `inPlace` marks the copy that the server serves where the message itself stood. */
 export const messageDeletedEvent = defineEvent(
   'message.deleted',
@@ -26,10 +27,14 @@ export const messageDeletedEvent = defineEvent(
 export const CHAT_EVENTS = {
   message: messageNewEvent,
   reaction: reactionEvent,
+  annotation: annotationEvent,
   deletion: messageDeletedEvent,
 } as const;
 export type ChatClass = keyof typeof CHAT_EVENTS;
 export const isChatClass = (name: string): name is ChatClass => Object.hasOwn(CHAT_EVENTS, name);
+
+/** The classes whose header names, as `target`, an earlier message of the same sender. */
+export const hasTarget = (name: ChatClass) => name === 'deletion';
 
 /** Sending the same id again stores nothing, and gets the first reply. */
 export const sendCommand = defineCommand({

@@ -4,6 +4,7 @@ import { Refusal } from '@eme/protocol/core/errors';
 import {
   canDeleteForEveryone,
   CHAT_EVENTS,
+  hasTarget,
   isChatClass,
   MAX_MESSAGES_UNTIL_ACCEPTED,
   messageNewEvent,
@@ -80,7 +81,7 @@ async function refusalOf(db: Database, { caller, envelope }: Send, seats: Seat[]
   const own = seats.find(({ deviceId }) => deviceId === caller.deviceId);
   if (!own) return new Refusal('not_found');
   // Taking a message back needs nobody's acceptance, and is no new request.
-  const isDeletion = envelope.header.target !== undefined;
+  const isDeletion = envelope.header.class === 'deletion';
   if (!hasAccepted(own) && !isDeletion) return new Refusal('forbidden', { detail: 'Accept the conversation first' });
   if (!covered) {
     const roster = await rosterOf(db, unique(seats.map(({ userId }) => userId)));
@@ -128,13 +129,14 @@ async function commitSends(context: Context, work: Work, sends: Send[]): Promise
     const seats = seatsOf.get(logId) ?? [];
     const given = wrapsByDevice(envelope);
     const target = targetId ? stored.get(repeatKey(logId, senderId, targetId)) : undefined;
+    const isDeletion = envelope.header.class === 'deletion';
     const refusal =
-      (targetId && deletionRefusalOf(target, at)) ??
+      (isDeletion ? deletionRefusalOf(target, at) : undefined) ??
       (await refusalOf(work.db, send, seats, coversExactly(seats, given, at)));
     if (refusal) return refusal;
     if (envelope.header.mediaIds?.length && !(await claimMedia(work, envelope.header, at)))
       return new Refusal('media_missing');
-    if (targetId) await dropMedia(context, work, senderId, { scope: logId, id: targetId });
+    if (isDeletion && targetId) await dropMedia(context, work, senderId, { scope: logId, id: targetId });
 
     // A declined sender is numbered and acknowledged like any other; only the wraps are dropped.
     const kept = seats.flatMap((seat) =>
@@ -147,7 +149,7 @@ async function commitSends(context: Context, work: Work, sends: Send[]): Promise
     heads.set(logId, seq);
     stored.set(key, entry);
     entries.push(entry);
-    if (target) deletions.push([target.seq, entry]);
+    if (isDeletion && target) deletions.push([target.seq, entry]);
     const fanOut = () => {
       for (const { to, json } of kept) {
         // The sending device builds its own entry from the acknowledgement.
@@ -170,7 +172,7 @@ export function createSendPath(context: Context) {
     checkSender(envelope, caller);
     const name = envelope.header.class;
     if (!isChatClass(name)) throw new Refusal('invalid', { fields: { 'header.class': 'unknown' } });
-    if ((name === 'deletion') !== (envelope.header.target !== undefined)) {
+    if (hasTarget(name) !== (envelope.header.target !== undefined)) {
       throw new Refusal('invalid', { fields: { 'header.target': 'mismatch' } });
     }
     const { entry, fanOut } = await commit({ caller, envelope, type: CHAT_EVENTS[name].type });

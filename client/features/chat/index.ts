@@ -1,0 +1,7 @@
+export type { Annotation } from './annotations';
+export type { ChatFeature } from './chat';
+export type { Chats } from './chats';
+export type { MessageKind, MessageKinds } from './kinds';
+export * from './model';
+export { storedMessageSchema } from './stored-items';
+export { ITEMS_PER_PAGE, type LoggedItem } from './timelines';
