@@ -106,7 +106,9 @@ export class Outbox {
 
   private pump() {
     if (this.sync.phase.getState() === 'idle' || this.lifetime.ended) return;
-    for (const [queue, items] of groupBy(this.items.all(), (item) => item.queue)) {
+    // An item of a kind that a later version queued stays where it is, for that version to send.
+    const sendable = this.items.all().filter(({ kind }) => this.senders.has(kind));
+    for (const [queue, items] of groupBy(sendable, (item) => item.queue)) {
       if (this.running.has(queue) || this.resting.has(queue)) continue;
       const [head] = inOrder(items);
       if (head && head.state !== 'failed') this.lifetime.background(this.send(head));

@@ -4,6 +4,7 @@ import { defineEndpoint, defineEvent } from './contract';
 import { listEntrySchema, MAX_DEVICES, MAX_LIST_ENTRIES } from './device-list/entry';
 import { hashedId, idSchema, instantSchema, sequenceSchema } from './ids';
 import { DAY, HOUR } from './time';
+import { nullIfInputIsBad, proveEd25519, verifyEd25519 } from './web-crypto';
 
 /** Those on the list, and a few that wait to be. One more takes the place of the one that has waited longest. */
 export const MAX_SIGNED_IN_DEVICES = MAX_DEVICES + 4;
@@ -56,19 +57,15 @@ export const dayKeyStatement = (userId: string, { publicKey, counter }: Pick<Sig
 /** Signed to prove possession of an identity key. It names the session, so it is no use to another. */
 export const possessionStatement = (sessionId: string) => toUtf8(JSON.stringify(['eme possession', sessionId]));
 
+/** Bytes that are no key at all fail like any other forgery. It rejects if the platform cannot check signatures. */
 export async function isSignedBy(
   subtle: SubtleCrypto,
   identityKey: string,
   signature: string,
   statement: BufferSource,
 ): Promise<boolean> {
-  try {
-    const key = await subtle.importKey('raw', fromBase64(identityKey), { name: 'Ed25519' }, false, ['verify']);
-    return await subtle.verify({ name: 'Ed25519' }, key, fromBase64(signature), statement);
-  } catch {
-    // Bytes that are no key at all fail the check like any other forgery.
-    return false;
-  }
+  const verify = async () => verifyEd25519(subtle, fromBase64(identityKey), fromBase64(signature), statement);
+  return (await nullIfInputIsBad(verify, () => proveEd25519(subtle))) === true;
 }
 
 export const isDayKeyOf = (subtle: SubtleCrypto, userId: string, key: SignedDayKey) =>

@@ -42,6 +42,8 @@ export class Device {
   /** An address that stands for the world's server, for a device whose data must outlive that server's port. */
   serverAlias?: string;
   onStart?: () => void;
+  /** Takes the place of WebCrypto from the next start on. */
+  subtle?: SubtleCrypto;
   private lastPerson?: Person;
   private online = true;
   private life = { alive: false };
@@ -235,6 +237,7 @@ export class Device {
     return {
       ...real,
       retryDelayMs: 5,
+      subtle: this.subtle ?? real.subtle,
       now: () => this.world.now() + this.clockErrorMs,
       elapsed: () => performance.now() + this.world.skewMs,
       reportError: (error) => void (life.alive && this.world.unexpected.push(error)),

@@ -76,10 +76,7 @@ export class OwnKeys {
   /** Makes the pair key, for `agreed` to give. Ask `holds` first. */
   async agree(ownCounter: number, theirPublicKey: string) {
     const { secret, pairKeys } = this.keysInUse(ownCounter);
-    pairKeys.set(
-      theirPublicKey,
-      await agreePairKey(this.platform.subtle, await secret, theirPublicKey).catch(() => null),
-    );
+    pairKeys.set(theirPublicKey, await agreePairKey(this.platform.subtle, await secret, theirPublicKey));
   }
 
   /** Undefined until `agree` has run, and null if their key is not a usable one. */
@@ -132,6 +129,8 @@ export class OwnKeys {
       const { secretKey } = this.stored.dayKeys.find(({ signed }) => signed.counter === counter) as OwnDayKey;
       keys = { secret: importDaySecret(this.platform.subtle, fromBase64(secretKey)), pairKeys: new Map() };
       this.inUse.set(counter, keys);
+      // A failure of the platform is not remembered, so the next use imports the key again.
+      keys.secret.catch(() => this.inUse.delete(counter));
     }
     return keys;
   }

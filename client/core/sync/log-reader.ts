@@ -7,15 +7,15 @@ import type { Api } from '../net/api';
 import type { LocalStore } from '../store/local-store';
 import type { Table } from '../store/table';
 import type { Transaction } from '../store/transaction';
+import { EntryHandlers, entryIdOf, prepareAll, type EntryHandler, type Handling } from './entry-handlers';
 
-export interface EntryHandler<Data> {
-  /** Fetches what `apply` will need. It may use the network, which `apply` must not. */
-  prepare?: (entries: LogEntry<Data>[]) => Promise<void>;
-  /** Commits together with the cursor, so it takes effect exactly once. */
-  apply: (tx: Transaction, entry: LogEntry<Data>) => void | Promise<void>;
+interface UnparsedHandler extends EntryHandler<unknown> {
+  /** Undoes `apply`, just before an updated app applies the entry itself. */
+  withdraw?: (tx: Transaction, entry: LogEntry) => void | Promise<void>;
 }
 
-interface Stretch {
+/** Consecutive entries of one log, and the cursor that they bring it to. */
+interface LogPage {
   logId: string;
   entries: LogEntry[];
   reached: number;
@@ -26,8 +26,10 @@ export class LogReader {
   readonly cursors: Table<number>;
   /** After a commit: the entries that it applied. */
   readonly applied = new Signal<[LogEntry[]]>();
-  private readonly handlers = new Map<string, { schema: z.ZodType; handler: EntryHandler<never> }>();
-  private readonly unparsedHandlers: EntryHandler<unknown>[] = [];
+  /** Entries whose type or shape this version does not know, exactly as they came. */
+  readonly unparsed: Table<LogEntry>;
+  private readonly handlers = new EntryHandlers();
+  private readonly unparsedHandlers: UnparsedHandler[] = [];
   private readonly live: LogEntry[] = [];
   private readonly behind = new Set<string>();
   private readonly inTurn = createQueue();
@@ -38,14 +40,15 @@ export class LogReader {
     private readonly store: LocalStore,
   ) {
     this.cursors = store.table('cursors', 16);
+    this.unparsed = store.table('unparsed-entries', 8);
   }
 
   on<Data extends z.ZodType>(event: ServerEvent<Data>, handler: EntryHandler<z.output<Data>>) {
-    this.handlers.set(event.type, { schema: event.data, handler });
+    this.handlers.add(event, handler);
   }
 
-  /** For an entry of an unknown type or shape. It is kept aside, and the log goes on. */
-  onUnparsed(handler: EntryHandler<unknown>) {
+  /** For an entry of an unknown type or shape. It is kept for a later version, and the log goes on. */
+  onUnparsed(handler: UnparsedHandler) {
     this.unparsedHandlers.push(handler);
   }
 
@@ -63,18 +66,35 @@ export class LogReader {
     return this.readBehind();
   }
 
+  /** Applies the entries that an earlier version kept without understanding them, and that this one knows. */
+  readKept() {
+    return this.inTurn(async () => {
+      const inOrder = this.unparsed.all().sort((a, b) => this.ownLogFirst(a, b) || a.seq - b.seq);
+      const handlings = inOrder.flatMap((entry) => this.handlers.find(entry) ?? []);
+      if (handlings.length === 0) return;
+      const apply = await prepareAll(handlings);
+      await this.store.transact(async (tx) => {
+        for (const { entry } of handlings) {
+          this.unparsed.remove(tx, entryIdOf(entry));
+          for (const handler of this.unparsedHandlers) await handler.withdraw?.(tx, entry);
+        }
+        await apply(tx);
+      });
+    });
+  }
+
   cursorOf(logId: string) {
     return this.cursors.get(logId) ?? 0;
   }
 
   private readonly applyLive = coalesce(() =>
     this.inTurn(async () => {
-      const stretches = [...groupBy(this.live.splice(0), (entry) => entry.logId)].map(([logId, arrived]) => {
+      const pages = [...groupBy(this.live.splice(0), (entry) => entry.logId)].map(([logId, arrived]) => {
         let reached = this.cursorOf(logId);
         const entries = arrived.sort((a, b) => a.seq - b.seq).filter(({ seq }) => seq === reached + 1 && ++reached);
         return { logId, entries, reached };
       });
-      await this.apply(stretches);
+      await this.apply(pages);
     }),
   );
 
@@ -96,35 +116,32 @@ export class LogReader {
     }
   });
 
-  private async apply(stretches: Stretch[]) {
-    const advancing = stretches.filter(({ logId, reached }) => reached > this.cursorOf(logId));
+  private async apply(pages: LogPage[]) {
+    const advancing = pages.filter(({ logId, reached }) => reached > this.cursorOf(logId));
     if (advancing.length === 0) return;
     const fresh = advancing
-      .sort((a, b) => Number(b.logId === this.userId) - Number(a.logId === this.userId))
+      .sort((a, b) => this.ownLogFirst(a, b))
       .flatMap(({ logId, entries }) =>
         entries.filter((entry) => entry.logId === logId && entry.seq > this.cursorOf(logId)),
       );
-    const steps = fresh.flatMap((entry) => this.stepsFor(entry));
-    for (const [handler, own] of groupBy(steps, (step) => step.handler)) {
-      await handler.prepare?.(own.map(({ entry }) => entry));
-    }
+    const apply = await prepareAll(fresh.flatMap((entry) => this.handlingsOf(entry)));
     await this.store.transact(async (tx) => {
-      for (const { handler, entry } of steps) await handler.apply(tx, entry);
+      await apply(tx);
       for (const { logId, reached } of advancing) this.cursors.put(tx, logId, reached);
     });
     this.applied.emit(fresh);
   }
 
-  private stepsFor(entry: LogEntry): { handler: EntryHandler<unknown>; entry: LogEntry }[] {
-    const known = this.handlers.get(entry.type);
-    const parsed = known?.schema.safeParse(entry.data);
-    if (known && parsed?.success) {
-      return [{ handler: known.handler as EntryHandler<unknown>, entry: { ...entry, data: parsed.data } }];
-    }
-    return [keepAside, ...this.unparsedHandlers].map((handler) => ({ handler, entry }));
+  private ownLogFirst(a: { logId: string }, b: { logId: string }) {
+    return Number(b.logId === this.userId) - Number(a.logId === this.userId);
   }
-}
 
-const keepAside: EntryHandler<unknown> = {
-  apply: (tx, entry) => tx.set(`aside/${entry.logId}/${entry.seq}`, entry),
-};
+  private handlingsOf(entry: LogEntry): Handling[] {
+    const known = this.handlers.find(entry);
+    return known ? [known] : [this.keep, ...this.unparsedHandlers].map((handler) => ({ handler, entry }));
+  }
+
+  private readonly keep: EntryHandler<unknown> = {
+    apply: (tx, entry) => this.unparsed.put(tx, entryIdOf(entry), entry),
+  };
+}

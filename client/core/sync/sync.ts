@@ -13,19 +13,30 @@ import type { Api } from '../net/api';
 import type { Connection, Hello } from '../net/connection';
 import type { LocalStore } from '../store/local-store';
 import type { StoredValue } from '../store/stored-value';
+import { CatchUp } from './catch-up';
+import { FeatureSync, type FeatureFetch } from './feature-sync';
 import type { LogReader } from './log-reader';
 
 /** A device that stays connected still has to rotate and destroy its keys. */
 const RESYNC_INTERVAL_MS = 6 * HOUR;
 
-/** `ready`: keys are published and state is fresh, so sending may start. `synced`: the logs are read too. */
+/**
+ * At `ready`, keys are published and the account's own log is read, so sending may start.
+ * At `synced`, every log is read and every feature has had one try at catching up.
+ */
 export type SyncPhase = 'idle' | 'ready' | 'synced';
 
 export interface SyncRun {
-  /** When the last full sync began. 0 on a new device, and after the server was restored from a backup. */
+  /** When the last full sync began. It is 0 on a new device, and after the server was restored from a backup. */
   since: number;
   /** In the first sync after a restore: what happened from this time on may be lost to the server. */
   restoredTo: number | null;
+}
+
+/** A sync that has read the logs, and is waiting for the sealed state. */
+interface Round extends SyncRun {
+  startedAt: number;
+  unread: Set<CatchUp>;
 }
 
 interface SyncParts {
@@ -39,7 +50,10 @@ interface SyncParts {
   syncedUntil: StoredValue<number>;
 }
 
-/** Brings the device up to date on each connection, and hands it what the socket brings. */
+/**
+ * Brings the device up to date on each connection, and hands it what the socket brings. Keys and logs come first, and
+ * a failure there drops the connection. Each feature then catches up by itself, and a failure there is its own.
+ */
 export class Sync {
   readonly phase = createStore<SyncPhase>(() => 'idle');
   /** A full sync has finished. */
@@ -49,11 +63,13 @@ export class Sync {
   private readonly restoreSteps: ((restoredTo: number) => Promise<void>)[] = [];
   private readonly beforeSteps: ((run: SyncRun) => Promise<void>)[] = [];
   private readonly listingSteps: ((logs: LogSummary[]) => Promise<void>)[] = [];
-  private readonly afterSteps: ((run: SyncRun) => Promise<void>)[] = [];
+  private readonly sealedCatchUps: CatchUp[] = [];
+  private readonly features: FeatureSync[] = [];
   private readonly eventHandlers = new Map<string, ((data: unknown) => void | Promise<void>)[]>();
   private readonly inTurn = createQueue();
   /** Entries that came before the device was ready for them. */
   private early: LogEntry[] = [];
+  private round?: Round;
   private cancelResync?: () => void;
 
   constructor(private readonly parts: SyncParts) {
@@ -61,7 +77,7 @@ export class Sync {
     this.restoredTo = parts.store.value<number | null>('restored-to', null);
   }
 
-  /** Steps run in the order added. These come before any entry is applied or anything is sent. */
+  /** Only for what no message can safely be read or sent without. The steps run in order, and a failure stops chat. */
   beforeLogs(step: (run: SyncRun) => Promise<void>) {
     this.beforeSteps.push(step);
   }
@@ -75,9 +91,24 @@ export class Sync {
     this.restoreSteps.push(step);
   }
 
-  /** Sealed state belongs here or in `beforeLogs`: old day keys are destroyed once these steps are done. */
+  /** For reading sealed state. The step catches up by itself, and old day keys are kept until it has succeeded. */
   afterLogs(step: (run: SyncRun) => Promise<void>) {
-    this.afterSteps.push(step);
+    const catchUp: CatchUp = new CatchUp(this.parts.lifetime, this.isConnected, async () => {
+      const { round } = this;
+      if (!round) return;
+      await step(round);
+      round.unread.delete(catchUp);
+      await this.completeIfRead(round);
+    });
+    this.sealedCatchUps.push(catchUp);
+    return catchUp;
+  }
+
+  /** For a feature that fetches nothing sealed. Nothing waits for it. `name` is part of the stored format. */
+  addFeature(name: string, fetch: FeatureFetch) {
+    const feature = new FeatureSync({ ...this.parts, isConnected: this.isConnected }, name, fetch);
+    this.features.push(feature);
+    return feature;
   }
 
   /** For passing events, which are in no log. If handling one fails, a new connection syncs afresh. */
@@ -96,23 +127,32 @@ export class Sync {
     connection.dropped.listen(() => {
       this.cancelResync?.();
       this.early = [];
+      this.round = undefined;
       this.phase.setState('idle', true);
     });
     connection.start(async (hello) => {
       await this.adoptEpoch(hello);
-      await this.run();
+      this.orReconnect(this.catchUpFeatures(await this.readLogs()));
     });
   }
 
   /** One full sync. It runs by itself on each connection. */
-  run(): Promise<void> {
+  async run() {
+    await this.catchUpFeatures(await this.readLogs());
+  }
+
+  private readonly isConnected = () => this.phase.getState() !== 'idle' && !this.parts.lifetime.ended;
+
+  private readLogs(): Promise<Round> {
     return this.inTurn(async () => {
-      const { api, logs, keys, clock, store, lifetime, syncedUntil } = this.parts;
+      const { api, logs, keys, clock, store, syncedUntil } = this.parts;
       const startedAt = clock.now();
       const restoredTo = this.restoredTo.get();
       const run = { since: syncedUntil.get(), restoredTo };
+      for (const feature of this.features) feature.expectFetch(startedAt);
       await keys.rotateIfDue(api, startedAt);
       for (const step of this.beforeSteps) await step(run);
+      await logs.readKept();
 
       const listed = await api.listAll(listLogsEndpoint);
       for (const step of this.listingSteps) await step(listed);
@@ -127,16 +167,31 @@ export class Sync {
       this.advance('ready');
       await logs.catchUp(behind.filter((logId) => logId !== logs.userId));
       await logs.take(this.early.splice(0));
-      for (const step of this.afterSteps) await step(run);
+      return (this.round = { ...run, startedAt, unread: new Set(this.sealedCatchUps) });
+    });
+  }
 
+  private async catchUpFeatures(round: Round) {
+    await Promise.all([...this.sealedCatchUps.map(({ run }) => run()), ...this.features.map(({ retry }) => retry())]);
+    if (this.round !== round || !this.isConnected()) return;
+    this.advance('synced');
+    this.finished.emit();
+    this.cancelResync?.();
+    this.cancelResync = this.parts.lifetime.after(RESYNC_INTERVAL_MS, () => this.orReconnect(this.run()));
+  }
+
+  /** Once the logs and all sealed state are read, nothing is left that an old day key is needed for. */
+  private async completeIfRead({ unread, startedAt }: Round) {
+    const { api, keys, store, syncedUntil } = this.parts;
+    if (unread.size > 0) return;
+    // It takes its turn, because the next sync may be saving a new key.
+    const isLatest = await this.inTurn(async () => {
+      if (this.round?.startedAt !== startedAt) return false;
       await store.transact((tx) => syncedUntil.set(tx, startedAt));
       await keys.destroyReplaced(startedAt);
-      await api.call(reportSyncedEndpoint, { until: startedAt });
-      this.advance('synced');
-      this.finished.emit();
-      this.cancelResync?.();
-      this.cancelResync = lifetime.after(RESYNC_INTERVAL_MS, () => this.orReconnect(this.run()));
+      return true;
     });
+    if (isLatest) await api.call(reportSyncedEndpoint, { until: startedAt });
   }
 
   private advance(phase: SyncPhase) {
@@ -154,6 +209,7 @@ export class Sync {
     await store.transact((tx) => {
       if (isRestored) this.restoredTo.set(tx, restoredTo - CLOCK_SLACK_MS);
       syncedUntil.set(tx, 0);
+      for (const feature of this.features) feature.startOver(tx);
       this.epoch.set(tx, epoch);
     });
   }

@@ -21,6 +21,7 @@ export class Calls {
   /** A call that has ended stays until it is dismissed, so that the screen can say why. */
   readonly current = createStore<LiveCall | null>(() => null);
   readonly rings: Rings;
+  readonly sync;
   private readonly inTurn = createQueue();
 
   constructor(private readonly parts: CallParts<'sync' | 'api' | SignallingNeeds | RingNeeds | CallLineNeeds>) {
@@ -34,7 +35,9 @@ export class Calls {
     });
     sync.onEvent(callSignalEvent, (delivery) => this.live?.onSignal(delivery));
     sync.onEvent(callCheckEvent, () => this.live?.onCheck());
-    sync.afterLogs(() => this.inTurn(async () => this.learn((await api.call(listCallsEndpoint, {})).items, true)));
+    this.sync = sync.addFeature('calls', () =>
+      this.inTurn(async () => this.learn((await api.call(listCallsEndpoint, {})).items, true)),
+    );
     connection.status.subscribe((status) =>
       status === 'online' ? this.live?.onServerBack() : this.live?.onServerLost(),
     );

@@ -5,7 +5,7 @@ import { openEnvelope } from '@eme/protocol/core/envelope/open';
 import { padJson } from '@eme/protocol/core/envelope/padding';
 import { agreePairKey, importDaySecret } from '@eme/protocol/core/envelope/pair-key';
 import { sealEnvelope } from '@eme/protocol/core/envelope/seal';
-import { isRefusal } from '@eme/protocol/core/errors';
+import { isRefusal, Refusal } from '@eme/protocol/core/errors';
 import { randomId } from '@eme/protocol/core/ids';
 import type { ServerFrame } from '@eme/protocol/core/socket';
 import {
@@ -36,6 +36,7 @@ function guestSealing(subtle: SubtleCrypto, random: RandomBytes, guestId: string
     async seal({ key }, scope, signal) {
       const about = { version: ENVELOPE_VERSION, class: SIGNAL_CLASS, scope, id: randomId(random) };
       const pairKey = await pairKeyWith(key.publicKey);
+      if (!pairKey) throw new Refusal('bad_signature');
       const addressees = [{ deviceId: deviceIdOf(key.identityKey), counter: key.counter, pairKey }];
       return sealEnvelope(
         { ...about, senderId: guestId, senderKey },
@@ -47,7 +48,8 @@ function guestSealing(subtle: SubtleCrypto, random: RandomBytes, guestId: string
     async open(_from, scope, delivery) {
       const { header, wrap } = delivery;
       if (header.class !== SIGNAL_CLASS || header.scope !== scope || 'reason' in wrap) return undefined;
-      const json = openEnvelope(delivery, wrap, await pairKeyWith(header.senderKey.publicKey));
+      const pairKey = await pairKeyWith(header.senderKey.publicKey);
+      const json = pairKey && openEnvelope(delivery, wrap, pairKey);
       return json ? signalSchema.safeParse(JSON.parse(json)).data : undefined;
     },
   } satisfies Partial<Signalling>;

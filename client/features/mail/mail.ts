@@ -11,12 +11,12 @@ import { MailDrafts } from './drafts';
 import { Mailbox } from './mailbox';
 import { raiseMailNotices } from './notices';
 
-function createCategories({ api, logs, userId }: Core) {
+function createCategories({ api }: Pick<Core, 'api'>, mailbox: Mailbox) {
   /** The change comes back through the log, so it is on the screen when the action ends. */
   const andCatchUp = <Value>(call: () => Promise<Value>) =>
     attempt(async () => {
       const value = await call();
-      await logs.catchUp([userId]);
+      await mailbox.sync.refresh();
       return value;
     });
   return {
@@ -30,5 +30,5 @@ export function createMail(core: Core) {
   const mailbox = new Mailbox(core);
   const bodies = new Bodies(core, mailbox);
   raiseMailNotices(core, mailbox);
-  return { mailbox, bodies, drafts: new MailDrafts(core, bodies), categories: createCategories(core) };
+  return { mailbox, bodies, drafts: new MailDrafts(core, bodies), categories: createCategories(core, mailbox) };
 }

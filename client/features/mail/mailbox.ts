@@ -43,6 +43,7 @@ export class Mailbox {
   /** For each box that has been fetched: where its older mail starts, or null if all of it is here. */
   readonly cursors: Table<string | null>;
   readonly overview: StoredValue<MailOverview>;
+  readonly sync;
   readonly arrived = new Signal<[Transaction, MailSummary]>();
   /** Without a mail, it has left this device. */
   readonly changed = new Signal<[Transaction, id: string, mail?: MailSummary]>();
@@ -53,15 +54,17 @@ export class Mailbox {
   /** For each page on its way, the mails that have changed since it was asked for. */
   private readonly overtaking = new Set<Set<string>>();
   private resorts = 0;
+  private isTrimmed = false;
 
   constructor(private readonly core: Core) {
-    const { store, logs, sync, lifetime } = core;
+    const { store } = core;
     this.mails = store.table('mails', 16);
     this.cursors = store.table('mail-cursors');
     this.overview = store.value('mail-overview', NO_CATEGORIES);
     this.unsentReads = store.table('mail-reads');
 
-    logs.on(mailArrivedEvent, {
+    this.sync = core.sync.addFeature('mail', ({ since }) => this.catchUp(since));
+    this.sync.on(mailArrivedEvent, {
       prepare: (entries) => this.lookUp(entries.map(({ data }) => data.id)),
       apply: (tx, { data: { id } }) => {
         this.storeFound(tx);
@@ -69,27 +72,13 @@ export class Mailbox {
         if (mail) this.arrived.emit(tx, mail);
       },
     });
-    logs.on(mailChangedEvent, {
+    this.sync.on(mailChangedEvent, {
       prepare: (entries) => this.lookUp(this.affectedBy(entries)),
       apply: (tx, { data }) => {
         this.storeFound(tx);
         if (data.resorted) this.forgetPages(tx);
       },
     });
-
-    let isTrimmed = false;
-    sync.beforeLogs(async ({ since }) => {
-      if (!isTrimmed) await store.transact((tx) => this.trim(tx));
-      isTrimmed = true;
-      if (since > 0) return;
-      // A new device, or a server that was restored: the log does not say what is there.
-      await this.lookUp([...this.mails.entries().keys()]);
-      await store.transact((tx) => {
-        this.storeFound(tx);
-        this.forgetPages(tx);
-      });
-    });
-    sync.finished.listen(() => lifetime.background(this.sendReads()));
   }
 
   list(box: string) {
@@ -148,6 +137,20 @@ export class Mailbox {
       if (unread[box]) this.overview.set(tx, { items, unread: { ...unread, [box]: unread[box] - 1 } });
     });
     await this.sendReads();
+  }
+
+  private async catchUp(since: number) {
+    const { store } = this.core;
+    if (!this.isTrimmed) await store.transact((tx) => this.trim(tx));
+    this.isTrimmed = true;
+    await this.sendReads();
+    if (since > 0) return;
+    // On a new device, or after the server was restored, the log does not say what is there.
+    await this.lookUp([...this.mails.entries().keys()]);
+    await store.transact((tx) => {
+      this.storeFound(tx);
+      this.forgetPages(tx);
+    });
   }
 
   private readonly sendReads = coalesce(async () => {

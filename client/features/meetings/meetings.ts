@@ -36,16 +36,16 @@ export class Meetings {
   readonly page: StoredValue<BookingPage | null>;
   /** Cancelled ones stay until their end, so that a log read again cannot bring them back. */
   readonly bookings: Table<Booking>;
+  readonly sync;
 
   constructor(private readonly core: Core) {
-    const { store, logs, sync } = core;
+    const { store } = core;
     this.page = store.value<BookingPage | null>('booking-page', null);
     this.bookings = store.table('bookings', 4);
 
-    logs.on(bookingPageChangedEvent, { apply: (tx, { data }) => this.page.set(tx, data) });
-    logs.on(bookingChangedEvent, { apply: (tx, { data }) => this.record(tx, data.booking, data.by === 'guest') });
-    sync.beforeLogs(async ({ since }) => (since > 0 ? undefined : this.fetchAll()));
-    sync.afterLogs(() => this.forgetEnded());
+    this.sync = core.sync.addFeature('meetings', ({ since }) => (since > 0 ? this.forgetEnded() : this.fetchAll()));
+    this.sync.on(bookingPageChangedEvent, { apply: (tx, { data }) => this.page.set(tx, data) });
+    this.sync.on(bookingChangedEvent, { apply: (tx, { data }) => this.record(tx, data.booking, data.by === 'guest') });
   }
 
   linkTo({ slug }: BookingPage) {
@@ -76,7 +76,7 @@ export class Meetings {
   private change(request: () => Promise<unknown>) {
     return attempt(async () => {
       await request();
-      await this.core.logs.catchUp([this.core.userId]);
+      await this.sync.refresh();
     });
   }
 
@@ -103,6 +103,7 @@ export class Meetings {
       for (const { id } of this.bookings.all(tx)) this.bookings.remove(tx, id);
       for (const booking of bookings) this.bookings.put(tx, booking.id, booking);
     });
+    await this.forgetEnded();
   }
 
   private async forgetEnded() {

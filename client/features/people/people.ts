@@ -27,7 +27,7 @@ export class People {
     core.sync.onEvent(profileChangedEvent, async (person) => {
       if (this.profiles.get(person.id)) await core.store.transact((tx) => this.remember(tx, [person]));
     });
-    core.sync.afterLogs(async ({ since }) => {
+    core.sync.addFeature('people', async ({ since }) => {
       const { userIds } = await core.api.call(changedPeopleEndpoint, { since: Math.max(0, since - OVERLAP_MS) });
       await this.refresh(userIds.filter((userId) => this.profiles.get(userId)));
     });

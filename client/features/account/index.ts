@@ -1,0 +1,2 @@
+export { createAccount } from './account';
+export { createProfile } from './profile';

@@ -1,0 +1,2 @@
+export { OwnDevices } from './own-devices';
+export { Verification } from './verification';
