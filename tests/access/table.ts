@@ -98,6 +98,7 @@ export const triesIn = (scene: Scene): Record<string, Try | Try[]> => {
     'POST /conversations/lookup': asEve(200, { ids: [chatId, groupId] }, NONE),
     'POST /conversations/{id}/answer': asEve('not_found', { id: groupId, accept: true }),
     'POST /conversations/{id}/changes': asEve('not_found', { id: groupId, change: { type: 'add', userIds: [eve.id] } }),
+    'GET /conversations/{id}/receipts': asEve('not_found', { id: groupId }),
     'GET /receipts': asEve(200, {}, NONE),
     'GET /blurbs/coverage': asEve(200, { ownerId: ada.id, slot: 'blurb' }, { readerIds: [] }),
     'POST /media': asEve(201),

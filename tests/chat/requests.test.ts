@@ -1,3 +1,4 @@
+import { statusOf } from '@eme/client/features/chat/model';
 import { describe, expect, test } from 'vitest';
 import { unwrap } from '../support/device';
 import { createWorld, eventually, twoFriends } from '../support/setup';
@@ -69,6 +70,21 @@ describe('requests', () => {
     await eventually(() => cy.core.outbox.items.get(id)).toMatchObject({ state: 'waiting', reason: 'request_limit' });
     unwrap(await ada.session.chat.requests.accept(chatId));
     await eventually(() => ada.texts(chatId)).toHaveLength(21);
+  });
+
+  test('after 20 messages to someone who declined, Allow lets the next through, and the 20 never show as read', async () => {
+    const { ada, cy, chatId } = await strangerWrites();
+    unwrap(await ada.session.chat.requests.decline(chatId));
+    for (let count = 2; count <= 20; count++) await cy.say(chatId, `${count}`);
+    unwrap(await ada.session.relations.change(cy.id, 'none'));
+    await cy.say(chatId, 'once more');
+    await eventually(() => ada.texts(chatId)).toEqual(['once more']);
+
+    unwrap(await ada.session.chat.requests.accept(chatId));
+    await ada.session.chat.receipts.markRead(chatId);
+    const statuses = async () =>
+      (await cy.messages(chatId)).map((message) => statusOf(message, cy.chat(chatId).theirs));
+    await eventually(statuses).toEqual([...Array(20).fill('sent'), 'read']);
   });
 
   test("declining a former friend's request keeps the history from before it", async () => {

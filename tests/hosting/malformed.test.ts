@@ -54,7 +54,11 @@ describe('malformed input', () => {
     await ada.say(chatId, 'hi');
     const frames = [
       { type: 'message.send', ref: 1, data: await envelopeFrom(ada, chatId, [ada.id, bo.id]) },
-      { type: 'receipt.report', ref: 1, data: [{ conversationId: chatId, delivered: 1, read: 1 }] },
+      {
+        type: 'receipt.report',
+        ref: 1,
+        data: [{ conversationId: chatId, receipt: { delivered: 1, read: 1 }, readUpTo: 1 }],
+      },
       { type: 'typing', ref: 1, data: { conversationId: chatId } },
     ];
     const { chats } = ada.session.chat;

@@ -63,6 +63,7 @@ export class Arrivals {
 
   async apply(tx: Transaction, arrival: Arrival) {
     if (arrival.senderId === this.core.userId) this.core.outbox.items.remove(tx, arrival.id);
+    this.receipts.noteOpened(tx, arrival.chatId, arrival.seq);
     await this.classes.get(arrival.class)?.handle(tx, arrival as Arrival<never>);
   }
 

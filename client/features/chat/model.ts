@@ -1,7 +1,8 @@
 import type { CallKind, Outcome } from '@eme/protocol/features/calls/call';
 import type { MessageContent, ReceivedContent } from '@eme/protocol/features/chat/content';
 import type { ConversationFacts } from '@eme/protocol/features/chat/conversations';
-import type { Position } from '@eme/protocol/features/chat/receipts';
+import type { Range } from '@eme/protocol/features/chat/ranges';
+import { statusAt, type Position, type Receipt } from '@eme/protocol/features/chat/receipts';
 import type { UnopenedReason } from '../../core/keys/sealer';
 import { z } from 'zod';
 import { defineSettingFamily } from '../../core/setting-keys';
@@ -105,7 +106,11 @@ export interface Chat extends ConversationFacts {
   unread: number;
   /** `delivered` is the last message from someone else that this device holds. */
   mine: Position;
-  theirs: Position;
+  /** The entries that this device has opened, and those of them that it has shown. */
+  opened?: Range[];
+  seen?: Range[];
+  /** The other members' receipts, joined into one. */
+  theirs: Receipt;
   /** Where the timeline ended when a former friend's new request began. Declining keeps what is before it. */
   requestFrom?: number;
 }
@@ -123,9 +128,8 @@ export const uploadQueueOf = (chatId: string) => `upload/${chatId}`;
 export const peerIdOf = (chat: Chat, userId: string) =>
   chat.type === 'direct' ? otherMemberIds(chat, userId)[0] : undefined;
 
-export type SentStatus = 'sent' | 'delivered' | 'read';
+export type { SentStatus } from '@eme/protocol/features/chat/receipts';
 
-export const statusOf = ({ seq }: ChatMessage, { delivered, read }: Position): SentStatus =>
-  seq <= read ? 'read' : seq <= delivered ? 'delivered' : 'sent';
+export const statusOf = ({ seq }: ChatMessage, receipt: Receipt) => statusAt(seq, receipt);
 
 export const SNIPPET_CHARACTERS = 100;

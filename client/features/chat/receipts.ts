@@ -1,57 +1,96 @@
 import { chunk } from '@eme/protocol/core/collections';
+import { covers, unite, upTo } from '@eme/protocol/features/chat/ranges';
 import {
+  joinReceipts,
+  listMemberReceiptsEndpoint,
   listReceiptsEndpoint,
   receiptEvent,
+  receiptOf,
   RECEIPTS_PER_REPORT,
-  reportPositionsCommand,
-  type Position,
+  reportReceiptsCommand,
+  saysAllOf,
+  type Receipt,
+  type ReceiptReport,
 } from '@eme/protocol/features/chat/receipts';
 import { coalesce } from '../../core/concurrency';
 import type { Core } from '../../core/core';
 import { attempt } from '../../core/result';
 import type { Transaction } from '../../core/store/transaction';
 import type { Chats } from './chats';
+import { otherMemberIds, statusOf, type Chat, type ChatMessage } from './model';
 
 /** Long enough to join "delivered" and "read" for an open chat, and a burst of messages, into one report. */
 const REPORT_DELAY_MS = 100;
 
-const isAhead = (a: Position, b: Position) => a.delivered > b.delivered || a.read > b.read;
+const reportOf = ({ id, mine, opened = [], seen = [] }: Chat): ReceiptReport => ({
+  conversationId: id,
+  receipt: receiptOf(upTo(opened, mine.delivered), seen),
+  readUpTo: mine.read,
+});
 
-/** Delivered and read positions: state that only moves forward, reported in batches. */
+/** Tells the other members which entries this device has opened and shown, and learns the same of theirs. */
 export class Receipts {
+  /** While this is false, what the user reads is told only to their own devices. */
+  sharesReading = () => true;
   private readonly unreported = new Set<string>();
   private scheduled = false;
 
   constructor(
-    private readonly core: Core,
+    private readonly core: Pick<Core, 'userId' | 'store' | 'api' | 'sync' | 'connection' | 'lifetime'>,
     private readonly chats: Chats,
   ) {
-    core.sync.onEvent(receiptEvent, ({ conversationId, userId, ...position }) =>
+    core.sync.onEvent(receiptEvent, ({ conversationId, userId, receipt, readUpTo = 0 }) =>
       core.store.transact(async (tx) => {
-        if (userId === core.userId) await this.readUpTo(tx, conversationId, position.read);
-        else this.noteTheirs(tx, conversationId, position);
+        if (userId === core.userId) await this.readUpTo(tx, conversationId, readUpTo);
+        else this.noteTheirs(tx, conversationId, receipt);
       }),
     );
     core.sync.afterLogs(() => this.catchUp());
   }
 
-  markRead(chatId: string) {
+  /** Everything that this device holds is read, or everything as far as `upToSeq`. */
+  markRead(chatId: string, upToSeq = Infinity) {
     return attempt(() =>
       this.core.store.transact(async (tx) => {
         const chat = this.chats.table.get(chatId, tx);
-        if (chat?.state !== 'active' || chat.mine.read >= chat.mine.delivered) return;
-        await this.readUpTo(tx, chatId, chat.mine.delivered);
+        if (chat?.state !== 'active') return;
+        const { mine, opened = [], seen = [] } = chat;
+        const last = Math.min(upToSeq, mine.delivered);
+        const shown = this.sharesReading() ? upTo(opened, last) : [];
+        if (last <= mine.read && covers(seen, shown)) return;
+        this.chats.table.patch(tx, chatId, { seen: unite(seen, shown) });
+        await this.readUpTo(tx, chatId, last);
         this.reportAfter(tx, chatId);
       }),
     );
   }
 
+  /** How one of the user's messages stands with each other member. It needs the server. */
+  listFor(chatId: string, message: ChatMessage) {
+    return attempt(async () => {
+      const { items } = await this.core.api.call(listMemberReceiptsEndpoint, { id: chatId });
+      const receipts = new Map(items.map(({ userId, receipt }) => [userId, receipt]));
+      const chat = this.chats.table.get(chatId);
+      return (chat ? otherMemberIds(chat, this.core.userId) : []).map((userId) => ({
+        userId,
+        status: statusOf(message, receipts.get(userId) ?? joinReceipts([])),
+      }));
+    });
+  }
+
+  /** For any entry that this device has opened. Naming those that are no messages too keeps the gaps few. */
+  noteOpened(tx: Transaction, chatId: string, seq: number) {
+    const chat = this.chats.table.get(chatId, tx);
+    if (!chat) return;
+    this.chats.table.patch(tx, chatId, { opened: unite(chat.opened ?? [], [[seq, seq]]) });
+    if (seq <= chat.mine.delivered) this.reportAfter(tx, chatId);
+  }
+
   /** For a message from someone else that this device now holds. */
   noteDelivered(tx: Transaction, chatId: string, seq: number) {
     const mine = this.chats.table.get(chatId, tx)?.mine;
-    if (!mine || seq <= mine.delivered) return;
-    this.chats.table.patch(tx, chatId, { mine: { ...mine, delivered: seq } });
-    this.reportAfter(tx, chatId);
+    if (mine && seq > mine.delivered) this.chats.table.patch(tx, chatId, { mine: { ...mine, delivered: seq } });
+    this.noteOpened(tx, chatId, seq);
   }
 
   private async readUpTo(tx: Transaction, chatId: string, read: number) {
@@ -62,21 +101,21 @@ export class Receipts {
     else await this.chats.summarize(tx, chatId);
   }
 
-  private noteTheirs(tx: Transaction, chatId: string, { delivered, read }: Position) {
+  private noteTheirs(tx: Transaction, chatId: string, receipt: Receipt) {
     const known = this.chats.table.get(chatId, tx)?.theirs;
-    if (!known || !isAhead({ delivered, read }, known)) return;
-    const theirs = { delivered: Math.max(delivered, known.delivered), read: Math.max(read, known.read) };
-    this.chats.table.patch(tx, chatId, { theirs });
+    if (known && !saysAllOf(known, receipt))
+      this.chats.table.patch(tx, chatId, { theirs: joinReceipts([known, receipt]) });
   }
 
   private async catchUp() {
     const listed = await this.core.api.listAll(listReceiptsEndpoint);
     await this.core.store.transact(async (tx) => {
-      for (const { conversationId, mine, theirs } of listed) {
-        await this.readUpTo(tx, conversationId, mine.read);
+      for (const { conversationId, receipt, readUpTo, theirs } of listed) {
+        await this.readUpTo(tx, conversationId, readUpTo);
         this.noteTheirs(tx, conversationId, theirs);
         const chat = this.chats.table.get(conversationId, tx);
-        if (chat && isAhead(chat.mine, mine)) this.reportAfter(tx, conversationId);
+        if (chat && (chat.mine.read > readUpTo || !saysAllOf(receipt, reportOf(chat).receipt)))
+          this.reportAfter(tx, conversationId);
       }
     });
   }
@@ -90,15 +129,15 @@ export class Receipts {
     });
   }
 
-  /** A report that is lost is made again by the next sync, which compares positions with the server's. */
+  /** A report that is lost is made again by the next sync, which compares receipts with the server's. */
   readonly report = coalesce(async () => {
     this.scheduled = false;
     const reports = [...this.unreported].flatMap((conversationId) => {
       const chat = this.chats.table.get(conversationId);
-      return chat?.state === 'active' ? { conversationId, ...chat.mine } : [];
+      return chat?.state === 'active' ? reportOf(chat) : [];
     });
     this.unreported.clear();
     for (const some of chunk(reports, RECEIPTS_PER_REPORT))
-      await this.core.connection.request(reportPositionsCommand, some);
+      await this.core.connection.request(reportReceiptsCommand, some);
   });
 }

@@ -82,6 +82,8 @@ export class Requests {
     if (chat.state !== 'request') return;
 
     const keepsHistory = chat.requestFrom !== undefined;
+    // What was declined unseen must not be named in a later receipt.
+    table.patch(tx, chatId, { opened: chat.seen });
     await timelines.removeFrom(tx, chatId, chat.requestFrom ?? -Infinity);
     table.patch(
       tx,

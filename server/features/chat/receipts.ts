@@ -1,56 +1,68 @@
 import { groupBy, unique } from '@eme/protocol/core/collections';
-import { receiptEvent, type Position, type PositionReport } from '@eme/protocol/features/chat/receipts';
+import { Refusal } from '@eme/protocol/core/errors';
+import {
+  joinReceipts,
+  newsIn,
+  receiptEvent,
+  saysAllOf,
+  type Receipt,
+  type ReceiptReport,
+} from '@eme/protocol/features/chat/receipts';
 import type { Context } from '../../core/context';
 import type { Database, Work } from '../../core/database/database';
 import { groupCommits } from '../../core/database/group-commit';
 import { lockLogs } from '../../core/logs/append';
 import { pageOf } from '../../core/paging';
-import { sharingIn, memberships } from './membership';
+import { memberships, sharingIn } from './membership';
 
 const CONVERSATIONS_PER_PAGE = 2000;
 
-type Report = PositionReport & { userId: string };
+type Report = ReceiptReport & { userId: string };
 
-const positionsIn = (db: Database, conversationIds: string[]) =>
-  memberships(db)
-    .innerJoin('logs', 'logs.id', 'members.conversationId')
-    .select(['delivered', 'read', 'head'])
+async function receiptsIn(db: Database, conversationIds: string[]) {
+  const rows = await memberships(db)
+    .select(['readUpTo', 'receipt'])
     .where('members.conversationId', 'in', conversationIds)
     .execute();
-type MemberPosition = Awaited<ReturnType<typeof positionsIn>>[number];
+  const members = rows.map((row) => ({ ...row, receipt: JSON.parse(row.receipt) as Receipt }));
+  return groupBy(members, (member) => member.conversationId);
+}
 
 /**
- * Members see the furthest position of the others, so one that two others have passed changes
+ * Members see the others' receipts joined into one, so what two others have named already changes
  * nothing for anybody. That keeps a large group from sending every receipt to every member.
  */
-const isNews = (member: MemberPosition, sharing: MemberPosition[]) =>
-  (['delivered', 'read'] as const).some(
-    (kind) => sharing.filter((other) => other !== member && other[kind] >= member[kind]).length < 2,
-  );
+const isNews = (added: Receipt, others: { receipt: Receipt }[]) =>
+  others.filter(({ receipt }) => saysAllOf(receipt, added)).length < 2;
 
-async function commitReports(context: Context, work: Work, reports: Report[]) {
+async function commitReports({ fanOut }: Context, work: Work, reports: Report[]) {
   const conversationIds = unique(reports.map(({ conversationId }) => conversationId));
-  await lockLogs(work, conversationIds);
-  const members = await positionsIn(work.db, conversationIds);
-  const membersOf = groupBy(members, (member) => member.conversationId);
+  const heads = await lockLogs(work, conversationIds);
+  const membersOf = await receiptsIn(work.db, conversationIds);
   for (const { conversationId, userId, ...reported } of reports) {
     const all = membersOf.get(conversationId) ?? [];
     const member = all.find((candidate) => candidate.userId === userId);
     if (!member) continue;
-    const read = Math.max(member.read, Math.min(reported.read, member.head));
-    const delivered = Math.max(member.delivered, read, Math.min(reported.delivered, member.head));
-    if (read === member.read && delivered === member.delivered) continue;
-    Object.assign(member, { read, delivered });
+    const head = heads.get(conversationId) ?? 0;
+    const readUpTo = Math.max(member.readUpTo, Math.min(reported.readUpTo, head));
+    const receipt = joinReceipts([member.receipt, reported.receipt], head);
+    const added = saysAllOf(member.receipt, receipt) ? undefined : newsIn(receipt, member.receipt);
+    if (readUpTo === member.readUpTo && !added) continue;
+    Object.assign(member, { readUpTo, receipt });
     await work.db
       .updateTable('members')
-      .set({ read, delivered })
+      .set({ readUpTo, receipt: JSON.stringify(receipt) })
       .where('conversationId', '=', conversationId)
       .where('userId', '=', userId)
       .execute();
+
     const sharing = sharingIn(all);
-    const audience = sharing.includes(member) && isNews(member, sharing) ? sharing : [member];
-    const userIds = audience.map((each) => each.userId);
-    work.afterCommit(() => context.fanOut.tell(userIds, receiptEvent, { conversationId, userId, read, delivered }));
+    const others = sharing.includes(member) ? sharing.filter((other) => other !== member) : [];
+    const toldIds = added && isNews(added, others) ? others.map((other) => other.userId) : [];
+    work.afterCommit(() => {
+      fanOut.tell([userId], receiptEvent, { conversationId, userId, receipt, readUpTo });
+      fanOut.tell(toldIds, receiptEvent, { conversationId, userId, receipt });
+    });
   }
 }
 
@@ -59,29 +71,32 @@ export function createReceiptPath(context: Context) {
     await commitReports(context, work, reports);
     return reports.map(() => undefined);
   });
-  return (reports: PositionReport[], userId: string) =>
+  return (reports: ReceiptReport[], userId: string) =>
     Promise.all(reports.map((report) => commit({ ...report, userId })));
 }
-
-const furthest = (members: Position[]): Position => ({
-  delivered: Math.max(0, ...members.map(({ delivered }) => delivered)),
-  read: Math.max(0, ...members.map(({ read }) => read)),
-});
 
 export async function listReceipts(db: Database, userId: string, after = '') {
   const mine = await db
     .selectFrom('members')
-    .select(['conversationId', 'delivered', 'read'])
+    .select(['conversationId', 'receipt', 'readUpTo'])
     .where('userId', '=', userId)
     .where('conversationId', '>', after)
     .orderBy('conversationId')
     .limit(CONVERSATIONS_PER_PAGE)
     .execute();
   const ids = mine.map(({ conversationId }) => conversationId);
-  const membersOf = groupBy(ids.length > 0 ? await positionsIn(db, ids) : [], (member) => member.conversationId);
-  const items = mine.map(({ conversationId, ...position }) => {
-    const sharing = sharingIn(membersOf.get(conversationId) ?? []);
-    return { conversationId, mine: position, theirs: furthest(sharing.filter((member) => member.userId !== userId)) };
+  const membersOf = ids.length > 0 ? await receiptsIn(db, ids) : undefined;
+  const items = mine.map(({ conversationId, receipt, readUpTo }) => {
+    const others = sharingIn(membersOf?.get(conversationId) ?? []).filter((member) => member.userId !== userId);
+    const theirs = joinReceipts(others.map((other) => other.receipt));
+    return { conversationId, receipt: JSON.parse(receipt) as Receipt, readUpTo, theirs };
   });
   return pageOf(items, CONVERSATIONS_PER_PAGE, (item) => item.conversationId);
+}
+
+export async function listMemberReceipts(db: Database, callerId: string, conversationId: string) {
+  const members = (await receiptsIn(db, [conversationId])).get(conversationId) ?? [];
+  if (!members.some(({ userId }) => userId === callerId)) throw new Refusal('not_found');
+  const others = sharingIn(members).filter(({ userId }) => userId !== callerId);
+  return { items: others.map(({ userId, receipt }) => ({ userId, receipt })) };
 }

@@ -5,14 +5,18 @@ import {
   lookUpConversationsEndpoint,
 } from '@eme/protocol/features/chat/conversations';
 import { sendCommand } from '@eme/protocol/features/chat/messages';
-import { listReceiptsEndpoint, reportPositionsCommand } from '@eme/protocol/features/chat/receipts';
+import {
+  listMemberReceiptsEndpoint,
+  listReceiptsEndpoint,
+  reportReceiptsCommand,
+} from '@eme/protocol/features/chat/receipts';
 import { typingCommand } from '@eme/protocol/features/chat/typing';
 import type { ServerFeature } from '../../core/context';
 import { transact } from '../../core/database/database';
 import { answerInvitation, createConversation, describeConversations } from './conversations';
 import { leaveConversations } from './account-deletion';
 import { changeGroup } from './groups';
-import { createReceiptPath, listReceipts } from './receipts';
+import { createReceiptPath, listMemberReceipts, listReceipts } from './receipts';
 import { createSendPath } from './send';
 import { chatMigrations } from './tables';
 import { relayTyping } from './typing';
@@ -21,7 +25,7 @@ export const chatFeature: ServerFeature = {
   migrations: chatMigrations,
   register(context, { router, commands }) {
     const { db } = context;
-    const reportPositions = createReceiptPath(context);
+    const reportReceipts = createReceiptPath(context);
 
     router.on(createConversationEndpoint, (creation, { userId }) => createConversation(context, userId, creation));
     router.on(lookUpConversationsEndpoint, async ({ ids }, { userId }) => ({
@@ -30,13 +34,14 @@ export const chatFeature: ServerFeature = {
     router.on(answerInvitationEndpoint, ({ id, accept }, { userId }) => answerInvitation(context, userId, id, accept));
     router.on(changeGroupEndpoint, ({ id, change }, { userId }) => changeGroup(context, userId, id, change));
     router.on(listReceiptsEndpoint, ({ after }, { userId }) => listReceipts(db, userId, after));
+    router.on(listMemberReceiptsEndpoint, ({ id }, { userId }) => listMemberReceipts(db, userId, id));
 
     context.hooks.accountDeleted.add((work, userId) => leaveConversations(context, work, userId));
 
     commands.on(sendCommand, createSendPath(context), 'send');
     commands.on(typingCommand, ({ conversationId }, { userId }) => relayTyping(context, userId, conversationId));
-    commands.on(reportPositionsCommand, async (reports, { userId }) => {
-      await reportPositions(reports, userId);
+    commands.on(reportReceiptsCommand, async (reports, { userId }) => {
+      await reportReceipts(reports, userId);
       return {};
     });
   },

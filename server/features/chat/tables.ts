@@ -1,5 +1,5 @@
 import type { ConversationFacts, ConversationState } from '@eme/protocol/features/chat/conversations';
-import type { Generated, Migration } from 'kysely';
+import { sql, type Generated, type Migration } from 'kysely';
 import { belongsTo, primary, required } from '../../core/database/columns';
 
 declare module '../../core/database/tables' {
@@ -13,8 +13,9 @@ declare module '../../core/database/tables' {
       state: ConversationState;
       requestedBy: string | null;
       joinedAt: number;
-      delivered: Generated<number>;
-      read: Generated<number>;
+      /** JSON: what the member has opened and read, as the others see it. */
+      receipt: Generated<string>;
+      readUpTo: Generated<number>;
     };
     /** What a former member's devices need in order to show what was sent before they left. */
     formerMembers: {
@@ -59,6 +60,17 @@ export const chatMigrations: Record<string, Migration> = {
         .addPrimaryKeyConstraint('formerMembersKey', ['userId', 'conversationId'])
         .execute();
       await schema.createIndex('membersByUser').on('members').columns(['userId', 'conversationId']).execute();
+    },
+  },
+  'chat-002-receipts': {
+    async up(db) {
+      const members = db.schema.alterTable('members');
+      await members
+        .addColumn('receipt', 'text', (column) => column.notNull().defaultTo('{"delivered":0,"read":0}'))
+        .execute();
+      await sql`update members set receipt = '{"delivered":' || delivered || ',"read":' || "read" || '}'`.execute(db);
+      await members.renameColumn('read', 'readUpTo').execute();
+      await members.dropColumn('delivered').execute();
     },
   },
 };

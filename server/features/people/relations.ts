@@ -1,6 +1,12 @@
 import { Refusal } from '@eme/protocol/core/errors';
 import { pairIdOf } from '@eme/protocol/core/ids';
-import { MAX_FRIENDS, relationChangedEvent, type Relation, type Stance } from '@eme/protocol/features/people/api';
+import {
+  isShutOut,
+  MAX_FRIENDS,
+  relationChangedEvent,
+  type Relation,
+  type Stance,
+} from '@eme/protocol/features/people/api';
 import type { Context } from '../../core/context';
 import { transact, type Database } from '../../core/database/database';
 import { appendEvent, lockLogs } from '../../core/logs/append';
@@ -81,6 +87,14 @@ export function setStance(context: Context, userId: string, otherId: string, sta
           .doUpdateSet((row) => ({ stance: row.ref('excluded.stance'), ...(wereContacts && { unanswered: 0 }) })),
       )
       .execute();
+    // What they sent while shut out was dropped, so it must not use up the request that they may now make.
+    if (isShutOut(before.mine) && stance === 'none')
+      await db
+        .updateTable('relations')
+        .set({ unanswered: 0 })
+        .where('userId', '=', otherId)
+        .where('otherId', '=', userId)
+        .execute();
 
     const relation = viewOf(otherId, stance, theirs);
     await appendEvent(context, work, userId, relationChangedEvent, relation);
