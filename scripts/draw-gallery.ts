@@ -1,5 +1,6 @@
 // Draws the starter stickers and GIFs into server/gallery, from Twemoji's pictures (CC BY 4.0).
-import { mkdirSync, readFileSync, rmSync } from 'node:fs';
+// Their keywords are Unicode's, from a large package that nothing else needs: npm install --no-save cldr-annotations-full
+import { mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import sharp from 'sharp';
 import { GIFS, STICKERS, type Motion } from './gallery-list';
@@ -61,3 +62,18 @@ for (const [index, [emoji, motion, tags]] of GIFS.entries()) {
     .gif({ delay: frames.map(() => GIF.frameMs), colours: 32, dither: 0 })
     .toFile(join(GALLERY, 'gifs', `${tags}.gif`));
 }
+
+type Annotations = Record<string, { default: string[] } | undefined>;
+
+const annotations = ['en', 'no'].map((language) => {
+  const path = join(ROOT, 'node_modules/cldr-annotations-full/annotations', language, 'annotations.json');
+  return (JSON.parse(readFileSync(path, 'utf8')) as { annotations: { annotations: Annotations } }).annotations
+    .annotations;
+});
+const keywordsOf = (emoji: string) =>
+  [emoji, ...new Set(annotations.flatMap((each) => each[emoji]?.default ?? []))].join(', ');
+const keywords = Object.fromEntries([
+  ...STICKERS.map(([emoji, tags]) => [`${tags}.png`, keywordsOf(emoji)] as const),
+  ...GIFS.map(([emoji, , tags]) => [`${tags}.gif`, keywordsOf(emoji)] as const),
+]);
+writeFileSync(join(GALLERY, 'keywords.json'), `${JSON.stringify(keywords, null, 2)}\n`);

@@ -1,9 +1,7 @@
-import { find } from 'linkifyjs';
+import { findLinks } from '@eme/client/core/links';
 import type { ReactNode } from 'react';
 import { Linking, Platform, Text } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-
-const SAFE_ADDRESS = /^(https?|mailto):/i;
 
 export function Link({ href, label }: { href: string; label: ReactNode }) {
   const opening =
@@ -21,9 +19,7 @@ export function Link({ href, label }: { href: string; label: ReactNode }) {
 export function LinkedText({ text }: { text: string }) {
   const pieces: ReactNode[] = [];
   let at = 0;
-  for (const { start, end, href, value } of find(text, { defaultProtocol: 'https' })) {
-    // "https://bank.example@evil.example" would show one address and lead to another.
-    if (!SAFE_ADDRESS.test(href) || /^https?:\/\/[^/]*@/i.test(href)) continue;
+  for (const { start, end, href, value } of findLinks(text)) {
     pieces.push(text.slice(at, start), <Link key={start} href={href} label={value} />);
     at = end;
   }

@@ -1,8 +1,7 @@
 // A stand-in for expo-file-system, over a temporary folder.
 import * as fs from 'node:fs';
 import { tmpdir } from 'node:os';
-import { basename, dirname, join } from 'node:path';
-import { fileStoreIn } from '../../headless/files';
+import { dirname, join } from 'node:path';
 
 class Entry {
   constructor(...parts) {
@@ -43,10 +42,6 @@ export class File extends Entry {
       writeBytes: (bytes) => fs.appendFileSync(uri, bytes),
       close() {},
     };
-  }
-  upload(url, { headers, onProgress }) {
-    const options = { headers, onProgress: (bytesSent) => onProgress({ bytesSent }) };
-    return fileStoreIn(dirname(this.uri)).upload(basename(this.uri), url, options);
   }
 }
 

@@ -10,12 +10,6 @@ export type Append = (bytes: Bytes) => Promise<void>;
 /** Gives a file its content, in order. */
 export type Fill = (append: Append) => Promise<void>;
 
-export interface PostingOptions {
-  headers: Record<string, string>;
-  signal: AbortSignal;
-  onProgress: (bytesSent: number) => void;
-}
-
 /** One account's files on this device. Nothing private is put here unencrypted. */
 export interface FileStore {
   /** The file exists only if `fill` succeeds. */
@@ -23,8 +17,6 @@ export interface FileStore {
   open(name: string): Promise<ByteSource | undefined>;
   remove(name: string): Promise<void>;
   clear(): Promise<void>;
-  /** Posts a file as the body, and gives the reply's. `fetch` cannot do that from a disk, or report progress. */
-  upload(name: string, url: string, options: PostingOptions): Promise<{ status: number; body: string }>;
 }
 
 export const sourceOfBytes = (bytes: Bytes): ByteSource => ({

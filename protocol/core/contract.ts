@@ -51,4 +51,5 @@ export const pathParametersOf = (endpoint: Endpoint) =>
     .filter((segment) => segment.startsWith(':'))
     .map((segment) => segment.slice(1));
 
-export const hasBody = (endpoint: Endpoint) => endpoint.method !== 'GET' && endpoint.method !== 'DELETE';
+/** Whether the input travels as a JSON body. Otherwise it is in the query, as it must be when the body is a file. */
+export const hasBody = ({ method, raw }: Endpoint) => method !== 'GET' && method !== 'DELETE' && raw !== 'request';

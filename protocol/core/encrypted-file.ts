@@ -27,15 +27,31 @@ export type EncryptedFile = z.infer<typeof encryptedFileSchema>;
 /** A file has no id until it is uploaded. */
 export type LocalEncryptedFile = Omit<EncryptedFile, 'id'> & { id?: string };
 
+/** A broken upload loses at most one part. This size passes a proxy's usual limit on a request. */
+export const UPLOAD_PART_BYTES = 1024 * 1024;
+
+const uploadStateSchema = z.object({ id: idSchema, objectKey: z.string(), receivedBytes: z.number().int().positive() });
+export type UploadState = z.infer<typeof uploadStateSchema>;
+
 export const uploadMediaEndpoint = defineEndpoint({
   method: 'POST',
   path: '/media',
-  summary: 'Upload an encrypted file, which a message or a sealed state then claims by naming its id',
+  summary: 'Upload an encrypted file, or its first part. A message or a sealed state then claims it by naming its id',
   access: 'user',
   raw: 'request',
-  input: z.object({}),
-  reply: z.object({ id: idSchema, objectKey: z.string() }),
+  input: z.object({ totalBytes: z.coerce.number<number>().int().positive().optional() }),
+  reply: uploadStateSchema,
   status: 201,
+});
+
+export const continueUploadEndpoint = defineEndpoint({
+  method: 'PATCH',
+  path: '/media/:id',
+  summary: 'Add the next part to an upload. A part for any other offset is ignored, and the reply says where to go on',
+  access: 'user',
+  raw: 'request',
+  input: z.object({ id: idSchema, offset: z.coerce.number<number>().int().positive() }),
+  reply: uploadStateSchema,
 });
 
 export const downloadMediaEndpoint = defineEndpoint({

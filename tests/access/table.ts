@@ -102,6 +102,7 @@ export const triesIn = (scene: Scene): Record<string, Try | Try[]> => {
     'GET /receipts': asEve(200, {}, NONE),
     'GET /blurbs/coverage': asEve(200, { ownerId: ada.id, slot: 'blurb' }, { readerIds: [] }),
     'POST /media': asEve(201),
+    'PATCH /media/{id}': asEve('not_found', { id: scene.mediaId, offset: 1 }),
     'GET /media/{id}': asEve('not_found', { id: scene.mediaId }),
     'GET /storage': asEve(200, { userId: ada.id }),
     'DELETE /media': asEve(200, { ownerId: ada.id, olderThanDays: 0 }),

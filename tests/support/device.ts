@@ -34,8 +34,6 @@ export class Device {
     incoming?: (frame: Frame) => Frame[];
     /** Stands between the client and the server's HTTP replies. */
     http?: (path: string, init: RequestInit, pass: () => Promise<Response>) => Promise<Response>;
-    /** Runs before each upload. */
-    upload?: () => unknown;
     /** Runs before each write to the disk. */
     write?: () => void;
   } = {};
@@ -245,15 +243,6 @@ export class Device {
       openStore: (name) => {
         const store = real.openStore(name);
         return { ...store, setMany: guarded(store.setMany), removeMany: guarded(store.removeMany) };
-      },
-      openFiles: (name) => {
-        const files = real.openFiles(name);
-        const upload = async (name, url, options) => {
-          if (!reachable()) throw new TypeError('offline');
-          await this.faults.upload?.();
-          return files.upload(name, located(url), options);
-        };
-        return { ...files, upload };
       },
       fetch: async (url, init) => {
         const pass = async () => {

@@ -13,12 +13,57 @@ export function box(type: string, ...content: (Buffer | string)[]) {
 /** Where Android phones put it. */
 export const locationBox = () => box('udta', box('©xyz', LOCATION));
 
+function numbers(...values: number[]) {
+  const bytes = Buffer.alloc(4 * values.length);
+  values.forEach((value, index) => bytes.writeUInt32BE(value, 4 * index));
+  return bytes;
+}
+
+const handlerOf = (type: string) => box('hdlr', numbers(0, 0), type);
+
+/** As an action camera writes it: positions in a track of their own, between the pictures. */
+export function movieWithRoute(isFragmented: boolean) {
+  const data = box('mdat', 'first picture', LOCATION, LOCATION, 'second picture', LOCATION);
+  const [first, second, size] = [data.indexOf(LOCATION), data.lastIndexOf(LOCATION), LOCATION.length];
+  const tables = isFragmented
+    ? [box('stco', numbers(0, 0)), box('stsc', numbers(0, 0)), box('stsz', numbers(0, 0, 0))]
+    : [
+        box('stco', numbers(0, 2, first, second)),
+        box('stsc', numbers(0, 2, 1, 2, 1, 2, 1, 1)),
+        box('stsz', numbers(0, 0, 3, size, size, size)),
+      ];
+  const track = (id: number, type: string, ...table: Buffer[]) =>
+    box('trak', box('tkhd', numbers(0, 0, 0, id)), box('mdia', handlerOf(type), box('minf', box('stbl', ...table))));
+  const fragment = box(
+    'moof',
+    box('traf', box('tfhd', numbers(1, 1, 0, 0))),
+    box(
+      'traf',
+      box('tfhd', numbers(1, 2, 0, 0)),
+      box('trun', numbers(0x301, 2, first, 9, size, 9, size)),
+      box('trun', numbers(1, 1, second)),
+    ),
+  );
+  const movie = box(
+    'moov',
+    track(1, 'vide'),
+    track(2, 'meta', ...tables),
+    box('mvex', box('trex', numbers(0, 2, 1, 0, size, 0))),
+  );
+  return Buffer.concat([data, movie, ...(isFragmented ? [fragment] : [])]);
+}
+
 /** Has an MP4's boxes, but no pictures. */
 export const movieOf = (samples: Buffer) =>
   Buffer.concat([
     box('ftyp', 'isom'),
     box('mdat', samples),
-    box('moov', box('mvhd', 'head'), locationBox(), box('trak', box('tkhd', 'turn'), box('meta', LOCATION))),
+    box(
+      'moov',
+      box('mvhd', 'head'),
+      locationBox(),
+      box('trak', box('tkhd', 'turn'), box('mdia', handlerOf('vide')), box('meta', LOCATION)),
+    ),
   ]);
 
 /** 60 wide and 30 high as stored, red at left and blue at right, to be turned a quarter clockwise. */

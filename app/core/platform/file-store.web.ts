@@ -25,18 +25,5 @@ export function openFileStore(storeName: string): FileStore {
     open: (name) => get(name).then((blob) => blob && sourceOfBlob(blob)),
     remove: async (name) => (await database()).delete(STORE, name),
     clear: async () => (await database()).clear(STORE),
-    async upload(name, url, { headers, signal, onProgress }) {
-      const blob = await get(name);
-      const request = new XMLHttpRequest();
-      return new Promise((resolve, reject) => {
-        request.open('POST', url);
-        for (const header of Object.entries(headers)) request.setRequestHeader(...header);
-        request.upload.onprogress = ({ loaded }) => onProgress(loaded);
-        request.onload = () => resolve({ status: request.status, body: request.responseText });
-        request.onloadend = () => reject(new Error('The upload broke off'));
-        signal.addEventListener('abort', () => request.abort());
-        request.send(blob);
-      });
-    },
   };
 }

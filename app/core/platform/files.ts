@@ -56,8 +56,6 @@ function openStore(storeName: string): FileStore {
     },
     remove: (name) => Promise.resolve(removeIfThere(new File(folder, name))),
     clear: () => Promise.resolve(removeIfThere(folder)),
-    upload: (name, url, { headers, signal, onProgress }) =>
-      new File(folder, name).upload(url, { headers, signal, onProgress: ({ bytesSent }) => onProgress(bytesSent) }),
   };
 }
 

@@ -1,7 +1,7 @@
 import { sourceOfBytes } from '@eme/client/core/files';
 import { attempt } from '@eme/client/core/result';
 import { checkSize, type Attachment } from '@eme/client/features/media/media';
-import { videoWithoutMetadata } from '@eme/client/features/media/without-metadata';
+import { videoWithoutMetadata } from '@eme/client/features/media/video-without-metadata';
 import { fromBase64 } from '@eme/protocol/core/bytes';
 import { isRefusal, Refusal } from '@eme/protocol/core/errors';
 import { MAX_PREVIEW_BYTES } from '@eme/protocol/features/media/file';

@@ -1,5 +1,5 @@
 import { toBase64, type Bytes } from '@eme/protocol/core/bytes';
-import { sealedSizeOf, uploadMediaEndpoint, type LocalEncryptedFile } from '@eme/protocol/core/encrypted-file';
+import { sealedSizeOf, type LocalEncryptedFile } from '@eme/protocol/core/encrypted-file';
 import { isRefusal, Refusal } from '@eme/protocol/core/errors';
 import { hashedId } from '@eme/protocol/core/ids';
 import { createStore } from 'zustand/vanilla';
@@ -8,20 +8,19 @@ import type { Lifetime } from '../lifetime';
 import type { Api } from '../net/api';
 import type { Connection } from '../net/connection';
 import { download } from '../net/download';
-import { parseReply, refusalFrom } from '../net/http';
 import type { Platform } from '../platform';
 import type { LocalStore } from '../store/local-store';
 import type { Transaction } from '../store/transaction';
 import { openFile, resealFile, sealFile } from './cipher';
+import { uploadInParts } from './upload';
 
 const PROGRESS_STEPS = 50;
-/** Longer than for a request: the server answers only once the whole file is on its disk. */
-const UPLOAD_STALL_MS = 60_000;
 
 /** Known before the server has named the file, and says nothing of its key. */
 export const localNameOf = ({ key }: Pick<LocalEncryptedFile, 'key'>) => hashedId('file', key);
 
 const holdersRecordOf = (file: LocalEncryptedFile) => `file-holders/${localNameOf(file)}`;
+const uploadRecordOf = (file: LocalEncryptedFile) => `file-upload/${localNameOf(file)}`;
 
 interface Needs {
   platform: Platform;
@@ -30,14 +29,6 @@ interface Needs {
   store: LocalStore;
   files: FileStore;
   lifetime: Lifetime;
-}
-
-function parseJson(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return undefined;
-  }
 }
 
 /** The encrypted files on this device, and their way to and from the server. */
@@ -95,32 +86,12 @@ export class EncryptedFiles {
     return copy;
   }
 
-  /** Gives the id that the server has for it. */
+  /** Gives the id that the server has for it. One that broke off goes on from where it was, after a restart too. */
   async upload(file: LocalEncryptedFile) {
-    const { api, files, lifetime, connection } = this.core;
-    if (!(await this.has(file))) throw new Refusal('file_gone');
-    return api.authorized((accessToken) =>
-      this.transfer(file, async (transfer, onProgress) => {
-        let cancelTimer = () => {};
-        const watch = (bytesSent: number) => {
-          cancelTimer();
-          cancelTimer = lifetime.after(UPLOAD_STALL_MS, () => transfer.abort());
-          onProgress(bytesSent);
-        };
-        watch(0);
-        const headers = { authorization: `Bearer ${accessToken}`, 'content-type': 'application/octet-stream' };
-        const url = api.serverUrl + uploadMediaEndpoint.path;
-        const reply = await files
-          .upload(localNameOf(file), url, { headers, signal: transfer.signal, onProgress: watch })
-          .catch(() => undefined)
-          .finally(() => cancelTimer());
-        const body = parseJson(reply?.body ?? '');
-        if (reply?.status === uploadMediaEndpoint.status) return parseReply(uploadMediaEndpoint.reply, body).id;
-        if (!isRefusal(refusalFrom(body), 'unreachable')) throw refusalFrom(body);
-        // Time offline uses up no attempts. If the server answers, it is the upload that fails.
-        await connection.checkTime();
-        throw new Refusal(reply?.status === 413 ? 'too_large' : 'upload_broken');
-      }),
+    const sealed = await this.core.files.open(localNameOf(file));
+    if (!sealed) throw new Refusal('file_gone');
+    return this.transfer(file, ({ signal }, onProgress) =>
+      uploadInParts(this.core, sealed, { record: uploadRecordOf(file), signal, onProgress }),
     );
   }
 
@@ -142,6 +113,7 @@ export class EncryptedFiles {
     const removing = store.transact(async (tx) => {
       if (await tx.get(holdersRecordOf(file))) return;
       this.transfers.get(localNameOf(file))?.abort();
+      if (await tx.get(uploadRecordOf(file))) tx.remove(uploadRecordOf(file));
       await files.remove(localNameOf(file));
     });
     lifetime.background(removing);

@@ -74,9 +74,9 @@ const SLOWEST_BYTES_PER_MS = 20;
 export function postBytes<Reply extends z.ZodType>(
   access: ServerAccess,
   endpoint: Endpoint<z.ZodObject, Reply>,
-  query: Record<string, string>,
+  input: Record<string, string | number>,
   body: Bytes,
 ) {
-  const path = `${endpoint.path}?${new URLSearchParams(query).toString()}`;
+  const { path } = requestFor(endpoint, input);
   return exchange(access, endpoint, { path, body }, REQUEST_TIMEOUT_MS + body.length / SLOWEST_BYTES_PER_MS);
 }

@@ -1,4 +1,7 @@
-const LINK = /^(?:https?:\/\/[^\s/?#\\@]+(?:[/?#]|$)|mailto:|tel:)/i;
+import { isSafeLink } from '../../core/links';
+
+export { isSafeLink };
+
 const REMOTE_PICTURE = /^https?:/i;
 const EMBEDDED_PICTURE = /^(?:cid:|data:image\/(?:png|jpeg|gif|webp);base64,)/i;
 
@@ -11,8 +14,6 @@ export const tidyAddress = (address: string) =>
     .replace(/^\/\//, 'https://')
     .replace(/^[a-z]+:/i, (scheme) => scheme.toLowerCase());
 
-/** Not "https://bank.example@evil.example" either, which shows one site and leads to another. */
-export const isSafeLink = (address: string) => LINK.test(address);
 export const isRemotePicture = (address: string) => REMOTE_PICTURE.test(address) && isSafeLink(address);
 export const isEmbeddedPicture = (address: string) => EMBEDDED_PICTURE.test(address);
 

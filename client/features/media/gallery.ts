@@ -1,4 +1,5 @@
 import { Refusal, type Problem } from '@eme/protocol/core/errors';
+import { foldForSearch } from '@eme/protocol/core/text';
 import { listGalleryEndpoint, type GalleryItem } from '@eme/protocol/features/media/api';
 import { createStore } from 'zustand/vanilla';
 import { coalesce } from '../../core/concurrency';
@@ -6,15 +7,30 @@ import type { Core } from '../../core/core';
 import { download } from '../../core/net/download';
 import { attempt } from '../../core/result';
 import type { StoredValue } from '../../core/store/stored-value';
-import { hasAllWords, searchWordsOf } from '../chat/search';
 
 const FILES_AT_ONCE = 8;
 
 const fileNameOf = ({ id }: GalleryItem) => `gallery-${id}`;
 
+/** Each emoji is a word of its own, whatever its skin tone. */
+const WORD = /[\p{L}\p{N}]+|\p{Extended_Pictographic}/gu;
+/** English and Norwegian plurals, so that "cats" finds "cat". */
+const PLURAL_ENDINGS = ['s', 'es', 'er'];
+
+const wordsOf = (text: string) => foldForSearch(text).match(WORD) ?? [];
+
+const isSameWord = (word: string, asked: string) => ['', ...PLURAL_ENDINGS].some((ending) => word + ending === asked);
+
+/** A word that the gallery has matches only itself, so "hi" does not find "hilarious". Any other matches word starts. */
 export function searchGallery(items: GalleryItem[], kind: GalleryItem['kind'], query: string) {
-  const words = searchWordsOf(query);
-  return items.filter((item) => item.kind === kind && hasAllWords(item.tags.join(' '), words));
+  const ofKind = items.filter((item) => item.kind === kind);
+  const words = ofKind.map(({ tags }): string[] => wordsOf(tags.join(' ')));
+  const matchers = wordsOf(query).map((asked) =>
+    words.flat().some((word) => isSameWord(word, asked))
+      ? (word: string) => isSameWord(word, asked)
+      : (word: string) => word.startsWith(asked),
+  );
+  return ofKind.filter((_item, index) => matchers.every((matches) => words[index]?.some(matches)));
 }
 
 /** The server's stickers and GIFs. All are fetched, in the server's order, so it learns nothing of a search or a choice. */

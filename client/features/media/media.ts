@@ -11,7 +11,8 @@ import type { ChatFeature } from '../chat/chat';
 import { uploadQueueOf } from '../chat/model';
 import { Gallery } from './gallery';
 import { registerMediaKinds } from './message-kind';
-import { gifWithoutMetadata, videoWithoutMetadata } from './without-metadata';
+import { gifWithoutMetadata, webpWithoutMetadata } from './picture-without-metadata';
+import { videoWithoutMetadata } from './video-without-metadata';
 
 /** A message's content, before or after its file is uploaded. */
 export type PendingContent = MessageContent | PendingMedia;
@@ -32,6 +33,7 @@ export function checkSize({ mime }: Pick<FileLook, 'mime'>, bytes: number) {
 
 function withoutMetadata({ mime, source }: Attachment) {
   if (mime.startsWith('video/')) return videoWithoutMetadata(source);
+  if (mime === 'image/webp') return webpWithoutMetadata(source);
   return mime === 'image/gif' ? gifWithoutMetadata(source) : source;
 }
 

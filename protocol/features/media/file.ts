@@ -15,9 +15,11 @@ export const FILE_EXTENSIONS = {
   'image/jpeg': 'jpg',
   'image/png': 'png',
   'image/gif': 'gif',
+  'image/webp': 'webp',
   'video/mp4': 'mp4',
   'video/quicktime': 'mov',
   'audio/mp4': 'm4a',
+  'audio/mpeg': 'mp3',
   'audio/wav': 'wav',
 } as const;
 export type MediaMime = keyof typeof FILE_EXTENSIONS;

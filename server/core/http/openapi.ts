@@ -23,7 +23,7 @@ function operationOf(endpoint: Endpoint) {
       required: !schema.safeParse(undefined).success,
       schema: jsonSchemaOf(schema),
     })),
-    requestBody: hasBody(endpoint) ? { content: contentOf('request', body) } : undefined,
+    requestBody: hasBody(endpoint) || endpoint.raw === 'request' ? { content: contentOf('request', body) } : undefined,
     responses: {
       [endpoint.status ?? 200]: {
         description: 'Success',

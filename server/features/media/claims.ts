@@ -4,7 +4,7 @@ import type { Context } from '../../core/context';
 import { transact, type Work } from '../../core/database/database';
 import { releaseStorage } from '../../core/quota';
 
-export const blobKeyOf = (id: string) => `media/${id}`;
+export const blobKeyOf = (id: string, part = 0) => (part === 0 ? `media/${id}` : `media/${id}-${part}`);
 
 /** What makes an upload nobody's, and due to be swept. */
 export const DROPPED = { conversationId: null, slot: null, sweepAt: 0 };
@@ -15,6 +15,7 @@ async function areUnclaimed({ db }: Work, ownerId: string, ids: string[], now: n
     .select('id')
     .where('id', 'in', ids)
     .where('ownerId', '=', ownerId)
+    .where('missingBytes', '=', 0)
     .where('messageId', 'is', null)
     .where('slot', 'is', null)
     .where('sweepAt', '>', now)
@@ -73,7 +74,11 @@ export async function dropMedia(context: Context, work: Work, ownerId: string, o
 export const SWEEP_JOB = 'sweep media';
 
 export async function removeMedia({ db, blobs }: Context, id: string) {
-  await blobs.remove(blobKeyOf(id));
+  const media = await db.selectFrom('media').selectAll().where('id', '=', id).executeTakeFirst();
+  if (!media) return;
+  // A server that stopped may have stored one part more than it counted.
+  const parts = media.parts + Number(media.missingBytes > 0);
+  for (let part = 0; part < parts; part++) await blobs.remove(blobKeyOf(id, part));
   await transact(db, async (work) => {
     const row = await work.db.deleteFrom('media').where('id', '=', id).returningAll().executeTakeFirst();
     if (row) await releaseStorage(work, row.ownerId, row.bytes);

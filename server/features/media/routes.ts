@@ -1,5 +1,5 @@
 import { createReadStream } from 'node:fs';
-import { downloadMediaEndpoint, uploadMediaEndpoint } from '@eme/protocol/core/encrypted-file';
+import { continueUploadEndpoint, downloadMediaEndpoint, uploadMediaEndpoint } from '@eme/protocol/core/encrypted-file';
 import { Refusal } from '@eme/protocol/core/errors';
 import { SECOND } from '@eme/protocol/core/time';
 import {
@@ -13,7 +13,7 @@ import { claimMediaForState, dropMedia, SWEEP_JOB, sweepMedia } from './claims';
 import { readGallery } from './gallery';
 import { clearMedia, storageUseOf } from './storage';
 import { mediaMigrations } from './tables';
-import { receiveUpload, sendDownload } from './transfer';
+import { receivePart, receiveUpload, sendDownload } from './transfer';
 
 export const mediaFeature: ServerFeature = {
   migrations: mediaMigrations,
@@ -21,7 +21,10 @@ export const mediaFeature: ServerFeature = {
     let reading: ReturnType<typeof readGallery> | undefined;
     const gallery = () => (reading ??= readGallery(context));
 
-    router.on(uploadMediaEndpoint, (_input, { userId }, exchange) => receiveUpload(context, userId, exchange));
+    router.on(uploadMediaEndpoint, ({ totalBytes }, { userId }, exchange) =>
+      receiveUpload(context, userId, totalBytes, exchange),
+    );
+    router.on(continueUploadEndpoint, (part, { userId }, exchange) => receivePart(context, userId, part, exchange));
     router.on(downloadMediaEndpoint, ({ id }, { userId }, exchange) => sendDownload(context, userId, id, exchange));
     router.on(storageUseEndpoint, (_input, { userId }) => storageUseOf(context, userId));
     router.on(clearMediaEndpoint, ({ olderThanDays }, { userId }) => clearMedia(context, userId, olderThanDays));

@@ -1,4 +1,4 @@
-import type { Migration } from 'kysely';
+import type { Generated, Migration } from 'kysely';
 import { primary, required } from '../../core/database/columns';
 
 declare module '../../core/database/tables' {
@@ -7,7 +7,12 @@ declare module '../../core/database/tables' {
     media: {
       id: string;
       ownerId: string;
+      /** What has been received, which is what counts against the owner's storage. */
       bytes: number;
+      /** What is still to come. Only a whole upload can be claimed or fetched. */
+      missingBytes: Generated<number>;
+      /** Each part is a blob of its own. */
+      parts: Generated<number>;
       createdAt: number;
       conversationId: string | null;
       messageId: string | null;
@@ -40,6 +45,13 @@ export const mediaMigrations: Record<string, Migration> = {
     async up({ schema }) {
       await schema.alterTable('media').addColumn('slot', 'text').execute();
       await schema.createIndex('mediaBySlot').on('media').columns(['ownerId', 'slot']).execute();
+    },
+  },
+  'media-003': {
+    async up({ schema }) {
+      const table = schema.alterTable('media');
+      await table.addColumn('missingBytes', 'integer', (column) => column.notNull().defaultTo(0)).execute();
+      await table.addColumn('parts', 'integer', (column) => column.notNull().defaultTo(1)).execute();
     },
   },
 };

@@ -1,38 +1,97 @@
+import { Readable } from 'node:stream';
+import { buffer } from 'node:stream/consumers';
 import { Refusal } from '@eme/protocol/core/errors';
-import { MAX_UPLOAD_BYTES, UNCLAIMED_UPLOAD_MS } from '@eme/protocol/core/encrypted-file';
+import { MAX_UPLOAD_BYTES, UNCLAIMED_UPLOAD_MS, UPLOAD_PART_BYTES } from '@eme/protocol/core/encrypted-file';
 import type { Selectable } from 'kysely';
 import type { Context } from '../../core/context';
 import { transact } from '../../core/database/database';
 import type { Tables } from '../../core/database/tables';
 import { currentDevices } from '../../core/devices/queries';
 import type { Exchange } from '../../core/http/router';
-import { reserveStorage } from '../../core/quota';
+import { releaseStorage, reserveStorage } from '../../core/quota';
 import { newId } from '../../core/random';
 import { blobKeyOf, removeMedia } from './claims';
 
-export async function receiveUpload(context: Context, ownerId: string, { request }: Exchange) {
+function lengthOf({ request }: Exchange) {
   const bytes = Number(request.headers['content-length']);
   if (request.mediaType !== 'application/octet-stream' || !(bytes > 0))
     throw new Refusal('invalid', { detail: 'Send the bytes as application/octet-stream, with their length' });
-  if (bytes > MAX_UPLOAD_BYTES) throw new Refusal('too_large');
+  return bytes;
+}
+
+const stateOf = (id: string, receivedBytes: number) => ({ id, objectKey: blobKeyOf(id), receivedBytes });
+
+export async function receiveUpload(
+  context: Context,
+  ownerId: string,
+  totalBytes: number | undefined,
+  exchange: Exchange,
+) {
+  const bytes = lengthOf(exchange);
+  const missingBytes = (totalBytes ?? bytes) - bytes;
+  if (missingBytes < 0) throw new Refusal('invalid', { detail: 'The part is longer than the whole' });
+  if (bytes + missingBytes > MAX_UPLOAD_BYTES) throw new Refusal('too_large');
   const id = newId();
   await transact(context.db, async (work) => {
-    await reserveStorage(context, work, ownerId, bytes);
+    // A file that will not fit is refused at once, but one that is given up costs only what was sent.
+    await reserveStorage(context, work, ownerId, bytes + missingBytes);
+    if (missingBytes > 0) await releaseStorage(work, ownerId, missingBytes);
     const createdAt = context.now();
     const sweepAt = createdAt + UNCLAIMED_UPLOAD_MS;
-    await work.db.insertInto('media').values({ id, ownerId, bytes, createdAt, sweepAt }).execute();
+    await work.db.insertInto('media').values({ id, ownerId, bytes, missingBytes, createdAt, sweepAt }).execute();
   });
   try {
-    await context.blobs.put(blobKeyOf(id), request.raw, bytes);
+    await context.blobs.put(blobKeyOf(id), exchange.request.raw, bytes);
   } catch (error) {
     await removeMedia(context, id);
-    throw isReset(error) ? new Refusal('invalid') : error;
+    throw refusalIfReset(error);
   }
-  return { id, objectKey: blobKeyOf(id) };
+  return stateOf(id, bytes);
+}
+
+export async function receivePart(
+  context: Context,
+  ownerId: string,
+  { id, offset }: { id: string; offset: number },
+  exchange: Exchange,
+) {
+  const { db, blobs, now } = context;
+  const length = lengthOf(exchange);
+  if (length > UPLOAD_PART_BYTES) throw new Refusal('too_large');
+  // Read whole before anything is stored, so that a request which was given up cannot overwrite its repeat.
+  const part = await buffer(exchange.request.raw).catch((error: unknown) => Promise.reject(refusalIfReset(error)));
+  const finding = db.selectFrom('media').selectAll().where('id', '=', id).where('ownerId', '=', ownerId);
+  const media = await finding.where('sweepAt', '>', now()).executeTakeFirst();
+  if (!media) throw new Refusal('not_found');
+  if (offset !== media.bytes) return stateOf(id, media.bytes);
+  if (length !== Math.min(UPLOAD_PART_BYTES, media.missingBytes))
+    throw new Refusal('invalid', { detail: `Every part but the last is ${UPLOAD_PART_BYTES} bytes` });
+  await blobs.put(blobKeyOf(id, media.parts), part);
+  await transact(db, async (work) => {
+    const counted = await work.db
+      .updateTable('media')
+      .set({
+        bytes: offset + length,
+        missingBytes: media.missingBytes - length,
+        parts: media.parts + 1,
+        sweepAt: now() + UNCLAIMED_UPLOAD_MS,
+      })
+      .where('id', '=', id)
+      .where('bytes', '=', offset)
+      .where('sweepAt', '>', now())
+      .executeTakeFirst();
+    if (counted.numUpdatedRows > 0) await reserveStorage(context, work, ownerId, length);
+  });
+  const stored = await finding.executeTakeFirst();
+  if (stored) return stateOf(id, stored.bytes);
+  // It was swept while the part was being stored.
+  await blobs.remove(blobKeyOf(id, media.parts));
+  throw new Refusal('not_found');
 }
 
 /** The sender went away, which is no fault of ours. */
-const isReset = (error: unknown) => (error as NodeJS.ErrnoException).code === 'ECONNRESET';
+const refusalIfReset = (error: unknown) =>
+  (error as NodeJS.ErrnoException).code === 'ECONNRESET' ? new Refusal('invalid') : (error as Error);
 
 async function mayRead(
   { db }: Context,
@@ -56,10 +115,22 @@ async function mayRead(
   return wrap !== undefined;
 }
 
+async function* allParts({ blobs }: Context, { id, parts }: Selectable<Tables['media']>, first: Readable) {
+  yield* first;
+  for (let index = 1; index < parts; index++) {
+    const part = await blobs.get(blobKeyOf(id, index));
+    if (!part) throw new Refusal('not_found');
+    yield* part;
+  }
+}
+
 export async function sendDownload(context: Context, userId: string, id: string, { reply }: Exchange) {
   const media = await context.db.selectFrom('media').selectAll().where('id', '=', id).executeTakeFirst();
-  const isAllowed = media && (media.sweepAt ?? Infinity) > context.now() && (await mayRead(context, userId, media));
-  const blob = isAllowed && (await context.blobs.get(blobKeyOf(id)));
-  if (!blob) throw new Refusal('not_found');
-  return reply.type('application/octet-stream').header('content-length', media.bytes).send(blob);
+  const isThere = media?.missingBytes === 0 && (media.sweepAt ?? Infinity) > context.now();
+  const first = isThere && (await mayRead(context, userId, media)) && (await context.blobs.get(blobKeyOf(id)));
+  if (!first) throw new Refusal('not_found');
+  const content = Readable.from(allParts(context, media, first), { objectMode: false }).on('close', () =>
+    first.destroy(),
+  );
+  return reply.type('application/octet-stream').header('content-length', media.bytes).send(content);
 }

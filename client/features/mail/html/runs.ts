@@ -1,5 +1,4 @@
-import { find } from 'linkifyjs';
-import { isSafeLink } from '../links';
+import { findLinks } from '../../../core/links';
 import type { Inline } from '../shown-body';
 
 export interface Look {
@@ -24,8 +23,8 @@ function linkified({ text, look }: Run): Run[] {
   if (look.href || !/@|\/\/|www\./i.test(text)) return [{ text, look }];
   const runs: Run[] = [];
   let at = 0;
-  for (const { start, end, href, value } of find(text, { defaultProtocol: 'https' }).slice(0, MAX_LINKS_FOUND)) {
-    if (!isSafeLink(href) || !/@|\/\/|^www\./i.test(value)) continue;
+  for (const { start, end, href, value } of findLinks(text).slice(0, MAX_LINKS_FOUND)) {
+    if (!/@|\/\/|^www\./i.test(value)) continue;
     runs.push({ text: text.slice(at, start), look }, { text: value, look: { ...look, href } });
     at = end;
   }

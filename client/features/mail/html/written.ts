@@ -2,7 +2,7 @@ import { toOneLine } from '@eme/protocol/core/text';
 import type { ElementContent } from 'hast';
 import { toHtml } from 'hast-util-to-html';
 import MarkdownIt from 'markdown-it';
-import { isSafeLink } from '../links';
+import { findLinks, isSafeLink } from '../../../core/links';
 import { sanitised } from './sanitise';
 
 // Only the marks of the formatting bar mean anything. The rest, HTML included, stays text.
@@ -14,7 +14,19 @@ const formatter = new MarkdownIt('zero', { breaks: true, linkify: true }).enable
   'newline',
 ]);
 formatter.validateLink = isSafeLink;
-formatter.linkify.set({ fuzzyLink: false });
+
+// Addresses are found as they are in a chat, so that one ends at the same place wherever it is written.
+const addressesIn = (text: string) =>
+  findLinks(text)
+    .filter(({ value }) => /@|\/\//.test(value))
+    .map(({ start, end, href, value }) => {
+      return { schema: href.slice(0, href.indexOf(':') + 1), index: start, lastIndex: end, text: value, url: href };
+    });
+Object.assign(formatter.linkify, {
+  test: (text: string) => addressesIn(text).length > 0,
+  match: addressesIn,
+  matchAtStart: (text: string) => addressesIn(text.split(/\s/, 1)[0] ?? '').find(({ index }) => index === 0),
+});
 
 /** Underscores are never marks, and nor is a star between two digits, as in 2*3*4. */
 formatter.inline.ruler.before('emphasis', 'plain', (state, isSilent) => {

@@ -1,0 +1,59 @@
+import {
+  continueUploadEndpoint,
+  UPLOAD_PART_BYTES,
+  uploadMediaEndpoint,
+  type UploadState,
+} from '@eme/protocol/core/encrypted-file';
+import { isRefusal, Refusal } from '@eme/protocol/core/errors';
+import type { ByteSource } from '../files';
+import type { Api } from '../net/api';
+import type { Connection } from '../net/connection';
+import { postBytes } from '../net/http';
+import type { Platform } from '../platform';
+import type { LocalStore } from '../store/local-store';
+
+interface Uploading {
+  /** The name under which the store keeps how far it has come. */
+  record: string;
+  signal: AbortSignal;
+  onProgress: (bytesSent: number) => void;
+}
+
+/** Gives the upload's id. */
+export async function uploadInParts(
+  { api, connection, platform, store }: { api: Api; connection: Connection; platform: Platform; store: LocalStore },
+  sealed: ByteSource,
+  { record, signal, onProgress }: Uploading,
+) {
+  async function sendPartAfter(state?: UploadState) {
+    const offset = state?.receivedBytes ?? 0;
+    const part = await sealed.read(offset, Math.min(sealed.size, offset + UPLOAD_PART_BYTES));
+    return api.authorized((accessToken) => {
+      const access = { platform, serverUrl: api.serverUrl, accessToken };
+      if (!state) return postBytes(access, uploadMediaEndpoint, { totalBytes: sealed.size }, part);
+      return postBytes(access, continueUploadEndpoint, { id: state.id, offset }, part).catch((error: unknown) => {
+        // The server has swept what it had, so the upload starts again.
+        if (!isRefusal(error, 'not_found')) throw error;
+        return undefined;
+      });
+    });
+  }
+
+  const resumed = await store.transact((tx) => tx.get<UploadState>(record));
+  let state = resumed;
+  try {
+    while (!state || state.receivedBytes < sealed.size) {
+      onProgress(state?.receivedBytes ?? 0);
+      state = await sendPartAfter(state);
+      if (signal.aborted) throw new Refusal('file_gone');
+      const unfinished = state && state.receivedBytes < sealed.size ? state : undefined;
+      if (sealed.size > UPLOAD_PART_BYTES) await store.transact((tx) => tx.set(record, unfinished));
+    }
+    return state.id;
+  } catch (error) {
+    // Time offline uses up no attempts, and nor does a try that got further. Otherwise it is the upload that fails.
+    if (!isRefusal(error, 'unreachable', 'timeout') || state !== resumed) throw error;
+    await connection.checkTime();
+    throw new Refusal('upload_broken');
+  }
+}
