@@ -41,6 +41,7 @@ export function createSession(core: Core) {
     /** What is still to be sent, to show. A feature's actions add to it and take from it. */
     outbox: core.outbox as Pick<Core['outbox'], 'items' | 'queued'>,
     connectionStatus: core.connection.status,
+    connectionProblem: core.connection.problem,
     syncPhase: core.sync.phase,
     syncFinished: core.sync.finished,
     people,

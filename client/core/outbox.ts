@@ -12,8 +12,8 @@ import type { Sync } from './sync/sync';
 
 export const MAX_SEND_ATTEMPTS = 5;
 
-/** The network's fault, so they use up no attempts. */
-const NETWORK_CODES: ErrorCode[] = ['unreachable', 'timeout', 'unauthorized', 'unavailable'];
+/** These say nothing about the item, so they use up no attempts. */
+const PASSING_CODES: ErrorCode[] = ['unreachable', 'timeout', 'unauthorized', 'unavailable', 'device_full'];
 /** Someone else, or time, will lift these. The item waits, and says why. */
 const WAITING_CODES: ErrorCode[] = ['rate_limited', 'no_reader', 'request_limit', 'server_full'];
 /** Trying again unchanged cannot help. */
@@ -139,7 +139,7 @@ export class Outbox {
     item: OutboxItem,
     { code, retryAfterMs }: Problem,
   ): { restMs: number; change?: Partial<OutboxItem> } {
-    if (NETWORK_CODES.includes(code)) return { restMs: this.lifetime.backoff(1) };
+    if (PASSING_CODES.includes(code)) return { restMs: this.lifetime.backoff(1) };
     if (WAITING_CODES.includes(code)) {
       return { restMs: retryAfterMs ?? WAITING_RETRY_MS, change: { state: 'waiting', reason: code } };
     }

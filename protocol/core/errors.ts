@@ -8,6 +8,7 @@ export const ERRORS = {
   forbidden: [403, 'This is not allowed'],
   not_found: [404, 'Not found'],
   too_large: [413, 'Too large'],
+  app_outdated: [426, 'The app is too old for this server'],
   rate_limited: [429, 'Too many attempts'],
   internal: [500, 'The server failed'],
   unavailable: [503, 'The server cannot reach its storage'],
@@ -15,6 +16,8 @@ export const ERRORS = {
   unreachable: [0, 'The server cannot be reached'],
   timeout: [0, 'The server did not answer in time'],
   device_failed: [0, 'This device could not finish the action'],
+  device_full: [0, 'This device has no storage left'],
+  server_outdated: [0, 'The server is too old for this app'],
   store_too_new: [0, 'The data on this device is from a newer version of the app'],
 
   // Account

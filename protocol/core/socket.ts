@@ -30,12 +30,29 @@ export const serverFrameSchema = z.object({
 });
 export type ServerFrame = z.infer<typeof serverFrameSchema>;
 
+/** It rises when an app of the version before could misread what the server sends. Release 0.1.0 spoke 1, and named none. */
+export const PROTOCOL_VERSION = 2;
+
+/** This much of `hello` and of its reply is the same in every version. */
+export const versionedSchema = z.object({ protocol: z.number().int().default(1) });
+
+/** One server's time from a start to a stop. */
+const runSchema = z.object({ id: idSchema, startedAt: instantSchema });
+export type Run = z.infer<typeof runSchema>;
+
 /** The first frame. The token travels here so that it is never in a URL. */
 export const helloCommand = defineCommand({
   type: 'hello',
-  input: z.object({ accessToken: z.string().max(200) }),
-  /** A restore changes `epoch`. `restoredTo` is then the time of the backup. */
-  reply: z.object({ now: instantSchema, epoch: idSchema, restoredTo: instantSchema.optional() }),
+  input: versionedSchema.extend({ accessToken: z.string().max(200), lastRun: runSchema.optional() }),
+  reply: versionedSchema.extend({
+    now: instantSchema,
+    /** `eme restore` changes it. `restoredTo` is then the time of the backup. */
+    epoch: idSchema,
+    restoredTo: instantSchema.optional(),
+    run: runSchema.optional(),
+    /** The server's record of `lastRun` breaks off at this time, so it may have lost what came after. */
+    lostSince: instantSchema.optional(),
+  }),
 });
 
 export const pingCommand = defineCommand({

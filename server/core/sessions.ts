@@ -22,17 +22,25 @@ export interface DeviceCaller extends Caller {
 
 export const hashOf = (token: string) => createHash('sha256').update(token).digest('base64url');
 
-/** A refresh token is a part that lasts as long as its session, a dot, and a part that rotates. */
+/** A refresh token has three parts with dots between: one that lasts as long as its session, a count, and a proof. */
 const lastingPartOf = (refreshToken: string) => refreshToken.split('.')[0] as string;
+const countOf = (refreshToken: string) => Number(/^[^.]+\.(\d{1,12})\./.exec(refreshToken)?.[1] ?? 0);
+
+const derive = (salt: string, text: string) => createHmac('sha256', salt).update(text).digest('base64url');
+
+const refreshTokenAt = (salt: string, lastingPart: string, count: number) =>
+  `${lastingPart}.${count}.${derive(salt, `refresh ${lastingPart} ${count}`)}`;
 
 function tokensFrom(salt: string, seed: string, now: number) {
-  const derive = (purpose: string) => createHmac('sha256', salt).update(`${purpose} ${seed}`).digest('base64url');
-  const [accessToken, refreshToken] = [derive('access'), `${lastingPartOf(seed)}.${derive('refresh')}`];
+  const refreshCount = countOf(seed) + 1;
+  const accessToken = derive(salt, `access ${seed}`);
+  const refreshToken = refreshTokenAt(salt, lastingPartOf(seed), refreshCount);
   return {
     tokens: { accessToken, refreshToken },
     stored: {
       accessHash: hashOf(accessToken),
       refreshHash: hashOf(refreshToken),
+      refreshCount,
       accessExpiresAt: now + ACCESS_TOKEN_LIFETIME_MS,
     },
   };
@@ -53,17 +61,24 @@ export async function startSession({ db, now }: Context, userId: string): Promis
 /** A repeat gets the same tokens, so a request that arrives late cannot undo the one that was answered. */
 export async function refreshSession({ db, now }: Context, refreshToken: string): Promise<SessionTokens> {
   const presented = hashOf(refreshToken);
+  const [lastingPart, count] = [lastingPartOf(refreshToken), countOf(refreshToken)];
+  const lastingHash = hashOf(lastingPart);
+  const ofSession = db.selectFrom('sessions').select(['id', 'salt']).where('lastingHash', '=', lastingHash);
+  const session = await ofSession.executeTakeFirst();
+  if (!session) throw new Refusal('unauthorized');
+  const isGenuine = presented === hashOf(refreshTokenAt(session.salt, lastingPart, count));
   const matches = (row: ExpressionBuilder<Tables, 'sessions'>) =>
     row.or([
-      row('refreshHash', 'in', [presented, hashOf(lastingPartOf(refreshToken))]),
+      row('refreshHash', 'in', [presented, lastingHash]),
       row('previousRefreshHash', '=', presented),
+      // A genuine token from further on than the database remembers shows that an older copy was put back.
+      ...(isGenuine ? [row('refreshCount', '<', count)] : []),
     ]);
-  const session = await db.selectFrom('sessions').select(['id', 'salt']).where(matches).executeTakeFirst();
-  if (!session) throw new Refusal('unauthorized');
   const { tokens, stored } = tokensFrom(session.salt, refreshToken, now());
   const { numUpdatedRows } = await db
     .updateTable('sessions')
     .set({ ...stored, previousRefreshHash: presented })
+    .where('id', '=', session.id)
     .where(matches)
     .executeTakeFirst();
   if (numUpdatedRows === 0n) throw new Refusal('unauthorized');
@@ -97,7 +112,7 @@ export async function endSessions(context: Context, work: Work, column: 'id' | '
   work.afterCommit(() => ended.forEach(({ deviceId }) => deviceId && context.fanOut.signOut(deviceId)));
 }
 
-/** After a restore, devices hold refresh tokens that the backup never saw. Each session's next refresh takes any of its own. */
+/** A token that release 0.1.0 gave out has no count to prove it newer than a backup, so the next refresh takes any. */
 export async function forgiveRotations(db: Database) {
   await db
     .updateTable('sessions')

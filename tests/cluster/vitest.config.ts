@@ -9,7 +9,7 @@ const QUICK = [
   'calls/signalling',
   'chat/{groups,requests}',
   'core/bad-input',
-  'hosting/{kills,restore}',
+  'hosting/{kills,old-copy,restore}',
   'mail/{sending,sorting}',
   'media/files',
   'meetings/bookings',

@@ -1,5 +1,5 @@
 import { readLogsEndpoint } from '@eme/protocol/core/logs';
-import { MAX_FRAME_BYTES } from '@eme/protocol/core/socket';
+import { MAX_FRAME_BYTES, PROTOCOL_VERSION } from '@eme/protocol/core/socket';
 import { lookUpConversationsEndpoint } from '@eme/protocol/features/chat/conversations';
 import { sendCommand } from '@eme/protocol/features/chat/messages';
 import { describe, expect, test } from 'vitest';
@@ -28,7 +28,7 @@ describe('bad input', () => {
   test('a socket with a stale token, or with none, is refused and closed', async () => {
     const world = await createWorld();
     for (const first of [
-      { type: 'hello', ref: 1, data: { accessToken: 'stale' } },
+      { type: 'hello', ref: 1, data: { protocol: PROTOCOL_VERSION, accessToken: 'stale' } },
       { type: 'ping', ref: 1, data: {} },
     ]) {
       const { ask, closed } = await rawSocket(world);

@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { describe, expect, test } from 'vitest';
 import { clusterStorage } from '../support/cluster';
-import { freePort } from '../support/programs';
+import { reservePort } from '../support/ports';
 import { createWorld, twoFriends } from '../support/setup';
 import { bundledCommand, environmentOf, scratchFolder } from './support';
 
@@ -49,7 +49,7 @@ describe('the command', () => {
     const [environment, good, damaged] = [environmentOf(world), scratchFolder(), scratchFolder()];
     await Promise.all([good, damaged].map((folder) => eme.run(environment, 'backup', folder)));
     truncateSync(join(damaged, 'server.sqlite'), 20_000);
-    const [fresh, nobody] = [{ DATA_DIR: join(scratchFolder(), 'data') }, `127.0.0.1:${await freePort()}`];
+    const [fresh, nobody] = [{ DATA_DIR: join(scratchFolder(), 'data') }, `127.0.0.1:${await reservePort()}`];
     const S3 = { S3_BUCKET: 'b', S3_ENDPOINT: `http://${nobody}`, S3_ACCESS_KEY_ID: 'a', S3_SECRET_ACCESS_KEY: 's' };
     const cases: [Record<string, string>, string[], RegExp][] = [
       [environment, ['backup', good], /must be a new or empty folder/],

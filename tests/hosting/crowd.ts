@@ -4,7 +4,7 @@ import { json } from 'node:stream/consumers';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { backoffMs } from '@eme/client/core/concurrency';
 import { chunk } from '@eme/protocol/core/collections';
-import { REQUEST_TIMEOUT_MS } from '@eme/protocol/core/socket';
+import { REQUEST_TIMEOUT_MS, PROTOCOL_VERSION } from '@eme/protocol/core/socket';
 import { transact } from '@eme/server/core/database/database';
 import { addReaders, createLog } from '@eme/server/core/logs/append';
 import { newId } from '@eme/server/core/random';
@@ -65,7 +65,7 @@ export async function reconnect(url: string, accessToken: string, requests: Awai
     try {
       const greeting = inTime();
       await once(socket, 'open', greeting);
-      socket.send(JSON.stringify({ type: 'hello', ref: 1, data: { accessToken } }));
+      socket.send(JSON.stringify({ type: 'hello', ref: 1, data: { protocol: PROTOCOL_VERSION, accessToken } }));
       const { problem } = JSON.parse((await once(socket, 'message', greeting))[0]);
       if (problem) throw new Error(problem.code);
       for (const { method, url, body } of requests) {

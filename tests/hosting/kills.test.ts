@@ -2,7 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { newId } from '@eme/server/core/random';
 import { createTransport } from 'nodemailer';
 import { describe, expect, test } from 'vitest';
-import { freePort } from '../support/programs';
+import { reservePort } from '../support/ports';
 import { createWorld, eventually } from '../support/setup';
 import { until } from '../support/until';
 import { bundledCommand, IS_LONG } from './support';
@@ -26,7 +26,7 @@ describe('kill -9', () => {
         }),
       );
       const { accessToken: token } = pairs[0].from;
-      const smtpPort = await freePort();
+      const smtpPort = await reservePort();
       const server = await eme.takeOver(world, { SMTP_PORT: `${smtpPort}` });
 
       let isLoading = true;

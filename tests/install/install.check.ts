@@ -6,7 +6,8 @@ import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 import { fromCondaForge } from '../../scripts/programs';
 import { ROOT } from '../../scripts/run';
 import { IS_LONG, scratchFolder } from '../hosting/support';
-import { freePort, scratchDirectory, startProgram } from '../support/programs';
+import { reservePort } from '../support/ports';
+import { scratchDirectory, startProgram } from '../support/programs';
 
 const exec = (command: string, args: string[], options: object) =>
   promisify(execFile)(command, args, { maxBuffer: Infinity, ...options });
@@ -58,7 +59,7 @@ test.for(IS_LONG ? cases : cases.slice(0, 1))(
     const build = 'node_modules/better-sqlite3/build/Release/better_sqlite3.node';
     if (!IS_LONG) cpSync(join(ROOT, build), join(prefix, 'lib/node_modules/encrypted-messaging-email', build));
 
-    const [eme, port] = [join(prefix, 'bin/eme'), await freePort()];
+    const [eme, port] = [join(prefix, 'bin/eme'), await reservePort()];
     const server = await startProgram(eme, [], { port, cwd: home, env: { ...env, PORT: `${port}`, SMTP_PORT: '0' } });
     onTestFinished(() => server.stop());
     let token = '';

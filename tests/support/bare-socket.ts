@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import { PROTOCOL_VERSION } from '@eme/protocol/core/socket';
 import { expect, onTestFinished } from 'vitest';
 import { WebSocket } from 'ws';
 
@@ -19,7 +20,9 @@ export async function socketAs(world, device) {
   const { accessToken } = device;
   await device.kill();
   const raw = await rawSocket(world);
-  expect(await raw.ask({ type: 'hello', ref: 1, data: { accessToken } })).toHaveProperty('data.epoch');
+  expect(await raw.ask({ type: 'hello', ref: 1, data: { protocol: PROTOCOL_VERSION, accessToken } })).toHaveProperty(
+    'data.epoch',
+  );
   return { ...raw, accessToken };
 }
 

@@ -1,10 +1,11 @@
 import { randomBytes } from 'node:crypto';
 import { join } from 'node:path';
-import { freePort, scratchDirectory, startProgram } from './programs';
+import { reservePort } from './ports';
+import { scratchDirectory, startProgram } from './programs';
 
 /** coturn on loopback, which relays to nowhere else. `environment` points a server at it. */
 export async function startCoturn() {
-  const [port, directory, secret] = [await freePort(), scratchDirectory('coturn'), randomBytes(16).toString('hex')];
+  const [port, directory, secret] = [await reservePort(), scratchDirectory('coturn'), randomBytes(16).toString('hex')];
   const options = [
     ['listening-ip=127.0.0.1', 'relay-ip=127.0.0.1', `listening-port=${port}`, 'no-tls', 'no-dtls', 'no-cli'],
     ['use-auth-secret', `static-auth-secret=${secret}`, 'realm=eme.test', 'relay-threads=1'],

@@ -1,20 +1,13 @@
 import { execFileSync, spawn, spawnSync, type ChildProcess, type SpawnOptions } from 'node:child_process';
 import { once } from 'node:events';
 import { chownSync, existsSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
-import { connect, createServer, type AddressInfo } from 'node:net';
+import { connect } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { reservePort } from './ports';
 import { until } from './until';
 
 export const scratchDirectory = (name: string) => mkdtempSync(join(tmpdir(), `eme-${name}-`));
-
-export async function freePort() {
-  const probe = createServer().listen(0, '127.0.0.1');
-  await once(probe, 'listening');
-  const { port } = probe.address() as AddressInfo;
-  await once(probe.close(), 'close');
-  return port;
-}
 
 function isListening(port: number) {
   const socket = connect(port, '127.0.0.1');
@@ -76,7 +69,7 @@ export async function startPostgres(...settings: string[]) {
     asUser,
   );
 
-  const port = await freePort();
+  const port = await reservePort();
   const address = ['-h', '127.0.0.1', '-p', `${port}`];
   const running = await startProgram(program('postgres'), ['-D', directory, '-k', '', ...address, ...settings], {
     port,

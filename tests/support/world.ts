@@ -7,6 +7,7 @@ import { RATES } from '@eme/protocol/core/rates';
 import { startServer, type RunningServer } from '@eme/server/server';
 import { clusterStorage } from './cluster';
 import { Device, unwrap } from './device';
+import { releasePort, reservePort } from './ports';
 import { until } from './until';
 
 export const NO_RATE_LIMITS = Object.fromEntries(
@@ -50,7 +51,7 @@ export class World {
 
   /** After a stop it comes back on the same port. */
   async startServer() {
-    const PORT = this.server ? new URL(this.url).port : '0';
+    const PORT = this.server ? new URL(this.url).port : `${await reservePort()}`;
     this.server = await startServer({
       environment: {
         ...NO_RATE_LIMITS,
@@ -155,6 +156,7 @@ export class World {
   async close() {
     await Promise.all(this.devices.map((device) => device.kill()));
     await this.server.stop();
+    releasePort(Number(new URL(this.url).port));
     for (const directory of [this.dataDir, ...this.devices.map(({ disk }) => disk.directory)])
       rmSync(directory, { recursive: true, force: true });
     if (this.unexpected.length > 0) throw this.unexpected[0];

@@ -16,7 +16,10 @@ export const useErrorTexts = defineTexts<Record<ErrorCode, string>>('errors', {
     server_full: 'The server is out of space. Whoever runs it has to make room.',
     unreachable: 'The server cannot be reached.',
     timeout: 'The server did not answer in time.',
-    device_failed: 'This device could not finish that. Its storage may be full.',
+    device_failed: 'This device could not finish that. Try again.',
+    device_full: 'This device has no storage left. Free some space, and try again.',
+    app_outdated: 'This app is too old for the server. Update it to send and receive again.',
+    server_outdated: 'The server is too old for this app. Ask whoever runs it to update it.',
     store_too_new: 'The data on this device is from a newer version. Update the app.',
 
     // Account
@@ -94,7 +97,10 @@ export const useErrorTexts = defineTexts<Record<ErrorCode, string>>('errors', {
     server_full: 'Serveren har ikke mer plass. Den som driver den, må frigjøre plass.',
     unreachable: 'Får ikke kontakt med serveren.',
     timeout: 'Serveren svarte ikke i tide.',
-    device_failed: 'Enheten klarte ikke å fullføre. Lagringen kan være full.',
+    device_failed: 'Enheten klarte ikke å fullføre. Prøv igjen.',
+    device_full: 'Enheten har ikke mer lagringsplass. Frigjør plass, og prøv igjen.',
+    app_outdated: 'Appen er for gammel for serveren. Oppdater den for å sende og motta igjen.',
+    server_outdated: 'Serveren er for gammel for denne appen. Be den som driver den om å oppdatere.',
     store_too_new: 'Dataene på enheten er fra en nyere versjon. Oppdater appen.',
 
     // Account

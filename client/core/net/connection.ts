@@ -1,12 +1,21 @@
 import type { Command } from '@eme/protocol/core/contract';
-import { Refusal } from '@eme/protocol/core/errors';
-import { helloCommand, PING_INTERVAL_MS, pingCommand, SOCKET_PATH, type ServerFrame } from '@eme/protocol/core/socket';
+import { Refusal, type Problem } from '@eme/protocol/core/errors';
+import {
+  helloCommand,
+  PING_INTERVAL_MS,
+  pingCommand,
+  PROTOCOL_VERSION,
+  SOCKET_PATH,
+  type Run,
+  type ServerFrame,
+} from '@eme/protocol/core/socket';
 import type { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 import type { ServerClock } from '../clock';
 import { Signal } from '../concurrency';
 import type { Lifetime } from '../lifetime';
 import type { Platform } from '../platform';
+import { problemFrom } from '../result';
 import type { Api } from './api';
 import { Link } from './link';
 
@@ -15,9 +24,17 @@ export type ConnectionStatus = 'connecting' | 'online' | 'offline';
 
 export type Hello = z.infer<typeof helloCommand.reply>;
 
+interface Greeter {
+  lastRun: () => Run | undefined;
+  /** It runs on each new socket. If it fails, the socket is dropped and tried again later. */
+  onOpen: (hello: Hello) => Promise<void>;
+}
+
 /** Keeps a signed-in socket open for as long as the session lives. */
 export class Connection {
   readonly status = createStore<ConnectionStatus>(() => 'connecting');
+  /** Why the last attempt failed. It stays until one succeeds, since the cause need not be the network. */
+  readonly problem = createStore<Problem | null>(() => null);
   readonly frames = new Signal<[ServerFrame]>();
   readonly dropped = new Signal();
   private link?: Link;
@@ -30,11 +47,10 @@ export class Connection {
     private readonly lifetime: Lifetime,
   ) {}
 
-  /** `onOpen` runs on each new socket. If it fails, the socket is dropped and tried again later. */
-  start(onOpen: (hello: Hello) => Promise<void>) {
+  start(greeter: Greeter) {
     this.lifetime.onEnd(this.platform.watchNetwork((online) => this.onNetworkChange(online)));
     this.lifetime.onEnd(() => this.drop());
-    this.lifetime.background(this.stayConnected(onOpen));
+    this.lifetime.background(this.stayConnected(greeter));
   }
 
   request<Input extends z.ZodType, Reply extends z.ZodType>(command: Command<Input, Reply>, data: z.input<Input>) {
@@ -50,18 +66,23 @@ export class Connection {
     this.link?.close();
   }
 
-  private async stayConnected(onOpen: (hello: Hello) => Promise<void>) {
+  private async stayConnected({ lastRun, onOpen }: Greeter) {
     for (let failures = 0; !this.lifetime.ended;) {
       try {
-        const hello = await this.api.authorized((accessToken) => this.open().request(helloCommand, { accessToken }));
+        const hello = await this.api.authorized((accessToken) =>
+          this.open().request(helloCommand, { protocol: PROTOCOL_VERSION, accessToken, lastRun: lastRun() }),
+        );
+        if (hello.protocol < PROTOCOL_VERSION) throw new Refusal('server_outdated');
         await this.clock.correct(hello.now);
         this.status.setState('online', true);
         this.keepAlive(this.link as Link);
         await onOpen(hello);
         failures = 0;
+        this.problem.setState(null, true);
         await this.link?.closed;
       } catch (error) {
         this.lifetime.report(error);
+        this.problem.setState(problemFrom(error), true);
         failures += 1;
       }
       this.drop();

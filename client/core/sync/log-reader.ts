@@ -83,6 +83,12 @@ export class LogReader {
     });
   }
 
+  /** After a restore, says whether the server still has an entry that this device has read. */
+  async isOnServer(logId: string, seq: number) {
+    const { logs } = await this.api.call(readLogsEndpoint, { cursors: [{ logId, after: seq - 1 }] });
+    return logs[0]?.entries[0]?.seq === seq;
+  }
+
   cursorOf(logId: string) {
     return this.cursors.get(logId) ?? 0;
   }

@@ -1,7 +1,7 @@
 import type { ServerEvent } from '@eme/protocol/core/contract';
 import { listLogsEndpoint, reportSyncedEndpoint, type LogEntry, type LogSummary } from '@eme/protocol/core/logs';
 import { CLOCK_SLACK_MS } from '@eme/protocol/core/sealed-state';
-import type { ServerFrame } from '@eme/protocol/core/socket';
+import type { Run, ServerFrame } from '@eme/protocol/core/socket';
 import { HOUR } from '@eme/protocol/core/time';
 import type { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
@@ -26,7 +26,7 @@ const RESYNC_INTERVAL_MS = 6 * HOUR;
  */
 export type SyncPhase = 'idle' | 'ready' | 'synced';
 
-export interface SyncRun {
+export interface SyncFacts {
   /** When the last full sync began. It is 0 on a new device, and after the server was restored from a backup. */
   since: number;
   /** In the first sync after a restore: what happened from this time on may be lost to the server. */
@@ -34,7 +34,7 @@ export interface SyncRun {
 }
 
 /** A sync that has read the logs, and is waiting for the sealed state. */
-interface Round extends SyncRun {
+interface Round extends SyncFacts {
   startedAt: number;
   unread: Set<CatchUp>;
 }
@@ -59,9 +59,10 @@ export class Sync {
   /** A full sync has finished. */
   readonly finished = new Signal();
   private readonly epoch: StoredValue<string | null>;
+  private readonly lastRun: StoredValue<Run | undefined>;
   private readonly restoredTo: StoredValue<number | null>;
   private readonly restoreSteps: ((restoredTo: number) => Promise<void>)[] = [];
-  private readonly beforeSteps: ((run: SyncRun) => Promise<void>)[] = [];
+  private readonly beforeSteps: ((facts: SyncFacts) => Promise<void>)[] = [];
   private readonly listingSteps: ((logs: LogSummary[]) => Promise<void>)[] = [];
   private readonly sealedCatchUps: CatchUp[] = [];
   private readonly features: FeatureSync[] = [];
@@ -74,11 +75,12 @@ export class Sync {
 
   constructor(private readonly parts: SyncParts) {
     this.epoch = parts.store.value<string | null>('epoch', null);
+    this.lastRun = parts.store.value<Run | undefined>('last-run', undefined);
     this.restoredTo = parts.store.value<number | null>('restored-to', null);
   }
 
   /** Only for what no message can safely be read or sent without. The steps run in order, and a failure stops chat. */
-  beforeLogs(step: (run: SyncRun) => Promise<void>) {
+  beforeLogs(step: (facts: SyncFacts) => Promise<void>) {
     this.beforeSteps.push(step);
   }
 
@@ -92,7 +94,7 @@ export class Sync {
   }
 
   /** For reading sealed state. The step catches up by itself, and old day keys are kept until it has succeeded. */
-  afterLogs(step: (run: SyncRun) => Promise<void>) {
+  afterLogs(step: (facts: SyncFacts) => Promise<void>) {
     const catchUp: CatchUp = new CatchUp(this.parts.lifetime, this.isConnected, async () => {
       const { round } = this;
       if (!round) return;
@@ -130,9 +132,12 @@ export class Sync {
       this.round = undefined;
       this.phase.setState('idle', true);
     });
-    connection.start(async (hello) => {
-      await this.adoptEpoch(hello);
-      this.orReconnect(this.catchUpFeatures(await this.readLogs()));
+    connection.start({
+      lastRun: () => this.lastRun.get(),
+      onOpen: async (hello) => {
+        await this.noteHistory(hello);
+        this.orReconnect(this.catchUpFeatures(await this.readLogs()));
+      },
     });
   }
 
@@ -148,10 +153,10 @@ export class Sync {
       const { api, logs, keys, clock, store, syncedUntil } = this.parts;
       const startedAt = clock.now();
       const restoredTo = this.restoredTo.get();
-      const run = { since: syncedUntil.get(), restoredTo };
+      const facts = { since: syncedUntil.get(), restoredTo };
       for (const feature of this.features) feature.expectFetch(startedAt);
       await keys.rotateIfDue(api, startedAt);
-      for (const step of this.beforeSteps) await step(run);
+      for (const step of this.beforeSteps) await step(facts);
       await logs.readKept();
 
       const listed = await api.listAll(listLogsEndpoint);
@@ -167,7 +172,7 @@ export class Sync {
       this.advance('ready');
       await logs.catchUp(behind.filter((logId) => logId !== logs.userId));
       await logs.take(this.early.splice(0));
-      return (this.round = { ...run, startedAt, unread: new Set(this.sealedCatchUps) });
+      return (this.round = { ...facts, startedAt, unread: new Set(this.sealedCatchUps) });
     });
   }
 
@@ -199,18 +204,23 @@ export class Sync {
     if (isOnline && this.phase.getState() !== 'synced') this.phase.setState(phase, true);
   }
 
-  /** Cursors stay as they are: a restored server gives out no sequence number twice. */
-  private async adoptEpoch({ epoch, restoredTo = 0 }: Hello) {
+  /** Notices that the server has lost things. Cursors stay as they are, because it gives out no sequence number twice. */
+  private async noteHistory({ epoch, restoredTo = 0, run, lostSince = Infinity }: Hello) {
     const { api, keys, store, syncedUntil } = this.parts;
-    if (this.epoch.get() === epoch) return;
-    const isRestored = this.epoch.get() !== null;
+    const knownEpoch = this.epoch.get();
+    const isNewEpoch = knownEpoch !== epoch;
+    if (!isNewEpoch && this.lastRun.get()?.id === run?.id) return;
+    const lostFrom = Math.min(lostSince, isNewEpoch && knownEpoch !== null ? restoredTo : Infinity);
+    const hasLost = lostFrom !== Infinity;
     // It may have lost our newest key.
-    if (isRestored) await keys.publish(api);
+    if (hasLost) await keys.publish(api);
     await store.transact((tx) => {
-      if (isRestored) this.restoredTo.set(tx, restoredTo - CLOCK_SLACK_MS);
+      this.epoch.set(tx, epoch);
+      this.lastRun.set(tx, run);
+      if (hasLost) this.restoredTo.set(tx, Math.min(lostFrom - CLOCK_SLACK_MS, this.restoredTo.get(tx) ?? Infinity));
+      if (!hasLost && !isNewEpoch) return;
       syncedUntil.set(tx, 0);
       for (const feature of this.features) feature.startOver(tx);
-      this.epoch.set(tx, epoch);
     });
   }
 

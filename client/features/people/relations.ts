@@ -1,3 +1,4 @@
+import type { LogEntry } from '@eme/protocol/core/logs';
 import {
   isContact,
   listRelationsEndpoint,
@@ -23,7 +24,7 @@ export const consentKeyOf = defineSettingFamily('friend/', z.boolean());
 
 export class Relations {
   /** The server's account of things. */
-  readonly table: Table<Relation & { contactUntil?: number; stanceAt?: number }>;
+  readonly table: Table<Relation & { contactUntil?: number; stanceAt?: number; stanceSeq?: number }>;
   /** Contacts whom the user's own sealed action made so. The server can shorten this list, but never add to it. */
   readonly friendIds = createStore<ReadonlySet<string>>(() => new Set());
   private readonly listeners: RelationListener[] = [];
@@ -38,7 +39,7 @@ export class Relations {
 
     core.logs.on(relationChangedEvent, {
       prepare: (entries) => people.ensure(entries.map(({ data }) => data.userId)),
-      apply: (tx, { data, at }) => this.record(tx, data, at),
+      apply: (tx, entry) => this.record(tx, entry.data, entry),
     });
     core.sync.beforeLogs(async ({ since, restoredTo }) => {
       if (restoredTo !== null) await this.restate(restoredTo);
@@ -87,19 +88,23 @@ export class Relations {
 
   /** Tells a restored server of the friendships and blocks that it has lost. Each side says its own half. */
   private async restate(restoredTo: number) {
-    const { api, settings } = this.core;
-    for (const { userId, stance, stanceAt = 0 } of this.table.all()) {
+    const { api, logs, settings } = this.core;
+    for (const { userId, stance, stanceAt = 0, stanceSeq } of this.table.all()) {
       // The private settings say whether another of the user's devices has decided otherwise since.
       const stillHolds = (stance === 'open') === Boolean(settings.get(consentKeyOf(userId)));
-      if (stanceAt > restoredTo && stillHolds) await ifStillAllowed(api.call(setStanceEndpoint, { userId, stance }));
+      if (stanceAt <= restoredTo || !stillHolds) continue;
+      // If the server still has this change, anything else that it says now was decided later.
+      if (stanceSeq && (await logs.isOnServer(this.core.userId, stanceSeq))) continue;
+      await ifStillAllowed(api.call(setStanceEndpoint, { userId, stance }));
     }
   }
 
-  private async record(tx: Transaction, relation: Relation, at?: number) {
+  private async record(tx: Transaction, relation: Relation, entry?: LogEntry) {
     const before = this.table.get(relation.userId, tx);
-    const contactUntil = isContact(before) && !isContact(relation) ? at : before?.contactUntil;
-    const stanceAt = relation.stance === (before?.stance ?? 'none') ? before?.stanceAt : at;
-    this.table.put(tx, relation.userId, { ...relation, contactUntil, stanceAt });
+    const contactUntil = isContact(before) && !isContact(relation) ? entry?.at : before?.contactUntil;
+    const isSameStance = relation.stance === (before?.stance ?? 'none');
+    const [stanceAt, stanceSeq] = isSameStance ? [before?.stanceAt, before?.stanceSeq] : [entry?.at, entry?.seq];
+    this.table.put(tx, relation.userId, { ...relation, contactUntil, stanceAt, stanceSeq });
     for (const listener of this.listeners) await listener(tx, relation);
   }
 

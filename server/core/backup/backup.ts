@@ -83,7 +83,7 @@ export async function restore(settings: ServerSettings, known: Migrations, folde
       await copyGallery(folder, settings.DATA_DIR);
       await db.transaction().execute(async (to) => {
         await copyTables(await tablesInOrder(backup), backup, to);
-        await beginEpoch(to, Date.parse(takenAt), now());
+        await beginEpoch(to, Date.parse(takenAt));
         await forgiveRotations(to);
         // The time since the backup must not count as idle, or an old one would retire every device.
         await to.updateTable('devices').set({ lastSeen: now() }).where('retiredAt', 'is', null).execute();

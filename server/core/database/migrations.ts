@@ -132,9 +132,27 @@ const createDeviceLists: Migration = {
   },
 };
 
+const createRuns: Migration = {
+  async up({ schema }) {
+    await schema
+      .createTable('runs')
+      .addColumn('id', 'text', primary)
+      .addColumn('startedAt', 'bigint', required)
+      .addColumn('aliveUntil', 'bigint', required)
+      .addColumn('hasStopped', 'integer', required)
+      .execute();
+    await schema
+      .alterTable('sessions')
+      .addColumn('refreshCount', 'bigint', (column) => column.notNull().defaultTo(0))
+      .execute();
+    await schema.createIndex('sessionsByLastingHash').on('sessions').column('lastingHash').execute();
+  },
+};
+
 export const coreMigrations = {
   '001-accounts': createAccountTables,
   '002-logs': createLogTables,
   '003-states': createStateTables,
   '004-device-lists': createDeviceLists,
+  '010-runs': createRuns,
 };

@@ -4,6 +4,8 @@ import type { Generated } from 'kysely';
 /** Features add their own tables to this interface, beside their migrations. Times are milliseconds. */
 export interface Tables {
   meta: { name: string; value: string };
+  /** Each start of a server; see `Runs`. `hasStopped` is 1 after an orderly stop. */
+  runs: { id: string; startedAt: number; aliveUntil: number; hasStopped: number };
   users: {
     id: string;
     email: string;
@@ -28,6 +30,8 @@ export interface Tables {
     /** Of the part that all its refresh tokens share. It opens nothing, except once after a restore. */
     lastingHash: string;
     refreshHash: string;
+    /** The number in the current refresh token. */
+    refreshCount: Generated<number>;
     /** Still good until the tokens that replaced it are used, in case they never arrived. */
     previousRefreshHash: string | null;
   };

@@ -3,7 +3,7 @@ import type { z } from 'zod';
 import type { Context } from '../context';
 import type { Work } from '../database/database';
 import type { Tables } from '../database/tables';
-import { FIRST_HEAD } from './epoch';
+import { SEQUENCE_FLOOR } from './epoch';
 
 export type StoredEntry = Tables['entries'];
 
@@ -11,7 +11,7 @@ export type StoredEntry = Tables['entries'];
 export async function createLog({ db }: Work, id: string): Promise<boolean> {
   const created = await db
     .insertInto('logs')
-    .values({ id, head: FIRST_HEAD })
+    .values({ id, head: SEQUENCE_FLOOR })
     .onConflict((conflict) => conflict.doNothing())
     .returning('id')
     .executeTakeFirst();
@@ -60,13 +60,18 @@ export async function startDeviceAtHeads({ db }: Work, userId: string, deviceId:
 export async function lockLogs({ db }: Work, ids: string[]): Promise<Map<string, number>> {
   const rows = await db
     .selectFrom('logs')
-    .select(['id', 'head'])
+    .select(['id', 'head', SEQUENCE_FLOOR.as('floor')])
     .where('id', 'in', ids)
     // Servers that lock in one order cannot deadlock.
     .orderBy('id')
     .forNoKeyUpdate()
     .execute();
-  return new Map(rows.map(({ id, head }) => [id, head]));
+  const low = rows.filter(({ head, floor }) => head < floor);
+  if (low[0]) {
+    const lowIds = low.map(({ id }) => id);
+    await db.updateTable('logs').set({ head: low[0].floor }).where('id', 'in', lowIds).execute();
+  }
+  return new Map(rows.map(({ id, head, floor }) => [id, Math.max(head, floor)]));
 }
 
 /** Takes entries of locked logs, in order, in two statements however many there are. */

@@ -18,19 +18,24 @@ export async function loadEpoch(db: Database): Promise<Epoch> {
   return { epoch: meta.get('epoch') as string, restoredTo: Number(meta.get('restoredTo')) || undefined };
 }
 
-/** Where a new log starts. */
-export const FIRST_HEAD = sql<number>`coalesce((select cast(value as bigint) from meta where name = 'firstHead'), 0)`;
+/** No log gives out a sequence number at or below this. A new log starts here, and an older one moves up to it. */
+export const SEQUENCE_FLOOR = sql<number>`coalesce((select cast(value as bigint) from meta where name = 'firstHead'), 0)`;
 
-/**
- * Devices hold sequence numbers that the backup never reached, as cursors and as read positions. So
- * that none is given out again, every log goes on from the time in milliseconds, which no log can outrun.
- */
-export async function beginEpoch(db: Database, restoredTo: number, now: number) {
-  const meta = { epoch: newId(), restoredTo, firstHead: now };
-  await db.deleteFrom('meta').where('name', 'in', Object.keys(meta)).execute();
+async function setMeta(db: Database, values: Record<string, string | number>) {
   await db
     .insertInto('meta')
-    .values(Object.entries(meta).map(([name, value]) => ({ name, value: `${value}` })))
+    .values(Object.entries(values).map(([name, value]) => ({ name, value: `${value}` })))
+    .onConflict((conflict) => conflict.column('name').doUpdateSet((row) => ({ value: row.ref('excluded.value') })))
     .execute();
-  await db.updateTable('logs').set({ head: now }).where('head', '<', now).execute();
 }
+
+/**
+ * A server cannot know at its start whether its data is an older copy, whose sequence numbers devices have already
+ * passed. So every log always goes on from the time in milliseconds, and no number is given out twice.
+ */
+export async function raiseSequenceFloor(db: Database, now: number) {
+  const anyLog = await db.selectFrom('logs').select(SEQUENCE_FLOOR.as('floor')).limit(1).executeTakeFirst();
+  if (anyLog && anyLog.floor < now) await setMeta(db, { firstHead: now });
+}
+
+export const beginEpoch = (db: Database, restoredTo: number) => setMeta(db, { epoch: newId(), restoredTo });

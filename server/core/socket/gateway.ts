@@ -5,14 +5,17 @@ import {
   MAX_FRAME_BYTES,
   PING_INTERVAL_MS,
   pingCommand,
+  PROTOCOL_VERSION,
   REQUEST_TIMEOUT_MS,
   SOCKET_PATH,
+  versionedSchema,
 } from '@eme/protocol/core/socket';
 import websocket from '@fastify/websocket';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { RawData, WebSocket } from 'ws';
 import type { Context, Registries } from '../context';
 import { problemFor } from '../http/problems';
+import { Runs } from '../runs';
 import { authenticate, requireDevice, type DeviceCaller } from '../sessions';
 import type { Commands } from './commands';
 import { dropIfStalled, sendFrame } from './fan-out';
@@ -95,10 +98,13 @@ export function serveCommands(
 }
 
 export async function serveSocket(app: FastifyInstance, context: Context, { commands }: Registries) {
+  const runs = await Runs.start(context);
   const greeter: Greeter = async (data) => {
-    const { accessToken } = parseOrRefuse(helloCommand.input, data);
+    if (parseOrRefuse(versionedSchema, data).protocol < PROTOCOL_VERSION) throw new Refusal('app_outdated');
+    const { accessToken, lastRun } = parseOrRefuse(helloCommand.input, data);
     const caller = requireDevice(await authenticate(context, accessToken));
-    return { caller, reply: { now: context.now(), ...context.epoch } };
+    const continuity = await runs.greet(lastRun);
+    return { caller, reply: { protocol: PROTOCOL_VERSION, now: context.now(), ...context.epoch, ...continuity } };
   };
   commands.on(pingCommand, () => ({ now: context.now() }));
   await app.register(websocket, {
