@@ -27,13 +27,6 @@ export const toOneLine = (text: string) =>
     .trim()
     .normalize('NFC');
 
-/** The form in which texts are compared when searching: no case, no accents. */
-export const foldForSearch = (text: string) =>
-  text
-    .normalize('NFKD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
-
 /** Room for the longest real emoji (15 code units) in every place, and none for piles of combining marks. */
 const UNITS_PER_CHARACTER = 16;
 const UNITS_IN_ONE_CHARACTER = 32;

@@ -5,7 +5,7 @@ export { PeoplePicker } from './components/PeoplePicker';
 export { PersonAvatar, pictureUrlOf } from './components/PersonAvatar';
 export { PersonRow } from './components/PersonRow';
 export { addFriend, AddFriendRow, ShareLinkRow, useShareLink } from './components/friend-actions';
-export { matchesPerson } from './hooks/use-people-search';
+export { matchesPerson } from '@eme/protocol/core/search';
 export { useMe, useNameOf, usePerson } from './hooks/use-person';
 export { useSortedPeople } from './hooks/use-sorted-friends';
 export { usePeopleTexts } from './texts';

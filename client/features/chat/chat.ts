@@ -19,6 +19,7 @@ import { Receipts } from './receipts';
 import { Requests } from './requests';
 import { ChatRestore } from './restore';
 import { searchMessages, type SearchHit } from './search';
+import { SearchIndex } from './search-index';
 import { startChat } from './start-chat';
 import type { LoggedItem } from './timelines';
 import { TimelineWindow } from './timeline-window';
@@ -35,6 +36,7 @@ export function createChat(core: Core, people: People, relations: Relations, ver
   const inbound = new Inbound(core, people, verification, chats, requests, arrivals);
   const outbound = new Outbound(core, people, relations, chats, kinds, drafts, inbound);
   new ChatRestore(core, relations, chats, outbound);
+  const searchIndex = new SearchIndex(core, chats, kinds);
   return {
     kinds,
     chats,
@@ -51,8 +53,16 @@ export function createChat(core: Core, people: People, relations: Relations, ver
     start: (others: Person[], title?: string) => startChat(core, people, chats, others, title),
     findItem: (chatId: string, key: string) => core.store.transact((tx) => chats.timelines.find(tx, chatId, key)),
     windowOn: (chatId: string) => new TimelineWindow(core, chats, chatId),
+    searchIndex,
     search: (query: string, chatId: string | undefined, onHits: (hits: SearchHit[]) => boolean) =>
-      attempt(() => searchMessages(core, chats, query, chatId, onHits)),
+      attempt(() =>
+        searchMessages(
+          { store: core.store, clock: core.clock, chats, kinds, index: searchIndex },
+          query,
+          chatId,
+          onHits,
+        ),
+      ),
   };
 }
 

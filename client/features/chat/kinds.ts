@@ -36,6 +36,10 @@ export class MessageKinds {
     for (const name of names) this.byName.set(name, kind);
   }
 
+  names() {
+    return [...this.byName.keys()];
+  }
+
   /** An unknown kind has none of the abilities. */
   of({ kind }: ReceivedContent): Partial<MessageKind> {
     return this.byName.get(kind) ?? {};

@@ -28,6 +28,9 @@ type WriteHook = (
   after: TimelineItem | null,
 ) => void | Promise<void>;
 
+/** `wasTaken` says that another item, or another version of this one, was there. */
+type SlotHook = (tx: Transaction, chatId: string, position: number, wasTaken: boolean) => Promise<void>;
+
 type Page = (StoredItem | null)[];
 /** Null for a key that was seen and has no item. */
 type KeyIndex = Record<string, number | null>;
@@ -56,6 +59,7 @@ export class Timelines {
   readonly dropped = new Signal<[message: ChatMessage, chatId: string]>();
   private readonly changesIn = new WeakMap<Transaction, Map<string, Map<number, TimelineItem | null>>>();
   private readonly writeHooks: WriteHook[] = [];
+  private readonly slotHooks: SlotHook[] = [];
   /** So that an item is parsed once, and keeps its identity until it changes. */
   private readonly readItems = new WeakMap<StoredItem, TimelineItem>();
 
@@ -64,6 +68,11 @@ export class Timelines {
   /** For what must change in the same transaction as an item. An item that only moves is not reported. */
   onWrite(hook: WriteHook) {
     this.writeHooks.push(hook);
+  }
+
+  /** For what is kept by position. Items that only move are reported too. */
+  onSlotWritten(hook: SlotHook) {
+    this.slotHooks.push(hook);
   }
 
   async boundsOf(tx: Transaction, chatId: string): Promise<Bounds> {
@@ -218,6 +227,7 @@ export class Timelines {
     const page = await this.editable<Page>(tx, name, (stored) => [...(stored ?? [])]);
     const old = page[slotOf(position)] ?? null;
     page[slotOf(position)] = item;
+    for (const hook of this.slotHooks) await hook(tx, chatId, position, old !== null);
     this.noteChange(tx, chatId, position, item && this.read(chatId, item));
     return old;
   }

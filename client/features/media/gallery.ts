@@ -1,5 +1,5 @@
 import { Refusal, type Problem } from '@eme/protocol/core/errors';
-import { foldForSearch } from '@eme/protocol/core/text';
+import { foldForSearch } from '@eme/protocol/core/search';
 import { listGalleryEndpoint, type GalleryItem } from '@eme/protocol/features/media/api';
 import { createStore } from 'zustand/vanilla';
 import { coalesce } from '../../core/concurrency';

@@ -1,4 +1,4 @@
-import { foldForSearch } from '@eme/protocol/core/text';
+import { foldForSearch } from '@eme/protocol/core/search';
 import type { Zone } from '@eme/protocol/features/meetings/api';
 import { timeZoneSchema } from '@eme/protocol/features/meetings/page';
 import { rawTimeZones } from '@vvo/tzdb';

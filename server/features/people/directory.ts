@@ -1,6 +1,6 @@
 import { unique } from '@eme/protocol/core/collections';
 import { Refusal } from '@eme/protocol/core/errors';
-import { foldForSearch } from '@eme/protocol/core/text';
+import { foldForSearch, nameQueryOf, nameTermsOf } from '@eme/protocol/core/search';
 import { normalizeEmail, normalizeHandle } from '@eme/protocol/features/account/fields';
 import type { FoundPerson } from '@eme/protocol/features/people/api';
 import type { Person } from '@eme/protocol/features/people/profile';
@@ -26,10 +26,12 @@ export async function getPerson(context: Context, db: Database, id: string): Pro
   return person;
 }
 
-/** A name is found from the start of any of its words. */
-export async function indexForSearch(db: Database, { id, handle, displayName }: Person) {
-  const words = foldForSearch(displayName).split(' ');
-  const terms = unique([handle, ...words.map((_, index) => words.slice(index).join(' '))]);
+/** A name is found from the start of any of its parts. */
+export async function indexForSearch(
+  db: Database,
+  { id, handle, displayName }: Pick<Person, 'id' | 'handle' | 'displayName'>,
+) {
+  const terms = unique([handle, ...nameTermsOf(displayName)]);
   await db.deleteFrom('searchTerms').where('userId', '=', id).execute();
   await db
     .insertInto('searchTerms')
@@ -65,7 +67,9 @@ export async function searchDirectory(context: Context, callerId: string, query:
   const { db } = context;
   // The exact handle comes first, however many names start like it.
   const address = prefix.includes('@') ? normalizeEmail(query) : `${prefix}@${context.settings.MAIL_DOMAIN}`;
-  const found = prefix.includes('@') ? [] : await idsByPrefix(db, prefix);
+  // A handle keeps its punctuation, and a name does not.
+  const starts = prefix.includes('@') ? [] : unique([prefix, nameQueryOf(query)]).filter(Boolean);
+  const found = (await Promise.all(starts.map((start) => idsByPrefix(db, start)))).flat();
   const match = await matchOfAddress(context, address);
   const ids = unique((match ? [match, ...found] : found).map(({ id }) => id))
     .filter((id) => id !== callerId)

@@ -1,6 +1,8 @@
 import type { Stance } from '@eme/protocol/features/people/api';
 import type { Migration } from 'kysely';
 import { belongsTo, required } from '../../core/database/columns';
+import type { Database } from '../../core/database/database';
+import { indexForSearch } from './directory';
 
 declare module '../../core/database/tables' {
   interface Tables {
@@ -30,6 +32,12 @@ export const peopleMigrations: Record<string, Migration> = {
         .addPrimaryKeyConstraint('searchTermsKey', ['term', 'userId'])
         .execute();
       await schema.createIndex('searchTermsByUser').on('searchTerms').column('userId').execute();
+    },
+  },
+  'people-search-001': {
+    async up(db: Database) {
+      const users = await db.selectFrom('users').select(['id', 'handle', 'displayName']).execute();
+      for (const user of users) await indexForSearch(db, user);
     },
   },
 };

@@ -1,9 +1,11 @@
 import type { Chat } from '@eme/client/features/chat/model';
 import type { SearchHit } from '@eme/client/features/chat/search';
-import { foldForSearch, toOneLine } from '@eme/protocol/core/text';
+import { foldForSearch } from '@eme/protocol/core/search';
+import { toOneLine } from '@eme/protocol/core/text';
 import { ListRow } from '@/components/ListRow';
 import { Txt } from '@/components/Txt';
 import { useDates } from '@/core/i18n/use-dates';
+import { useSession } from '@/core/session';
 import { useChat, useChatTitle } from '../hooks/use-chats';
 import { openChat } from '../open-chat';
 import { ChatAvatar } from './ChatAvatar';
@@ -34,7 +36,7 @@ function LoadedRow({ chat, hit: { message }, words }: { chat: Chat; hit: SearchH
     <ListRow
       avatar={<ChatAvatar chat={chat} size={44} />}
       title={useChatTitle(chat)}
-      richSubtitle={<Excerpt text={message.content.text} words={words} />}
+      richSubtitle={<Excerpt text={useSession().chat.kinds.searchTextOf(message.content)} words={words} />}
       trailing={
         <Txt size="caption" color="quiet">
           {useDates().brief(message.at)}

@@ -1,4 +1,6 @@
-import { hasAllWords, searchWordsOf, type SearchHit } from '@eme/client/features/chat/search';
+import type { TimelineItem } from '@eme/client/features/chat/model';
+import type { SearchHit } from '@eme/client/features/chat/search';
+import { hasAllWords, searchWordsOf } from '@eme/protocol/core/search';
 import { useEffect, useMemo, useState } from 'react';
 import { useSession } from '@/core/session';
 import { useChatIds } from './use-chats';
@@ -11,17 +13,16 @@ export function useChatSearch(query: string, chatId?: string) {
   const chatIds = useChatIds('active');
   const words = useMemo(() => searchWordsOf(query), [query]);
   const [found, setFound] = useState<{ query: string; hits: SearchHit[]; isDone: boolean }>();
-  const [deletions, setDeletions] = useState(0);
+  const [revisions, setRevisions] = useState(0);
 
-  // A hit must not outlive its message.
-  useEffect(
-    () =>
-      chat.chats.timelines.changed.listen(
-        (_id, changes) =>
-          [...changes.values()].some((item) => !item || item.type === 'deleted') && setDeletions((count) => count + 1),
-      ),
-    [chat],
-  );
+  // A hit must not outlive its message, or show what was edited away.
+  useEffect(() => {
+    const isRevised = (item: TimelineItem | null) =>
+      !item || item.type === 'deleted' || (item.type === 'message' && item.editedAt !== undefined);
+    return chat.chats.timelines.changed.listen(
+      (_id, changes) => [...changes.values()].some(isRevised) && setRevisions((count) => count + 1),
+    );
+  }, [chat]);
 
   useEffect(() => {
     let isCurrent = true;
@@ -38,7 +39,7 @@ export function useChatSearch(query: string, chatId?: string) {
       isCurrent = false;
       clearTimeout(timer);
     };
-  }, [chat, query, chatId, deletions]);
+  }, [chat, query, chatId, revisions]);
 
   const namedIds = useMemo(() => {
     if (chatId || words.length === 0) return [];

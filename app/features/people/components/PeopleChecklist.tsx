@@ -1,6 +1,6 @@
+import { matchesPerson } from '@eme/protocol/core/search';
 import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
-import { matchesPerson } from '../hooks/use-people-search';
 import { useSortedPeople } from '../hooks/use-sorted-friends';
 import { PeopleFilter } from './PeopleFilter';
 import { PersonCheckRow } from './PersonCheckRow';

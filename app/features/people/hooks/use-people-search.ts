@@ -1,15 +1,9 @@
-import { foldForSearch, toOneLine } from '@eme/protocol/core/text';
-import { normalizeHandle } from '@eme/protocol/features/account/fields';
-import type { Person } from '@eme/protocol/features/people/profile';
+import { matchesPerson } from '@eme/protocol/core/search';
+import { toOneLine } from '@eme/protocol/core/text';
 import { useCallback, useMemo } from 'react';
 import { useSession } from '@/core/session';
 import { useTypedSearch } from '@/core/use-typed-search';
 import { useSortedFriends } from './use-sorted-friends';
-
-export function matchesPerson({ handle, displayName }: Person, query: string) {
-  const start = foldForSearch(normalizeHandle(toOneLine(query)));
-  return handle.startsWith(start) || ` ${foldForSearch(displayName)}`.includes(` ${start}`);
-}
 
 /** Friends match at once and offline; the directory's answer follows. An empty query lists all friends. */
 export function usePeopleSearch(typed: string) {

@@ -1,3 +1,4 @@
+import { matchesPerson } from '@eme/protocol/core/search';
 import { FlashList } from '@shopify/flash-list';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
@@ -9,7 +10,6 @@ import { goTo } from '@/core/navigation/navigator';
 import { AddFriendRow, ShareLinkRow } from '../components/friend-actions';
 import { PeopleFilter } from '../components/PeopleFilter';
 import { PersonRow } from '../components/PersonRow';
-import { matchesPerson } from '../hooks/use-people-search';
 import { useSortedFriends } from '../hooks/use-sorted-friends';
 import { usePeopleTexts } from '../texts';
 
