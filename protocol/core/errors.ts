@@ -52,6 +52,7 @@ export const ERRORS = {
   last_admin: [409, 'A group needs an admin'],
   admins_only: [403, 'Only an admin of the group can do this'],
   delete_window: [403, 'A message can be deleted for everyone only within 24 hours'],
+  edit_window: [403, 'A message can be edited only within 24 hours'],
   roster_changed: [409, 'The members or their devices have changed'],
   request_limit: [403, 'Wait until the request is accepted'],
   group_full: [409, 'The group is full'],

@@ -62,3 +62,6 @@ export function countLoneEmoji(text: string): number {
   }
   return count;
 }
+
+/** Splits a text at its `@handle`s: the odd pieces are the handles, without the sign. */
+export const splitAtHandles = (text: string) => text.split(/\B@([a-z0-9]+(?:[._-][a-z0-9]+)*)/i);

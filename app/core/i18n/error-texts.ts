@@ -53,6 +53,7 @@ export const useErrorTexts = defineTexts<Record<ErrorCode, string>>('errors', {
     // Chat
     last_admin: 'Make someone else an admin first.',
     admins_only: 'Only an admin can do that.',
+    edit_window: 'It is more than 24 hours old, so it can no longer be edited.',
     delete_window: 'It is more than 24 hours old, so it can no longer be deleted for everyone.',
     roster_changed: 'The members’ devices keep changing.',
     request_limit: 'This will be sent when your request is accepted.',
@@ -135,6 +136,7 @@ export const useErrorTexts = defineTexts<Record<ErrorCode, string>>('errors', {
     // Chat
     last_admin: 'Gjør noen andre til administrator først.',
     admins_only: 'Bare en administrator kan gjøre det.',
+    edit_window: 'Den er mer enn 24 timer gammel, og kan ikke lenger redigeres.',
     delete_window: 'Den er mer enn 24 timer gammel, og kan ikke lenger slettes for alle.',
     roster_changed: 'Medlemmenes enheter endrer seg hele tiden.',
     request_limit: 'Dette sendes når forespørselen din er godtatt.',

@@ -1,4 +1,5 @@
-import { splitAtHandles, type BlurbContent } from '@eme/protocol/features/blurbs/content';
+import { splitAtHandles } from '@eme/protocol/core/text';
+import type { BlurbContent } from '@eme/protocol/features/blurbs/content';
 import { isolate } from '@/core/i18n/direction';
 
 export type ShownWords = Pick<BlurbContent, 'text' | 'color'> & Partial<Pick<BlurbContent, 'mentions'>>;

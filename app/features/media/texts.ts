@@ -89,7 +89,7 @@ const SIGNS = { photo: '📷', video: '🎬', voice: '🎤', sticker: '🏷️',
 
 /** A message as one line, for a row, a quote or a notification. */
 export const summaryOf = ({ kind, text }: Pick<MessageContent, 'kind' | 'text'>) =>
-  kind === 'text' || kind === 'unknown'
+  kind === 'text' || kind === 'unknown' || kind === 'timer'
     ? text
     : `${SIGNS[kind]} ${(SHOWS_TEXT.includes(kind) && text) || useMediaTexts.now(kind)}`;
 

@@ -5,7 +5,7 @@ import type { Session } from '@eme/client/session';
 import type { Wording } from '@/core/notice-wording';
 import { piecesOf, useBlurbTexts } from '@/features/blurbs/wording';
 import { callWording } from '@/features/calls/wording';
-import { nameOf, titleOf, useChatTexts } from '@/features/chat/wording';
+import { chatSummaryOf, nameOf, titleOf, useChatTexts } from '@/features/chat/wording';
 import { mailWording } from '@/features/mail/wording';
 import { summaryOf } from '@/features/media/wording';
 import { bookingWording } from '@/features/meetings/wording';
@@ -19,7 +19,7 @@ function chatWording(session: Session, { thread, lines, count }: Notice & { type
   const title = chat ? titleOf(session, chat) : '';
   const textOf = (line: NoticeLine) => {
     if (line.type !== 'opened') return t('newMessage');
-    const text = summaryOf(line);
+    const text = chatSummaryOf(line) ?? summaryOf(line);
     return chat?.type === 'group' ? useChatTexts.now('said', { name: nameOf(session, line.senderId), text }) : text;
   };
   return {

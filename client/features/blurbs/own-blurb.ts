@@ -1,13 +1,12 @@
 import { parseOrRefuse, Refusal } from '@eme/protocol/core/errors';
 import { randomId } from '@eme/protocol/core/ids';
-import { firstCharacters } from '@eme/protocol/core/text';
+import { firstCharacters, splitAtHandles } from '@eme/protocol/core/text';
 import { BLURB_SLOT } from '@eme/protocol/features/blurbs/api';
 import {
   BLURB_LIFETIME_MS,
   blurbContentSchema,
   MAX_MENTION_NAME_LENGTH,
   MAX_MENTIONS,
-  splitAtHandles,
   type BlurbColor,
   type BlurbContent,
   type Mention,

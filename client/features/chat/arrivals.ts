@@ -10,7 +10,6 @@ import { z } from 'zod';
 import type { Core } from '../../core/core';
 import type { Transaction } from '../../core/store/transaction';
 import type { Chats } from './chats';
-import type { Drafts } from './drafts';
 import { changeMessage, takeEarlyChanges, withEarlyChanges } from './message-changes';
 import type { DeletedMessage, StoredMessage } from './model';
 import type { Receipts } from './receipts';
@@ -33,6 +32,8 @@ export interface Arrival<Content = unknown> {
   skippedSome?: true;
 }
 
+type Deletion = Pick<Arrival, 'chatId' | 'senderId' | 'at'> & Partial<Arrival>;
+
 type Handler<Content> = (tx: Transaction, arrival: Arrival<Content>) => void | Promise<void>;
 
 /** What each class of entry does to its conversation. */
@@ -43,7 +44,6 @@ export class Arrivals {
     private readonly core: Pick<Core, 'userId' | 'outbox'>,
     private readonly chats: Chats,
     private readonly receipts: Receipts,
-    private readonly drafts: Drafts,
     private readonly typing: Typing,
   ) {
     this.on('message', receivedContentSchema, (tx, arrival) => this.addMessage(tx, arrival));
@@ -76,7 +76,7 @@ export class Arrivals {
       // It could not be shown at first. Its place is still there, unless it was deleted meanwhile.
       const place = await chats.timelines.find(tx, chatId, key);
       if (place?.item.type !== 'set-aside') return;
-      await chats.replace(tx, chatId, place, await withEarlyChanges(tx, chatId, message));
+      await chats.replace(tx, chatId, place, await withEarlyChanges(tx, chats, chatId, message));
     } else await chats.add(tx, chatId, message);
     if (senderId === this.core.userId) return;
     this.receipts.noteDelivered(tx, chatId, seq);
@@ -84,17 +84,23 @@ export class Arrivals {
   }
 
   /** The key holds the sender, so nobody can delete another's message. */
-  private async delete(tx: Transaction, { chatId, senderId, target, seq, at, inPlace }: Arrival) {
-    const { chats, drafts } = this;
+  async delete(tx: Transaction, { chatId, senderId, target, seq, at, inPlace, expiresAt }: Deletion) {
+    const { chats } = this;
     if (!target) return;
     const key = messageKeyOf(senderId, target);
     const found = await chats.timelines.find(tx, chatId, key);
-    const place = found?.item ?? { seq, at };
-    const deleted: DeletedMessage = { type: 'deleted', key, senderId, seq: place.seq, at: place.at };
+    const place = found?.item ?? { seq, at, expiresAt };
+    const deleted: DeletedMessage = {
+      type: 'deleted',
+      key,
+      senderId,
+      seq: place.seq,
+      at: place.at,
+      expiresAt: place.expiresAt,
+    };
     if (found) {
       if (!canDeleteForEveryone(found.item.at, at)) return;
       await chats.replace(tx, chatId, found, deleted);
-      if (drafts.table.get(chatId, tx)?.replyKey === key) drafts.table.patch(tx, chatId, { replyKey: undefined });
     } else if (inPlace && !(await chats.timelines.hasSeen(tx, chatId, key))) await chats.add(tx, chatId, deleted);
     else await chats.timelines.markSeen(tx, chatId, key);
     await takeEarlyChanges(tx, chatId, key);

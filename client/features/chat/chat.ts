@@ -9,20 +9,28 @@ import { Annotations } from './annotations';
 import { Arrivals } from './arrivals';
 import { Chats } from './chats';
 import { Drafts } from './drafts';
+import { Edits } from './edits';
+import { Expiry } from './expiry';
+import { Forwarding } from './forward';
 import { Groups } from './groups';
 import { Inbound } from './inbound';
 import { MessageKinds } from './kinds';
+import { mentionsIn } from './mentions';
 import { mergeHistory } from './merge-history';
 import { MessageActions } from './message-actions';
+import { HIDES_READING } from './model';
 import { Outbound } from './outbound';
+import { PinnedMessages } from './pinned-messages';
 import { Receipts } from './receipts';
 import { Requests } from './requests';
 import { ChatRestore } from './restore';
 import { searchMessages, type SearchHit } from './search';
 import { SearchIndex } from './search-index';
+import { takeSignedDeletions } from './signed-deletions';
 import { startChat } from './start-chat';
 import type { LoggedItem } from './timelines';
 import { TimelineWindow } from './timeline-window';
+import { Timers } from './timers';
 import { Typing } from './typing';
 
 export function createChat(core: Core, people: People, relations: Relations, verification: Verification) {
@@ -30,13 +38,15 @@ export function createChat(core: Core, people: People, relations: Relations, ver
   const chats = new Chats(core, people, relations, kinds);
   const requests = new Requests(core, chats, relations);
   const receipts = new Receipts(core, chats);
-  const drafts = new Drafts(core);
+  receipts.sharesReading = () => !core.settings.get(HIDES_READING);
+  const drafts = new Drafts(core, chats.timelines);
   const typing = new Typing(core);
-  const arrivals = new Arrivals(core, chats, receipts, drafts, typing);
+  const arrivals = new Arrivals(core, chats, receipts, typing);
   const inbound = new Inbound(core, people, verification, chats, requests, arrivals);
   const outbound = new Outbound(core, people, relations, chats, kinds, drafts, inbound);
   new ChatRestore(core, relations, chats, outbound);
   const searchIndex = new SearchIndex(core, chats, kinds);
+  takeSignedDeletions(core, arrivals);
   return {
     kinds,
     chats,
@@ -46,6 +56,12 @@ export function createChat(core: Core, people: People, relations: Relations, ver
     typing,
     outbound,
     actions: new MessageActions(core, chats, outbound),
+    edits: new Edits(core, chats, arrivals, outbound),
+    forwarding: new Forwarding(core, kinds, outbound),
+    pinned: new PinnedMessages(core, chats, arrivals, outbound),
+    timers: new Timers(core, chats, outbound),
+    expiry: new Expiry(core, chats),
+    mentionsIn: (chatId: string, text: string) => mentionsIn(people, chats.table.get(chatId), text),
     annotations: new Annotations(core, chats, arrivals, outbound),
     mergeHistory: (tx: Transaction, chatId: string, items: LoggedItem[]) =>
       mergeHistory(tx, { userId: core.userId, chats, receipts }, chatId, items),

@@ -61,7 +61,7 @@ export class Chats {
     >,
     private readonly people: People,
     private readonly relations: Relations,
-    private readonly kinds: MessageKinds,
+    readonly kinds: MessageKinds,
   ) {
     this.timelines = new Timelines((stored, chatId) =>
       readStoredItem(kinds, (senderId) => this.mayHaveWritten(chatId, senderId), stored),

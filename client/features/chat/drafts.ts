@@ -1,5 +1,6 @@
 import type { Core } from '../../core/core';
 import type { Table } from '../../core/store/table';
+import type { Timelines } from './timelines';
 
 export interface Draft {
   text: string;
@@ -15,8 +16,15 @@ export class Drafts {
   private readonly unsaved = new Map<string, Draft>();
   private cancelSave?: () => void;
 
-  constructor(private readonly core: Pick<Core, 'store' | 'lifetime'>) {
+  constructor(
+    private readonly core: Pick<Core, 'store' | 'lifetime'>,
+    timelines: Timelines,
+  ) {
     this.table = core.store.table('drafts', 4);
+    timelines.onWrite((tx, chatId, before, after) => {
+      const isGone = before && after?.type !== 'message' && this.table.get(chatId, tx)?.replyKey === before.key;
+      if (isGone) this.table.patch(tx, chatId, { replyKey: undefined });
+    });
   }
 
   get(chatId: string): Draft {

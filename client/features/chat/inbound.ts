@@ -14,6 +14,9 @@ import type { Requests } from './requests';
 
 type Entry = LogEntry<Delivery & { inPlace?: boolean }>;
 
+/** Finds the line for an entry of an unknown type again, once an update has made it readable. */
+const placeholderKeyOf = ({ at, seq }: LogEntry) => `${at.toString(16).padStart(12, '0')}-${seq}`;
+
 /** Opens the entries of conversations' logs, and decides which are let in. One's own come this way too. */
 export class Inbound {
   /** The ids of messages being sent that some member's device gets no key for. */
@@ -36,7 +39,11 @@ export class Inbound {
     }
     core.logs.onUnparsed({
       prepare: (entries) => chats.ensure(entries.map(({ logId }) => logId)),
-      apply: (tx, entry) => this.setAside(tx, entry, { reason: 'unknown_format' }),
+      apply: (tx, entry) => this.setAside(tx, entry, { reason: 'unknown_format' }, placeholderKeyOf(entry)),
+      withdraw: async (tx, entry) => {
+        const found = await chats.timelines.find(tx, entry.logId, placeholderKeyOf(entry));
+        if (found) await chats.replace(tx, entry.logId, found, null);
+      },
     });
     core.settings.values.subscribe(() => this.held.entries().size > 0 && core.lifetime.background(this.release()));
   }
@@ -64,7 +71,7 @@ export class Inbound {
       return this.setAside(
         tx,
         entry,
-        { senderId, reason: opened.reason, json: opened.json },
+        { senderId, reason: opened.reason, json: opened.json, expiresAt },
         wasSkipped ? key : undefined,
       );
     }
@@ -83,7 +90,7 @@ export class Inbound {
     const arrival = { class: name, chatId, seq, at, id, senderId, content, target, inPlace, expiresAt, skippedSome };
     if (!this.verification.awaitsApproval(senderId, opened.senderDeviceId)) return this.arrivals.apply(tx, arrival);
     this.held.put(tx, `${chatId}/${seq}`, { deviceId: opened.senderDeviceId, arrival });
-    if (name === 'message') await this.setAside(tx, entry, { senderId, reason: 'held' }, key);
+    if (name === 'message') await this.setAside(tx, entry, { senderId, reason: 'held', expiresAt }, key);
   }
 
   private release() {
@@ -102,7 +109,7 @@ export class Inbound {
   private async setAside(
     tx: Transaction,
     { logId, seq, at }: LogEntry,
-    why: Pick<SetAside, 'senderId' | 'reason' | 'json'>,
+    why: Pick<SetAside, 'senderId' | 'reason' | 'json' | 'expiresAt'>,
     key = this.chats.newId(),
   ) {
     const chat = this.chats.table.get(logId, tx);

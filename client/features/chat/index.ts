@@ -5,3 +5,4 @@ export type { MessageKind, MessageKinds } from './kinds';
 export * from './model';
 export { storedMessageSchema } from './stored-items';
 export { ITEMS_PER_PAGE, type LoggedItem } from './timelines';
+export { timerKeyOf } from './timers';

@@ -18,6 +18,8 @@ export interface MessageKind<Content extends MessageContent = MessageContent> {
   uploadAgain?(content: Content): Promise<Content>;
   /** Whether its sender may change the text. */
   isEditable?(content: Content): boolean;
+  /** It announces something, and is drawn as a line that cannot be answered or forwarded. */
+  isLine?: boolean;
   /** Queues forwarded content in a chat, with its own copy of each file. A kind with files needs it to be forwarded. */
   sendCopy?(chatId: string, content: Content): Promise<void>;
 }
@@ -55,6 +57,11 @@ export class MessageKinds {
     const { schema } = this.of(content);
     if (!schema) throw new Refusal('invalid', { fields: { kind: 'unknown' } });
     return parseOrRefuse(schema, content);
+  }
+
+  /** A forwarded text is someone else's words. */
+  isEditable(content: MessageContent) {
+    return !content.forwarded && this.of(content).isEditable?.(content) === true;
   }
 
   filesOf(content: MessageContent) {

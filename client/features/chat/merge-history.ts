@@ -43,7 +43,7 @@ export async function mergeHistory(
     const place = await timelines.find(tx, chatId, key);
     const isUnopened = place?.item.type === 'set-aside' && place.item.reason !== 'held';
     if (!isUnopened && (await timelines.hasSeen(tx, chatId, key))) continue;
-    const item = given.type === 'message' ? await withEarlyChanges(tx, chatId, given) : given;
+    const item = given.type === 'message' ? await withEarlyChanges(tx, chats, chatId, given) : given;
     if (place) await timelines.replace(tx, chatId, place.position, item);
     else missing.push(item);
     if (item.type === 'message' && item.senderId !== userId) receipts.noteDelivered(tx, chatId, item.seq);

@@ -1,6 +1,6 @@
 import { isRefusal, parseOrRefuse, Refusal } from '@eme/protocol/core/errors';
 import { messageKeyOf, reactionContentSchema, type ReactionContent } from '@eme/protocol/features/chat/content';
-import { canDeleteForEveryone } from '@eme/protocol/features/chat/messages';
+import { canDeleteForEveryone, deletionStatementOf } from '@eme/protocol/features/chat/messages';
 import type { Core } from '../../core/core';
 import type { OutboxItem } from '../../core/outbox';
 import { attempt } from '../../core/result';
@@ -25,7 +25,7 @@ export class MessageActions {
   private readonly enqueueDeletion;
 
   constructor(
-    private readonly core: Pick<Core, 'userId' | 'clock' | 'store' | 'logs' | 'outbox'>,
+    private readonly core: Pick<Core, 'userId' | 'keys' | 'clock' | 'store' | 'logs' | 'outbox'>,
     private readonly chats: Chats,
     private readonly outbound: Outbound,
   ) {
@@ -90,10 +90,12 @@ export class MessageActions {
   }
 
   private async sendDeletion({ id, payload: { chatId, target } }: OutboxItem<OutgoingDeletion>) {
-    const { store, logs, userId } = this.core;
+    const { store, logs, keys, userId } = this.core;
     await this.outbound.inFlight.get(target)?.catch(() => undefined);
+    const expiresAt = (await this.outbound.itemOf(chatId, messageKeyOf(userId, target)))?.expiresAt;
     try {
-      await this.outbound.transmit({ class: 'deletion', scope: chatId, id, target }, {});
+      const signature = keys.sign(deletionStatementOf(chatId, userId, target));
+      await this.outbound.transmit({ class: 'deletion', scope: chatId, id, target, expiresAt }, {}, signature);
     } catch (error) {
       if (!isRefusal(error, 'not_found', 'delete_window')) throw error;
       // It never got there, or is deleted already; or else it stays, and the user must not think otherwise.

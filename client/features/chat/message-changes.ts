@@ -1,13 +1,21 @@
+import type { EditContent } from '@eme/protocol/features/chat/content';
+import { canEdit } from '@eme/protocol/features/chat/messages';
 import type { Transaction } from '../../core/store/transaction';
 import type { Chats } from './chats';
+import type { MessageKinds } from './kinds';
 import { storedFormOf, type StoredMessage } from './model';
 
 /** Emoji by user id. Null takes a reaction back. */
 export type Reactions = Record<string, string | null>;
 
+type Edit = { type: 'edit'; seq: number; at: number; content: EditContent };
+
 /** What a later entry does to a message. It is plain data, so that it can wait for a message that is not here yet. */
 export type MessageChange =
-  { type: 'reactions'; reactions: Reactions } | { type: 'annotation'; name: string; userId: string; value: unknown };
+  | { type: 'reactions'; reactions: Reactions }
+  | { type: 'annotation'; name: string; userId: string; value: unknown }
+  | { type: 'pin'; seq?: number }
+  | Edit;
 
 function withoutNulls<Value>(record: Record<string, Value | null | undefined>) {
   const kept = Object.entries(record).filter((entry): entry is [string, Value] => (entry[1] ?? null) !== null);
@@ -22,7 +30,17 @@ export const withReactions = <Message extends Pick<StoredMessage, 'reactions'>>(
   reactions: withoutNulls({ ...message.reactions, ...changes }),
 });
 
-function withChange(message: StoredMessage, change: MessageChange): StoredMessage {
+/** The receiver checks an edit as its sender should have. Of a kind that it does not know, it can only take the sender's word. */
+function withEdit(kinds: MessageKinds, message: StoredMessage, { seq, at, content: { text, mentions } }: Edit) {
+  const content = { ...message.content, text, mentions };
+  const isAllowed = kinds.read(message.content).kind === 'unknown' || kinds.isEditable(kinds.read(content));
+  const isInTime = canEdit(message.at, at) && seq > (message.editSeq ?? 0);
+  return isAllowed && isInTime ? { ...message, content, editedAt: at, editSeq: seq } : message;
+}
+
+function withChange(kinds: MessageKinds, message: StoredMessage, change: MessageChange): StoredMessage {
+  if (change.type === 'edit') return withEdit(kinds, message, change);
+  if (change.type === 'pin') return { ...message, pinSeq: change.seq };
   if (change.type === 'reactions') return withReactions(message, change.reactions);
   const values = withoutNulls({ ...message.annotations?.[change.name], [change.userId]: change.value });
   return { ...message, annotations: withoutNulls({ ...message.annotations, [change.name]: values }) };
@@ -33,11 +51,20 @@ const earlyChangesName = (chatId: string, key: string) => `early-changes/${chatI
 const earlyReactionsName = (chatId: string, key: string) => `early-reactions/${chatId}/${key}`;
 
 /** Applies a change now, or keeps it for a message that may still come: with older history, or once it can be opened. */
-export async function changeMessage(tx: Transaction, chats: Chats, chatId: string, key: string, change: MessageChange) {
+export async function changeMessage(
+  tx: Transaction,
+  chats: Chats,
+  chatId: string,
+  key: string,
+  change: MessageChange,
+  expiresAt?: number,
+) {
   const found = await chats.timelines.find(tx, chatId, key);
   if (found?.item.type === 'message')
-    return chats.replace(tx, chatId, found, withChange(storedFormOf(found.item), change));
+    return chats.replace(tx, chatId, found, withChange(chats.kinds, storedFormOf(found.item), change));
   if (found?.item.type !== 'set-aside' && (await chats.timelines.hasSeen(tx, chatId, key))) return;
+  // The words of a disappearing message are kept only in the message, which is removed on time.
+  if (expiresAt !== undefined && change.type === 'edit') return;
   const name = earlyChangesName(chatId, key);
   tx.set(name, [...((await tx.get<MessageChange[]>(name)) ?? []), change]);
 }
@@ -55,6 +82,7 @@ export async function takeEarlyChanges(tx: Transaction, chatId: string, key: str
   return [...(reactions ? [{ type: 'reactions', reactions } as const] : []), ...(changes ?? [])];
 }
 
-export async function withEarlyChanges(tx: Transaction, chatId: string, message: StoredMessage) {
-  return (await takeEarlyChanges(tx, chatId, message.key)).reduce(withChange, message);
+export async function withEarlyChanges(tx: Transaction, { kinds }: Chats, chatId: string, message: StoredMessage) {
+  const changes = await takeEarlyChanges(tx, chatId, message.key);
+  return changes.reduce((changed, change) => withChange(kinds, changed, change), message);
 }

@@ -5,7 +5,7 @@ import type { Range } from '@eme/protocol/features/chat/ranges';
 import { statusAt, type Position, type Receipt } from '@eme/protocol/features/chat/receipts';
 import type { UnopenedReason } from '../../core/keys/sealer';
 import { z } from 'zod';
-import { defineSettingFamily } from '../../core/setting-keys';
+import { defineSetting, defineSettingFamily } from '../../core/setting-keys';
 
 interface ItemBase {
   /** Unique in its conversation, and starts with a timed id. */
@@ -14,6 +14,8 @@ interface ItemBase {
   at: number;
   /** Its place in the conversation's log, if it came from there. */
   seq?: number;
+  /** When a disappearing message ends, and whatever stands in its place. */
+  expiresAt?: number;
 }
 
 export interface ChatMessage extends ItemBase {
@@ -25,11 +27,11 @@ export interface ChatMessage extends ItemBase {
   content: MessageContent;
   /** The content as it arrived, with whatever this version does not know. This is what is stored. */
   received: ReceivedContent;
-  /** When a disappearing message ends. */
-  expiresAt?: number;
   /** When it was last edited, and that edit's place in the log. The content holds the edited text. */
   editedAt?: number;
   editSeq?: number;
+  /** While it is pinned, the place in the log where that was done. */
+  pinSeq?: number;
   /** Some member's device was skipped, so it cannot read this. */
   skippedSome?: true;
   /** Emoji by user id. */
@@ -68,6 +70,7 @@ export interface ChatNotice extends ItemBase {
     | 'missed'
     | 'device-added'
     | 'not-deleted'
+    | 'not-edited'
     | 'joined'
     | 'left'
     | 'added'
@@ -121,6 +124,9 @@ export const isMemberOf = (chat: Chat, userId: string) => chat.memberIds.include
 
 /** In the private settings. */
 export const muteKeyOf = defineSettingFamily('muted/', z.boolean(), { narrower: 'set' });
+
+/** The user lets nobody see that they have read a message, or that they are typing. */
+export const HIDES_READING = defineSetting('hides-reading', z.boolean(), { narrower: 'set' });
 
 /** In the outbox. A chat's messages wait under its own id, and its files here until they are uploaded. */
 export const uploadQueueOf = (chatId: string) => `upload/${chatId}`;

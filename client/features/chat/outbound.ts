@@ -1,7 +1,7 @@
 import { rosterChangedSchema } from '@eme/protocol/core/devices';
 import type { Envelope } from '@eme/protocol/core/envelope/format';
 import { isRefusal, Refusal } from '@eme/protocol/core/errors';
-import type { MessageContent, ReceivedContent } from '@eme/protocol/features/chat/content';
+import { messageKeyOf, type MessageContent, type ReceivedContent } from '@eme/protocol/features/chat/content';
 import { createConversationEndpoint } from '@eme/protocol/features/chat/conversations';
 import { CHAT_EVENTS, sendCommand, type ChatClass } from '@eme/protocol/features/chat/messages';
 import type { Core } from '../../core/core';
@@ -26,6 +26,8 @@ type ChatHeader = Sealing['header'] & { class: ChatClass };
 export class Outbound {
   /** The tries that are under way, by message id. */
   readonly inFlight = new Map<string, Promise<void>>();
+  /** When a message that is sent now must disappear. */
+  deadlineFor: (chatId: string, content: ReceivedContent) => number | undefined = () => undefined;
   private readonly enqueue;
 
   constructor(
@@ -69,8 +71,7 @@ export class Outbound {
   }
 
   /** Gives the message's id. */
-  queue(tx: Transaction, chatId: string, payload: MessageContent) {
-    const id = this.chats.newId();
+  queue(tx: Transaction, chatId: string, payload: MessageContent, id = this.chats.newId()) {
     this.enqueue(tx, { id, queue: chatId, payload });
     this.chats.table.patch(tx, chatId, { lastActivityAt: this.core.clock.now() });
     return id;
@@ -81,7 +82,7 @@ export class Outbound {
   }
 
   /** Seals for the members' current devices, sends, and applies the entry that the server made of it. */
-  async transmit(header: ChatHeader, content: unknown) {
+  async transmit(header: ChatHeader, content: unknown, signature?: string) {
     const { connection, logs, deviceId } = this.core;
     for (let refusals = 1; ; refusals++) {
       const { memberIds } = this.chatOf(header.scope);
@@ -89,7 +90,7 @@ export class Outbound {
       // It was taken back while it was being sealed.
       if (this.inFlight.has(header.id) && !this.core.outbox.items.get(header.id)) return;
       try {
-        const { seq, at } = await connection.request(sendCommand, envelope);
+        const { seq, at } = await connection.request(sendCommand, { ...envelope, signature });
         const { wraps, skips, ...body } = envelope;
         const data = { ...body, wrap: wraps.find((wrap) => wrap.deviceId === deviceId) };
         if (skips.length > 0) this.inbound.partlySkipped.add(header.id);
@@ -105,12 +106,11 @@ export class Outbound {
 
   /** For an entry that acts on a message. It is given up if the user is no longer in the chat. */
   async transmitAbout(key: string, header: ChatHeader, content: unknown) {
-    const found = await this.core.store.transact((tx) => this.chats.timelines.find(tx, header.scope, key));
-    const expiresAt = found?.item.type === 'message' ? found.item.expiresAt : undefined;
+    const expiresAt = (await this.itemOf(header.scope, key))?.expiresAt;
     try {
       // Like a message, it makes a request to someone who is no longer a friend.
       await this.introduce(this.chatOf(header.scope));
-      await this.transmit({ ...header, ...(expiresAt && { expiresAt }) }, content);
+      await this.transmit({ ...header, expiresAt }, content);
     } catch (error) {
       if (!isRefusal(error, 'not_found', 'forbidden')) throw error;
     }
@@ -118,10 +118,16 @@ export class Outbound {
 
   /** If the server has swept its files while the message waited, they are uploaded again. */
   async transmitMessage(chatId: string, id: string, content: ReceivedContent) {
-    const { store, outbox } = this.core;
+    const { store, outbox, userId } = this.core;
+    // A message that is sent again keeps its deadline.
+    const earlier = await this.itemOf(chatId, messageKeyOf(userId, id));
+    const expiresAt = earlier ? earlier.expiresAt : this.deadlineFor(chatId, content);
     const transmit = (sent: ReceivedContent) => {
       const mediaIds = this.kinds.filesOf(this.kinds.read(sent)).map((file) => file.id);
-      return this.transmit({ class: 'message', scope: chatId, id, ...(mediaIds.length > 0 && { mediaIds }) }, sent);
+      return this.transmit(
+        { class: 'message', scope: chatId, id, expiresAt, ...(mediaIds.length > 0 && { mediaIds }) },
+        sent,
+      );
     };
     try {
       await transmit(content);
@@ -132,6 +138,10 @@ export class Outbound {
       await store.transact((tx) => outbox.items.patch(tx, id, { payload }));
       await transmit(payload);
     }
+  }
+
+  async itemOf(chatId: string, key: string) {
+    return (await this.core.store.transact((tx) => this.chats.timelines.find(tx, chatId, key)))?.item;
   }
 
   private chatOf(chatId: string): Chat {

@@ -16,6 +16,7 @@ export const storedMessageSchema = z
     expiresAt: instantSchema.optional(),
     editedAt: instantSchema.optional(),
     editSeq: sequenceSchema.optional(),
+    pinSeq: sequenceSchema.optional(),
     reactions: z.record(idSchema, emojiSchema).optional(),
     annotations: z.record(z.string(), z.record(idSchema, z.unknown())).optional(),
   })

@@ -1,6 +1,7 @@
 import { TYPING_INTERVAL_MS, TYPING_LIFETIME_MS, typingCommand, typingEvent } from '@eme/protocol/features/chat/typing';
 import { createStore } from 'zustand/vanilla';
 import type { Core } from '../../core/core';
+import { HIDES_READING } from './model';
 
 export class Typing {
   /** Who is typing, by chat. */
@@ -8,7 +9,7 @@ export class Typing {
   private readonly lastSentAt = new Map<string, number>();
   private readonly expiries = new Map<string, () => void>();
 
-  constructor(private readonly core: Pick<Core, 'platform' | 'lifetime' | 'connection' | 'sync'>) {
+  constructor(private readonly core: Pick<Core, 'platform' | 'lifetime' | 'connection' | 'sync' | 'settings'>) {
     core.sync.onEvent(typingEvent, ({ conversationId: chatId, userId }) => {
       this.expiries.get(chatId + userId)?.();
       this.expiries.set(
@@ -22,7 +23,8 @@ export class Typing {
 
   /** Call on each keystroke. */
   announce(chatId: string) {
-    const { platform, connection, lifetime } = this.core;
+    const { platform, connection, lifetime, settings } = this.core;
+    if (settings.get(HIDES_READING)) return;
     if (platform.elapsed() - (this.lastSentAt.get(chatId) ?? -Infinity) < TYPING_INTERVAL_MS) return;
     this.lastSentAt.set(chatId, platform.elapsed());
     lifetime.background(connection.request(typingCommand, { conversationId: chatId }));

@@ -1,12 +1,13 @@
+import { mentionsUser } from '@eme/protocol/features/chat/mentions';
 import { coalesce, createQueue } from '../../core/concurrency';
 import type { Core } from '../../core/core';
 import type { Notice } from '../../core/notices';
 import type { Transaction } from '../../core/store/transaction';
 import type { Chats } from '../chat/chats';
-import type { MessageKinds } from '../chat';
+import type { ChatMessage, MessageKinds } from '../chat';
 import { muteKeyOf, type Chat } from '../chat/model';
 import type { Verification } from '../trust/verification';
-import { previewOf, type Preview } from './preview';
+import { openedPreviewOf, previewOf, type Preview } from './preview';
 import { LINES_PER_NOTICE, type PushChannel, type PushPayload } from './push-channel';
 
 /** One line of a chat's notification. It is taken away once the chat is read as far as `seq`. */
@@ -20,7 +21,7 @@ declare module '../../core/notices' {
   }
 }
 
-export type ChatNoticeNeeds = 'deviceId' | 'notices' | 'lifetime' | 'store' | 'settings' | 'sealer';
+export type ChatNoticeNeeds = 'userId' | 'logs' | 'deviceId' | 'notices' | 'lifetime' | 'store' | 'settings' | 'sealer';
 
 type ChatNotice = Notice & { type: 'chat' };
 
@@ -49,7 +50,11 @@ export class ChatNotices {
       }),
     );
     const updateSoon = (chatId: string) => stale.add(chatId) && lifetime.background(update());
-    chats.timelines.dropped.listen((_message, chatId) => notices.table.get(chatId) && updateSoon(chatId));
+    chats.timelines.onWrite((tx, chatId, before, after) => {
+      if (before?.type === 'message') tx.afterCommit(() => notices.table.get(chatId) && updateSoon(chatId));
+      else if (after?.type === 'message' && this.breaksMute(tx, chatId, after))
+        tx.beforeCommit(() => this.addLine(tx, chatId, openedPreviewOf(after)));
+    });
     chats.table.rows.subscribe((now, before) => {
       for (const chatId of notices.table.entries().keys()) {
         const [chat, was] = [now.get(chatId), before.get(chatId)];
@@ -73,18 +78,30 @@ export class ChatNotices {
           notices.show(tx, { thread, kind: 'messages', type: 'request' });
         return;
       }
-      const earlier = before?.type === 'chat' ? before.lines : [];
-      const seq = preview.type === 'opened' ? await this.seqOf(tx, thread, preview.key) : chat.mine.delivered + 1;
-      if (
-        seq <= chat.mine.read ||
-        (preview.type === 'opened' && earlier.some((line) => line.type === 'opened' && line.key === preview.key))
-      )
-        return;
-      notices.show(tx, this.noticeOf(chat, [...earlier, { ...preview, seq }].slice(-LINES_PER_NOTICE)));
+      await this.addLine(tx, thread, preview);
     });
   }
 
-  /** Takes out what has been read, on any device, or deleted. */
+  /** A mention notifies in a muted group, when it comes from the log and not with older history. */
+  private breaksMute(tx: Transaction, chatId: string, { senderId, seq, content }: ChatMessage) {
+    const { userId, logs, settings } = this.core;
+    if (senderId === userId || !mentionsUser(content, userId) || seq <= logs.cursorOf(chatId)) return false;
+    const chat = this.chats.table.get(chatId, tx);
+    return chat?.type === 'group' && chat.state === 'active' && settings.get(muteKeyOf(chatId));
+  }
+
+  private async addLine(tx: Transaction, chatId: string, preview: Exclude<Preview, { type: 'request' }>) {
+    const { notices } = this.core;
+    const chat = this.chats.table.get(chatId, tx) as Chat;
+    const before = notices.table.get(chatId, tx);
+    const earlier = before?.type === 'chat' ? before.lines : [];
+    const line = await this.currentLine(tx, chatId, { ...preview, seq: chat.mine.delivered + 1 });
+    const isRepeat = line.type === 'opened' && earlier.some((each) => each.type === 'opened' && each.key === line.key);
+    if (line.seq > chat.mine.read && !isRepeat)
+      notices.show(tx, this.noticeOf(chat, [...earlier, line].slice(-LINES_PER_NOTICE)));
+  }
+
+  /** Takes out what has been read, on any device, or deleted, and shows what has been edited. */
   private async update(tx: Transaction, chatId: string) {
     const { notices } = this.core;
     const notice = notices.table.get(chatId, tx);
@@ -92,19 +109,20 @@ export class ChatNotices {
     if (notice?.type === 'request' && chat?.state !== 'request') notices.clear(tx, chatId);
     if (notice?.type !== 'chat' || !chat) return;
     const lines = [];
-    for (const line of notice.lines) {
-      const seq = line.type === 'opened' ? await this.seqOf(tx, chatId, line.key) : line.seq;
-      if (seq > chat.mine.read) lines.push(line);
+    for (const shown of notice.lines) {
+      const line = await this.currentLine(tx, chatId, shown);
+      if (line.seq > chat.mine.read) lines.push(line);
     }
     const revised = this.noticeOf(chat, lines);
     if (revised.count === 0) notices.clear(tx, chatId);
-    else if (lines.length < notice.lines.length || revised.count !== notice.count) notices.revise(tx, revised);
+    else if (JSON.stringify(revised) !== JSON.stringify(notice)) notices.revise(tx, revised);
   }
 
-  /** Gives 0 for a message that is not in the chat. */
-  private async seqOf(tx: Transaction, chatId: string, key: string) {
-    const item = (await this.chats.timelines.find(tx, chatId, key))?.item;
-    return item?.type === 'message' ? item.seq : 0;
+  /** The line as its message reads now. `seq` is 0 for a message that is not in the chat. */
+  private async currentLine(tx: Transaction, chatId: string, line: NoticeLine): Promise<NoticeLine> {
+    if (line.type !== 'opened') return line;
+    const item = (await this.chats.timelines.find(tx, chatId, line.key))?.item;
+    return item?.type === 'message' ? { ...openedPreviewOf(item), seq: item.seq } : { ...line, seq: 0 };
   }
 
   private noticeOf(chat: Chat, lines: NoticeLine[]): ChatNotice {

@@ -2,7 +2,7 @@ import { deliverySchema } from '@eme/protocol/core/envelope/format';
 import { firstCharacters, toOneLine } from '@eme/protocol/core/text';
 import { receivedContentSchema, messageKeyOf, type MessageContent } from '@eme/protocol/features/chat/content';
 import type { Core } from '../../core/core';
-import type { MessageKinds } from '../chat';
+import type { ChatMessage, MessageKinds } from '../chat';
 import type { Chats } from '../chat/chats';
 import type { Verification } from '../trust/verification';
 import type { PushPayload } from './push-channel';
@@ -12,7 +12,18 @@ const PREVIEW_CHARACTERS = 200;
 export type Preview =
   | { type: 'request' }
   | { type: 'unopened' }
-  | ({ type: 'opened'; key: string; senderId: string } & Pick<MessageContent, 'kind' | 'text'>);
+  | ({ type: 'opened'; key: string; senderId: string; isDisappearing?: true } & Pick<MessageContent, 'kind' | 'text'>);
+
+/**
+ * A disappearing message is announced without its words: the system keeps a notification while the app
+ * is not running, and nothing could then take it down on time.
+ */
+export function openedPreviewOf(message: Pick<ChatMessage, 'key' | 'senderId' | 'content' | 'expiresAt'>) {
+  const { key, senderId, content, expiresAt } = message;
+  const preview = { type: 'opened', key, senderId, kind: content.kind } as const;
+  if (expiresAt !== undefined) return { ...preview, text: '', isDisappearing: true } as const;
+  return { ...preview, text: toOneLine(firstCharacters(content.text, PREVIEW_CHARACTERS)) };
+}
 
 /** Turns a payload into what its notification says. It needs no screen, and writes nothing. */
 export async function previewOf(
@@ -27,12 +38,11 @@ export async function previewOf(
   if (chats.table.get(conversationId)?.state !== 'active') return { type: 'request' };
   try {
     const delivery = deliverySchema.parse(JSON.parse(ciphertext));
-    const { senderId, id } = delivery.header;
+    const { senderId, id, expiresAt } = delivery.header;
     const opened = await core.sealer.open(delivery, { class: 'message', scope: conversationId }, receivedContentSchema);
     if (!opened.ok || verification.awaitsApproval(senderId, opened.senderDeviceId)) return { type: 'unopened' };
     const content = kinds.read(opened.content);
-    const text = toOneLine(firstCharacters(content.text, PREVIEW_CHARACTERS));
-    return { type: 'opened', key: messageKeyOf(senderId, id), senderId, kind: content.kind, text };
+    return openedPreviewOf({ key: messageKeyOf(senderId, id), senderId, content, expiresAt });
   } catch {
     return { type: 'unopened' };
   }

@@ -51,6 +51,3 @@ export type MoodContent = z.infer<typeof moodContentSchema>;
 /** One reader's answer to one blurb, for its author alone. The envelope has the blurb's id and deadline. */
 export const responseContentSchema = z.object({ emoji: emojiSchema.nullable(), seen: z.boolean() });
 export type ResponseContent = z.infer<typeof responseContentSchema>;
-
-/** Splits a text at its `@handle`s: the odd pieces are the handles, without the sign. */
-export const splitAtHandles = (text: string) => text.split(/\B@([a-z0-9]+(?:[._-][a-z0-9]+)*)/i);

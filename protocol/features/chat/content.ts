@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { toUtf8 } from '../../core/bytes';
 import { idSchema } from '../../core/ids';
 import { countCharacters, emojiSchema, isBlank } from '../../core/text';
+import { MAX_GROUP_MEMBERS } from './conversations';
 
 // What is inside a message's envelope. The server never sees it, so sender and receiver both check it.
 
@@ -36,6 +37,11 @@ export const contentBaseSchema = z.object({
   /** The message's own words, which may be none. */
   text: captionSchema,
   replyTo: replyTargetSchema.optional(),
+  /** The members whom the text names by `@handle`. */
+  mentions: z
+    .array(z.object({ userId: idSchema, handle: z.string().max(30) }))
+    .max(MAX_GROUP_MEMBERS)
+    .optional(),
   /** It is a copy of a message from another chat. It does not say whose. */
   forwarded: z.literal(true).optional(),
 });
@@ -58,6 +64,13 @@ export type ReceivedContent = z.infer<typeof receivedContentSchema>;
 /** Each person has one reaction to a message. Null takes it back. */
 export const reactionContentSchema = z.object({ key: messageKeySchema, emoji: emojiSchema.nullable() });
 export type ReactionContent = z.infer<typeof reactionContentSchema>;
+
+/** A message's new words. The header's `target` says whose. */
+export const editContentSchema = contentBaseSchema.pick({ text: true, mentions: true });
+export type EditContent = z.infer<typeof editContentSchema>;
+
+export const pinContentSchema = z.object({ key: messageKeySchema, isPinned: z.boolean() });
+export type PinContent = z.infer<typeof pinContentSchema>;
 
 export const MAX_ANNOTATION_BYTES = 1024;
 

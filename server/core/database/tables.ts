@@ -69,6 +69,10 @@ export interface Tables {
     data: string;
     /** JSON: a wrap or a skip for each device. Null for a plain event, which every reader gets. */
     wraps: string | null;
+    /** When a disappearing message, or an entry about one, is erased. */
+    expiresAt?: number | null;
+    /** The id of the message that an edit changes. */
+    editOf?: string | null;
   };
   states: {
     ownerId: string;

@@ -4,6 +4,7 @@ import {
   createConversationEndpoint,
   lookUpConversationsEndpoint,
 } from '@eme/protocol/features/chat/conversations';
+import { SECOND } from '@eme/protocol/core/time';
 import { sendCommand } from '@eme/protocol/features/chat/messages';
 import {
   listMemberReceiptsEndpoint,
@@ -17,12 +18,13 @@ import { answerInvitation, createConversation, describeConversations } from './c
 import { leaveConversations } from './account-deletion';
 import { changeGroup } from './groups';
 import { createReceiptPath, listMemberReceipts, listReceipts } from './receipts';
+import { entryMigrations, sweepExpiredEntries } from './deadlines';
 import { createSendPath } from './send';
 import { chatMigrations } from './tables';
 import { relayTyping } from './typing';
 
 export const chatFeature: ServerFeature = {
-  migrations: chatMigrations,
+  migrations: { ...chatMigrations, ...entryMigrations },
   register(context, { router, commands }) {
     const { db } = context;
     const reportReceipts = createReceiptPath(context);
@@ -37,6 +39,8 @@ export const chatFeature: ServerFeature = {
     router.on(listMemberReceiptsEndpoint, ({ id }, { userId }) => listMemberReceipts(db, userId, id));
 
     context.hooks.accountDeleted.add((work, userId) => leaveConversations(context, work, userId));
+
+    context.jobs.every(20 * SECOND, 'erase disappearing messages', () => sweepExpiredEntries(context));
 
     commands.on(sendCommand, createSendPath(context), 'send');
     commands.on(typingCommand, ({ conversationId }, { userId }) => relayTyping(context, userId, conversationId));

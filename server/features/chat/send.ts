@@ -1,14 +1,7 @@
 import { groupBy, unique } from '@eme/protocol/core/collections';
 import type { Envelope, Skip, Wrap } from '@eme/protocol/core/envelope/format';
 import { Refusal } from '@eme/protocol/core/errors';
-import {
-  canDeleteForEveryone,
-  CHAT_EVENTS,
-  hasTarget,
-  isChatClass,
-  MAX_MESSAGES_UNTIL_ACCEPTED,
-  messageNewEvent,
-} from '@eme/protocol/features/chat/messages';
+import { CHAT_EVENTS, hasTarget, isChatClass, MAX_MESSAGES_UNTIL_ACCEPTED } from '@eme/protocol/features/chat/messages';
 import type { Context } from '../../core/context';
 import type { Database, Work } from '../../core/database/database';
 import { groupCommits } from '../../core/database/group-commit';
@@ -17,12 +10,13 @@ import { rosterOf } from '../../core/devices/queries';
 import { bodyJsonOf, checkSender, deliveryJsonOf, wrapsByDevice } from '../../core/envelopes';
 import { entryFrameOf, insertEntries, lockLogs, type StoredEntry } from '../../core/logs/append';
 import type { DeviceCaller } from '../../core/sessions';
-import { claimMedia, dropMedia } from '../media/claims';
+import { claimMedia } from '../media/claims';
 import { hasAccepted, hasDeclined, memberships } from './membership';
+import { eraseMessage, targetRefusalOf, type Deletion } from './targets';
 
 interface Send {
   caller: DeviceCaller;
-  envelope: Envelope;
+  envelope: Envelope & { signature?: string };
   type: string;
 }
 
@@ -94,21 +88,6 @@ async function refusalOf(db: Database, { caller, envelope }: Send, seats: Seat[]
   return undefined;
 }
 
-function deletionRefusalOf(target: Pick<StoredEntry, 'at' | 'type'> | undefined, now: number) {
-  if (target?.type !== messageNewEvent.type) return new Refusal('not_found');
-  return canDeleteForEveryone(target.at, now) ? undefined : new Refusal('delete_window');
-}
-
-/** From now on the message's place in the log holds its author's sealed deletion, and its ciphertext is gone. */
-function overwrite(db: Database, seq: number, { logId, type, bytes, data, wraps }: StoredEntry) {
-  return db
-    .updateTable('entries')
-    .set({ type, bytes, wraps, data: `{"inPlace":true,${data.slice(1)}` })
-    .where('logId', '=', logId)
-    .where('seq', '=', seq)
-    .execute();
-}
-
 /** Five statements for the whole group, however many sends it holds. */
 async function commitSends(context: Context, work: Work, sends: Send[]): Promise<(Committed | Refusal)[]> {
   const logIds = unique(sends.map(({ envelope }) => envelope.header.scope));
@@ -117,11 +96,11 @@ async function commitSends(context: Context, work: Work, sends: Send[]): Promise
   const stored = await storedBefore(work.db, sends);
   const at = context.now();
   const entries: StoredEntry[] = [];
-  const deletions: [targetSeq: number, deletion: StoredEntry][] = [];
+  const deletions: Deletion[] = [];
 
   async function admit(send: Send): Promise<Committed | Refusal> {
     const { caller, envelope, type } = send;
-    const { scope: logId, id: messageId, senderId, target: targetId } = envelope.header;
+    const { scope: logId, id: messageId, senderId, target: targetId, class: name, expiresAt } = envelope.header;
     const key = repeatKey(logId, senderId, messageId);
     const earlier = stored.get(key);
     if (earlier) return { entry: earlier };
@@ -129,14 +108,12 @@ async function commitSends(context: Context, work: Work, sends: Send[]): Promise
     const seats = seatsOf.get(logId) ?? [];
     const given = wrapsByDevice(envelope);
     const target = targetId ? stored.get(repeatKey(logId, senderId, targetId)) : undefined;
-    const isDeletion = envelope.header.class === 'deletion';
     const refusal =
-      (isDeletion ? deletionRefusalOf(target, at) : undefined) ??
+      targetRefusalOf(envelope.header, target, at) ??
       (await refusalOf(work.db, send, seats, coversExactly(seats, given, at)));
     if (refusal) return refusal;
     if (envelope.header.mediaIds?.length && !(await claimMedia(work, envelope.header, at)))
       return new Refusal('media_missing');
-    if (isDeletion && targetId) await dropMedia(context, work, senderId, { scope: logId, id: targetId });
 
     // A declined sender is numbered and acknowledged like any other; only the wraps are dropped.
     const kept = seats.flatMap((seat) =>
@@ -147,9 +124,14 @@ async function commitSends(context: Context, work: Work, sends: Send[]): Promise
     const wraps = `[${kept.map(({ json }) => json).join()}]`;
     const entry = { logId, seq, at, type, senderId, messageId, bytes: data.length + wraps.length, data, wraps };
     heads.set(logId, seq);
-    stored.set(key, entry);
-    entries.push(entry);
-    if (isDeletion && target) deletions.push([target.seq, entry]);
+    stored.set(key, { ...entry });
+    entries.push({ ...entry, expiresAt, editOf: name === 'edit' ? targetId : undefined });
+    if (name === 'deletion' && target && targetId) {
+      const { identityKey } = caller;
+      deletions.push({ entry, targetSeq: target.seq, targetId, senderId, identityKey, signature: envelope.signature });
+      // An edit later in this batch must find the message gone.
+      target.type = type;
+    }
     const fanOut = () => {
       for (const { to, json } of kept) {
         // The sending device builds its own entry from the acknowledgement.
@@ -162,13 +144,13 @@ async function commitSends(context: Context, work: Work, sends: Send[]): Promise
   const outcomes = [];
   for (const send of sends) outcomes.push(await admit(send));
   await insertEntries(work, entries);
-  for (const deletion of deletions) await overwrite(work.db, ...deletion);
+  for (const deletion of deletions) await eraseMessage(context, work, deletion);
   return outcomes;
 }
 
 export function createSendPath(context: Context) {
   const commit = groupCommits(context.db, (work, sends: Send[]) => commitSends(context, work, sends));
-  return async (envelope: Envelope, caller: DeviceCaller) => {
+  return async (envelope: Send['envelope'], caller: DeviceCaller) => {
     checkSender(envelope, caller);
     const name = envelope.header.class;
     if (!isChatClass(name)) throw new Refusal('invalid', { fields: { 'header.class': 'unknown' } });

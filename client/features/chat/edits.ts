@@ -1,0 +1,79 @@
+import { isRefusal, parseOrRefuse, Refusal } from '@eme/protocol/core/errors';
+import { editContentSchema, messageKeyOf, type EditContent } from '@eme/protocol/features/chat/content';
+import { canEdit } from '@eme/protocol/features/chat/messages';
+import type { Core } from '../../core/core';
+import type { OutboxItem } from '../../core/outbox';
+import { attempt } from '../../core/result';
+import type { Arrivals } from './arrivals';
+import type { Chats } from './chats';
+import { changeMessage } from './message-changes';
+import type { ChatMessage } from './model';
+import type { Outbound } from './outbound';
+
+type OutgoingEdit = EditContent & { chatId: string; target: string };
+
+const queueOf = (key: string) => `edit/${key}`;
+
+/** Changes the text or caption of one's own message. A device keeps only the last version. */
+export class Edits {
+  private readonly enqueue;
+
+  constructor(
+    private readonly core: Pick<Core, 'userId' | 'clock' | 'store' | 'outbox'>,
+    private readonly chats: Chats,
+    arrivals: Arrivals,
+    private readonly outbound: Outbound,
+  ) {
+    this.enqueue = core.outbox.define<OutgoingEdit>('edit', (item) => this.send(item), { untiring: true });
+    // The key holds the sender, so nobody can edit another's message.
+    arrivals.on('edit', editContentSchema, (tx, { chatId, senderId, target = '', seq, at, content, expiresAt }) =>
+      changeMessage(tx, chats, chatId, messageKeyOf(senderId, target), { type: 'edit', seq, at, content }, expiresAt),
+    );
+    chats.timelines.onWrite((tx, _chatId, before, after) => {
+      if (before?.type === 'message' && before.senderId === core.userId && after?.type !== 'message')
+        core.outbox.clear(tx, queueOf(before.key));
+    });
+  }
+
+  canEdit({ senderId, at, content }: ChatMessage) {
+    return senderId === this.core.userId && canEdit(at, this.core.clock.now()) && this.chats.kinds.isEditable(content);
+  }
+
+  /** Resolves once the edit is safely in the outbox. */
+  edit(chatId: string, message: ChatMessage, words: EditContent) {
+    return attempt(async () => {
+      const { store, outbox, clock } = this.core;
+      if (!this.canEdit(message)) throw new Refusal(canEdit(message.at, clock.now()) ? 'forbidden' : 'edit_window');
+      const content = parseOrRefuse(editContentSchema, words);
+      this.chats.kinds.check({ ...message.content, ...content });
+      this.outbound.checkWritable(chatId);
+      if (content.text === (this.unsent(message.key) ?? message.content).text) return;
+      await store.transact(async (tx) => {
+        if ((await this.chats.timelines.find(tx, chatId, message.key))?.item.type !== 'message')
+          throw new Refusal('not_found');
+        outbox.clear(tx, queueOf(message.key));
+        const payload = { ...content, chatId, target: message.id };
+        this.enqueue(tx, { id: this.chats.newId(), queue: queueOf(message.key), payload });
+      });
+    });
+  }
+
+  /** The edit of this message that the server does not have yet. */
+  unsent(key: string): EditContent | undefined {
+    return this.core.outbox.queued<OutgoingEdit>(queueOf(key)).at(-1)?.payload;
+  }
+
+  private async send({ id, payload: { chatId, target, ...content } }: OutboxItem<OutgoingEdit>) {
+    const { store, userId } = this.core;
+    try {
+      await this.outbound.transmitAbout(
+        messageKeyOf(userId, target),
+        { class: 'edit', scope: chatId, id, target },
+        content,
+      );
+    } catch (error) {
+      if (!isRefusal(error, 'edit_window')) throw error;
+      await store.transact((tx) => this.chats.addNotice(tx, chatId, { notice: 'not-edited' }));
+    }
+  }
+}

@@ -1,0 +1,64 @@
+import { hashedId, sequenceSchema } from '@eme/protocol/core/ids';
+import { timerContentSchema, timerDurationSchema } from '@eme/protocol/features/chat/timers';
+import { z } from 'zod';
+import type { Core } from '../../core/core';
+import { defineSettingFamily } from '../../core/setting-keys';
+import type { Transaction } from '../../core/store/transaction';
+import type { Chats } from './chats';
+import type { ChatMessage, ChatNotice } from './model';
+import type { Outbound } from './outbound';
+
+/**
+ * A chat's timer, and the place in the log and the time of the message that set it. It is in the private settings,
+ * so that a new device knows it before it can send.
+ */
+export const timerKeyOf = defineSettingFamily(
+  'timer/',
+  z.object({ durationMs: timerDurationSchema, seq: sequenceSchema, at: z.number() }),
+  { narrower: 'set' },
+);
+
+/** How long a chat's messages last. Any member sets that for all, with a message that announces it. */
+export class Timers {
+  constructor(
+    private readonly core: Pick<Core, 'userId' | 'clock' | 'settings'>,
+    private readonly chats: Chats,
+    private readonly outbound: Outbound,
+  ) {
+    chats.kinds.register(['timer'], { schema: timerContentSchema, isLine: true });
+    outbound.deadlineFor = (chatId, { kind }) => {
+      const durationMs = this.durationIn(chatId);
+      return durationMs && kind !== 'timer' ? core.clock.now() + durationMs : undefined;
+    };
+    chats.timelines.onWrite((tx, chatId, before, after) => {
+      if (after?.type === 'message' && before?.type !== 'message') this.adopt(tx, chatId, after);
+      if (after?.type === 'notice' && !before) this.repeatForNewMembers(tx, chatId, after);
+    });
+  }
+
+  durationIn(chatId: string): number | null {
+    return this.core.settings.get(timerKeyOf(chatId))?.durationMs ?? null;
+  }
+
+  /** It takes its turn among the chat's messages, so it holds for all that are written after it. Null turns it off. */
+  set(chatId: string, durationMs: number | null) {
+    return this.outbound.send(chatId, { kind: 'timer', text: '', durationMs }, { keepDraft: true });
+  }
+
+  private adopt(tx: Transaction, chatId: string, { content, seq: ownSeq, at }: ChatMessage) {
+    if (content.kind !== 'timer') return;
+    const { settings } = this.core;
+    const seq = Math.min(content.repeats ?? ownSeq, ownSeq);
+    if (seq > (settings.get(timerKeyOf(chatId), tx)?.seq ?? 0))
+      settings.edit(tx, timerKeyOf(chatId), { durationMs: content.durationMs, seq, at });
+  }
+
+  /** New members cannot read what came before them, so whoever adds them tells them the timer. */
+  private repeatForNewMembers(tx: Transaction, chatId: string, { notice, byId, at }: ChatNotice) {
+    const timer = this.core.settings.get(timerKeyOf(chatId), tx);
+    if (notice !== 'added' || byId !== this.core.userId || !timer?.durationMs || at < timer.at) return;
+    // All of the adder's devices come to the same id, so the server takes it once.
+    const id = at.toString(16).padStart(12, '0') + hashedId('timer', chatId).slice(12);
+    this.outbound.queue(tx, chatId, { kind: 'timer', text: '', durationMs: timer.durationMs, repeats: timer.seq }, id);
+  }
+}

@@ -1,0 +1,75 @@
+import { unique } from '@eme/protocol/core/collections';
+import type { EnvelopeHeader } from '@eme/protocol/core/envelope/format';
+import { Refusal } from '@eme/protocol/core/errors';
+import {
+  canDeleteForEveryone,
+  canEdit,
+  messageNewEvent,
+  signedDeletionEvent,
+} from '@eme/protocol/features/chat/messages';
+import type { Context } from '../../core/context';
+import type { Work } from '../../core/database/database';
+import { appendEvent, type StoredEntry } from '../../core/logs/append';
+import { dropMedia } from '../media/claims';
+
+// What the server does for an entry that names an earlier message of the same sender.
+
+type Target = Pick<StoredEntry, 'seq' | 'at' | 'type'>;
+
+export function targetRefusalOf(header: EnvelopeHeader, target: Target | undefined, now: number) {
+  if (header.target === undefined) return undefined;
+  if (target?.type !== messageNewEvent.type) return new Refusal('not_found');
+  if (header.class === 'edit') return canEdit(target.at, now) ? undefined : new Refusal('edit_window');
+  return canDeleteForEveryone(target.at, now) ? undefined : new Refusal('delete_window');
+}
+
+export interface Deletion {
+  entry: StoredEntry;
+  targetSeq: number;
+  targetId: string;
+  senderId: string;
+  identityKey: string;
+  signature?: string;
+}
+
+const deviceIdsIn = (wraps: string | null | undefined) =>
+  (JSON.parse(wraps ?? '[]') as { deviceId: string }[]).map(({ deviceId }) => deviceId);
+
+/** Those who were given the message and are not given its deletion, since they have left or shut its sender out. */
+async function formerReadersOf({ db }: Work, { entry, targetSeq }: Deletion) {
+  const target = await db
+    .selectFrom('entries')
+    .select('wraps')
+    .where('logId', '=', entry.logId)
+    .where('seq', '=', targetSeq)
+    .executeTakeFirst();
+  const reached = new Set(deviceIdsIn(entry.wraps));
+  const missed = deviceIdsIn(target?.wraps).filter((deviceId) => !reached.has(deviceId));
+  if (missed.length === 0) return [];
+  const devices = await db.selectFrom('devices').select('userId').where('id', 'in', missed).execute();
+  return unique(devices.map(({ userId }) => userId)).sort();
+}
+
+/** Erases a message's ciphertext, edits and files. Its place in the log then holds its author's sealed deletion. */
+export async function eraseMessage(context: Context, work: Work, deletion: Deletion) {
+  const { entry, targetSeq, targetId, senderId, identityKey, signature } = deletion;
+  const { logId, type, bytes, data, wraps } = entry;
+  if (signature) {
+    const signed = { conversationId: logId, senderId, target: targetId, identityKey, signature };
+    for (const userId of await formerReadersOf(work, deletion))
+      await appendEvent(context, work, userId, signedDeletionEvent, signed);
+  }
+  await work.db
+    .updateTable('entries')
+    .set({ type, bytes, wraps, data: `{"inPlace":true,${data.slice(1)}` })
+    .where('logId', '=', logId)
+    .where('seq', '=', targetSeq)
+    .execute();
+  await work.db
+    .deleteFrom('entries')
+    .where('editOf', '=', targetId)
+    .where('senderId', '=', senderId)
+    .where('logId', '=', logId)
+    .execute();
+  await dropMedia(context, work, senderId, { scope: logId, id: targetId });
+}

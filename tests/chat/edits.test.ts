@@ -1,0 +1,87 @@
+import { DAY, MINUTE } from '@eme/protocol/core/time';
+import { expect, test } from 'vitest';
+import { unwrap, type Device } from '../support/device';
+import { ciphertextsIn, linesOf, noticeTextsOf } from '../support/messages';
+import { codeOf, eventually, twoFriends } from '../support/setup';
+import { holdsTraceOf, storedRecordsOf } from '../support/traces';
+
+const edit = async (device: Device, chatId, from: string, text: string) =>
+  device.session.chat.edits.edit(chatId, await device.message(chatId, from), { text });
+
+test('an edit changes the message, its snippet and its notification on every device, and alerts nobody anew', async () => {
+  const { world, ada, bo, chatId } = await twoFriends();
+  const laptop = await world.approvedDevice(ada);
+  let alerts = 0;
+  bo.core.notices.raised.listen(() => alerts++);
+  await ada.say(chatId, 'meet at sevn');
+  await eventually(() => noticeTextsOf(bo)).toEqual(['meet at sevn']);
+
+  unwrap(await edit(laptop, chatId, 'meet at sevn', 'meet at seven'));
+  for (const device of [ada, laptop, bo]) {
+    expect((await device.message(chatId, 'meet at seven')).editedAt).toBeGreaterThan(0);
+    expect(device.chat(chatId).latest).toMatchObject({ content: { text: 'meet at seven' } });
+  }
+  await eventually(() => noticeTextsOf(bo)).toEqual(['meet at seven']);
+  expect([alerts, bo.chat(chatId).unread]).toEqual([1, 1]);
+  expect(await storedRecordsOf(bo)).not.toContain('sevn');
+});
+
+test('of edits made offline the last is sent, and someone who was away is told only of that', async () => {
+  const { ada, bo, chatId } = await twoFriends();
+  bo.setOnline(false);
+  await ada.say(chatId, 'one');
+  ada.setOnline(false);
+  for (const text of ['two', 'three']) unwrap(await edit(ada, chatId, 'one', text));
+  await ada.restart();
+  ada.setOnline(true);
+  await ada.message(chatId, 'three');
+  bo.setOnline(true);
+  await eventually(() => noticeTextsOf(bo)).toEqual(['three']);
+  expect(await bo.texts(chatId)).toEqual(['three']);
+});
+
+test('deleting erases every version from the server', async () => {
+  const { world, ada, bo, chatId } = await twoFriends();
+  await ada.say(chatId, 'first');
+  unwrap(await edit(ada, chatId, 'first', 'second'));
+  const message = await ada.message(chatId, 'second');
+  const versions = await ciphertextsIn(world, chatId);
+  unwrap(await ada.session.chat.actions.deleteForEveryone(chatId, message));
+  await eventually(() => linesOf(bo, chatId)).toEqual(['deleted']);
+  await world.runJobs();
+  expect(versions.map((version) => holdsTraceOf(version, world.dataFiles()))).toEqual([false, false]);
+});
+
+test("a blank text, another's message and a sticker's name cannot be edited", async () => {
+  const { ada, bo, chatId } = await twoFriends();
+  const target = await ada.say(chatId, 'mine');
+  expect(await codeOf(edit(ada, chatId, 'mine', ' '))).toBe('invalid');
+  expect(await codeOf(edit(bo, chatId, 'mine', 'ours'))).toBe('forbidden');
+  const send = ({ session: { chat } }: Device, id: string, text: string) =>
+    chat.outbound.transmit({ class: 'edit', scope: chatId, id: chat.chats.newId(), target: id }, { text });
+  expect(await codeOf(send(bo, target, 'ours'))).toBe('not_found');
+
+  unwrap(await ada.attach(chatId, new Uint8Array(10), { kind: 'sticker', mime: 'image/png' }, { text: 'cat' }));
+  await send(ada, (await ada.message(chatId, 'cat')).id, 'dog');
+  await send(ada, target, '');
+  await ada.say(chatId, 'next');
+  await eventually(() => bo.texts(chatId)).toEqual(['mine', 'cat', 'next']);
+});
+
+test('after 24 hours the server refuses an edit, and so does a receiver whose server does not', async () => {
+  const { world, ada, bo, chatId } = await twoFriends();
+  const target = await ada.say(chatId, 'old');
+  await bo.message(chatId, 'old');
+  ada.setOnline(false);
+  unwrap(await edit(ada, chatId, 'old', 'late'));
+  world.advance(DAY + MINUTE);
+  expect(await codeOf(edit(ada, chatId, 'old', 'later'))).toBe('edit_window');
+  ada.setOnline(true);
+  await eventually(() => linesOf(ada, chatId)).toEqual(['old', 'not-edited']);
+
+  await world.db.updateTable('entries').set({ at: world.now() }).execute();
+  const { outbound, chats } = ada.session.chat;
+  await outbound.transmit({ class: 'edit', scope: chatId, id: chats.newId(), target }, { text: 'backdated' });
+  await ada.say(chatId, 'next');
+  await eventually(() => bo.texts(chatId)).toEqual(['old', 'next']);
+});

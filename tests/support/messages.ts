@@ -1,0 +1,26 @@
+import type { Device } from './device';
+import { threeFriends } from './setup';
+
+/** What each item of a timeline says: a message's text, or the name of its line. */
+export const linesOf = async (device: Device, chatId: string) =>
+  (await device.timeline(chatId)).map(
+    (item: any) => item.content?.text || (item.content?.kind ?? item.notice ?? item.type),
+  );
+
+/** Ada, Bo and Cy in a group that all of them have received. */
+export async function groupOfThree() {
+  const friends = await threeFriends();
+  const { ada, bo, cy } = friends;
+  const groupId = await ada.startChat([bo, cy], 'Trip');
+  await ada.say(groupId, 'welcome');
+  for (const device of [bo, cy]) await device.message(groupId, 'welcome');
+  return { ...friends, groupId };
+}
+
+export const noticeTextsOf = (device: Device) =>
+  device.core.notices.table.all().flatMap((notice: any) => notice.lines?.map(({ text }) => text) ?? []);
+
+export const ciphertextsIn = async (world, chatId: string): Promise<string[]> =>
+  (await world.db.selectFrom('entries').select('data').where('logId', '=', chatId).orderBy('seq').execute()).flatMap(
+    ({ data }) => JSON.parse(data).ciphertext ?? [],
+  );
