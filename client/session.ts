@@ -10,6 +10,7 @@ import { Meetings } from './features/meetings/meetings';
 import { Notifications } from './features/notifications/notifications';
 import { People } from './features/people/people';
 import { Relations } from './features/people/relations';
+import { Polls } from './features/polls';
 import { Handover } from './features/trust/handover';
 import { OwnDevices } from './features/trust/own-devices';
 import { Verification } from './features/trust/verification';
@@ -51,6 +52,7 @@ export function createSession(core: Core) {
     chat,
     blurbs,
     media,
+    polls: new Polls(core.userId, chat),
     mail: createMail(core),
     notifications,
     calls,

@@ -8,6 +8,7 @@ import { meetingsFeature } from './meetings/feature';
 import { mailFeature } from './mail/feature';
 import { notificationsFeature } from './notifications/feature';
 import { peopleFeature } from './people/feature';
+import { pollsFeature } from './polls/feature';
 import { trustFeature } from './trust/feature';
 
 // Settings comes last, so that it and Sign out end the menu.
@@ -21,6 +22,7 @@ export const appFeatures: AppFeature[] = [
   peopleFeature,
   trustFeature,
   mediaFeature,
+  pollsFeature,
   callsFeature,
   settingsFeature,
 ];

@@ -8,6 +8,7 @@ export interface Intents {
   /** In the order written. One with no id was being written as its device was killed, and may or may not exist. */
   messages: { device: Device; chatId: string; text: string; id?: string; mayBeDeleted?: boolean }[];
   reactions: Map<string, { key: string; emoji: string | null }>;
+  votes: Map<string, { key: string; value: number[] | null }>;
 }
 
 /** Everything that was accepted for sending is in the log once, and each device's messages are in the order written. */
@@ -57,18 +58,22 @@ async function checkTimeline(device: Device, chatId: string, log, intents: Inten
 
   const expected = new Map();
   for (const { type, messageId: id, senderId, data } of given) {
-    if (type === 'message.new') expected.set(messageKeyOf(senderId, id), { id, reactions: {} });
+    if (type === 'message.new') expected.set(messageKeyOf(senderId, id), { id, reactions: {}, votes: {} });
     if (type === 'message.deleted')
       assert.ok(!items.some((item) => item.id === data.header.target), 'a deleted message is still shown');
     const reaction = type === 'reaction' && intents.reactions.get(id);
     const reactions = expected.get(reaction?.key)?.reactions;
     if (reactions && reaction.emoji) reactions[senderId] = reaction.emoji;
     else if (reactions) delete reactions[senderId];
+    const vote = intents.votes.get(id);
+    const votes = expected.get(vote?.key)?.votes;
+    if (votes && vote.value) votes[senderId] = vote.value;
+    else if (votes) delete votes[senderId];
   }
   // Someone who had left when a message was deleted is not told, and keeps it.
   const shown = items.filter(({ type, id }) => type === 'message' && !deleted.has(id));
   assert.deepEqual(
-    shown.map(({ id, reactions = {} }) => ({ id, reactions })),
+    shown.map(({ id, reactions = {}, annotations }) => ({ id, reactions, votes: annotations?.vote ?? {} })),
     [...expected.values()],
     `${device.handle} disagrees with the log`,
   );

@@ -11,6 +11,8 @@ const OPERATIONS_PER_CHECK = 250;
 const WEIGHTS = {
   send: 50,
   react: 10,
+  poll: 4,
+  vote: 8,
   delete: 8,
   read: 8,
   membership: 5,
@@ -30,7 +32,7 @@ export async function simulate(seed: number, operations: number, sabotage?: (dev
   const oneOf = <Item>(items: Item[]) => items[roll(items.length || 1)];
 
   const world = await World.create();
-  const intents: Intents = { messages: [], reactions: new Map() };
+  const intents: Intents = { messages: [], reactions: new Map(), votes: new Map() };
   const restarts = new Map<Device, Promise<void>>();
   try {
     const firsts = await Promise.all(Array.from({ length: PEOPLE }, (_, n) => world.signUp(`Person${n}`)));
@@ -81,6 +83,18 @@ export async function simulate(seed: number, operations: number, sabotage?: (dev
         const emoji = oneOf(['👍', '❤️', null]);
         const { chatId, message } = await recentMessage(device, false);
         if (message) await device.session.chat.actions.react(chatId, message.key, emoji);
+      },
+      async poll(device, count) {
+        const intent = { device, chatId: chatOf(device).id, text: `poll ${count}`, id: undefined };
+        intents.messages.push(intent);
+        const poll = { text: intent.text, choices: ['a', 'b', 'c'], allowsSeveral: roll(2) === 0 };
+        const result = await device.session.polls.send(intent.chatId, poll);
+        if (result.ok) intent.id = result.value;
+      },
+      async vote(device) {
+        const [chatId, position] = [chatOf(device).id, roll(3)];
+        const poll = (await device.messages(chatId)).findLast(({ content }) => content.kind === 'poll');
+        if (poll) await device.session.polls.toggle(chatId, poll.key, position);
       },
       async delete(device) {
         const unsent = oneOf(
@@ -134,11 +148,14 @@ export async function simulate(seed: number, operations: number, sabotage?: (dev
       server: () => world.restartServer(),
     };
 
-    /** Notes what each sealed reaction says, which the server's log cannot. */
+    /** Notes what each sealed reaction and vote says, which the server's log cannot. */
     function recordReactions(device: Device) {
       const watch = ({ core }) =>
         core.outbox.items.rows.subscribe((items) =>
-          items.forEach(({ id, kind, payload }) => kind === 'reaction' && intents.reactions.set(id, payload)),
+          items.forEach(({ id, kind, payload }) => {
+            if (kind === 'reaction') intents.reactions.set(id, payload);
+            if (kind === 'annotation') intents.votes.set(id, payload);
+          }),
         );
       watch(device);
       device.onStart = () => watch(device);

@@ -86,12 +86,11 @@ export const useMediaTexts = defineTexts('media', {
 });
 
 const SIGNS = { photo: '📷', video: '🎬', voice: '🎤', sticker: '🏷️', gif: '🎞️' };
+const hasSign = (kind: string): kind is keyof typeof SIGNS => Object.hasOwn(SIGNS, kind);
 
 /** A message as one line, for a row, a quote or a notification. */
 export const summaryOf = ({ kind, text }: Pick<MessageContent, 'kind' | 'text'>) =>
-  kind === 'text' || kind === 'unknown' || kind === 'timer'
-    ? text
-    : `${SIGNS[kind]} ${(SHOWS_TEXT.includes(kind) && text) || useMediaTexts.now(kind)}`;
+  hasSign(kind) ? `${SIGNS[kind]} ${(SHOWS_TEXT.includes(kind) && text) || useMediaTexts.now(kind)}` : text;
 
 /** A sticker's or a GIF's text is its name, which is for screen readers. */
 export const SHOWS_TEXT: MessageContent['kind'][] = ['text', 'photo', 'video'];

@@ -9,6 +9,7 @@ import { chatSummaryOf, nameOf, titleOf, useChatTexts } from '@/features/chat/wo
 import { mailWording } from '@/features/mail/wording';
 import { summaryOf } from '@/features/media/wording';
 import { bookingWording } from '@/features/meetings/wording';
+import { pollSummaryOf } from '@/features/polls/wording';
 import { useNotificationTexts } from './texts';
 
 const t = useNotificationTexts.now;
@@ -19,7 +20,7 @@ function chatWording(session: Session, { thread, lines, count }: Notice & { type
   const title = chat ? titleOf(session, chat) : '';
   const textOf = (line: NoticeLine) => {
     if (line.type !== 'opened') return t('newMessage');
-    const text = chatSummaryOf(line) ?? summaryOf(line);
+    const text = chatSummaryOf(line) ?? (line.kind === 'poll' ? pollSummaryOf(line) : summaryOf(line));
     return chat?.type === 'group' ? useChatTexts.now('said', { name: nameOf(session, line.senderId), text }) : text;
   };
   return {

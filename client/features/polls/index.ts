@@ -1,0 +1,1 @@
+export { Polls } from './polls';
