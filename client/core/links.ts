@@ -21,7 +21,7 @@ export interface FoundLink {
 
 /** The web and mail addresses in a text that are safe to open. */
 export function findLinks(text: string): FoundLink[] {
-  if (!/[.:]/.test(text)) return [];
+  if (!/\.\p{L}|:\S/u.test(text)) return [];
   const spaced = text.replace(SENTENCE_PUNCTUATION, (mark, inWord?: string) => inWord ?? ' '.repeat(mark.length));
   return find(spaced, { defaultProtocol: 'https' })
     .filter(({ href }) => isSafeLink(href))

@@ -121,7 +121,10 @@ export class Outbox {
     this.running.add(item.queue);
     try {
       await this.senders.get(item.kind)?.(item);
-      if (this.items.get(item.id)) await this.store.transact((tx) => this.items.remove(tx, item.id));
+      // A sender may hand its item on, by giving it another kind or queue.
+      const now = this.items.get(item.id);
+      if (now?.kind === item.kind && now.queue === item.queue)
+        await this.store.transact((tx) => this.items.remove(tx, item.id));
     } catch (error) {
       this.lifetime.report(error);
       const setback = this.setbackFor(item, problemFrom(error));

@@ -60,7 +60,8 @@ export const ERRORS = {
 
   // Media
   video_format: [0, 'The video is not an MP4 or a MOV'],
-  video_too_large: [0, 'The video is too large'],
+  picture_too_large: [0, 'The picture is too large'],
+  file_empty: [0, 'The file is empty'],
   file_too_large: [0, 'The file is too large'],
   file_unreadable: [0, 'The file cannot be read'],
   file_gone: [0, 'The file is no longer there'],

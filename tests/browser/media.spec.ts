@@ -1,14 +1,14 @@
 import { readFileSync } from 'node:fs';
 import sharp from 'sharp';
 import { unwrap } from '../support/device';
-import { LOCATION, locationBox, recordVideo, sidewaysPhoto } from '../support/media';
+import { LOCATION, locationBox, movieWithRoute, recordVideo, sidewaysPhoto } from '../support/media';
 import type { Phone } from '../support/phone';
 import { expect, friends, test } from './fixtures';
 
-async function choose(phone: Phone, kind: string, file: { name: string; mimeType: string; buffer: Buffer }) {
+async function choose(phone: Phone, kind: string, ...files: { name: string; mimeType: string; buffer: Buffer }[]) {
   await phone.button('Attach').click();
   const [chooser] = await Promise.all([phone.page.waitForEvent('filechooser'), phone.confirm(kind)]);
-  await chooser.setFiles(file);
+  await chooser.setFiles(files);
 }
 
 /** Opens a message in the viewer, and gives the bytes that Save does. */
@@ -62,8 +62,16 @@ test('a photo and a video arrive upright and with no location, and deleting clos
   const samples = (movie) => movie.subarray(movie.indexOf('moof'), -locationBox().length);
   expect(samples(received)).toEqual(samples(video));
 
-  await choose(sender, 'Photo', { name: 'b.jpg', mimeType: 'image/jpeg', buffer: Buffer.from('no picture') });
-  await expect(sender.text('This file cannot be read as a photo or a video.')).toBeVisible();
+  const broken = (name) => ({ name, mimeType: 'image/jpeg', buffer: Buffer.from('no picture') });
+  await choose(sender, 'Photo', broken('b.jpg'), broken('c.jpg'));
+  await expect(sender.text(/^[bc]\.jpg: This cannot be read as a photo/)).toHaveCount(2);
+
+  await choose(sender, 'Video', { name: 'drone.mp4', mimeType: 'video/mp4', buffer: movieWithRoute(false) });
+  await expect(sender.text('A video that cannot be played here is sent as a file.')).toBeVisible();
+  await sender.button('Send').click();
+  const unplayable = await witness.nthMessage(chatId, 1);
+  expect(unplayable.content).toMatchObject({ kind: 'file', file: { name: 'drone.mp4' } });
+  expect((await witness.fileOf(unplayable)).includes(LOCATION)).toBe(false);
 });
 
 test('a sticker, a searched GIF and a pasted picture arrive whole', async ({ world, openPhone }) => {
@@ -87,11 +95,17 @@ test('a sticker, a searched GIF and a pasted picture arrive whole', async ({ wor
   expect(await save(receiver, 'Sticker, cat')).toEqual(sticker);
   await receiver.confirm('Close');
 
-  await sender.page.evaluate(`{
-    const clipboardData = new DataTransfer();
-    clipboardData.items.add(new File([new Uint8Array([${[...sticker]}])], 'a.png', { type: 'image/png' }));
-    document.dispatchEvent(new ClipboardEvent('paste', { clipboardData }));
-  }`);
+  const pasteIsLeftToTheField = (texts: object) =>
+    sender.page.evaluate(`{
+      const clipboardData = new DataTransfer();
+      for (const entry of Object.entries(${JSON.stringify(texts)})) clipboardData.setData(...entry);
+      clipboardData.items.add(new File([new Uint8Array([${[...sticker]}])], 'a.png', { type: 'image/png' }));
+      document.dispatchEvent(new ClipboardEvent('paste', { clipboardData, cancelable: true }));
+    }`);
+  expect(await pasteIsLeftToTheField({ 'text/plain': '1\t2', 'text/html': '<table><td>1<td>2</table>' })).toBe(true);
+  expect(await pasteIsLeftToTheField({ 'text/plain': 'https://example.org/a', 'text/html': '<img alt="">' })).toBe(
+    false,
+  );
   await sender.button('Send').click();
   expect(await sharp(await save(receiver, 'Photo')).metadata()).toMatchObject({
     format: 'png',
@@ -100,7 +114,10 @@ test('a sticker, a searched GIF and a pasted picture arrive whole', async ({ wor
   });
 });
 
-test('a voice note is held, slid away or tapped, and plays with seeking', async ({ world, openPhone }) => {
+test('a voice note is held, slid away or tapped, and plays faster, out of sight too, until a call rings', async ({
+  world,
+  openPhone,
+}) => {
   const { sender, receiver, witness, chatId } = await twoPhones(world, openPhone, { permissions: ['microphone'] });
   const { mouse } = sender.page;
   const timer = sender.page.getByRole('timer');
@@ -124,8 +141,8 @@ test('a voice note is held, slid away or tapped, and plays with seeking', async 
   await sender.button('Back').click();
   await sender.button('Send voice note').press('Enter');
   const note = await witness.nthMessage(chatId, 1);
-  const wav = await witness.fileOf(note);
-  expect([wav.toString('latin1', 8, 12), wav.subarray(44).some(Boolean)]).toEqual(['WAVE', true]);
+  const { mime, bytes, durationMs } = note.content.file;
+  expect([mime, bytes / durationMs < 6]).toEqual(['audio/mpeg', true]);
   expect(await witness.messages(chatId)).toHaveLength(2);
 
   const played = receiver.page.getByRole('group', { name: 'Voice note' }).last();
@@ -133,9 +150,24 @@ test('a voice note is held, slid away or tapped, and plays with seeking', async 
   await expect(played.getByRole('button', { name: 'Play' })).toBeEnabled();
   await played.getByRole('slider').press('ArrowRight');
   await expect(played.getByRole('slider')).toHaveAttribute('aria-valuenow', '10');
+  await played.getByRole('button', { name: 'Speed, 1×' }).click();
+  await receiver.page.evaluate(`{
+    const { play } = HTMLMediaElement.prototype;
+    HTMLMediaElement.prototype.play = function () { return play.call(window.sound = Object.assign(this, { loop: true })); };
+  }; 0`);
   await played.getByRole('button', { name: 'Play' }).click();
   await expect(played.getByRole('slider')).not.toHaveAttribute('aria-valuenow', '10');
   expect(await receiver.accessibilityFaults()).toEqual([]);
+  for (let line = 1; line <= 12; line++) await witness.say(chatId, `${'a long message\n'.repeat(12)}${line}`);
+  await expect(receiver.timeline.getByText(/12$/).first()).toBeVisible();
+  await expect(receiver.page.getByRole('group', { name: 'Now playing' })).toBeVisible();
+  const sound = () => receiver.page.evaluate('[sound.paused, sound.playbackRate]');
+  expect(await sound()).toEqual([false, 1.5]);
+
+  await expect(sender.button('Record a voice note')).toHaveAttribute('aria-busy', 'false');
+  await sender.button('Voice call').click();
+  await expect.poll(sound).toEqual([true, 1.5]);
+  await sender.button('Hang up').click();
 
   await receiver.page.evaluate(
     `navigator.mediaDevices.getUserMedia = () => Promise.reject(new DOMException('', 'NotAllowedError')); 0`,
@@ -168,4 +200,63 @@ test('a request’s photo is not fetched until it is accepted, and a damaged one
   await expect(phone.button('Photo')).toBeVisible();
   await phone.button('Back').click();
   await expect(phone.button('New chat')).toBeVisible();
+});
+
+test('an album, a camera photo, a file and a link are sent, paged through, and found again', async ({
+  world,
+  openPhone,
+}) => {
+  const { sender, receiver, witness, chatId } = await twoPhones(world, openPhone, { permissions: ['camera'] });
+  const moving = await sharp('server/gallery/gifs/rocket, launch, rakett.gif', { animated: true }).webp().toBuffer();
+  const photo = { name: 'a.jpg', mimeType: 'image/jpeg', buffer: await sidewaysPhoto(10) };
+  const page = Buffer.from('<script>document.title = "ran"</script>');
+  const caption = `${'A long day. '.repeat(60)}«https://example.org/meny»`;
+  await choose(sender, 'Photo', { name: 'b.webp', mimeType: 'image/webp', buffer: moving }, ...Array(9).fill(photo));
+  await expect(sender.button('Remove attachment')).toHaveCount(10);
+  await choose(sender, 'File', { name: 'plan.html', mimeType: 'text/html', buffer: page });
+  await expect(sender.button('Remove attachment')).toHaveCount(11);
+  await sender.send(caption);
+  await expect(receiver.timeline.getByText('+6')).toBeVisible();
+  await sender.button('Attach').click();
+  await sender.confirm('Camera');
+  await sender.confirm('Take a photo');
+  await sender.button('Send').click();
+  expect((await witness.nthMessage(chatId, 2)).content).toMatchObject({ kind: 'photo', file: { mime: 'image/jpeg' } });
+
+  const [download] = await Promise.all([
+    receiver.page.waitForEvent('download'),
+    receiver.button('Save plan.html').click(),
+  ]);
+  expect([download.suggestedFilename(), readFileSync(await download.path())]).toEqual(['plan.html', page]);
+
+  expect(await save(receiver, 'Photo, 1 of 10')).toEqual(moving);
+  const {
+    dialog,
+    page: { keyboard, mouse },
+  } = receiver;
+  await expect(dialog.getByRole('link')).toHaveAttribute('href', 'https://example.org/meny');
+  await expect(dialog.getByRole('button', { name: 'Previous' })).toBeHidden();
+  await mouse.move(300, 200);
+  await mouse.down();
+  await mouse.move(100, 200, { steps: 8 });
+  await mouse.up();
+  await expect(dialog.getByRole('status')).toHaveText('2 of 10');
+  for (let step = 0; step < 9; step++) await keyboard.press('ArrowRight');
+  await expect(dialog.getByRole('button', { name: 'Next' })).toBeHidden();
+  await expect(dialog.getByRole('link')).toBeHidden();
+  await keyboard.press('ArrowLeft');
+  await expect(dialog.getByRole('status')).toHaveText('10 of 10');
+  expect(await receiver.accessibilityFaults()).toEqual([]);
+  await keyboard.press('Escape');
+
+  await receiver.button('Chat settings').click();
+  await receiver.button('Media, files and links').click();
+  await expect(receiver.button('Photo, Today')).toHaveCount(11);
+  expect(await receiver.accessibilityFaults()).toEqual([]);
+  await receiver.page.getByRole('tab', { name: 'Files' }).click();
+  await expect(receiver.button('Save plan.html')).toBeVisible();
+  await receiver.page.getByRole('tab', { name: 'Links' }).click();
+  await expect(receiver.page.getByRole('link', { name: 'https://example.org/meny' })).toBeVisible();
+  await receiver.button('Show in chat').click();
+  await expect(receiver.timeline.getByText('+6')).toBeVisible();
 });

@@ -264,8 +264,8 @@ describe('sending files', () => {
   test('a video over 100 MB, an empty file and an unknown format are refused before any upload', async () => {
     const { world, ada, chatId } = await twoFriends();
     const source = { size: MAX_FILE_BYTES + 1, read: () => Promise.reject(new Error('It was read')) };
-    expect(await codeOf(ada.session.media.send(chatId, { ...VIDEO, source } as never))).toBe('video_too_large');
-    expect(await codeOf(ada.attach(chatId, Buffer.alloc(0)))).toBe('file_unreadable');
+    expect(await codeOf(ada.session.media.send(chatId, { ...VIDEO, source } as never))).toBe('file_too_large');
+    expect(await codeOf(ada.attach(chatId, Buffer.alloc(0)))).toBe('file_empty');
     expect(await codeOf(ada.attach(chatId, Buffer.from('not a video at all'), VIDEO))).toBe('video_format');
     expect(await codeOf(ada.attach(chatId, Buffer.from('<svg/>'), { mime: 'image/svg+xml' }))).toBe('invalid');
     expect(blobsOf(world)).toEqual([]);

@@ -34,24 +34,24 @@ function borrow(id: string, facts: FileFacts, fill: Fill) {
   return { loading, giveBack };
 }
 
-/** A decrypted copy that lasts for as long as some screen shows it. */
-export function usePlainFile(id: string, facts: FileFacts, fill: Fill) {
+/** A decrypted copy that lasts for as long as some screen shows it. With no id, there is none yet. */
+export function usePlainFile(id: string | undefined, facts: FileFacts, fill: Fill) {
   const [tries, setTries] = useState(0);
   const [outcome, setOutcome] = useState<{ of: string; result: Result<PlainFile> }>();
-  const load = useEffectEvent(() => borrow(id, facts, fill));
+  const load = useEffectEvent(() => (id === undefined ? undefined : borrow(id, facts, fill)));
   const wanted = `${id}/${tries}`;
   useEffect(() => {
     let isCurrent = true;
-    const { loading, giveBack } = load();
-    void loading.then((result) => isCurrent && setOutcome({ of: wanted, result }));
+    const borrowed = load();
+    void borrowed?.loading.then((result) => isCurrent && setOutcome({ of: wanted, result }));
     return () => {
       isCurrent = false;
-      giveBack();
+      borrowed?.giveBack();
     };
   }, [wanted]);
   const result = outcome?.of === wanted ? outcome.result : undefined;
   return {
-    plain: result?.ok ? result.value : inUse.get(id)?.file,
+    plain: result?.ok ? result.value : inUse.get(id ?? '')?.file,
     problem: result?.ok === false ? result.problem : undefined,
     retry: () => setTries(tries + 1),
   };

@@ -1,19 +1,32 @@
-import type { PendingMedia } from '@eme/client/features/media/media';
-import { MEDIA_KINDS } from '@eme/protocol/features/media/file';
+import type { PendingMedia } from '@eme/client/features/media/content';
+import { CAPTIONED_KINDS, MEDIA_CONTENT_KINDS } from '@eme/protocol/features/media/content';
 import type { AppFeature } from '@/core/feature';
 import { defineMessageKind } from '@/features/chat';
+import { ChatOverlay } from './components/ChatOverlay';
 import { MediaBubble } from './components/MediaBubble';
-import { OpenViewer } from './components/OpenViewer';
 import { StorageSettings } from './components/StorageSettings';
 import { useComposerAttachments } from './hooks/use-composer-attachments';
-import { SHOWS_TEXT, summaryOf } from './texts';
+import { SharedInChat, SharedInChatRow } from './screens/SharedInChat';
+import { summaryOf } from './texts';
 
-const viewOf = (kind: PendingMedia['kind']) =>
-  defineMessageKind<PendingMedia>({ Bubble: MediaBubble, snippet: summaryOf, showsText: SHOWS_TEXT.includes(kind) });
+declare module '@/core/navigation/routes' {
+  interface Routes {
+    SharedInChat: { chatId: string };
+  }
+}
+
+const viewOf = (kind: string) =>
+  defineMessageKind<PendingMedia>({
+    Bubble: MediaBubble,
+    snippet: summaryOf,
+    showsText: CAPTIONED_KINDS.includes(kind),
+  });
 
 export const mediaFeature: AppFeature = {
-  messageKinds: Object.fromEntries(MEDIA_KINDS.map((kind) => [kind, viewOf(kind)])),
+  messageKinds: Object.fromEntries(MEDIA_CONTENT_KINDS.map((kind) => [kind, viewOf(kind)])),
+  screens: { SharedInChat },
   useComposerAttachments,
-  ChatOverlay: OpenViewer,
+  ChatOverlay,
+  ChatSettingsRow: SharedInChatRow,
   SettingsSection: StorageSettings,
 };

@@ -1,12 +1,13 @@
-import { sourceOfBytes } from '@eme/client/core/files';
+import { sourceOfBytes, type ByteSource } from '@eme/client/core/files';
 import { attempt } from '@eme/client/core/result';
-import { checkSize, type Attachment } from '@eme/client/features/media/media';
+import { checkSize, type Attachment, type MediaAttachment } from '@eme/client/features/media/attachment';
 import { videoWithoutMetadata } from '@eme/client/features/media/video-without-metadata';
-import { fromBase64 } from '@eme/protocol/core/bytes';
-import { isRefusal, Refusal } from '@eme/protocol/core/errors';
+import { fromBase64, fromUtf8 } from '@eme/protocol/core/bytes';
+import { Refusal } from '@eme/protocol/core/errors';
 import { MAX_PREVIEW_BYTES } from '@eme/protocol/features/media/file';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { files } from '@/core/platform/files';
+import { useMediaTexts } from './texts';
 import { stillOf } from './video-still';
 
 const PHOTO_PIXELS = 2560;
@@ -19,8 +20,10 @@ export interface PickedFile {
   name?: string | null;
 }
 
+/** `note` names what the user should know before sending it. */
+type Noted = Attachment & { note?: 'sentAsItIs' | 'videoAsFile' };
 /** `uri` is the picker's copy, which is discarded once this is sent or removed. */
-export type Prepared = Attachment & { uri: string };
+export type Prepared = Noted & { uri: string };
 
 type Picture = Parameters<typeof ImageManipulator.manipulate>[0];
 
@@ -36,40 +39,57 @@ async function redraw(picture: Picture, maxPixels: number, format: SaveFormat, c
   return { ...size, base64, original: { width, height } };
 }
 
-async function previewOf(picture: Picture, pixels: number): Promise<Pick<Attachment, 'preview' | 'width' | 'height'>> {
+async function previewOf(
+  picture: Picture,
+  pixels: number,
+): Promise<Pick<MediaAttachment, 'preview' | 'width' | 'height'>> {
   const { base64, original } = await redraw(picture, pixels, SaveFormat.JPEG, 0.5);
   return fromBase64(base64).length > MAX_PREVIEW_BYTES
     ? previewOf(picture, pixels / 2)
     : { preview: base64, ...original };
 }
 
-async function attachmentOf({ uri, mime }: PickedFile): Promise<Attachment> {
-  if (mime.startsWith('video/')) {
-    const source = await files.sourceOf(uri);
-    const look = { mime: mime === 'video/quicktime' ? mime : 'video/mp4' } as const;
-    checkSize(look, source.size);
-    // So that a format which cannot be cleaned is refused now, rather than at Send.
-    await videoWithoutMetadata(source);
-    const { still, durationMs } = await stillOf(uri);
-    return { ...look, kind: 'video', source, durationMs, ...(await previewOf(still, PREVIEW_PIXELS.video)) };
-  }
+/** A JPEG is far smaller than a PNG, but would make transparent parts black. */
+async function canBeTransparent(mime: string, source: ByteSource) {
+  if (mime !== 'image/avif') return !/^image\/(jpeg|hei[cf]|bmp)$/.test(mime);
+  // An AVIF names its transparency among the properties at its start.
+  return fromUtf8(await source.read(0, Math.min(source.size, 8192))).includes('auxiliary:alpha');
+}
+
+async function photoOf({ uri, mime }: PickedFile, source: ByteSource): Promise<Attachment> {
   const preview = await previewOf(uri, PREVIEW_PIXELS.photo);
-  if (mime === 'image/gif') return { ...preview, kind: 'photo', mime, source: await files.sourceOf(uri) };
-  // Only a camera's formats are sure to have no transparent parts, which a JPEG would make black.
-  const isPng = !/^image\/(jpeg|hei[cf])$/.test(mime);
+  // These can move, and are cleaned without being drawn anew.
+  if (mime === 'image/gif' || mime === 'image/webp') return { ...preview, kind: 'photo', mime, source };
+  const isPng = await canBeTransparent(mime, source);
   const { base64, width, height } = await redraw(uri, PHOTO_PIXELS, isPng ? SaveFormat.PNG : SaveFormat.JPEG, 0.85);
-  const source = sourceOfBytes(fromBase64(base64));
-  return { ...preview, kind: 'photo', mime: isPng ? 'image/png' : 'image/jpeg', width, height, source };
+  const redrawn = sourceOfBytes(fromBase64(base64));
+  return { ...preview, kind: 'photo', mime: isPng ? 'image/png' : 'image/jpeg', width, height, source: redrawn };
+}
+
+/** One that this device cannot play goes as a file, and is still cleaned if it is an MP4 or a MOV. */
+async function videoOf({ uri, mime }: PickedFile, asFile: Noted): Promise<Noted> {
+  const cleaned = await attempt(() => videoWithoutMetadata(asFile.source));
+  if (!cleaned.ok) return asFile;
+  const look = await attempt(async () => {
+    const { still, durationMs } = await stillOf(uri);
+    return { durationMs, ...(await previewOf(still, PREVIEW_PIXELS.video)) };
+  });
+  if (!look.ok) return { ...asFile, source: cleaned.value, note: 'videoAsFile' };
+  return { ...look.value, kind: 'video', mime: mime === 'video/quicktime' ? mime : 'video/mp4', source: asFile.source };
+}
+
+async function attachmentOf(file: PickedFile): Promise<Noted> {
+  const source = await files.sourceOf(file.uri);
+  const asFile = { kind: 'file', name: file.name || useMediaTexts.now('file'), source, note: 'sentAsItIs' } as const;
+  checkSize(asFile);
+  if (file.mime.startsWith('video/')) return videoOf(file, asFile);
+  if (!file.mime.startsWith('image/')) return asFile;
+  return photoOf(file, source).catch(() => Promise.reject(new Refusal('file_unreadable')));
 }
 
 export const prepareAttachment = (file: PickedFile) =>
   attempt(async (): Promise<Prepared> => {
-    try {
-      const attachment = await attachmentOf(file);
-      checkSize(attachment, attachment.source.size);
-      return { ...attachment, uri: file.uri };
-    } catch (error) {
-      files.discard(file.uri);
-      throw isRefusal(error) ? error : new Refusal('file_unreadable');
-    }
+    const attachment = await attachmentOf(file);
+    checkSize(attachment);
+    return { ...attachment, uri: file.uri };
   });

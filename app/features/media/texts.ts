@@ -1,15 +1,42 @@
 import type { MessageContent } from '@eme/protocol/features/chat/content';
+import { CAPTIONED_KINDS, MEDIA_CONTENT_KINDS } from '@eme/protocol/features/media/content';
 import { defineTexts } from '@/core/i18n/define-texts';
 
 export const useMediaTexts = defineTexts('media', {
   en: {
     attach: 'Attach',
+    camera: 'Camera',
+    takePhoto: 'Take a photo',
+    cameraTitle: 'The camera is off',
+    cameraHint: 'A photo needs a camera. Allow it for this app, and try again.',
     photo: 'Photo',
+    album: 'Album',
+    placeInAlbum: '{{place}} of {{total}}',
+    previous: 'Previous',
+    next: 'Next',
+    file: 'File',
+    saveFile: 'Save {{name}}',
+    sentAsItIs: 'A file is sent as it is, with any location that it holds.',
+    videoAsFile: 'A video that cannot be played here is sent as a file.',
+    cannotPlay: 'This video cannot be played here. Save it, and open it in another app.',
+    dismiss: 'Dismiss',
+    shared: 'Media, files and links',
+    pictures: 'Media',
+    files: 'Files',
+    links: 'Links',
+    nothingShared: 'Nothing here yet',
+    picturesHint: 'Photos and videos that are sent in this chat gather here.',
+    filesHint: 'Files that are sent in this chat gather here.',
+    linksHint: 'Links that are sent in this chat gather here.',
+    showInChat: 'Show in chat',
+    speed: 'Speed',
+    playing: 'Now playing',
+    notInCall: 'A voice note cannot be recorded during a call.',
     video: 'Video',
     voice: 'Voice note',
     sticker: 'Sticker',
     gif: 'GIF',
-    attachHint: 'Photos and videos are sent without their location. A video can be up to 100 MB.',
+    attachHint: 'Photos and videos are sent without their location. A video or a file can be up to 100 MB.',
     searchStickers: 'Search stickers',
     searchGifs: 'Search GIFs',
     nothingFound: 'Nothing matches. Try another word.',
@@ -44,12 +71,38 @@ export const useMediaTexts = defineTexts('media', {
   },
   nb: {
     attach: 'Legg ved',
+    camera: 'Kamera',
+    takePhoto: 'Ta et bilde',
+    cameraTitle: 'Kameraet er av',
+    cameraHint: 'Et bilde trenger et kamera. Tillat det for denne appen, og prøv igjen.',
     photo: 'Bilde',
+    album: 'Album',
+    placeInAlbum: '{{place}} av {{total}}',
+    previous: 'Forrige',
+    next: 'Neste',
+    file: 'Fil',
+    saveFile: 'Lagre {{name}}',
+    sentAsItIs: 'En fil sendes som den er, med eventuell posisjon.',
+    videoAsFile: 'En video som ikke kan spilles av her, sendes som en fil.',
+    cannotPlay: 'Denne videoen kan ikke spilles av her. Lagre den, og åpne den i en annen app.',
+    dismiss: 'Fjern meldingen',
+    shared: 'Medier, filer og lenker',
+    pictures: 'Medier',
+    files: 'Filer',
+    links: 'Lenker',
+    nothingShared: 'Ingenting her ennå',
+    picturesHint: 'Bilder og videoer som sendes i denne samtalen, samles her.',
+    filesHint: 'Filer som sendes i denne samtalen, samles her.',
+    linksHint: 'Lenker som sendes i denne samtalen, samles her.',
+    showInChat: 'Vis i samtalen',
+    speed: 'Hastighet',
+    playing: 'Spilles nå',
+    notInCall: 'Du kan ikke ta opp en talemelding under et anrop.',
     video: 'Video',
     voice: 'Talemelding',
     sticker: 'Klistremerke',
     gif: 'GIF',
-    attachHint: 'Bilder og videoer sendes uten posisjon. En video kan være opptil 100 MB.',
+    attachHint: 'Bilder og videoer sendes uten posisjon. En video eller en fil kan være opptil 100 MB.',
     searchStickers: 'Søk i klistremerker',
     searchGifs: 'Søk i GIF-er',
     nothingFound: 'Ingen treff. Prøv et annet ord.',
@@ -85,12 +138,14 @@ export const useMediaTexts = defineTexts('media', {
   },
 });
 
-const SIGNS = { photo: '📷', video: '🎬', voice: '🎤', sticker: '🏷️', gif: '🎞️' };
-const hasSign = (kind: string): kind is keyof typeof SIGNS => Object.hasOwn(SIGNS, kind);
+const SIGNS = { photo: '📷', album: '📷', video: '🎬', file: '📎', voice: '🎤', sticker: '🏷️', gif: '🎞️' };
 
 /** A message as one line, for a row, a quote or a notification. */
-export const summaryOf = ({ kind, text }: Pick<MessageContent, 'kind' | 'text'>) =>
-  hasSign(kind) ? `${SIGNS[kind]} ${(SHOWS_TEXT.includes(kind) && text) || useMediaTexts.now(kind)}` : text;
-
-/** A sticker's or a GIF's text is its name, which is for screen readers. */
-export const SHOWS_TEXT: MessageContent['kind'][] = ['text', 'photo', 'video'];
+export function summaryOf(
+  content: Pick<MessageContent, 'kind' | 'text'> & { file?: { name?: string; bytes: number } },
+) {
+  const kind = MEDIA_CONTENT_KINDS.find((each) => each === content.kind);
+  if (!kind) return content.text;
+  const caption = CAPTIONED_KINDS.includes(kind) && content.text;
+  return `${SIGNS[kind]} ${caption || content.file?.name || useMediaTexts.now(kind)}`;
+}

@@ -1,7 +1,7 @@
-import type { Attachment } from '@eme/client/features/media/media';
+import type { MediaAttachment } from '@eme/client/features/media/attachment';
 import { files } from '@/core/platform/files';
 
-export type VoiceFile = Pick<Attachment, 'mime' | 'source'>;
+export type VoiceFile = Pick<MediaAttachment, 'mime' | 'source'>;
 
 /** Phones record AAC, which plays everywhere. */
 export const voiceFileOf = async (uri: string): Promise<VoiceFile> => ({

@@ -8,6 +8,7 @@ import {
 } from '@eme/protocol/features/chat/conversations';
 import { isShutOut } from '@eme/protocol/features/people/api';
 import type { Core } from '../../core/core';
+import type { OutboxItem } from '../../core/outbox';
 import { attempt } from '../../core/result';
 import type { StoredValue } from '../../core/store/stored-value';
 import type { Table } from '../../core/store/table';
@@ -165,10 +166,17 @@ export class Chats {
     return attempt(() =>
       this.core.store.transact(async (tx) => {
         await this.timelines.removeFrom(tx, chatId, -Infinity);
-        for (const queue of [chatId, uploadQueueOf(chatId)]) this.core.outbox.clear(tx, queue);
+        for (const { id } of this.unsentIn(chatId, tx)) this.core.outbox.remove(tx, id);
         this.table.patch(tx, chatId, { latest: undefined, lastActivityAt: null, unread: 0 });
       }),
     );
+  }
+
+  /** The messages in the chat's queue, then those that wait beside it. */
+  unsentIn<Content>(chatId: string, tx?: Transaction) {
+    const { outbox } = this.core;
+    const aside = outbox.items.all(tx).filter(({ queue }) => queue.startsWith(uploadQueueOf(chatId)));
+    return [...outbox.queued(chatId, tx), ...aside.sort((a, b) => a.order - b.order)] as OutboxItem<Content>[];
   }
 
   newId() {

@@ -128,8 +128,8 @@ export const muteKeyOf = defineSettingFamily('muted/', z.boolean(), { narrower: 
 /** The user lets nobody see that they have read a message, or that they are typing. */
 export const HIDES_READING = defineSetting('hides-reading', z.boolean(), { narrower: 'set' });
 
-/** In the outbox. A chat's messages wait under its own id, and its files here until they are uploaded. */
-export const uploadQueueOf = (chatId: string) => `upload/${chatId}`;
+/** In the outbox. A chat's messages wait under its own id, and one that would hold them up waits in a queue like this. */
+export const uploadQueueOf = (chatId: string, id = '') => `upload/${chatId}${id && `/${id}`}`;
 
 export const peerIdOf = (chat: Chat, userId: string) =>
   chat.type === 'direct' ? otherMemberIds(chat, userId)[0] : undefined;

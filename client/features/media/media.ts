@@ -1,80 +1,95 @@
+import type { LocalEncryptedFile } from '@eme/protocol/core/encrypted-file';
 import { parseOrRefuse, Refusal } from '@eme/protocol/core/errors';
-import type { MessageContent } from '@eme/protocol/features/chat/content';
+import { contentBaseSchema, type ContentBase } from '@eme/protocol/features/chat/content';
 import { clearMediaEndpoint, storageUseEndpoint } from '@eme/protocol/features/media/api';
-import { captionedSchema, type MediaContent } from '@eme/protocol/features/media/content';
-import { fileLookSchema, maxBytesOf, type FileLook, type LocalFile } from '@eme/protocol/features/media/file';
+import {
+  CAPTIONED_KINDS,
+  MAX_ALBUM_FILES,
+  MEDIA_CONTENT_KINDS,
+  mediaContentSchema,
+  type MediaContent,
+} from '@eme/protocol/features/media/content';
+import type { LocalFile } from '@eme/protocol/features/media/file';
 import type { Core } from '../../core/core';
-import type { ByteSource } from '../../core/files';
-import type { OutboxItem } from '../../core/outbox';
 import { attempt } from '../../core/result';
-import type { ChatFeature } from '../chat/chat';
-import { uploadQueueOf } from '../chat/model';
+import type { ChatFeature } from '../chat';
+import {
+  checkSize,
+  factsOf,
+  withoutMetadata,
+  withPreviewsThatFit,
+  type Attachment,
+  type MediaAttachment,
+} from './attachment';
+import { filesOf, isMedia, withFiles, type PendingContent, type PendingMedia } from './content';
 import { Gallery } from './gallery';
-import { registerMediaKinds } from './message-kind';
-import { gifWithoutMetadata, webpWithoutMetadata } from './picture-without-metadata';
-import { videoWithoutMetadata } from './video-without-metadata';
+import { SharedItems } from './shared-items';
+import { Uploads } from './uploads';
 
-/** A message's content, before or after its file is uploaded. */
-export type PendingContent = MessageContent | PendingMedia;
-export type PendingMedia = Omit<MediaContent, 'file'> & { file: LocalFile };
-export type OutgoingMessage = OutboxItem<PendingContent>;
-type Upload = PendingMedia & { chatId: string };
+export type { OutgoingMessage } from './content';
 
-/** A photo must have been drawn anew, which leaves its metadata behind. */
-export interface Attachment extends FileLook {
-  kind: MediaContent['kind'];
-  source: ByteSource;
-}
+type Needs = 'api' | 'clock' | 'encryptedFiles' | 'files' | 'lifetime' | 'outbox' | 'platform' | 'store';
 
-export function checkSize({ mime }: Pick<FileLook, 'mime'>, bytes: number) {
-  if (bytes === 0) throw new Refusal('file_unreadable');
-  if (bytes > maxBytesOf(mime)) throw new Refusal(mime.startsWith('video/') ? 'video_too_large' : 'file_too_large');
-}
-
-function withoutMetadata({ mime, source }: Attachment) {
-  if (mime.startsWith('video/')) return videoWithoutMetadata(source);
-  if (mime === 'image/webp') return webpWithoutMetadata(source);
-  return mime === 'image/gif' ? gifWithoutMetadata(source) : source;
-}
-
-/** Sends files. Each waits in a queue beside its chat's, so that text goes on flowing while it is uploaded. */
+/** The kinds of message that carry files, and the ways to send them. */
 export class Media {
   readonly files;
   readonly gallery: Gallery;
-  private readonly enqueue;
+  readonly shared: SharedItems;
+  private readonly uploads: Uploads;
 
   constructor(
-    private readonly core: Pick<Core, 'api' | 'clock' | 'encryptedFiles' | 'files' | 'outbox' | 'platform' | 'store'>,
+    private readonly core: Pick<Core, Needs>,
     private readonly chat: ChatFeature,
   ) {
     this.files = core.encryptedFiles;
     this.gallery = new Gallery(core);
-    this.enqueue = core.outbox.define<Upload>('upload', (item) => this.upload(item));
-    registerMediaKinds(chat.kinds, this.files);
+    this.shared = new SharedItems(core, chat);
+    this.uploads = new Uploads(core, chat);
 
-    const discardFileOf = (content: PendingContent) => 'file' in content && this.files.discard(content.file);
-    chat.chats.timelines.dropped.listen(({ content }) => discardFileOf(content));
+    chat.kinds.register<MediaContent>(MEDIA_CONTENT_KINDS, {
+      schema: mediaContentSchema,
+      snippet: (content) =>
+        withFiles(
+          content,
+          filesOf(content)
+            .slice(0, 1)
+            .map((file) => ({ ...file, preview: undefined })),
+        ),
+      searchText: (content) => (content.kind === 'file' ? `${content.file.name}\n${content.text}` : content.text),
+      files: (content) => (content.kind === 'album' ? content.files : [content.file]),
+      isEditable: ({ kind }) => CAPTIONED_KINDS.includes(kind),
+      uploadAgain: (content) => this.uploadAgain(content),
+      sendCopy: (chatId, content) =>
+        this.queue(
+          chatId,
+          filesOf(content),
+          (file) => this.files.copy(file),
+          (copies) => withFiles(content, copies),
+        ),
+    });
     core.outbox.discarded.listen(({ kind, payload }) => {
-      if (kind === 'upload' || kind === 'message') discardFileOf(payload as PendingContent);
+      const content = payload as PendingContent;
+      if ((kind === 'upload' || kind === 'message') && isMedia(content)) this.discard(filesOf(content));
     });
   }
 
   /** Resolves once the file is encrypted and safely in the outbox. */
-  send(chatId: string, attachment: Attachment, caption: Partial<Pick<MediaContent, 'text' | 'replyTo'>> = {}) {
-    return attempt(async () => {
-      const { store, clock } = this.core;
-      const { chats, outbound } = this.chat;
-      const { kind, source } = attachment;
-      const words = parseOrRefuse(captionedSchema, { text: '', ...caption, kind });
-      outbound.checkWritable(chatId);
-      checkSize(attachment, source.size);
-      const look = parseOrRefuse(fileLookSchema, attachment);
-      const file = { ...look, ...(await this.files.add(await withoutMetadata(attachment))) };
-      await store.transact((tx) => {
-        this.enqueue(tx, { id: chats.newId(), queue: uploadQueueOf(chatId), payload: { ...words, file, chatId } });
-        chats.table.patch(tx, chatId, { lastActivityAt: clock.now() });
-      });
-    });
+  send(chatId: string, attachment: Attachment, caption: Partial<ContentBase> = {}) {
+    return this.sendFiles(
+      chatId,
+      [attachment],
+      caption,
+      (base, [file]) => ({ ...base, kind: attachment.kind, file }) as PendingMedia,
+    );
+  }
+
+  /** Photos and videos, as one message. */
+  sendAlbum(chatId: string, attachments: MediaAttachment[], caption: Partial<ContentBase> = {}) {
+    return this.sendFiles(chatId, attachments, caption, (base, files) => ({
+      ...base,
+      kind: 'album',
+      files: withPreviewsThatFit(base, files as LocalFile[]),
+    }));
   }
 
   storageUse() {
@@ -85,19 +100,54 @@ export class Media {
     return attempt(() => this.core.api.call(clearMediaEndpoint, { olderThanDays }));
   }
 
-  /** A chat's unsent messages, then its files that are still to be uploaded. */
   unsentIn(chatId: string) {
-    return [chatId, uploadQueueOf(chatId)].flatMap((queue) => this.core.outbox.queued<PendingContent>(queue));
+    return this.chat.chats.unsentIn<PendingContent>(chatId);
   }
 
-  private async upload({ id, payload: { chatId, ...content } }: OutboxItem<Upload>) {
-    const { store, outbox } = this.core;
-    const file = { ...content.file, id: await this.files.upload(content.file) };
-    await store.transact((tx) => {
-      // It was cancelled as the upload ended.
-      if (!outbox.items.get(id, tx)) return;
-      outbox.items.remove(tx, id);
-      this.chat.outbound.queue(tx, chatId, { ...content, file });
+  private sendFiles(
+    chatId: string,
+    attachments: Attachment[],
+    caption: Partial<ContentBase>,
+    contentOf: (base: ContentBase, files: LocalEncryptedFile[]) => PendingMedia,
+  ) {
+    return attempt(async () => {
+      const base = parseOrRefuse(contentBaseSchema, { text: '', ...caption });
+      if (attachments.length === 0) throw new Refusal('invalid');
+      if (attachments.length > MAX_ALBUM_FILES) throw new Refusal('too_large');
+      attachments.forEach(checkSize);
+      const encrypt = async (each: Attachment) => ({
+        ...factsOf(each),
+        ...(await this.files.add(await withoutMetadata(each))),
+      });
+      await this.queue(chatId, attachments, encrypt, (files) => contentOf(base, files));
     });
+  }
+
+  /** Makes a file of each source, and queues their message. If any step fails, nothing is left behind. */
+  private async queue<Source>(
+    chatId: string,
+    sources: Source[],
+    fileOf: (source: Source) => Promise<LocalEncryptedFile>,
+    contentOf: (files: LocalEncryptedFile[]) => PendingMedia,
+  ) {
+    this.chat.outbound.checkWritable(chatId);
+    const files: LocalEncryptedFile[] = [];
+    try {
+      for (const source of sources) files.push(await fileOf(source));
+      await this.core.store.transact((tx) => this.uploads.queue(tx, chatId, contentOf(files)));
+    } catch (error) {
+      this.discard(files);
+      throw error;
+    }
+  }
+
+  private async uploadAgain(content: MediaContent) {
+    const files = [];
+    for (const file of filesOf(content)) files.push({ ...file, id: await this.files.upload(file) });
+    return withFiles(content, files);
+  }
+
+  private discard(files: LocalEncryptedFile[]) {
+    for (const file of files) this.files.discard(file);
   }
 }

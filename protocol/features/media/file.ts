@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { base64Of, base64UpTo } from '../../core/bytes';
 import { encryptedFileSchema, MAX_FILE_BYTES } from '../../core/encrypted-file';
+import { lineSchema } from '../../core/text';
 import { MINUTE } from '../../core/time';
 
 const MB = 1024 * 1024;
@@ -44,9 +45,16 @@ export const fileLookSchema = z.object({
 });
 export type FileLook = z.infer<typeof fileLookSchema>;
 
-export const sealedFileSchema = fileLookSchema
+export const mediaFileSchema = fileLookSchema
   .extend(encryptedFileSchema.shape)
   .refine(({ mime, bytes }) => bytes <= maxBytesOf(mime), 'too_large');
-export type SealedFile = z.infer<typeof sealedFileSchema>;
+export type MediaFile = z.infer<typeof mediaFileSchema>;
 /** Before the server has given it an id. */
-export type LocalFile = Omit<SealedFile, 'id'> & { id?: string };
+export type LocalFile = Omit<MediaFile, 'id'> & { id?: string };
+
+/** One line with no direction overrides, which could make "fdp.exe" read as "exe.pdf". */
+export const fileNameSchema = lineSchema(255);
+
+/** Any other file. It has no type, since it is only ever saved or shared. */
+export const documentSchema = encryptedFileSchema.extend({ name: fileNameSchema });
+export type LocalDocument = Omit<z.infer<typeof documentSchema>, 'id'> & { id?: string };

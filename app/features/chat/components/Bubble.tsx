@@ -75,7 +75,7 @@ export function BubbleLines({ content, at, status, onMenu }: BubbleProps) {
   );
 }
 
-/** The bubble's shape and colour. `tight` leaves only a thin edge, for a picture. */
+/** The bubble's shape and colour. `tight` leaves no edge, so that a picture can fill it. */
 export function BubbleFrame({
   status,
   tight,
@@ -120,7 +120,6 @@ export function Bubble(props: BubbleProps) {
 
 const styles = StyleSheet.create((theme) => ({
   frame: (isOwn: boolean) => ({
-    padding: theme.space.xs,
     borderRadius: theme.radius.md,
     backgroundColor: isOwn ? theme.colors.gold : theme.colors.card,
   }),

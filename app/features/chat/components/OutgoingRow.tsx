@@ -24,9 +24,10 @@ export const OutgoingRow = memo(function OutgoingRow({ outgoing, isBehindFailed 
   const errorText = useErrorTexts();
   const { outbound, actions } = useSession().chat;
   const { chatId } = useOpenChat();
-  const { id, kind, payload, queuedAt, state, reason } = outgoing;
+  const { id, kind, queue, payload, queuedAt, state, reason } = outgoing;
   const hasFailed = state === 'failed';
-  const why = isBehindFailed ? t('behindFailed') : state !== 'sending' && reason && errorText(reason);
+  const setback = state === 'sending' ? queue !== chatId && t('longUpload') : reason && errorText(reason);
+  const why = isBehindFailed ? t('behindFailed') : setback;
   return (
     <View style={styles.row}>
       <WithMenu isOwn subject={{ outgoing }}>

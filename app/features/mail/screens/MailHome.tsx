@@ -4,11 +4,11 @@ import { useState } from 'react';
 import { useStore } from 'zustand';
 import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/Screen';
+import { Tabs } from '@/components/Tabs';
 import { TopBar } from '@/core/frame/TopBar';
 import { goTo } from '@/core/navigation/navigator';
 import { useSession } from '@/core/session';
 import { DraftList, MailList } from '../components/box-lists';
-import { BoxTabs } from '../components/BoxTabs';
 import { DRAFTS, useBoxes, type Box } from '../hooks/use-boxes';
 import { useMailTexts } from '../texts';
 
@@ -29,7 +29,7 @@ export function MailHome() {
   );
   return (
     <Screen header={bar}>
-      <BoxTabs boxes={boxes} chosen={chosen} onChoose={choose} />
+      <Tabs label={t('boxes')} tabs={boxes} chosenId={chosen.id} onChoose={choose} />
       {chosen.id === DRAFTS ? <DraftList /> : <MailList key={chosen.id} box={chosen} />}
     </Screen>
   );

@@ -1,5 +1,7 @@
 import type { GalleryItem } from '@eme/protocol/features/media/api';
+import Camera from 'lucide-react-native/icons/camera';
 import Clapperboard from 'lucide-react-native/icons/clapperboard';
+import FileIcon from 'lucide-react-native/icons/file';
 import ImageIcon from 'lucide-react-native/icons/image';
 import ImagePlay from 'lucide-react-native/icons/image-play';
 import Plus from 'lucide-react-native/icons/plus';
@@ -11,10 +13,13 @@ import { OptionRow } from '@/components/OptionRow';
 import { Paragraph } from '@/components/Paragraph';
 import { Sheet } from '@/components/Sheet';
 import { Slot } from '@/core/Slot';
+import { openCamera } from '../camera';
+import { pickDocuments, pickFromLibrary } from '../pickers';
+import type { PickedFile } from '../prepare-attachment';
 import { useMediaTexts } from '../texts';
 
 interface Props {
-  onPick: (kind: 'photo' | 'video') => Promise<void>;
+  onPick: (picker: () => Promise<PickedFile[]>) => Promise<void>;
   onGallery: (kind: GalleryItem['kind']) => void;
 }
 
@@ -31,8 +36,18 @@ export function AttachButton({ onPick, onGallery }: Props) {
       <IconButton icon={Plus} label={t('attach')} onPress={() => setOpen(true)} />
       {isOpen && (
         <Sheet title={t('attach')} onClose={close}>
-          <OptionRow icon={ImageIcon} label={t('photo')} onPress={choose(() => onPick('photo'))} />
-          <OptionRow icon={Clapperboard} label={t('video')} onPress={choose(() => onPick('video'))} />
+          <OptionRow icon={Camera} label={t('camera')} onPress={choose(() => onPick(openCamera))} />
+          <OptionRow
+            icon={ImageIcon}
+            label={t('photo')}
+            onPress={choose(() => onPick(() => pickFromLibrary('images')))}
+          />
+          <OptionRow
+            icon={Clapperboard}
+            label={t('video')}
+            onPress={choose(() => onPick(() => pickFromLibrary('videos')))}
+          />
+          <OptionRow icon={FileIcon} label={t('file')} onPress={choose(() => onPick(pickDocuments))} />
           <OptionRow icon={Sticker} label={t('sticker')} onPress={choose(() => onGallery('sticker'))} />
           <OptionRow icon={ImagePlay} label={t('gif')} onPress={choose(() => onGallery('gif'))} />
           <Slot name="AttachRow" choose={choose} />

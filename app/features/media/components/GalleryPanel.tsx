@@ -1,13 +1,13 @@
 import { attempt } from '@eme/client/core/result';
 import { searchGallery } from '@eme/client/features/media/gallery';
-import type { Attachment } from '@eme/client/features/media/media';
+import type { Attachment } from '@eme/client/features/media/attachment';
 import type { GalleryItem } from '@eme/protocol/features/media/api';
 import { FILE_EXTENSIONS } from '@eme/protocol/features/media/file';
 import { FlashList } from '@shopify/flash-list';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useRef, useState } from 'react';
-import { Image, Keyboard, Pressable, View } from 'react-native';
+import { Keyboard, Pressable, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { useStore } from 'zustand';
 import { Button } from '@/components/Button';
@@ -22,6 +22,8 @@ import { useErrorTexts } from '@/core/i18n/error-texts';
 import { usePlainFile } from '@/core/platform/use-plain-file';
 import { useSession, useStoredValue } from '@/core/session';
 import { useMediaTexts } from '../texts';
+import { Picture } from './Picture';
+import { FILL_PARENT } from './picture-types';
 
 function Tile({ item, onPress }: { item: GalleryItem; onPress: () => void }) {
   const { gallery } = useSession().media;
@@ -32,7 +34,7 @@ function Tile({ item, onPress }: { item: GalleryItem; onPress: () => void }) {
   });
   return (
     <Touchable aria-label={tags[0]} onPress={onPress} style={styles.tile(kind === 'gif' ? 4 / 3 : 1)}>
-      {plain && <Image source={{ uri: plain.uri }} resizeMode="contain" style={styles.picture} />}
+      {plain && <Picture uri={plain.uri} fit="contain" style={FILL_PARENT} />}
     </Touchable>
   );
 }
@@ -125,6 +127,5 @@ const styles = StyleSheet.create((theme) => ({
   top: { flexDirection: 'row', alignItems: 'center', paddingVertical: theme.space.sm, paddingLeft: theme.space.xs },
   field: { flex: 1 },
   tile: (aspectRatio: number) => ({ aspectRatio, margin: 3, borderRadius: theme.radius.sm, overflow: 'hidden' }),
-  picture: { flex: 1 },
   empty: { padding: theme.space.xl, gap: theme.space.sm },
 }));

@@ -1,46 +1,102 @@
-import type { PendingMedia } from '@eme/client/features/media/media';
-import { View } from 'react-native';
+import type { PendingMedia } from '@eme/client/features/media/content';
+import { CAPTIONED_KINDS } from '@eme/protocol/features/media/content';
+import { useWindowDimensions, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { BubbleFrame, BubbleLines, BubbleQuote, type BubbleProps } from '@/features/chat';
-import { MediaPicture, usePictureSize, VideoPoster } from './MediaPicture';
+import { useMediaTexts } from '../texts';
+import { AlbumGrid } from './AlbumGrid';
+import { DocumentRow } from './DocumentRow';
 import { openViewer } from './OpenViewer';
+import { PictureTile } from './PictureTile';
 import { VoiceNote } from './VoiceNote';
 
-export function MediaBubble(props: BubbleProps<PendingMedia>) {
-  const { content, messageKey, status, onMenu } = props;
-  const { kind, file } = content;
-  const isOwn = status !== undefined;
-  const { width } = usePictureSize(kind, file);
-  const picture = { ...content, onMenu, onOpen: () => openViewer({ content, messageKey }) };
-  const isBare = kind === 'sticker' && !content.replyTo && status !== 'failed';
+const STICKER_SIDE = 140;
+
+type Props = BubbleProps<PendingMedia>;
+
+const useBubbleWidth = () => 2 * Math.floor(Math.min(280, useWindowDimensions().width * 0.7) / 2);
+
+/** Sized from the message alone, so that nothing moves when a file arrives. Extreme shapes are cropped. */
+function Pictures({ content, messageKey, onMenu, width }: Props & { width: number }) {
+  const t = useMediaTexts();
+  const open = (index: number) => openViewer({ content, messageKey, index });
+  if (content.kind === 'album') return <AlbumGrid files={content.files} width={width} onOpen={open} onMenu={onMenu} />;
+  if (content.kind === 'file') return null;
+  const { kind, file, text } = content;
+  const shape = kind === 'sticker' ? 1 : Math.min(1.3, Math.max(0.45, (file.height ?? 3) / (file.width ?? 4)));
+  return (
+    <PictureTile
+      file={file}
+      label={CAPTIONED_KINDS.includes(kind) ? t(kind) : `${t(kind)}, ${text}`}
+      size={{ width, height: Math.round(width * shape) }}
+      isSticker={kind === 'sticker'}
+      onOpen={() => open(0)}
+      onMenu={onMenu}
+    />
+  );
+}
+
+/** Pictures have no frame. They get a bubble only for the words that go with them, and fill it from edge to edge. */
+function PictureBubble(props: Props) {
+  const { content, status } = props;
+  const bubbleWidth = useBubbleWidth();
+  const isSticker = content.kind === 'sticker';
+  const width = isSticker ? STICKER_SIDE : bubbleWidth;
+  const hasCaption = CAPTIONED_KINDS.includes(content.kind) && content.text !== '';
   const parts = (
-    <View style={[styles.parts, kind !== 'voice' && { width }]}>
-      <BubbleQuote replyTo={content.replyTo} />
-      {kind === 'voice' && <VoiceNote key={file.key} file={file} isOwn={isOwn} onMenu={onMenu} />}
-      {kind === 'video' && <VideoPoster {...picture} />}
-      {kind !== 'voice' && kind !== 'video' && <MediaPicture {...picture} />}
-      <View style={isBare ? styles.tag(isOwn) : styles.caption}>
+    <View style={styles.clip(width)}>
+      {content.replyTo && (
+        <View style={styles.quote}>
+          <BubbleQuote replyTo={content.replyTo} />
+        </View>
+      )}
+      <Pictures {...props} width={width} />
+      <View style={hasCaption ? styles.caption : styles.time(status !== undefined, isSticker)}>
         <BubbleLines {...props} />
       </View>
     </View>
   );
-  return isBare ? (
-    parts
-  ) : (
+  if (!hasCaption && !content.replyTo && status !== 'failed') return parts;
+  return (
     <BubbleFrame tight status={status}>
       {parts}
     </BubbleFrame>
   );
 }
 
+export function MediaBubble(props: Props) {
+  const { content, messageKey, status, onMenu } = props;
+  const width = useBubbleWidth();
+  if (content.kind !== 'voice' && content.kind !== 'file') return <PictureBubble {...props} />;
+  return (
+    <BubbleFrame tight status={status}>
+      <View style={styles.inset(width)}>
+        <BubbleQuote replyTo={content.replyTo} />
+        {content.kind === 'file' ? (
+          <DocumentRow key={content.file.key} file={content.file} onMenu={onMenu} />
+        ) : (
+          <VoiceNote file={content.file} messageKey={messageKey} isOwn={status !== undefined} onMenu={onMenu} />
+        )}
+        <View style={styles.lines}>
+          <BubbleLines {...props} />
+        </View>
+      </View>
+    </BubbleFrame>
+  );
+}
+
 const styles = StyleSheet.create((theme) => ({
-  parts: { gap: theme.space.xs },
-  caption: { paddingHorizontal: theme.space.sm, paddingBottom: 2 },
-  // A sticker has no bubble, so its time gets one.
-  tag: (isOwn: boolean) => ({
-    alignSelf: isOwn ? 'flex-end' : 'flex-start',
+  clip: (width: number) => ({ width, overflow: 'hidden', borderRadius: theme.radius.md }),
+  inset: (width: number) => ({ width, gap: theme.space.xs, padding: theme.space.xs }),
+  quote: { padding: theme.space.xs },
+  lines: { paddingHorizontal: theme.space.sm, paddingBottom: 2 },
+  caption: { paddingHorizontal: theme.space.md, paddingVertical: theme.space.sm },
+  // The time lies over the picture's corner. A sticker is too small for that, so its time goes under it.
+  time: (isOwn: boolean, isSticker: boolean) => ({
+    ...(isSticker ? { alignSelf: isOwn ? 'flex-end' : 'flex-start' } : { position: 'absolute', right: 6, bottom: 6 }),
     paddingHorizontal: theme.space.sm,
     paddingVertical: 2,
+    pointerEvents: 'none',
     borderRadius: theme.radius.pill,
     backgroundColor: isOwn ? theme.colors.gold : theme.colors.card,
   }),

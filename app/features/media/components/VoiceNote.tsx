@@ -1,17 +1,17 @@
 import { fromBase64 } from '@eme/protocol/core/bytes';
 import { WAVEFORM_BARS, type LocalFile } from '@eme/protocol/features/media/file';
-import { setAudioModeAsync, useAudioPlayer, useAudioPlayerStatus } from 'expo-audio';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
-import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Pressable, View, type GestureResponderEvent } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { IconButton } from '@/components/IconButton';
+import { Touchable } from '@/components/Touchable';
 import { Txt } from '@/components/Txt';
 import { clockText } from '@/core/i18n/clock-text';
 import { useMediaFile } from '../hooks/use-media-file';
-import { letNotePlay, usePlayingNote } from '../playing-note';
 import { useMediaTexts } from '../texts';
+import { changeSpeed, pauseNote, playNote, seekNote, usePlayback, type Note } from '../voice-playback';
 import { FetchFailure, ProgressLine } from './transfer-parts';
 
 const BAR_PITCH = 4;
@@ -59,55 +59,57 @@ function Waveform({ file, isOwn, share, onSeek, onMenu }: WaveformProps) {
   );
 }
 
-export function VoiceNote({ file, isOwn, onMenu }: Pick<WaveformProps, 'file' | 'isOwn' | 'onMenu'>) {
+export function VoiceNote({ file, messageKey, isOwn, onMenu }: Note & Pick<WaveformProps, 'isOwn' | 'onMenu'>) {
   const t = useMediaTexts();
-  const { plain, problem, retry } = useMediaFile('voice', file);
-  const player = useAudioPlayer(plain?.uri ?? null, { updateInterval: 100 });
-  const { playing, currentTime, didJustFinish } = useAudioPlayerStatus(player);
-  const isDisplaced = usePlayingNote((key) => key !== file.key);
-  const seconds = (file.durationMs ?? 0) / 1000;
-
-  useEffect(() => {
-    if (!playing && !didJustFinish) return;
-    if (isDisplaced || didJustFinish) player.pause();
-    if (didJustFinish) void player.seekTo(0);
-  }, [player, playing, isDisplaced, didJustFinish]);
-
-  async function toggle() {
-    if (playing) return player.pause();
-    letNotePlay(file.key);
-    await setAudioModeAsync({ playsInSilentMode: true });
-    player.play();
-  }
+  const { plain, problem, retry } = useMediaFile(file);
+  const isChosen = usePlayback(({ note }) => note?.file.key === file.key);
+  const isPlaying = usePlayback((playback) => isChosen && playback.isPlaying);
+  const seconds = usePlayback((playback) => (isChosen ? playback.seconds : 0));
+  const speed = usePlayback((playback) => playback.speed);
+  const speedText = `${speed.toLocaleString(useTranslation().i18n.language)}×`;
+  const length = (file.durationMs ?? 0) / 1000;
+  const note = { file, messageKey };
 
   if (problem) return <FetchFailure problem={problem} onRetry={retry} />;
   return (
     <View role="group" aria-label={t('voice')} style={styles.note}>
       <IconButton
-        icon={playing ? Pause : Play}
-        label={t(playing ? 'pause' : 'play')}
+        icon={isPlaying ? Pause : Play}
+        label={t(isPlaying ? 'pause' : 'play')}
         color={isOwn ? 'goldBright' : 'onGold'}
         fill={isOwn ? 'onGold' : 'gold'}
         disabled={!plain}
-        onPress={toggle}
+        onPress={() => (isPlaying ? pauseNote() : playNote(note))}
       />
       <Waveform
         file={file}
         isOwn={isOwn}
         onMenu={onMenu}
-        share={Math.min(1, currentTime / seconds || 0)}
-        onSeek={(share) => plain && void player.seekTo(seconds * Math.min(1, Math.max(0, share)))}
+        share={Math.min(1, seconds / length || 0)}
+        onSeek={(share) => plain && seekNote(note, length * Math.min(1, Math.max(0, share)))}
       />
-      <Txt size="caption" color={isOwn ? 'onGoldQuiet' : 'quiet'}>
-        {clockText(1000 * (currentTime || seconds))}
-      </Txt>
+      <Touchable aria-label={`${t('speed')}, ${speedText}`} onPress={changeSpeed} style={styles.speed}>
+        <Txt size="small" weight="semibold" color={isOwn ? 'onGold' : 'text'}>
+          {speedText}
+        </Txt>
+        <Txt size="caption" color={isOwn ? 'onGoldQuiet' : 'quiet'}>
+          {clockText(1000 * (seconds || length))}
+        </Txt>
+      </Touchable>
       <ProgressLine file={file} />
     </View>
   );
 }
 
 const styles = StyleSheet.create((theme) => ({
-  note: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: theme.space.sm, padding: theme.space.xs },
+  note: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    padding: theme.space.xs,
+  },
+  speed: { minWidth: theme.size.touch, minHeight: theme.size.touch, alignItems: 'center', justifyContent: 'center' },
   waveform: { height: theme.size.touch, flexDirection: 'row', alignItems: 'center', _web: { cursor: 'pointer' } },
   bar: (height: number, isOwn: boolean, isPlayed: boolean) => ({
     width: BAR_PITCH - 1.5,

@@ -1,5 +1,5 @@
+import type { LocalEncryptedFile } from '@eme/protocol/core/encrypted-file';
 import type { Problem } from '@eme/protocol/core/errors';
-import type { LocalFile } from '@eme/protocol/features/media/file';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Button } from '@/components/Button';
@@ -9,7 +9,7 @@ import { useProgress } from '../hooks/use-media-file';
 import { useMediaTexts } from '../texts';
 
 /** Lies along the bottom of its parent while the file is on its way. */
-export function ProgressLine({ file }: { file: LocalFile }) {
+export function ProgressLine({ file }: { file: LocalEncryptedFile }) {
   const t = useMediaTexts();
   const share = useProgress(file);
   if (share === undefined) return null;
@@ -35,7 +35,7 @@ export function FetchFailure({ problem, onRetry }: { problem: Problem; onRetry: 
       <Txt size="small" centered>
         {errorText(problem.code)}
       </Txt>
-      <Button look="text" label={t('fetchAgain')} onPress={onRetry} />
+      {problem.code !== 'file_gone' && <Button look="text" label={t('fetchAgain')} onPress={onRetry} />}
     </View>
   );
 }
@@ -46,8 +46,7 @@ const styles = StyleSheet.create((theme) => ({
   failure: {
     flexGrow: 1,
     justifyContent: 'center',
-    paddingHorizontal: theme.space.md,
-    paddingTop: theme.space.md,
+    padding: theme.space.md,
     borderRadius: theme.radius.sm,
     backgroundColor: theme.colors.inset,
   },

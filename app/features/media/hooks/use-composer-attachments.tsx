@@ -1,4 +1,4 @@
-import type { Attachment } from '@eme/client/features/media/media';
+import type { Attachment } from '@eme/client/features/media/attachment';
 import type { GalleryItem } from '@eme/protocol/features/media/api';
 import { useState } from 'react';
 import { useConfirmLeave } from '@/components/use-confirm-leave';
@@ -32,10 +32,14 @@ export function useComposerAttachments({ chatId, takeReply, onSent, onRefused }:
     count: attachments.chosen.length,
     isPreparing: attachments.preparing > 0,
     send: (caption) =>
-      attachments.sendAll(async (attachment, index) => {
-        const result = await media.send(chatId, attachment, index === 0 ? caption : {});
+      attachments.sendAll(async (group, isFirst) => {
+        const words = isFirst ? caption : undefined;
+        const pictures = group.filter((each) => each.kind !== 'file');
+        const result = await (pictures.length > 1
+          ? media.sendAlbum(chatId, pictures, words)
+          : media.send(chatId, group[0], words));
         if (result.ok) onSent();
-        else onRefused(result.problem, index === 0 ? caption.text : '');
+        else onRefused(result.problem, words?.text ?? '');
         return result.ok;
       }),
     panel: galleryKind && (

@@ -1,16 +1,17 @@
 import { attempt } from '@eme/client/core/result';
-import type { Attachment } from '@eme/client/features/media/media';
+import type { Attachment } from '@eme/client/features/media/attachment';
 import { toBase64 } from '@eme/protocol/core/bytes';
 import { MAX_VOICE_MS, WAVEFORM_BARS } from '@eme/protocol/features/media/file';
 import { RecordingPresets, requestRecordingPermissionsAsync, setAudioModeAsync, useAudioRecorder } from 'expo-audio';
 import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
 import { explainPermission } from '@/components/explain-permission';
-import { showProblem } from '@/components/toasts';
+import { showProblem, showToast } from '@/components/toasts';
+import { useIsInCall } from '@/core/cover';
 import { useIsWatched } from '@/core/navigation/use-is-watched';
 import { files } from '@/core/platform/files';
-import { letNotePlay } from '../playing-note';
 import { useMediaTexts } from '../texts';
 import { voiceFileOf } from '../voice-file';
+import { pauseNote } from '../voice-playback';
 
 const OPTIONS = { ...RecordingPresets.HIGH_QUALITY, numberOfChannels: 1, bitRate: 64_000, isMeteringEnabled: true };
 const TICK_MS = 100;
@@ -36,14 +37,16 @@ export function useRecorder(send: (attachment: Attachment) => Promise<unknown>) 
   const t = useMediaTexts();
   const recorder = useAudioRecorder(OPTIONS);
   const isWatched = useIsWatched();
+  const isInCall = useIsInCall();
   const [phase, setPhase] = useState<Phase>('idle');
   const [elapsedMs, setElapsedMs] = useState(0);
   const take = useRef({ isHeld: false, isLive: false, decibels: [] as number[] }).current;
 
   async function start(isHeld: boolean) {
     if (phase !== 'idle') return;
+    if (isInCall) return showToast({ text: t('notInCall') });
     Object.assign(take, { isHeld, decibels: [] });
-    letNotePlay(undefined);
+    pauseNote();
     setElapsedMs(0);
     setPhase('starting');
     const started = await attempt(async () => {
@@ -84,8 +87,8 @@ export function useRecorder(send: (attachment: Attachment) => Promise<unknown>) 
     const { durationMillis, metering = -160 } = recorder.getStatus();
     take.decibels.push(metering);
     setElapsedMs(Math.round(durationMillis));
-    // Nothing is recorded behind another screen, where the user could forget it.
-    if (isWatched && durationMillis + TICK_MS < MAX_VOICE_MS) return;
+    // Nothing is recorded behind another screen, where the user could forget it, or once a call rings.
+    if (isWatched && !isInCall && durationMillis + TICK_MS < MAX_VOICE_MS) return;
     take.isHeld = false;
     setPhase('stopped');
     void stop();

@@ -1,26 +1,31 @@
 import { ScrollView, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import { CountBadge } from '@/components/CountBadge';
-import { Touchable } from '@/components/Touchable';
-import { Txt } from '@/components/Txt';
-import type { Box } from '../hooks/use-boxes';
-import { useMailTexts } from '../texts';
+import { CountBadge } from './CountBadge';
+import { Touchable } from './Touchable';
+import { Txt } from './Txt';
 
-export function BoxTabs({ boxes, chosen, onChoose }: { boxes: Box[]; chosen: Box; onChoose: (id: string) => void }) {
-  const t = useMailTexts();
+interface Props<Id> {
+  label: string;
+  tabs: { id: Id; name: string; unread?: number }[];
+  chosenId: Id;
+  onChoose: (id: Id) => void;
+}
+
+/** Underlined in gold, and scrolling sideways if they do not fit. */
+export function Tabs<Id extends string>({ label, tabs, chosenId, onChoose }: Props<Id>) {
   return (
     <View style={styles.strip}>
       <ScrollView horizontal showsHorizontalScrollIndicator={false}>
-        <View role="tablist" aria-label={t('boxes')} style={styles.tabs}>
-          {boxes.map(({ id, name, unread }) => (
+        <View role="tablist" aria-label={label} style={styles.tabs}>
+          {tabs.map(({ id, name, unread = 0 }) => (
             <Touchable
               key={id}
               role="tab"
-              aria-selected={id === chosen.id}
+              aria-selected={id === chosenId}
               onPress={() => onChoose(id)}
-              style={styles.tab(id === chosen.id)}
+              style={styles.tab(id === chosenId)}
             >
-              <Txt weight="semibold" color={id === chosen.id ? 'text' : 'quiet'} numberOfLines={1}>
+              <Txt weight="semibold" color={id === chosenId ? 'text' : 'quiet'} numberOfLines={1}>
                 {name}
               </Txt>
               <CountBadge count={unread} />

@@ -1,0 +1,1 @@
+export { openSystemCamera as openCamera } from './pickers';
