@@ -1,14 +1,19 @@
 import { z } from 'zod';
-import { defineCommand } from './contract';
+import { defineCommand, defineEvent } from './contract';
 import { problemSchema } from './errors';
 import { idSchema, instantSchema, sequenceSchema } from './ids';
-import { SECOND } from './time';
+import { MINUTE, SECOND } from './time';
 
 export const SOCKET_PATH = '/socket';
 /** Fits the largest message with a wrap for each device of a full group. */
 export const MAX_FRAME_BYTES = 1024 * 1024;
 export const REQUEST_TIMEOUT_MS = 15 * SECOND;
 export const PING_INTERVAL_MS = 30 * SECOND;
+/**
+ * A phone that sleeps runs no timers, but a frame wakes it. So after this much silence the server asks for a ping.
+ * It is as long as it can be, since many mobile networks forget a connection that is idle for five minutes.
+ */
+export const CHECK_SILENT_AFTER_MS = 4 * MINUTE;
 /** The close code for a socket whose session has ended. */
 export const CLOSE_SIGNED_OUT = 4401;
 
@@ -60,3 +65,6 @@ export const pingCommand = defineCommand({
   input: z.object({}),
   reply: z.object({ now: instantSchema }),
 });
+
+/** The device answers this with a ping. */
+export const socketCheckEvent = defineEvent('socket.check', z.object({}));

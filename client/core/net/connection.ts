@@ -6,6 +6,7 @@ import {
   pingCommand,
   PROTOCOL_VERSION,
   SOCKET_PATH,
+  socketCheckEvent,
   type Run,
   type ServerFrame,
 } from '@eme/protocol/core/socket';
@@ -37,6 +38,8 @@ export class Connection {
   readonly problem = createStore<Problem | null>(() => null);
   readonly frames = new Signal<[ServerFrame]>();
   readonly dropped = new Signal();
+  /** While this is set the device sends no pings of its own, and the server's checks keep the socket open. */
+  isResting = false;
   private link?: Link;
   private endWait?: () => void;
 
@@ -50,6 +53,7 @@ export class Connection {
   start(greeter: Greeter) {
     this.lifetime.onEnd(this.platform.watchNetwork((online) => this.onNetworkChange(online)));
     this.lifetime.onEnd(() => this.drop());
+    this.frames.listen(({ type }) => type === socketCheckEvent.type && this.ping());
     this.lifetime.background(this.stayConnected(greeter));
   }
 
@@ -60,6 +64,11 @@ export class Connection {
 
   async checkTime() {
     await this.clock.correct((await this.request(pingCommand, {})).now);
+  }
+
+  /** Ends the wait before the next attempt to connect, if there is one. */
+  tryNow() {
+    this.endWait?.();
   }
 
   drop() {
@@ -108,7 +117,7 @@ export class Connection {
   private keepAlive(link: Link) {
     this.lifetime.after(PING_INTERVAL_MS, () => {
       if (!link.isOpen) return;
-      this.ping();
+      if (!this.isResting) this.ping();
       this.keepAlive(link);
     });
   }
@@ -120,7 +129,7 @@ export class Connection {
   /** The system's word is only a hint: a server on this machine is reachable with no network at all. */
   private onNetworkChange(online: boolean) {
     if (!online) return this.drop();
-    this.endWait?.();
+    this.tryNow();
     this.ping();
   }
 }

@@ -1,14 +1,15 @@
 import { parseOrRefuse, Refusal } from '@eme/protocol/core/errors';
 import {
+  CHECK_SILENT_AFTER_MS,
   clientFrameSchema,
   helloCommand,
   MAX_FRAME_BYTES,
-  PING_INTERVAL_MS,
   pingCommand,
   PROTOCOL_VERSION,
   REQUEST_TIMEOUT_MS,
   SOCKET_PATH,
   versionedSchema,
+  socketCheckEvent,
 } from '@eme/protocol/core/socket';
 import websocket from '@fastify/websocket';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
@@ -20,8 +21,9 @@ import { authenticate, requireDevice, type DeviceCaller } from '../sessions';
 import type { Commands } from './commands';
 import { dropIfStalled, sendFrame } from './fan-out';
 
-/** Long enough for a browser that runs a hidden tab's timers once a minute. */
-const SILENCE_LIMIT_MS = 5 * PING_INTERVAL_MS;
+const CHECK_FRAME = JSON.stringify({ type: socketCheckEvent.type, data: {} });
+/** A phone's radio may take a while to wake. */
+const CHECK_ANSWER_MS = 2 * REQUEST_TIMEOUT_MS;
 const CLOSE_POLICY = 1008;
 
 function parseFrame(raw: RawData) {
@@ -43,8 +45,10 @@ export function serveCommands(
   greeter: Greeter,
   commands: Commands,
 ) {
-  /** When each socket is dropped unless it speaks. It is elapsed time, so the clock may be set freely. */
-  const deadlines = new Map<WebSocket, number>();
+  /** What happens to each socket, and when, unless it speaks. It is elapsed time, so the clock may be set freely. */
+  const deadlines = new Map<WebSocket, { at: number; then: 'check' | 'drop' }>();
+  const allow = (socket: WebSocket, ms: number, then: 'check' | 'drop') =>
+    deadlines.set(socket, { at: performance.now() + ms, then });
 
   function serve(socket: WebSocket, { ip }: FastifyRequest) {
     let caller: DeviceCaller | undefined;
@@ -72,10 +76,10 @@ export function serveCommands(
         sendFrame(socket, JSON.stringify({ type: 'reply', ref, problem: problemFor(error, context.log) }));
         if (!caller) socket.close(CLOSE_POLICY);
       }
-      if (caller && deadlines.has(socket)) deadlines.set(socket, performance.now() + SILENCE_LIMIT_MS);
+      if (caller && deadlines.has(socket)) allow(socket, CHECK_SILENT_AFTER_MS, 'check');
     }
 
-    deadlines.set(socket, performance.now() + REQUEST_TIMEOUT_MS);
+    allow(socket, REQUEST_TIMEOUT_MS, 'drop');
     socket.on('message', (raw) => void answer(raw));
     // ws answers each with a pong, whether or not the other end is reading.
     socket.on('ping', () => dropIfStalled(socket));
@@ -89,7 +93,14 @@ export function serveCommands(
     REQUEST_TIMEOUT_MS,
     `drop silent sockets of ${path}`,
     () => {
-      for (const [socket, deadline] of deadlines) if (deadline < performance.now()) socket.terminate();
+      for (const [socket, { at, then }] of deadlines) {
+        if (at > performance.now()) continue;
+        if (then === 'drop') socket.terminate();
+        else {
+          sendFrame(socket, CHECK_FRAME);
+          allow(socket, CHECK_ANSWER_MS, 'drop');
+        }
+      }
       return Promise.resolve();
     },
     { isLocal: true },
