@@ -25,6 +25,8 @@ export interface AppFeature {
   /** Cards on the Profile and Settings screens. */
   ProfileSection?: ComponentType;
   SettingsSection?: ComponentType;
+  /** A bar across the top of the window, over whichever screen is open. */
+  WindowBar?: ComponentType;
   /** Mounted above every screen for as long as someone is signed in. */
   Overlay?: ComponentType;
 }

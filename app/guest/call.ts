@@ -4,7 +4,6 @@ import type { CallState, LiveCall } from '@eme/client/features/calls/live-call';
 import { Mic, MicOff, PhoneOff, ScreenShare, Video, VideoOff } from 'lucide';
 import { random } from '@/core/platform/random.web';
 import { socketPlatform } from '@/core/platform/socket-platform';
-import { holdForCall } from '@/features/calls/call-host.web';
 import { rtc } from '@/features/calls/rtc.web';
 import { createControl, createTile, play } from './call-parts';
 import { callProblemText, withName, words } from './call-texts';
@@ -63,14 +62,16 @@ export async function runCall(secret: string): Promise<string> {
   if (!joined.ok) return callProblemText(joined.problem.code);
   const { call, ownerName } = joined.value;
   const { node, show } = createScreen(call, ownerName);
-  const release = holdForCall('video', () => call.hangUp());
+  // A guest's key goes with the page, so closing it hangs up. The link lets them in again.
+  const hangUp = () => call.hangUp();
+  addEventListener('pagehide', hangUp);
   document.body.append(node);
   node.showModal();
 
   return new Promise((resolve) => {
     function follow(state: CallState) {
       if (!state.ending) return show(state);
-      release();
+      removeEventListener('pagehide', hangUp);
       node.close();
       node.remove();
       resolve(state.problem ? callProblemText(state.problem) : words[state.ending]);

@@ -4,7 +4,7 @@ import { unwrap } from '../support/device';
 import { createWorld, twoFriends } from '../support/setup';
 import { until } from '../support/until';
 import { StandInRtc } from './stand-in-rtc';
-import { answer, callLines, dial, join, noticeTypes, ringOn, rung } from './support';
+import { answer, callLines, dial, join, noticeTypes, ringOn, rung, watched } from './support';
 
 test('a call rings on every device, connects only once answered, and leaves a record and a line', async () => {
   const { world, ada, bo, chatId } = await twoFriends();
@@ -159,4 +159,83 @@ test('a denied microphone rings nobody, a denied camera leaves a voice call, and
   await callee.connectedTo(1);
   expect(caller.state().problem).toBe('camera_denied');
   expect(Object.keys(callee.state().peers[0].streams)).toEqual(['microphone']);
+});
+
+test("a call's line says who called and when, and each person's own time in it", async () => {
+  const { world, ada, bo } = await twoFriends();
+  const cy = await world.signUp('Cy Dahl');
+  await world.befriend(ada, cy);
+  const groupId = await ada.startChat([bo, cy], 'Trip');
+  await ada.say(groupId, 'calling');
+  await until(() => bo.chat(groupId) && cy.chat(groupId));
+
+  const [caller, startedAt] = [dial(ada, groupId), world.now()];
+  await caller.joined();
+  world.advance(10_000);
+  await (await answer(bo)).joined();
+  world.advance(10_000);
+  const late = await answer(cy);
+  await late.joined();
+  world.advance(10_000);
+  late.call.hangUp();
+  await until(() => caller.state().peers.length === 1);
+  world.advance(10_000);
+  caller.call.hangUp();
+
+  const tensOfSeconds = [];
+  for (const device of [ada, bo, cy]) {
+    await callLines(device, groupId, 1);
+    const { latest, unread } = device.chat(groupId);
+    expect([latest.callerId, unread]).toEqual([ada.id, device === ada ? 0 : 1]);
+    expect(latest.startedAt - startedAt).toBeLessThan(10_000);
+    tensOfSeconds.push(Math.floor(latest.durationMs / 10_000));
+  }
+  expect(tensOfSeconds).toEqual([3, 3, 1]);
+});
+
+test('a missed call is unread until the chat is read, on any device', async () => {
+  const { world, ada, bo, chatId } = await twoFriends();
+  const tablet = await world.approvedDevice(bo);
+  const caller = dial(ada, chatId);
+  await rung(bo);
+  caller.call.hangUp();
+  for (const device of [ada, bo, tablet]) await callLines(device, chatId, 1);
+  expect([ada, bo, tablet].map((device) => device.chat(chatId).unread)).toEqual([0, 1, 1]);
+
+  unwrap(await bo.session.chat.receipts.markRead(chatId));
+  await until(() => [bo, tablet].every((device) => device.chat(chatId).unread === 0));
+  await until(() => noticeTypes(tablet).length === 0);
+});
+
+test('a device that was killed in a call is offered it again, and rejoins with its camera off or hangs up', async () => {
+  const { ada, bo, chatId } = await twoFriends();
+  const caller = dial(ada, chatId);
+  await (await answer(bo)).connectedTo(1);
+  async function killAndStart() {
+    bo.setOnline(false);
+    await bo.kill();
+    bo.setOnline(true);
+    await bo.start();
+    await until(() => bo.session.calls.interrupted.getState());
+  }
+
+  await killAndStart();
+  const rtc = new StandInRtc();
+  const again = watched(bo.session.calls.rejoin(rtc), rtc);
+  await Promise.all([again.connectedTo(1), caller.connectedTo(1)]);
+  expect([Object.keys(again.state().own), bo.session.calls.interrupted.getState()]).toEqual([['microphone'], null]);
+
+  await killAndStart();
+  bo.session.calls.leaveInterrupted();
+  expect(await caller.ended()).toBe('answered');
+});
+
+test('a back camera that cannot be opened leaves the front one on, and says why', async () => {
+  const { ada, chatId } = await twoFriends();
+  const caller = dial(ada, chatId);
+  await caller.joined();
+  caller.rtc.ask = (_source, facing) => facing === 'environment' && Promise.reject(new Error('There is none'));
+  await caller.call.flipCamera();
+  expect(caller.state()).toMatchObject({ facing: 'user', problem: 'camera_unavailable', own: { camera: {} } });
+  expect(caller.rtc.open.size).toBe(2);
 });

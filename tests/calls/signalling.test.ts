@@ -74,7 +74,7 @@ test('a call finds a new route after a network change and outlives a restart of 
   expect(ada.session.calls.current.getState().isOver).toBe(false);
 });
 
-test('a call ends when a device dies, restarts or hangs up offline, and moves when another device joins', async () => {
+test('a call ends when a device dies or hangs up offline, and moves when another device joins', async () => {
   const { world, ada, bo, chatId, caller, callee } = await inCall();
   const tablet = await world.approvedDevice(bo);
   await tablet.startChat([ada]);
@@ -88,16 +88,11 @@ test('a call ends when a device dies, restarts or hangs up offline, and moves wh
 
   const second = dial(ada, chatId);
   await (await answer(bo)).connectedTo(1);
-  await bo.restart();
-  await second.ended();
-
-  const third = dial(ada, chatId);
-  await (await answer(bo)).connectedTo(1);
   await bo.kill();
   world.advance(PARTICIPANT_TIMEOUT_MS);
   await world.runJobs();
-  await third.ended();
-  expect(third.rtc.open.size).toBe(0);
+  await second.ended();
+  expect(second.rtc.open.size).toBe(0);
 });
 
 test('credentials for the relay and signals are only for those in an answered call', async () => {

@@ -49,15 +49,15 @@ export class StandInRtc {
   /** Captures that have not been released. */
   readonly open = new Set<object>();
   /** Stands for the system's permission prompt. */
-  ask: (source: string) => unknown = () => undefined;
+  ask: (source: string, facing: string) => unknown = () => undefined;
 
   connect(configuration) {
     this.connections.push(new Connection(configuration));
     return this.connections.at(-1) as any;
   }
 
-  async capture(source: string) {
-    await this.ask(source);
+  async capture(source: string, facing: string) {
+    await this.ask(source, facing);
     const stream = this.streamOf(new EventTarget());
     this.open.add(stream);
     return stream;

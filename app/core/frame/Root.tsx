@@ -15,6 +15,7 @@ import { useErrorTexts } from '../i18n/error-texts';
 import { ScreenStack } from '../navigation/ScreenStack';
 import { host } from '../platform/host';
 import { SessionContext } from '../session';
+import { Slot } from '../Slot';
 import { HomeFrame } from './HomeFrame';
 
 const merged = (parts: object[]) => Object.assign({}, ...parts) as Record<string, ComponentType>;
@@ -31,6 +32,7 @@ function SignedIn({ session }: { session: Session }) {
   useEffect(() => host.onSignedIn(), []);
   return (
     <SessionContext value={session}>
+      <Slot name="WindowBar" />
       <ScreenStack screens={screens} />
       {overlays.map((Overlay, index) => (
         <Overlay key={index} />

@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
+import { useIsCovered } from '../cover';
 import { useSession } from '../session';
 
 function subscribe(onChange: () => void) {
@@ -8,10 +9,11 @@ function subscribe(onChange: () => void) {
   return () => subscription.remove();
 }
 
-/** Whether this screen is on top, in an app that is in front. */
+/** Whether this screen is on top and uncovered, in an app that is in front. */
 export function useIsWatched() {
   const isInFront = useSyncExternalStore(subscribe, () => AppState.currentState === 'active');
-  return useIsFocused() && isInFront;
+  const isCovered = useIsCovered();
+  return useIsFocused() && isInFront && !isCovered;
 }
 
 /** Keeps a thread's notification away for as long as this screen is watched. */

@@ -1,4 +1,4 @@
-import type { CallKind } from '@eme/protocol/features/calls/call';
+import type { CallHost } from './call-host-types';
 
 const RING_CYCLE_MS = 2500;
 const NOTES_HZ = [659, 831, 988, 831];
@@ -16,8 +16,8 @@ function chime(audio: AudioContext) {
   }
 }
 
-/** Browsers keep it silent until the page has been touched. Gives the way to stop. */
-export function playRing() {
+/** Browsers keep it silent until the page has been touched. */
+function playRing() {
   const audio = new AudioContext();
   audio.onstatechange = () => chime(audio);
   const timer = setInterval(() => chime(audio), RING_CYCLE_MS);
@@ -27,8 +27,5 @@ export function playRing() {
   };
 }
 
-/** Closing the page hangs up, so that the others need not wait to find out. Gives the way to stop. */
-export function holdForCall(_kind: CallKind, hangUp: () => void) {
-  addEventListener('pagehide', hangUp);
-  return () => removeEventListener('pagehide', hangUp);
-}
+/** A browser chooses where sound goes by itself. */
+export const callHost: CallHost = { playRing, holdForCall: () => () => undefined };

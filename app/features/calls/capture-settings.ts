@@ -1,5 +1,5 @@
-/** Modest, since a call of four sends the picture three times. */
-export const CAPTURE_SETTINGS = {
-  microphone: { audio: true },
-  camera: { video: { facingMode: 'user', width: 640, height: 480, frameRate: 24 } },
-};
+import type { Facing } from '@eme/client/features/calls/rtc';
+
+/** The picture is modest, since a call of four sends it three times. */
+export const captureSettingsOf = (source: 'microphone' | 'camera', facingMode: Facing) =>
+  source === 'microphone' ? { audio: true } : { video: { facingMode, width: 640, height: 480, frameRate: 24 } };

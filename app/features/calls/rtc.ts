@@ -1,8 +1,9 @@
-import type { Rtc } from '@eme/client/features/calls/rtc';
+import type { Facing, Rtc, Stream } from '@eme/client/features/calls/rtc';
+import type { Source } from '@eme/protocol/features/calls/signal';
 import { createRef, type Component } from 'react';
-import { findNodeHandle, NativeModules, Platform } from 'react-native';
+import { findNodeHandle, NativeModules, PermissionsAndroid, Platform } from 'react-native';
 import * as WebRTC from 'react-native-webrtc';
-import { CAPTURE_SETTINGS } from './capture-settings';
+import { captureSettingsOf } from './capture-settings';
 
 /** On iOS a broadcast starts only from the system's own picker, which the Call screen keeps mounted. */
 export const broadcastPicker = createRef<Component>();
@@ -16,11 +17,22 @@ async function captureScreen() {
   return stream;
 }
 
+const ANDROID_12 = 31;
+
+async function capture(source: Source, facing: Facing) {
+  if (source === 'screen') return captureScreen();
+  // Android shows one permission prompt at a time. If this one is refused, the call goes on without Bluetooth headsets.
+  if (source === 'microphone' && Platform.OS === 'android' && Platform.Version >= ANDROID_12)
+    await PermissionsAndroid.request('android.permission.BLUETOOTH_CONNECT');
+  return WebRTC.mediaDevices.getUserMedia(captureSettingsOf(source, facing));
+}
+
+export const canFlip = (_camera: Stream) => true;
+
 // react-native-webrtc follows the browser's interface, under types of its own.
 export const rtc = {
   connect: (configuration: object) => new WebRTC.RTCPeerConnection(configuration),
-  capture: (source: Parameters<Rtc['capture']>[0]) =>
-    source === 'screen' ? captureScreen() : WebRTC.mediaDevices.getUserMedia(CAPTURE_SETTINGS[source]),
+  capture,
   streamOf: (track: WebRTC.MediaStreamTrack) => new WebRTC.MediaStream([track]),
   // Stopping a track only silences it there. This frees the camera and the microphone.
   release: (stream: WebRTC.MediaStream) => stream.release(),

@@ -52,7 +52,8 @@ declare module '@/core/feature' {
     ChatSettingsRow?: ComponentType<{ chat: Chat }>;
     /** The quote in a message that answers a blurb. */
     BlurbQuote?: ComponentType<{ authorId: string; blurbId: string }>;
-    /** The line that a call leaves in its chat. */
+    /** The line that a call leaves in its chat, and its short form for the list of chats. */
+    CallLine?: ComponentType<{ call: CallRecord }>;
     callLineOf?: (call: CallRecord) => string;
     useComposerAttachments?: (composer: ComposerHandle) => ComposerAttachments;
   }

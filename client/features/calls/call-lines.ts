@@ -1,14 +1,16 @@
 import { callEndedEvent, type EndedCall } from '@eme/protocol/features/calls/api';
 import type { CallKind } from '@eme/protocol/features/calls/call';
+import type { Transaction } from '../../core/store/transaction';
 import { muteKeyOf, type CallRecord } from '../chat/model';
 import { isCallable } from './account-signalling';
 import type { CallParts } from './parts';
 
-export type CallLineNeeds = 'logs' | 'notices' | 'settings';
+export type CallLineNeeds = 'logs' | 'notices' | 'settings' | 'store' | 'lifetime';
 
 declare module '../../core/notices' {
   interface NoticeSubjects {
-    'missed-call': { chatId: string; callerId: string; callKind: CallKind };
+    /** It goes once the chat is read as far as `seq`, which version 0.1.0 did not store. */
+    'missed-call': { chatId: string; callerId: string; callKind: CallKind; seq?: number };
   }
 }
 
@@ -26,18 +28,31 @@ export function writeCallLines(parts: CallParts<CallLineNeeds>) {
   const { chats } = chat;
   core.logs.on(callEndedEvent, {
     prepare: (entries) => chats.ensure(entries.map(({ logId }) => logId)),
-    async apply(tx, { logId: chatId, at, data }) {
-      const { id: key, kind, durationMs, callerId } = data;
+    async apply(tx, { logId: chatId, seq, at, data }) {
+      const { id: key, kind, callerId, startedAt } = data;
+      const durationMs = data.spentMs?.[core.userId] ?? data.durationMs;
       const result = resultFor(core.userId, data);
       if (!result || chats.table.get(chatId, tx)?.state !== 'active') return;
       if (await chats.timelines.hasSeen(tx, chatId, key)) return;
-      await chats.add(tx, chatId, { type: 'call', key, at, kind, result, durationMs });
+      await chats.add(tx, chatId, { type: 'call', key, seq, at, kind, result, durationMs, callerId, startedAt });
 
       const thread = missedThreadOf(chatId);
       if (result !== 'missed') return core.notices.clear(tx, thread);
+      // A missed call is unread until the chat is read past it, like a message.
+      chat.receipts.noteDelivered(tx, chatId, seq);
       const isWanted = !core.settings.get(muteKeyOf(chatId)) && relations.stanceTo(callerId, tx) !== 'blocked';
-      if (isWanted && isCallable(parts, chatId))
-        core.notices.show(tx, { thread, kind: 'other', type: 'missed-call', chatId, callerId, callKind: kind });
+      if (isWanted && seq > (chats.table.get(chatId, tx)?.mine.read ?? 0) && isCallable(parts, chatId))
+        core.notices.show(tx, { thread, kind: 'other', type: 'missed-call', chatId, callerId, callKind: kind, seq });
     },
+  });
+
+  // The chat may be read on another device.
+  chats.table.rows.subscribe((rows) => {
+    for (const notice of core.notices.table.all()) {
+      if (notice.type !== 'missed-call' || (notice.seq ?? Infinity) > (rows.get(notice.chatId)?.mine.read ?? 0))
+        continue;
+      const isStill = (tx: Transaction) => core.notices.table.get(notice.thread, tx) === notice;
+      core.lifetime.background(core.store.transact((tx) => isStill(tx) && core.notices.clear(tx, notice.thread)));
+    }
   });
 }

@@ -5,6 +5,7 @@ import {
   callSignalEvent,
   leaveCallCommand,
   listCallsEndpoint,
+  type Room,
 } from '@eme/protocol/features/calls/api';
 import type { CallView } from '@eme/protocol/features/calls/call';
 import { createStore } from 'zustand/vanilla';
@@ -16,12 +17,19 @@ import type { CallParts } from './parts';
 import { Rings, type RingNeeds } from './rings';
 import type { Rtc } from './rtc';
 
+export const roomOf = ({ conversationId, bookingId }: CallView): Room =>
+  conversationId ? { conversationId } : { bookingId: bookingId as string };
+
 /** An account's calls on this device. It is in one at a time. */
 export class Calls {
   /** A call that has ended stays until it is dismissed, so that the screen can say why. */
   readonly current = createStore<LiveCall | null>(() => null);
+  /** A call that this device was in when the app was reloaded or killed, for as long as the server waits for it. */
+  readonly interrupted = createStore<CallView | null>(() => null);
   readonly rings: Rings;
   readonly sync;
+  /** The ids under which this run of the app has joined. */
+  private readonly participantIds = new Set<string>();
   private readonly inTurn = createQueue();
 
   constructor(private readonly parts: CallParts<'sync' | 'api' | SignallingNeeds | RingNeeds | CallLineNeeds>) {
@@ -54,9 +62,26 @@ export class Calls {
     if (this.live) return this.live;
     const participantId = randomId(this.parts.core.platform.random);
     const call = new LiveCall(target, participantId, accountSignalling(this.parts, target.room), rtc);
+    this.participantIds.add(participantId);
     this.current.setState(call, true);
     void call.join();
     return call;
+  }
+
+  /** The camera stays off, since nothing remembers whether it was on. */
+  rejoin(rtc: Rtc) {
+    const view = this.interrupted.getState();
+    if (!view) return undefined;
+    return this.join({ room: roomOf(view), kind: view.kind, callId: view.id, isCameraOff: true }, rtc);
+  }
+
+  leaveInterrupted() {
+    const view = this.interrupted.getState();
+    const participantId = view && this.ownIdIn(view);
+    if (!participantId) return;
+    this.participantIds.add(participantId);
+    this.interrupted.setState(null, true);
+    this.leave(view.id, participantId);
   }
 
   /** Hangs up, if the call is still going, and closes it. */
@@ -66,13 +91,25 @@ export class Calls {
   }
 
   private learn(views: CallView[], isComplete: boolean) {
-    const { keys, connection, lifetime } = this.parts.core;
-    // The server may still list this device in a call, if it was restarted or hung up while offline.
-    for (const { id: callId, participants } of views) {
-      const participantId = participants.find(({ key }) => key.identityKey === keys.current.identityKey)?.id;
-      if (participantId && participantId !== this.live?.participantId)
-        lifetime.background(connection.request(leaveCallCommand, { callId, participantId }));
+    let interrupted = isComplete ? null : this.interrupted.getState();
+    for (const view of views) {
+      if (view.id === interrupted?.id) interrupted = null;
+      const participantId = this.ownIdIn(view);
+      if (!participantId || participantId === this.live?.participantId) continue;
+      // If this run joined under that id, it has hung up since, and the server has not heard.
+      if (this.participantIds.has(participantId)) this.leave(view.id, participantId);
+      else interrupted = view;
     }
+    this.interrupted.setState(interrupted, true);
     return this.rings.learn(views, isComplete);
+  }
+
+  private ownIdIn({ participants }: CallView) {
+    return participants.find(({ key }) => key.identityKey === this.parts.core.keys.current.identityKey)?.id;
+  }
+
+  private leave(callId: string, participantId: string) {
+    const { connection, lifetime } = this.parts.core;
+    lifetime.background(connection.request(leaveCallCommand, { callId, participantId }));
   }
 }

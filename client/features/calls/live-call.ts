@@ -24,7 +24,7 @@ import { createQueue } from '../../core/concurrency';
 import { problemFrom } from '../../core/result';
 import { OwnMedia } from './own-media';
 import { PeerLink, type Peer } from './peer-link';
-import type { Rtc, Streams } from './rtc';
+import type { Facing, Rtc, Streams } from './rtc';
 
 /** How one side, an account's device or a guest's page, reaches the server and the others. */
 export interface Signalling {
@@ -46,6 +46,8 @@ export interface CallTarget {
   kind: CallKind;
   /** The call being answered. */
   callId?: string;
+  /** Joins a video call with the camera off. */
+  isCameraOff?: boolean;
 }
 
 /** Why a call ended on this device. `elsewhere` means that the same person took the call on another device. */
@@ -58,6 +60,7 @@ export interface CallState {
   view?: CallView;
   own: Streams;
   isMuted: boolean;
+  facing: Facing;
   peers: Peer[];
   ending?: Ending;
   /** Why the call failed, or why a source could not be turned on. */
@@ -66,7 +69,7 @@ export interface CallState {
 
 /** This device's part in one call, from asking for the microphone to releasing it. */
 export class LiveCall {
-  readonly state = createStore<CallState>(() => ({ own: {}, isMuted: false, peers: [] }));
+  readonly state = createStore<CallState>(() => ({ own: {}, isMuted: false, facing: 'user', peers: [] }));
   private readonly media: OwnMedia;
   private readonly links = new Map<string, PeerLink>();
   private readonly inTurn = createQueue();
@@ -79,7 +82,8 @@ export class LiveCall {
     private readonly rtc: Rtc,
   ) {
     this.media = new OwnMedia(rtc, () => {
-      this.state.setState({ own: this.media.streams, isMuted: this.media.isMuted });
+      const { streams: own, isMuted, facing } = this.media;
+      this.state.setState({ own, isMuted, facing });
       for (const link of this.links.values()) link.onMediaChange();
     });
   }
@@ -94,12 +98,13 @@ export class LiveCall {
 
   async join() {
     try {
+      const { isCameraOff, ...target } = this.target;
       const key = await this.signalling.prepare();
       await this.media.open('microphone');
-      if (this.target.kind === 'video') await this.toggle('camera');
+      if (target.kind === 'video' && !isCameraOff) await this.toggle('camera');
       if (this.isOver) return;
       const view = await this.signalling.request(joinCallCommand, {
-        ...this.target,
+        ...target,
         participantId: this.participantId,
         key,
       });
@@ -116,7 +121,16 @@ export class LiveCall {
     this.state.setState({ problem: undefined });
     const isOpen = this.media.streams[source] !== undefined;
     if (isOpen) return source === 'microphone' ? this.media.setMuted(!this.media.isMuted) : this.media.shut(source);
-    await this.media.open(source).catch((error: unknown) => {
+    await this.noteProblem(this.media.open(source));
+  }
+
+  flipCamera() {
+    this.state.setState({ problem: undefined });
+    return this.noteProblem(this.media.flipCamera());
+  }
+
+  private noteProblem(opening: Promise<void>) {
+    return opening.catch((error: unknown) => {
       if (!this.isOver) this.state.setState({ problem: problemFrom(error).code });
     });
   }

@@ -1,6 +1,6 @@
 import { Refusal } from '@eme/protocol/core/errors';
 import { SOURCES, type Source } from '@eme/protocol/features/calls/signal';
-import { trackOf, type Rtc, type Streams } from './rtc';
+import { trackOf, type Facing, type Rtc, type Streams } from './rtc';
 
 /** Browsers use the first name, and react-native-webrtc the second. */
 const DENIALS = ['NotAllowedError', 'SecurityError'];
@@ -9,6 +9,7 @@ const DENIALS = ['NotAllowedError', 'SecurityError'];
 export class OwnMedia {
   streams: Streams = {};
   isMuted = false;
+  facing: Facing = 'user';
   private isClosed = false;
   private readonly opening = new Set<Source>();
 
@@ -25,7 +26,7 @@ export class OwnMedia {
     if (this.isClosed || this.streams[source] || this.opening.has(source)) return;
     this.opening.add(source);
     try {
-      const stream = await this.rtc.capture(source);
+      const stream = await this.rtc.capture(source, this.facing);
       // The call may have ended while the system was asking.
       if (this.isClosed) return this.rtc.release(stream);
       // The system's own "Stop sharing", or a camera that is unplugged.
@@ -49,6 +50,21 @@ export class OwnMedia {
     this.streams = rest;
     this.rtc.release(stream);
     this.onChange();
+  }
+
+  /** A phone can have only one camera open, so the first is released before the other is asked for. */
+  async flipCamera() {
+    if (!this.streams.camera) return;
+    const before = this.facing;
+    this.facing = before === 'user' ? 'environment' : 'user';
+    this.shut('camera');
+    try {
+      await this.open('camera');
+    } catch (error) {
+      this.facing = before;
+      await this.open('camera');
+      throw error;
+    }
   }
 
   setMuted(isMuted: boolean) {

@@ -43,10 +43,13 @@ export interface PeerConnection {
   close(): void;
 }
 
+/** `user` is the front camera, and `environment` is the back one. */
+export type Facing = 'user' | 'environment';
+
 export interface Rtc {
   connect(configuration: Configuration): PeerConnection;
   /** Rejects with an error named as `getUserMedia` names them. */
-  capture(source: Source): Promise<Stream>;
+  capture(source: Source, facing: Facing): Promise<Stream>;
   streamOf(track: Track): Stream;
   /** Frees a stream, and the device that it captures. */
   release(stream: Stream): void;

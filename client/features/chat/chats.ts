@@ -201,6 +201,7 @@ export class Chats {
   }
 
   private unreadCountOf(item: TimelineItem | null, { mine }: Chat) {
+    if (item?.type === 'call') return item.result === 'missed' && (item.seq ?? 0) > mine.read ? 1 : 0;
     return item?.type === 'message' && item.senderId !== this.core.userId && item.seq > mine.read ? 1 : 0;
   }
 

@@ -90,7 +90,11 @@ export interface CallRecord extends ItemBase {
   type: 'call';
   kind: CallKind;
   result: Outcome | 'missed';
+  /** This user's own time in the call. */
   durationMs: number;
+  /** Lines that 0.1.0 wrote have neither of these. */
+  callerId?: string;
+  startedAt?: number;
 }
 
 export type TimelineItem = ChatMessage | DeletedMessage | SetAside | ChatNotice | CallRecord;

@@ -72,6 +72,8 @@ export const callEndedEvent = defineEvent(
     callerId: idSchema,
     outcome: outcomeSchema,
     durationMs: sequenceSchema,
+    /** Each participant's own time in the call. Entries that 0.1.0 wrote do not have it. */
+    spentMs: z.record(idSchema, sequenceSchema).optional(),
     joinedIds: z.array(idSchema),
     declinedIds: z.array(idSchema),
     missedIds: z.array(idSchema),

@@ -25,6 +25,16 @@ export function afterTimeouts(participant: StoredParticipant, allowed: string[],
   return participant;
 }
 
+/** Keeps count of a person's own time in the call, as they come and go. Waiting for the first answer does not count. */
+export function withTimeCounted(participant: StoredParticipant, isIn: boolean, answeredAt: number | null, now: number) {
+  const { joinedAt, seenAt, spentMs } = participant;
+  if (isIn) return joinedAt === null ? { ...participant, joinedAt: now } : participant;
+  if (joinedAt === null) return participant;
+  const leftAt = now - seenAt >= PARTICIPANT_TIMEOUT_MS ? seenAt : now;
+  const stayedMs = answeredAt === null ? 0 : Math.max(0, leftAt - Math.max(joinedAt, answeredAt));
+  return { ...participant, joinedAt: null, spentMs: spentMs + stayedMs };
+}
+
 /** A person may wait alone in a meeting. Any other call ends when one person is left and nobody is being rung. */
 export function isOver({ bookingId }: StoredCall, participants: StoredParticipant[]) {
   const joined = inState(participants, 'joined').length;

@@ -3,7 +3,7 @@ import type { Context } from '../../core/context';
 import { transact, type Work } from '../../core/database/database';
 import { appendEvent } from '../../core/logs/append';
 import { peopleAllowedIn } from './rooms';
-import { inState, isOver, afterTimeouts, personIdsOf, participantsOf, viewOf } from './participants';
+import { inState, isOver, afterTimeouts, personIdsOf, participantsOf, viewOf, withTimeCounted } from './participants';
 import type { StoredCall, StoredParticipant } from './tables';
 
 /** Gives the same object for each participant that it leaves alone. */
@@ -20,7 +20,7 @@ export const lockCall = ({ db }: Work, column: 'id' | 'openRoomId', value: strin
     .executeTakeFirst();
 
 async function saveParticipants({ db }: Work, participants: StoredParticipant[]) {
-  const columns = ['state', 'seatId', 'deviceId', 'key', 'seenAt'] as const;
+  const columns = ['state', 'seatId', 'deviceId', 'key', 'seenAt', 'joinedAt', 'spentMs'] as const;
   await db
     .insertInto('callSeats')
     .values(participants)
@@ -37,10 +37,12 @@ async function finish(context: Context, work: Work, call: StoredCall, participan
   if (!call.conversationId) return;
   const { callerId, outcome } = viewOf(call, participants);
   const { id, conversationId, bookingId, roomId, kind, startedAt, answeredAt, endedAt } = call;
+  const joined = inState(participants, 'joined', 'left');
   await appendEvent(context, work, conversationId, callEndedEvent, {
     ...{ id, conversationId, bookingId, roomId, kind, startedAt, endedAt, callerId, outcome },
     durationMs: answeredAt === null ? 0 : Math.max(0, (endedAt as number) - answeredAt),
-    joinedIds: personIdsOf(inState(participants, 'joined', 'left')),
+    spentMs: Object.fromEntries(joined.map(({ personId, spentMs }) => [personId, spentMs])),
+    joinedIds: personIdsOf(joined),
     declinedIds: personIdsOf(inState(participants, 'declined')),
     missedIds: personIdsOf(inState(participants, 'ringing', 'missed', 'busy')),
   });
@@ -51,16 +53,19 @@ export async function reviseCall(context: Context, work: Work, locked: StoredCal
   const now = context.now();
   const before = await participantsOf(work.db, locked.id);
   const allowed = await peopleAllowedIn(work.db, locked);
-  const participants = edit(before.map((participant) => afterTimeouts(participant, allowed, now)));
-  const changed = participants.filter((participant) => !before.includes(participant));
-  if (changed.length === 0) return { call: locked, participants };
+  const edited = edit(before.map((participant) => afterTimeouts(participant, allowed, now)));
+  if (edited.every((participant) => before.includes(participant))) return { call: locked, participants: edited };
 
   const changes = {
     revision: locked.revision + 1,
-    answeredAt: locked.answeredAt ?? (inState(participants, 'joined').length > 1 ? now : null),
-    ...(isOver(locked, participants) && { endedAt: now, openRoomId: null }),
+    answeredAt: locked.answeredAt ?? (inState(edited, 'joined').length > 1 ? now : null),
+    ...(isOver(locked, edited) && { endedAt: now, openRoomId: null }),
   };
   const call = { ...locked, ...changes };
+  const participants = edited.map((participant) =>
+    withTimeCounted(participant, participant.state === 'joined' && call.endedAt === null, call.answeredAt, now),
+  );
+  const changed = participants.filter((participant) => !before.includes(participant));
   await work.db.updateTable('calls').set(changes).where('id', '=', call.id).execute();
   await (call.endedAt === null ? saveParticipants(work, changed) : finish(context, work, call, participants));
 

@@ -75,7 +75,8 @@ export async function joinCall(
     const call = await lockCall(work, 'openRoomId', place.roomId);
     if (!call || (callId && call.id !== callId)) throw new Refusal('call_over');
 
-    const blank = { callId: call.id, role: 'callee', seatId: null, deviceId: null, key: null, seenAt: now } as const;
+    const times = { seenAt: now, joinedAt: null, spentMs: 0 };
+    const blank = { callId: call.id, role: 'callee', seatId: null, deviceId: null, key: null, ...times } as const;
     const own = {
       ...blank,
       personId,
@@ -93,10 +94,8 @@ export async function joinCall(
       if (inState(others, 'joined').length >= MAX_IN_CALL) throw new Refusal('call_full');
       if (others.some((participant) => participant.seatId === participantId))
         throw new Refusal('invalid', { fields: { participantId: 'taken' } });
-      return [
-        ...others,
-        { ...own, role: participants.find((participant) => participant.personId === personId)?.role ?? 'callee' },
-      ];
+      const { role, joinedAt, spentMs } = participants.find((each) => each.personId === personId) ?? own;
+      return [...others, { ...own, role, joinedAt, spentMs }];
     });
   });
 

@@ -20,6 +20,10 @@ export interface StoredParticipant {
   deviceId: string | null;
   key: string | null;
   seenAt: number;
+  /** When they last came in. It is null while they are not in the call. */
+  joinedAt: number | null;
+  /** How long they have been in the answered call, not counting the present stay. */
+  spentMs: number;
 }
 
 declare module '../../core/database/tables' {
@@ -59,6 +63,15 @@ export const callsMigrations: Record<string, Migration> = {
         .addPrimaryKeyConstraint('callSeatsKey', ['callId', 'personId'])
         .execute();
       await schema.createIndex('callSeatsByPerson').on('callSeats').column('personId').execute();
+    },
+  },
+  'rooms-002': {
+    async up({ schema }) {
+      await schema.alterTable('callSeats').addColumn('joinedAt', 'bigint').execute();
+      await schema
+        .alterTable('callSeats')
+        .addColumn('spentMs', 'bigint', (column) => column.notNull().defaultTo(0))
+        .execute();
     },
   },
 };

@@ -1,11 +1,12 @@
 import { createHmac } from 'node:crypto';
-import { HOUR, SECOND } from '@eme/protocol/core/time';
+import { MINUTE, SECOND } from '@eme/protocol/core/time';
 import type { RelayAccess } from '@eme/protocol/features/calls/api';
 import { z } from 'zod';
 import type { Context } from '../../core/context';
 import { readEnvironment, StartupError } from '../../core/settings';
 
-const CREDENTIALS_LIFETIME_MS = HOUR;
+/** They only have to last until the relay is set up: coturn keeps it afterwards, and each new route asks again. */
+const CREDENTIALS_LIFETIME_MS = 5 * MINUTE;
 const TURN_URL = /^turns?:([\w.-]+|\[[\da-f:]+\])(:\d{1,5})?(\?transport=(udp|tcp))?$/i;
 
 const turnSettingsSchema = z.object({

@@ -3,8 +3,10 @@ import type { ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Icon } from '@/components/Icon';
+import { ToastHost } from '@/components/toasts';
 import { Touchable } from '@/components/Touchable';
 import { Txt } from '@/components/Txt';
+import { useCover } from '@/core/cover';
 import type { ColorRole } from '@/core/theme/themes';
 import { useTextScale } from '@/core/theme/use-text-scale';
 import { CallLayer } from './playback';
@@ -12,6 +14,7 @@ import type { LayerProps } from './playback-types';
 
 /** The frame of every call screen: black, with round buttons on a dark bar. */
 export function Stage({ buttons, children, ...layer }: LayerProps & { buttons: ReactNode }) {
+  useCover('layer');
   return (
     <CallLayer {...layer}>
       <View style={styles.stage}>
@@ -22,6 +25,7 @@ export function Stage({ buttons, children, ...layer }: LayerProps & { buttons: R
         <View style={styles.bar}>
           <View style={styles.buttons}>{buttons}</View>
         </View>
+        <ToastHost />
       </View>
     </CallLayer>
   );
@@ -66,15 +70,22 @@ interface ButtonProps {
   look?: keyof typeof LOOKS;
   /** Makes it a toggle, which is gold while on. */
   isOn?: boolean;
+  disabled?: boolean;
 }
 
-export function RoundButton({ icon, label, onPress, isOn, look = isOn ? 'gold' : 'plain' }: ButtonProps) {
+export function RoundButton({ icon, label, onPress, isOn, disabled, look = isOn ? 'gold' : 'plain' }: ButtonProps) {
   const { fill, ink } = LOOKS[look];
   const hasRoomForLabel = useWindowDimensions().width / useTextScale() >= NARROWEST_LABELLED;
   // Browsers say "pressed" of a toggle button, and phones "selected".
   const state = isOn === undefined ? {} : { 'aria-pressed': isOn, accessibilityState: { selected: isOn } };
   return (
-    <Touchable aria-label={label} {...state} onPress={() => void onPress()} style={styles.button}>
+    <Touchable
+      aria-label={label}
+      {...state}
+      disabled={disabled}
+      onPress={() => void onPress()}
+      style={[styles.button, disabled && styles.disabled]}
+    >
       <View style={styles.circle(fill)}>
         <Icon of={icon} size={24} color={ink} />
       </View>
@@ -100,6 +111,7 @@ const styles = StyleSheet.create((theme, { insets }) => ({
   },
   buttons: { flexDirection: 'row', width: '100%', maxWidth: theme.size.form },
   button: { flex: 1, alignItems: 'center', gap: theme.space.xs },
+  disabled: { opacity: 0.45 },
   circle: (fill: ColorRole) => ({
     width: 56,
     height: 56,

@@ -60,16 +60,22 @@ function ScreenTile({ personId, stream }: { personId: string; stream: Stream }) 
   );
 }
 
-function OwnTile({ camera }: { camera: Stream }) {
+interface OwnCamera {
+  stream: Stream;
+  /** The front camera is shown as a mirror would show it. */
+  isMirrored: boolean;
+}
+
+function OwnTile({ camera }: { camera: OwnCamera }) {
   const t = useCallTexts();
   return (
     <Tile name={t('you')}>
-      <Picture stream={camera} fit="cover" isOwn />
+      <Picture {...camera} fit="cover" isOwn />
     </Tile>
   );
 }
 
-export function OwnCorner({ camera }: { camera: Stream }) {
+export function OwnCorner({ camera }: { camera: OwnCamera }) {
   return (
     <View style={styles.corner}>
       <OwnTile camera={camera} />
@@ -78,7 +84,7 @@ export function OwnCorner({ camera }: { camera: Stream }) {
 }
 
 /** People share the stage equally. A shared screen takes it, and they move to a strip below. */
-export function Tiles({ peers, ownCamera }: { peers: Peer[]; ownCamera: Stream | undefined }) {
+export function Tiles({ peers, ownCamera }: { peers: Peer[]; ownCamera: OwnCamera | undefined }) {
   const { width, height } = useWindowDimensions();
   const screens = peers.flatMap(({ participantId, personId, streams: { screen } }) =>
     screen ? <ScreenTile key={participantId} personId={personId} stream={screen} /> : [],

@@ -4,8 +4,9 @@ import type { ReactNode } from 'react';
 export interface PictureProps {
   stream: Stream;
   fit: 'cover' | 'contain';
-  /** One's own camera is mirrored, and lies over the rest. */
+  /** One's own picture lies over the rest. */
   isOwn?: boolean;
+  isMirrored?: boolean;
 }
 
 export interface LayerProps {

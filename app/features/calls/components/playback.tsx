@@ -8,10 +8,16 @@ import type { LayerProps, PictureProps } from './playback-types';
 
 const Picker = ScreenCapturePickerView as unknown as ComponentType<{ ref: Ref<unknown> }>;
 
-export function Picture({ stream, fit, isOwn = false }: PictureProps) {
+export function Picture({ stream, fit, isOwn = false, isMirrored = false }: PictureProps) {
   const url = (stream as unknown as NativeStream).toURL();
   return (
-    <RTCView streamURL={url} objectFit={fit} mirror={isOwn} zOrder={isOwn ? 1 : 0} style={StyleSheet.absoluteFill} />
+    <RTCView
+      streamURL={url}
+      objectFit={fit}
+      mirror={isMirrored}
+      zOrder={isOwn ? 1 : 0}
+      style={StyleSheet.absoluteFill}
+    />
   );
 }
 

@@ -9,9 +9,9 @@ const usePlaying = (stream: Stream) =>
     [stream],
   );
 
-export function Picture({ stream, fit, isOwn = false }: PictureProps) {
+export function Picture({ stream, fit, isMirrored = false }: PictureProps) {
   const style = { position: 'absolute', inset: 0, width: '100%', height: '100%', objectFit: fit } as const;
-  const mirror = isOwn ? { transform: 'scaleX(-1)' } : {};
+  const mirror = isMirrored ? { transform: 'scaleX(-1)' } : {};
   return <video ref={usePlaying(stream)} autoPlay playsInline muted aria-hidden style={{ ...style, ...mirror }} />;
 }
 

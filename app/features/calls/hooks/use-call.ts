@@ -4,22 +4,19 @@ import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { DOUBLE_TAP_MS } from '@/components/Touchable';
 import { useSession } from '@/core/session';
-import { holdForCall } from '../call-host';
 
 /** Long enough to read "Declined". A failure stays until it is closed. */
 const ENDING_SHOWN_MS = 3 * SECOND;
 
-/** Follows a call, holds the device for it while it lasts, and closes its screen afterwards. */
+/** Follows a call, and closes its screen once it is over. */
 export function useCall(call: LiveCall) {
   const { calls } = useSession();
   const state = useStore(call.state);
   const ring = useStore(calls.rings.incoming);
   const { ending } = state;
-  const isLive = ending === undefined;
   // An old call's last words must not hide a new one that rings.
   const isInTheWay = ring !== null && ring.id !== call.target.callId;
 
-  useEffect(() => (isLive ? holdForCall(call.target.kind, () => call.hangUp()) : undefined), [call, isLive]);
   useEffect(() => {
     if (!ending) return undefined;
     const close = () => calls.current.getState() === call && calls.dismiss();

@@ -1,6 +1,7 @@
 import type { TimelineItem } from '@eme/client/features/chat/model';
 import { StyleSheet } from 'react-native-unistyles';
 import { Txt } from '@/components/Txt';
+import { Slot } from '@/core/Slot';
 import { useItemText } from '../hooks/use-item-text';
 
 export function SystemLine({ text }: { text: string }) {
@@ -12,7 +13,8 @@ export function SystemLine({ text }: { text: string }) {
 }
 
 export function NoticeLine({ item }: { item: TimelineItem }) {
-  return <SystemLine text={useItemText(item)} />;
+  const text = useItemText(item);
+  return item.type === 'call' ? <Slot name="CallLine" call={item} /> : <SystemLine text={text} />;
 }
 
 const styles = StyleSheet.create((theme) => ({
