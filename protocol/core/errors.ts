@@ -29,6 +29,7 @@ export const ERRORS = {
   account_suspended: [403, 'The account is suspended'],
   invitation_needed: [403, 'Signing up needs an invitation'],
   link_expired: [410, 'The link or code has expired, or was already used'],
+  email_unverified: [409, 'Your email address is not verified'],
   mail_not_set_up: [409, 'This server cannot send mail to that address'],
   use_password: [409, 'That email has an account with a password'],
   handle_needed: [422, 'A first login needs a handle'],

@@ -6,6 +6,7 @@ import { chatFeature } from './chat/routes';
 import { mailFeature } from './mail/routes';
 import { mediaFeature } from './media/routes';
 import { meetingsFeature } from './meetings/routes';
+import { notificationsFeature } from './notifications/routes';
 import { peopleFeature } from './people/routes';
 import { trustFeature } from './trust/routes';
 
@@ -19,4 +20,5 @@ export const serverFeatures: ServerFeature[] = [
   meetingsFeature,
   mediaFeature,
   callsFeature,
+  notificationsFeature,
 ];

@@ -145,6 +145,12 @@ export const triesIn = (scene: Scene): Record<string, Try | Try[]> => {
     'POST /meeting/cancel': asAnyone('not_found', { secret: bookingId }),
     'GET /calls': asEve(200, {}, NONE),
 
+    // Notifications
+    'GET /away-mail': asEve(200, { userId: ada.id }, { isOn: false }),
+    'PUT /away-mail': asEve('mail_not_set_up', { userId: ada.id, language: 'en', mutes: [] }),
+    'PUT /away-mail/muted': asEve(200, { userId: ada.id, mutes: [{ chatId }] }, { isOn: false }),
+    'DELETE /away-mail': asEve(200, { userId: ada.id }, { isOn: false }),
+
     // Last, because it ends Eve's session.
     'POST /auth/signout': asEve(200, { deviceId, retireDevice: true }),
   };

@@ -3,7 +3,7 @@ import { defineEndpoint } from '../../core/contract';
 import { emailSchema, newPasswordSchema, passwordSchema } from './fields';
 import { codeSchema } from './links';
 
-const mailLanguageSchema = z.enum(['en', 'nb']).catch('en');
+export const mailLanguageSchema = z.enum(['en', 'nb']).catch('en');
 export type MailLanguage = z.infer<typeof mailLanguageSchema>;
 
 const accountSchema = z.object({ email: z.string(), emailVerified: z.boolean(), hasPassword: z.boolean() });

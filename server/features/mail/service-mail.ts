@@ -20,6 +20,8 @@ export interface ServiceMail {
   inReplyTo?: string;
   /** Repeats what the app has notified of, so an account here gets it as read, with no second alert. */
   isRecord?: boolean;
+  /** A POST to this address stops such mails, which lets a mail app offer an Unsubscribe button. */
+  unsubscribeUrl?: string;
   /** Text files, such as an invitation with `text/calendar; method=REQUEST`. */
   attachments?: { filename: string; contentType: string; content: string }[];
 }

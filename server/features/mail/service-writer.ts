@@ -8,12 +8,17 @@ import type { ServiceMail } from './service-mail';
 
 const SERVICE_NAME = 'Encrypted Messaging Email';
 
-function write(context: Context, id: string, { from = 'no-reply', fromName, to, isRecord, ...letter }: ServiceMail) {
+function write(context: Context, id: string, serviceMail: ServiceMail) {
+  const { from = 'no-reply', fromName, to, isRecord, unsubscribeUrl, ...letter } = serviceMail;
+  const unsubscribing = unsubscribeUrl && {
+    'List-Unsubscribe': `<${unsubscribeUrl}>`,
+    'List-Unsubscribe-Post': 'List-Unsubscribe=One-Click',
+  };
   const raw = composeMail(context, {
     ...letter,
     from: { name: fromName ?? SERVICE_NAME, address: `${from}@${context.settings.MAIL_DOMAIN}` },
     to: [to],
-    headers: { 'Auto-Submitted': 'auto-generated' },
+    headers: { 'Auto-Submitted': 'auto-generated', ...unsubscribing },
   });
   return withStoredMail(context, raw, (mail) =>
     transact(context.db, async (work) => {
