@@ -25,6 +25,7 @@ const en = {
   wrong_password: 'That is not your password.',
   invitation_used: 'This invitation has expired, or was already used.',
   password_short: `Use at least ${MIN_PASSWORD_LENGTH} characters.`,
+  server_plain: 'Android does not allow http:// addresses. Use the server’s https:// address.',
   server_format: 'Write an address like https://chat.example.org.',
 };
 
@@ -52,6 +53,7 @@ const useFieldTexts = defineTexts('fields', {
     wrong_password: 'Det er ikke passordet ditt.',
     invitation_used: 'Invitasjonen er utløpt eller allerede brukt.',
     password_short: `Bruk minst ${MIN_PASSWORD_LENGTH} tegn.`,
+    server_plain: 'Android tillater ikke http://-adresser. Bruk serverens https://-adresse.',
     server_format: 'Skriv en adresse som https://chat.example.org.',
   },
 });
