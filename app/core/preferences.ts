@@ -15,6 +15,8 @@ interface Preferences {
   language: LanguageChoice;
   serverUrl: string;
   declinedNotifications?: boolean;
+  /** Whether Android's service keeps the connection. It is undefined until the user has chosen. */
+  staysConnected?: boolean;
 }
 
 export const usePreferences = create(

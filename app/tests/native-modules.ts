@@ -1,5 +1,10 @@
 // Stand-ins for native code, which cannot run here. Everything above them is the real phone build.
 
+require('./phone-system');
+
+// What a phone keeps while the app is not running.
+const mockDevice = { keychain: new Map(), stores: new Map(), notifications: new Map() };
+
 jest.mock('react-native-quick-crypto', () => ({ subtle: require('node:crypto').webcrypto.subtle }));
 jest.mock('expo-crypto', () => ({ getRandomValues: (bytes) => require('node:crypto').randomFillSync(bytes) }));
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
@@ -12,8 +17,9 @@ jest.mock('expo-localization', () => ({
 }));
 
 jest.mock('expo-secure-store', () => {
-  const items = new Map();
+  const items = mockDevice.keychain;
   return {
+    keychain: items,
     AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'this-device-only',
     getItemAsync: async (name) => items.get(name) ?? null,
     setItemAsync: jest.fn(async (name, value) => void items.set(name, value)),
@@ -22,8 +28,9 @@ jest.mock('expo-secure-store', () => {
 });
 
 jest.mock('@react-native-async-storage/async-storage', () => {
-  const stores = new Map();
+  const { stores } = mockDevice;
   return {
+    deleteAll: () => stores.clear(),
     createAsyncStorage(name) {
       const items = stores.get(name) ?? stores.set(name, new Map()).get(name);
       return {
@@ -53,10 +60,15 @@ jest.mock('expo-media-library', () => ({}));
 jest.mock('expo-video', () => ({}));
 jest.mock('expo-audio', () => ({ RecordingPresets: {}, useAudioRecorder: () => ({}) }));
 jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
+jest.mock('expo-background-task', () => ({
+  BackgroundTaskResult: { Success: 1 },
+  registerTaskAsync: jest.fn(),
+  unregisterTaskAsync: jest.fn(),
+}));
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 
 jest.mock('expo-notifications', () => {
-  const listed = new Map();
+  const listed = mockDevice.notifications;
   return {
     listed,
     AndroidImportance: { HIGH: 'high', LOW: 'low' },
@@ -70,7 +82,7 @@ jest.mock('expo-notifications', () => {
     dismissNotificationAsync: async (identifier) => void listed.delete(identifier),
     addNotificationResponseReceivedListener: jest.fn(),
     getLastNotificationResponse: () => null,
-    clearLastNotificationResponse() {},
+    clearLastNotificationResponse: jest.fn(),
     registerTaskAsync: jest.fn(),
   };
 });
@@ -90,6 +102,7 @@ jest.mock('react-native-incall-manager', () => ({
   stop: jest.fn(),
   startRingtone: jest.fn(),
   stopRingtone: jest.fn(),
+  setForceSpeakerphoneOn: jest.fn(),
 }));
 jest.mock('react-native-webrtc', () => ({
   RTCView: 'RTCView',

@@ -6,9 +6,10 @@ import { Paths } from 'expo-file-system';
 import * as Notifications from 'expo-notifications';
 import { defineTask } from 'expo-task-manager';
 import { createWidget } from 'expo-widgets';
-import { AppState, Image, Platform } from 'react-native';
+import { Image, Platform } from 'react-native';
 import { registerWidgetTaskHandler, requestWidgetUpdate } from 'react-native-android-widget';
 import { client } from '@/core/client';
+import { phoneSystem } from './phone-system';
 
 const phone = usePhoneAndServer();
 const eventually = (check) => waitFor(check, PATIENTLY);
@@ -28,7 +29,7 @@ test('a phone lists a chat once, takes a watch’s reply once, shows a photo, an
   await act(() => ada.relations.setStance(bo.core.userId, 'open'));
   const { value: chatId } = await bo.chat.start([ada.people.profiles.get(ada.core.userId)]);
 
-  AppState.currentState = 'background';
+  await act(async () => phoneSystem.moveApp('background'));
   for (const text of ['one', 'two']) await bo.chat.outbound.send(chatId, { kind: 'text', text });
   await eventually(() => expect(Notifications.listed.get(chatId)?.content.body).toBe('one\ntwo'));
   const request = Notifications.listed.get(chatId);
@@ -49,7 +50,7 @@ test('a phone lists a chat once, takes a watch’s reply once, shows a photo, an
   expect(bo.chat.chats.table.get(chatId).unread).toBe(2);
   expect(Notifications.listed.size).toBe(0);
 
-  AppState.currentState = 'active';
+  await act(async () => phoneSystem.moveApp('active'));
   const photo = { kind: 'photo', mime: 'image/png', source: sourceOfBytes(new Uint8Array(600_000).fill(7)) };
   await act(() => ada.media.send(chatId, photo));
   await act(async () => listener({ actionIdentifier: 'default', notification: { request } }));

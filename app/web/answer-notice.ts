@@ -40,16 +40,18 @@ async function answerAlone(response: NoticeResponse) {
     watchNetwork: () => () => undefined,
   });
   let storing: Promise<unknown> = Promise.resolve();
+  let presented: (() => Promise<void>) | undefined;
   await i18next.changeLanguage(response.data.language);
   await claimStore({ takeOver: true, onLost: () => storing.finally(() => client.stop()).then(() => undefined) });
   try {
     await (storing = client.start().then(() => {
       if (!client.session) return undefined;
       const list = browserList(() => Promise.resolve(self.registration));
-      presentNotices(client.session, list, () => false);
+      presented = presentNotices(client.session, list, () => false);
       return storeAnswer(client.session, response);
     }));
-    await client.session?.notifications.finishSending(response.data.thread);
+    await client.session?.notifications.finishSending();
+    await presented?.();
   } finally {
     releaseStore();
   }

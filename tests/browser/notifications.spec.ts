@@ -1,4 +1,5 @@
 import { unwrap } from '../support/device';
+import { startRelay } from '../support/mail';
 import { listedIn, NOTIFIED, respondTo } from '../support/notifications';
 import { expect, friends, test } from './fixtures';
 
@@ -104,3 +105,86 @@ test('a banner switch hides only the banner, and signing out empties the list', 
   await phone.dialog.getByRole('button', { name: /Keep/ }).click();
   await expect.poll(() => listedIn(phone)).toEqual([]);
 });
+
+test('no banner covers the Accept button of the request that it announces', async ({ world, openPhone }) => {
+  const [ada, bo, cy] = await Promise.all(['Ada Lind', 'Bo Berg', 'Cy Dahl'].map((name) => world.signUp(name)));
+  const phone = await openPhone(ada, NOTIFIED);
+  const banner = phone.page.getByRole('alert');
+  await phone.text('No chats yet').waitFor();
+  await bo.say(await bo.startChat([ada]), 'hello');
+  await expect(banner).toHaveText('New message request');
+  await phone.button('Requests').click();
+  await phone.button('Accept').waitFor();
+  expect(await banner.count()).toBe(0);
+
+  await cy.say(await cy.startChat([ada]), 'hello');
+  await expect.poll(() => listedIn(phone)).toHaveLength(2);
+  expect(await banner.count()).toBe(0);
+});
+
+test('where tags are ignored a chat still has one notification, the icon counts, and a refused reply is kept', async ({
+  world,
+  openPhone,
+}) => {
+  const { ada, bo, chatId } = await friends(world);
+  const phone = await openPhone(ada, NOTIFIED);
+  await phone.button('Menu').waitFor();
+  // Safari takes no notice of a tag.
+  await phone.page.evaluate(`
+    const show = ServiceWorkerRegistration.prototype.showNotification;
+    ServiceWorkerRegistration.prototype.showNotification = function (title, options) {
+      return show.call(this, title, { ...options, tag: options.tag + (window.ignoresTags ? Math.random() : '') });
+    };
+    navigator.setAppBadge = async (count) => void (window.badge = count);
+    window.ignoresTags = true`);
+  for (const [text, body] of [
+    ['one', 'one'],
+    ['two', 'one\ntwo'],
+  ]) {
+    await bo.say(chatId, text);
+    await expect.poll(() => listedIn(phone)).toMatchObject([{ body }]);
+  }
+  expect(await phone.page.evaluate('badge')).toBe(1);
+
+  await phone.page.evaluate('ignoresTags = false');
+  await bo.say(chatId, 'three');
+  await expect.poll(() => listedIn(phone)).toMatchObject([{ tag: chatId }]);
+  const reply = 'far too long '.repeat(2000);
+  await respondTo(phone, chatId, { action: 'reply', reply });
+  await expect.poll(() => listedIn(phone)).toMatchObject([{ title: expect.stringMatching(/reply to .*was not sent/) }]);
+  await expect.poll(() => phone.page.evaluate('badge')).toBe(0);
+  await respondTo(phone, `unsent-reply/${chatId}`);
+  await expect(phone.field('Message')).toHaveValue(reply);
+  await expect.poll(() => listedIn(phone)).toEqual([]);
+});
+
+const relayed = test.extend({
+  // eslint-disable-next-line no-empty-pattern
+  environment: async ({}, provide) => {
+    const relay = await startRelay();
+    await provide({ SMTP_RELAY_URL: relay.url });
+    await relay.close();
+  },
+});
+
+relayed(
+  'Settings says how this device is reached, and one click on the link stops the mail',
+  async ({ world, openPhone }) => {
+    const phone = await openPhone(await world.signUp('Ada Lind'), NOTIFIED);
+    const choice = phone.page.getByRole('switch', { name: 'Email me when I am away' });
+    await phone.openFromMenu('Settings');
+    await expect(phone.text('While the app is open in a tab or a window.')).toBeVisible();
+    await choice.click();
+    await expect(phone.page.getByRole('alert')).toContainText('Verify your email address first');
+    await expect(choice).not.toBeChecked();
+
+    await world.db.updateTable('users').set({ emailVerifiedAt: 1 }).execute();
+    await phone.page.getByRole('alert').click();
+    await choice.click();
+    await expect(choice).toBeChecked();
+    const { stopCode } = await world.db.selectFrom('awayMails').select('stopCode').executeTakeFirstOrThrow();
+    const reader = await openPhone(undefined, { address: `${world.url}/away-mail/stop/${stopCode}` });
+    await expect(reader.page.getByText('You will get no more of these mails')).toBeVisible();
+    await expect(choice).not.toBeChecked();
+  },
+);

@@ -111,7 +111,7 @@ test('a reply given offline, and given again after a restart, is sent once and m
   await ada.restart();
   unwrap(await ada.session.notifications.answer('answer-1', chatId, 'yes'));
   ada.setOnline(true);
-  await ada.session.notifications.finishSending(chatId);
+  await ada.session.notifications.finishSending();
   await eventually(() => bo.chat(chatId).theirs.read).toBe(1);
   expect([await ada.texts(chatId), noticesOf(ada)]).toEqual([['lunch?', 'yes'], []]);
 });
@@ -130,4 +130,29 @@ test('a mention and a reaction notify, and go when the blurb is cleared or expir
   world.advance(DAY);
   await ada.reconnect();
   await eventually(() => noticesOf(ada)).toEqual([]);
+});
+
+test('a reply that is too long, or to a group that I am no longer in, says so and keeps the text', async () => {
+  const { world, ada, bo, chatId } = await twoFriends();
+  const unsent = () => ada.core.notices.table.all().filter(({ type }) => type === 'unsent-reply');
+  await bo.say(chatId, 'tell me everything');
+  const long = 'a'.repeat(100_000);
+  ada.session.chat.drafts.set(chatId, { text: 'begun earlier' });
+  for (let repeat = 0; repeat < 2; repeat++) unwrap(await ada.session.notifications.answer('answer-1', chatId, long));
+  expect(unsent()).toMatchObject([{ chatId, reason: 'too_long' }]);
+  await ada.restart();
+  expect(ada.session.chat.drafts.get(chatId).text).toBe(`begun earlier\n${long}`);
+
+  const cy = await world.signUp('Cy Dahl');
+  await world.befriend(bo, cy);
+  const groupId = await bo.startChat([ada, cy], 'Trip');
+  await bo.say(groupId, 'coming?');
+  await eventually(() => ada.chat(groupId)?.latest?.content?.text).toBe('coming?');
+  ada.setOnline(false);
+  unwrap(await bo.session.chat.groups.change(groupId, { type: 'remove', userId: ada.id }));
+  unwrap(await ada.session.notifications.answer('answer-2', groupId, 'count me in'));
+  ada.setOnline(true);
+  await ada.session.notifications.finishSending();
+  expect(unsent().map((notice) => notice.chatId)).toContain(groupId);
+  expect(ada.core.outbox.queued(groupId)).toMatchObject([{ payload: { text: 'count me in' } }]);
 });

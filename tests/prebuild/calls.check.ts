@@ -3,8 +3,14 @@ import { generated, manifest } from './generated';
 
 const APP_ID = 'org.encryptedmessagingemail.app';
 
-test('Android may call, and captures its screen from a foreground service', () => {
-  for (const name of ['CAMERA', 'RECORD_AUDIO', 'FOREGROUND_SERVICE', 'FOREGROUND_SERVICE_MEDIA_PROJECTION'])
+test('Android may call, also with a headset, and captures its screen from a foreground service', () => {
+  for (const name of [
+    'CAMERA',
+    'RECORD_AUDIO',
+    'BLUETOOTH_CONNECT',
+    'FOREGROUND_SERVICE',
+    'FOREGROUND_SERVICE_MEDIA_PROJECTION',
+  ])
     expect(manifest).toContain(`<uses-permission android:name="android.permission.${name}"/>`);
   expect(generated('android/app/src/main', 'MainApplication.kt')).toContain('enableMediaProjectionService = true');
 });

@@ -1,4 +1,4 @@
-import type { SystemList } from './system-types';
+import type { CardData, SystemList } from './system-types';
 import { useNotificationTexts } from './texts';
 
 /** The address that the service worker opens when a notification is tapped and no tab is there. */
@@ -7,7 +7,12 @@ export const OPENING_PREFIX = '#notice=';
 /** Through the service worker's registration, which is what allows actions. Pages and the worker both use it. */
 export function browserList(registration: () => Promise<ServiceWorkerRegistration | undefined>): SystemList {
   const t = useNotificationTexts.now;
-  const listed = async (tag?: string) => (await (await registration())?.getNotifications({ tag })) ?? [];
+  const listed = async () => (await (await registration())?.getNotifications()) ?? [];
+  // Safari ignores tags, so the thread is read from the data, and the earlier notification is closed by hand.
+  const threadOf = ({ data }: Notification) => (data as CardData).thread;
+  async function dismiss(thread: string) {
+    for (const notification of await listed()) if (threadOf(notification) === thread) notification.close();
+  }
   return {
     async show({ title, body, canReply, data }, isQuiet) {
       const actions = [
@@ -15,9 +20,10 @@ export function browserList(registration: () => Promise<ServiceWorkerRegistratio
         { action: 'read', title: t('markRead') },
       ];
       const options = { body, data, tag: data.thread, icon: '/icon.svg', silent: isQuiet, renotify: !isQuiet };
+      await dismiss(data.thread);
       await (await registration())?.showNotification(title, { ...options, ...(canReply && { actions }) });
     },
-    threads: async () => (await listed()).map(({ tag }) => tag),
-    dismiss: async (thread) => (await listed(thread)).forEach((notification) => notification.close()),
+    threads: async () => (await listed()).map(threadOf),
+    dismiss,
   };
 }

@@ -2,10 +2,12 @@ import { afterModals, closeLayers } from '@/components/modal-host';
 import { showOverHome } from '@/core/navigation/navigator';
 import type { Opening } from '@/core/notice-wording';
 import { openSheet, readBlurbOf } from '@/features/blurbs';
+import { makeCallSmall } from '@/features/calls';
 import { openChat } from '@/features/chat';
 import { openMeetings } from '@/features/meetings';
 
 export function openNotice(opening: Opening) {
+  makeCallSmall();
   closeLayers();
   // Once they have gone, since a layer can hold its screen open.
   afterModals(() => show(opening));

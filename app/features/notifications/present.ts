@@ -7,7 +7,10 @@ import { random } from '@/core/platform/random';
 import type { NoticeResponse, SystemList } from './system-types';
 import { wordingOf } from './wording';
 
-/** Keeps the system's list in step with the session's notices. In front, the app shows its own banner instead. */
+/**
+ * Keeps the system's list in step with the session's notices. In front, the app shows its own banner instead.
+ * Gives the way to wait until the list has caught up.
+ */
 export function presentNotices(session: Session, list: SystemList, isInFront: () => boolean) {
   const { notices, lifetime, userId } = session;
   const inTurn = createQueue();
@@ -33,6 +36,7 @@ export function presentNotices(session: Session, list: SystemList, isInFront: ()
   enqueue(async () => {
     for (const thread of await list.threads()) if (!notices.table.get(thread)) await list.dismiss(thread);
   });
+  return () => inTurn(() => Promise.resolve());
 }
 
 /** Reply and Mark as read. Resolves once the answer is stored. */

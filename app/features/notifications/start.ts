@@ -1,5 +1,6 @@
 import { AppState } from 'react-native';
 import { client, launched } from '@/core/client';
+import { startBackground } from './background';
 import { openNotice } from './open-notice';
 import { presentNotices, storeAnswer } from './present';
 import { system } from './system';
@@ -12,8 +13,10 @@ async function dismissAll() {
 
 /** Called as the bundle loads, since a reply from a watch starts the app with no screen. */
 export function startNotifications() {
+  let presented = () => Promise.resolve();
+  startBackground(() => presented());
   client.state.subscribe((state) => {
-    if (state.status === 'signed-in') presentNotices(state.session, system, isInFront);
+    if (state.status === 'signed-in') presented = presentNotices(state.session, system, isInFront);
     if (state.status === 'signed-out') void dismissAll();
   });
   system.onResponse(async (response) => {

@@ -66,7 +66,11 @@ export const system: SystemNotifications = {
     const trigger = Platform.OS === 'android' ? { channelId: isQuiet ? 'quiet' : 'alerts' } : null;
     await Notifications.scheduleNotificationAsync({ identifier: data.thread, content, trigger });
   },
-  threads: async () => (await Notifications.getPresentedNotificationsAsync()).map(({ request }) => request.identifier),
+  async threads() {
+    const identifiers = (await Notifications.getPresentedNotificationsAsync()).map(({ request }) => request.identifier);
+    // Android also lists those of the connection service and of screen sharing, which are not ours to dismiss.
+    return identifiers.filter((identifier) => !identifier.startsWith('expo-notifications://foreign_notifications'));
+  },
   dismiss: (thread) => Notifications.dismissNotificationAsync(thread),
   async permission() {
     const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
@@ -80,7 +84,7 @@ export const system: SystemNotifications = {
   onResponse(handle) {
     async function answer(response: NoticeResponse) {
       await handle(response);
-      if (response.action !== 'open') await client.session?.notifications.finishSending(response.data.thread);
+      if (response.action !== 'open') await client.session?.notifications.finishSending();
     }
     let unfinished = 0;
     async function respond(response: Notifications.NotificationResponse) {

@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { create } from 'zustand';
+import { offerToStayConnected } from './offer-service';
 import { system } from './system';
 import type { Permission } from './system-types';
 
@@ -8,7 +9,12 @@ const useKnownPermission = create<Permission | undefined>(() => undefined);
 
 const refresh = async () => useKnownPermission.setState(await system.permission(), true);
 
-export const askForPermission = () => system.ask().then(refresh);
+/** On Android the offer to stay connected follows, since notifications are of little use there without it. */
+export async function askForPermission() {
+  await system.ask();
+  await refresh();
+  if (useKnownPermission.getState() === 'granted') await offerToStayConnected();
+}
 
 /** Read again on each return to the app, which may be a return from the system's settings. */
 export function usePermission() {

@@ -2,6 +2,7 @@ import type { Notice } from '@eme/client/core/notices';
 import type { NoticeLine } from '@eme/client/features/notifications/chat-notices';
 import { isMemberOf, peerIdOf } from '@eme/client/features/chat/model';
 import type { Session } from '@eme/client/session';
+import { useErrorTexts } from '@/core/i18n/error-texts';
 import type { Wording } from '@/core/notice-wording';
 import { piecesOf, useBlurbTexts } from '@/features/blurbs/wording';
 import { callWording } from '@/features/calls/wording';
@@ -44,6 +45,17 @@ function blurbWording(session: Session, { alert: { type, userId, text } }: Notic
     : { title: name, body: blurbTexts('reacted', { emoji: text }), opens: { screen: 'own-blurb' }, personId: userId };
 }
 
+function unsentReplyWording(session: Session, { chatId, reason }: Notice & { type: 'unsent-reply' }): Wording {
+  const chat = session.chat.chats.table.get(chatId);
+  const hasLeft = chat !== undefined && !isMemberOf(chat, session.userId);
+  const why = reason === 'too_long' ? t('replyTooLong') : hasLeft ? t('replyNotMember') : useErrorTexts.now(reason);
+  return {
+    title: t('replyUnsent', { title: chat ? titleOf(session, chat) : '' }),
+    body: `${why} ${t('replyKept')}`,
+    opens: { screen: 'chat', id: chatId },
+  };
+}
+
 /** What a notice says and where it leads, the same in the system's list and in the app's banner. */
 export function wordingOf(session: Session, notice: Notice): Wording {
   switch (notice.type) {
@@ -56,6 +68,8 @@ export function wordingOf(session: Session, notice: Notice): Wording {
     case 'ring':
     case 'missed-call':
       return callWording(session, notice);
+    case 'unsent-reply':
+      return unsentReplyWording(session, notice);
     case 'booking':
       return { ...bookingWording(notice.booking), opens: { screen: 'meetings' } };
     case 'blurb':

@@ -1,6 +1,8 @@
+import { Signal } from '../../core/concurrency';
 import type { Core } from '../../core/core';
 import type { Table } from '../../core/store/table';
 import type { Timelines } from './timelines';
+import type { Transaction } from '../../core/store/transaction';
 
 export interface Draft {
   text: string;
@@ -13,6 +15,8 @@ const SAVE_DELAY_MS = 300;
 
 export class Drafts {
   readonly table: Table<Draft>;
+  /** Text was added to this chat's draft from outside its composer. */
+  readonly appended = new Signal<[chatId: string]>();
   private readonly unsaved = new Map<string, Draft>();
   private cancelSave?: () => void;
 
@@ -35,6 +39,16 @@ export class Drafts {
     const { lifetime } = this.core;
     this.unsaved.set(chatId, draft);
     this.cancelSave ??= lifetime.after(SAVE_DELAY_MS, () => lifetime.background(this.save()));
+  }
+
+  /** Keeps text that was written elsewhere and could not be sent, after whatever the draft holds. */
+  append(tx: Transaction, chatId: string, text: string) {
+    const draft = this.get(chatId);
+    this.table.put(tx, chatId, { ...draft, text: draft.text ? `${draft.text}\n${text}` : text });
+    tx.afterCommit(() => {
+      this.unsaved.delete(chatId);
+      this.appended.emit(chatId);
+    });
   }
 
   /** Call on sending, so that a save which is still due cannot bring the draft back. */

@@ -29,6 +29,8 @@ export function useComposer() {
     if (saved.text !== text || saved.replyKey !== replyKey) drafts.set(chatId, { text, replyKey });
   }, [drafts, chatId, text, replyKey]);
 
+  useEffect(() => drafts.appended.listen((id) => id === chatId && setText(drafts.get(id).text)), [drafts, chatId]);
+
   useEffect(() => {
     const saveNow = () => lifetime.background(drafts.save());
     const leaving = AppState.addEventListener('change', saveNow);

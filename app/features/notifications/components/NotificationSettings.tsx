@@ -12,6 +12,7 @@ import { Paragraph } from '@/components/Paragraph';
 import { useSession, useSetting } from '@/core/session';
 import { useNotificationTexts } from '../texts';
 import { askForPermission, usePermission } from '../use-permission';
+import { AwayMailRow, ReachRows } from './reach-rows';
 
 const ICONS = { messages: MessageCircle, email: Mail, meetings: CalendarClock, other: Sparkles };
 
@@ -45,6 +46,8 @@ export function NotificationSettings() {
           hint={permission && t(permission)}
           trailing={permission !== 'unavailable' && change}
         />
+        <ReachRows />
+        <AwayMailRow />
       </CardSection>
       <CardSection title={t('banners')}>
         {NOTICE_KINDS.map((kind) => (

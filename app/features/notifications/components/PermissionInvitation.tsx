@@ -7,6 +7,8 @@ import { IconButton } from '@/components/IconButton';
 import { Txt } from '@/components/Txt';
 import { usePreferences } from '@/core/preferences';
 import { useSession } from '@/core/session';
+import { stayConnected } from '../background';
+import { offerToStayConnected } from '../offer-service';
 import { useNotificationTexts } from '../texts';
 import { askForPermission, usePermission } from '../use-permission';
 
@@ -15,18 +17,23 @@ export function PermissionInvitation() {
   const t = useNotificationTexts();
   const permission = usePermission();
   const isDeclined = usePreferences(({ declinedNotifications }) => declinedNotifications);
+  const isUndecided = usePreferences(({ staysConnected }) => staysConnected === undefined);
   const hasChatted = useStore(useSession().chat.chats.table.rows, (chats) => {
     for (const { latest, state } of chats.values()) if (state === 'active' && latest?.type === 'message') return true;
     return false;
   });
-  if (permission !== 'unasked' || isDeclined || !hasChatted) return null;
-  const decline = () => usePreferences.setState({ declinedNotifications: true });
+  // Android before 13 allows notifications from the start, so only the service is left to offer.
+  const offersService = permission === 'granted' && stayConnected !== undefined && isUndecided;
+  if (!hasChatted || !(offersService || (permission === 'unasked' && !isDeclined))) return null;
+  const decline = () =>
+    usePreferences.setState(offersService ? { staysConnected: false } : { declinedNotifications: true });
+  const accept = () => (offersService ? offerToStayConnected() : askForPermission().then(decline));
   return (
     <View style={styles.strip}>
       <Txt size="small" style={styles.text}>
-        {t('invitation')}
+        {t(offersService ? 'serviceInvitation' : 'invitation')}
       </Txt>
-      <Button look="text" label={t('turnOn')} onPress={() => askForPermission().then(decline)} />
+      <Button look="text" label={t('turnOn')} onPress={accept} />
       <IconButton icon={X} label={t('notNow')} color="quiet" onPress={decline} />
     </View>
   );

@@ -1,0 +1,2 @@
+// What higher features may use.
+export { mailLanguage } from './mail-language';

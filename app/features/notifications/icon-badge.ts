@@ -1,0 +1,2 @@
+/** Only the web app counts on its icon. */
+export const useIconBadge = (): void => undefined;
