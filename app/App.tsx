@@ -9,6 +9,7 @@ import { DialogOutlet } from '@/components/modal-host';
 import { ToastHost } from '@/components/toasts';
 import { launched } from '@/core/client';
 import { FeaturesContext } from '@/core/feature';
+import { CrashBoundary } from '@/core/frame/CrashBoundary';
 import { Root } from '@/core/frame/Root';
 import { appFeatures } from '@/features';
 
@@ -22,8 +23,8 @@ export function App() {
             <StatusBar style="light" />
             <View style={styles.window}>
               <View style={styles.column}>
-                <Root />
-                <DialogOutlet />
+<CrashBoundary><Root />
+<DialogOutlet /></CrashBoundary>
                 <ToastHost />
               </View>
             </View>

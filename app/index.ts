@@ -1,4 +1,5 @@
-// These two come first: styles and schemas are created as their modules load.
+// These come first, because styles and schemas are created as their modules load.
+import './core/platform/shims';
 import './core/theme/register';
 import './core/configure-zod';
 import { registerRootComponent } from 'expo';

@@ -5,6 +5,7 @@ import { createBlurbs } from './features/blurbs/blurbs';
 import { Calls } from './features/calls/calls';
 import { createChat } from './features/chat/chat';
 import { createMail } from './features/mail/mail';
+import { createDeviceFiles } from './features/media/device-files';
 import { Media } from './features/media/media';
 import { Meetings } from './features/meetings/meetings';
 import { Notifications } from './features/notifications/notifications';
@@ -53,6 +54,7 @@ export function createSession(core: Core) {
     blurbs,
     media,
     polls: new Polls(core.userId, chat),
+    deviceFiles: createDeviceFiles(core, chat),
     mail: createMail(core),
     notifications,
     calls,

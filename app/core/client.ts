@@ -1,7 +1,9 @@
 import { Client } from '@eme/client/client';
+import type { Session } from '@eme/client/session';
 import { createStore } from 'zustand/vanilla';
 import { files } from './platform/files';
 import { host } from './platform/host';
+import type { HostObstacle } from './platform/host-types';
 import { platform } from './platform/platform';
 import { loadPreferences } from './preferences';
 
@@ -9,18 +11,40 @@ files.sweepPlain();
 
 export const client = new Client(platform);
 
-/** Why the app cannot run here at present, if it cannot. */
-export const obstacle = createStore<'insecure' | 'other-tab' | null>(() => null);
+export type Obstacle = HostObstacle | 'other-tab';
 
-async function stepAside() {
-  obstacle.setState('other-tab', true);
+/** Why the app cannot run here at present, if it cannot. */
+export const obstacle = createStore<Obstacle | null>(() => null);
+
+/** False once the browser has refused to promise that it will keep the keys and the history. */
+export const isStorageKept = createStore(() => true);
+
+async function stopFor(reason: Obstacle) {
+  obstacle.setState(reason, true);
   await client.stop();
 }
 
+async function stopKeepingDrafts({ chat }: Session) {
+  // If this fails, the app goes on with the drafts on its screen. The second save takes what was typed meanwhile.
+  await chat.drafts.save();
+  await Promise.allSettled([chat.drafts.save(), client.stop()]);
+}
+
+host.onStorageErased(() => void stopFor('erased'));
+
+client.state.subscribe((state) => {
+  if (state.status !== 'signed-in') return;
+  const { session } = state;
+  void host.keepStorage().then((isKept) => isStorageKept.setState(isKept, true));
+  session.connectionProblem.subscribe((problem) => {
+    if (problem?.code === 'app_outdated') session.lifetime.background(host.update(() => stopKeepingDrafts(session)));
+  });
+});
+
 export async function launch({ takeOver }: { takeOver: boolean }) {
-  await loadPreferences();
-  if (!host.isSecure) return obstacle.setState('insecure', true);
-  const claimed = await host.claimStore({ takeOver, onLost: stepAside });
+  const [found] = await Promise.all([host.findObstacle(), loadPreferences()]);
+  if (found) return obstacle.setState(found, true);
+  const claimed = await host.claimStore({ takeOver, onLost: () => stopFor('other-tab') });
   obstacle.setState(claimed ? null : 'other-tab', true);
   if (claimed) await client.start();
 }

@@ -1,10 +1,10 @@
-import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { getLocales } from 'expo-localization';
 import i18next from 'i18next';
 import { UnistylesRuntime } from 'react-native-unistyles';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import { host } from './platform/host';
+import { openKeyValueStore } from './platform/key-value-store';
 
 export type ThemeChoice = 'system' | 'light' | 'dark';
 export type LanguageChoice = 'system' | 'en' | 'nb';
@@ -17,14 +17,23 @@ interface Preferences {
   declinedNotifications?: boolean;
   /** Whether Android's service keeps the connection. It is undefined until the user has chosen. */
   staysConnected?: boolean;
+  dismissedStorageWarning?: boolean;
 }
+
+const stored = openKeyValueStore('device');
+const storage = {
+  getItem: async (name: string) => (await stored.getMany([name]))[name] ?? null,
+  // A choice that cannot be stored still holds until the app closes.
+  setItem: (name: string, text: string) => stored.setMany({ [name]: text }).catch(() => undefined),
+  removeItem: (name: string) => stored.removeMany([name]),
+};
 
 export const usePreferences = create(
   persist<Preferences>(
     () => ({ theme: 'system', language: 'system', serverUrl: process.env.EXPO_PUBLIC_SERVER_URL ?? '' }),
     {
       name: 'preferences',
-      storage: createJSONStorage(() => createAsyncStorage('eme-device')),
+      storage: createJSONStorage(() => storage),
       skipHydration: true,
     },
   ),

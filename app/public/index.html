@@ -24,6 +24,24 @@
       #root {
         display: flex;
       }
+      /* The app replaces this text as it starts, so it is seen only if the app does not. */
+      #not-started {
+        margin: auto;
+        padding: 32px;
+        max-width: 320px;
+        color: #f0c040;
+        font-family: system-ui, sans-serif;
+        visibility: hidden;
+        animation: appear 0s 8s forwards;
+      }
+      #not-started a {
+        color: inherit;
+      }
+      @keyframes appear {
+        to {
+          visibility: visible;
+        }
+      }
       :focus-visible {
         outline: 2px solid #a67c00;
         outline-offset: -2px;
@@ -32,6 +50,11 @@
   </head>
   <body>
     <noscript style="color: #f0c040">This app encrypts your messages in the browser, which needs JavaScript.</noscript>
-    <div id="root"></div>
+    <div id="root">
+      <div id="not-started">
+        <p>The app has not started yet. <a href="/">Load it again</a>, and update your browser if this goes on.</p>
+        <p lang="nb">Appen har ikke startet ennå. <a href="/">Last den på nytt</a>, og oppdater nettleseren hvis det fortsetter.</p>
+      </div>
+    </div>
   </body>
 </html>

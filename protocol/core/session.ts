@@ -5,6 +5,9 @@ import { MINUTE } from './time';
 
 export const ACCESS_TOKEN_LIFETIME_MS = 15 * MINUTE;
 
+/** It holds only a 1. Browsers keep a server's cookie when they erase storage, which lets the web app say what happened. */
+export const HISTORY_COOKIE = 'eme_has_history';
+
 export const tokensSchema = z.object({ accessToken: z.string(), refreshToken: z.string(), sessionId: idSchema });
 export type SessionTokens = z.infer<typeof tokensSchema>;
 

@@ -3,8 +3,8 @@ import { extendListEndpoint, lookUpDevicesEndpoint, registerDeviceEndpoint } fro
 import { Refusal } from '@eme/protocol/core/errors';
 import { listLogsEndpoint, readLogsEndpoint, reportSyncedEndpoint } from '@eme/protocol/core/logs';
 import { classOfSlot, SETTINGS_SLOT, stateChangesEndpoint, writeStateEndpoint } from '@eme/protocol/core/sealed-state';
-import { refreshEndpoint } from '@eme/protocol/core/session';
-import { HOUR, SECOND } from '@eme/protocol/core/time';
+import { HISTORY_COOKIE, refreshEndpoint } from '@eme/protocol/core/session';
+import { DAY, HOUR, SECOND } from '@eme/protocol/core/time';
 import { z } from 'zod';
 import type { Context, Registries } from './context';
 import { addListEntries } from './devices/list';
@@ -17,6 +17,9 @@ import { refreshSession, sweepSessions } from './sessions';
 import { stateChanges } from './state/changes';
 import { settingsRules } from './state/rules';
 import { sweepExpiredStates, writeState } from './state/write';
+
+/** Browsers keep no cookie for longer. */
+const COOKIE_LIFETIME_MS = 400 * DAY;
 
 const healthEndpoint = defineEndpoint({
   method: 'GET',
@@ -45,7 +48,8 @@ export function registerCore(context: Context, { router, stateRules }: Registrie
   router.on(listLogsEndpoint, ({ after }, caller) => listLogs(db, caller, after));
   router.on(readLogsEndpoint, async ({ cursors }, caller) => ({ logs: await readLogs(db, caller, cursors) }));
   const noteSeen = createSeenPath(context);
-  router.on(reportSyncedEndpoint, async ({ until }, { deviceId }) => {
+  router.on(reportSyncedEndpoint, async ({ until }, { deviceId }, { reply }) => {
+    reply.header('set-cookie', `${HISTORY_COOKIE}=1; Path=/; Max-Age=${COOKIE_LIFETIME_MS / SECOND}; SameSite=Lax`);
     await noteSeen(deviceId, until);
     return {};
   });

@@ -9,6 +9,8 @@ export interface PhoneOptions extends BrowserContextOptions {
   textScale?: number;
   /** A page to open in place of the app. */
   address?: string;
+  /** It runs before the app on each load, to make the browser behave as another does. */
+  script?: string;
 }
 
 /** Writes a headless device's disk where the web app keeps its own. */
@@ -55,7 +57,7 @@ export class Phone {
   static async open(
     browser: Browser,
     world: World,
-    { textScale, address = world.url, ...options }: PhoneOptions = {},
+    { textScale, script, address = world.url, ...options }: PhoneOptions = {},
     device?: Device,
   ) {
     const context = await browser.newContext({ viewport: { width: 390, height: 844 }, locale: 'en-GB', ...options });
@@ -69,6 +71,9 @@ export class Phone {
       await phone.page.goto(`${world.url}/healthz`);
       await copyDisk(phone.page, device.disk);
     }
+    // Chromium promises lasting storage only to sites that are installed or much used.
+    await context.addInitScript('if (window.StorageManager) StorageManager.prototype.persist = async () => true');
+    if (script) await context.addInitScript(script);
     await phone.page.goto(address);
     return phone;
   }

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { useFeatureParts } from '../feature';
+import { CrashBoundary } from './CrashBoundary';
 import { TabBar, useActiveTab } from './TabBar';
 
 export function HomeFrame() {
@@ -8,7 +9,7 @@ export function HomeFrame() {
   const Content = (useActiveTab() ?? tabs[0])?.Content;
   return (
     <View style={styles.frame}>
-      {Content && <Content />}
+      <CrashBoundary resetKey={Content}>{Content && <Content />}</CrashBoundary>
       {tabs.length > 1 && <TabBar tabs={tabs} />}
     </View>
   );

@@ -1,22 +1,21 @@
 import type { Session } from '@eme/client/session';
-import AppWindow from 'lucide-react-native/icons/app-window';
-import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useEffect, type ComponentType } from 'react';
+import type { ComponentType } from 'react';
 import { useStore } from 'zustand';
 import { Button } from '@/components/Button';
 import { dismissQuestion } from '@/components/confirm';
 import { EmptyState } from '@/components/EmptyState';
 import { endToasts } from '@/components/toasts';
-import { client, launch, obstacle } from '../client';
+import { client, obstacle } from '../client';
 import { useFeatureParts } from '../feature';
 import { useCommonTexts } from '../i18n/common-texts';
 import { useErrorTexts } from '../i18n/error-texts';
+import { useObstacleTexts } from '../i18n/obstacle-texts';
 import { ScreenStack } from '../navigation/ScreenStack';
-import { host } from '../platform/host';
 import { SessionContext } from '../session';
 import { Slot } from '../Slot';
 import { HomeFrame } from './HomeFrame';
+import { ObstaclePage } from './ObstaclePage';
 
 const merged = (parts: object[]) => Object.assign({}, ...parts) as Record<string, ComponentType>;
 
@@ -29,7 +28,6 @@ client.state.subscribe((_state, before) => {
 function SignedIn({ session }: { session: Session }) {
   const screens = merged([{ Home: HomeFrame }, ...useFeatureParts('screens')]);
   const overlays = useFeatureParts('Overlay');
-  useEffect(() => host.onSignedIn(), []);
   return (
     <SessionContext value={session}>
       <Slot name="WindowBar" />
@@ -44,26 +42,19 @@ function SignedIn({ session }: { session: Session }) {
 /** Chooses between the signed-in app, the sign-in screens, and the reasons that neither can be shown. */
 export function Root() {
   const t = useCommonTexts();
+  const obstacleText = useObstacleTexts();
   const errorText = useErrorTexts();
   const blockedBy = useStore(obstacle);
   const state = useStore(client.state);
   const signedOutScreens = merged(useFeatureParts('signedOutScreens'));
 
-  if (blockedBy === 'insecure')
-    return <EmptyState icon={ShieldAlert} title={t('insecureTitle')} hint={t('insecureHint')} />;
-  if (blockedBy === 'other-tab') {
-    return (
-      <EmptyState icon={AppWindow} title={t('otherTabTitle')} hint={t('otherTabHint')}>
-        <Button label={t('useHere')} onPress={() => launch({ takeOver: true })} />
-      </EmptyState>
-    );
-  }
+  if (blockedBy) return <ObstaclePage obstacle={blockedBy} />;
   switch (state.status) {
     case 'starting':
       return null;
     case 'broken':
       return (
-        <EmptyState icon={TriangleAlert} title={t('brokenTitle')} hint={errorText(state.problem.code)}>
+        <EmptyState icon={TriangleAlert} title={obstacleText('brokenTitle')} hint={errorText(state.problem.code)}>
           <Button label={t('retry')} onPress={() => client.start()} />
         </EmptyState>
       );

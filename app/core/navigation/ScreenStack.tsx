@@ -3,6 +3,7 @@ import { createStackNavigator } from '@react-navigation/stack';
 import type { ComponentType } from 'react';
 import { Platform } from 'react-native';
 import { useUnistyles } from 'react-native-unistyles';
+import { CrashBoundary } from '../frame/CrashBoundary';
 import { navigationRef, onNavigationReady } from './navigator';
 
 const Stack = createStackNavigator();
@@ -27,7 +28,7 @@ export function ScreenStack({ screens }: { screens: Record<string, ComponentType
       documentTitle={{ enabled: false }}
       theme={{ ...DefaultTheme, colors }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false, cardStyle: { flex: 1 } }}>
+      <Stack.Navigator screenLayout={({ children }) => <CrashBoundary>{children}</CrashBoundary>} screenOptions={{ headerShown: false, cardStyle: { flex: 1 } }}>
         {Object.entries(screens).map(([name, component]) => (
           <Stack.Screen key={name} name={name} component={component} />
         ))}

@@ -1,12 +1,12 @@
 import type { Platform } from '@eme/client/core/platform';
-import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import { openKeyValueStore } from './key-value-store';
 import { random } from './random';
 import { secrets } from './secrets';
 import { socketPlatform } from './socket-platform';
 
 /** The part that needs no screen, which the service worker shares. */
 export const commonPlatform: Omit<Platform, 'deviceName' | 'subtle' | 'openFiles' | 'watchNetwork'> = {
-  openStore: (name) => createAsyncStorage(`eme-${name}`),
+  openStore: openKeyValueStore,
   secrets,
   random,
   now: () => Date.now(),

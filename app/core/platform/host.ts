@@ -6,9 +6,12 @@ export const host: Host = {
   deviceName: Platform.OS === 'android' ? 'Android' : Platform.OS === 'ios' && Platform.isPad ? 'iPad' : 'iPhone',
   // quick-crypto declares its own copies of WebCrypto's types.
   subtle: subtle as unknown as SubtleCrypto,
-  isSecure: true,
   fixedServerUrl: undefined,
+  findObstacle: () => Promise.resolve(null),
   claimStore: () => Promise.resolve(true),
-  onSignedIn: () => undefined,
+  keepStorage: () => Promise.resolve(true),
+  onStorageErased: () => undefined,
+  forgetErasure: () => undefined,
+  update: () => Promise.resolve(),
   setLanguage: () => undefined,
 };

@@ -1,4 +1,9 @@
+import { proveX25519 } from '@eme/protocol/core/envelope/pair-key';
+import { MINUTE } from '@eme/protocol/core/time';
+import { proveEd25519 } from '@eme/protocol/core/web-crypto';
 import Bowser from 'bowser';
+import { storageErased } from './database.web';
+import { forgetErasure, wasStorageErased } from './erasure.web';
 import type { Host } from './host-types';
 import { claimStore } from './tab-lock.web';
 
@@ -6,14 +11,33 @@ const { browser, os } = Bowser.parse(navigator.userAgent);
 
 if (isSecureContext && !__DEV__) void navigator.serviceWorker?.register('/service-worker.js');
 
+/** If a reload has brought no newer app, as behind a stale cache, the page waits this long before it tries again. */
+const UPDATE_INTERVAL_MS = 5 * MINUTE;
+const UPDATED_AT = 'updated-at';
+
 export const host: Host = {
   deviceName: [browser.name || 'Browser', os.name].filter(Boolean).join(', '),
   subtle: crypto.subtle,
-  isSecure: isSecureContext,
   // `npm run dev` serves the page from one port and the API from another.
   fixedServerUrl: (__DEV__ && process.env.EXPO_PUBLIC_SERVER_URL) || location.origin,
+  async findObstacle() {
+    if (!isSecureContext) return 'insecure';
+    try {
+      await Promise.all([proveEd25519(crypto.subtle), proveX25519(crypto.subtle), navigator.locks.query()]);
+      return (await wasStorageErased()) ? 'erased' : null;
+    } catch {
+      return 'unsupported';
+    }
+  },
   claimStore,
-  // History lives only here, so ask the browser not to evict it.
-  onSignedIn: () => void navigator.storage.persist(),
+  keepStorage: async () => (await navigator.storage?.persist?.().catch(() => false)) === true,
+  onStorageErased: (listener) => void storageErased.listen(listener),
+  forgetErasure,
+  async update(prepare) {
+    if (Date.now() - Number(sessionStorage.getItem(UPDATED_AT)) < UPDATE_INTERVAL_MS) return;
+    sessionStorage.setItem(UPDATED_AT, `${Date.now()}`);
+    await prepare();
+    location.reload();
+  },
   setLanguage: (language) => (document.documentElement.lang = language),
 };

@@ -2,6 +2,7 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { AppFeature } from '@/core/feature';
 import { TextBubble } from './components/Bubble';
 import { MessageButton } from './components/MessageButton';
+import { StorageWarning } from './components/StorageWarning';
 import { useUnreadChatCount } from './hooks/use-chats';
 import { AddMembers } from './screens/AddMembers';
 import { ChatSearch } from './screens/ChatSearch';
@@ -32,6 +33,7 @@ export const chatFeature: AppFeature = {
   },
   messageKinds: { text: { Bubble: TextBubble, snippet: ({ text }) => text, showsText: true } },
   PersonButton: MessageButton,
+  ChatListNotice: StorageWarning,
   screens: {
     Conversation: ChatScreen,
     NewChat: NewChatScreen,

@@ -3,6 +3,7 @@ import { CAPTIONED_KINDS, MEDIA_CONTENT_KINDS } from '@eme/protocol/features/med
 import type { AppFeature } from '@/core/feature';
 import { defineMessageKind } from '@/features/chat';
 import { ChatOverlay } from './components/ChatOverlay';
+import { FreeSpaceScreen } from './components/FreeSpaceScreen';
 import { MediaBubble } from './components/MediaBubble';
 import { StorageSettings } from './components/StorageSettings';
 import { useComposerAttachments } from './hooks/use-composer-attachments';
@@ -24,7 +25,7 @@ const viewOf = (kind: string) =>
 
 export const mediaFeature: AppFeature = {
   messageKinds: Object.fromEntries(MEDIA_CONTENT_KINDS.map((kind) => [kind, viewOf(kind)])),
-  screens: { SharedInChat },
+  screens: { SharedInChat, FreeSpace: FreeSpaceScreen },
   useComposerAttachments,
   ChatOverlay,
   ChatSettingsRow: SharedInChatRow,

@@ -2,6 +2,7 @@ import SquarePen from 'lucide-react-native/icons/square-pen';
 import Tags from 'lucide-react-native/icons/tags';
 import { useState } from 'react';
 import { useStore } from 'zustand';
+import { CatchUpStrip } from '@/components/CatchUpStrip';
 import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/Screen';
 import { Tabs } from '@/components/Tabs';
@@ -15,7 +16,8 @@ import { useMailTexts } from '../texts';
 export function MailHome() {
   const t = useMailTexts();
   const [chosenId, choose] = useState('focused');
-  const hasDrafts = useStore(useSession().mail.drafts.table.rows, (rows) => rows.size > 0);
+  const { mail } = useSession();
+  const hasDrafts = useStore(mail.drafts.table.rows, (rows) => rows.size > 0);
   const boxes = useBoxes().flatMap((box) =>
     box.id === 'sent' && hasDrafts ? [{ id: DRAFTS, name: t('drafts'), unread: 0 }, box] : box,
   );
@@ -29,6 +31,7 @@ export function MailHome() {
   );
   return (
     <Screen header={bar}>
+      <CatchUpStrip sync={mail.mailbox.sync} />
       <Tabs label={t('boxes')} tabs={boxes} chosenId={chosen.id} onChoose={choose} />
       {chosen.id === DRAFTS ? <DraftList /> : <MailList key={chosen.id} box={chosen} />}
     </Screen>

@@ -7,8 +7,10 @@ import { askToConfirm } from '@/components/confirm';
 import { DetailRow, OptionRow } from '@/components/OptionRow';
 import { runAction } from '@/components/toasts';
 import { sizeText } from '@/core/i18n/size-text';
+import { goTo } from '@/core/navigation/navigator';
 import { useSession } from '@/core/session';
 import { useMediaTexts } from '../texts';
+import { useFreeSpaceTexts } from './FreeSpaceScreen';
 
 const CLEARINGS = [
   { name: 'clearOld', olderThanDays: 30 },
@@ -17,6 +19,7 @@ const CLEARINGS = [
 
 export function StorageSettings() {
   const t = useMediaTexts();
+  const freeSpaceText = useFreeSpaceTexts();
   const { media } = useSession();
   const [use, setUse] = useState<StorageUse>();
   useEffect(() => void media.storageUse().then((result) => result.ok && setUse(result.value)), [media]);
@@ -38,6 +41,7 @@ export function StorageSettings() {
       {CLEARINGS.map((clearing) => (
         <OptionRow key={clearing.name} icon={Eraser} label={t(clearing.name)} onPress={() => clear(clearing)} />
       ))}
+      <OptionRow icon={HardDrive} label={freeSpaceText('title')} onPress={() => goTo('FreeSpace')} />
     </CardSection>
   );
 }

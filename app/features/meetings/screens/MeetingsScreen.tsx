@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { CardSection } from '@/components/CardSection';
+import { CatchUpStrip } from '@/components/CatchUpStrip';
 import { EmptyState } from '@/components/EmptyState';
 import { Paragraph } from '@/components/Paragraph';
 import { Screen, ScrollColumn } from '@/components/Screen';
@@ -37,10 +38,12 @@ function UpcomingCard() {
 
 export function MeetingsScreen() {
   const t = useMeetingTexts();
-  const page = useStoredValue(useSession().meetings.page);
+  const { meetings } = useSession();
+  const page = useStoredValue(meetings.page);
   useMarkBookingsSeen();
   return (
     <Screen header={<TopBar title={t('meetings')} />}>
+      <CatchUpStrip sync={meetings.sync} />
       {page ? (
         <ScrollColumn>
           <LinkCard page={page} />

@@ -1,0 +1,2 @@
+// Phones lack nothing that the app's libraries assume.
+export {};
