@@ -3,6 +3,7 @@ import { defineConfig } from 'vitest/config';
 export default defineConfig({
   test: {
     include: ['tests/**/*.test.ts'],
+    reporters: ['default', './tests/support/skip-reporter.ts'],
     testTimeout: 120_000,
     hookTimeout: 60_000,
     maxWorkers: '100%',

@@ -33,3 +33,12 @@ export function ensureClusterPrograms() {
   }
   if (!isOnPath('weed')) process.env.PATH += delimiter + fromCondaForge('seaweedfs>=4.18', 'weed');
 }
+
+/** Firefox, WebKit and a display from Debian, and Firefox's driver, which Debian does not have. */
+export function ensureOtherBrowsers() {
+  if (!['firefox-esr', 'WebKitWebDriver', 'Xvfb'].every(isOnPath)) {
+    if (!canUseApt()) giveUp('These tests need the Debian packages firefox-esr, webkit2gtk-driver and xvfb.');
+    aptInstall('--no-install-recommends firefox-esr webkit2gtk-driver xvfb');
+  }
+  if (!isOnPath('geckodriver')) process.env.PATH += delimiter + fromCondaForge('geckodriver', 'geckodriver');
+}

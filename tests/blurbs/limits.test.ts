@@ -2,7 +2,7 @@ import { existsSync, readFileSync } from 'node:fs';
 import { countCharacters, emojiSchema } from '@eme/protocol/core/text';
 import { DAY, HOUR } from '@eme/protocol/core/time';
 import { blurbTextSchema } from '@eme/protocol/features/blurbs/content';
-import { describe, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 import { unwrap } from '../support/device';
 import { codeOf, twoFriends } from '../support/setup';
 import { until } from '../support/until';
@@ -19,7 +19,9 @@ const casesIn = (file: string) =>
 const textOf = (codePoints: string) =>
   String.fromCodePoint(...codePoints.match(/[0-9A-F]{4,6}/g).map((hex) => parseInt(hex, 16)));
 
-describe.skipIf(!existsSync(UNICODE))("Unicode's own test files", () => {
+describe("Unicode's own test files", () => {
+  beforeEach(({ skip }) => skip(!existsSync(UNICODE), `It needs them in ${UNICODE}.`));
+
   test('counting agrees with every grapheme break case', () => {
     const cases = casesIn('GraphemeBreakTest.txt');
     expect(cases).toHaveLength(766);

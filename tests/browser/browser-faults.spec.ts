@@ -66,15 +66,23 @@ test('chat and photos work in a browser that closes its databases, stores no blo
 
 test('full storage has its own notice, and messages arrive once space is freed', async ({ world, openPhone }) => {
   const { ada, bo, chatId } = await friends(world);
-  const phone = await openPhone(ada);
+  // Chromium takes half a minute to notice a lowered quota, so the refusal is made here. Removing a file ends it.
+  const script = `const { put, delete: remove } = IDBObjectStore.prototype;
+    IDBObjectStore.prototype.put = function (...args) {
+      if (window.isFull) throw new DOMException('', 'QuotaExceededError');
+      return put.apply(this, args);
+    };
+    IDBObjectStore.prototype.delete = function (key) {
+      if (this.name === 'files') window.isFull = false;
+      return remove.call(this, key);
+    };`;
+  const phone = await openPhone(ada, { script });
   await bo.attach(chatId, await noisyPhoto(), { width: 1200, height: 1200 });
   await phone.button('Bo Berg').click();
   await photoIsShown(phone);
   await phone.button('Back').click();
 
-  const devTools = await phone.page.context().newCDPSession(phone.page);
-  const quota = { origin: world.url, quotaSize: 1 };
-  await devTools.send('Storage.overrideQuotaForOrigin', quota);
+  await phone.page.evaluate('window.isFull = true');
   await bo.say(chatId, 'no room for this');
   await phone.page.getByRole('button', { name: /^Storage is full/ }).click();
   await expect(phone.text(/Photos and files take .*MB/)).toBeVisible();
@@ -83,7 +91,6 @@ test('full storage has its own notice, and messages arrive once space is freed',
   await phone.row('Remove photos and files').click();
   await phone.confirm('Remove');
   await expect(phone.row('Remove photos and files')).toBeHidden();
-  await devTools.send('Storage.overrideQuotaForOrigin', { origin: world.url });
   await expect(phone.page.getByRole('button', { name: /^Storage is full/ })).toBeHidden();
   await phone.button('Back').click();
   await phone.button('Bo Berg').click();

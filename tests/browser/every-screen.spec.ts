@@ -55,6 +55,12 @@ async function press({ page, dialog }: Phone, pattern: string) {
   await within.getByRole('button', { name }).or(within.getByRole('tab', { name })).first().click();
 }
 
+/** Tells one screen or sheet from another, by the parts that name it. */
+async function placeOf({ page }: Phone) {
+  const lines = (await page.locator('body').ariaSnapshot()).split('\n');
+  return lines.filter((line) => /- (heading|dialog|textbox|alert)|\[selected\]/.test(line)).join('\n');
+}
+
 for (const look of LOOKS) {
   test(`every screen passes axe in ${look.colorScheme} and ${look.locale}`, async ({ world, openPhone }) => {
     const patternOf = look.locale === 'nb-NO' ? norwegianPatterns() : (english: string) => english;
@@ -67,9 +73,16 @@ for (const look of LOOKS) {
       const phone = tour === 'visitor' ? visitor : ada;
       await phone.page.goto(world.url);
       await phone.page.getByRole('main').waitFor();
+      let lastScreen = '';
       for (const [index, step] of steps.entries()) {
         const leaving = { '.': 'Back', ',': 'Close' }[step];
+        const from = await placeOf(phone);
+        if (!from.includes('- dialog')) lastScreen = from;
         await press(phone, patternOf(leaving ?? step));
+        // A menu closes before its destination opens, so the screen under it does not count as arriving.
+        const left = leaving ? [from] : [from, lastScreen];
+        await expect.poll(async () => left.includes(await placeOf(phone)), `${tour}: ${step} leads on`).toBe(false);
+        await expect(phone.page.getByRole('progressbar')).toHaveCount(0);
         if (leaving || (step === 'Menu' && index > 0)) continue;
         // Until whatever fades in has done so.
         await expect.poll(() => phone.accessibilityFaults(), `${tour}: ${step}`).toEqual([]);

@@ -37,7 +37,7 @@ function expectedOf(path: string) {
   };
 }
 
-describe.skipIf(!isWanted)('real mail', () => {
+describe('real mail', () => {
   let world: World;
   let ada: Device;
   beforeAll(async () => {
@@ -46,7 +46,10 @@ describe.skipIf(!isWanted)('real mail', () => {
   });
   afterAll(() => world.close());
 
-  test('the folder holds mail', () => expect(files).not.toEqual([]));
+  test('the folder holds mail', ({ skip }) => {
+ skip(!isWanted, `It needs .eml files in ${FOLDER}, or in MAIL_CORPUS.`);
+ expect(files).not.toEqual([]);
+});
 
   test.each(files)('%s is kept whole and can be read', async (file) => {
     const { mailbox, bodies } = ada.session.mail;

@@ -128,9 +128,10 @@ test('only a sender whom SPF, DKIM or DMARC proves counts as known; the rest are
   expect(await verdictOn('Two', { from: 'cy@spf.example, di@signed.example' })).toBe('marked, other');
 });
 
-test.skipIf(!which.sync('openssl', { nothrow: true }))(
+test(
   'STARTTLS is offered with a certificate, and only then',
-  async () => {
+  async ({ skip }) => {
+ skip(!which.sync('openssl', { nothrow: true }), 'It needs openssl.');
     const directory = mkdtempSync(join(tmpdir(), 'eme-tls-'));
     onTestFinished(() => rmSync(directory, { recursive: true }));
     const [SMTP_TLS_CERT, SMTP_TLS_KEY] = [join(directory, 'cert.pem'), join(directory, 'key.pem')];

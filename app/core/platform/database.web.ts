@@ -64,12 +64,8 @@ class Database {
         db.createObjectStore(this.storeName);
         isErased ||= this.hasExisted;
       },
-      blocking: () => this.close(),
-      terminated: () => {
-        this.close();
-        // Opening it at once finds out whether it was erased. If that fails, the next use tries again.
-        this.open().catch(() => undefined);
-      },
+      blocking: () => this.reopen(),
+      terminated: () => this.reopen(),
     }).then((db) => {
       this.hasExisted = true;
       if (!isErased) return db;
@@ -78,6 +74,12 @@ class Database {
       storageErased.emit();
       throw new Refusal('device_failed');
     }));
+  }
+
+  /** Opening it at once finds out whether it was erased. If that fails, the next use tries again. */
+  private reopen() {
+    this.close();
+    this.open().catch(() => undefined);
   }
 
   private close() {
