@@ -1,6 +1,6 @@
 import { isRefusal, type Problem } from '@eme/protocol/core/errors';
 import { signOutEndpoint, signUpEndpoint, type SignedIn, type SignUpInput } from '@eme/protocol/features/account/api';
-import { deleteAccountEndpoint } from '@eme/protocol/features/account/upkeep';
+import { deleteAccountEndpoint } from '@eme/protocol/features/account/credentials';
 import type { Person } from '@eme/protocol/features/people/profile';
 import { createStore } from 'zustand/vanilla';
 import { createCore } from './core/core';
@@ -10,7 +10,7 @@ import { callEndpoint } from './core/net/http';
 import type { Platform } from './core/platform';
 import { attempt, type Result } from './core/result';
 import { LocalStore } from './core/store/local-store';
-import { authenticate, createEntrance, type Proof } from './features/account/entrance';
+import { authenticate, createSignedOutActions, type Proof } from './features/account/signed-out';
 import { accountKeyOf, forgetSignIn, loadSignIn, saveSignIn, type SavedSignIn } from './features/account/saved-sign-in';
 import { createSession, type Session } from './session';
 
@@ -27,10 +27,10 @@ export class Client {
   /** Tokens from a try that stopped before the device was registered, so that trying again does not sign up twice. */
   private unfinished?: { request: string; signedIn: SignedIn };
 
-  readonly entrance: ReturnType<typeof createEntrance>;
+  readonly signedOut: ReturnType<typeof createSignedOutActions>;
 
   constructor(private readonly platform: Platform) {
-    this.entrance = createEntrance(platform);
+    this.signedOut = createSignedOutActions(platform);
   }
 
   get session(): Session | undefined {

@@ -66,7 +66,7 @@ test('reset prints the link where no relay is set, and mails it where one is', a
   const [printed, mailed] = await Promise.all([eme(plain, 'reset', 'ada'), eme(mailing, 'reset', 'ada')]);
 
   const password = 'chosen by ada herself';
-  unwrap(await ada.client.entrance.redeemResetLink(plain.url, readLink(printed.out).code, password));
+  unwrap(await ada.client.signedOut.redeemResetLink(plain.url, readLink(printed.out).code, password));
   const { body } = await plain.request('POST', '/auth/signin', { body: { ...ada.credentials, password } });
   expect((await plain.request('GET', '/account', { token: body.accessToken })).body.emailVerified).toBe(false);
 

@@ -17,11 +17,11 @@ async function worldWithProvider(environment = {}) {
   /** A new phone, whose owner gives this name to the provider. */
   async function logIn(name: string) {
     const device = await world.device(name);
-    const { entrance } = device.client;
+    const { signedOut } = device.client;
     const browser = new CookieBrowser();
-    const page = await browser.follow(unwrap(await entrance.startSocialLogin(world.url, 'phone')), /\/interaction\//);
+    const page = await browser.follow(unwrap(await signedOut.startSocialLogin(world.url, 'phone')), /\/interaction\//);
     const link = await browser.follow(`${page}?name=${name}`, /^eme:/);
-    const proof = { code: readLink(link).code, verifier: unwrap(await entrance.takeStartedLogin()).verifier };
+    const proof = { code: readLink(link).code, verifier: unwrap(await signedOut.takeStartedLogin()).verifier };
     const finish = (handle?: string, more = {}) =>
       device.client.signIn(world.url, { ...proof, profile: handle && { handle, displayName: name, ...more } });
     return { device, browser, link, proof, finish };
@@ -96,7 +96,7 @@ test('a matching email never joins an existing account, and an unproven one stay
 
   // Whoever reads that mailbox takes the account, and the login that never proved it is cut off.
   const code = await ticketsOf(world, world.db).issue('reset', { userId: unproven.device.id, mailed: true });
-  unwrap(await same.device.client.entrance.redeemResetLink(world.url, code, PASSWORD));
+  unwrap(await same.device.client.signedOut.redeemResetLink(world.url, code, PASSWORD));
   expect(await codeOf((await logIn('unproven')).finish())).toBe('use_password');
 });
 
@@ -109,7 +109,7 @@ test('a refusal at the provider leads back to the app, and closed sign-up holds 
 test('a provider that is down leads back to the app, and says why in the log', async () => {
   const { world, provider } = await worldWithProvider();
   provider.close();
-  const url = unwrap(await (await world.device('ada')).client.entrance.startSocialLogin(world.url, 'web'));
+  const url = unwrap(await (await world.device('ada')).client.signedOut.startSocialLogin(world.url, 'web'));
   expect(await new CookieBrowser().follow(url, /./)).toBe(`${world.url}/?social-failed#`);
   expect(world.serverLog.join()).toContain('A social login failed');
 });

@@ -1,5 +1,5 @@
 import type { AppFeature } from '@/core/feature';
-import { SignedInArrival } from './arrival';
+import { FollowOpeningLink } from './opening-link';
 import { ProfileMenuGroup, SettingsMenuGroup } from './components/menu-groups';
 import { AccountScreen } from './screens/AccountScreen';
 import { ChangePassword } from './screens/ChangePassword';
@@ -52,7 +52,7 @@ export const accountFeature: AppFeature = {
     ...linkScreens,
   },
   MenuGroup: ProfileMenuGroup,
-  Overlay: SignedInArrival,
+  Overlay: FollowOpeningLink,
 };
 
 export const settingsFeature: AppFeature = { screens: { Settings: SettingsScreen }, MenuGroup: SettingsMenuGroup };

@@ -12,7 +12,7 @@ export async function loadSignInOptions() {
   const serverUrl = serverAddressSchema.safeParse(typed).data;
   if (serverUrl !== useSignInOptions.getState().serverUrl) useSignInOptions.setState({}, true);
   if (!serverUrl) return;
-  const options = await client.entrance.options(serverUrl);
+  const options = await client.signedOut.options(serverUrl);
   if (options.ok && typed === lastServerAddress()) useSignInOptions.setState({ ...options.value, serverUrl });
 }
 

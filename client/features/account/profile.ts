@@ -3,9 +3,9 @@ import { setAvatarEndpoint } from '@eme/protocol/features/account/avatar';
 import type { Person } from '@eme/protocol/features/people/profile';
 import type { Core } from '../../core/core';
 import { attempt } from '../../core/result';
-import type { People } from '../people/people';
+import type { People } from '../people';
 
-export function createProfile(core: Core, people: People) {
+export function createProfile(core: Pick<Core, 'api' | 'store'>, people: People) {
   const save = (request: () => Promise<Person>) =>
     attempt(async () => {
       const me = await request();
@@ -13,7 +13,7 @@ export function createProfile(core: Core, people: People) {
     });
   return {
     rename: (displayName: string) => save(() => core.api.call(editProfileEndpoint, { displayName })),
-    /** A JPEG in base64, or null for none. */
+    /** Takes a JPEG in base64, or null to remove the picture. */
     setAvatar: (jpeg: string | null) => save(() => core.api.call(setAvatarEndpoint, { jpeg })),
   };
 }

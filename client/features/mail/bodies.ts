@@ -23,7 +23,7 @@ export class Bodies {
   private readonly known = new Set<string>();
 
   constructor(
-    private readonly core: Core,
+    private readonly core: Pick<Core, 'api' | 'lifetime' | 'platform' | 'store'>,
     private readonly mailbox: Mailbox,
   ) {
     const waiting = new WeakSet<Transaction>();
@@ -38,7 +38,7 @@ export class Bodies {
     });
   }
 
-  /** With the body made safe to show. That takes a while on a phone, so the result is kept. */
+  /** Gives the mail with its body made safe to show. That takes a while on a phone, so the result is kept. */
   open(id: string) {
     return attempt(async (): Promise<OpenedMail> => {
       const body = await this.get(id);

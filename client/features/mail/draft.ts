@@ -8,7 +8,7 @@ export interface DraftAttachment {
   bytes: number;
 }
 
-/** As it was typed. `body` is text with the marks of `formatting.ts`. */
+/** A mail as it was typed. `body` is text with the marks of `formatting.ts`. */
 export interface MailDraft {
   to: string;
   cc: string;

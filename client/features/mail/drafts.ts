@@ -29,7 +29,7 @@ export class MailDrafts {
   readonly edited = createStore<ReadonlyMap<string, SavedDraft | null>>(() => new Map());
 
   constructor(
-    private readonly core: Core,
+    private readonly core: Pick<Core, 'api' | 'lifetime' | 'platform' | 'store'>,
     private readonly bodies: Bodies,
   ) {
     this.table = core.store.table('mail-drafts', 8);

@@ -17,7 +17,7 @@ export const tidyAddress = (address: string) =>
 export const isRemotePicture = (address: string) => REMOTE_PICTURE.test(address) && isSafeLink(address);
 export const isEmbeddedPicture = (address: string) => EMBEDDED_PICTURE.test(address);
 
-/** The renderer has no place for a picture's width or for the link around it, so both travel as its title. */
+/** A picture's width and the link around it are stored together, as its title. */
 export const pictureTitleOf = (width: number, href: string) => `${width} ${href}`;
 
 export function readPictureTitle(title = '') {

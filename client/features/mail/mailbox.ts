@@ -26,7 +26,7 @@ import type { StoredValue } from '../../core/store/stored-value';
 import type { Table } from '../../core/store/table';
 import type { Transaction } from '../../core/store/transaction';
 
-/** What each box keeps from one start of the app to the next. */
+/** Each box keeps this many mails from one start of the app to the next. */
 const KEPT_PER_BOX = 200;
 const NO_CATEGORIES: MailOverview = { items: [], unread: {} };
 
@@ -45,7 +45,7 @@ export class Mailbox {
   readonly overview: StoredValue<MailOverview>;
   readonly sync;
   readonly arrived = new Signal<[Transaction, MailSummary]>();
-  /** Without a mail, it has left this device. */
+  /** It is emitted for each change. The mail is missing if it has left this device. */
   readonly changed = new Signal<[Transaction, id: string, mail?: MailSummary]>();
   private readonly unsentReads: Table<true>;
   /** What `lookUp` found, until it is stored. */
@@ -56,7 +56,7 @@ export class Mailbox {
   private resorts = 0;
   private isTrimmed = false;
 
-  constructor(private readonly core: Core) {
+  constructor(private readonly core: Pick<Core, 'api' | 'store' | 'sync'>) {
     const { store } = core;
     this.mails = store.table('mails', 16);
     this.cursors = store.table('mail-cursors');

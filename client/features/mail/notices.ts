@@ -12,7 +12,7 @@ declare module '../../core/notices' {
 const MAX_NOTICES = 10;
 
 /** One notice for each thread with new mail, until that mail is read or moved out of the inbox. */
-export function raiseMailNotices({ notices }: Core, mailbox: Mailbox) {
+export function raiseMailNotices({ notices }: Pick<Core, 'notices'>, mailbox: Mailbox) {
   const isNews = (mail?: MailSummary) => mail !== undefined && !mail.read && isInInbox(mail);
 
   mailbox.arrived.listen((tx, summary) => {

@@ -1,4 +1,4 @@
-/** The tokens that react-native-marked draws. A mail's text never passes through Markdown, so it cannot turn into markup. */
+/** What the app draws of a mail. It is stored on devices. A mail's text never passes through Markdown, so it cannot turn into markup. */
 export type Inline =
   | { type: 'escape'; text: string }
   | { type: 'strong' | 'em' | 'del'; tokens: Inline[] }

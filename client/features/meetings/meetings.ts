@@ -38,7 +38,7 @@ export class Meetings {
   readonly bookings: Table<Booking>;
   readonly sync;
 
-  constructor(private readonly core: Core) {
+  constructor(private readonly core: Pick<Core, 'api' | 'clock' | 'lifetime' | 'notices' | 'store' | 'sync'>) {
     const { store } = core;
     this.page = store.value<BookingPage | null>('booking-page', null);
     this.bookings = store.table('bookings', 4);

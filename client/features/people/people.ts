@@ -22,7 +22,7 @@ const OVERLAP_MS = MINUTE;
 export class People {
   readonly profiles: Table<Person>;
 
-  constructor(private readonly core: Core) {
+  constructor(private readonly core: Pick<Core, 'api' | 'store' | 'sync'>) {
     this.profiles = core.store.table('people', 16);
     core.sync.onEvent(profileChangedEvent, async (person) => {
       if (this.profiles.get(person.id)) await core.store.transact((tx) => this.remember(tx, [person]));
@@ -37,7 +37,7 @@ export class People {
     return attempt(async () => (await this.core.api.call(searchPeopleEndpoint, { q: query })).items);
   }
 
-  /** For a profile link. */
+  /** Finds the person that a profile link names. */
   findByHandle(handle: string) {
     return attempt(async () => {
       const wanted = normalizeHandle(handle);

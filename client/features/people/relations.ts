@@ -23,14 +23,14 @@ type RelationListener = (tx: Transaction, relation: Relation) => void | Promise<
 export const consentKeyOf = defineSettingFamily('friend/', z.boolean());
 
 export class Relations {
-  /** The server's account of things. */
+  /** The relations as the server reports them. */
   readonly table: Table<Relation & { contactUntil?: number; stanceAt?: number; stanceSeq?: number }>;
-  /** Contacts whom the user's own sealed action made so. The server can shorten this list, but never add to it. */
+  /** Contacts whom the user's private settings also name as friends. The server can shorten this list, but never add to it. */
   readonly friendIds = createStore<ReadonlySet<string>>(() => new Set());
   private readonly listeners: RelationListener[] = [];
 
   constructor(
-    private readonly core: Core,
+    private readonly core: Pick<Core, 'api' | 'lifetime' | 'logs' | 'sealer' | 'settings' | 'store' | 'sync' | 'userId'>,
     private readonly people: People,
   ) {
     this.table = core.store.table('relations', 8);

@@ -23,7 +23,7 @@ export async function deleteAccount(context: Context, userId: string, password?:
       .returning(['handle', 'avatarUrl'])
       .executeTakeFirstOrThrow();
     await db.insertInto('retiredHandles').values({ handle }).execute();
-    // Before the commit, so that a failure cannot leave a picture that nothing knows of.
+    // The picture is removed before the commit, so that a failure cannot leave a picture that nothing knows of.
     await removeAvatarBlob(context, avatarUrl);
   });
   await scrubDeleted(context.db);

@@ -1,6 +1,6 @@
 import { HOUR } from '@eme/protocol/core/time';
 import { LINK_LIFETIMES_MS } from '@eme/protocol/features/account/links';
-import type { MailLanguage } from '@eme/protocol/features/account/upkeep';
+import type { MailLanguage } from '@eme/protocol/features/account/credentials';
 
 export type MailedKind = 'reset' | 'verify';
 

@@ -1,7 +1,7 @@
 import { randomInt } from 'node:crypto';
 import { Refusal } from '@eme/protocol/core/errors';
 import { linkTo } from '@eme/protocol/features/account/links';
-import type { MailLanguage, ResetRequest } from '@eme/protocol/features/account/upkeep';
+import type { MailLanguage, ResetRequest } from '@eme/protocol/features/account/credentials';
 import type { Context } from '../../core/context';
 import { transact, type Work } from '../../core/database/database';
 import { canReach, queueServiceMail } from '../mail/service-mail';
@@ -30,7 +30,7 @@ export async function mailLink(
   await queueServiceMail(context, work, { to: email, ...mail });
 }
 
-/** Depends on the address alone, never on whether it has an account. */
+/** The answer depends on the address alone, never on whether it has an account. */
 async function admitMail(context: Context, email: string) {
   if (!(await canReach(context, email))) throw new Refusal('mail_not_set_up');
   await context.limits.spend('link_mail', email);
@@ -43,7 +43,7 @@ export async function askToVerify(context: AccountContext, userId: string, langu
   await transact(context.db, (work) => mailLink(context, work, 'verify', account, language));
 }
 
-/** False if it was verified already. */
+/** Gives false if the address was verified already. */
 export async function markEmailVerified({ now }: Context, { db }: Work, userId: string) {
   const marked = await db
     .updateTable('users')
@@ -69,7 +69,7 @@ export async function askToReset(context: Context, address: string, request: Res
   await context.limits.spend('link', address);
   await admitMail(context, request.email);
   await ticketsOf(context, context.db).issue('reset-request', request);
-  // At no set moment, or the work would show in the time of the caller's next request.
+  // The job runs at no set moment, or the work would show in the time of the caller's next request.
   setTimeout(() => context.jobs.runSoon(RESET_JOB), randomInt(100, 600)).unref();
 }
 

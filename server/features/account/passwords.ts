@@ -1,5 +1,5 @@
 import { Refusal } from '@eme/protocol/core/errors';
-import type { PasswordChange } from '@eme/protocol/features/account/upkeep';
+import type { PasswordChange } from '@eme/protocol/features/account/credentials';
 import { hash, verify } from '@node-rs/argon2';
 import type { Context } from '../../core/context';
 import { transact, type Work } from '../../core/database/database';

@@ -16,7 +16,7 @@ import {
   getAccountEndpoint,
   resetPasswordEndpoint,
   verifyEmailEndpoint,
-} from '@eme/protocol/features/account/upkeep';
+} from '@eme/protocol/features/account/credentials';
 import type { ServerFeature } from '../../core/context';
 import type { Router } from '../../core/http/router';
 import { sendAvatar, setAvatar } from './avatars';

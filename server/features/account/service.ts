@@ -24,7 +24,7 @@ export const accountWith = (db: Database, column: 'id' | 'email' | 'handle', val
 export async function openSession(context: Context, userId: string, passwordHash?: string | null): Promise<SignedIn> {
   const { db } = context;
   const tokens = await startSession(context, userId);
-  // Looked at once the session exists, so that a reset or a suspension at this very moment cannot miss it.
+  // The account is checked once the session exists, so that a reset or a suspension at this very moment cannot miss it.
   const isStale = passwordHash && passwordHash !== (await accountWith(db, 'id', userId))?.passwordHash;
   if (isStale || (await isSuspended(db, userId))) {
     await db.deleteFrom('sessions').where('id', '=', tokens.sessionId).execute();
@@ -50,7 +50,7 @@ export async function createAccount(context: AccountContext, work: Work, { invit
     .returning('id')
     .executeTakeFirst();
   if (!created) throw taken((await accountWith(db, 'email', fields.email)) ? 'email' : 'handle');
-  // After the insert, which waits for a deletion of the same handle to commit.
+  // This check follows the insert, which waits for a deletion of the same handle to commit.
   if (await db.selectFrom('retiredHandles').selectAll().where('handle', '=', fields.handle).executeTakeFirst())
     throw taken('handle');
   await createLog(work, id);
@@ -70,7 +70,7 @@ export async function signUp(context: AccountContext, address: string, { passwor
 export async function signIn(context: Context, address: string, { email, password }: SignInInput) {
   const { limits, db } = context;
   const attempt = `${address} ${email}`;
-  // Spent first and given back on success, so that guesses made side by side all count.
+  // An attempt is spent first and given back on success, so that guesses made side by side all count.
   await limits.spend('signin', attempt);
   await limits.spend('guess', address);
   const user = await accountWith(db, 'email', email);

@@ -9,7 +9,7 @@ const HTTPS_HINT = 'must be an https address (http only on this machine)';
 const sisterAppSchema = z.object({
   id: z.string('is needed').regex(/^[\w.-]+$/, 'must be letters, digits, dots and dashes'),
   name: z.string('is needed').min(1, 'is needed'),
-  /** An app on a phone or in a browser can keep none. */
+  /** It is optional, because an app on a phone or in a browser cannot keep a secret. */
   secret: z.string().min(16, 'must have at least 16 characters').optional(),
   redirectUris: z
     .array(

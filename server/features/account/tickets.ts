@@ -1,6 +1,6 @@
 import { LINK_LIFETIMES_MS } from '@eme/protocol/features/account/links';
 import type { SocialStart } from '@eme/protocol/features/account/social';
-import type { ResetRequest } from '@eme/protocol/features/account/upkeep';
+import type { ResetRequest } from '@eme/protocol/features/account/credentials';
 import type { Context } from '../../core/context';
 import type { Database } from '../../core/database/database';
 import { newToken } from '../../core/random';
@@ -10,7 +10,7 @@ import type { ProviderChecks, SocialIdentity } from './social/provider';
 interface TicketData {
   invite: object;
   verify: { userId: string };
-  /** `mailed`: using it also proves the email. */
+  /** If the code was `mailed`, using it also proves the email address. */
   reset: { userId: string; mailed: boolean };
   /** Waits for the job that looks the address up. */
   'reset-request': ResetRequest;

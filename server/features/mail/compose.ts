@@ -4,7 +4,7 @@ import MailComposer from 'nodemailer/lib/mail-composer';
 import type { Context } from '../../core/context';
 import { newId } from '../../core/random';
 
-interface Letter extends Pick<
+interface OutgoingMail extends Pick<
   SendMailOptions,
   'text' | 'html' | 'attachments' | 'headers' | 'inReplyTo' | 'references'
 > {
@@ -15,11 +15,11 @@ interface Letter extends Pick<
   subject: string;
 }
 
-/** Given as objects, so that no address is parsed again as a list. */
+/** Addresses are given as objects, so that no address is parsed again as a list. */
 const mailboxOf = (address: string) => ({ name: '', address });
 
 /** The bytes of a mail that starts here. */
-export function composeMail({ settings, now }: Context, { from, to, cc = [], replyTo, subject, ...rest }: Letter) {
+export function composeMail({ settings, now }: Context, { from, to, cc = [], replyTo, subject, ...rest }: OutgoingMail) {
   return new MailComposer({
     ...rest,
     from: { name: toOneLine(from.name), address: from.address },

@@ -10,7 +10,7 @@ import { newId } from '../../core/random';
 import { readMail, type ReadMail, type StoredBody } from './mime';
 
 export const SWEEP_JOB = 'sweep mail';
-/** Time for whoever stores content to put it to use. After a crash, the sweep finds it. */
+/** Whoever stores content has this long to put it to use. After a crash, the sweep finds it. */
 const GRACE_MS = HOUR;
 
 export type StoredMail = Omit<ReadMail, 'parts'> & { contentId: string; bytes: number };
@@ -74,7 +74,7 @@ export async function withStoredBytes<Value>(
   }
 }
 
-/** The same for a mail, which is also read and has its attachments stored beside it. */
+/** Stores a mail in the same way. It is also parsed, and has its attachments stored beside it. */
 export function withStoredMail<Value>(context: Context, raw: Readable, use: (mail: StoredMail) => Promise<Value>) {
   return withStoredBytes(context, raw, MAX_MAIL_BYTES, async (contentId, bytes) => {
     const load = async () => Buffer.concat((await (await openPart(context, contentId)).toArray()) as Buffer[]);

@@ -12,7 +12,7 @@ import type { StoredMail } from './contents';
 import { mailSettingsOf } from './settings';
 import { categoryFor, isKnownSender } from './sorting';
 
-/** `suspect`: nothing proves the sender. `service`: we wrote it ourselves. `record`: the same, but it is no news. */
+/** Nothing proves the sender of a `suspect` mail. We wrote a `service` mail ourselves, and a `record` is one that is filed as read. */
 export type Origin = 'proven' | 'suspect' | 'service' | 'record';
 
 const withAsciiDomain = (address: string) => address.replace(/[^@]*$/, (domain) => domainToASCII(domain));
@@ -28,7 +28,7 @@ export async function ownerOf(context: Context, db: Database, address: string) {
   return db.selectFrom('users').select(['id', 'storedBytes']).where('handle', '=', handle).executeTakeFirst();
 }
 
-/** By the ids that mails give each other, and never by subject. */
+/** Finds the thread by the ids that mails give each other, and never by subject. */
 async function threadFor(db: Database, ownerId: string, { body, messageId, contentId }: StoredMail) {
   const parent =
     body.references.length > 0 &&
@@ -38,7 +38,7 @@ async function threadFor(db: Database, ownerId: string, { body, messageId, conte
       .where('ownerId', '=', ownerId)
       .where('messageId', 'in', body.references)
       .executeTakeFirst());
-  // Made from the first mail's id, so that a reply which overtakes its parent still ends up beside it.
+  // The thread's id is made from the first mail's id, so that a reply which overtakes its parent still ends up beside it.
   return parent ? parent.threadId : hashedId('thread', ownerId, body.references[0] ?? messageId ?? contentId);
 }
 

@@ -5,7 +5,7 @@ import type { Context } from '../../core/context';
 const SELECTOR = 'eme';
 const KEY_NAME = 'dkim-key';
 
-/** Made when it is first needed, and kept in the database so that every server signs alike. */
+/** The key is made when it is first needed, and kept in the database so that every server signs alike. */
 async function privateKeyOf({ db }: Context): Promise<string> {
   const stored = db.selectFrom('meta').select('value').where('name', '=', KEY_NAME);
   const existing = await stored.executeTakeFirst();

@@ -48,7 +48,7 @@ export async function listMail(db: Database, ownerId: string, box: string, curso
 
 export async function lookUpMail(db: Database, ownerId: string, ids: string[]) {
   if (ids.length === 0) return [];
-  // By id alone, so that the database cannot choose to walk the owner's whole mailbox.
+  // The rows are selected by id alone, so that the database cannot choose to walk the owner's whole mailbox.
   const rows = await db.selectFrom('mails').selectAll().where('id', 'in', ids).execute();
   return rows.filter((row) => row.ownerId === ownerId).map(summaryOf);
 }
@@ -69,7 +69,7 @@ export async function findAttachment(db: Database, ownerId: string, id: string, 
   return { storedIn, attachment };
 }
 
-/** Never as the type that the sender claims, so that no browser runs it as a page of ours. */
+/** An attachment is never served as the type that the sender claims, so that no browser runs it as a page of ours. */
 export async function sendAttachment(context: Context, ownerId: string, id: string, part: string, { reply }: Exchange) {
   const { storedIn, attachment } = await findAttachment(context.db, ownerId, id, part);
   const bytes = await openPart(context, storedIn, attachment.id);

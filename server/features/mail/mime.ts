@@ -29,7 +29,7 @@ export interface ReadMail {
   heading: Heading;
   body: StoredBody;
   messageId: string | null;
-  /** With none or several, what is shown as the sender may not be what was checked. */
+  /** With no sender or several, what is shown as the sender may not be what was checked. */
   hasOneSender: boolean;
   parts: Uint8Array[];
 }
@@ -64,7 +64,7 @@ const addressesOf = (addresses?: Address[]) =>
 
 const messageIdsIn = (header = '') => header.match(/<[!-;=?-~]{1,500}>/g) ?? [];
 
-/** Safe to show and to save: no path, and no character that hides the real ending. */
+/** Makes a file name safe to show and to save. It has no path, and no character that hides the real ending. */
 export function tidyFilename(name: string | null | undefined, fallback = 'attachment') {
   const tidy = toOneLine(name ?? '').replace(/[/\\]/g, '_');
   return (

@@ -32,7 +32,7 @@ export async function checkSender(
   if (!mail.hasOneSender || !domain || domain === MAIL_DOMAIN) return 'suspect';
   if (MAIL_DOMAIN.endsWith('.test')) return 'proven';
 
-  // Loaded here because it takes a while, and a server on a .test name never needs it.
+  // The library is loaded here because it takes a while, and a server on a .test name never needs it.
   const { authenticate } = await import('mailauth');
   let timer: NodeJS.Timeout | undefined;
   const outOfTime = new Promise<never>(

@@ -33,7 +33,7 @@ export async function canReach(context: Context, address: string, db: Database =
   return mailSettingsOf(context).SMTP_RELAY_URL !== undefined;
 }
 
-/** Sends a mail from the service once `work` commits. False, with nothing queued, if the address cannot be reached. */
+/** Sends a mail from the service once `work` commits. It gives false, and queues nothing, if the address cannot be reached. */
 export async function queueServiceMail(context: Context, work: Work, mail: ServiceMail): Promise<boolean> {
   if (!(await canReach(context, mail.to, work.db))) return false;
   const row = { id: newId(), mail: JSON.stringify(mail), createdAt: context.now() };

@@ -9,13 +9,13 @@ import type { ServiceMail } from './service-mail';
 const SERVICE_NAME = 'Encrypted Messaging Email';
 
 function write(context: Context, id: string, serviceMail: ServiceMail) {
-  const { from = 'no-reply', fromName, to, isRecord, unsubscribeUrl, ...letter } = serviceMail;
+  const { from = 'no-reply', fromName, to, isRecord, unsubscribeUrl, ...rest } = serviceMail;
   const unsubscribing = unsubscribeUrl && {
     'List-Unsubscribe': `<${unsubscribeUrl}>`,
     'List-Unsubscribe-Post': 'List-Unsubscribe=One-Click',
   };
   const raw = composeMail(context, {
-    ...letter,
+    ...rest,
     from: { name: fromName ?? SERVICE_NAME, address: `${from}@${context.settings.MAIL_DOMAIN}` },
     to: [to],
     headers: { 'Auto-Submitted': 'auto-generated', ...unsubscribing },

@@ -19,7 +19,7 @@ declare module '../../core/database/tables' {
       contentId: string;
       folder: Folder;
       categoryId: string | null;
-      /** Follows from the two above; see `boxOf`. */
+      /** It follows from the folder and the category; see `boxOf`. */
       box: string;
       /** The From address in lower case. */
       sender: string;

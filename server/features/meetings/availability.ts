@@ -46,7 +46,7 @@ export async function firstFreeSlot(db: Database, page: OwnedPage, now: number) 
 export async function requireFreeSlot(db: Database, page: OwnedPage, now: number, start: number, end?: number) {
   if (start < now + MIN_NOTICE_MS) throw new Refusal('slot_too_soon');
   const [slot] = start < now + BOOKING_HORIZON_MS ? slotsOf(page, { start, end: start + 1 }) : [];
-  // Before the bookings are read, so that asking for odd times tells nothing about them.
+  // This is checked before the bookings are read, so that asking for odd times tells nothing about them.
   if (!slot || slot.end !== (end ?? slot.end)) throw new Refusal('slot_not_offered');
   if ((await onlyFree(db, page.ownerId, [slot])).length === 0) throw new Refusal('slot_taken');
   return slot;

@@ -11,7 +11,7 @@ import { appendEvent, lockLogs } from '../../core/logs/append';
 import { newId } from '../../core/random';
 import { requireFreeSlot } from './availability';
 import { calendarFileOf } from './calendar';
-import { lettersAbout } from './letters';
+import { mailsAbout } from './booking-mails';
 import { pageAtSlug, pageOfOwner } from './pages';
 import { bookingFrom, bookingOfOwner, findBySecret, hashOfSecret } from './queries';
 import type { StoredBooking } from './tables';
@@ -53,7 +53,7 @@ export class Bookings {
       };
       await work.db.insertInto('bookings').values(booking).execute();
       await appendEvent(context, work, ownerId, bookingChangedEvent, { booking: bookingFrom(booking), by: 'guest' });
-      await lettersAbout(context, work, page, booking).booked(this.linkOf(secret));
+      await mailsAbout(context, work, page, booking).booked(this.linkOf(secret));
       return booking;
     });
     return this.showToGuest(booked, secret);
@@ -70,8 +70,8 @@ export class Bookings {
       const booking: StoredBooking = { ...before, state: 'cancelled' };
       await work.db.updateTable('bookings').set({ state: booking.state }).where('id', '=', id).execute();
       await appendEvent(context, work, ownerId, bookingChangedEvent, { booking: bookingFrom(booking), by });
-      const letters = lettersAbout(context, work, await pageOfOwner(work.db, ownerId), booking);
-      await (by === 'guest' ? letters.cancelledByGuest() : letters.cancelledByOwner(this.publicUrl()));
+      const mails = mailsAbout(context, work, await pageOfOwner(work.db, ownerId), booking);
+      await (by === 'guest' ? mails.cancelledByGuest() : mails.cancelledByOwner(this.publicUrl()));
       return booking;
     });
   }
@@ -98,7 +98,7 @@ export class Bookings {
     if (upcoming.length === 0) return;
     const page = await pageOfOwner(work.db, ownerId);
     for (const booking of upcoming) {
-      await lettersAbout(this.context, work, page, { ...booking, state: 'cancelled' }).ownerLeft();
+      await mailsAbout(this.context, work, page, { ...booking, state: 'cancelled' }).ownerLeft();
     }
   }
 

@@ -29,7 +29,7 @@ export const pageAtSlug = (db: Database, slug: string) => findPage(db, 'slug', s
 export function savePage(context: Context, ownerId: string, page: BookingPage) {
   return transact(context.db, async (work) => {
     await lockLogs(work, [ownerId]);
-    // Replaced rather than updated, so that the one conflict left is another account's slug.
+    // The row is replaced rather than updated, so that the one conflict left is another account's slug.
     await work.db.deleteFrom('bookingPages').where('ownerId', '=', ownerId).execute();
     const saved = await work.db
       .insertInto('bookingPages')

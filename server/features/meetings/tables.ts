@@ -12,7 +12,7 @@ export interface StoredBooking {
   endsAt: number;
   callRoomId: string;
   state: Booking['state'];
-  /** Of the secret in the guest's private link. */
+  /** The hash of the secret in the guest's private link. */
   secretHash: string;
 }
 

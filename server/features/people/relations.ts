@@ -106,7 +106,7 @@ export function setStance(context: Context, userId: string, otherId: string, sta
   });
 }
 
-/** Whoever shares a log with this person, or has a relation with them; and they themselves. */
+/** Lists this person, and everyone who shares a log or a relation with them. */
 export function acquaintancesOf(db: Database, userId: string) {
   return db
     .selectFrom('logReaders as mine')

@@ -11,7 +11,7 @@ import {
 import type { ServerFeature } from '../../core/context';
 import type { Work } from '../../core/database/database';
 import { findPeople, getPerson, indexForSearch, searchDirectory } from './directory';
-import { endRelationsOf } from './farewell';
+import { endRelationsOf } from './account-deletion';
 import { acquaintancesOf, listRelations, setStance } from './relations';
 import { peopleMigrations } from './tables';
 

@@ -2,21 +2,21 @@ import LogIn from 'lucide-react-native/icons/log-in';
 import { Button } from '@/components/Button';
 import { showProblem } from '@/components/toasts';
 import { client } from '@/core/client';
-import { followLink, useErrand } from '../arrival';
+import { followLink, useSignInPurpose } from '../opening-link';
 import { browser } from '../browser';
 import { useSignInOptions } from '../sign-in-options';
-import { useUpkeepTexts } from '../upkeep-texts';
+import { useCredentialTexts } from '../credential-texts';
 
 async function logIn(serverUrl: string) {
-  const { invitation, consentId } = useErrand.getState();
-  const started = await client.entrance.startSocialLogin(serverUrl, browser.app, { invitation, consentId });
+  const { invitation, consentId } = useSignInPurpose.getState();
+  const started = await client.signedOut.startSocialLogin(serverUrl, browser.app, { invitation, consentId });
   if (started.ok) await followLink(await browser.visit(started.value));
   else showProblem(started.problem);
 }
 
 /** Shown only where the operator has set a provider up. */
 export function SocialButton() {
-  const t = useUpkeepTexts();
+  const t = useCredentialTexts();
   const { serverUrl, socialName: name } = useSignInOptions();
   if (!serverUrl || !name) return null;
   return <Button look="outline" icon={LogIn} label={t('continueWith', { name })} onPress={() => logIn(serverUrl)} />;

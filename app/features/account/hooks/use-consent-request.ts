@@ -4,4 +4,4 @@ import { client } from '@/core/client';
 import { lastServerAddress } from '../server-address';
 
 export const useConsentRequest = (consentId: string) =>
-  useLoaded(useCallback(() => client.entrance.consentRequest(lastServerAddress(), consentId), [consentId]));
+  useLoaded(useCallback(() => client.signedOut.consentRequest(lastServerAddress(), consentId), [consentId]));

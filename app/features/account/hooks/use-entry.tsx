@@ -1,19 +1,19 @@
 import type { Result } from '@eme/client/core/result';
-import type { Proof } from '@eme/client/features/account/entrance';
+import type { Proof } from '@eme/client/features/account/signed-out';
 import { ownDeviceSchema, type OwnDevice } from '@eme/protocol/core/devices';
 import { useState } from 'react';
 import { showProblem } from '@/components/toasts';
 import { client } from '@/core/client';
 import { goTo } from '@/core/navigation/navigator';
-import { useErrand } from '../arrival';
+import { useSignInPurpose } from '../opening-link';
 import { DeviceLimitSheet } from '../components/DeviceLimitSheet';
 
 const HANDLED: Result = { ok: true, value: undefined };
 
 async function visitFor(consentId: string, serverUrl: string, proof: Proof): Promise<Result> {
-  const visit = await client.entrance.visit(serverUrl, proof);
+  const visit = await client.signedOut.visit(serverUrl, proof);
   if (!visit.ok) return visit;
-  useErrand.setState({ visitor: visit.value });
+  useSignInPurpose.setState({ visitor: visit.value });
   goTo('SignIn');
   goTo('Consent', { consentId });
   return HANDLED;
@@ -24,7 +24,7 @@ export function useEntry(onGiveUp?: () => void) {
   const [atLimit, setAtLimit] = useState<{ devices: OwnDevice[]; serverUrl: string; proof: Proof }>();
 
   async function enter(serverUrl: string, proof: Proof, replaceDeviceId?: string): Promise<Result> {
-    const { consentId } = useErrand.getState();
+    const { consentId } = useSignInPurpose.getState();
     if (consentId) return visitFor(consentId, serverUrl, proof);
     const result = await client.signIn(serverUrl, proof, replaceDeviceId);
     if (result.ok || result.problem.code !== 'too_many_devices') return result;

@@ -14,10 +14,10 @@ import { goTo } from '@/core/navigation/navigator';
 import { useSession } from '@/core/session';
 import { UnfinishedStep } from '../components/UnfinishedStep';
 import { mailLanguage } from '../mail-language';
-import { useUpkeepTexts } from '../upkeep-texts';
+import { useCredentialTexts } from '../credential-texts';
 
 export function AccountScreen() {
-  const t = useUpkeepTexts();
+  const t = useCredentialTexts();
   const { account } = useSession();
   const { value, problem, reload } = useLoaded(account.details);
   if (!value) return <UnfinishedStep title={t('account')} problem={problem} retry={reload} />;

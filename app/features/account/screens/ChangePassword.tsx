@@ -1,4 +1,4 @@
-import { changePasswordEndpoint } from '@eme/protocol/features/account/upkeep';
+import { changePasswordEndpoint } from '@eme/protocol/features/account/credentials';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import { FormProvider } from 'react-hook-form';
 import { Button } from '@/components/Button';
@@ -8,10 +8,10 @@ import { useSession } from '@/core/session';
 import { PasswordField } from '../components/fields';
 import { StepScreen } from '../components/StepScreen';
 import { useActionForm } from '../hooks/use-action-form';
-import { useUpkeepTexts } from '../upkeep-texts';
+import { useCredentialTexts } from '../credential-texts';
 
 export function ChangePassword() {
-  const t = useUpkeepTexts();
+  const t = useCredentialTexts();
   const { form, submit, isSubmitting } = useActionForm({
     schema: changePasswordEndpoint.input,
     defaultValues: { password: '', newPassword: '' },

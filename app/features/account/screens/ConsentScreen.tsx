@@ -1,4 +1,4 @@
-import type { Consenter } from '@eme/client/features/account/entrance';
+import type { ConsentGiver } from '@eme/client/features/account/signed-out';
 import Fingerprint from 'lucide-react-native/icons/fingerprint-pattern';
 import Link from 'lucide-react-native/icons/link';
 import Mail from 'lucide-react-native/icons/mail';
@@ -11,16 +11,16 @@ import { useCommonTexts } from '@/core/i18n/common-texts';
 import { useRouteParams } from '@/core/navigation/routes';
 import { useSession } from '@/core/session';
 import { useMe } from '@/features/people';
-import { useErrand } from '../arrival';
+import { useSignInPurpose } from '../opening-link';
 import { browser } from '../browser';
 import { StepScreen } from '../components/StepScreen';
 import { UnfinishedStep } from '../components/UnfinishedStep';
 import { useConsentRequest } from '../hooks/use-consent-request';
 import { useAccountTexts } from '../texts';
-import { useUpkeepTexts } from '../upkeep-texts';
+import { useCredentialTexts } from '../credential-texts';
 
-function Consent({ person, answer }: Consenter) {
-  const t = useUpkeepTexts();
+function Consent({ person, answer }: ConsentGiver) {
+  const t = useCredentialTexts();
   const account = useAccountTexts();
   const common = useCommonTexts();
   const { consentId } = useRouteParams<'Consent'>();
@@ -55,6 +55,6 @@ export function OwnConsent() {
 }
 
 export function VisitorConsent() {
-  const visitor = useErrand((errand) => errand.visitor);
+  const visitor = useSignInPurpose((purpose) => purpose.visitor);
   return visitor && <Consent {...visitor} />;
 }

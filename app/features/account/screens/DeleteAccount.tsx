@@ -1,4 +1,4 @@
-import { deleteAccountEndpoint } from '@eme/protocol/features/account/upkeep';
+import { deleteAccountEndpoint } from '@eme/protocol/features/account/credentials';
 import UserX from 'lucide-react-native/icons/user-x';
 import { FormProvider } from 'react-hook-form';
 import { Button } from '@/components/Button';
@@ -10,10 +10,10 @@ import { useMe } from '@/features/people';
 import { PasswordField } from '../components/fields';
 import { StepScreen } from '../components/StepScreen';
 import { useActionForm } from '../hooks/use-action-form';
-import { useUpkeepTexts } from '../upkeep-texts';
+import { useCredentialTexts } from '../credential-texts';
 
 export function DeleteAccount() {
-  const t = useUpkeepTexts();
+  const t = useCredentialTexts();
   const { hasPassword } = useRouteParams<'DeleteAccount'>();
   const handle = `@${useMe().handle}`;
   const { form, submit, isSubmitting } = useActionForm({

@@ -1,4 +1,4 @@
-import { askToResetEndpoint } from '@eme/protocol/features/account/upkeep';
+import { askToResetEndpoint } from '@eme/protocol/features/account/credentials';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import MailCheck from 'lucide-react-native/icons/mail-check';
 import { useState } from 'react';
@@ -12,17 +12,17 @@ import { StepScreen } from '../components/StepScreen';
 import { useActionForm } from '../hooks/use-action-form';
 import { mailLanguage } from '../mail-language';
 import { lastServerAddress, serverAddressSchema } from '../server-address';
-import { useUpkeepTexts } from '../upkeep-texts';
+import { useCredentialTexts } from '../credential-texts';
 
 const schema = askToResetEndpoint.input.pick({ email: true }).extend({ server: serverAddressSchema });
 
 export function ForgotPassword() {
-  const t = useUpkeepTexts();
+  const t = useCredentialTexts();
   const [sentTo, setSentTo] = useState<string>();
   const { form, submit, isSubmitting } = useActionForm({
     schema,
     defaultValues: { email: useRouteParams<'ForgotPassword'>().email, server: lastServerAddress() },
-    action: ({ server, email }) => client.entrance.askToReset(server, { email, language: mailLanguage() }),
+    action: ({ server, email }) => client.signedOut.askToReset(server, { email, language: mailLanguage() }),
     onDone: ({ email }) => setSentTo(email),
   });
   const title = t('resetTitle');

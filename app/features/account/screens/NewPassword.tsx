@@ -1,5 +1,5 @@
 import type { Problem } from '@eme/protocol/core/errors';
-import { resetPasswordEndpoint } from '@eme/protocol/features/account/upkeep';
+import { resetPasswordEndpoint } from '@eme/protocol/features/account/credentials';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import { useState } from 'react';
 import { FormProvider } from 'react-hook-form';
@@ -13,16 +13,16 @@ import { StepScreen } from '../components/StepScreen';
 import { UnfinishedStep } from '../components/UnfinishedStep';
 import { useActionForm } from '../hooks/use-action-form';
 import { lastServerAddress } from '../server-address';
-import { useUpkeepTexts } from '../upkeep-texts';
+import { useCredentialTexts } from '../credential-texts';
 
 /** Where a reset link leads. */
 export function NewPassword() {
-  const t = useUpkeepTexts();
+  const t = useCredentialTexts();
   const [expiry, setExpiry] = useState<Problem>();
   const { form, submit, isSubmitting } = useActionForm({
     schema: resetPasswordEndpoint.input,
     defaultValues: { code: useRouteParams<'NewPassword'>().code, newPassword: '' },
-    action: ({ code, newPassword }) => client.entrance.redeemResetLink(lastServerAddress(), code, newPassword),
+    action: ({ code, newPassword }) => client.signedOut.redeemResetLink(lastServerAddress(), code, newPassword),
     onDone() {
       showToast({ text: t('passwordReset') });
       goBack();

@@ -11,7 +11,7 @@ import { useRouteParams } from '@/core/navigation/routes';
 import { usePreferences } from '@/core/preferences';
 import { SignOutSheet } from '../components/SignOutSheet';
 import { useAccountTexts } from '../texts';
-import { useUpkeepTexts } from '../upkeep-texts';
+import { useCredentialTexts } from '../credential-texts';
 
 const CHOICES = { theme: ['system', 'light', 'dark'], language: ['system', 'en', 'nb'] } as const;
 
@@ -34,7 +34,7 @@ function PreferenceCard({ name }: { name: keyof typeof CHOICES }) {
 
 export function SettingsScreen() {
   const t = useAccountTexts();
-  const upkeep = useUpkeepTexts();
+  const credentialText = useCredentialTexts();
   const sections = useFeatureParts('SettingsSection');
   const [isSigningOut, setSigningOut] = useState(useRouteParams<'Settings'>().signOut);
   return (
@@ -43,8 +43,8 @@ export function SettingsScreen() {
         <CardSection>
           <OptionRow
             icon={UserRoundCog}
-            label={upkeep('account')}
-            hint={upkeep('accountHint')}
+            label={credentialText('account')}
+            hint={credentialText('accountHint')}
             onPress={() => goTo('Account')}
           />
         </CardSection>

@@ -12,7 +12,7 @@ import { Screen, ScrollColumn } from '@/components/Screen';
 import { Txt } from '@/components/Txt';
 import { client } from '@/core/client';
 import { goTo } from '@/core/navigation/navigator';
-import { useErrand, useOpeningLink } from '../arrival';
+import { useSignInPurpose, useOpeningLink } from '../opening-link';
 import { ConsentNotice } from '../components/ConsentNotice';
 import { EmailField, PasswordField, ServerField } from '../components/fields';
 import { SocialButton } from '../components/SocialButton';
@@ -32,10 +32,10 @@ export function SignInScreen() {
     schema,
     defaultValues: { email: '', password: '', server: lastServerAddress() },
     action: ({ server, ...credentials }) => enter(server, credentials),
-    onDone: () => useErrand.getState().visitor && form.resetField('password'),
+    onDone: () => useSignInPurpose.getState().visitor && form.resetField('password'),
   });
   const hasExpired = useStore(client.state, (state) => state.status === 'signed-out' && state.expired);
-  const consentId = useErrand((errand) => errand.consentId);
+  const consentId = useSignInPurpose((purpose) => purpose.consentId);
   useOpeningLink();
   useEffect(() => void loadSignInOptions(), []);
   const forgot = () => goTo('ForgotPassword', { email: form.getValues('email') });

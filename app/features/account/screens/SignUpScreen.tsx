@@ -4,7 +4,7 @@ import { Button } from '@/components/Button';
 import { Screen, ScrollColumn } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { client } from '@/core/client';
-import { useErrand } from '../arrival';
+import { useSignInPurpose } from '../opening-link';
 import { EmailField, NewProfileFields, PasswordField, ServerField } from '../components/fields';
 import { SocialButton } from '../components/SocialButton';
 import { useActionForm } from '../hooks/use-action-form';
@@ -16,7 +16,7 @@ const schema = signUpEndpoint.input.extend({ server: serverAddressSchema });
 
 export function SignUpScreen() {
   const t = useAccountTexts();
-  const invitation = useErrand((errand) => errand.invitation ?? '');
+  const invitation = useSignInPurpose((purpose) => purpose.invitation ?? '');
   const { form, submit, isSubmitting } = useActionForm({
     schema,
     defaultValues: { invitation, displayName: '', handle: '', email: '', password: '', server: lastServerAddress() },

@@ -12,7 +12,7 @@ import { Button } from '@/components/Button';
 import { useLoaded } from '@/components/use-loaded';
 import { goBack } from '@/core/navigation/navigator';
 import { useRouteParams } from '@/core/navigation/routes';
-import { useErrand } from '../arrival';
+import { useSignInPurpose } from '../opening-link';
 import { NewProfileFields } from '../components/fields';
 import { StepScreen } from '../components/StepScreen';
 import { UnfinishedStep } from '../components/UnfinishedStep';
@@ -20,12 +20,12 @@ import { useActionForm } from '../hooks/use-action-form';
 import { useEntry } from '../hooks/use-entry';
 import { noteInvitationNeeded } from '../sign-in-options';
 import { useAccountTexts } from '../texts';
-import { useUpkeepTexts } from '../upkeep-texts';
+import { useCredentialTexts } from '../credential-texts';
 
 function FirstLogin({ email, name, enter }: Newcomer & { enter: (profile: NewProfile) => Promise<Result> }) {
-  const t = useUpkeepTexts();
+  const t = useCredentialTexts();
   const account = useAccountTexts();
-  const invitation = useErrand((errand) => errand.invitation ?? '');
+  const invitation = useSignInPurpose((purpose) => purpose.invitation ?? '');
   const { form, submit, isSubmitting } = useActionForm({
     schema: newProfileSchema,
     defaultValues: { invitation, displayName: name, handle: '' },

@@ -9,16 +9,16 @@ import { useRouteParams } from '@/core/navigation/routes';
 import { StepScreen } from '../components/StepScreen';
 import { UnfinishedStep } from '../components/UnfinishedStep';
 import { lastServerAddress } from '../server-address';
-import { useUpkeepTexts } from '../upkeep-texts';
+import { useCredentialTexts } from '../credential-texts';
 
 /** It waits for a press, because mail filters open links by themselves. */
 export function VerifyEmail() {
-  const t = useUpkeepTexts();
+  const t = useCredentialTexts();
   const { code } = useRouteParams<'VerifyEmail'>();
   const [problem, setProblem] = useState<Problem>();
 
   async function verify() {
-    const result = await client.entrance.verifyEmail(lastServerAddress(), code);
+    const result = await client.signedOut.verifyEmail(lastServerAddress(), code);
     if (!result.ok) return setProblem(result.problem);
     showToast({ text: t('emailVerified') });
     goBack();

@@ -1,74 +1,76 @@
 import { isSafeLink } from '@eme/client/features/mail/links';
-import type { Block } from '@eme/client/features/mail/shown-body';
-import { useMemo, type ReactNode } from 'react';
-import { Text, View, type TextStyle } from 'react-native';
-import { MarkedTokenizer, Renderer, useMarkdown, type MarkedStyles, type Tokens } from 'react-native-marked';
-import { useUnistyles } from 'react-native-unistyles';
+import type { Block, Inline } from '@eme/client/features/mail/shown-body';
+import type { ReactNode } from 'react';
+import { Text, View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
 import { Link } from '@/components/LinkedText';
-import type { Theme } from '@/core/theme/themes';
+import { Txt } from '@/components/Txt';
 import { MailPicture } from './MailPicture';
 
-/** The library takes its input as text. Here that is a line of JSON for each block, which needs no lexing. */
-class BlockTokenizer extends MarkedTokenizer {
-  override space(source: string) {
-    const raw = source.slice(0, source.indexOf('\n') + 1);
-    return { ...(JSON.parse(raw) as Tokens.Space), raw };
-  }
+const HEADING_SIZES = ['heading', 'title'] as const;
+
+function drawInline(inline: Inline, key: number): ReactNode {
+  if (inline.type === 'escape') return inline.text;
+  // A picture has a paragraph to itself, and is drawn there.
+  if (inline.type === 'image') return null;
+  const content = inline.tokens.map(drawInline);
+  return (
+    <Text key={key} style={styles[inline.type]}>
+      {inline.type === 'link' && isSafeLink(inline.href) ? <Link href={inline.href} label={content} /> : content}
+    </Text>
+  );
 }
 
-/** Takes over all that could fetch or open something. */
-class MailRenderer extends Renderer {
-  override link(content: string | ReactNode[], href: string, style?: TextStyle) {
+function List({ ordered, start, items }: Extract<Block, { type: 'list' }>) {
+  return (
+    <View role="list">
+      {items.map(({ tokens }, index) => (
+        <View key={index} role="listitem" style={styles.item}>
+          <Txt style={styles.marker}>{ordered ? `${start + index}.` : '•'}</Txt>
+          <View style={styles.itemContent}>{tokens.map(drawBlock)}</View>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+function drawBlock(block: Block, key: number): ReactNode {
+  if (block.type === 'hr') return <View key={key} style={styles.rule} />;
+  if (block.type === 'list') return <List key={key} {...block} />;
+  if (block.type === 'blockquote') {
     return (
-      <Text key={this.getKey()} style={style}>
-        {isSafeLink(href) ? <Link href={href} label={content} /> : content}
-      </Text>
+      <View key={key} style={styles.quote}>
+        {block.tokens.map(drawBlock)}
+      </View>
     );
   }
-
-  override image(address: string, alt?: string, _style?: unknown, title?: string) {
-    return <MailPicture key={this.getKey()} address={address} alt={alt} title={title} />;
-  }
-}
-
-function stylesOf({ colors, type, space }: Theme): MarkedStyles {
-  const text = { ...type.body, color: colors.text };
-  const heading = (size: keyof Theme['type']) =>
-    ({
-      ...type[size],
-      color: colors.text,
-      fontWeight: '700',
-      marginTop: space.md,
-      marginBottom: space.xs,
-      paddingBottom: 0,
-      borderBottomWidth: 0,
-      letterSpacing: 0,
-    }) as const;
-  return {
-    text,
-    li: text,
-    em: text,
-    strong: { ...text, fontWeight: '700' },
-    strikethrough: text,
-    link: { ...type.body, color: colors.goldText, fontStyle: undefined },
-    paragraph: { paddingVertical: 6 },
-    blockquote: { opacity: 1, borderLeftWidth: 3, borderLeftColor: colors.line, paddingLeft: space.md },
-    hr: { borderBottomColor: colors.line, marginVertical: space.sm },
-    h1: heading('heading'),
-    h2: heading('title'),
-    h3: heading('body'),
-    h4: heading('body'),
-    h5: heading('body'),
-    h6: heading('body'),
-  };
+  const [first] = block.tokens;
+  if (first?.type === 'image') return <MailPicture key={key} address={first.href} alt={first.text} title={first.title} />;
+  const look =
+    block.type === 'heading'
+      ? ({ size: HEADING_SIZES[block.depth - 1], weight: 'bold', style: styles.heading } as const)
+      : { style: block.type === 'paragraph' && styles.paragraph };
+  return (
+    <Txt key={key} selectable {...look}>
+      {block.tokens.map(drawInline)}
+    </Txt>
+  );
 }
 
 export function FormattedText({ blocks }: { blocks: Block[] }) {
-  const { theme } = useUnistyles();
-  const options = useMemo(
-    () => ({ renderer: new MailRenderer(), tokenizer: new BlockTokenizer(), styles: stylesOf(theme) }),
-    [theme],
-  );
-  const source = useMemo(() => blocks.map((block) => `${JSON.stringify(block)}\n`).join(''), [blocks]);
-  return <View>{useMarkdown(source, options)}</View>;
+  return <View>{blocks.map(drawBlock)}</View>;
 }
+
+const styles = StyleSheet.create(({ colors, space }) => ({
+  strong: { fontWeight: '700' },
+  em: { fontStyle: 'italic' },
+  del: { textDecorationLine: 'line-through' },
+  link: { color: colors.goldText },
+  paragraph: { paddingVertical: 6 },
+  heading: { marginTop: space.md, marginBottom: space.xs },
+  quote: { borderLeftWidth: 3, borderLeftColor: colors.line, paddingLeft: space.md },
+  rule: { borderBottomWidth: 1, borderBottomColor: colors.line, marginVertical: space.sm },
+  item: { flexDirection: 'row', gap: space.sm },
+  marker: { minWidth: space.xl, textAlign: 'right' },
+  itemContent: { flex: 1 },
+}));

@@ -20,8 +20,8 @@ import { PersonAvatar } from '../components/PersonAvatar';
 import { usePerson } from '../hooks/use-person';
 import { usePeopleTexts } from '../texts';
 
-const STANDINGS = { none: undefined, open: 'isAsked', declined: 'isDeclined', blocked: 'isBlocked' } as const;
-const standingOf = (relation?: Relation) => (isContact(relation) ? 'isFriend' : STANDINGS[relation?.stance ?? 'none']);
+const RELATION_LABELS = { none: undefined, open: 'isAsked', declined: 'isDeclined', blocked: 'isBlocked' } as const;
+const labelOf = (relation?: Relation) => (isContact(relation) ? 'isFriend' : RELATION_LABELS[relation?.stance ?? 'none']);
 
 function Cards({ person }: { person: Person }) {
   const t = usePeopleTexts();
@@ -32,8 +32,8 @@ function Cards({ person }: { person: Person }) {
   const hasConsent = Boolean(useSetting(consentKeyOf(userId)));
   // Left out when starting over: a contact by the server's word, whom the user has yet to confirm.
   const isUnconfirmed = hasSettings && !hasConsent && isContact(relation);
-  const standing = isUnconfirmed ? undefined : standingOf(relation);
-  const isBlocked = standing === 'isBlocked';
+  const relationLabel = isUnconfirmed ? undefined : labelOf(relation);
+  const isBlocked = relationLabel === 'isBlocked';
 
   async function end(how: 'unfriend' | 'block') {
     if (
@@ -51,7 +51,7 @@ function Cards({ person }: { person: Person }) {
   return (
     <ScrollColumn>
       <WrappingSlot name="PersonPortrait" userId={userId}>
-        <Portrait name={name} detail={[`@${person.handle}`, standing && t(standing)].filter(Boolean).join(' · ')}>
+        <Portrait name={name} detail={[`@${person.handle}`, relationLabel && t(relationLabel)].filter(Boolean).join(' · ')}>
           <PersonAvatar person={person} size={PORTRAIT_SIZE} />
         </Portrait>
       </WrappingSlot>
@@ -73,11 +73,11 @@ function Cards({ person }: { person: Person }) {
                 onPress={() => runAction(() => relations.change(userId, 'open'))}
               />
             )}
-            {standing === 'isFriend' && <Slot name="FriendRow" userId={userId} />}
+            {relationLabel === 'isFriend' && <Slot name="FriendRow" userId={userId} />}
             <Slot name="PersonRow" userId={userId} />
           </CardSection>
           <CardSection>
-            {standing === 'isFriend' && (
+            {relationLabel === 'isFriend' && (
               <OptionRow danger icon={UserMinus} label={t('unfriend')} onPress={() => end('unfriend')} />
             )}
             <OptionRow danger icon={Ban} label={t('block')} onPress={() => end('block')} />

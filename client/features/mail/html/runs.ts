@@ -6,13 +6,13 @@ export interface Look {
   href?: string;
 }
 
-/** A stretch of text that looks the same throughout. */
+/** A piece of text that looks the same throughout. */
 export interface Run {
   text: string;
   look: Look;
 }
 
-/** With what newsletters pad their preview line with. */
+/** This includes the invisible characters with which newsletters pad their preview line. */
 const VISIBLE = /[^\s\p{Default_Ignorable_Code_Point}]/u;
 export const isVisible = (text: string) => VISIBLE.test(text);
 
@@ -36,7 +36,7 @@ function tokenOf({ text, look: { marks, href } }: Run): Inline {
   return href && isVisible(text) ? { type: 'link', href, text, tokens: [marked] } : marked;
 }
 
-/** Without the blank that ends the paragraph. */
+/** The blank that ends the paragraph is left out. */
 export function tokensOf(runs: Run[]): Inline[] {
   let end = runs.length;
   while (end > 0 && !isVisible(runs[end - 1]?.text ?? '')) end--;

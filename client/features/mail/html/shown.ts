@@ -16,7 +16,7 @@ const MARKS: Record<string, Look['marks'][number]> = {
 const INLINE = new Set([...Object.keys(MARKS), 'a', 'code', 'u']);
 /** More would leave no width for the text on a phone. */
 const MAX_INDENTS = 4;
-/** The renderer's time grows with the square of a paragraph's runs. */
+/** A paragraph is cut after this many runs, because a phone lays out a longer one slowly. */
 const MAX_RUNS = 300;
 
 const isInline = (node: ElementContent): boolean =>
@@ -97,7 +97,7 @@ class Column {
     });
   }
 
-  /** In a paragraph of its own, since a phone cannot lay a picture out inside a text. */
+  /** A picture gets a paragraph of its own, since a phone cannot lay a picture out inside a text. */
   private addPicture({ properties: { src, alt, width } }: Element, { href = '' }: Look) {
     const title = pictureTitleOf(Number(width) || 0, href);
     this.pictures.push(String(src));

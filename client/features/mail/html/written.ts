@@ -47,7 +47,7 @@ function withoutAttachedPictures(node: ElementContent): ElementContent[] {
   return [{ ...node, children: node.children.flatMap(withoutAttachedPictures) }];
 }
 
-/** Sanitised, so that the quoted mail's styles cannot hide or change what is written above it. */
+/** The quoted mail is sanitised, so that its styles cannot hide or change what is written above it. */
 export function quotedHtmlOf(html: string, intro: string, { keepAttachedPictures }: { keepAttachedPictures: boolean }) {
   const lines = intro.split('\n').map((line) => formatter.utils.escapeHtml(toOneLine(line)));
   const nodes = sanitised(html);

@@ -12,10 +12,10 @@ import { recordsOf } from './records';
 
 const TOKEN_SECONDS = 600;
 const CODE_SECONDS = 60;
-/** Long enough to create an account on the way. */
+/** This is long enough to create an account on the way. */
 const REQUEST_SECONDS = 1800;
 
-/** Made at first use, and shared through the database. If two servers make them at once, the first write stands. */
+/** The keys are made at first use, and shared through the database. If two servers make them at once, the first write stands. */
 async function loadKeys(db: Database): Promise<{ signing: JWK; cookie: string }> {
   const name = 'sister-app keys';
   const stored = await db.selectFrom('meta').select('value').where('name', '=', name).executeTakeFirst();
@@ -47,7 +47,7 @@ async function accountOf(context: AccountContext, userId: string) {
     preferred_username: person.handle,
     name: person.displayName,
     picture: person.avatarUrl ? context.publicUrl() + person.avatarUrl : undefined,
-    // The address on this service. The sign-in email is given to nobody.
+    // This is the address on this service. The sign-in email is given to nobody.
     email: person.mailAddress,
     email_verified: true,
   };
@@ -74,7 +74,7 @@ export async function createProvider(context: AccountContext, issuer: string) {
     pkce: { required: () => true },
     scopes: ['openid'],
     claims: { openid: ['sub'], profile: ['preferred_username', 'name', 'picture'], email: ['email', 'email_verified'] },
-    // So that an app needs no second request for the profile.
+    // The ID token carries the claims, so an app needs no second request for the profile.
     conformIdTokenClaims: false,
     findAccount: (_request, userId) => accountOf(context, userId),
     interactions: { url: (_request, { uid }) => linkTo(context.publicUrl(), 'consent', uid) },

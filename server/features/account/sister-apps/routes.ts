@@ -16,7 +16,7 @@ export async function sweepSisterAppRecords({ db, now }: Context) {
 export async function serveSisterApps(context: AccountContext, router: Router) {
   let created: Provider | undefined;
 
-  /** Loaded at first use: the address is known only once the server listens, and most servers have no sister apps. */
+  /** The provider is loaded at first use: the address is known only once the server listens, and most servers have no sister apps. */
   async function getProvider() {
     if (context.sisterApps.length === 0) throw new Refusal('not_found');
     return (created ??= await (await import('./provider')).createProvider(context, context.publicUrl() + MOUNT));
@@ -34,7 +34,7 @@ export async function serveSisterApps(context: AccountContext, router: Router) {
     await provider.callback()(raw, reply.hijack().raw);
   }
 
-  /** Found by the browser's cookie, so that nobody can get a consent for their own request by passing its link on. */
+  /** The request is found by the browser's cookie, so that nobody can get a consent for their own request by passing its link on. */
   async function waitingRequest(id: string, { request, reply }: Exchange) {
     const provider = await getProvider();
     const interaction = await provider.interactionDetails(request.raw, reply.raw).catch((error: Error) => {

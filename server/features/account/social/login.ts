@@ -87,7 +87,7 @@ export class SocialLogin {
   }
 
   private failed(app: SocialStart['app'], error: unknown) {
-    // Only the message and the provider's code: the error's cause can hold its tokens.
+    // Only the message and the provider's code are logged, because the error's cause can hold its tokens.
     const { message, error: code } = error as Error & { error?: string };
     if (code !== 'access_denied') this.context.log.warn({ reason: message, code }, 'A social login failed');
     return linkTo(this.appUrl(app), 'social-failed');

@@ -14,7 +14,7 @@ export interface ProviderChecks {
 export interface SocialIdentity {
   issuer: string;
   subject: string;
-  /** Missing if the provider gave none that we can use. */
+  /** It is missing if the provider gave none that we can use. */
   email?: string;
   emailVerified: boolean;
   name: string;

@@ -1,4 +1,4 @@
-import type { Consenter, Errand } from '@eme/client/features/account/entrance';
+import type { ConsentGiver, SignInPurpose } from '@eme/client/features/account/signed-out';
 import { readLink, type AccountLink } from '@eme/protocol/features/account/links';
 import { useEffect } from 'react';
 import { create } from 'zustand';
@@ -6,19 +6,19 @@ import { showToast } from '@/components/toasts';
 import { client } from '@/core/client';
 import { goTo } from '@/core/navigation/navigator';
 import { browser } from './browser';
-import { useUpkeepTexts } from './upkeep-texts';
+import { useCredentialTexts } from './credential-texts';
 
 /** What a link brought someone here for. `visitor` has signed in only to answer a sister app. */
-export const useErrand = create<Errand & { visitor?: Consenter }>(() => ({}));
+export const useSignInPurpose = create<SignInPurpose & { visitor?: ConsentGiver }>(() => ({}));
 
 async function returnFromProvider({ kind, code }: AccountLink) {
-  const started = await client.entrance.takeStartedLogin();
+  const started = await client.signedOut.takeStartedLogin();
   if (started.ok) {
-    const { serverUrl, verifier, ...errand } = started.value;
-    useErrand.setState(errand);
+    const { serverUrl, verifier, ...purpose } = started.value;
+    useSignInPurpose.setState(purpose);
     if (kind === 'social') return goTo('SocialLogin', { serverUrl, code, verifier });
   }
-  showToast({ text: useUpkeepTexts.now('socialFailed'), isError: true });
+  showToast({ text: useCredentialTexts.now('socialFailed'), isError: true });
 }
 
 export async function followLink(url: string | null) {
@@ -27,10 +27,10 @@ export async function followLink(url: string | null) {
   const { kind, code } = link;
   if (kind === 'reset') return goTo('NewPassword', { code });
   if (kind === 'verify') return goTo('VerifyEmail', { code });
-  if (kind === 'consent') return useErrand.setState({ consentId: code });
+  if (kind === 'consent') return useSignInPurpose.setState({ consentId: code });
   if (client.session) return;
   if (kind !== 'invite') return returnFromProvider(link);
-  useErrand.setState({ invitation: code });
+  useSignInPurpose.setState({ invitation: code });
   goTo('SignUp');
 }
 
@@ -39,12 +39,12 @@ export function useOpeningLink() {
   useEffect(() => void browser.takeOpeningUrl().then(followLink), []);
 }
 
-export function SignedInArrival() {
-  const consentId = useErrand((errand) => errand.consentId);
+export function FollowOpeningLink() {
+  const consentId = useSignInPurpose((purpose) => purpose.consentId);
   useOpeningLink();
   useEffect(() => {
     if (consentId) goTo('Consent', { consentId });
-    useErrand.setState({}, true);
+    useSignInPurpose.setState({}, true);
   }, [consentId]);
   return null;
 }

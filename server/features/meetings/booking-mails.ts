@@ -14,13 +14,13 @@ function whenText({ startsAt, endsAt }: StoredBooking, timeZone: string) {
 }
 
 /** The mails about one booking, each with its calendar file. They leave once `work` commits, where they can. */
-export function lettersAbout(context: Context, work: Work, page: OwnedPage, booking: StoredBooking) {
+export function mailsAbout(context: Context, work: Work, page: OwnedPage, booking: StoredBooking) {
   const { ownerName } = page;
   const { guestName, guestEmail } = booking;
   const ownerAddress = `${page.ownerHandle}@${context.settings.MAIL_DOMAIN}`;
   const isCancelled = booking.state === 'cancelled';
 
-  const letter = (withName: string, timeZone: string, last: string, link?: string) => ({
+  const compose = (withName: string, timeZone: string, last: string, link?: string) => ({
     subject: `${isCancelled ? 'Cancelled' : 'Confirmed'}: meeting with ${withName}`,
     text: [`Your meeting with ${withName} is ${booking.state}.`, whenText(booking, timeZone), last].join('\n\n'),
     attachments: [
@@ -40,12 +40,12 @@ export function lettersAbout(context: Context, work: Work, page: OwnedPage, book
       if (isRefusal(error, 'rate_limited')) return;
       throw error;
     }
-    const mail = letter(ownerName, booking.guestTimezone, last, link);
+    const mail = compose(ownerName, booking.guestTimezone, last, link);
     await queueServiceMail(context, work, { ...mail, to: guestEmail, replyTo: ownerAddress });
   }
 
   async function toOwner(last: string) {
-    const mail = letter(guestName, page.timezone, last);
+    const mail = compose(guestName, page.timezone, last);
     await queueServiceMail(context, work, { ...mail, to: ownerAddress, replyTo: guestEmail, isRecord: true });
   }
 

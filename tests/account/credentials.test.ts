@@ -44,25 +44,25 @@ test('changing the password signs the other devices out, and this one carries on
 test('a reset link works once, for an hour, and signs every device out without erasing it', async () => {
   const { world, ada, chatId, relay } = await friendsWithRelay({ PUBLIC_URL: 'https://chat.example.org' });
   await ada.say(chatId, 'before the reset');
-  const { entrance } = ada.client;
+  const { signedOut } = ada.client;
   const ask = async () => {
-    unwrap(await entrance.askToReset(world.url, { email: ' Ada@Example.org ', language: 'nb' }));
+    unwrap(await signedOut.askToReset(world.url, { email: ' Ada@Example.org ', language: 'nb' }));
     return nextMailedLink(relay);
   };
   const late = await ask();
   expect(late).toMatchObject({ to: ['ada@example.org'], subject: 'Velg et nytt passord' });
   expect(late.url).toBe(`https://chat.example.org/?reset#${late.code}`);
   world.advance(HOUR + 1);
-  expect(await codeOf(entrance.redeemResetLink(world.url, late.code, NEW_PASSWORD))).toBe('link_expired');
+  expect(await codeOf(signedOut.redeemResetLink(world.url, late.code, NEW_PASSWORD))).toBe('link_expired');
 
   const [first, second] = [await ask(), await ask()];
-  expect(await codeOf(entrance.verifyEmail(world.url, first.code))).toBe('link_expired');
-  expect(await codeOf(entrance.redeemResetLink(world.url, first.code, 'short'))).toBe('invalid');
+  expect(await codeOf(signedOut.verifyEmail(world.url, first.code))).toBe('link_expired');
+  expect(await codeOf(signedOut.redeemResetLink(world.url, first.code, 'short'))).toBe('invalid');
   const uses = await Promise.all(
-    [1, 2].map(() => codeOf(entrance.redeemResetLink(world.url, first.code, NEW_PASSWORD))),
+    [1, 2].map(() => codeOf(signedOut.redeemResetLink(world.url, first.code, NEW_PASSWORD))),
   );
   expect(uses.sort()).toEqual(['link_expired', undefined]);
-  expect(await codeOf(entrance.redeemResetLink(world.url, second.code, PASSWORD))).toBe('link_expired');
+  expect(await codeOf(signedOut.redeemResetLink(world.url, second.code, PASSWORD))).toBe('link_expired');
 
   await eventually(() => ada.client.state.getState()).toEqual(SIGNED_OUT);
   unwrap(await ada.client.signIn(world.url, { ...ada.credentials, password: NEW_PASSWORD }));

@@ -1,6 +1,6 @@
 import { defineTexts } from '@/core/i18n/define-texts';
 
-export const useUpkeepTexts = defineTexts('upkeep', {
+export const useCredentialTexts = defineTexts('credentials', {
   en: {
     continueWith: 'Continue with {{name}}',
     socialFailed: 'That login did not go through. Try again.',

@@ -19,7 +19,7 @@ import {
   resetPasswordEndpoint,
   verifyEmailEndpoint,
   type ResetRequest,
-} from '@eme/protocol/features/account/upkeep';
+} from '@eme/protocol/features/account/credentials';
 import type { Person } from '@eme/protocol/features/people/profile';
 import { Api } from '../../core/net/api';
 import { callEndpoint, type ServerAccess } from '../../core/net/http';
@@ -35,18 +35,18 @@ export const authenticate = (server: ServerAccess, proof: Proof) =>
   'code' in proof ? callEndpoint(server, finishSocialEndpoint, proof) : callEndpoint(server, signInEndpoint, proof);
 
 /** Why someone is signing in. It must outlive the trip to the provider, which unloads the web app. */
-export interface Errand {
+export interface SignInPurpose {
   invitation?: string;
   consentId?: string;
 }
 
-export interface StartedLogin extends Errand {
+export interface StartedLogin extends SignInPurpose {
   serverUrl: string;
   verifier: string;
 }
 
 /** Someone who can answer a sister app. `answer` gives the address that leads back to it. */
-export interface Consenter {
+export interface ConsentGiver {
   person: Person;
   answer: (consentId: string, allow: boolean) => Promise<Result<string>>;
 }
@@ -55,7 +55,7 @@ export const answerConsent = async (api: Api, id: string, allow: boolean) =>
   (await api.call(answerConsentEndpoint, { id, allow })).continueAt;
 
 /** What can be done without being signed in. */
-export function createEntrance(platform: Platform) {
+export function createSignedOutActions(platform: Platform) {
   const at = (serverUrl: string) => ({ platform, serverUrl });
   return {
     options: (serverUrl: string) => attempt(() => callEndpoint(at(serverUrl), signInOptionsEndpoint, {})),
@@ -70,14 +70,14 @@ export function createEntrance(platform: Platform) {
       attempt(() => callEndpoint(at(serverUrl), verifyEmailEndpoint, { code })),
 
     /** Gives the address to open in a browser. */
-    startSocialLogin: (serverUrl: string, app: SocialStart['app'], errand: Errand = {}) =>
+    startSocialLogin: (serverUrl: string, app: SocialStart['app'], purpose: SignInPurpose = {}) =>
       attempt(async () => {
         const verifier = randomId(platform.random) + randomId(platform.random);
-        await platform.secrets.set(SOCIAL_SECRET, JSON.stringify({ ...errand, serverUrl, verifier }));
+        await platform.secrets.set(SOCIAL_SECRET, JSON.stringify({ ...purpose, serverUrl, verifier }));
         return `${serverUrl}${startSocialEndpoint.path}?app=${app}&challenge=${challengeOf(verifier)}`;
       }),
 
-    /** The login that this device started, once. */
+    /** Gives the login that this device started, and forgets it. */
     takeStartedLogin: () =>
       attempt(async () => {
         const saved = await platform.secrets.get(SOCIAL_SECRET);
@@ -91,7 +91,7 @@ export function createEntrance(platform: Platform) {
 
     /** Signs in for one consent alone. The browser does not become a device of the account, and keeps nothing. */
     visit: (serverUrl: string, proof: Proof) =>
-      attempt(async (): Promise<Consenter> => {
+      attempt(async (): Promise<ConsentGiver> => {
         const { user, ...tokens } = await authenticate(at(serverUrl), proof);
         const api = new Api(platform, serverUrl, tokens, () => Promise.resolve());
         const answer = async (consentId: string, allow: boolean) => {
