@@ -8,6 +8,9 @@ type Store<Mode extends IDBTransactionMode> = IDBPObjectStore<unknown, [string],
 export const storageErased = new Signal();
 let isErased = false;
 
+/** An open fails while the browser is still erasing. */
+const REOPEN_DELAY_MS = 1000;
+
 const isFull = (error: unknown) => (error as Error | null)?.name === 'QuotaExceededError';
 
 /** One IndexedDB database with one object store. Browsers close connections at will, so it is opened again when need be. */
@@ -76,10 +79,10 @@ class Database {
     }));
   }
 
-  /** Opening it at once finds out whether it was erased. If that fails, the next use tries again. */
+  /** Opening it again finds out whether it was erased. If that fails, the next use tries again. */
   private reopen() {
     this.close();
-    this.open().catch(() => undefined);
+    setTimeout(() => void this.open().catch(() => undefined), REOPEN_DELAY_MS);
   }
 
   private close() {
