@@ -23,8 +23,10 @@ export function App() {
             <StatusBar style="light" />
             <View style={styles.window}>
               <View style={styles.column}>
-<CrashBoundary><Root />
-<DialogOutlet /></CrashBoundary>
+                <CrashBoundary>
+                  <Root />
+                  <DialogOutlet />
+                </CrashBoundary>
                 <ToastHost />
               </View>
             </View>

@@ -53,7 +53,9 @@
     <div id="root">
       <div id="not-started">
         <p>The app has not started yet. <a href="/">Load it again</a>, and update your browser if this goes on.</p>
-        <p lang="nb">Appen har ikke startet ennå. <a href="/">Last den på nytt</a>, og oppdater nettleseren hvis det fortsetter.</p>
+        <p lang="nb">
+          Appen har ikke startet ennå. <a href="/">Last den på nytt</a>, og oppdater nettleseren hvis det fortsetter.
+        </p>
       </div>
     </div>
   </body>

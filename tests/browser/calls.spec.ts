@@ -164,10 +164,10 @@ const relayed = test.extend({
 
 relayed.describe(() => {
   relayed.skip(() => {
- const isMissing = !isOnPath('turnserver');
- if (isMissing) console.warn('NOT RUN: the relayed call. It needs coturn.');
- return isMissing;
-});
+    const isMissing = !isOnPath('turnserver');
+    if (isMissing) console.warn('NOT RUN: the relayed call. It needs coturn.');
+    return isMissing;
+  });
 
   relayed('a call that may only be relayed goes through coturn', async ({ world, openPhone }) => {
     const { a, b, atA, atB } = await twoPhones(world, openPhone);

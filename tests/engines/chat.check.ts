@@ -1,4 +1,3 @@
-import { writeFileSync } from 'node:fs';
 import { By, until as condition, type WebDriver } from 'selenium-webdriver';
 import sharp from 'sharp';
 import { expect, onTestFinished, test } from 'vitest';
@@ -24,12 +23,20 @@ function userOf(driver: WebDriver) {
         if (await element.isDisplayed()) return act(element).then(() => true);
       return false;
     };
-    await driver.wait(() => tryOnce().catch(() => false), WAIT_MS, xpath);
+    await driver
+      .wait(() => tryOnce().catch(() => false), WAIT_MS)
+      .catch(async () => {
+        throw new Error(
+          `Nothing matches ${xpath} on this page:\n${await driver.findElement(By.css('body')).getText()}`,
+        );
+      });
   }
   const named = (name: string) => `(starts-with(@aria-label, "${name}") or normalize-space() = "${name}")`;
   return {
     press: (name: string) =>
-      whenPossible(`//*[(self::button or @role="button") and not(@aria-disabled) and ${named(name)}]`, (it) => it.click()),
+      whenPossible(`//*[(self::button or @role="button") and not(@aria-disabled) and ${named(name)}]`, (it) =>
+        it.click(),
+      ),
     type: (label: string, text: string) =>
       whenPossible(`//*[(self::input or self::textarea) and @aria-label="${label}"]`, (it) => it.sendKeys(text)),
     see: (text: string) => whenPossible(`//*[contains(text(), "${text}")]`, async () => undefined),
@@ -58,10 +65,6 @@ test.for(Object.keys(ENGINES))('in %s, someone signs up, chats, and swaps photos
   const world = await World.create({}, WEB_ROOT);
   onTestFinished(() => world.close());
   const [driver, bo] = await Promise.all([ENGINES[engine]() as Promise<WebDriver>, world.signUp('Bo Berg')]);
-  if (process.env.SCREENSHOTS) {
-    const path = `${process.env.SCREENSHOTS}/${engine}.png`;
-    onTestFinished(async () => writeFileSync(path, await driver.takeScreenshot(), 'base64'));
-  }
   const ada = userOf(driver);
 
   await driver.get(world.url);
@@ -77,9 +80,8 @@ test.for(Object.keys(ENGINES))('in %s, someone signs up, chats, and swaps photos
   const chatId = unwrap(await bo.session.chat.start([person]));
   await bo.say(chatId, 'Hello from Node');
   await ada.press('Requests');
-  await ada.press('Bo Berg');
-  await ada.see('Hello from Node');
   await ada.press('Accept');
+  await ada.see('Hello from Node');
   await ada.type('Message', `Hello from ${engine}`);
   await ada.press('Send');
   await bo.message(chatId, `Hello from ${engine}`);

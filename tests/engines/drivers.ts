@@ -6,7 +6,6 @@ import which from 'which';
 import { reservePort } from '../support/ports';
 import { scratchDirectory, startProgram } from '../support/programs';
 
-
 /** Starts a WebDriver server, whose browser keeps everything in a folder that goes with it. */
 async function startSession(command: string, args: (port: number) => string[], capabilities: object, env = {}) {
   const [port, directory] = [await reservePort(), scratchDirectory(command)];

@@ -16,7 +16,8 @@ const MEGABYTE = 1024 * 1024;
 describe('faults', () => {
   test.skipIf(CLUSTER)('a full disk is reported as that, reading goes on, and sending resumes', async ({ skip }) => {
     const disk = scratchFolder();
-    if (spawnSync('mount', ['-t', 'tmpfs', '-o', 'size=16m', 'tmpfs', disk]).status !== 0) skip('Mounting a small disk needs root.');
+    if (spawnSync('mount', ['-t', 'tmpfs', '-o', 'size=16m', 'tmpfs', disk]).status !== 0)
+      skip('Mounting a small disk needs root.');
     onTestFinished(() => void execFileSync('umount', ['--lazy', disk]));
     const { world, ada, bo, chatId } = await twoFriends();
     bo.setOnline(false);

@@ -47,9 +47,9 @@ describe('real mail', () => {
   afterAll(() => world.close());
 
   test('the folder holds mail', ({ skip }) => {
- skip(!isWanted, `It needs .eml files in ${FOLDER}, or in MAIL_CORPUS.`);
- expect(files).not.toEqual([]);
-});
+    skip(!isWanted, `It needs .eml files in ${FOLDER}, or in MAIL_CORPUS.`);
+    expect(files).not.toEqual([]);
+  });
 
   test.each(files)('%s is kept whole and can be read', async (file) => {
     const { mailbox, bodies } = ada.session.mail;

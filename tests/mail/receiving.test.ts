@@ -128,21 +128,18 @@ test('only a sender whom SPF, DKIM or DMARC proves counts as known; the rest are
   expect(await verdictOn('Two', { from: 'cy@spf.example, di@signed.example' })).toBe('marked, other');
 });
 
-test(
-  'STARTTLS is offered with a certificate, and only then',
-  async ({ skip }) => {
- skip(!which.sync('openssl', { nothrow: true }), 'It needs openssl.');
-    const directory = mkdtempSync(join(tmpdir(), 'eme-tls-'));
-    onTestFinished(() => rmSync(directory, { recursive: true }));
-    const [SMTP_TLS_CERT, SMTP_TLS_KEY] = [join(directory, 'cert.pem'), join(directory, 'key.pem')];
-    const request = 'req -x509 -nodes -newkey ec -pkeyopt ec_paramgen_curve:P-256 -subj /CN=eme.test'.split(' ');
-    execFileSync('openssl', [...request, '-out', SMTP_TLS_CERT, '-keyout', SMTP_TLS_KEY], { stdio: 'ignore' });
-    const secure = { requireTLS: true, tls: { ca: readFileSync(SMTP_TLS_CERT), servername: 'eme.test' } };
-    const codes = [];
-    for (const world of [await createWorld({ SMTP_TLS_CERT, SMTP_TLS_KEY }), await createWorld()]) {
-      await world.signUp('Ada Lind');
-      codes.push(await replyCodeOf(sendBySmtp(world, { from, to: 'ada@eme.test', text: 'Hi' }, secure)));
-    }
-    expect(codes).toEqual([250, 500]);
-  },
-);
+test('STARTTLS is offered with a certificate, and only then', async ({ skip }) => {
+  skip(!which.sync('openssl', { nothrow: true }), 'It needs openssl.');
+  const directory = mkdtempSync(join(tmpdir(), 'eme-tls-'));
+  onTestFinished(() => rmSync(directory, { recursive: true }));
+  const [SMTP_TLS_CERT, SMTP_TLS_KEY] = [join(directory, 'cert.pem'), join(directory, 'key.pem')];
+  const request = 'req -x509 -nodes -newkey ec -pkeyopt ec_paramgen_curve:P-256 -subj /CN=eme.test'.split(' ');
+  execFileSync('openssl', [...request, '-out', SMTP_TLS_CERT, '-keyout', SMTP_TLS_KEY], { stdio: 'ignore' });
+  const secure = { requireTLS: true, tls: { ca: readFileSync(SMTP_TLS_CERT), servername: 'eme.test' } };
+  const codes = [];
+  for (const world of [await createWorld({ SMTP_TLS_CERT, SMTP_TLS_KEY }), await createWorld()]) {
+    await world.signUp('Ada Lind');
+    codes.push(await replyCodeOf(sendBySmtp(world, { from, to: 'ada@eme.test', text: 'Hi' }, secure)));
+  }
+  expect(codes).toEqual([250, 500]);
+});

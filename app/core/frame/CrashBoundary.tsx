@@ -21,5 +21,9 @@ function Crashed({ resetErrorBoundary }: FallbackProps) {
 
 /** Shows an error with a way on in place of whatever inside it fails to draw. A new `resetKey` tries again. */
 export function CrashBoundary({ resetKey, children }: { resetKey?: unknown; children: ReactNode }) {
-  return <ErrorBoundary FallbackComponent={Crashed} resetKeys={[resetKey]}>{children}</ErrorBoundary>;
+  return (
+    <ErrorBoundary FallbackComponent={Crashed} resetKeys={[resetKey]}>
+      {children}
+    </ErrorBoundary>
+  );
 }

@@ -28,7 +28,10 @@ export function ScreenStack({ screens }: { screens: Record<string, ComponentType
       documentTitle={{ enabled: false }}
       theme={{ ...DefaultTheme, colors }}
     >
-      <Stack.Navigator screenLayout={({ children }) => <CrashBoundary>{children}</CrashBoundary>} screenOptions={{ headerShown: false, cardStyle: { flex: 1 } }}>
+      <Stack.Navigator
+        screenLayout={({ children }) => <CrashBoundary>{children}</CrashBoundary>}
+        screenOptions={{ headerShown: false, cardStyle: { flex: 1 } }}
+      >
         {Object.entries(screens).map(([name, component]) => (
           <Stack.Screen key={name} name={name} component={component} />
         ))}

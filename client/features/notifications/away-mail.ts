@@ -1,4 +1,4 @@
-import type { MailLanguage } from '@eme/protocol/features/account/upkeep';
+import type { MailLanguage } from '@eme/protocol/features/account/credentials';
 import {
   awayMailChangedEvent,
   getAwayMailEndpoint,

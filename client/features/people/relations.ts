@@ -30,7 +30,10 @@ export class Relations {
   private readonly listeners: RelationListener[] = [];
 
   constructor(
-    private readonly core: Pick<Core, 'api' | 'lifetime' | 'logs' | 'sealer' | 'settings' | 'store' | 'sync' | 'userId'>,
+    private readonly core: Pick<
+      Core,
+      'api' | 'lifetime' | 'logs' | 'sealer' | 'settings' | 'store' | 'sync' | 'userId'
+    >,
     private readonly people: People,
   ) {
     this.table = core.store.table('relations', 8);

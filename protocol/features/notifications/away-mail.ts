@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { defineEndpoint, defineEvent } from '../../core/contract';
 import { idSchema, instantSchema } from '../../core/ids';
 import { MINUTE } from '../../core/time';
-import { mailLanguageSchema } from '../account/upkeep';
+import { mailLanguageSchema } from '../account/credentials';
 
 /** How long something must stay unread, with no device connected, before the mail is sent. */
 export const AWAY_MS = 15 * MINUTE;

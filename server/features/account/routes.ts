@@ -33,7 +33,7 @@ import { ticketsOf } from './tickets';
 
 const done = (work: Promise<unknown>) => work.then(() => ({}));
 
-function serveUpkeep(context: AccountContext, router: Router) {
+function serveCredentials(context: AccountContext, router: Router) {
   router.on(getAccountEndpoint, async (_input, { userId }) => {
     const account = await accountWith(context.db, 'id', userId);
     if (!account) throw new Refusal('unauthorized');
@@ -63,7 +63,7 @@ export const accountFeature: ServerFeature = {
     router.on(setAvatarEndpoint, ({ jpeg }, { userId }) => setAvatar(context, userId, jpeg));
     router.on(getAvatarEndpoint, ({ id }, _caller, exchange) => sendAvatar(context, id, exchange));
     router.on(editProfileEndpoint, (change, { userId }) => editProfile(context, userId, change));
-    serveUpkeep(context, router);
+    serveCredentials(context, router);
     serveSocialLogin(context, router);
     await serveSisterApps(context, router);
 

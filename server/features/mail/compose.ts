@@ -19,7 +19,10 @@ interface OutgoingMail extends Pick<
 const mailboxOf = (address: string) => ({ name: '', address });
 
 /** The bytes of a mail that starts here. */
-export function composeMail({ settings, now }: Context, { from, to, cc = [], replyTo, subject, ...rest }: OutgoingMail) {
+export function composeMail(
+  { settings, now }: Context,
+  { from, to, cc = [], replyTo, subject, ...rest }: OutgoingMail,
+) {
   return new MailComposer({
     ...rest,
     from: { name: toOneLine(from.name), address: from.address },

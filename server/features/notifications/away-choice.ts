@@ -1,5 +1,5 @@
 import { Refusal } from '@eme/protocol/core/errors';
-import type { MailLanguage } from '@eme/protocol/features/account/upkeep';
+import type { MailLanguage } from '@eme/protocol/features/account/credentials';
 import { awayMailChangedEvent, type AwayMutes } from '@eme/protocol/features/notifications/away-mail';
 import type { Context } from '../../core/context';
 import { newToken } from '../../core/random';

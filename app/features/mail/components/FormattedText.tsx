@@ -45,7 +45,8 @@ function drawBlock(block: Block, key: number): ReactNode {
     );
   }
   const [first] = block.tokens;
-  if (first?.type === 'image') return <MailPicture key={key} address={first.href} alt={first.text} title={first.title} />;
+  if (first?.type === 'image')
+    return <MailPicture key={key} address={first.href} alt={first.text} title={first.title} />;
   const look =
     block.type === 'heading'
       ? ({ size: HEADING_SIZES[block.depth - 1], weight: 'bold', style: styles.heading } as const)

@@ -55,7 +55,10 @@ export function FreeSpaceScreen() {
     <Screen header={<ScreenHeader title={t('title')} />}>
       <ScrollColumn>
         <CardSection title={t('thisDevice')}>
-          <DetailRow icon={HardDrive} label={bytes === undefined ? common('loading') : t('used', { size: sizeText(bytes) })} />
+          <DetailRow
+            icon={HardDrive}
+            label={bytes === undefined ? common('loading') : t('used', { size: sizeText(bytes) })}
+          />
           {bytes !== 0 && <OptionRow icon={Eraser} label={t('removeAll')} onPress={removeAll} />}
           <Paragraph text={t('otherWays')} />
         </CardSection>

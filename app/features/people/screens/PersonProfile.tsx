@@ -21,7 +21,8 @@ import { usePerson } from '../hooks/use-person';
 import { usePeopleTexts } from '../texts';
 
 const RELATION_LABELS = { none: undefined, open: 'isAsked', declined: 'isDeclined', blocked: 'isBlocked' } as const;
-const labelOf = (relation?: Relation) => (isContact(relation) ? 'isFriend' : RELATION_LABELS[relation?.stance ?? 'none']);
+const labelOf = (relation?: Relation) =>
+  isContact(relation) ? 'isFriend' : RELATION_LABELS[relation?.stance ?? 'none'];
 
 function Cards({ person }: { person: Person }) {
   const t = usePeopleTexts();
@@ -51,7 +52,10 @@ function Cards({ person }: { person: Person }) {
   return (
     <ScrollColumn>
       <WrappingSlot name="PersonPortrait" userId={userId}>
-        <Portrait name={name} detail={[`@${person.handle}`, relationLabel && t(relationLabel)].filter(Boolean).join(' · ')}>
+        <Portrait
+          name={name}
+          detail={[`@${person.handle}`, relationLabel && t(relationLabel)].filter(Boolean).join(' · ')}
+        >
           <PersonAvatar person={person} size={PORTRAIT_SIZE} />
         </Portrait>
       </WrappingSlot>
