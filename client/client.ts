@@ -69,7 +69,10 @@ export class Client {
 
   /** Erases the account on the server, and then all that this device holds of it. */
   deleteAccount(password?: string): Promise<Result> {
-    return this.endSession(true, (api) => api.call(deleteAccountEndpoint, { password }));
+    return this.endSession(true, async (api) => {
+      await this.session?.chat.groups.signLeavings();
+      await api.call(deleteAccountEndpoint, { password });
+    });
   }
 
   /** Stops all work and leaves everything as it is, for `start` to open again. */

@@ -56,6 +56,10 @@ export const ERRORS = {
   edit_window: [403, 'A message can be edited only within 24 hours'],
   roster_changed: [409, 'The members or their devices have changed'],
   request_limit: [403, 'Wait until the request is accepted'],
+  group_changed: [409, 'The group has a newer revision'],
+  group_withheld: [0, 'The server has not shown a change to the group that a member has seen'],
+  members_unconfirmed: [0, 'Confirm or remove the members that no admin has signed in'],
+  invitation_withdrawn: [0, 'The invitation was withdrawn'],
   group_full: [409, 'The group is full'],
   no_reader: [0, 'The recipient has no device that can read this'],
 

@@ -21,6 +21,7 @@ export const RATES = {
   /** The rest are for each account. */
   request: { points: 50, seconds: 86_400 },
   send: { points: 200, seconds: 10 },
+  group_change: { points: 600, seconds: 3600 },
   mail: { points: 200, seconds: 3600 },
   avatar: { points: 30, seconds: 3600 },
   /** Mails to the guests of its booking page. Past it, bookings are made without one. */

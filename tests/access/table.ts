@@ -15,6 +15,7 @@ export interface Try {
 
 const asEve = (gets: Try['gets'], input = {}, reply?: object): Try => ({ gets, input, reply });
 const asAnyone = (gets: Try['gets'], input = {}): Try => ({ gets, input, isPublic: true });
+const UNSIGNED = { json: '{}', signature: Buffer.alloc(64).toString('base64') };
 const NONE = { items: [] };
 
 /**
@@ -90,14 +91,12 @@ export const triesIn = (scene: Scene): Record<string, Try | Try[]> => {
     'PUT /relations/{userId}': asEve(200, { userId: ada.id, stance: 'none' }, { theyAreOpen: false }),
 
     // Chat, blurbs and media
-    'PUT /conversations/{id}': asEve(
-      'invalid',
-      { id: chatId, type: 'direct', otherIds: [bo.id], title: null },
-      { fields: { id: 'mismatch' } },
-    ),
+    'PUT /conversations/{id}': asEve('invalid', { id: chatId, otherId: bo.id }, { fields: { id: 'mismatch' } }),
     'POST /conversations/lookup': asEve(200, { ids: [chatId, groupId] }, NONE),
-    'POST /conversations/{id}/answer': asEve('not_found', { id: groupId, accept: true }),
-    'POST /conversations/{id}/changes': asEve('not_found', { id: groupId, change: { type: 'add', userIds: [eve.id] } }),
+    'POST /groups/{id}/accept': asEve('not_found', { id: groupId }),
+    'POST /groups/{id}/revisions': asEve('invalid', { id: groupId, revision: UNSIGNED }),
+    'POST /groups/lookup': asEve(200, { groups: [{ id: groupId, after: 0 }] }, NONE),
+    'PUT /groups/{id}/leaving': asEve('not_found', { id: groupId, revision: UNSIGNED }),
     'GET /conversations/{id}/receipts': asEve('not_found', { id: groupId }),
     'GET /receipts': asEve(200, {}, NONE),
     'GET /blurbs/coverage': asEve(200, { ownerId: ada.id, slot: 'blurb' }, { readerIds: [] }),

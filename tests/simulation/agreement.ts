@@ -31,8 +31,8 @@ function checkLog(entries, { messages }: Intents) {
 function checkReaders(log, founderIds: string[], devices: Device[], startOf: (device: Device) => number) {
   let memberIds = founderIds;
   for (const { type, data, wraps, seq } of log) {
-    if (type === 'group.changed') memberIds = data.memberIds;
-    else if (!data.inPlace) {
+    if (type === 'group.revised') memberIds = JSON.parse(data.json).members.map(({ userId }) => userId);
+    else if (type !== 'group.profile' && !data.inPlace) {
       const entitled = devices
         .filter((device) => memberIds.includes(device.id) && startOf(device) < seq)
         .map(({ core }) => core.deviceId);
@@ -107,6 +107,8 @@ export async function checkAgreement(world: World, intents: Intents, founders: M
         Infinity) - 1;
     checkReaders(log, founders.get(chatId) ?? memberIds, world.devices, startOf);
     for (const device of world.devices) {
+      // A device that is waiting for approval takes no part in groups.
+      if (founders.has(chatId) && device.core.settings.access !== 'approved') continue;
       await checkTimeline(device, chatId, log, intents);
       if (memberIds.includes(device.id))
         assert.deepEqual([...device.chat(chatId).memberIds].sort(), [...memberIds].sort(), 'the members differ');

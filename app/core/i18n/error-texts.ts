@@ -58,6 +58,10 @@ export const useErrorTexts = defineTexts<Record<ErrorCode, string>>('errors', {
     delete_window: 'It is more than 24 hours old, so it can no longer be deleted for everyone.',
     roster_changed: 'The members’ devices keep changing.',
     request_limit: 'This will be sent when your request is accepted.',
+    group_changed: 'The group has just changed. Look at it, and try again.',
+    group_withheld: 'This waits until the server shows a change to the group that another member has seen.',
+    members_unconfirmed: 'First confirm or remove the people whom no admin has added.',
+    invitation_withdrawn: 'That invitation has been withdrawn.',
     group_full: 'A group can have at most 256 members.',
     no_reader: 'This will be sent when they have a device that can read it.',
     // Media
@@ -143,6 +147,10 @@ export const useErrorTexts = defineTexts<Record<ErrorCode, string>>('errors', {
     delete_window: 'Den er mer enn 24 timer gammel, og kan ikke lenger slettes for alle.',
     roster_changed: 'Medlemmenes enheter endrer seg hele tiden.',
     request_limit: 'Dette sendes når forespørselen din er godtatt.',
+    group_changed: 'Gruppen ble nettopp endret. Se på den, og prøv igjen.',
+    group_withheld: 'Dette venter til serveren viser en endring i gruppen som et annet medlem har sett.',
+    members_unconfirmed: 'Bekreft eller fjern først dem som ingen administrator har lagt til.',
+    invitation_withdrawn: 'Invitasjonen er trukket tilbake.',
     group_full: 'En gruppe kan ha høyst 256 medlemmer.',
     no_reader: 'Dette sendes når de har en enhet som kan lese det.',
     // Media

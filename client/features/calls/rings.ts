@@ -31,7 +31,7 @@ export class Rings {
   /** With `isComplete`, these are all the calls that there are, so any other is over. */
   async learn(views: CallView[], isComplete: boolean) {
     const calls = views.filter((view): view is ChatCall => view.conversationId !== null);
-    await this.parts.chat.chats.ensure(calls.map(({ conversationId }) => conversationId));
+    await this.parts.chat.readers.ensure(calls.map(({ conversationId }) => conversationId));
     const all = isComplete ? {} : { ...this.underWay.getState() };
     for (const call of calls) {
       const known = all[call.conversationId];

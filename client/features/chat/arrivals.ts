@@ -13,6 +13,7 @@ import type { Chats } from './chats';
 import { changeMessage, takeEarlyChanges, withEarlyChanges } from './message-changes';
 import type { DeletedMessage, StoredMessage } from './model';
 import type { Receipts } from './receipts';
+import type { Positioned } from './timelines';
 import type { Typing } from './typing';
 
 /** An entry that has been opened and found genuine. */
@@ -29,6 +30,7 @@ export interface Arrival<Content = unknown> {
   /** It is a deletion that the server serves where the message stood. */
   inPlace?: boolean;
   expiresAt?: number;
+  addressed?: string;
   skippedSome?: true;
 }
 
@@ -67,11 +69,29 @@ export class Arrivals {
     await this.classes.get(arrival.class)?.handle(tx, arrival as Arrival<never>);
   }
 
+  /** An entry that is here already has a second place in the log: it was sent again, or it is a deletion. */
+  async noteRepeat(tx: Transaction, chatId: string, seq: number, found?: Positioned) {
+    this.receipts.noteOpened(tx, chatId, seq);
+    if (found?.item.type === 'message' && found.item.senderId === this.core.userId && found.item.seq !== seq)
+      await this.chats.replace(tx, chatId, found, { ...found.item, resentSeq: seq });
+  }
+
   private async addMessage(tx: Transaction, arrival: Arrival<ReceivedContent>) {
     const { chats } = this;
-    const { chatId, id, senderId, seq, at, content, expiresAt, skippedSome } = arrival;
+    const { chatId, id, senderId, seq, at, content, expiresAt, addressed, skippedSome } = arrival;
     const key = messageKeyOf(senderId, id);
-    const message: StoredMessage = { type: 'message', key, id, senderId, seq, at, content, expiresAt, skippedSome };
+    const message: StoredMessage = {
+      type: 'message',
+      key,
+      id,
+      senderId,
+      seq,
+      at,
+      content,
+      expiresAt,
+      addressed,
+      skippedSome,
+    };
     if (await chats.timelines.hasSeen(tx, chatId, key)) {
       // It could not be shown at first. Its place is still there, unless it was deleted meanwhile.
       const place = await chats.timelines.find(tx, chatId, key);

@@ -12,7 +12,11 @@ import { Drafts } from './drafts';
 import { Edits } from './edits';
 import { Expiry } from './expiry';
 import { Forwarding } from './forward';
-import { Groups } from './groups';
+import { GroupChains } from './groups/group-chains';
+import { GroupSigner } from './groups/group-signer';
+import { GroupStore } from './groups/group-store';
+import { GroupUpkeep } from './groups/group-upkeep';
+import { Groups } from './groups/groups';
 import { Inbound } from './inbound';
 import { MessageKinds } from './kinds';
 import { mentionsIn } from './mentions';
@@ -21,13 +25,15 @@ import { MessageActions } from './message-actions';
 import { HIDES_READING } from './model';
 import { Outbound } from './outbound';
 import { PinnedMessages } from './pinned-messages';
+import { Readers } from './readers';
 import { Receipts } from './receipts';
+import { Resealing } from './repair/resealing';
 import { Requests } from './requests';
 import { ChatRestore } from './restore';
 import { searchMessages, type SearchHit } from './search';
 import { SearchIndex } from './search-index';
 import { takeSignedDeletions } from './signed-deletions';
-import { startChat } from './start-chat';
+import { ChatStarter } from './start-chat';
 import type { LoggedItem } from './timelines';
 import { TimelineWindow } from './timeline-window';
 import { Timers } from './timers';
@@ -36,15 +42,23 @@ import { Typing } from './typing';
 export function createChat(core: Core, people: People, relations: Relations, verification: Verification) {
   const kinds = new MessageKinds();
   const chats = new Chats(core, people, relations, kinds);
-  const requests = new Requests(core, chats, relations);
   const receipts = new Receipts(core, chats);
   receipts.sharesReading = () => !core.settings.get(HIDES_READING);
+  const groupStore = new GroupStore(core, chats);
+  const chains = new GroupChains(core, people, chats, groupStore, receipts);
+  const signer = new GroupSigner(core, chats, groupStore, chains);
+  const groups = new Groups(core, relations, chats, groupStore, signer);
+  const upkeep = new GroupUpkeep(core, chats, groupStore, chains, signer, groups);
+  const starter = new ChatStarter(core, people, chats, groupStore, upkeep);
+  const readers = new Readers(core, chats, groupStore, chains, signer);
+  const requests = new Requests(core, chats, relations, groups);
   const drafts = new Drafts(core, chats.timelines);
   const typing = new Typing(core);
   const arrivals = new Arrivals(core, chats, receipts, typing);
-  const inbound = new Inbound(core, people, verification, chats, requests, arrivals);
-  const outbound = new Outbound(core, people, relations, chats, kinds, drafts, inbound);
-  new ChatRestore(core, relations, chats, outbound);
+  const inbound = new Inbound(core, people, verification, chats, readers, requests, arrivals);
+  const outbound = new Outbound(core, relations, chats, readers, kinds, drafts, inbound);
+  const resealing = new Resealing(core, relations, readers);
+  new ChatRestore(core, { relations, chats, chains, requests, outbound, resealing });
   const searchIndex = new SearchIndex(core, chats, kinds);
   takeSignedDeletions(core, arrivals);
   return {
@@ -65,8 +79,10 @@ export function createChat(core: Core, people: People, relations: Relations, ver
     annotations: new Annotations(core, chats, arrivals, outbound),
     mergeHistory: (tx: Transaction, chatId: string, items: LoggedItem[]) =>
       mergeHistory(tx, { userId: core.userId, chats, receipts }, chatId, items),
-    groups: new Groups(core, people, chats),
-    start: (others: Person[], title?: string) => startChat(core, people, chats, others, title),
+    groups,
+    readers,
+    starter,
+    start: (others: Person[], title?: string) => starter.start(others, title),
     findItem: (chatId: string, key: string) => core.store.transact((tx) => chats.timelines.find(tx, chatId, key)),
     windowOn: (chatId: string) => new TimelineWindow(core, chats, chatId),
     searchIndex,

@@ -89,7 +89,9 @@ export class Chats {
       await this.people.ensure(credible.flatMap(({ memberIds }) => memberIds));
       await this.core.store.transact(async (tx) => {
         for (const facts of credible.filter(({ id }) => !this.table.get(id, tx))) {
-          const chat = emptyChat({ ...facts, state: this.firstStateOf(facts, tx) }, true);
+          // A group's members are whoever its signed revisions name, and never the server's word.
+          const members = facts.type === 'group' && { memberIds: [], adminIds: [] };
+          const chat = emptyChat({ ...facts, ...members, state: this.firstStateOf(facts, tx) }, true);
           this.table.put(tx, chat.id, chat);
           await onMet?.(tx, chat);
         }
@@ -113,18 +115,6 @@ export class Chats {
     at = this.core.clock.now(),
   ) {
     return this.add(tx, chatId, { ...notice, type: 'notice', key: this.newId(), at });
-  }
-
-  /** Compares who is in a group with who this device knew, and itself writes the difference into the chat. */
-  async noteMembers(tx: Transaction, chatId: string, memberIds: string[]) {
-    const chat = this.table.get(chatId, tx);
-    if (chat?.type !== 'group') return;
-    const joined = memberIds.filter((userId) => !chat.memberIds.includes(userId));
-    const left = chat.memberIds.filter((userId) => !memberIds.includes(userId));
-    if (joined.length + left.length === 0) return;
-    this.table.patch(tx, chatId, { memberIds });
-    if (joined.length > 0) await this.addNotice(tx, chatId, { notice: 'joined', userIds: joined });
-    if (left.length > 0) await this.addNotice(tx, chatId, { notice: 'left', userIds: left });
   }
 
   /** Works out the snippet and the unread count again, after items were removed or read. */
@@ -208,12 +198,14 @@ export class Chats {
   /** A direct conversation's id commits to its two members, so the server cannot slip in a third. */
   private isCredible({ id, type, memberIds }: ConversationFacts) {
     const { userId } = this.core;
-    const isPair = memberIds.some((otherId) => otherId !== userId && pairIdOf(userId, otherId) === id);
-    return type === 'direct' ? isPair && memberIds.length === 2 && memberIds.includes(userId) : !isPair;
+    const isPairWith = (otherId: string) => pairIdOf(userId, otherId) === id;
+    if (type === 'group') return ![...memberIds, ...this.relations.table.entries().keys()].some(isPairWith);
+    const otherId = memberIds.find((each) => each !== userId) ?? userId;
+    return isPairWith(otherId) && memberIds.includes(userId) && memberIds.length === (otherId === userId ? 1 : 2);
   }
 
   private firstStateOf(facts: ConversationFacts, tx: Transaction): ConversationState {
-    if (facts.type === 'group') return facts.state;
+    if (facts.type === 'group' || facts.memberIds.length === 1) return facts.state;
     const stance = this.relations.stanceTo(facts.memberIds.find((id) => id !== this.core.userId) as string, tx);
     return stance === 'open' ? 'active' : isShutOut(stance) ? 'declined' : 'request';
   }

@@ -10,6 +10,7 @@ import type { Verification } from '../trust/verification';
 import type { Arrival, Arrivals } from './arrivals';
 import type { Chats } from './chats';
 import type { SetAside } from './model';
+import type { Readers } from './readers';
 import type { Requests } from './requests';
 
 type Entry = LogEntry<Delivery & { inPlace?: boolean }>;
@@ -29,6 +30,7 @@ export class Inbound {
     private readonly people: People,
     private readonly verification: Verification,
     private readonly chats: Chats,
+    private readonly readers: Readers,
     private readonly requests: Requests,
     private readonly arrivals: Arrivals,
   ) {
@@ -50,7 +52,7 @@ export class Inbound {
 
   private async prepare(entries: Entry[]) {
     const senderIds = entries.map(({ data }) => data.header.senderId);
-    await Promise.all([this.chats.ensure(entries.map(({ logId }) => logId)), this.core.pins.ensure(senderIds)]);
+    await Promise.all([this.readers.ensure(entries.map(({ logId }) => logId)), this.core.pins.ensure(senderIds)]);
     await this.people.ensure(senderIds);
   }
 
@@ -61,7 +63,11 @@ export class Inbound {
     const key = messageKeyOf(senderId, id);
     const isOwn = senderId === core.userId;
     const chat = chats.table.get(chatId, tx);
-    if (!chat || (await chats.timelines.hasSeen(tx, chatId, key))) return;
+    if (!chat) return;
+    if (await chats.timelines.hasSeen(tx, chatId, key)) {
+      const found = await chats.timelines.find(tx, chatId, key);
+      return found?.item.type === 'set-aside' ? undefined : this.arrivals.noteRepeat(tx, chatId, seq, found);
+    }
 
     const opened = await core.sealer.open(delivery, { class: name, scope: chatId }, this.arrivals.schemaOf(name), tx);
     if (!opened.ok) {
@@ -75,19 +81,31 @@ export class Inbound {
         wasSkipped ? key : undefined,
       );
     }
-    const isMember = chat.memberIds.includes(senderId);
-    if ((!isMember && chat.type === 'direct') || (hasTarget(name) && !target))
+    if (!(await this.readers.admits(tx, chat, delivery.header)) || (hasTarget(name) && !target))
       return this.setAside(tx, entry, { reason: 'forged' });
     if (!isOwn && (name === 'message' ? !(await this.requests.admits(tx, chat, at)) : chat.state === 'declined'))
       return;
-    if (!isMember && seq > chat.asOf) await chats.noteMembers(tx, chatId, [...chat.memberIds, senderId]);
     if (!chat.onServer) chats.table.patch(tx, chatId, { onServer: true });
     if (name !== 'message') await chats.timelines.markSeen(tx, chatId, key);
 
     const skippedSome = (isOwn && this.partlySkipped.has(id)) || undefined;
-    const { inPlace } = delivery;
+    const { inPlace, header } = delivery;
+    const addressed = header.firstAddressed ?? header.addressed;
     const { content } = opened;
-    const arrival = { class: name, chatId, seq, at, id, senderId, content, target, inPlace, expiresAt, skippedSome };
+    const arrival = {
+      class: name,
+      chatId,
+      seq,
+      at,
+      id,
+      senderId,
+      content,
+      target,
+      inPlace,
+      expiresAt,
+      addressed,
+      skippedSome,
+    };
     if (!this.verification.awaitsApproval(senderId, opened.senderDeviceId)) return this.arrivals.apply(tx, arrival);
     this.held.put(tx, `${chatId}/${seq}`, { deviceId: opened.senderDeviceId, arrival });
     if (name === 'message') await this.setAside(tx, entry, { senderId, reason: 'held', expiresAt }, key);

@@ -32,6 +32,10 @@ export interface ChatMessage extends ItemBase {
   editSeq?: number;
   /** While it is pinned, the place in the log where that was done. */
   pinSeq?: number;
+  /** Whom it was meant for, as its header said. See `Readers`. */
+  addressed?: string;
+  /** Its second place in the log, if it was sent again after a restore of the server. */
+  resentSeq?: number;
   /** Some member's device was skipped, so it cannot read this. */
   skippedSome?: true;
   /** Emoji by user id. */
@@ -72,6 +76,19 @@ export interface ChatNotice extends ItemBase {
     | 'not-deleted'
     | 'not-edited'
     | 'joined'
+    | 'created'
+    | 'dropped'
+    | 'gone'
+    | 'succeeded'
+    | 'took-over'
+    | 'started-over'
+    | 'let-back-in'
+    | 'unconfirmed'
+    | 'unconfirmed-admin'
+    | 'forked'
+    | 'withheld'
+    | 'described'
+    | 'pictured'
     | 'left'
     | 'added'
     | 'removed'
@@ -80,7 +97,7 @@ export interface ChatNotice extends ItemBase {
     | 'demoted';
   /** Whom it is about. */
   userIds?: string[];
-  /** Who did it, by the server's word. */
+  /** Who did it. */
   byId?: string;
   title?: string | null;
 }
@@ -103,7 +120,7 @@ export type StoredItem = Exclude<TimelineItem, ChatMessage> | StoredMessage;
 
 /** What the chat list needs, so that it reads no messages. */
 export interface Chat extends ConversationFacts {
-  /** False until the first message creates it there. */
+  /** False until a direct chat's first message, or a group's first revision, creates it there. */
   onServer: boolean;
   /** What a new group's id was made from. */
   seed?: string;
@@ -140,6 +157,9 @@ export const peerIdOf = (chat: Chat, userId: string) =>
 
 export type { SentStatus } from '@eme/protocol/features/chat/receipts';
 
-export const statusOf = ({ seq }: ChatMessage, receipt: Receipt) => statusAt(seq, receipt);
+export function statusOf({ seq, resentSeq = seq }: ChatMessage, receipt: Receipt) {
+  const statuses = [statusAt(seq, receipt), statusAt(resentSeq, receipt)];
+  return statuses.includes('read') ? 'read' : statuses.includes('delivered') ? 'delivered' : 'sent';
+}
 
 export const SNIPPET_CHARACTERS = 100;

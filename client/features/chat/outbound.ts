@@ -9,18 +9,24 @@ import type { Sealing } from '../../core/keys/sealer';
 import { parseReply } from '../../core/net/http';
 import { attempt } from '../../core/result';
 import type { Transaction } from '../../core/store/transaction';
-import type { People } from '../people/people';
 import type { Relations } from '../people/relations';
 import type { Chats } from './chats';
 import type { Drafts } from './drafts';
 import type { Inbound } from './inbound';
 import type { MessageKinds } from './kinds';
-import { isMemberOf, otherMemberIds, peerIdOf, type Chat } from './model';
+import { isMemberOf, peerIdOf, type Chat } from './model';
+import type { ChatReaders, Readers } from './readers';
 
 /** Members and devices change now and then. Only this many refusals in a row count as a failed attempt. */
 const MAX_ROSTER_REFUSALS = 3;
 
 type ChatHeader = Sealing['header'] & { class: ChatClass };
+
+/** A message that is sent again can be opened only by those whom it was first meant for. */
+interface Resend {
+  firstAddressed: string | undefined;
+  allowedIds: () => Promise<string[]>;
+}
 
 /** Takes messages from the composer to the conversation's log. */
 export class Outbound {
@@ -35,9 +41,9 @@ export class Outbound {
       Core,
       'userId' | 'deviceId' | 'clock' | 'store' | 'api' | 'connection' | 'logs' | 'outbox' | 'pins' | 'sealer'
     >,
-    private readonly people: People,
     private readonly relations: Relations,
     private readonly chats: Chats,
+    private readonly readers: Readers,
     private readonly kinds: MessageKinds,
     private readonly drafts: Drafts,
     private readonly inbound: Inbound,
@@ -82,11 +88,17 @@ export class Outbound {
   }
 
   /** Seals for the members' current devices, sends, and applies the entry that the server made of it. */
-  async transmit(header: ChatHeader, content: unknown, signature?: string) {
+  async transmit(header: ChatHeader, content: unknown, signature?: string, resend?: Resend) {
     const { connection, logs, deviceId } = this.core;
     for (let refusals = 1; ; refusals++) {
-      const { memberIds } = this.chatOf(header.scope);
-      const envelope = await this.seal({ header, content, userIds: memberIds });
+      const readers = await this.readers.of(header.scope, await resend?.allowedIds());
+      const { userIds, identities, addressed } = readers;
+      const envelope = await this.seal({
+        header: { ...header, addressed, firstAddressed: resend?.firstAddressed },
+        content,
+        userIds,
+        identities,
+      });
       // It was taken back while it was being sealed.
       if (this.inFlight.has(header.id) && !this.core.outbox.items.get(header.id)) return;
       try {
@@ -97,8 +109,9 @@ export class Outbound {
         await logs.take([{ type: CHAT_EVENTS[header.class].type, logId: header.scope, seq, at, data }]);
         return void this.inbound.partlySkipped.delete(header.id);
       } catch (error) {
-        if (!isRefusal(error, 'roster_changed')) throw error;
-        await this.learnRoster(header.scope, memberIds, error.problem.context);
+        if (!isRefusal(error, 'roster_changed', 'group_changed')) throw error;
+        if (error.problem.code === 'group_changed') await this.readers.catchUp(header.scope, readers);
+        else await this.learnRoster(header.scope, readers, error.problem.context);
         if (refusals === MAX_ROSTER_REFUSALS) throw error;
       }
     }
@@ -117,7 +130,7 @@ export class Outbound {
   }
 
   /** If the server has swept its files while the message waited, they are uploaded again. */
-  async transmitMessage(chatId: string, id: string, content: ReceivedContent) {
+  async transmitMessage(chatId: string, id: string, content: ReceivedContent, resend?: Resend) {
     const { store, outbox, userId } = this.core;
     // A message that is sent again keeps its deadline.
     const earlier = await this.itemOf(chatId, messageKeyOf(userId, id));
@@ -127,6 +140,8 @@ export class Outbound {
       return this.transmit(
         { class: 'message', scope: chatId, id, expiresAt, ...(mediaIds.length > 0 && { mediaIds }) },
         sent,
+        undefined,
+        resend,
       );
     };
     try {
@@ -157,9 +172,10 @@ export class Outbound {
     const stance = peerId && this.relations.stanceTo(peerId);
     if (stance === 'blocked') throw new Refusal('forbidden');
     if (peerId && stance !== 'open') await this.relations.setStance(peerId, 'open');
+    if (chat.type === 'group') return this.readers.ensureSigned(chat.id);
     if (chat.onServer) return;
-    const { id, type, title, seed } = chat;
-    await api.call(createConversationEndpoint, { id, type, title, seed, otherIds: otherMemberIds(chat, userId) });
+    const { id } = chat;
+    await api.call(createConversationEndpoint, { id, otherId: peerId ?? userId });
     await store.transact((tx) => this.chats.table.patch(tx, id, { onServer: true }));
   }
 
@@ -175,18 +191,9 @@ export class Outbound {
     return sealed.envelope;
   }
 
-  private async learnRoster(chatId: string, sealedFor: string[], context: unknown) {
-    const { pins, logs, store } = this.core;
+  private async learnRoster(chatId: string, readers: ChatReaders, context: unknown) {
     const { roster } = parseReply(rosterChangedSchema, context);
-    const memberIds = Object.keys(roster);
-    await this.people.ensure(memberIds);
-    await pins.learn(roster);
-    if (memberIds.length === sealedFor.length && memberIds.every((id) => sealedFor.includes(id))) return;
-    // The log says who did it. Only a change that the log does not explain is taken from the refusal.
-    await logs.catchUp([chatId]);
-    await store.transact(async (tx) => {
-      if (this.chats.table.get(chatId, tx)?.memberIds === sealedFor)
-        await this.chats.noteMembers(tx, chatId, memberIds);
-    });
+    await this.core.pins.learn(roster);
+    await this.readers.catchUp(chatId, readers, Object.keys(roster));
   }
 }

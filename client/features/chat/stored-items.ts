@@ -1,3 +1,4 @@
+import { addressedSchema } from '@eme/protocol/core/envelope/format';
 import { idSchema, instantSchema, sequenceSchema } from '@eme/protocol/core/ids';
 import { emojiSchema } from '@eme/protocol/core/text';
 import { messageKeyOf, receivedContentSchema } from '@eme/protocol/features/chat/content';
@@ -17,6 +18,8 @@ export const storedMessageSchema = z
     editedAt: instantSchema.optional(),
     editSeq: sequenceSchema.optional(),
     pinSeq: sequenceSchema.optional(),
+    addressed: addressedSchema.optional(),
+    resentSeq: sequenceSchema.optional(),
     reactions: z.record(idSchema, emojiSchema).optional(),
     annotations: z.record(z.string(), z.record(idSchema, z.unknown())).optional(),
   })

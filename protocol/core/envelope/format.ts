@@ -10,6 +10,8 @@ export const NONCE_BYTES = 24;
 export const DIGEST_BYTES = 32;
 const TAG_BYTES = 16;
 
+export const addressedSchema = z.string().regex(/^([0-9a-f]{32}){1,2}$/);
+
 /** The part that the server can read. Every wrap authenticates all of it. */
 export const headerSchema = z.object({
   version: sequenceSchema,
@@ -24,6 +26,10 @@ export const headerSchema = z.object({
   mediaIds: z.array(idSchema).max(256).optional(),
   revision: sequenceSchema.optional(),
   expiresAt: instantSchema.optional(),
+  /** In a group: the hash of the revision that the sender sealed by. In a direct chat: the identity that it is meant for. */
+  addressed: addressedSchema.optional(),
+  /** What `addressed` said the first time, if the message is being sent again after a restore. */
+  firstAddressed: addressedSchema.optional(),
   senderId: idSchema,
   senderKey: signedDayKeySchema,
 });

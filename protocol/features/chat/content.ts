@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { toUtf8 } from '../../core/bytes';
 import { idSchema } from '../../core/ids';
 import { countCharacters, emojiSchema, isBlank } from '../../core/text';
-import { MAX_GROUP_MEMBERS } from './conversations';
+import { MAX_GROUP_MEMBERS } from './group-revision';
 
 // What is inside a message's envelope. The server never sees it, so sender and receiver both check it.
 

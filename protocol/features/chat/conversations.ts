@@ -1,32 +1,24 @@
 import { z } from 'zod';
 import { defineEndpoint, defineEvent } from '../../core/contract';
-import { hashedId, idSchema, instantSchema, sequenceSchema } from '../../core/ids';
-import { lineSchema } from '../../core/text';
+import { idSchema, instantSchema } from '../../core/ids';
+import { MAX_GROUP_MEMBERS } from './group-revision';
 
-export const MAX_GROUP_MEMBERS = 256;
-export const MAX_TITLE_CHARACTERS = 60;
 export const CONVERSATIONS_PER_LOOKUP = 100;
-
-export const groupTitleSchema = lineSchema(MAX_TITLE_CHARACTERS);
-
-/** Derived, so that nobody can take the id of two other people's direct conversation for a group. */
-export const groupIdOf = (creatorId: string, seed: string) => hashedId('group', creatorId, seed);
 
 export const conversationStateSchema = z.enum(['request', 'active', 'declined']);
 export type ConversationState = z.infer<typeof conversationStateSchema>;
 
-/** A conversation as the server describes it to one member. */
+/** A conversation as the server describes it to one member. Devices take a group's members from its revisions instead. */
 export const conversationSchema = z.object({
   id: idSchema,
   type: z.enum(['direct', 'group']),
+  /** The server has one only for a group from version 0.1.0, until its first revision. */
   title: z.string().nullable(),
   memberIds: z.array(idSchema).max(MAX_GROUP_MEMBERS),
   adminIds: z.array(idSchema).max(MAX_GROUP_MEMBERS),
-  /** This member's standing in a group. In a direct conversation the relation decides. */
+  /** This member's answer to a group's invitation. In a direct conversation the relation decides. */
   state: conversationStateSchema,
   requestedBy: idSchema.nullable(),
-  /** The last entry of its log that this description takes into account. */
-  asOf: sequenceSchema,
   createdAt: instantSchema,
 });
 export type ConversationFacts = z.infer<typeof conversationSchema>;
@@ -34,16 +26,9 @@ export type ConversationFacts = z.infer<typeof conversationSchema>;
 export const createConversationEndpoint = defineEndpoint({
   method: 'PUT',
   path: '/conversations/:id',
-  summary: 'Create a conversation, or get it if it exists. A direct one has the pair id of its two members',
+  summary: 'Create a direct conversation, or get it if it exists. It has the pair id of its two members',
   access: 'device',
-  input: z.object({
-    id: idSchema,
-    type: conversationSchema.shape.type,
-    otherIds: z.array(idSchema).min(1).max(10_000),
-    title: groupTitleSchema.nullable(),
-    /** For a group: the random value that its id was made from. */
-    seed: idSchema.optional(),
-  }),
+  input: z.object({ id: idSchema, otherId: idSchema }),
   reply: conversationSchema,
 });
 
@@ -56,42 +41,17 @@ export const lookUpConversationsEndpoint = defineEndpoint({
   reply: z.object({ items: z.array(conversationSchema) }),
 });
 
-export const answerInvitationEndpoint = defineEndpoint({
+export const acceptInvitationEndpoint = defineEndpoint({
   method: 'POST',
-  path: '/conversations/:id/answer',
-  summary: 'Accept or decline an invitation to a group',
+  path: '/groups/:id/accept',
+  summary: 'Accept an invitation to a group. To decline one, add a revision that leaves the group',
   access: 'device',
-  input: z.object({ id: idSchema, accept: z.boolean() }),
-  reply: conversationSchema,
-});
-
-/** In an account's log: the user was added to a group, or one of their devices answered the invitation. */
-export const membershipChangedEvent = defineEvent(
-  'membership.changed',
-  conversationSchema.pick({ state: true, requestedBy: true }).extend({ conversationId: idSchema }),
-);
-
-export const groupChangeSchema = z.discriminatedUnion('type', [
-  z.object({ type: z.literal('rename'), title: groupTitleSchema.nullable() }),
-  z.object({ type: z.literal('add'), userIds: z.array(idSchema).min(1).max(10_000) }),
-  z.object({ type: z.literal('remove'), userId: idSchema }),
-  z.object({ type: z.literal('role'), userId: idSchema, isAdmin: z.boolean() }),
-]);
-export type GroupChange = z.infer<typeof groupChangeSchema>;
-
-export const changeGroupEndpoint = defineEndpoint({
-  method: 'POST',
-  path: '/conversations/:id/changes',
-  summary: 'Rename a group or change its members, as an admin; or leave it, by removing oneself',
-  access: 'device',
-  input: z.object({ id: idSchema, change: groupChangeSchema }),
+  input: z.object({ id: idSchema }),
   reply: z.object({}),
 });
 
-/** In a group's log: who did what, and how the group stands after it. */
-export const groupChangedEvent = defineEvent(
-  'group.changed',
-  conversationSchema
-    .pick({ title: true, memberIds: true, adminIds: true })
-    .extend({ byId: idSchema, change: groupChangeSchema }),
+/** In an account's log: the user was added to a group, or the invitation was answered or withdrawn. */
+export const membershipChangedEvent = defineEvent(
+  'membership.changed',
+  conversationSchema.pick({ state: true, requestedBy: true }).extend({ conversationId: idSchema }),
 );

@@ -6,7 +6,7 @@ import { deliverySchema, envelopeSchema } from '../../core/envelope/format';
 import { idSchema, instantSchema, sequenceSchema } from '../../core/ids';
 import { DAY } from '../../core/time';
 import { MAX_CONTENT_BYTES } from './content';
-import { MAX_GROUP_MEMBERS } from './conversations';
+import { MAX_GROUP_MEMBERS } from './group-revision';
 
 export const MAX_MESSAGES_UNTIL_ACCEPTED = 20;
 export const MAX_PINNED_MESSAGES = 3;

@@ -1,7 +1,21 @@
+import { follows, parseRevision, type SignedRevision } from '@eme/protocol/features/chat/group-revision';
+import { memberGoneEvent } from '@eme/protocol/features/chat/groups';
 import type { Context } from '../../core/context';
 import type { Work } from '../../core/database/database';
-import { lockLogs } from '../../core/logs/append';
-import { applyGroupChange } from './groups';
+import { appendEvent, lockLogs } from '../../core/logs/append';
+import { removeMember } from './group-members';
+import { headOf, storeRevision } from './group-revisions';
+
+/** Without a leaving that the user signed for the group as it is now, the members have only the server's word. */
+async function leaveGroup(context: Context, work: Work, userId: string, id: string, leaving: string | null) {
+  await lockLogs(work, [id]);
+  const head = await headOf(work.db, id);
+  const next = leaving && parseRevision(id, JSON.parse(leaving) as SignedRevision);
+  if (head && next && follows(next.revision, head))
+    return void (await storeRevision(context, work, next, head.revision));
+  await removeMember(context, work, id, userId);
+  await appendEvent(context, work, id, memberGoneEvent, { userId });
+}
 
 /** A deleted account leaves its groups, and its messages leave the server. What others have received stays with them. */
 export async function leaveConversations(context: Context, work: Work, userId: string) {
@@ -16,11 +30,11 @@ export async function leaveConversations(context: Context, work: Work, userId: s
   const groups = await db
     .selectFrom('conversations')
     .innerJoin('members', 'members.conversationId', 'conversations.id')
-    .select('id')
+    .select(['id', 'leaving'])
     .where('userId', '=', userId)
     .where('type', '=', 'group')
     .execute();
-  for (const { id } of groups) await applyGroupChange(context, work, userId, id, { type: 'remove', userId });
+  for (const { id, leaving } of groups) await leaveGroup(context, work, userId, id, leaving);
 
   for (const { id } of joined) {
     await lockLogs(work, [id]);

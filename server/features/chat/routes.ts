@@ -1,10 +1,10 @@
 import {
-  answerInvitationEndpoint,
-  changeGroupEndpoint,
+  acceptInvitationEndpoint,
   createConversationEndpoint,
   lookUpConversationsEndpoint,
 } from '@eme/protocol/features/chat/conversations';
 import { SECOND } from '@eme/protocol/core/time';
+import { addRevisionEndpoint, holdLeavingEndpoint, lookUpRevisionsEndpoint } from '@eme/protocol/features/chat/groups';
 import { sendCommand } from '@eme/protocol/features/chat/messages';
 import {
   listMemberReceiptsEndpoint,
@@ -14,9 +14,10 @@ import {
 import { typingCommand } from '@eme/protocol/features/chat/typing';
 import type { ServerFeature } from '../../core/context';
 import { transact } from '../../core/database/database';
-import { answerInvitation, createConversation, describeConversations } from './conversations';
+import { createDirectConversation, describeConversations } from './conversations';
 import { leaveConversations } from './account-deletion';
-import { changeGroup } from './groups';
+import { acceptInvitation } from './group-members';
+import { addRevision, holdLeaving, lookUpRevisions } from './group-revisions';
 import { createReceiptPath, listMemberReceipts, listReceipts } from './receipts';
 import { entryMigrations, sweepExpiredEntries } from './deadlines';
 import { createSendPath } from './send';
@@ -29,12 +30,21 @@ export const chatFeature: ServerFeature = {
     const { db } = context;
     const reportReceipts = createReceiptPath(context);
 
-    router.on(createConversationEndpoint, (creation, { userId }) => createConversation(context, userId, creation));
+    router.on(createConversationEndpoint, ({ id, otherId }, { userId }) =>
+      createDirectConversation(context, userId, id, otherId),
+    );
     router.on(lookUpConversationsEndpoint, async ({ ids }, { userId }) => ({
       items: await transact(db, (work) => describeConversations(work, userId, ids)),
     }));
-    router.on(answerInvitationEndpoint, ({ id, accept }, { userId }) => answerInvitation(context, userId, id, accept));
-    router.on(changeGroupEndpoint, ({ id, change }, { userId }) => changeGroup(context, userId, id, change));
+    router.on(acceptInvitationEndpoint, ({ id }, { userId }) => acceptInvitation(context, userId, id));
+    router.on(addRevisionEndpoint, async (request, caller) => {
+      await context.limits.spend('group_change', caller.userId);
+      return addRevision(context, caller, request);
+    });
+    router.on(lookUpRevisionsEndpoint, ({ groups }, { userId }) =>
+      transact(db, (work) => lookUpRevisions(work, userId, groups)),
+    );
+    router.on(holdLeavingEndpoint, ({ id, revision }, caller) => holdLeaving(db, caller, id, revision));
     router.on(listReceiptsEndpoint, ({ after }, { userId }) => listReceipts(db, userId, after));
     router.on(listMemberReceiptsEndpoint, ({ id }, { userId }) => listMemberReceipts(db, userId, id));
 

@@ -30,7 +30,8 @@ interface Committed {
 const seatsIn = (db: Database, conversationIds: string[]) =>
   memberships(db)
     .leftJoin('devices', (join) => join.onRef('devices.userId', '=', 'members.userId').on('retiredAt', 'is', null))
-    .select(['devices.id as deviceId', 'counter', 'replacedKeys'])
+    .innerJoin('conversations', 'conversations.id', 'members.conversationId')
+    .select(['devices.id as deviceId', 'counter', 'replacedKeys', 'type', 'revisionHash'])
     .where('members.conversationId', 'in', conversationIds)
     .execute();
 type Seat = Awaited<ReturnType<typeof seatsIn>>[number];
@@ -77,6 +78,8 @@ async function refusalOf(db: Database, { caller, envelope }: Send, seats: Seat[]
   // Taking a message back needs nobody's acceptance, and is no new request.
   const isDeletion = envelope.header.class === 'deletion';
   if (!hasAccepted(own) && !isDeletion) return new Refusal('forbidden', { detail: 'Accept the conversation first' });
+  if (own.type === 'group' && !isDeletion && own.revisionHash !== envelope.header.addressed)
+    return new Refusal('group_changed');
   if (!covered) {
     const roster = await rosterOf(db, unique(seats.map(({ userId }) => userId)));
     return new Refusal('roster_changed', { context: { roster } });

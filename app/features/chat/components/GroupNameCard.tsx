@@ -18,7 +18,7 @@ export function GroupNameCard({ chat }: { chat: Chat }) {
 
   function save(): Promise<void> {
     return form.handleSubmit(async ({ title }) => {
-      const result = await groups.change(chat.id, { type: 'rename', title: isBlank(title) ? null : title });
+      const result = await groups.change(chat.id, { type: 'details', title: isBlank(title) ? null : title });
       if (!result.ok) showFormProblem(form, result.problem, save);
     })();
   }

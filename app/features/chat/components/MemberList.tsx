@@ -1,5 +1,5 @@
 import type { Chat } from '@eme/client/features/chat/model';
-import type { GroupChange } from '@eme/protocol/features/chat/conversations';
+import type { GroupChange } from '@eme/client/features/chat/groups/groups';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import User from 'lucide-react-native/icons/user';
 import UserMinus from 'lucide-react-native/icons/user-minus';

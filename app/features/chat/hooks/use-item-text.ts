@@ -25,7 +25,7 @@ export function useItemText(item: TimelineItem | undefined): string {
     const { notice, userIds = [], byId, title } = item;
     const nameOf = (id: string | undefined, you: 'you' | 'youAsObject') =>
       id === userId ? t(you) : (profiles.get(id ?? '')?.displayName ?? peopleTexts('someone'));
-    const isSubject = notice === 'left' || notice === 'joined';
+    const isSubject = ['left', 'joined', 'succeeded', 'took-over'].includes(notice);
     const shown = userIds.slice(0, NAMES_IN_NOTICE).map((id) => nameOf(id, isSubject ? 'you' : 'youAsObject'));
     const names = (shown.length > 1 ? shown.map(isolate) : shown).join(', ');
     const name = userIds.length > shown.length ? t('andMore', { names, count: userIds.length - shown.length }) : names;

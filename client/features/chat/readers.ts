@@ -1,0 +1,105 @@
+import type { EnvelopeHeader } from '@eme/protocol/core/envelope/format';
+import { Refusal } from '@eme/protocol/core/errors';
+import { pairIdOf } from '@eme/protocol/core/ids';
+import { memberIn } from '@eme/protocol/features/chat/group-revision';
+import type { Core } from '../../core/core';
+import type { Transaction } from '../../core/store/transaction';
+import type { Chats } from './chats';
+import type { GroupChains } from './groups/group-chains';
+import type { GroupSigner } from './groups/group-signer';
+import type { GroupStore } from './groups/group-store';
+import { peerIdOf, type Chat } from './model';
+
+export interface ChatReaders {
+  /** Everyone whose devices the server expects to be named. Those without an entry in `identities` get skips. */
+  userIds: string[];
+  identities: Record<string, string | undefined>;
+  /** For the header. It is the sender's lasting record of who was meant. */
+  addressed: string | undefined;
+}
+
+/** Says who may read and write in a conversation: the pair that its id names, or the members of its signed revision. */
+export class Readers {
+  constructor(
+    private readonly core: Pick<Core, 'userId' | 'logs' | 'deviceLists'>,
+    private readonly chats: Chats,
+    private readonly groups: GroupStore,
+    private readonly chains: GroupChains,
+    private readonly signer: GroupSigner,
+  ) {}
+
+  /** Fetches what is needed to judge entries of these conversations. */
+  ensure(chatIds: string[]) {
+    return this.chains.ensure(chatIds);
+  }
+
+  ensureSigned(groupId: string) {
+    return this.signer.ensureSigned(groupId);
+  }
+
+  /** Whom to seal to now, which may need the server. With `onlyIds`, the user and those people alone get wraps. */
+  async of(chatId: string, onlyIds?: string[]): Promise<ChatReaders> {
+    const { userId, deviceLists } = this.core;
+    const chat = this.chats.table.get(chatId);
+    if (!chat) throw new Refusal('not_found');
+    const isAllowed = (id: string) => id === userId || (onlyIds?.includes(id) ?? true);
+    const identitiesOf = (ids: string[]) =>
+      Object.fromEntries(ids.filter(isAllowed).map((id) => [id, deviceLists.identityOf(id)]));
+    if (chat.type === 'direct') {
+      await deviceLists.ensure(chat.memberIds);
+      const addressed = deviceLists.identityOf(peerIdOf(chat, userId) ?? userId);
+      return { userIds: chat.memberIds, identities: identitiesOf(chat.memberIds), addressed };
+    }
+
+    await this.signer.ensureSigned(chatId);
+    if (this.groups.table.get(chatId)?.withheldHash) await this.chains.refresh(chatId);
+    const group = this.groups.table.get(chatId);
+    if (!group) throw new Refusal('not_found');
+    if (group.withheldHash) throw new Refusal('group_withheld');
+    const userIds = group.revision.members.map((member) => member.userId).filter((id) => !group.goneIds.includes(id));
+    await deviceLists.ensure(userIds);
+    const presentIds = this.groups.presentIn(group).map((member) => member.userId);
+    if (!presentIds.includes(userId)) throw new Refusal('not_found');
+    return { userIds, identities: identitiesOf(presentIds), addressed: group.hash };
+  }
+
+  /** After the server has refused an envelope for its readers. The server's own list of them is never taken. */
+  async catchUp(chatId: string, { addressed, userIds }: ChatReaders, serverIds?: string[]) {
+    const isSame = serverIds?.length === userIds.length && serverIds.every((id) => userIds.includes(id));
+    if (isSame || this.chats.table.get(chatId)?.type !== 'group') return;
+    await this.core.logs.catchUp([chatId]);
+    if (this.groups.table.get(chatId)?.hash === addressed) await this.chains.refresh(chatId);
+  }
+
+  /** Whether an envelope that has opened comes from someone who may write here. */
+  async admits(tx: Transaction, chat: Chat, header: EnvelopeHeader) {
+    const { senderId, addressed } = header;
+    const namesRevision = addressed?.length === 64;
+    if (chat.type === 'direct') return chat.memberIds.includes(senderId) && !namesRevision;
+    if (pairIdOf(this.core.userId, senderId) === chat.id) return false;
+    // A deletion reaches only its sender's own message, and version 0.1.0 knew no revisions.
+    if (header.class === 'deletion' || (header.version === 1 && addressed === undefined)) return true;
+    const group = this.groups.table.get(chat.id, tx);
+    if (!group || !namesRevision) return false;
+
+    const isPresent = chat.memberIds.includes(senderId);
+    if (addressed === group.hash) return isPresent;
+    if (isPresent && !(await this.groups.revisionAt(tx, chat.id, addressed)) && !group.withheldHash) {
+      this.groups.put(tx, { ...group, withheldHash: addressed });
+      await this.groups.write(tx, chat.id, [{ notice: 'withheld', userIds: [senderId] }]);
+    }
+    if (isPresent || !group.isAheadOfLog) return isPresent;
+    const earlier = await this.groups.memberAt(tx, chat.id, addressed, senderId);
+    return earlier !== undefined && this.groups.isCurrent(earlier, tx);
+  }
+
+  /** Whether this person, as they are now, was among those whom a header addressed, and may still read. */
+  async wasAddressed(tx: Transaction, chat: Chat, addressed: string | undefined, userId: string) {
+    if (addressed === undefined || !chat.memberIds.includes(userId)) return false;
+    if (chat.type === 'direct')
+      return userId === this.core.userId || addressed === this.core.deviceLists.identityOf(userId, tx);
+    const named = await this.groups.revisionAt(tx, chat.id, addressed);
+    const member = named && memberIn(named.revision, userId);
+    return member !== undefined && this.groups.isCurrent(member, tx);
+  }
+}

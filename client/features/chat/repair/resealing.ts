@@ -1,0 +1,25 @@
+import { REPAIR_WINDOW_MS } from '@eme/protocol/features/chat/repair';
+import type { Core } from '../../../core/core';
+import type { Transaction } from '../../../core/store/transaction';
+import type { Relations } from '../../people';
+import { peerIdOf, type Chat, type ChatMessage } from '../model';
+import type { Readers } from '../readers';
+
+/** The one rule for sealing a message again without asking the user: for a repair, and after a restore of the server. */
+export class Resealing {
+  constructor(
+    private readonly core: Pick<Core, 'userId' | 'clock'>,
+    private readonly relations: Relations,
+    private readonly readers: Readers,
+  ) {}
+
+  async allows(tx: Transaction, chat: Chat, message: ChatMessage, readerId: string) {
+    const { userId, clock } = this.core;
+    if ((message.expiresAt ?? Infinity) <= clock.now()) return false;
+    if (readerId === userId) return true;
+    if (message.senderId !== userId || clock.now() - message.at >= REPAIR_WINDOW_MS) return false;
+    const peerId = peerIdOf(chat, userId);
+    if (peerId && this.relations.stanceTo(peerId, tx) !== 'open') return false;
+    return this.readers.wasAddressed(tx, chat, message.addressed, readerId);
+  }
+}

@@ -1,0 +1,222 @@
+import { pairIdOf } from '@eme/protocol/core/ids';
+import { parseRevision, revisionStatement } from '@eme/protocol/features/chat/group-revision';
+import { transact } from '@eme/server/core/database/database';
+import { createLog } from '@eme/server/core/logs/append';
+import { headOf, storeRevision } from '@eme/server/features/chat/group-revisions';
+import { describe, expect, test } from 'vitest';
+import { restoreFrom, takeBackup } from '../hosting/support';
+import { unwrap, type Device } from '../support/device';
+import { addFriend, linesOf, trio } from '../support/groups';
+import { eventually, threeFriends } from '../support/setup';
+import { until } from '../support/until';
+import type { World } from '../support/world';
+
+const memberOf = (device: Device, isAdmin = false) => ({
+  userId: device.id,
+  identity: device.core.deviceLists.identityOf(device.id),
+  isAdmin,
+});
+
+/** Signs with a device's key, in its owner's name unless `as` names another's. */
+function signedBy(device: Device, revision: object, as = device) {
+  const { userId, identity } = memberOf(as);
+  const json = JSON.stringify({ ...revision, signer: { userId, identity, identityKey: device.core.keys.identityKey } });
+  return { json, signature: device.core.keys.sign(revisionStatement(json)) };
+}
+
+async function withMember(world: World, groupId: string, added: Device) {
+  const { revision, hash } = await headOf(world.db, groupId);
+  const members = [...revision.members, memberOf(added)];
+  return { ...revision, seed: undefined, n: revision.n + 1, previousHash: hash, members };
+}
+
+/** The server stores a revision that an honest one would have refused. */
+const plant = (world: World, groupId: string, signed) =>
+  transact(world.db, async (work) =>
+    storeRevision(
+      world.server.context,
+      work,
+      parseRevision(groupId, signed),
+      (await headOf(work.db, groupId))?.revision,
+    ),
+  );
+
+/** The devices that have been given a key to any chat entry that this one sent. */
+const wrappedFor = ({ traffic }: Device) =>
+  traffic
+    .filter((text) => text.startsWith('{"type":"message.send"'))
+    .flatMap((text) => JSON.parse(text).data.wraps.map(({ deviceId }) => deviceId));
+
+async function expectNothingFor(spy: Device, sender: Device, chatId: string) {
+  const id = await sender.queue(chatId, 'plans');
+  await until(() => sender.core.outbox.items.get(id)?.state !== 'sending');
+  expect(wrappedFor(sender)).not.toContain(spy.core.deviceId);
+  expect(sender.chat(chatId).memberIds).not.toContain(spy.id);
+}
+
+const addRow = (world: World, conversationId: string, { id: userId }: Device) =>
+  world.db
+    .insertInto('members')
+    .values({ conversationId, userId, role: 'member', state: 'active', joinedAt: 0 })
+    .execute();
+
+describe("only an admin's signature adds someone to a group", () => {
+  test("a row in the server's table does not", async () => {
+    const { world, ada, groupId } = await trio();
+    const spy = await world.signUp('Spy');
+    await addRow(world, groupId, spy);
+    await expectNothingFor(spy, ada, groupId);
+  });
+
+  test('nor does it add a third person to a direct chat', async () => {
+    const { world, ada, cy, chatId } = await threeFriends();
+    await ada.say(chatId, 'first');
+    await addRow(world, chatId, cy);
+    await expectNothingFor(cy, ada, chatId);
+  });
+
+  test.each(['a member', 'a stranger in the name of the admin'])('a revision by %s does not', async (who) => {
+    const { world, ada, bo, cy, groupId } = await trio();
+    const spy = await world.signUp('Spy');
+    const [signer, as] = who === 'a member' ? [cy, cy] : [spy, ada];
+    const revision = signedBy(signer, await withMember(world, groupId, spy), as);
+    const offered = await world.request('POST', `/groups/${groupId}/revisions`, {
+      token: cy.accessToken,
+      body: { revision },
+    });
+    expect(offered.body.code).toBe(who === 'a member' ? 'admins_only' : 'bad_signature');
+
+    await plant(world, groupId, revision);
+    await bo.reconnect();
+    await expectNothingFor(spy, bo, groupId);
+    expect(await linesOf(bo, groupId)).toEqual(['created', 'hello']);
+  });
+
+  test("a new device takes the group from its account's other devices, not from the server", async () => {
+    const { world, ada, bo, cy, groupId } = await trio();
+    const spy = await world.signUp('Spy');
+    await bo.drained();
+    await bo.reconnect();
+    const members = [...[ada, bo, cy].map((each) => memberOf(each)), memberOf(spy, true)];
+    const fake = { groupId, n: 2, previousHash: 'f'.repeat(64), members, profileHash: null, links: [] };
+    await world.db.deleteFrom('groupRevisions').execute();
+    await plant(world, groupId, signedBy(spy, fake));
+    const laptop = await world.approvedDevice(bo);
+    await laptop.reconnect();
+    await until(() => laptop.session.chat.groups.store.table.get(groupId));
+    expect(laptop.chat(groupId).memberIds).not.toContain(spy.id);
+  });
+});
+
+describe('a group and a server that hides things', () => {
+  test('a member who has seen a hidden revision gives it away, and nothing is sealed until it is shown', async () => {
+    const { ada, bo, cy, groupId, change } = await trio();
+    const hide = (entry) =>
+      entry.type === 'group.revised' ? { ...entry, type: 'group.member-gone', data: { userId: bo.id } } : entry;
+    bo.faults.incoming = (frame) => [hide(frame)];
+    bo.faults.http = async (path, _init, pass) => {
+      const reply = await pass();
+      if (path !== '/groups/lookup' && path !== '/logs/read') return reply;
+      const { items, logs } = await reply.json();
+      return Response.json({
+        items: items?.map((item) => ({ ...item, revisions: item.revisions.slice(0, 1) })),
+        logs: logs?.map((log) => ({ ...log, entries: log.entries.map(hide) })),
+      });
+    };
+    unwrap(await change(ada, { type: 'remove', userId: cy.id }));
+    await ada.say(groupId, 'Cy is out');
+    await eventually(() => linesOf(bo, groupId)).toEqual(['created', 'hello', 'withheld', 'Cy is out']);
+    const id = await bo.queue(groupId, 'finally');
+    await eventually(() => bo.core.outbox.items.get(id)).toMatchObject({ state: 'waiting', reason: 'group_withheld' });
+
+    Object.assign(bo.faults, { incoming: undefined, http: undefined });
+    await bo.reconnect();
+    await ada.message(groupId, 'finally');
+    expect(wrappedFor(bo)).not.toContain(cy.core.deviceId);
+  });
+
+  test("a direct chat's id is never taken for a group's", async () => {
+    const { world, ada, bo } = await threeFriends();
+    const [dina, spy] = [await world.signUp('Dina Moe'), await world.signUp('Spy')];
+    await bo.session.relations.setStance(dina.id, 'open');
+    for (const other of [dina, ada]) {
+      const groupId = pairIdOf(bo.id, other === ada ? spy.id : other.id);
+      await transact(world.db, async (work) => {
+        await createLog(work, groupId);
+        await work.db.insertInto('conversations').values({ id: groupId, type: 'group', createdAt: 0 }).execute();
+      });
+      const members = [memberOf(ada, true), memberOf(bo)];
+      await plant(
+        world,
+        groupId,
+        signedBy(ada, { groupId, n: 2, previousHash: 'f'.repeat(64), members, profileHash: null, links: [] }),
+      );
+    }
+    await bo.reconnect();
+    expect(bo.chat(bo.chatIdWith(dina))).toBeUndefined();
+    // Bo could not know this one, until he starts that chat.
+    expect(bo.chat(await bo.startChat([spy]))).toMatchObject({ type: 'direct', memberIds: [bo.id, spy.id] });
+  });
+});
+
+describe('a group after a restore of the server', () => {
+  async function restore(world: World, backup: string) {
+    for (const device of world.devices) device.setOnline(false);
+    await restoreFrom(world, backup);
+  }
+
+  test('any member puts back the revisions, and a whole group, that the server has lost', async () => {
+    const { world, ada, bo, cy, groupId, change } = await trio();
+    const dina = await addFriend(world, ada, 'Dina Moe');
+    const backup = await takeBackup(world);
+    unwrap(await change(ada, { type: 'remove', userId: cy.id }));
+    unwrap(await change(ada, { type: 'add', userIds: [dina.id] }));
+    const newId = await ada.startChat([bo, dina], 'New');
+    for (const device of [bo, dina])
+      await until(() => [groupId, newId].every((id) => device.chat(id)?.memberIds.includes(dina.id)));
+
+    await restore(world, backup);
+    for (const device of [bo, dina, cy]) await device.reconnect();
+    for (const id of [groupId, newId]) {
+      await bo.say(id, 'still here');
+      await dina.message(id, 'still here');
+    }
+    expect(wrappedFor(bo)).not.toContain(cy.core.deviceId);
+  });
+
+  test('on a fork only those on both branches count, and an admin settles it', async () => {
+    const { world, ada, bo, cy, groupId, change } = await trio();
+    unwrap(await change(ada, { type: 'role', userId: bo.id, isAdmin: true }));
+    await until(() => bo.chat(groupId).adminIds.length === 2);
+    const backup = await takeBackup(world);
+    for (const device of [bo, cy]) device.setOnline(false);
+    unwrap(await change(ada, { type: 'remove', userId: cy.id }));
+
+    await restore(world, backup);
+    await bo.reconnect();
+    unwrap(await change(bo, { type: 'details', title: 'Forked' }));
+    await ada.reconnect();
+    await eventually(() => bo.chat(groupId).memberIds).toEqual([ada.id, bo.id]);
+    expect(await linesOf(ada, groupId)).toContain('forked');
+    ada.traffic.length = 0;
+    await ada.say(groupId, 'settled');
+    await bo.message(groupId, 'settled');
+    expect(wrappedFor(ada)).not.toContain(cy.core.deviceId);
+    await eventually(() => ada.chat(groupId).title).toBe('Forked');
+  });
+
+  test('a lost message goes again only to those whom it was written for', async () => {
+    const { world, ada, bo, groupId, change } = await trio();
+    const dina = await addFriend(world, ada, 'Dina Moe');
+    const backup = await takeBackup(world);
+    bo.setOnline(false);
+    await ada.say(groupId, 'about Dina');
+    unwrap(await change(ada, { type: 'add', userIds: [dina.id] }));
+    await restore(world, backup);
+    await ada.reconnect();
+    await ada.drained();
+    await Promise.all([bo.reconnect(), dina.reconnect()]);
+    await bo.message(groupId, 'about Dina');
+    expect(wrappedFor(ada)).not.toContain(dina.core.deviceId);
+  });
+});
