@@ -1,5 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
-import { useEffect } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
@@ -7,11 +7,20 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { StyleSheet } from 'react-native-unistyles';
 import { DialogOutlet } from '@/components/modal-host';
 import { ToastHost } from '@/components/toasts';
+import { useWindowPadding } from '@/components/use-window-padding';
 import { launched } from '@/core/client';
 import { FeaturesContext } from '@/core/feature';
 import { CrashBoundary } from '@/core/frame/CrashBoundary';
 import { Root } from '@/core/frame/Root';
 import { appFeatures } from '@/features';
+
+function SafeWindow({ children }: { children: ReactNode }) {
+  return (
+    <View style={[styles.window, useWindowPadding()]}>
+      <View style={styles.page}>{children}</View>
+    </View>
+  );
+}
 
 export function App() {
   useEffect(() => void launched(), []);
@@ -21,15 +30,13 @@ export function App() {
         <KeyboardProvider>
           <FeaturesContext value={appFeatures}>
             <StatusBar style="light" />
-            <View style={styles.window}>
-              <View style={styles.column}>
-                <CrashBoundary>
-                  <Root />
-                  <DialogOutlet />
-                </CrashBoundary>
-                <ToastHost />
-              </View>
-            </View>
+            <SafeWindow>
+              <CrashBoundary>
+                <Root />
+                <DialogOutlet />
+              </CrashBoundary>
+            </SafeWindow>
+            <ToastHost />
           </FeaturesContext>
         </KeyboardProvider>
       </SafeAreaProvider>
@@ -38,6 +45,6 @@ export function App() {
 }
 
 const styles = StyleSheet.create((theme) => ({
-  window: { flex: 1, alignItems: 'center', backgroundColor: theme.colors.barInset },
-  column: { flex: 1, width: '100%', maxWidth: theme.size.column, backgroundColor: theme.colors.page },
+  window: { flex: 1, backgroundColor: theme.colors.bar },
+  page: { flex: 1, backgroundColor: theme.colors.page },
 }));

@@ -4,7 +4,10 @@ import { StyleSheet } from 'react-native-unistyles';
 import { Touchable, type TouchableProps } from './Touchable';
 import { Txt } from './Txt';
 
-interface Props extends Pick<TouchableProps, 'onPress' | 'role' | 'aria-checked' | 'aria-label'> {
+interface Props extends Pick<
+  TouchableProps,
+  'onPress' | 'accessibilityActions' | 'onAccessibilityAction' | 'role' | 'aria-checked' | 'aria-label'
+> {
   avatar: ReactNode;
   title: string;
   subtitle?: string;
@@ -13,10 +16,32 @@ interface Props extends Pick<TouchableProps, 'onPress' | 'role' | 'aria-checked'
   /** Draws the subtitle in full colour, for something unread. */
   strong?: boolean;
   trailing?: ReactNode;
+  /** What it leads to is open beside the list. */
+  isOpen?: boolean;
+  /** A long press, a right click, or the keyboard's menu key. */
+  onMenu?: () => void;
+}
+
+function menuProps(onMenu?: () => void) {
+  const onContextMenu = (event: MouseEvent) => {
+    event.preventDefault();
+    onMenu?.();
+  };
+  return onMenu && { onLongPress: onMenu, delayLongPress: 350, onContextMenu };
 }
 
 /** A person or a conversation in a list. */
-export function ListRow({ avatar, title, subtitle, richSubtitle, strong, trailing, ...pressing }: Props) {
+export function ListRow({
+  avatar,
+  title,
+  subtitle,
+  richSubtitle,
+  strong,
+  trailing,
+  isOpen,
+  onMenu,
+  ...pressing
+}: Props) {
   const content = (
     <>
       {avatar}
@@ -41,7 +66,12 @@ export function ListRow({ avatar, title, subtitle, richSubtitle, strong, trailin
   );
   if (!pressing.onPress) return <View style={styles.row}>{content}</View>;
   return (
-    <Touchable {...pressing} style={styles.row}>
+    <Touchable
+      {...pressing}
+      {...menuProps(onMenu)}
+      aria-current={isOpen || undefined}
+      style={[styles.row, isOpen && styles.open]}
+    >
       {content}
     </Touchable>
   );
@@ -55,6 +85,7 @@ const styles = StyleSheet.create((theme) => ({
     paddingHorizontal: theme.space.lg,
     paddingVertical: theme.space.md,
   },
+  open: { backgroundColor: theme.colors.goldWash },
   texts: { flex: 1, gap: 2 },
   line: { textAlign: 'left' },
 }));

@@ -5,6 +5,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { StyleSheet } from 'react-native-unistyles';
 import { DialogOutlet, useLayer } from './modal-host';
 import { ToastHost } from './toasts';
+import { useWindowPadding } from './use-window-padding';
 
 const FILL = { flex: 1 };
 
@@ -20,13 +21,14 @@ interface Props {
 /** A scrim over the app that keeps the keyboard's and a screen reader's focus. It is open while it is mounted. */
 export function ModalLayer({ label, onClose, isDialog = false, children }: Props) {
   const layer = useLayer(onClose, isDialog);
+  const padding = useWindowPadding();
   if (!layer) return null;
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={label} onRequestClose={onClose}>
       <GestureHandlerRootView>
         <View aria-hidden style={styles.scrim} onStartShouldSetResponder={() => true} onResponderRelease={onClose} />
         <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" style={FILL}>
-          <View pointerEvents="box-none" style={styles.column}>
+          <View pointerEvents="box-none" style={[styles.window, padding]}>
             {children}
           </View>
         </KeyboardAvoidingView>
@@ -39,5 +41,5 @@ export function ModalLayer({ label, onClose, isDialog = false, children }: Props
 
 const styles = StyleSheet.create((theme) => ({
   scrim: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, backgroundColor: theme.colors.scrim },
-  column: { flex: 1, width: '100%', maxWidth: theme.size.column, alignSelf: 'center', overflow: 'hidden' },
+  window: { flex: 1, overflow: 'hidden' },
 }));

@@ -4,6 +4,7 @@ import HardDrive from 'lucide-react-native/icons/hard-drive';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { use } from 'react';
 import { useStore } from 'zustand';
+import { usePane } from '@/core/frame/panes';
 import { useCommonTexts } from '@/core/i18n/common-texts';
 import { useErrorTexts } from '@/core/i18n/error-texts';
 import { useObstacleTexts } from '@/core/i18n/obstacle-texts';
@@ -31,5 +32,6 @@ function WhileOffline({ session }: { session: Session }) {
 /** Says that nothing is arriving, and why. */
 export function OfflineStrip() {
   const session = use(SessionContext);
-  return session && <WhileOffline session={session} />;
+  // Beside a list, the list's header says it.
+  return usePane() !== 'detail' && session && <WhileOffline session={session} />;
 }

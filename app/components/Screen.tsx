@@ -44,7 +44,7 @@ const styles = StyleSheet.create((theme, { insets }) => ({
   body: { flex: 1, backgroundColor: theme.colors.page },
   column: (form: boolean) => ({
     width: '100%',
-    maxWidth: form ? theme.size.form + 2 * theme.space.xl : undefined,
+    maxWidth: form ? theme.size.form + 2 * theme.space.xl : theme.size.column,
     alignSelf: 'center',
     gap: theme.space.lg,
     padding: form ? theme.space.xl : theme.space.lg,

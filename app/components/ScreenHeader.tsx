@@ -18,9 +18,9 @@ export function HeaderBar({ children }: { children: ReactNode }) {
   );
 }
 
-export function BackButton() {
+export function BackButton({ onPress = goBack }: { onPress?: () => void }) {
   const t = useCommonTexts();
-  return <IconButton icon={ArrowLeft} label={t('back')} onPress={goBack} />;
+  return <IconButton icon={ArrowLeft} label={t('back')} onPress={onPress} />;
 }
 
 export function HeaderTitle({ title, subtitle }: { title: string; subtitle?: string }) {

@@ -2,12 +2,13 @@ import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StyleSheet } from 'react-native-unistyles';
+import { useIsWide } from '@/core/frame/panes';
 import { useCommonTexts } from '@/core/i18n/common-texts';
 import { IconButton } from './IconButton';
 import { ModalLayer } from './ModalLayer';
-import { BottomInset } from './Screen';
 import { Txt } from './Txt';
 
 const MAX_HEIGHT = 0.85;
@@ -20,12 +21,41 @@ interface Props {
   children: ReactNode;
 }
 
-/** Slides up, as high as its content needs. It is open while it is mounted. */
+/** Slides up, as high as its content needs; in a wide window it is a centred card. It is open while it is mounted. */
 export function Sheet({ title, onClose, onBack, children }: Props) {
   const t = useCommonTexts();
-  const { height } = useWindowDimensions();
+  const Frame = useIsWide() ? Card : SlidingPanel;
   return (
     <ModalLayer label={title} onClose={onBack ?? onClose}>
+      <Frame onClose={onClose}>
+        <View style={styles.top}>
+          {onBack && <IconButton icon={ArrowLeft} label={t('back')} color="text" onPress={onBack} />}
+          <Txt role="heading" aria-level={2} size="title" weight="semibold" style={styles.title(onBack !== undefined)}>
+            {title}
+          </Txt>
+          <IconButton icon={X} label={t('close')} color="quiet" onPress={onClose} />
+        </View>
+        <View style={styles.content}>{children}</View>
+      </Frame>
+    </ModalLayer>
+  );
+}
+
+type FrameProps = Pick<Props, 'onClose' | 'children'>;
+
+function Card({ children }: FrameProps) {
+  return (
+    <View style={styles.card}>
+      <ScrollView keyboardShouldPersistTaps="handled">{children}</ScrollView>
+    </View>
+  );
+}
+
+function SlidingPanel({ onClose, children }: FrameProps) {
+  const { width, height } = useWindowDimensions();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <View pointerEvents="box-none" style={styles.track(width)}>
       <BottomSheet
         enablePanDownToClose
         // Dragging belongs to the grip, so that lists, swipes and text selection inside work.
@@ -43,24 +73,11 @@ export function Sheet({ title, onClose, onBack, children }: Props) {
         handleComponent={Grip}
       >
         <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-          <View style={styles.top}>
-            {onBack && <IconButton icon={ArrowLeft} label={t('back')} color="text" onPress={onBack} />}
-            <Txt
-              role="heading"
-              aria-level={2}
-              size="title"
-              weight="semibold"
-              style={styles.title(onBack !== undefined)}
-            >
-              {title}
-            </Txt>
-            <IconButton icon={X} label={t('close')} color="quiet" onPress={onClose} />
-          </View>
-          <View style={styles.content}>{children}</View>
-          <BottomInset />
+          {children}
+          <View style={{ height: bottom }} />
         </BottomSheetScrollView>
       </BottomSheet>
-    </ModalLayer>
+    </View>
   );
 }
 
@@ -73,6 +90,21 @@ function Grip() {
 }
 
 const styles = StyleSheet.create((theme) => ({
+  card: {
+    width: theme.size.card,
+    maxHeight: `${MAX_HEIGHT * 100}%`,
+    margin: 'auto',
+    paddingTop: theme.space.sm,
+    overflow: 'hidden',
+    borderRadius: theme.radius.lg,
+    borderWidth: 1,
+    borderColor: theme.colors.gold,
+    backgroundColor: theme.colors.card,
+  },
+  track: (width: number) => {
+    const side = Math.max(0, (width - theme.size.column) / 2);
+    return { position: 'absolute', top: 0, bottom: 0, left: side, right: side };
+  },
   surface: {
     position: 'absolute',
     top: 0,

@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { createContext, use, type ComponentType } from 'react';
+import type { ScreenAddress } from './navigation/addresses';
 import type { RouteName } from './navigation/routes';
 
 type Screens = Partial<Record<RouteName, ComponentType>>;
@@ -20,6 +21,7 @@ export interface AppFeature {
   screens?: Screens;
   signedOutScreens?: Screens;
   tab?: HomeTab;
+  address?: ScreenAddress;
   /** A ruled group in the menu. */
   MenuGroup?: ComponentType<{ close: () => void }>;
   /** Cards on the Profile and Settings screens. */

@@ -1,10 +1,12 @@
 import { getLocales } from 'expo-localization';
 import i18next from 'i18next';
+import { Appearance } from 'react-native';
 import { UnistylesRuntime } from 'react-native-unistyles';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import { host } from './platform/host';
 import { openKeyValueStore } from './platform/key-value-store';
+import { systemTheme } from './theme/system-theme';
 
 export type ThemeChoice = 'system' | 'light' | 'dark';
 export type LanguageChoice = 'system' | 'en' | 'nb';
@@ -42,14 +44,15 @@ export const usePreferences = create(
 const systemLanguage = () => (['nb', 'nn', 'no'].includes(getLocales()[0].languageCode ?? '') ? 'nb' : 'en');
 
 function apply({ theme, language }: Preferences) {
-  UnistylesRuntime.setAdaptiveThemes(theme === 'system');
-  if (theme !== 'system') UnistylesRuntime.setTheme(theme);
+  // Not Unistyles' adaptive themes: in a browser, turning them on again leaves the page in the theme of that moment.
+  UnistylesRuntime.setTheme(theme === 'system' ? systemTheme() : theme);
   const chosen = language === 'system' ? systemLanguage() : language;
   void i18next.changeLanguage(chosen);
   host.setLanguage(chosen);
 }
 
 usePreferences.subscribe(apply);
+Appearance.addChangeListener(() => apply(usePreferences.getState()));
 
 export async function loadPreferences() {
   await usePreferences.persist.rehydrate();

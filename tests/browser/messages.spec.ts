@@ -137,6 +137,7 @@ test('a draft and its reply target survive a reload; Enter in the middle of a co
   await a.field('Message').press('Enter');
   await expect.poll(() => bo.texts(chatId)).toEqual(['question', '日本']);
   await a.page.reload();
+  await a.button('Back').click();
   await expect(a.button('Bo Berg')).toContainText('You: 日本');
 });
 
@@ -212,7 +213,8 @@ test('a group is created, named, added to, muted, trimmed and left', async ({ wo
   await a.button('Add members').click();
   await a.page.getByRole('checkbox', { name: 'Dina Moe' }).click();
   await a.button('Add members').click();
-  await a.page.getByRole('switch', { name: 'Mute' }).click();
+  await a.row('Mute').click();
+  await a.button('Until I unmute it').click();
   expect(await a.accessibilityFaults()).toEqual([]);
   await a.row('Bo Berg').click();
   await a.button('Make admin').click();

@@ -46,7 +46,7 @@ describe('mentions', () => {
   test('only a mention that the text shows notifies through a mute, also among many that were missed', async () => {
     const { ada, bo, cy, groupId } = await groupOfThree();
     for (const { session } of [bo, cy]) {
-      unwrap(await session.chat.chats.setMuted(groupId, true));
+      unwrap(await session.chat.list.mute(groupId));
       unwrap(await session.chat.receipts.markRead(groupId));
     }
     bo.setOnline(false);

@@ -115,7 +115,7 @@ describe('requests', () => {
     const { ada, bo, chatId } = await twoFriends();
     await bo.say(chatId, 'old');
     await ada.message(chatId, 'old');
-    unwrap(await ada.session.chat.chats.erase(chatId));
+    unwrap(await ada.session.chat.deletion.delete(chatId));
     expect([await ada.timeline(chatId), ada.chat(chatId).lastActivityAt]).toEqual([[], null]);
     await bo.say(chatId, 'new');
     await eventually(() => ada.texts(chatId)).toEqual(['new']);

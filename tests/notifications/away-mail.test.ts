@@ -70,7 +70,7 @@ test('muted chats and blocked people bring no mail, and the server knows the mut
   const eve = await world.signUp('Eve Moe');
   await eve.say(await eve.startChat([ada]), 'hello');
   await ada.session.relations.setStance(eve.id, 'blocked');
-  unwrap(await ada.session.chat.chats.setMuted(chatId, true));
+  unwrap(await ada.session.chat.list.mute(chatId));
   await eventually(mutedOnServer).toEqual([{ chatId }]);
   await leave();
   await bo.say(chatId, 'muted');

@@ -80,9 +80,9 @@ test('a repeat, one’s own message, the open chat and a muted chat do not alert
   stopWatching();
   await tablet.message(chatId, 'while open');
   await hear(tablet, 'my own');
-  unwrap(await ada.session.chat.chats.setMuted(chatId, true));
+  unwrap(await ada.session.chat.list.mute(chatId));
   await hear(bo, 'while muted');
-  unwrap(await ada.session.chat.chats.setMuted(chatId, false));
+  unwrap(await ada.session.chat.list.unmute(chatId));
   await hear(bo, 'at last');
   await eventually(() => alerts).toEqual(['at last']);
 });

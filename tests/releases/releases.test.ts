@@ -1,5 +1,5 @@
 import { readdirSync } from 'node:fs';
-import { muteKeyOf } from '@eme/client/features/chat/model';
+import { muteKeyOf } from '@eme/client/features/chat/list-settings';
 import { expect, test } from 'vitest';
 import { createWorld, eventually } from '../support/setup';
 import { loadSnapshot } from './snapshot';

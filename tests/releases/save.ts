@@ -26,7 +26,7 @@ await bo.say(chatId, 'read');
 unwrap(await chat.actions.react(chatId, (await ada.message(chatId, 'read')).key, '👍'));
 unwrap(await ada.attach(chatId, Buffer.from('a photo'), {}, { text: 'caption' }));
 await bo.message(chatId, 'caption');
-unwrap(await chat.chats.setMuted(chatId, true));
+unwrap(await chat.list.mute(chatId));
 
 await sendBySmtp(world, {
   from: 'shop@sender.example',

@@ -14,8 +14,9 @@ import { useObstacleTexts } from '../i18n/obstacle-texts';
 import { ScreenStack } from '../navigation/ScreenStack';
 import { SessionContext } from '../session';
 import { Slot } from '../Slot';
-import { HomeFrame } from './HomeFrame';
+import { HomeFrame, Panes } from './HomeFrame';
 import { ObstaclePage } from './ObstaclePage';
+import { useActiveTab } from './TabBar';
 
 const merged = (parts: object[]) => Object.assign({}, ...parts) as Record<string, ComponentType>;
 
@@ -23,15 +24,21 @@ client.state.subscribe((_state, before) => {
   if (before.status !== 'signed-in') return;
   dismissQuestion();
   endToasts();
+  useActiveTab.setState(null, true);
 });
 
 function SignedIn({ session }: { session: Session }) {
   const screens = merged([{ Home: HomeFrame }, ...useFeatureParts('screens')]);
+  const addresses = useFeatureParts('address');
   const overlays = useFeatureParts('Overlay');
   return (
     <SessionContext value={session}>
       <Slot name="WindowBar" />
-      <ScreenStack screens={screens} />
+      <ScreenStack
+        screens={screens}
+        addresses={addresses}
+        layout={({ state, children }) => <Panes opened={state.routes[1]}>{children}</Panes>}
+      />
       {overlays.map((Overlay, index) => (
         <Overlay key={index} />
       ))}

@@ -9,18 +9,20 @@ import { getCalendars } from 'expo-localization';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCommonTexts } from './common-texts';
+import { useToday } from './use-today';
 
 const prefers12Hours = getCalendars()[0].uses24hourClock === false;
 
 export function useDates() {
   const t = useCommonTexts();
   const { language } = useTranslation().i18n;
+  const today = useToday();
   return useMemo(() => {
     const options = { locale: language === 'nb' ? nb : enGB };
-    const daysAgo = (at: number) => differenceInCalendarDays(Date.now(), at);
+    const daysAgo = (at: number) => differenceInCalendarDays(today, at);
     const time = (at: number) => format(at, prefers12Hours && language === 'en' ? 'h:mm a' : 'HH:mm', options);
     const dayAndMonth = language === 'nb' ? 'd. MMM' : 'd MMM';
-    const date = (at: number) => format(at, isSameYear(at, Date.now()) ? dayAndMonth : 'PP', options);
+    const date = (at: number) => format(at, isSameYear(at, today) ? dayAndMonth : 'PP', options);
 
     function day(at: number, weekday = 'EEEE') {
       const days = daysAgo(at);
@@ -33,6 +35,8 @@ export function useDates() {
       day,
       /** For a list's row: the time today, and the day before that. */
       brief: (at: number) => (daysAgo(at) <= 0 ? time(at) : day(at, 'EEE')),
+      /** A time that is still to come, with its date unless that is today. */
+      coming: (at: number) => (daysAgo(at) === 0 ? time(at) : `${date(at)} ${time(at)}`),
       /** A length of time in its largest whole unit. */
       span: (ms: number) =>
         formatDistanceStrict(0, Math.max(ms, MINUTE), {
@@ -41,5 +45,5 @@ export function useDates() {
           unit: ms < HOUR ? 'minute' : 'hour',
         }),
     };
-  }, [t, language]);
+  }, [t, language, today]);
 }

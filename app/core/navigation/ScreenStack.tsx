@@ -1,36 +1,49 @@
-import { DefaultTheme, NavigationContainer, type LinkingOptions, type ParamListBase } from '@react-navigation/native';
+import { DefaultTheme, NavigationContainer, useIsFocused } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
-import type { ComponentType } from 'react';
-import { Platform } from 'react-native';
+import type { ComponentProps, ComponentType, ReactNode } from 'react';
+import { Platform, View, type ViewStyle } from 'react-native';
 import { useUnistyles } from 'react-native-unistyles';
 import { CrashBoundary } from '../frame/CrashBoundary';
-import { navigationRef, onNavigationReady } from './navigator';
+import { linkingFor, type ScreenAddress } from './addresses';
+import { navigationRef, onNavigationChange, onNavigationReady } from './navigator';
 
 const Stack = createStackNavigator();
 
-/** The browser's Back button works, while the address stays the same: its history must not list whom one talks to. */
-const linking: LinkingOptions<ParamListBase> = {
-  enabled: Platform.OS === 'web',
-  prefixes: [],
-  getPathFromState: () => '/',
-  getStateFromPath: () => undefined,
-};
+const IS_WEB = Platform.OS === 'web';
 
-/** The first screen is the one that opens. */
-export function ScreenStack({ screens }: { screens: Record<string, ComponentType> }) {
+/** In a browser a detached screen has no size, and its lists lose their place. So it stays, and is only hidden. */
+function HiddenWhenCovered({ children }: { children: ReactNode }) {
+  const visibility = useIsFocused() ? 'visible' : 'hidden';
+  return IS_WEB ? <View style={{ flex: 1, visibility } as ViewStyle}>{children}</View> : children;
+}
+
+interface Props {
+  /** The first is the one that opens. */
+  screens: Record<string, ComponentType>;
+  addresses?: ScreenAddress[];
+  layout?: ComponentProps<typeof Stack.Navigator>['layout'];
+}
+
+export function ScreenStack({ screens, addresses = [], layout }: Props) {
   const { theme } = useUnistyles();
   const colors = { ...DefaultTheme.colors, background: theme.colors.page };
   return (
     <NavigationContainer
       ref={navigationRef}
       onReady={onNavigationReady}
-      linking={linking}
+      onStateChange={onNavigationChange}
+      linking={linkingFor(addresses)}
       documentTitle={{ enabled: false }}
       theme={{ ...DefaultTheme, colors }}
     >
       <Stack.Navigator
-        screenLayout={({ children }) => <CrashBoundary>{children}</CrashBoundary>}
-        screenOptions={{ headerShown: false, cardStyle: { flex: 1 } }}
+        layout={layout}
+        screenLayout={({ children }) => (
+          <HiddenWhenCovered>
+            <CrashBoundary>{children}</CrashBoundary>
+          </HiddenWhenCovered>
+        )}
+        screenOptions={{ headerShown: false, cardStyle: { flex: 1 }, ...(IS_WEB && { detachPreviousScreen: false }) }}
       >
         {Object.entries(screens).map(([name, component]) => (
           <Stack.Screen key={name} name={name} component={component} />

@@ -1,4 +1,10 @@
-import { CommonActions, createNavigationContainerRef, type ParamListBase } from '@react-navigation/native';
+import {
+  CommonActions,
+  createNavigationContainerRef,
+  StackActions,
+  type ParamListBase,
+} from '@react-navigation/native';
+import { create } from 'zustand';
 import type { RouteName, Routes } from './routes';
 
 export const navigationRef = createNavigationContainerRef<ParamListBase>();
@@ -15,7 +21,19 @@ function whenReady(move: () => void) {
   else waiting = move;
 }
 
+/** The keys of the screens in the stack. */
+export const useOpenKeys = create<string[]>(() => []);
+
+export const onNavigationChange = () =>
+  useOpenKeys.setState(navigationRef.getRootState()?.routes.map(({ key }) => key) ?? [], true);
+
+/** Whether the screen with this key is in the stack, so that a list beside it can mark its row. */
+export const useIsOpen = (key: string) => useOpenKeys((keys) => keys.includes(key));
+
+export const isOpen = (key: string) => useOpenKeys.getState().includes(key);
+
 export function onNavigationReady() {
+  onNavigationChange();
   waiting?.();
   waiting = undefined;
 }
@@ -30,10 +48,29 @@ export function goTo<Name extends RouteName>(...[name, params]: Destination<Name
  * however far apart, because a screen with the same `key` stays mounted.
  */
 export function showOverHome<Name extends RouteName>(key: string, ...[name, params]: Destination<Name>) {
+  showOver([], { key, name, params });
+}
+
+/** Like `showOverHome`, but the screen that is on top now stays in between, as it is, for Back to return to. */
+export function showOverCurrent<Name extends RouteName>(key: string, ...[name, params]: Destination<Name>) {
+  const current = navigationRef.getCurrentRoute()?.key;
+  showOver(current && current !== key ? [current] : [], { key, name, params });
+}
+
+function showOver(keptKeys: string[], route: { key: string; name: string; params?: object }) {
   whenReady(() =>
-    navigationRef.dispatch((state) =>
-      CommonActions.reset({ ...state, index: 1, routes: [...state.routes.slice(0, 1), { key, name, params }] }),
-    ),
+    navigationRef.dispatch((state) => {
+      const kept = state.routes.filter(({ key }, index) => index === 0 || keptKeys.includes(key));
+      return CommonActions.reset({ ...state, index: kept.length, routes: [...kept, route] });
+    }),
+  );
+}
+
+/** Closes the screen with this key, and whatever lies on it, if it is open. */
+export function closeScreen(key: string) {
+  if (!isOpen(key)) return;
+  navigationRef.dispatch((state) =>
+    StackActions.pop(state.routes.length - state.routes.findIndex((route) => route.key === key)),
   );
 }
 

@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native-unistyles';
 import { extraTextScale } from '../platform/text-scale';
+import { systemTheme } from './system-theme';
 import { createThemes, type Theme } from './themes';
 
 declare module 'react-native-unistyles' {
@@ -9,4 +10,4 @@ declare module 'react-native-unistyles' {
   }
 }
 
-StyleSheet.configure({ themes: createThemes(extraTextScale), settings: { adaptiveThemes: true } });
+StyleSheet.configure({ themes: createThemes(extraTextScale), settings: { initialTheme: systemTheme } });

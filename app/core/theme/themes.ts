@@ -110,7 +110,7 @@ export function createThemes(textScale: number) {
       heading: type(24, 30),
       display: type(32, 40),
     },
-    size: { touch: 44, form: 400, column: 640 },
+    size: { touch: 44, form: 400, card: 440, column: 640 },
     shadow: '0 2px 8px rgba(0, 0, 0, 0.1)',
     /** Sets a white bubble off from a white sheet too. */
     lift: '0 1px 6px rgba(0, 0, 0, 0.18)',

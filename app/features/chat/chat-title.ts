@@ -1,8 +1,9 @@
-import { otherMemberIds, type Chat } from '@eme/client/features/chat/model';
+import { isChatWithSelf, otherMemberIds, type Chat } from '@eme/client/features/chat/model';
 import type { Session } from '@eme/client/session';
 import { isolate } from '@/core/i18n/direction';
 import { usePeopleTexts } from '@/features/people/wording';
 import { useGroupTexts } from './group-texts';
+import { useListTexts } from './list-texts';
 
 /** More would not fit on a row. */
 const NAMES_IN_TITLE = 5;
@@ -12,6 +13,7 @@ export const nameOf = ({ people }: Session, userId: string) =>
 
 /** A group's title, or the other people's names. */
 export function titleOf(session: Session, chat: Chat) {
+  if (isChatWithSelf(chat)) return useListTexts.now('self');
   const names = otherMemberIds(chat, session.userId)
     .slice(0, NAMES_IN_TITLE)
     .map((id) => nameOf(session, id));

@@ -1,10 +1,13 @@
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { AppFeature } from '@/core/feature';
 import { TextBubble } from './components/Bubble';
+import { ChatsOverlay } from './components/ChatsOverlay';
 import { MessageButton } from './components/MessageButton';
 import { StorageWarning } from './components/StorageWarning';
 import { useUnreadChatCount } from './hooks/use-chats';
+import { screenKeyOf } from './open-chat';
 import { AddMembers } from './screens/AddMembers';
+import { ArchivedChats } from './screens/ArchivedChats';
 import { ChatSearch } from './screens/ChatSearch';
 import { ChatSettings } from './screens/ChatSettings';
 import { ChatsScreen } from './screens/ChatsScreen';
@@ -21,6 +24,7 @@ declare module '@/core/navigation/routes' {
     ChatSearch: { chatId?: string };
     NewChat: undefined;
     Requests: undefined;
+    ArchivedChats: undefined;
   }
 }
 
@@ -34,6 +38,8 @@ export const chatFeature: AppFeature = {
   messageKinds: { text: { Bubble: TextBubble, snippet: ({ text }) => text, showsText: true } },
   PersonButton: MessageButton,
   ChatListNotice: StorageWarning,
+  address: { query: 'chat', screen: 'Conversation', param: 'chatId', keyOf: screenKeyOf },
+  Overlay: ChatsOverlay,
   screens: {
     Conversation: ChatScreen,
     NewChat: NewChatScreen,
@@ -41,5 +47,6 @@ export const chatFeature: AppFeature = {
     ChatSettings,
     AddMembers,
     ChatSearch,
+    ArchivedChats,
   },
 };

@@ -1,5 +1,13 @@
-import { showOverHome } from '@/core/navigation/navigator';
+import { closeScreen, showOverCurrent, showOverHome } from '@/core/navigation/navigator';
 
-/** The only way into a conversation, so that it opens once from anywhere, and one Back reaches Chats. */
+export const screenKeyOf = (chatId: string) => `chat-${chatId}`;
+
+/** Opens a conversation once from anywhere, so that one Back reaches Chats. */
 export const openChat = (chatId: string, messageKey?: string) =>
-  showOverHome(`chat-${chatId}`, 'Conversation', { chatId, messageKey });
+  showOverHome(screenKeyOf(chatId), 'Conversation', { chatId, messageKey });
+
+/** From a search or from the archived chats, which Back then returns to. */
+export const openChatFromList = (chatId: string, messageKey?: string) =>
+  showOverCurrent(screenKeyOf(chatId), 'Conversation', { chatId, messageKey });
+
+export const closeChat = (chatId: string) => closeScreen(screenKeyOf(chatId));

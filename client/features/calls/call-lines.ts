@@ -1,11 +1,11 @@
 import { callEndedEvent, type EndedCall } from '@eme/protocol/features/calls/api';
 import type { CallKind } from '@eme/protocol/features/calls/call';
 import type { Transaction } from '../../core/store/transaction';
-import { muteKeyOf, type CallRecord } from '../chat/model';
+import type { CallRecord } from '../chat/model';
 import { isCallable } from './account-signalling';
 import type { CallParts } from './parts';
 
-export type CallLineNeeds = 'logs' | 'notices' | 'settings' | 'store' | 'lifetime';
+export type CallLineNeeds = 'logs' | 'notices' | 'store' | 'lifetime';
 
 declare module '../../core/notices' {
   interface NoticeSubjects {
@@ -40,7 +40,7 @@ export function writeCallLines(parts: CallParts<CallLineNeeds>) {
       if (result !== 'missed') return core.notices.clear(tx, thread);
       // A missed call is unread until the chat is read past it, like a message.
       chat.receipts.noteDelivered(tx, chatId, seq);
-      const isWanted = !core.settings.get(muteKeyOf(chatId)) && relations.stanceTo(callerId, tx) !== 'blocked';
+      const isWanted = !chats.isMuted(chatId) && relations.stanceTo(callerId, tx) !== 'blocked';
       if (isWanted && seq > (chats.table.get(chatId, tx)?.mine.read ?? 0) && isCallable(parts, chatId))
         core.notices.show(tx, { thread, kind: 'other', type: 'missed-call', chatId, callerId, callKind: kind, seq });
     },

@@ -1,11 +1,10 @@
 import { declineCallCommand } from '@eme/protocol/features/calls/api';
 import { RING_MS, type CallKind, type CallView } from '@eme/protocol/features/calls/call';
 import { createStore } from 'zustand/vanilla';
-import { muteKeyOf } from '../chat/model';
 import { isCallable, isTrustedIn } from './account-signalling';
 import type { CallParts } from './parts';
 
-export type RingNeeds = 'connection' | 'lifetime' | 'settings' | 'clock' | 'notices' | 'store';
+export type RingNeeds = 'connection' | 'lifetime' | 'clock' | 'notices' | 'store';
 
 declare module '../../core/notices' {
   interface NoticeSubjects {
@@ -54,7 +53,7 @@ export class Rings {
   private ringsHere(call: ChatCall) {
     const { core, chat, relations } = this.parts;
     const chatId = call.conversationId;
-    const isMutedGroup = chat.chats.table.get(chatId)?.type === 'group' && core.settings.get(muteKeyOf(chatId));
+    const isMutedGroup = chat.chats.table.get(chatId)?.type === 'group' && chat.chats.isMuted(chatId);
     return (
       call.isRinging &&
       core.clock.now() < call.startedAt + RING_MS &&

@@ -7,6 +7,8 @@ import type { Verification } from '../trust/verification';
 import type { Transaction } from '../../core/store/transaction';
 import { Annotations } from './annotations';
 import { Arrivals } from './arrivals';
+import { ChatDeletion } from './chat-deletion';
+import { ChatList } from './chat-list';
 import { Chats } from './chats';
 import { Drafts } from './drafts';
 import { Edits } from './edits';
@@ -64,6 +66,8 @@ export function createChat(core: Core, people: People, relations: Relations, ver
   return {
     kinds,
     chats,
+    list: new ChatList(core, chats, receipts),
+    deletion: new ChatDeletion(core, chats, drafts),
     requests,
     receipts,
     drafts,

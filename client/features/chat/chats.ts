@@ -9,22 +9,14 @@ import {
 import { isShutOut } from '@eme/protocol/features/people/api';
 import type { Core } from '../../core/core';
 import type { OutboxItem } from '../../core/outbox';
-import { attempt } from '../../core/result';
 import type { StoredValue } from '../../core/store/stored-value';
 import type { Table } from '../../core/store/table';
 import type { Transaction } from '../../core/store/transaction';
 import type { People } from '../people/people';
 import type { Relations } from '../people/relations';
 import type { MessageKinds } from './kinds';
-import {
-  muteKeyOf,
-  peerIdOf,
-  uploadQueueOf,
-  type Chat,
-  type ChatNotice,
-  type StoredItem,
-  type TimelineItem,
-} from './model';
+import { deletedChatKeyOf, muteKeyOf } from './list-settings';
+import { peerIdOf, uploadQueueOf, type Chat, type ChatNotice, type StoredItem, type TimelineItem } from './model';
 import { readStoredItem } from './stored-items';
 import { Timelines, type Positioned } from './timelines';
 
@@ -100,6 +92,8 @@ export class Chats {
   }
 
   async add(tx: Transaction, chatId: string, added: TimelineItem | StoredItem) {
+    if (added.seq !== undefined && this.wasDeleted(tx, chatId, added))
+      return this.timelines.markSeen(tx, chatId, added.key);
     const item = await this.timelines.append(tx, chatId, added);
     const chat = this.table.get(chatId, tx) as Chat;
     // A notice is no reason to move a chat to the top, or to hide its last message.
@@ -147,19 +141,15 @@ export class Chats {
     else await this.summarize(tx, chatId);
   }
 
-  setMuted(chatId: string, muted: boolean) {
-    return attempt(() => this.core.settings.set(muteKeyOf(chatId), muted || null));
+  isMuted(chatId: string) {
+    const mute = this.core.settings.get(muteKeyOf(chatId));
+    return typeof mute === 'number' ? mute > this.core.clock.now() : mute === true;
   }
 
-  /** Erases its messages from this device, and takes it off the list until the next one. */
-  erase(chatId: string) {
-    return attempt(() =>
-      this.core.store.transact(async (tx) => {
-        await this.timelines.removeFrom(tx, chatId, -Infinity);
-        for (const { id } of this.unsentIn(chatId, tx)) this.core.outbox.remove(tx, id);
-        this.table.patch(tx, chatId, { latest: undefined, lastActivityAt: null, unread: 0 });
-      }),
-    );
+  /** Whether an item belongs to the part of a chat that the user has deleted, on this device or another. */
+  wasDeleted(tx: Transaction, chatId: string, { seq, at }: Pick<TimelineItem, 'seq' | 'at'>) {
+    const deletion = this.core.settings.get(deletedChatKeyOf(chatId), tx);
+    return deletion !== undefined && (seq === undefined ? at <= deletion.at : seq <= deletion.seq);
   }
 
   /** The messages in the chat's queue, then those that wait beside it. */

@@ -35,7 +35,7 @@ export async function mergeHistory(
   if (chat.state === 'declined') table.patch(tx, chatId, { state: 'active' });
   await removeOpeningNotice(tx, chats, chatId);
 
-  const byKey = new Map(items.map((item) => [item.key, item]));
+  const byKey = new Map(items.filter((item) => !chats.wasDeleted(tx, chatId, item)).map((item) => [item.key, item]));
   await prefetchEarlyChanges(tx, chatId, [...byKey.keys()]);
   const missing: LoggedItem[] = [];
   let lastActivityAt = chat.lastActivityAt;

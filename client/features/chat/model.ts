@@ -5,7 +5,7 @@ import type { Range } from '@eme/protocol/features/chat/ranges';
 import { statusAt, type Position, type Receipt } from '@eme/protocol/features/chat/receipts';
 import type { UnopenedReason } from '../../core/keys/sealer';
 import { z } from 'zod';
-import { defineSetting, defineSettingFamily } from '../../core/setting-keys';
+import { defineSetting } from '../../core/setting-keys';
 
 interface ItemBase {
   /** Unique in its conversation, and starts with a timed id. */
@@ -137,20 +137,26 @@ export interface Chat extends ConversationFacts {
   theirs: Receipt;
   /** Where the timeline ended when a former friend's new request began. Declining keeps what is before it. */
   requestFrom?: number;
+  /** The time of the last "Delete chat" that this device has carried out. */
+  deletedAt?: number;
 }
 
 export const otherMemberIds = (chat: Chat, userId: string) => chat.memberIds.filter((id) => id !== userId);
 
+export const isChatWithSelf = ({ type, memberIds }: Chat) => type === 'direct' && memberIds.length === 1;
+
 export const isMemberOf = (chat: Chat, userId: string) => chat.memberIds.includes(userId);
 
-/** In the private settings. */
-export const muteKeyOf = defineSettingFamily('muted/', z.boolean(), { narrower: 'set' });
+export const isLiveGroup = (chat: Chat, userId: string) => chat.type === 'group' && isMemberOf(chat, userId);
 
 /** The user lets nobody see that they have read a message, or that they are typing. */
 export const HIDES_READING = defineSetting('hides-reading', z.boolean(), { narrower: 'set' });
 
 /** In the outbox. A chat's messages wait under its own id, and one that would hold them up waits in a queue like this. */
 export const uploadQueueOf = (chatId: string, id = '') => `upload/${chatId}${id && `/${id}`}`;
+
+/** The chat whose messages or files wait in a queue. For any other queue, it is the id of no chat. */
+export const chatIdOfQueue = (queue: string) => /^upload\/([^/]+)/.exec(queue)?.[1] ?? queue;
 
 export const peerIdOf = (chat: Chat, userId: string) =>
   chat.type === 'direct' ? otherMemberIds(chat, userId)[0] : undefined;

@@ -10,7 +10,7 @@ import { coalesce } from '../../core/concurrency';
 import type { Core } from '../../core/core';
 import { attempt } from '../../core/result';
 import type { StoredValue } from '../../core/store/stored-value';
-import { muteKeyOf } from '../chat/model';
+import { muteKeyOf } from '../chat';
 
 export type AwayMailNeeds = 'api' | 'store' | 'sync' | 'settings' | 'lifetime';
 
@@ -38,7 +38,11 @@ export class AwayMail {
   }
 
   private mutes() {
-    return this.core.settings.idsOf(muteKeyOf).map((chatId) => ({ chatId }));
+    const { settings } = this.core;
+    return settings.idsOf(muteKeyOf).map((chatId) => {
+      const mute = settings.get(muteKeyOf(chatId));
+      return { chatId, until: typeof mute === 'number' ? Math.round(mute) : undefined };
+    });
   }
 
   private async learn({ isOn }: { isOn: boolean }) {

@@ -5,7 +5,7 @@ import type { Notice } from '../../core/notices';
 import type { Transaction } from '../../core/store/transaction';
 import type { Chats } from '../chat/chats';
 import type { ChatMessage, MessageKinds } from '../chat';
-import { muteKeyOf, type Chat } from '../chat/model';
+import type { Chat } from '../chat/model';
 import type { Verification } from '../trust/verification';
 import { openedPreviewOf, previewOf, type Preview } from './preview';
 import { LINES_PER_NOTICE, type PushChannel, type PushPayload } from './push-channel';
@@ -21,7 +21,7 @@ declare module '../../core/notices' {
   }
 }
 
-export type ChatNoticeNeeds = 'userId' | 'logs' | 'deviceId' | 'notices' | 'lifetime' | 'store' | 'settings' | 'sealer';
+export type ChatNoticeNeeds = 'userId' | 'logs' | 'deviceId' | 'notices' | 'lifetime' | 'store' | 'sealer';
 
 type ChatNotice = Notice & { type: 'chat' };
 
@@ -65,9 +65,9 @@ export class ChatNotices {
 
   private async receive(payload: PushPayload) {
     const { core, chats, kinds, verification } = this;
-    const { notices, settings, store } = core;
+    const { notices, store } = core;
     const thread = payload.conversationId;
-    if (notices.isWatched(thread) || settings.get(muteKeyOf(thread))) return;
+    if (notices.isWatched(thread) || this.chats.isMuted(thread)) return;
     const preview = await previewOf({ core, chats, kinds, verification }, payload);
     await store.transact(async (tx) => {
       const chat = chats.table.get(thread, tx);
@@ -84,10 +84,10 @@ export class ChatNotices {
 
   /** A mention notifies in a muted group, when it comes from the log and not with older history. */
   private breaksMute(tx: Transaction, chatId: string, { senderId, seq, content }: ChatMessage) {
-    const { userId, logs, settings } = this.core;
+    const { userId, logs } = this.core;
     if (senderId === userId || !mentionsUser(content, userId) || seq <= logs.cursorOf(chatId)) return false;
     const chat = this.chats.table.get(chatId, tx);
-    return chat?.type === 'group' && chat.state === 'active' && settings.get(muteKeyOf(chatId));
+    return chat?.type === 'group' && chat.state === 'active' && this.chats.isMuted(chatId);
   }
 
   private async addLine(tx: Transaction, chatId: string, preview: Exclude<Preview, { type: 'request' }>) {

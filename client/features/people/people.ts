@@ -21,9 +21,12 @@ const OVERLAP_MS = MINUTE;
 /** The profiles that this device has met, the user's own among them. */
 export class People {
   readonly profiles: Table<Person>;
+  /** Those whom the server no longer knows. Their profiles stay, so that their messages keep a name. */
+  readonly gone: Table<true>;
 
   constructor(private readonly core: Pick<Core, 'api' | 'store' | 'sync'>) {
     this.profiles = core.store.table('people', 16);
+    this.gone = core.store.table('people-gone');
     core.sync.onEvent(profileChangedEvent, async (person) => {
       if (this.profiles.get(person.id)) await core.store.transact((tx) => this.remember(tx, [person]));
     });
@@ -65,10 +68,21 @@ export class People {
     return this.refresh(userIds.filter((userId) => !this.profiles.get(userId)));
   }
 
+  /** A deleted account looks like a friendship that has ended, until the server is asked. */
+  checkExists(userId: string) {
+    return attempt(() => this.refresh([userId]));
+  }
+
   private async refresh(userIds: string[]) {
     for (const some of chunk(unique(userIds), USERS_PER_LOOKUP)) {
       const { items } = await this.core.api.call(lookUpPeopleEndpoint, { userIds: some });
-      await this.core.store.transact((tx) => this.remember(tx, items));
+      await this.core.store.transact((tx) => {
+        this.remember(tx, items);
+        for (const userId of some) {
+          if (!items.some(({ id }) => id === userId)) this.gone.put(tx, userId, true);
+          else if (this.gone.get(userId, tx)) this.gone.remove(tx, userId);
+        }
+      });
     }
   }
 }

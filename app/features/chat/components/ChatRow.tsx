@@ -1,7 +1,9 @@
-import { muteKeyOf, SNIPPET_CHARACTERS, type Chat } from '@eme/client/features/chat/model';
+import { deletionQueueOf } from '@eme/client/features/chat/message-actions';
+import { SNIPPET_CHARACTERS, type Chat } from '@eme/client/features/chat/model';
 import { firstCharacters, toOneLine } from '@eme/protocol/core/text';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Pin from 'lucide-react-native/icons/pin';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
@@ -11,13 +13,15 @@ import { Icon } from '@/components/Icon';
 import { ListRow } from '@/components/ListRow';
 import { Txt } from '@/components/Txt';
 import { useDates } from '@/core/i18n/use-dates';
-import { useSession, useSetting, useTableRow } from '@/core/session';
+import { useIsOpen } from '@/core/navigation/navigator';
+import { useSession, useTableRow } from '@/core/session';
 import { useNameOf } from '@/features/people';
-import { useChat, useChatTitle } from '../hooks/use-chats';
+import { useChat, useChatMarks, useChatTitle } from '../hooks/use-chats';
 import { useItemText } from '../hooks/use-item-text';
 import { useTypingText } from '../hooks/use-typing-text';
+import { useListTexts } from '../list-texts';
 import { useMessageKinds } from '../message-kinds';
-import { openChat } from '../open-chat';
+import { screenKeyOf } from '../open-chat';
 import { useChatTexts } from '../texts';
 import { ChatAvatar } from './ChatAvatar';
 
@@ -33,30 +37,40 @@ function useSnippet(chat: Chat) {
   const latestSenderId = latest?.type === 'message' ? latest.senderId : undefined;
   const senderName = useNameOf(latestSenderId);
   const latestText = useItemText(latest);
+  const isDeleting = useStore(outbox.items.rows, () => latest && outbox.queued(deletionQueueOf(latest.key)).length > 0);
   const brief = (text: string) => toOneLine(firstCharacters(text, SNIPPET_CHARACTERS));
   if (typing) return typing;
   if (draft && chat.unread === 0) return t('draft', { text: brief(draft) });
+  if (!unsent && isDeleting) return t('deleting');
   if (!unsent && !latestSenderId) return latestText;
   const text = brief(unsent ? snippetOf(unsent.payload) : latestText);
   if (unsent || latestSenderId === userId) return t('said', { name: t('you'), text });
   return type === 'group' ? t('said', { name: senderName, text }) : text;
 }
 
-function LoadedRow({ chat }: { chat: Chat }) {
+interface Actions {
+  onOpen: (chatId: string) => void;
+  onMenu?: (chatId: string) => void;
+}
+
+function LoadedRow({ chat, onOpen, onMenu }: Actions & { chat: Chat }) {
+  const listTexts = useListTexts();
+  const dates = useDates();
   const t = useChatTexts();
   const { outbox, media } = useSession();
   const hasFailed = useStore(outbox.items.rows, () => media.unsentIn(chat.id).some(({ state }) => state === 'failed'));
   const title = useChatTitle(chat);
   const snippet = useSnippet(chat);
-  const time = useDates().brief(chat.lastActivityAt ?? chat.createdAt);
-  const isMuted = useSetting(muteKeyOf(chat.id)) === true;
-  const isUnread = chat.unread > 0;
+  const { activeAt, isMuted, isPinned, isUnread } = useChatMarks(chat.id);
+  const time = activeAt === undefined ? '' : dates.brief(activeAt);
+  const openMenu = onMenu && (() => onMenu(chat.id));
   const spoken = [
     title,
-    isUnread && t('unread', { count: chat.unread }),
+    isUnread && (chat.unread > 0 ? t('unread', { count: chat.unread }) : listTexts('unread')),
     hasFailed && t('failed'),
     snippet,
     time,
+    isPinned && listTexts('pinned'),
     isMuted && t('muted'),
   ];
   return (
@@ -66,15 +80,21 @@ function LoadedRow({ chat }: { chat: Chat }) {
       title={title}
       subtitle={snippet}
       strong={isUnread}
-      onPress={() => openChat(chat.id)}
+      isOpen={useIsOpen(screenKeyOf(chat.id))}
+      onPress={() => onOpen(chat.id)}
+      onMenu={openMenu}
+      accessibilityActions={openMenu && [{ name: 'menu', label: listTexts('chatActions') }]}
+      onAccessibilityAction={openMenu}
       trailing={
         <View style={styles.trailing}>
           <Txt size="caption" weight={isUnread ? 'semibold' : 'regular'} color={isUnread ? 'goldText' : 'quiet'}>
             {time}
           </Txt>
           <View style={styles.marks}>
+            {isPinned && <Icon of={Pin} size={16} color="quiet" />}
             {isMuted && <Icon of={BellOff} size={16} color="quiet" />}
             {hasFailed ? <Icon of={CircleAlert} color="error" /> : <CountBadge count={chat.unread} />}
+            {isUnread && chat.unread === 0 && <View style={styles.dot} />}
           </View>
         </View>
       }
@@ -82,12 +102,19 @@ function LoadedRow({ chat }: { chat: Chat }) {
   );
 }
 
-export const ChatRow = memo(function ChatRow({ chatId }: { chatId: string }) {
+export const ChatRow = memo(function ChatRow({ chatId, ...actions }: Actions & { chatId: string }) {
   const chat = useChat(chatId);
-  return chat && <LoadedRow chat={chat} />;
+  return chat && <LoadedRow chat={chat} {...actions} />;
 });
 
 const styles = StyleSheet.create((theme) => ({
+  dot: {
+    width: 12,
+    height: 12,
+    margin: theme.space.xs,
+    borderRadius: theme.radius.pill,
+    backgroundColor: theme.colors.gold,
+  },
   marks: { flexDirection: 'row', alignItems: 'center', gap: theme.space.xs },
   trailing: { alignSelf: 'stretch', alignItems: 'flex-end', gap: theme.space.xs, paddingTop: 6 },
 }));

@@ -7,8 +7,9 @@ import { Touchable } from '@/components/Touchable';
 import { goTo } from '@/core/navigation/navigator';
 import { useSession } from '@/core/session';
 import { usePeopleTexts, usePerson } from '@/features/people';
-import { useChat, useChatTitle } from '../hooks/use-chats';
+import { useChat, useChatIds, useChatTitle } from '../hooks/use-chats';
 import { useRequestAnswers } from '../hooks/use-request-answers';
+import { openChat } from '../open-chat';
 import { useChatTexts } from '../texts';
 import { ChatAvatar } from './ChatAvatar';
 
@@ -17,7 +18,9 @@ function LoadedRow({ chat }: { chat: Chat }) {
   const peopleTexts = usePeopleTexts();
   const title = useChatTitle(chat);
   const asker = usePerson(peerIdOf(chat, useSession().userId) ?? chat.requestedBy ?? undefined);
-  const { accept, decline } = useRequestAnswers(chat.id, title);
+  // While others wait, the list stays, so that they can be answered one after another.
+  const isLast = useChatIds('request').length === 1;
+  const { accept, decline } = useRequestAnswers(chat.id, title, isLast ? () => openChat(chat.id) : undefined);
   // Anyone can take any name, so the handle says who is really asking.
   const handle = asker && `@${asker.handle}`;
   return (

@@ -7,7 +7,6 @@ import { Txt } from '@/components/Txt';
 import { useDates } from '@/core/i18n/use-dates';
 import { useSession } from '@/core/session';
 import { useChat, useChatTitle } from '../hooks/use-chats';
-import { openChat } from '../open-chat';
 import { ChatAvatar } from './ChatAvatar';
 
 const WORDS_BEFORE = 2;
@@ -31,7 +30,13 @@ function Excerpt({ text, words }: { text: string; words: string[] }) {
   return [from > 0 ? '… ' : '', ...shown];
 }
 
-function LoadedRow({ chat, hit: { message }, words }: { chat: Chat; hit: SearchHit; words: string[] }) {
+interface Props {
+  hit: SearchHit;
+  words: string[];
+  onOpen: (chatId: string, messageKey: string) => void;
+}
+
+function LoadedRow({ chat, hit: { message }, words, onOpen }: Props & { chat: Chat }) {
   return (
     <ListRow
       avatar={<ChatAvatar chat={chat} size={44} />}
@@ -42,12 +47,12 @@ function LoadedRow({ chat, hit: { message }, words }: { chat: Chat; hit: SearchH
           {useDates().brief(message.at)}
         </Txt>
       }
-      onPress={() => openChat(chat.id, message.key)}
+      onPress={() => onOpen(chat.id, message.key)}
     />
   );
 }
 
-export function SearchHitRow({ hit, words }: { hit: SearchHit; words: string[] }) {
-  const chat = useChat(hit.chatId);
-  return chat && <LoadedRow chat={chat} hit={hit} words={words} />;
+export function SearchHitRow(props: Props) {
+  const chat = useChat(props.hit.chatId);
+  return chat && <LoadedRow chat={chat} {...props} />;
 }

@@ -1,8 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
-import { memo, useCallback, useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { useStore } from 'zustand';
+import { List } from '@/components/List';
 import { useSession } from '@/core/session';
 import { useOpenChat } from '../hooks/use-open-chat';
 import { useTimelinePosition } from '../hooks/use-timeline-position';
@@ -15,8 +15,6 @@ import { SystemLine } from './SystemLine';
 
 const STAY_IN_PLACE = { startRenderingFromBottom: true };
 const STAY_AT_NEWEST = { ...STAY_IN_PLACE, autoscrollToBottomThreshold: 0.2, animateAutoScrollToBottom: false };
-/** Rows kept above a message that the list opens at, to show what it follows. */
-const ROWS_OF_CONTEXT = 2;
 
 const keyOf = ({ key }: TimelineRow) => key;
 
@@ -32,18 +30,19 @@ function End() {
   return <View style={styles.end} />;
 }
 
-export const Timeline = memo(function Timeline({ inGroup }: { inGroup: boolean }) {
+// Not in `memo`: there React 19.2 never updates the effect events that its hooks use.
+export function Timeline({ inGroup }: { inGroup: boolean }) {
   const t = useChatTexts();
   const { lifetime, chat } = useSession();
   const { chatId } = useOpenChat();
   const timeline = useMemo(() => chat.windowOn(chatId), [chat, chatId]);
   const { hasOlder, hasNewer, moves, anchorKey } = useStore(timeline.state);
   const rows = useTimelineRows(timeline);
-  const { list, isAtEnd, onScroll, onLayout } = useTimelinePosition(timeline);
+  const { list, isAtEnd, isPlaced, onScroll, areaProps } = useTimelinePosition(timeline);
 
   const startIndex = useMemo(() => {
     const index = timeline.state.getState().items.findIndex(({ key }) => key === anchorKey);
-    return moves > 0 && index >= 0 ? Math.max(0, index - ROWS_OF_CONTEXT) : undefined;
+    return moves > 0 && index >= 0 ? index : undefined;
   }, [timeline, anchorKey, moves]);
 
   const renderRow = useCallback(
@@ -53,10 +52,10 @@ export const Timeline = memo(function Timeline({ inGroup }: { inGroup: boolean }
   );
 
   return (
-    <View style={styles.area} onLayout={onLayout}>
+    <View style={styles.area} {...areaProps}>
       <View role="log" aria-label={t('messages')} style={styles.area}>
         {moves > 0 && (
-          <FlashList
+          <List
             key={moves}
             ref={list}
             data={rows}
@@ -76,10 +75,10 @@ export const Timeline = memo(function Timeline({ inGroup }: { inGroup: boolean }
           />
         )}
       </View>
-      {moves > 0 && !isAtEnd && <NewestButton />}
+      {isPlaced && !isAtEnd && <NewestButton />}
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create((theme) => ({
   area: { flex: 1 },

@@ -1,5 +1,6 @@
-import { muteKeyOf, type Chat } from '@eme/client/features/chat/model';
-import type { ConversationState } from '@eme/protocol/features/chat/conversations';
+import type { ChatList } from '@eme/client/features/chat/chat-list';
+import type { Chat } from '@eme/client/features/chat/model';
+import { useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
@@ -8,30 +9,28 @@ import { titleOf } from '../chat-title';
 
 export const useChat = (chatId: string) => useTableRow(useSession().chat.chats.table, chatId);
 
-const listed = (chats: ReadonlyMap<string, Chat>, state: ConversationState) =>
-  [...chats.values()].filter((chat) => chat.state === state && chat.lastActivityAt !== null);
-
-/** Most recently active first. It changes only when the order does, so that a new message redraws one row. */
-export function useChatIds(state: ConversationState) {
-  return useStore(
-    useSession().chat.chats.table.rows,
-    useShallow((chats) =>
-      listed(chats, state)
-        .sort((a, b) => (b.lastActivityAt ?? 0) - (a.lastActivityAt ?? 0))
-        .map(({ id }) => id),
-    ),
-  );
+/** Redraws only when what is selected changes, so that a new message redraws one row. */
+export function useChatList<Value>(select: (list: ChatList) => Value) {
+  const { list } = useSession().chat;
+  const selectSame = useShallow(select);
+  return useSyncExternalStore(list.subscribe, () => selectSame(list));
 }
 
-export const useRequestCount = () =>
-  useStore(useSession().chat.chats.table.rows, (chats) => listed(chats, 'request').length);
+export const useChatMarks = (chatId: string) => useChatList((list) => list.marksOf(chatId));
 
-export function useUnreadChatCount() {
-  const { settings, chat } = useSession();
-  const values = useStore(settings.values);
-  return useStore(
-    chat.chats.table.rows,
-    (chats) => listed(chats, 'active').filter(({ id, unread }) => unread > 0 && !values.get(muteKeyOf(id).name)).length,
+export const useUnreadChatCount = () => useChatList((list) => list.countUnread());
+
+/** In the list's order, archived chats too. Requests are newest first. */
+export function useChatIds(state: 'active' | 'request') {
+  const { table } = useSession().chat.chats;
+  return useChatList((list) =>
+    state === 'active'
+      ? list.idsIn('anywhere')
+      : table
+          .all()
+          .filter((chat) => chat.state === 'request' && chat.lastActivityAt !== null)
+          .sort((a, b) => (b.lastActivityAt ?? 0) - (a.lastActivityAt ?? 0))
+          .map(({ id }) => id),
   );
 }
 

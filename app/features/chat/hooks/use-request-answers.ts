@@ -1,18 +1,13 @@
 import { askToConfirm } from '@/components/confirm';
 import { runAction } from '@/components/toasts';
 import { useSession } from '@/core/session';
-import { openChat } from '../open-chat';
 import { useChatTexts } from '../texts';
 
-export function useRequestAnswers(chatId: string, name: string) {
+export function useRequestAnswers(chatId: string, name: string, onAccepted?: () => void) {
   const t = useChatTexts();
   const { requests } = useSession().chat;
   return {
-    accept: () =>
-      runAction(
-        () => requests.accept(chatId),
-        () => openChat(chatId),
-      ),
+    accept: () => runAction(() => requests.accept(chatId), onAccepted),
     decline: async () => {
       const question = {
         title: t('declineTitle', { name }),

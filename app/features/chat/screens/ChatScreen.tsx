@@ -1,9 +1,12 @@
 import { isMemberOf, peerIdOf, type Chat } from '@eme/client/features/chat/model';
 import Hourglass from 'lucide-react-native/icons/hourglass';
+import MessageCircleOff from 'lucide-react-native/icons/message-circle-off';
 import { memo, useEffect, useState } from 'react';
 import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
 import { NoticeStrip } from '@/components/NoticeStrip';
 import { Screen } from '@/components/Screen';
+import { ScreenHeader } from '@/components/ScreenHeader';
 import { runAction } from '@/components/toasts';
 import { goHome } from '@/core/navigation/navigator';
 import { useRouteParams } from '@/core/navigation/routes';
@@ -20,34 +23,52 @@ import { RequestGate } from '../components/RequestGate';
 import { Timeline } from '../components/Timeline';
 import { useChat, useChatTitle } from '../hooks/use-chats';
 import { createOpenChat, OpenChatContext } from '../hooks/use-open-chat';
+import { useListTexts } from '../list-texts';
 import { useChatTexts } from '../texts';
 
 interface Props {
   chatId: string;
   title: string;
-  /** Missing in a group. */
+  /** Missing in a group, and in the chat with oneself. */
   peerId?: string;
+  isGroup: boolean;
   isMember: boolean;
 }
 
-const OpenChat = memo(function OpenChat({ chatId, title, peerId, isMember }: Props) {
+/** For someone who is not a friend: whether a message could reach them. Undefined until the server has been asked. */
+function useAccountOf(userId: string | undefined) {
+  const { people } = useSession();
+  const isGone = useTableRow(people.gone, userId);
+  const [isAsked, setAsked] = useState(false);
+  useEffect(() => {
+    if (userId) void people.checkExists(userId).then(() => setAsked(true));
+    return () => setAsked(false);
+  }, [people, userId]);
+  if (isGone) return 'gone';
+  return userId && isAsked ? 'exists' : undefined;
+}
+
+const OpenChat = memo(function OpenChat({ chatId, title, peerId, isGroup, isMember }: Props) {
   const t = useChatTexts();
   const peopleTexts = usePeopleTexts();
   const { relations, chat } = useSession();
   const [shared] = useState(() => createOpenChat(chatId, chat.drafts.get(chatId).replyKey));
   const relation = useTableRow(relations.table, peerId);
   const isBlocked = relation?.stance === 'blocked';
-  const canWrite = isMember && !isBlocked;
+  const listTexts = useListTexts();
+  const account = useAccountOf(relation?.theyAreOpen ? undefined : peerId);
+  const canWrite = isMember && !isBlocked && account !== 'gone';
   return (
     <OpenChatContext value={shared}>
-      {peerId && canWrite && !relation?.theyAreOpen && (
+      {canWrite && account === 'exists' && (
         <NoticeStrip icon={Hourglass} text={t('awaitingAcceptance', { name: title })} />
       )}
       {peerId && <VerificationNotice userId={peerId} />}
       <Slot name="ChatBanner" chatId={chatId} peerId={peerId} />
-      <Timeline inGroup={!peerId} />
+      <Timeline inGroup={isGroup} />
       {canWrite && <Composer />}
       {!isMember && <LockedComposer reason={t('lockedOut')} />}
+      {account === 'gone' && !isBlocked && <LockedComposer reason={listTexts('accountGone')} />}
       {isBlocked && (
         <LockedComposer reason={t('lockedBlocked', { name: title })}>
           <Button
@@ -75,13 +96,29 @@ function LoadedScreen({ chat }: { chat: Chat }) {
     <Screen header={<ChatHeader chat={chat} title={title} />}>
       {chat.state === 'request' && <RequestGate chatId={chat.id} title={title} />}
       {chat.state === 'active' && (
-        <OpenChat chatId={chat.id} title={title} peerId={peerIdOf(chat, userId)} isMember={isMemberOf(chat, userId)} />
+        <OpenChat
+          chatId={chat.id}
+          title={title}
+          peerId={peerIdOf(chat, userId)}
+          isGroup={chat.type === 'group'}
+          isMember={isMemberOf(chat, userId)}
+        />
       )}
+    </Screen>
+  );
+}
+
+/** An address can outlive its chat, or come from another account. */
+function NoSuchChat() {
+  const t = useListTexts();
+  return (
+    <Screen header={<ScreenHeader title={useChatTexts()('chats')} />}>
+      <EmptyState icon={MessageCircleOff} title={t('noSuchChat')} hint={t('noSuchChatHint')} />
     </Screen>
   );
 }
 
 export function ChatScreen() {
   const chat = useChat(useRouteParams<'Conversation'>().chatId);
-  return chat && <LoadedScreen chat={chat} />;
+  return chat ? <LoadedScreen chat={chat} /> : <NoSuchChat />;
 }

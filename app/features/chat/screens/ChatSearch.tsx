@@ -1,38 +1,61 @@
-import { FlashList } from '@shopify/flash-list';
 import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
 import { StyleSheet, useUnistyles } from 'react-native-unistyles';
+import { create } from 'zustand';
 import { EmptyState } from '@/components/EmptyState';
+import { List } from '@/components/List';
 import { Gutter } from '@/components/Paragraph';
 import { PrivateInput } from '@/components/PrivateInput';
 import { BottomInset, Screen } from '@/components/Screen';
 import { BackButton, HeaderBar } from '@/components/ScreenHeader';
 import { Spinner } from '@/components/Spinner';
+import { useIsWide } from '@/core/frame/panes';
+import { useActiveTab } from '@/core/frame/TabBar';
+import { goBack, goTo } from '@/core/navigation/navigator';
 import { useRouteParams } from '@/core/navigation/routes';
 import { ChatRow } from '../components/ChatRow';
 import { SearchHitRow } from '../components/SearchHitRow';
 import { useGroupTexts } from '../group-texts';
 import { useChatSearch } from '../hooks/use-chat-search';
+import { openChat, openChatFromList } from '../open-chat';
 
-export function ChatSearch() {
+interface Props {
+  /** Searches only this chat. */
+  chatId?: string;
+  onOpen: (chatId: string, messageKey?: string) => void;
+  onClose: () => void;
+}
+
+function SearchView({ chatId, onOpen, onClose }: Props) {
   const t = useGroupTexts();
   const { theme } = useUnistyles();
-  const { chatId } = useRouteParams<'ChatSearch'>();
   const [query, setQuery] = useState('');
   const { words, namedIds, hits, isDone } = useChatSearch(query, chatId);
   const label = t(chatId ? 'searchChat' : 'searchChats');
   const rows = [...namedIds, ...hits];
 
+  function openFirst() {
+    const [first] = rows;
+    if (typeof first === 'string') onOpen(first);
+    else if (first) onOpen(first.chatId, first.message.key);
+  }
+
   const header = (
     <HeaderBar>
-      <BackButton />
+      <BackButton onPress={onClose} />
       <PrivateInput
         aria-label={label}
         placeholder={label}
         placeholderTextColor={theme.colors.onBarQuiet}
         value={query}
         onChangeText={setQuery}
+        onSubmitEditing={openFirst}
+        onKeyPress={(event) => {
+          if (event.nativeEvent.key !== 'Escape') return;
+          event.preventDefault();
+          onClose();
+        }}
         autoFocus
         autoCorrect={false}
         enterKeyHint="search"
@@ -53,12 +76,16 @@ export function ChatSearch() {
         <EmptyState icon={SearchX} title={t('noHits')} hint={t('noHitsHint')} />
       )}
       {words.length > 0 && (!isDone || rows.length > 0) && (
-        <FlashList
+        <List
           data={rows}
           keyExtractor={(row) => (typeof row === 'string' ? row : row.chatId + row.message.key)}
           getItemType={(row) => typeof row}
           renderItem={({ item }) =>
-            typeof item === 'string' ? <ChatRow chatId={item} /> : <SearchHitRow hit={item} words={words} />
+            typeof item === 'string' ? (
+              <ChatRow chatId={item} onOpen={onOpen} />
+            ) : (
+              <SearchHitRow hit={item} words={words} onOpen={onOpen} />
+            )
           }
           ListFooterComponent={isDone ? BottomInset : waiting}
           keyboardShouldPersistTaps="handled"
@@ -67,6 +94,34 @@ export function ChatSearch() {
       )}
     </Screen>
   );
+}
+
+export function ChatSearch() {
+  return <SearchView chatId={useRouteParams<'ChatSearch'>().chatId} onOpen={openChatFromList} onClose={goBack} />;
+}
+
+/** In a wide window the search takes the list's place, so that its hits stay beside the chat. Each opening starts afresh. */
+export const useListSearch = create(() => ({ isOpen: false, openings: 0 }));
+
+export const closeListSearch = () => useListSearch.setState({ isOpen: false });
+
+function openBeside(chatId: string, messageKey?: string) {
+  openChat(chatId, messageKey);
+  // Someone who looked for a chat has found it. Someone who looked for a message may want the next hit.
+  if (!messageKey) closeListSearch();
+}
+
+export function ListSearch() {
+  return <SearchView key={useListSearch().openings} onOpen={openBeside} onClose={closeListSearch} />;
+}
+
+export function useOpenSearch() {
+  const isWide = useIsWide();
+  return () => {
+    if (!isWide) return goTo('ChatSearch', {});
+    useActiveTab.setState(null, true);
+    useListSearch.setState(({ openings }) => ({ isOpen: true, openings: openings + 1 }));
+  };
 }
 
 const styles = StyleSheet.create((theme) => ({

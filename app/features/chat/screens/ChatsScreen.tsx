@@ -1,30 +1,39 @@
-import { FlashList } from '@shopify/flash-list';
+import Archive from 'lucide-react-native/icons/archive';
+import CheckCheck from 'lucide-react-native/icons/check-check';
 import Inbox from 'lucide-react-native/icons/inbox';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Search from 'lucide-react-native/icons/search';
 import SquarePen from 'lucide-react-native/icons/square-pen';
+import { useState } from 'react';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { IconButton } from '@/components/IconButton';
+import { OptionRow } from '@/components/OptionRow';
 import { BottomInset, Screen } from '@/components/Screen';
+import { Txt } from '@/components/Txt';
+import { useIsWide } from '@/core/frame/panes';
 import { TopBar } from '@/core/frame/TopBar';
 import { useCommonTexts } from '@/core/i18n/common-texts';
-import { goTo } from '@/core/navigation/navigator';
+import { goTo, useOpenKeys } from '@/core/navigation/navigator';
 import { Slot } from '@/core/Slot';
 import { DeviceNotice } from '@/features/trust';
-import { ChatRow } from '../components/ChatRow';
-import { useChatIds, useRequestCount } from '../hooks/use-chats';
+import { ChatRows } from '../components/ChatRows';
+import { UnreadFilter } from '../components/UnreadFilter';
+import { useChatIds, useChatList } from '../hooks/use-chats';
+import { useListTexts } from '../list-texts';
+import { openChat, screenKeyOf } from '../open-chat';
 import { useChatTexts } from '../texts';
+import { ListSearch, useListSearch, useOpenSearch } from './ChatSearch';
 
 const openNewChat = () => goTo('NewChat');
-const renderRow = ({ item }: { item: string }) => <ChatRow chatId={item} />;
 
 function ChatsBar() {
   const t = useChatTexts();
+  const requests = useChatIds('request').length;
   return (
     <TopBar title={t('chats')}>
-      <IconButton icon={Search} label={useCommonTexts()('search')} onPress={() => goTo('ChatSearch', {})} />
-      <IconButton icon={Inbox} label={t('requests')} badge={useRequestCount()} onPress={() => goTo('Requests')} />
+      <IconButton icon={Search} label={useCommonTexts()('search')} onPress={useOpenSearch()} />
+      <IconButton icon={Inbox} label={t('requests')} badge={requests} onPress={() => goTo('Requests')} />
       <IconButton icon={SquarePen} label={t('newChat')} onPress={openNewChat} />
     </TopBar>
   );
@@ -39,24 +48,59 @@ function NoChats() {
   );
 }
 
-export function ChatsScreen() {
+function ArchivedRow({ count }: { count: number }) {
+  const trailing = <Txt color="quiet">{count}</Txt>;
+  return (
+    <OptionRow
+      icon={Archive}
+      label={useListTexts()('archived')}
+      trailing={trailing}
+      onPress={() => goTo('ArchivedChats')}
+    />
+  );
+}
+
+function ChatsList() {
+  const t = useListTexts();
+  const [isFiltered, setFiltered] = useState(false);
+  const openKeys = useOpenKeys();
+  // The chat that is being read keeps its row until it is left.
+  const chatIds = useChatList((list) =>
+    list.idsIn('main').filter((id) => !isFiltered || list.isUnread(id) || openKeys.includes(screenKeyOf(id))),
+  );
+  const archived = useChatList((list) => list.idsIn('archived').length);
+  const nothingUnread = (
+    <EmptyState icon={CheckCheck} title={t('noUnread')}>
+      <Button look="text" label={t('showAll')} onPress={() => setFiltered(false)} />
+    </EmptyState>
+  );
   return (
     <Screen header={<ChatsBar />}>
       <DeviceNotice />
       <Slot name="ChatListNotice" />
-      <FlashList
-        data={useChatIds('active')}
-        keyExtractor={(chatId) => chatId}
-        renderItem={renderRow}
-        ListHeaderComponent={<Slot name="ChatListHeader" />}
-        ListEmptyComponent={NoChats}
-        ListFooterComponent={BottomInset}
-        contentContainerStyle={FILL_HEIGHT}
-        // A chat that moves to the top should be seen there, not scrolled past.
-        maintainVisibleContentPosition={{ disabled: true }}
+      <ChatRows
+        chatIds={chatIds}
+        onOpen={openChat}
+        hasShortcuts
+        ListHeaderComponent={
+          <>
+            <Slot name="ChatListHeader" />
+            {(isFiltered || chatIds.length > 0) && <UnreadFilter isOn={isFiltered} onChange={setFiltered} />}
+          </>
+        }
+        ListEmptyComponent={isFiltered ? nothingUnread : archived > 0 ? null : NoChats}
+        ListFooterComponent={
+          <>
+            {archived > 0 && !isFiltered && <ArchivedRow count={archived} />}
+            <BottomInset />
+          </>
+        }
       />
     </Screen>
   );
 }
 
-const FILL_HEIGHT = { flexGrow: 1 };
+export function ChatsScreen() {
+  const isSearching = useListSearch(({ isOpen }) => isOpen);
+  return useIsWide() && isSearching ? <ListSearch /> : <ChatsList />;
+}

@@ -1,8 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import Inbox from 'lucide-react-native/icons/inbox';
 import { EmptyState } from '@/components/EmptyState';
+import { List } from '@/components/List';
 import { BottomInset, Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
+import { TapShield } from '@/components/TapShield';
 import { RequestRow } from '../components/RequestRow';
 import { SystemLine } from '../components/SystemLine';
 import { useChatIds } from '../hooks/use-chats';
@@ -16,7 +17,7 @@ export function RequestsScreen() {
       {chatIds.length === 0 ? (
         <EmptyState icon={Inbox} title={t('noRequests')} hint={t('noRequestsHint')} />
       ) : (
-        <FlashList
+        <List
           data={chatIds}
           keyExtractor={(chatId) => chatId}
           // Keyed, so that a recycled row never carries one request's busy button to another.
@@ -25,6 +26,7 @@ export function RequestsScreen() {
           ListFooterComponent={BottomInset}
         />
       )}
+      <TapShield ids={chatIds} />
     </Screen>
   );
 }

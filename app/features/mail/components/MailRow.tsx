@@ -8,7 +8,7 @@ import { Icon } from '@/components/Icon';
 import { Touchable } from '@/components/Touchable';
 import { Txt } from '@/components/Txt';
 import { useDates } from '@/core/i18n/use-dates';
-import { goTo } from '@/core/navigation/navigator';
+import { showOverHome, useIsOpen } from '@/core/navigation/navigator';
 import { useMailTexts } from '../texts';
 import { senderOf, subjectOf } from '../wording';
 
@@ -21,12 +21,14 @@ export function MailRow({ mail }: { mail: MailSummary }) {
   const { id, read, suspect, outgoing, to, snippet, hasAttachments } = mail;
   const name = outgoing ? t('toLine', { names: to.join(', ') }) : senderOf(mail);
   const time = useDates().brief(mail.receivedAt);
+  const isOpen = useIsOpen(`mail/${id}`);
   const facts = [!read && t('unread'), suspect && t('unverified'), hasAttachments && t('hasAttachments')];
   return (
     <Touchable
       aria-label={[name, subjectOf(mail), ...facts, snippet, time].filter(Boolean).join(', ')}
-      onPress={() => goTo('MailDetail', { mailId: id })}
-      style={styles.row}
+      onPress={() => showOverHome(`mail/${id}`, 'MailDetail', { mailId: id })}
+      aria-current={isOpen || undefined}
+      style={[styles.row, isOpen && styles.open]}
     >
       <SenderAvatar name={outgoing ? (to[0] ?? '') : name} suspect={suspect} />
       <View style={styles.texts}>
@@ -54,6 +56,7 @@ export function MailRow({ mail }: { mail: MailSummary }) {
 }
 
 const styles = StyleSheet.create((theme) => ({
+  open: { backgroundColor: theme.colors.goldWash },
   row: {
     flexDirection: 'row',
     gap: theme.space.md,

@@ -1,5 +1,4 @@
 import type { MailSummary } from '@eme/protocol/features/mail/model';
-import { FlashList } from '@shopify/flash-list';
 import Copy from 'lucide-react-native/icons/copy';
 import MailOpen from 'lucide-react-native/icons/mail-open';
 import PenLine from 'lucide-react-native/icons/pen-line';
@@ -9,8 +8,9 @@ import { Avatar } from '@/components/Avatar';
 import { Button } from '@/components/Button';
 import { copyText } from '@/components/copy-text';
 import { EmptyState } from '@/components/EmptyState';
+import { List } from '@/components/List';
 import { ListRow } from '@/components/ListRow';
-import { goTo } from '@/core/navigation/navigator';
+import { showOverHome } from '@/core/navigation/navigator';
 import { useSession } from '@/core/session';
 import { useBoxMail, useMyAddress, type Box } from '../hooks/use-boxes';
 import { useMailTexts } from '../texts';
@@ -38,7 +38,7 @@ export function MailList({ box }: { box: Box }) {
   if (mails.length === 0)
     return <ScrollView contentContainerStyle={FILL_HEIGHT}>{loading ?? <NoMail box={box} />}</ScrollView>;
   return (
-    <FlashList
+    <List
       data={mails}
       keyExtractor={({ id }) => id}
       renderItem={renderRow}
@@ -61,7 +61,7 @@ export function DraftList() {
           avatar={<Avatar name="" size={44} icon={PenLine} />}
           title={subjectOf(draft)}
           subtitle={draft.to ? t('toLine', { names: draft.to }) : draft.body}
-          onPress={() => goTo('ComposeMail', { draftKey })}
+          onPress={() => showOverHome(`compose/${draftKey}`, 'ComposeMail', { draftKey })}
         />
       ))}
     </ScrollView>

@@ -7,7 +7,7 @@ import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/Screen';
 import { Tabs } from '@/components/Tabs';
 import { TopBar } from '@/core/frame/TopBar';
-import { goTo } from '@/core/navigation/navigator';
+import { goTo, showOverHome } from '@/core/navigation/navigator';
 import { useSession } from '@/core/session';
 import { DraftList, MailList } from '../components/box-lists';
 import { DRAFTS, useBoxes, type Box } from '../hooks/use-boxes';
@@ -26,7 +26,11 @@ export function MailHome() {
   const bar = (
     <TopBar title={t('mail')}>
       <IconButton icon={Tags} label={t('categories')} onPress={() => goTo('MailCategories')} />
-      <IconButton icon={SquarePen} label={t('compose')} onPress={() => goTo('ComposeMail', { draftKey: 'new' })} />
+      <IconButton
+        icon={SquarePen}
+        label={t('compose')}
+        onPress={() => showOverHome('compose/new', 'ComposeMail', { draftKey: 'new' })}
+      />
     </TopBar>
   );
   return (

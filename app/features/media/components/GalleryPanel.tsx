@@ -3,7 +3,6 @@ import { searchGallery } from '@eme/client/features/media/gallery';
 import type { Attachment } from '@eme/client/features/media/attachment';
 import type { GalleryItem } from '@eme/protocol/features/media/api';
 import { FILE_EXTENSIONS } from '@eme/protocol/features/media/file';
-import { FlashList } from '@shopify/flash-list';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useRef, useState } from 'react';
@@ -12,6 +11,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import { useStore } from 'zustand';
 import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
+import { List } from '@/components/List';
 import { Spinner } from '@/components/Spinner';
 import { TextField } from '@/components/TextField';
 import { runAction } from '@/components/toasts';
@@ -99,7 +99,7 @@ export function GalleryPanel({ kind, onChoose, onClose }: Props) {
         </Pressable>
         <IconButton icon={X} label={t('closePicker')} color="quiet" onPress={onClose} />
       </View>
-      <FlashList
+      <List
         key={kind}
         data={found}
         numColumns={kind === 'gif' ? 3 : 4}

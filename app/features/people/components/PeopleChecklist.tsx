@@ -1,6 +1,6 @@
 import { matchesPerson } from '@eme/protocol/core/search';
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
+import { List } from '@/components/List';
 import { useSortedPeople } from '../hooks/use-sorted-friends';
 import { PeopleFilter } from './PeopleFilter';
 import { PersonCheckRow } from './PersonCheckRow';
@@ -27,7 +27,7 @@ export function PeopleChecklist({ userIds, checkedIds, onChange }: Props) {
   return (
     <>
       {userIds.length >= SEARCH_FROM && <PeopleFilter query={query} onChange={setQuery} />}
-      <FlashList
+      <List
         data={people}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => (

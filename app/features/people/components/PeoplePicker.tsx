@@ -1,6 +1,5 @@
 import { MAX_SEARCH_LENGTH } from '@eme/protocol/features/people/api';
 import type { Person } from '@eme/protocol/features/people/profile';
-import { FlashList } from '@shopify/flash-list';
 import MailWarning from 'lucide-react-native/icons/mail-warning';
 import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
@@ -11,6 +10,7 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
+import { List } from '@/components/List';
 import { NoticeStrip } from '@/components/NoticeStrip';
 import { Spinner } from '@/components/Spinner';
 import { TextField } from '@/components/TextField';
@@ -78,7 +78,7 @@ export function PeoplePicker({ chosen, onChange, hiddenIds }: Props) {
         />
       </View>
       {chosen.length > 0 && <ChosenPeople people={chosen} onRemove={toggle} />}
-      <FlashList
+      <List
         data={search.people}
         extraData={chosen}
         keyExtractor={({ id }) => id}

@@ -1,11 +1,12 @@
 import { isShutOut } from '@eme/protocol/features/people/api';
-import { FlashList } from '@shopify/flash-list';
 import Ban from 'lucide-react-native/icons/ban';
 import { useStore } from 'zustand';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
+import { List } from '@/components/List';
 import { BottomInset, Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
+import { TapShield } from '@/components/TapShield';
 import { runAction } from '@/components/toasts';
 import { useSession } from '@/core/session';
 import { PersonRow } from '../components/PersonRow';
@@ -20,7 +21,7 @@ export function BlockedPeople() {
       {shutOut.length === 0 ? (
         <EmptyState icon={Ban} title={t('nobodyBlocked')} hint={t('nobodyBlockedHint')} />
       ) : (
-        <FlashList
+        <List
           data={shutOut}
           keyExtractor={({ userId }) => userId}
           renderItem={({ item: { userId, stance } }) => (
@@ -40,6 +41,7 @@ export function BlockedPeople() {
           ListFooterComponent={BottomInset}
         />
       )}
+      <TapShield ids={shutOut.map(({ userId }) => userId)} />
     </Screen>
   );
 }

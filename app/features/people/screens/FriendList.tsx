@@ -1,8 +1,8 @@
 import { matchesPerson } from '@eme/protocol/core/search';
-import { FlashList } from '@shopify/flash-list';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { EmptyState } from '@/components/EmptyState';
+import { List } from '@/components/List';
 import { Paragraph } from '@/components/Paragraph';
 import { BottomInset, Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
@@ -26,7 +26,7 @@ export function FriendList() {
       ) : (
         <>
           <PeopleFilter query={query} onChange={setQuery} />
-          <FlashList
+          <List
             data={friends.filter((friend) => matchesPerson(friend, query))}
             keyExtractor={({ id }) => id}
             renderItem={({ item: { id } }) => <PersonRow userId={id} onPress={() => goTo('Person', { userId: id })} />}

@@ -1,0 +1,112 @@
+import { DAY } from '@eme/protocol/core/time';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { PASSWORD } from '../support/device';
+import { expect, friends, test } from './fixtures';
+
+test("a row's menu pins, marks, mutes, archives and deletes, and the filter shows what is unread", async ({
+  world,
+  openPhone,
+}) => {
+  const {
+    ada,
+    bo,
+    others: [cy],
+    chatId,
+  } = await friends(world, 'Cy Dahl');
+  await ada.say(chatId, 'older');
+  await ada.say(ada.chatIdWith(cy), 'newer');
+  const a = await openPhone(ada);
+  const choose = async (name, action) => {
+    await a.button(name).click({ button: 'right' });
+    await a.row(action).click();
+  };
+  const topOf = async (name) => (await a.button(name).boundingBox()).y;
+
+  await a.button('Bo Berg').click({ delay: 700 });
+  await expect(a.button('Pin')).toBeVisible();
+  expect(await a.accessibilityFaults()).toEqual([]);
+  await a.button('Pin').click();
+  await expect.poll(async () => (await topOf('Bo Berg')) < (await topOf('Cy Dahl'))).toBe(true);
+
+  await choose('Cy Dahl', 'Mark as unread');
+  await a.page.getByRole('radio', { name: 'Unread' }).click();
+  await expect(a.button('Bo Berg')).toBeHidden();
+  await a.button('Cy Dahl').click();
+  await a.button('Back').click();
+  await a.button('Show all chats').click();
+
+  await choose('Cy Dahl', 'Mute');
+  await a.button('For 8 hours').click();
+  await expect(a.button('Cy Dahl')).toHaveAccessibleName(/Muted$/);
+  await a.button('Cy Dahl').click({ button: 'right' });
+  await expect(a.row('Unmute')).toContainText('Muted until');
+  await a.row('Archive').click();
+  await expect(a.button('Cy Dahl')).toBeHidden();
+  await a.row('Archived').click();
+  await a.button('Cy Dahl').click();
+  await a.button('Back').click();
+  await choose('Cy Dahl', 'Unarchive');
+  await expect(a.text('No archived chats')).toBeVisible();
+  await a.button('Back').click();
+
+  await a.button('Bo Berg').click();
+  await a.field('Message').fill('a draft');
+  await a.button('Chat settings').click();
+  await a.button('Delete chat').click();
+  await a.confirm('Delete');
+  await expect(a.button('Cy Dahl')).toBeVisible();
+  await expect(a.button('Bo Berg')).toBeHidden();
+  await bo.say(chatId, 'again');
+  await a.button('Bo Berg').click();
+  await expect(a.timeline).not.toContainText('older');
+  await expect(a.field('Message')).toHaveValue('');
+});
+
+test('requests are answered one after another, and a slow double tap takes only one', async ({ world, openPhone }) => {
+  const [ada, ...strangers] = await Promise.all(
+    ['Ada Lind', 'Bo Berg', 'Cy Dahl', 'Dina Moe'].map((name) => world.signUp(name)),
+  );
+  for (const stranger of strangers) await stranger.say(await stranger.startChat([ada]), 'hello');
+  const a = await openPhone(ada);
+  await a.button('Requests, 3 new').click();
+  const { x, y } = await a.button('Accept').first().boundingBox();
+  await a.page.mouse.click(x + 20, y + 20);
+  await a.page.waitForFunction(() => document.querySelectorAll('[aria-label=Accept]').length === 2);
+  await a.page.mouse.click(x + 20, y + 20);
+  await sleep(1000);
+  await expect(a.button('Accept')).toHaveCount(2);
+
+  await a.button('Decline').first().click();
+  await a.confirm('Decline');
+  await expect(a.button('Accept')).toHaveCount(1);
+  await a.button('Accept').click();
+  await expect(a.timeline).toContainText('hello');
+});
+
+test('the list stays true at midnight, after a deletion offline, and when an account is deleted', async ({
+  world,
+  openPhone,
+}) => {
+  const { ada, bo, chatId } = await friends(world);
+  await ada.say(chatId, 'regretted');
+  const a = await openPhone(ada);
+  await a.button('Bo Berg').click();
+  await a.page.context().setOffline(true);
+  await a.menuOf('regretted');
+  await a.button('Delete for everyone').click();
+  await a.confirm('Delete');
+  await a.button('Back').click();
+  await expect(a.button('Bo Berg')).toContainText('Deleting for everyone');
+  await a.page.context().setOffline(false);
+
+  await bo.client.deleteAccount(PASSWORD);
+  await a.button('Bo Berg').click();
+  await expect(a.text('This account no longer exists.')).toBeVisible();
+  await expect(a.text(/as a request/)).toBeHidden();
+
+  await a.page.clock.install();
+  await a.page.reload();
+  await expect(a.timeline).toContainText('Today');
+  await a.page.clock.fastForward(DAY);
+  await expect(a.timeline).toContainText('Yesterday');
+});
