@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 import { StyleSheet } from 'react-native-unistyles';
+import { useIsCovered, useIsInCall } from '@/core/cover';
 import { useCommonTexts } from '@/core/i18n/common-texts';
 import { useErrorTexts } from '@/core/i18n/error-texts';
 import { Touchable } from './Touchable';
@@ -101,8 +102,10 @@ const TOAST_TYPES = { card: (params: ToastConfigParams<ToastContent>) => <ToastC
 const NO_SLIDE = { type: 'timing', duration: 0 } as const;
 
 export function ToastHost() {
-  // Under the header, so that a toast never covers Back.
-  return <Toast config={TOAST_TYPES} type="card" topOffset={useSafeAreaInsets().top + 60} animationConfig={NO_SLIDE} />;
+  // It lies under the header, and under the bar of a call that has been made small, so that it never covers Back.
+  const [isInCall, isCovered] = [useIsInCall(), useIsCovered()];
+  const topOffset = useSafeAreaInsets().top + (isInCall && !isCovered ? 112 : 60);
+  return <Toast config={TOAST_TYPES} type="card" topOffset={topOffset} animationConfig={NO_SLIDE} />;
 }
 
 const styles = StyleSheet.create((theme) => ({

@@ -55,18 +55,21 @@ test('in a video call A shares the screen, and B sees it in a tile', async ({ wo
   await expect.poll(async () => [...(await atA.captures()), ...(await atB.captures())]).toEqual([]);
 });
 
-test('a direct call with no TURN server can be made small to write in, and is rejoined after a reload', async ({
+test('a direct call with no TURN server ends a recording, can be made small to write in, and is rejoined after a reload', async ({
   world,
   openPhone,
 }) => {
   const { a, b, atA, atB } = await twoPhones(world, openPhone);
   await b.text('Can I call?').click();
-  await b.field('Message').fill('go ahead');
+  await expect(b.button('Record a voice note')).toHaveAttribute('aria-busy', 'false');
+  await b.button('Record a voice note').click();
+  await expect.poll(atB.captures).toEqual(['audio']);
   await a.button('Video call').click();
   // The tap was meant for Send.
   await b.button('Answer').dispatchEvent('click');
   await expect(b.button('Answer')).toBeEnabled();
-  expect(await atB.captures()).toEqual([]);
+  // Nothing has answered, and the ring has ended the recording.
+  await expect.poll(atB.captures).toEqual([]);
   await b.button('Answer').click();
   for (const at of [atA, atB]) await at.receives(['audioBytes', 'cameraFrames']);
   expect(await atA.measure()).toMatchObject([{ route: expect.not.stringContaining('relay') }]);
@@ -81,7 +84,8 @@ test('a direct call with no TURN server can be made small to write in, and is re
   await expect(status('Delivered')).toHaveCount(1);
   await banner.click();
   await expect(status('Read')).toHaveCount(2);
-  await expect(b.field('Message')).toHaveValue('go ahead');
+  await expect(b.page.getByText('Stopped')).toBeVisible();
+  await expect(b.button('Join call')).toHaveCount(0);
   await expect(b.page.getByRole('region', { name: 'Video call' })).toContainText('Your camera is on');
   expect(await b.page.locator('audio').evaluate((audio: HTMLAudioElement) => audio.paused)).toBe(false);
   expect(await b.accessibilityFaults()).toEqual([]);

@@ -6,6 +6,7 @@ import Video from 'lucide-react-native/icons/video';
 import { useStore } from 'zustand';
 import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
+import { useIsInCall } from '@/core/cover';
 import { useWatchThread } from '@/core/navigation/use-is-watched';
 import { useSession } from '@/core/session';
 import { joinCall } from '../join-call';
@@ -13,13 +14,14 @@ import { useCallTexts } from '../texts';
 
 export const KIND_ICONS = { voice: Phone, video: Video };
 
-/** In a conversation's header. While a call is under way there, one button joins it. */
+/** In a conversation's header. While a call is under way there, one button joins it. During a call of one's own there is none. */
 export function CallButtons({ chat }: { chat: Chat }) {
   const t = useCallTexts();
   const session = useSession();
   const underWay = useStore(session.calls.rings.underWay, (calls) => calls[chat.id]);
+  const isInCall = useIsInCall();
   useWatchThread(missedThreadOf(chat.id));
-  if (chat.state !== 'active' || !isMemberOf(chat, session.userId)) return null;
+  if (isInCall || chat.state !== 'active' || !isMemberOf(chat, session.userId)) return null;
 
   const join = (kind: CallKind) => joinCall(session, { room: { conversationId: chat.id }, kind, callId: underWay?.id });
   if (underWay) return <Button label={t('joinCall')} onPress={() => join(underWay.kind)} />;
