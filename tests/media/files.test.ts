@@ -146,7 +146,7 @@ describe('sending files', () => {
     await bo.fileOf(message);
 
     unwrap(await ada.attach(chatId, randomBytes(700_000)));
-    await eventually(() => ada.session.media.unsentIn(chatId)[0]).toMatchObject({
+    await eventually(() => ada.session.chat.chats.unsentIn(chatId)[0]).toMatchObject({
       state: 'failed',
       reason: 'storage_full',
     });
@@ -159,7 +159,7 @@ describe('sending files', () => {
     expect(await codeOf(bo.fileOf(message))).toBe('file_gone');
 
     await ada.restart();
-    unwrap(await ada.session.chat.outbound.retry(ada.session.media.unsentIn(chatId)[0].id));
+    unwrap(await ada.session.chat.outbound.retry(ada.session.chat.chats.unsentIn(chatId)[0].id));
     expect(await bo.fileOf(await bo.nthMessage(chatId, 1))).toHaveLength(700_000);
   });
 
@@ -179,16 +179,16 @@ describe('sending files', () => {
 
   test('a broken upload fails after five tries, time offline uses none, and a cancelled one leaves nothing', async () => {
     const { world, ada, bo, chatId } = await twoFriends();
-    const { media, chat } = ada.session;
+    const { chat } = ada.session;
     ada.setOnline(false);
     unwrap(await ada.attach(chatId, randomBytes(10)));
     let tries = 0;
     ada.faults.http = (path, _init, pass) =>
       path === '/media' ? Promise.reject(new Error(`Reset ${++tries}`)) : pass();
     ada.setOnline(true);
-    await eventually(() => media.unsentIn(chatId)[0]).toMatchObject({ state: 'failed', reason: 'upload_broken' });
+    await eventually(() => chat.chats.unsentIn(chatId)[0]).toMatchObject({ state: 'failed', reason: 'upload_broken' });
     expect(tries).toBe(5);
-    unwrap(await chat.actions.takeBack(chatId, media.unsentIn(chatId)[0].id));
+    unwrap(await chat.actions.takeBack(chatId, chat.chats.unsentIn(chatId)[0].id));
     await eventually(() => namesIn(ada.disk.directory)).toEqual([]);
     await ada.drained();
     expect([await bo.timeline(chatId), blobsOf(world)]).toEqual([[], []]);

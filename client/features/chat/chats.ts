@@ -8,7 +8,6 @@ import {
 } from '@eme/protocol/features/chat/conversations';
 import { isShutOut } from '@eme/protocol/features/people/api';
 import type { Core } from '../../core/core';
-import type { OutboxItem } from '../../core/outbox';
 import type { StoredValue } from '../../core/store/stored-value';
 import type { Table } from '../../core/store/table';
 import type { Transaction } from '../../core/store/transaction';
@@ -16,7 +15,15 @@ import type { People } from '../people/people';
 import type { Relations } from '../people/relations';
 import type { MessageKinds } from './kinds';
 import { deletedChatKeyOf, muteKeyOf } from './list-settings';
-import { peerIdOf, uploadQueueOf, type Chat, type ChatNotice, type StoredItem, type TimelineItem } from './model';
+import {
+  peerIdOf,
+  uploadQueueOf,
+  type Chat,
+  type ChatNotice,
+  type OutgoingMessage,
+  type StoredItem,
+  type TimelineItem,
+} from './model';
 import { readStoredItem } from './stored-items';
 import { Timelines, type Positioned } from './timelines';
 
@@ -153,10 +160,10 @@ export class Chats {
   }
 
   /** The messages in the chat's queue, then those that wait beside it. */
-  unsentIn<Content>(chatId: string, tx?: Transaction) {
+  unsentIn(chatId: string, tx?: Transaction) {
     const { outbox } = this.core;
     const aside = outbox.items.all(tx).filter(({ queue }) => queue.startsWith(uploadQueueOf(chatId)));
-    return [...outbox.queued(chatId, tx), ...aside.sort((a, b) => a.order - b.order)] as OutboxItem<Content>[];
+    return [...outbox.queued(chatId, tx), ...aside.sort((a, b) => a.order - b.order)] as OutgoingMessage[];
   }
 
   newId() {

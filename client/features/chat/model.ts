@@ -5,6 +5,7 @@ import type { Range } from '@eme/protocol/features/chat/ranges';
 import { statusAt, type Position, type Receipt } from '@eme/protocol/features/chat/receipts';
 import type { UnopenedReason } from '../../core/keys/sealer';
 import { z } from 'zod';
+import type { OutboxItem } from '../../core/outbox';
 import { defineSetting } from '../../core/setting-keys';
 
 interface ItemBase {
@@ -151,6 +152,9 @@ export const isLiveGroup = (chat: Chat, userId: string) => chat.type === 'group'
 
 /** The user lets nobody see that they have read a message, or that they are typing. */
 export const HIDES_READING = defineSetting('hides-reading', z.boolean(), { narrower: 'set' });
+
+/** A message in the outbox. Its files have no ids until they are uploaded. */
+export type OutgoingMessage = OutboxItem<MessageContent>;
 
 /** In the outbox. A chat's messages wait under its own id, and one that would hold them up waits in a queue like this. */
 export const uploadQueueOf = (chatId: string, id = '') => `upload/${chatId}${id && `/${id}`}`;

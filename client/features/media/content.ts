@@ -2,7 +2,6 @@ import type { LocalEncryptedFile } from '@eme/protocol/core/encrypted-file';
 import type { ContentBase, MessageContent } from '@eme/protocol/features/chat/content';
 import { MEDIA_CONTENT_KINDS } from '@eme/protocol/features/media/content';
 import type { LocalDocument, LocalFile, MediaKind } from '@eme/protocol/features/media/file';
-import type { OutboxItem } from '../../core/outbox';
 
 /** A media message's content, before or after its files are uploaded. */
 export type PendingMedia = ContentBase &
@@ -10,7 +9,6 @@ export type PendingMedia = ContentBase &
     { kind: MediaKind; file: LocalFile } | { kind: 'album'; files: LocalFile[] } | { kind: 'file'; file: LocalDocument }
   );
 export type PendingContent = MessageContent | PendingMedia;
-export type OutgoingMessage = OutboxItem<PendingContent>;
 
 export const isMedia = (content: PendingContent): content is PendingMedia =>
   MEDIA_CONTENT_KINDS.some((kind) => kind === content.kind);

@@ -26,8 +26,6 @@ import { Gallery } from './gallery';
 import { SharedItems } from './shared-items';
 import { Uploads } from './uploads';
 
-export type { OutgoingMessage } from './content';
-
 type Needs = 'api' | 'clock' | 'encryptedFiles' | 'files' | 'lifetime' | 'outbox' | 'platform' | 'store';
 
 /** The kinds of message that carry files, and the ways to send them. */
@@ -98,10 +96,6 @@ export class Media {
 
   clearFromServer(olderThanDays: number) {
     return attempt(() => this.core.api.call(clearMediaEndpoint, { olderThanDays }));
-  }
-
-  unsentIn(chatId: string) {
-    return this.chat.chats.unsentIn<PendingContent>(chatId);
   }
 
   private sendFiles(

@@ -1,5 +1,4 @@
 import { Readable } from 'node:stream';
-import { buffer } from 'node:stream/consumers';
 import { Refusal } from '@eme/protocol/core/errors';
 import { MAX_UPLOAD_BYTES, UNCLAIMED_UPLOAD_MS, UPLOAD_PART_BYTES } from '@eme/protocol/core/encrypted-file';
 import type { Selectable } from 'kysely';
@@ -59,14 +58,14 @@ export async function receivePart(
   const length = lengthOf(exchange);
   if (length > UPLOAD_PART_BYTES) throw new Refusal('too_large');
   // Read whole before anything is stored, so that a request which was given up cannot overwrite its repeat.
-  const part = await buffer(exchange.request.raw).catch((error: unknown) => Promise.reject(refusalIfReset(error)));
+  const part = await exchange.request.raw.toArray().catch((error: unknown) => Promise.reject(refusalIfReset(error)));
   const finding = db.selectFrom('media').selectAll().where('id', '=', id).where('ownerId', '=', ownerId);
   const media = await finding.where('sweepAt', '>', now()).executeTakeFirst();
   if (!media) throw new Refusal('not_found');
   if (offset !== media.bytes) return stateOf(id, media.bytes);
   if (length !== Math.min(UPLOAD_PART_BYTES, media.missingBytes))
     throw new Refusal('invalid', { detail: `Every part but the last is ${UPLOAD_PART_BYTES} bytes` });
-  await blobs.put(blobKeyOf(id, media.parts), part);
+  await blobs.put(blobKeyOf(id, media.parts), Readable.from(part), length);
   await transact(db, async (work) => {
     const counted = await work.db
       .updateTable('media')

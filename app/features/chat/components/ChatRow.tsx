@@ -31,7 +31,7 @@ function useSnippet(chat: Chat) {
   const { snippetOf } = useMessageKinds();
   const session = useSession();
   const { userId, outbox } = session;
-  const unsent = useStore(outbox.items.rows, () => session.media.unsentIn(id).at(-1));
+  const unsent = useStore(outbox.items.rows, () => session.chat.chats.unsentIn(id).at(-1));
   const draft = useTableRow(session.chat.drafts.table, id)?.text.trim();
   const typing = useTypingText(chat);
   const latestSenderId = latest?.type === 'message' ? latest.senderId : undefined;
@@ -57,8 +57,11 @@ function LoadedRow({ chat, onOpen, onMenu }: Actions & { chat: Chat }) {
   const listTexts = useListTexts();
   const dates = useDates();
   const t = useChatTexts();
-  const { outbox, media } = useSession();
-  const hasFailed = useStore(outbox.items.rows, () => media.unsentIn(chat.id).some(({ state }) => state === 'failed'));
+  const {
+    outbox,
+    chat: { chats },
+  } = useSession();
+  const hasFailed = useStore(outbox.items.rows, () => chats.unsentIn(chat.id).some(({ state }) => state === 'failed'));
   const title = useChatTitle(chat);
   const snippet = useSnippet(chat);
   const { activeAt, isMuted, isPinned, isUnread } = useChatMarks(chat.id);

@@ -1,4 +1,4 @@
-import type { OutgoingMessage } from '@eme/client/features/media/media';
+import type { OutgoingMessage } from '@eme/client/features/chat/model';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';

@@ -1,5 +1,4 @@
-import type { ChatMessage } from '@eme/client/features/chat/model';
-import type { OutgoingMessage } from '@eme/client/features/media/media';
+import type { ChatMessage, OutgoingMessage } from '@eme/client/features/chat/model';
 import { Signal } from '@eme/client/core/concurrency';
 import { createContext, use } from 'react';
 import { createStore } from 'zustand/vanilla';

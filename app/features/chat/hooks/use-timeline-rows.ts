@@ -1,5 +1,4 @@
-import type { TimelineItem } from '@eme/client/features/chat/model';
-import type { OutgoingMessage } from '@eme/client/features/media/media';
+import type { OutgoingMessage, TimelineItem } from '@eme/client/features/chat/model';
 import type { TimelineWindow } from '@eme/client/features/chat/timeline-window';
 import { messageKeyOf } from '@eme/protocol/features/chat/content';
 import { isSameDay } from 'date-fns/isSameDay';
@@ -18,12 +17,12 @@ const senderOf = (item: TimelineItem | undefined) =>
   item?.type === 'message' || item?.type === 'deleted' ? item.senderId : undefined;
 
 export function useTimelineRows(timeline: TimelineWindow) {
-  const { outbox, userId, media } = useSession();
+  const { outbox, userId, chat } = useSession();
   const { chatId } = useOpenChat();
   const { items, hasOlder, hasNewer, firstUnreadKey } = useStore(timeline.state);
   const outgoing = useStore(
     outbox.items.rows,
-    useShallow(() => media.unsentIn(chatId)),
+    useShallow(() => chat.chats.unsentIn(chatId)),
   );
 
   return useMemo((): TimelineRow[] => {
