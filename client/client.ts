@@ -3,6 +3,7 @@ import { signOutEndpoint, signUpEndpoint, type SignedIn, type SignUpInput } from
 import { deleteAccountEndpoint } from '@eme/protocol/features/account/credentials';
 import type { Person } from '@eme/protocol/features/people/profile';
 import { createStore } from 'zustand/vanilla';
+import { createQueue } from './core/concurrency';
 import { createCore } from './core/core';
 import { OwnKeys } from './core/keys/own-keys';
 import { Api } from './core/net/api';
@@ -12,6 +13,7 @@ import { attempt, type Result } from './core/result';
 import { LocalStore } from './core/store/local-store';
 import { authenticate, createSignedOutActions, type Proof } from './features/account/signed-out';
 import { accountKeyOf, forgetSignIn, loadSignIn, saveSignIn, type SavedSignIn } from './features/account/saved-sign-in';
+import { SignedOutDevice } from './features/trust';
 import { createSession, type Session } from './session';
 
 export type ClientState =
@@ -24,13 +26,17 @@ export type ClientState =
 /** One device: signs in and out, and holds the session in between. */
 export class Client {
   readonly state = createStore<ClientState>(() => ({ status: 'starting' }));
+  private readonly inTurn = createQueue();
   /** Tokens from a try that stopped before the device was registered, so that trying again does not sign up twice. */
   private unfinished?: { request: string; signedIn: SignedIn };
 
   readonly signedOut: ReturnType<typeof createSignedOutActions>;
+  /** What this device can still learn and do for the account that it was last signed in to. */
+  readonly lastAccount: SignedOutDevice;
 
   constructor(private readonly platform: Platform) {
     this.signedOut = createSignedOutActions(platform);
+    this.lastAccount = new SignedOutDevice(platform);
   }
 
   get session(): Session | undefined {
@@ -43,7 +49,7 @@ export class Client {
     const result = await attempt(async () => {
       const saved = await loadSignIn(this.platform);
       if (saved) await this.open(saved);
-      else this.state.setState({ status: 'signed-out', expired: false }, true);
+      else await this.showSignedOut(false);
     });
     if (!result.ok) this.state.setState({ status: 'broken', problem: result.problem }, true);
   }
@@ -53,25 +59,37 @@ export class Client {
     return this.enter(serverUrl, input, () => callEndpoint({ platform, serverUrl }, signUpEndpoint, input));
   }
 
-  /** After `too_many_devices`, call again with the device to remove. */
-  signIn(serverUrl: string, proof: Proof, replaceDeviceId?: string) {
+  signIn(serverUrl: string, proof: Proof) {
     const { platform } = this;
-    return this.enter(serverUrl, proof, () => authenticate({ platform, serverUrl }, proof), replaceDeviceId);
+    return this.enter(serverUrl, proof, () => authenticate({ platform, serverUrl }, proof));
   }
 
   /** Erasing needs the server: a device that vanished unannounced would go on being sent messages that nobody can read. */
   signOut({ erase }: { erase: boolean }): Promise<Result> {
-    return this.endSession(erase, (api) => {
-      const ending = api.call(signOutEndpoint, { retireDevice: erase });
-      return erase ? ending : ending.catch(() => undefined);
+    return this.endSession(erase, async ({ core: { api }, trust }) => {
+      if (!erase) await api.call(signOutEndpoint, {}).catch(() => undefined);
+      else if (!(await trust.devices.leaveList())) await api.call(signOutEndpoint, { retireDevice: true });
     });
   }
 
-  /** Erases the account on the server, and then all that this device holds of it. */
-  deleteAccount(password?: string): Promise<Result> {
-    return this.endSession(true, async (api) => {
-      await this.session?.chat.groups.signLeavings();
-      await api.call(deleteAccountEndpoint, { password });
+  /** Erases the account on the server, and then all that this device holds of it. If that has to wait, it gives the time. */
+  deleteAccount(password?: string) {
+    return attempt(async () => {
+      const { session } = this;
+      const saved = await loadSignIn(this.platform);
+      if (!session || !saved) return undefined;
+      if (session.trust.admission() === 'approved') await session.chat.groups.signLeavings();
+      const { dueAt } = await session.core.api.call(deleteAccountEndpoint, { password });
+      await (dueAt ? session.trust.devices.fetch() : this.leave(saved, 'erased'));
+      return dueAt;
+    });
+  }
+
+  /** For a device that cannot sign in again to erase itself, because it was removed or its account is gone. */
+  eraseSignedOut() {
+    return attempt(async () => {
+      const { account } = this.lastAccount.state.getState();
+      if (account) await this.erase(account.accountKey);
     });
   }
 
@@ -79,25 +97,22 @@ export class Client {
   async stop() {
     const core = this.session?.core;
     core?.lifetime.end();
+    this.lastAccount.stop();
     this.state.setState({ status: 'starting' }, true);
     await core?.store.close();
   }
 
-  private endSession(erase: boolean, tellServer: (api: Api) => Promise<unknown>) {
+  private endSession(erase: boolean, tellServer: (session: Session) => Promise<void>) {
     return attempt(async () => {
-      const { platform, session } = this;
-      const saved = await loadSignIn(platform);
+      const { session } = this;
+      const saved = await loadSignIn(this.platform);
       if (!session || !saved) return;
-      await tellServer(session.core.api);
-      await this.leave(false);
-      if (!erase) return;
-      await OwnKeys.erase(platform, accountKeyOf(saved));
-      await LocalStore.erase(platform, accountKeyOf(saved));
-      await session.core.files.clear();
+      await tellServer(session);
+      await this.leave(saved, erase ? 'erased' : 'kept');
     });
   }
 
-  private enter(serverUrl: string, input: object, getTokens: () => Promise<SignedIn>, replaceDeviceId?: string) {
+  private enter(serverUrl: string, input: object, getTokens: () => Promise<SignedIn>) {
     return attempt(async () => {
       const request = JSON.stringify([serverUrl, input]);
       if (this.unfinished?.request !== request) this.unfinished = { request, signedIn: await getTokens() };
@@ -109,14 +124,14 @@ export class Client {
         return Promise.resolve(void Object.assign(signedIn, fresh));
       });
       api.expired.listen(() => (this.unfinished = undefined));
-      await this.registerDevice(saved, api, replaceDeviceId);
+      await this.registerDevice(saved, api);
       await this.open(saved, user);
       this.unfinished = undefined;
     });
   }
 
-  private async registerDevice(saved: SavedSignIn, api: Api, replaceDeviceId?: string) {
-    const publish = async () => (await this.keysOf(saved)).publish(api, replaceDeviceId);
+  private async registerDevice(saved: SavedSignIn, api: Api) {
+    const publish = async () => (await this.keysOf(saved)).publish(api);
     try {
       await publish();
     } catch (error) {
@@ -134,9 +149,15 @@ export class Client {
   private async open(saved: SavedSignIn, justSignedIn?: Person) {
     const { platform } = this;
     const [keys, store] = await Promise.all([this.keysOf(saved), LocalStore.open(platform, accountKeyOf(saved))]);
-    const api = new Api(platform, saved.serverUrl, saved.tokens, async (tokens) => {
-      if (!core.lifetime.ended) await saveSignIn(platform, { ...saved, tokens });
-    });
+    const api = new Api(
+      platform,
+      saved.serverUrl,
+      saved.tokens,
+      async (tokens) => {
+        if (!core.lifetime.ended) await saveSignIn(platform, { ...saved, tokens });
+      },
+      (statement) => keys.sign(statement),
+    );
     const files = platform.openFiles(accountKeyOf(saved));
     const core = createCore({ platform, userId: saved.userId, api, keys, store, files });
     const session = createSession(core);
@@ -144,16 +165,37 @@ export class Client {
     if (justSignedIn) {
       await store.transact((tx) => session.people.remember(tx, [justSignedIn]));
       await saveSignIn(platform, saved);
+      await this.lastAccount.forget();
     }
-    core.lifetime.onEnd(api.expired.listen(() => core.lifetime.background(this.leave(true))));
+    core.lifetime.onEnd(api.expired.listen(() => core.lifetime.background(this.leave(saved, 'expired'))));
     core.lifetime.start();
     core.sync.start();
     this.state.setState({ status: 'signed-in', session }, true);
   }
 
-  private async leave(expired: boolean) {
-    await this.stop();
-    await forgetSignIn(this.platform);
+  /** The server's word that the session has ended can cross the user's own signing out, so these take turns. */
+  private leave(saved: SavedSignIn, how: 'expired' | 'kept' | 'erased') {
+    return this.inTurn(async () => {
+      if (how === 'expired' && !this.session) return;
+      const { serverUrl, userId } = saved;
+      await this.stop();
+      await this.lastAccount.remember({ serverUrl, userId, accountKey: accountKeyOf(saved) });
+      await forgetSignIn(this.platform);
+      if (how === 'erased') await this.erase(accountKeyOf(saved));
+      await this.showSignedOut(how === 'expired');
+    });
+  }
+
+  private async erase(accountKey: string) {
+    const { platform } = this;
+    await OwnKeys.erase(platform, accountKey);
+    await LocalStore.erase(platform, accountKey);
+    await platform.openFiles(accountKey).clear();
+    await this.lastAccount.forget();
+  }
+
+  private async showSignedOut(expired: boolean) {
+    await this.lastAccount.start();
     this.state.setState({ status: 'signed-out', expired }, true);
   }
 }

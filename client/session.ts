@@ -12,23 +12,19 @@ import { Notifications } from './features/notifications/notifications';
 import { People } from './features/people/people';
 import { Relations } from './features/people/relations';
 import { Polls } from './features/polls';
-import { Handover } from './features/trust/handover';
-import { OwnDevices } from './features/trust/own-devices';
-import { Verification } from './features/trust/verification';
+import { createTrust } from './features/trust';
 
 /** Puts the features of a signed-in device together. Each declares its tables and handlers as it is created. */
 export function createSession(core: Core) {
   const people = new People(core);
   const relations = new Relations(core, people);
   const profile = createProfile(core, people);
-  const verification = new Verification(core);
-  const chat = createChat(core, people, relations, verification);
-  const blurbs = createBlurbs(core, people, relations, verification, chat);
+  const trust = createTrust(core, relations);
+  const chat = createChat(core, people, relations);
+  const blurbs = createBlurbs(core, people, relations, chat);
   const media = new Media(core, chat);
-  const notifications = new Notifications(core, chat, verification, blurbs.feed);
-  const calls = new Calls({ core, chat, relations, verification });
-  const history = new Handover(core, people, chat);
-  const devices = new OwnDevices(core, relations, history);
+  const notifications = new Notifications(core, chat, blurbs.feed);
+  const calls = new Calls({ core, chat, relations });
   return {
     /** For `Client` and for tests. Screens use what follows. */
     core,
@@ -59,7 +55,7 @@ export function createSession(core: Core) {
     notifications,
     calls,
     meetings: new Meetings(core),
-    trust: { verification, devices, history, knownDevices: core.pins.people },
+    trust,
   };
 }
 

@@ -19,13 +19,25 @@ export interface TextFieldProps extends TextInputProps {
   hint?: string;
   /** Why the value was refused, as a schema or the server gave it. */
   reason?: string;
+  /** The same in words, where it needs more than a reason can say. */
+  error?: string;
   ref?: Ref<TextInput>;
 }
 
-export function TextField({ label, icon, hint, reason, secureTextEntry, onFocus, onBlur, ...props }: TextFieldProps) {
+export function TextField({
+  label,
+  icon,
+  hint,
+  reason,
+  error: errorText,
+  secureTextEntry,
+  onFocus,
+  onBlur,
+  ...props
+}: TextFieldProps) {
   const t = useCommonTexts();
   const { theme } = useUnistyles();
-  const error = useReasonText(reason);
+  const error = useReasonText(reason) ?? errorText;
   const noteId = useId();
   const [isFocused, setFocused] = useState(false);
   const [isRevealed, setRevealed] = useState(false);

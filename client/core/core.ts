@@ -2,11 +2,13 @@ import { devicesChangedEvent } from '@eme/protocol/core/devices';
 import { ServerClock } from './clock';
 import { EncryptedFiles } from './encrypted-files/encrypted-files';
 import type { FileStore } from './files';
+import { DayKeys } from './keys/day-keys';
 import { DeviceLists } from './keys/device-lists';
+import { Identities } from './keys/identities';
 import type { OwnKeys } from './keys/own-keys';
 import { OwnList } from './keys/own-list';
-import { Pins } from './keys/pins';
 import { Sealer } from './keys/sealer';
+import { Upgrade } from './keys/upgrade';
 import { Lifetime } from './lifetime';
 import type { Api } from './net/api';
 import { Connection } from './net/connection';
@@ -36,20 +38,39 @@ export function createCore({ platform, userId, api, keys, store, files }: CoreIn
   const syncedUntil = store.value('synced-until', 0);
   const connection = new Connection(platform, api, clock, lifetime);
   const logs = new LogReader(userId, api, store);
-  const sync = new Sync({ api, connection, logs, keys, clock, store, lifetime, syncedUntil });
+  const upgrade: Upgrade = new Upgrade(userId, store, () => settings);
+  const mayReadSealed = (): boolean => settings.access === 'approved';
+  const sync = new Sync({ api, connection, logs, keys, clock, store, lifetime, syncedUntil, upgrade, mayReadSealed });
   const outbox = new Outbox(store, sync, clock, lifetime);
-  const pins: Pins = new Pins(platform, () => deviceLists, store, clock, syncedUntil);
-  const deviceLists = new DeviceLists({ platform, api, store, dayKeys: pins, userId, deviceId });
-  const ownList = new OwnList({ platform, api, keys, deviceLists, userId });
-  const sealer = new Sealer(platform, userId, keys, pins, deviceLists);
-  const states = new SealedState(platform, api, connection, clock, pins, sealer);
 
+  const dayKeys = new DayKeys({ platform, store, clock, syncedUntil });
+  const deviceLists = new DeviceLists({ platform, api, store, dayKeys, userId, deviceId });
+  const identities: Identities = new Identities({ userId, deviceLists, upgrade, settings: () => settings });
+  const sealer = new Sealer({ platform, userId, keys, dayKeys, deviceLists, identities, upgrade });
+  const states = new SealedState(platform, api, connection, clock, deviceLists, sealer);
+  const ownList = new OwnList({ platform, api, keys, deviceLists, states, upgrade, userId });
+  // The settings add their own step after this one.
   sync.beforeLogs(() => ownList.catchUp());
+  const settings: PrivateSettings = new PrivateSettings({
+    userId,
+    deviceId,
+    clock,
+    store,
+    sync,
+    deviceLists,
+    identities,
+    states,
+    lifetime,
+  });
+
+  settings.approval.rows.subscribe(() => sync.followAccess());
+  // Any device gives a restored server the entries that it lost.
+  sync.onRestored(() => deviceLists.refresh([...deviceLists.table.entries().keys()]));
   sync.onEvent(devicesChangedEvent, async (changed) => {
-    if (pins.people.get(changed.userId)) await pins.refresh([changed.userId]);
+    if (changed.userId === userId) await ownList.catchUp().then(() => settings.catchUp());
+    else if (deviceLists.table.get(changed.userId)) await deviceLists.refresh([changed.userId]);
     outbox.wake();
   });
-  const settings = new PrivateSettings({ userId, keys, platform, clock, store, sync, sealer, states, lifetime });
 
   const identity = { userId, deviceId, keys };
   return {
@@ -65,7 +86,8 @@ export function createCore({ platform, userId, api, keys, store, files }: CoreIn
     logs,
     sync,
     outbox,
-    pins,
+    dayKeys,
+    identities,
     deviceLists,
     ownList,
     sealer,

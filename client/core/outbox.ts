@@ -15,7 +15,15 @@ export const MAX_SEND_ATTEMPTS = 5;
 /** These say nothing about the item, so they use up no attempts. */
 const PASSING_CODES: ErrorCode[] = ['unreachable', 'timeout', 'unauthorized', 'unavailable', 'device_full'];
 /** Someone else, or time, will lift these. The item waits, and says why. */
-const WAITING_CODES: ErrorCode[] = ['rate_limited', 'no_reader', 'group_withheld', 'request_limit', 'server_full'];
+const WAITING_CODES: ErrorCode[] = [
+  'rate_limited',
+  'no_reader',
+  'group_withheld',
+  'identity_changed',
+  'device_unapproved',
+  'request_limit',
+  'server_full',
+];
 /** Trying again unchanged cannot help. */
 const FINAL_CODES: ErrorCode[] = ['invalid', 'too_large', 'group_full', 'storage_full', 'file_gone'];
 const WAITING_RETRY_MS = MINUTE;

@@ -1,9 +1,10 @@
 import { isRefusal, parseOrRefuse } from '@eme/protocol/core/errors';
 import { nextRevision, SETTINGS_SLOT, settingsUpdatedEvent, type StateUpdate } from '@eme/protocol/core/sealed-state';
 import { createStore } from 'zustand/vanilla';
-import { approvalKeyOf, Approvals, type ApprovalParts } from './approvals';
 import type { ServerClock } from './clock';
 import { coalesce, createQueue } from './concurrency';
+import type { DeviceLists } from './keys/device-lists';
+import type { Identities } from './keys/identities';
 import type { Lifetime } from './lifetime';
 import { retryOnConflict, type SealedState } from './sealed-state';
 import type { SettingFamily, SettingKey } from './setting-keys';
@@ -16,10 +17,17 @@ import {
   type SettingsCopy,
   type SettingValue,
 } from './settings-copy';
+import type { LocalStore } from './store/local-store';
 import type { StoredValue } from './store/stored-value';
 import type { Rows, Table } from './store/table';
 import type { Transaction } from './store/transaction';
 import type { Sync } from './sync/sync';
+
+/**
+ * A device is `approved` once it is on the account's list and has the settings. Until then it reads and
+ * writes nothing sealed, since it would not know whom the user trusts. It is `unknown` until the server has been asked.
+ */
+export type SettingsAccess = 'unknown' | 'approved' | 'unapproved';
 
 interface Progress {
   /** The highest revision accepted. */
@@ -28,11 +36,18 @@ interface Progress {
   onServer: number;
   /** This device knows something that the server's copy lacks. */
   isUnsent: boolean;
+  /** The heads of the device list that the server's copy was sealed under. When they have moved, it is sealed again. */
+  heads?: string[];
   /** All of the copy but its records, with any field that a later version has added. */
   fields: Pick<SettingsCopy, 'format' | 'baseline'>;
 }
 
-interface SettingsParts extends ApprovalParts {
+interface SettingsParts {
+  userId: string;
+  deviceId: string;
+  store: LocalStore;
+  deviceLists: DeviceLists;
+  identities: Identities;
   clock: ServerClock;
   sync: Sync;
   states: SealedState;
@@ -46,7 +61,8 @@ interface SettingsParts extends ApprovalParts {
 export class PrivateSettings {
   /** Subscribe to this to hear of changes, and read a value with `get`. */
   readonly values = createStore<Rows<SettingValue>>(() => new Map());
-  readonly approvals: Approvals;
+  /** Subscribe to its rows to hear when `access` changes. A removed device comes back under a new id. */
+  readonly approval: StoredValue<{ access: SettingsAccess; deviceId?: string }>;
   private readonly records: Table<SettingRecord>;
   private readonly progress: StoredValue<Progress>;
   private readonly parsed = new WeakMap<SettingRecord, unknown>();
@@ -54,7 +70,7 @@ export class PrivateSettings {
 
   constructor(private readonly parts: SettingsParts) {
     const { store, sync } = parts;
-    this.approvals = new Approvals(parts);
+    this.approval = store.value<{ access: SettingsAccess }>('settings-standing', { access: 'unknown' });
     this.records = store.table('settings-records', 8);
     this.progress = store.value<Progress>('settings-progress', {
       revision: 0,
@@ -69,27 +85,25 @@ export class PrivateSettings {
 
     sync.beforeLogs(({ since }) => this.catchUp({ afresh: since === 0 }));
     sync.onEvent(settingsUpdatedEvent, async (update) => {
+      await parts.states.prepareToOpen([update]);
       await this.inTurn(() => this.receive(update));
       await this.flush();
     });
   }
 
   get access() {
-    return this.approvals.access;
+    return this.accessIn();
   }
 
-  get standing() {
-    return this.approvals.standing;
+  accessIn(tx?: Transaction): SettingsAccess {
+    const { access, deviceId } = this.approval.get(tx);
+    return access === 'approved' && deviceId !== this.parts.deviceId ? 'unapproved' : access;
   }
 
-  isApproved(deviceId: string) {
-    return this.get(approvalKeyOf(deviceId)) === true;
-  }
-
-  /** The user has seen the same code here and on that device. */
-  async trustDevice(deviceId: string) {
-    await this.parts.store.transact((tx) => this.approvals.noteCompared(tx, deviceId));
-    await this.catchUp({ afresh: true });
+  /** The server's copy is sealed to every device and phrase that is on the list now. */
+  get isSealedToAll() {
+    const { revision, onServer, heads } = this.progress.get();
+    return onServer === revision && heads?.join() === this.parts.deviceLists.own?.heads.join();
   }
 
   /** The newest revision that this device has read or written. */
@@ -135,19 +149,19 @@ export class PrivateSettings {
 
   /** Gets what the other devices wrote, and sends what this one did. */
   async catchUp({ afresh = false } = {}) {
-    await this.inTurn(() => this.fetch(afresh));
-    await this.flush();
+    const { deviceLists, store } = this.parts;
+    if (deviceLists.isListed) {
+      await this.inTurn(() => this.fetch(afresh || this.access !== 'approved'));
+      await this.flush();
+    }
+    const isWaiting = !deviceLists.isListed || this.access !== 'approved';
+    if (isWaiting && this.approval.get().access !== 'unapproved')
+      await store.transact((tx) => this.approval.set(tx, { access: 'unapproved' }));
   }
 
-  /** Seals the settings again though nothing in them has changed, since their readers have. */
-  async reseal() {
-    await this.parts.store.transact((tx) => this.patch(tx, { isUnsent: true }));
-    await this.flush();
-  }
-
-  /** Makes this the only approved device. The server allows it once no device that can read the old settings is left. */
-  startOver() {
-    return this.inTurn(() => this.writeIf(() => true));
+  /** For a recovered device whose server has no settings at all. */
+  create() {
+    return this.inTurn(() => this.writeIf(() => this.access !== 'approved'));
   }
 
   readonly flush = coalesce(() =>
@@ -155,16 +169,16 @@ export class PrivateSettings {
       try {
         await this.writeIf(() => this.hasSomethingToWrite());
       } catch (error) {
+        // The server's copy is not sealed to this device yet. The changes wait until a device that can read it has done that.
         if (!isRefusal(error, 'device_unapproved')) throw error;
-        await this.parts.store.transact((tx) => this.approvals.noteUnapproved(tx));
       }
     }),
   );
 
-  /** A device that finds no settings at all is the account's first, and creates them. */
+  /** The device that began the account's list also creates its settings. */
   private hasSomethingToWrite() {
-    const { revision, onServer, isUnsent } = this.progress.get();
-    return this.access === 'unknown' || (this.access === 'approved' && (isUnsent || onServer !== revision));
+    if (this.access !== 'approved') return this.parts.deviceLists.isFounder;
+    return this.progress.get().isUnsent || !this.isSealedToAll;
   }
 
   private writeIf(isNeeded: () => boolean) {
@@ -176,10 +190,16 @@ export class PrivateSettings {
 
   private async write() {
     const { userId, states, store } = this.parts;
-    const content = this.approvals.withThisDevice(this.ownCopy());
+    const content = this.ownCopy();
     const { onServer: replaces, revision: after } = this.progress.get();
-    const { revision } = await states.write({ slot: SETTINGS_SLOT, replaces, after, content, userIds: [userId] });
-    await store.transact((tx) => this.accept(tx, revision, content));
+    const { revision, envelope } = await states.write({
+      slot: SETTINGS_SLOT,
+      replaces,
+      after,
+      content,
+      userIds: [userId],
+    });
+    await store.transact((tx) => this.accept(tx, revision, content, envelope.header.heads));
   }
 
   /** `afresh` assumes nothing of what the server holds. `claimed` is its revision, if it turns out not to be for this device. */
@@ -190,33 +210,24 @@ export class PrivateSettings {
     const held = onServer > 0 && !afresh ? [{ ownerId, slot: SETTINGS_SLOT, revision: onServer }] : [];
     await states.catchUp([SETTINGS_SLOT], held, (page) => Promise.resolve(void updates.push(...page)));
     for (const update of updates) await this.receive(update);
-    if (afresh && updates.length === 0) await store.transact((tx) => this.noteUnreadable(tx, claimed ?? 0));
+    if (afresh && updates.length === 0) await store.transact((tx) => this.patch(tx, { onServer: claimed ?? 0 }));
   }
 
   private receive(update: StateUpdate) {
     const { userId, states, store } = this.parts;
     return store.transact(async (tx) => {
       if (update.ownerId !== userId || update.slot !== SETTINGS_SLOT) return;
-      // An older copy may hold what this device never saw, but it gives no device its access back.
-      const isWanted = update.revision > this.progress.get(tx).revision || this.access === 'approved';
-      const opened = isWanted ? await states.open(update, sealedSettingsSchema, tx) : null;
-      if (opened?.ok) {
-        const offered = copyFrom(opened.content, update.revision);
-        if (await this.approvals.mayWrite(tx, opened.senderDeviceId, this.ownCopy(tx), offered))
-          return this.accept(tx, update.revision, offered);
-      }
-      this.noteUnreadable(tx, update.delivery ? update.revision : 0);
+      // An older copy is merged too, since it may hold what this device never saw.
+      const opened = this.parts.deviceLists.isListed ? await states.open(update, sealedSettingsSchema, tx) : null;
+      const heads = update.delivery?.header.heads;
+      if (opened?.ok) return this.accept(tx, update.revision, copyFrom(opened.content, update.revision), heads);
+      // Nothing that this device holds is given up on the server's word.
+      this.patch(tx, { onServer: update.delivery ? update.revision : 0 });
     });
   }
 
-  /** Nothing that this device holds is given up on the server's word. */
-  private noteUnreadable(tx: Transaction, onServer: number) {
-    if (onServer > 0 && this.access === 'unknown') this.approvals.noteUnapproved(tx);
-    this.patch(tx, { onServer });
-  }
-
   /** Merges in the copy that the server now holds. */
-  private accept(tx: Transaction, onServer: number, offered: SettingsCopy) {
+  private async accept(tx: Transaction, onServer: number, offered: SettingsCopy, heads?: string[]) {
     const own = this.ownCopy(tx);
     const merged = mergeCopies(own, offered);
     const { records, ...fields } = merged;
@@ -224,8 +235,10 @@ export class PrivateSettings {
     for (const [name, record] of Object.entries(records))
       if (own.records[name] !== record) this.records.put(tx, name, record);
     const revision = Math.max(this.progress.get(tx).revision, onServer);
-    this.progress.set(tx, { revision, onServer, fields, isUnsent: !isSameCopy(merged, offered) });
-    this.approvals.noteApproved(tx);
+    this.progress.set(tx, { revision, onServer, heads, fields, isUnsent: !isSameCopy(merged, offered) });
+    if (this.accessIn(tx) === 'approved') return;
+    this.approval.set(tx, { access: 'approved', deviceId: this.parts.deviceId });
+    await this.parts.identities.reviewAll(tx);
   }
 
   private ownCopy(tx?: Transaction): SettingsCopy {

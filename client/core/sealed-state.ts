@@ -12,7 +12,7 @@ import {
 } from '@eme/protocol/core/sealed-state';
 import type { z } from 'zod';
 import type { ServerClock } from './clock';
-import type { Pins } from './keys/pins';
+import type { DeviceLists } from './keys/device-lists';
 import type { Opened, Sealed, Sealer, Sealing } from './keys/sealer';
 import type { Api } from './net/api';
 import type { Connection } from './net/connection';
@@ -66,7 +66,7 @@ export class SealedState {
     private readonly api: Api,
     private readonly connection: Connection,
     private readonly clock: ServerClock,
-    private readonly pins: Pins,
+    private readonly deviceLists: DeviceLists,
     private readonly sealer: Sealer,
   ) {}
 
@@ -90,7 +90,7 @@ export class SealedState {
     } catch (error) {
       if (isRefusal(error, 'clock_wrong')) await this.connection.checkTime();
       if (!isRefusal(error, 'roster_changed') || resealsLeft === 0) throw error;
-      await this.pins.learn(parseReply(rosterChangedSchema, error.problem.context).roster);
+      await this.deviceLists.learn(parseReply(rosterChangedSchema, error.problem.context).roster);
       return this.write(write, resealsLeft - 1);
     }
   }
@@ -113,6 +113,7 @@ export class SealedState {
     const known = new Map(held.map((version) => [`${version.ownerId}/${version.slot}`, version]));
     for (let more = true; more;) {
       const page = await this.api.call(stateChangesEndpoint, { classes, known: [...known.values()] });
+      await this.prepareToOpen(page.updates);
       if (page.updates.length > 0) await apply(page.updates);
       for (const { delivery, ...version } of page.updates) {
         if (delivery) known.set(`${version.ownerId}/${version.slot}`, version);
@@ -120,6 +121,13 @@ export class SealedState {
       }
       more = page.more;
     }
+  }
+
+  /** Call before `open`, outside the transaction, for updates that came as events. `catchUp` does it for its own. */
+  prepareToOpen(updates: StateUpdate[]) {
+    return this.sealer.prepareToOpen(
+      updates.flatMap(({ delivery }) => (delivery && 'box' in delivery.wrap ? delivery.header : [])),
+    );
   }
 
   /** Null when the value is gone. Owner, slot and revision are held to what the owner's device sealed. */

@@ -11,7 +11,9 @@ export const MAX_SIGNED_IN_DEVICES = MAX_DEVICES + 4;
 export const DAY_KEY_LIFETIME_MS = DAY;
 /** How long the server accepts a replaced day key, so that senders need not ask before each message. */
 export const DAY_KEY_GRACE_MS = 48 * HOUR;
-export const DEVICE_IDLE_LIMIT_MS = 180 * DAY;
+/** A device that is away for this long gets no wraps while its account has an active one. */
+export const DORMANT_AFTER_MS = 30 * DAY;
+export const MAX_DEVICE_NAME_CHARACTERS = 60;
 export const USERS_PER_LOOKUP = 1000;
 
 /** A device as others know it: an X25519 day key, signed by its Ed25519 identity key. */
@@ -71,27 +73,28 @@ export async function isSignedBy(
 export const isDayKeyOf = (subtle: SubtleCrypto, userId: string, key: SignedDayKey) =>
   isSignedBy(subtle, key.identityKey, key.signature, dayKeyStatement(userId, key));
 
-export const ownDeviceSchema = z.object({
-  id: idSchema,
-  name: z.string(),
-  createdAt: instantSchema,
-  lastSeen: instantSchema,
-});
-export type OwnDevice = z.infer<typeof ownDeviceSchema>;
-
 export const registerDeviceEndpoint = defineEndpoint({
   method: 'POST',
   path: '/devices',
   summary: 'Bind this session to a device, and publish its newest day key',
   access: 'user',
   input: z.object({
-    name: z.string().trim().min(1).max(60),
+    name: z.string().trim().min(1).max(MAX_DEVICE_NAME_CHARACTERS),
     dayKey: signedDayKeySchema,
     proof: base64Of(64),
-    /** A device to remove, when `too_many_devices` listed them. */
-    replaceDeviceId: idSchema.optional(),
+    /** The device has destroyed its day keys below this one, so a restored server must not accept them again. */
+    oldestHeld: sequenceSchema.default(0),
   }),
   reply: z.object({ deviceId: idSchema, now: instantSchema }),
+});
+
+export const acceptedDayKeysEndpoint = defineEndpoint({
+  method: 'GET',
+  path: '/devices/day-keys',
+  summary: "Get the counter of the caller's oldest day key that anything can still be sealed to",
+  access: 'device',
+  input: z.object({}),
+  reply: z.object({ oldestAccepted: sequenceSchema }),
 });
 
 export const lookUpDevicesEndpoint = defineEndpoint({

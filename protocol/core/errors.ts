@@ -37,6 +37,11 @@ export const ERRORS = {
   bad_signature: [400, 'A signature does not match the identity key'],
   device_required: [403, 'Register a device first'],
   device_retired: [410, 'This device was removed from the account'],
+  sign_in_again: [403, 'Sign in again first'],
+  phrase_protected: [403, 'The recovery phrase can be removed only by itself, or after the wait'],
+  phrase_length: [0, 'A recovery phrase has twelve words'],
+  phrase_word: [0, 'A word is not one that a recovery phrase can have'],
+  phrase_wrong: [0, "That is not this account's recovery phrase"],
   too_many_devices: [409, 'The account has the most devices it can have'],
 
   // Sealed state
@@ -61,6 +66,7 @@ export const ERRORS = {
   members_unconfirmed: [0, 'Confirm or remove the members that no admin has signed in'],
   invitation_withdrawn: [0, 'The invitation was withdrawn'],
   group_full: [409, 'The group is full'],
+  identity_changed: [0, "The recipient's safety number has changed"],
   no_reader: [0, 'The recipient has no device that can read this'],
 
   // Media

@@ -63,5 +63,7 @@ export const stateChangesEndpoint = defineEndpoint({
 });
 
 export const SETTINGS_SLOT = 'settings';
+/** The only values that are sealed to a recovery phrase: the settings, and the archive's index. */
+export const RECOVERABLE_SLOTS = [SETTINGS_SLOT, 'archive'];
 export const MAX_SETTINGS_BYTES = MAX_STATE_BYTES;
 export const settingsUpdatedEvent = defineEvent('settings.updated', stateUpdateSchema);

@@ -1,10 +1,9 @@
 import type { EnvelopeHeader } from '@eme/protocol/core/envelope/format';
-import type { ListEntry } from '@eme/protocol/core/device-list/entry';
-import type { DeviceList } from '@eme/protocol/core/device-list/list';
 import type { Migration } from 'kysely';
 import type { Logger } from 'pino';
 import type { BlobStore } from './blobs/store';
 import type { Database, Work } from './database/database';
+import type { ListExtension } from './devices/list';
 import type { Hook } from './hooks';
 import type { Router } from './http/router';
 import type { Jobs } from './jobs';
@@ -32,7 +31,7 @@ export interface Context {
     /** A device was added to, or retired from, this account. */
     devicesChanged: Hook<[work: Work, userId: string]>;
     /** These entries are about to join the account's device list. Throw a refusal to stop that. */
-    listExtending: Hook<[work: Work, before: DeviceList, entries: ListEntry[]]>;
+    listExtending: Hook<[work: Work, extension: ListExtension]>;
     /** The account has started over: it has a new identity, and its earlier devices are signed out. */
     startedOver: Hook<[work: Work, userId: string]>;
     /** The account was created, or its name or picture changed. */

@@ -1,5 +1,10 @@
 import { defineEndpoint } from '@eme/protocol/core/contract';
-import { extendListEndpoint, lookUpDevicesEndpoint, registerDeviceEndpoint } from '@eme/protocol/core/devices';
+import {
+  acceptedDayKeysEndpoint,
+  extendListEndpoint,
+  lookUpDevicesEndpoint,
+  registerDeviceEndpoint,
+} from '@eme/protocol/core/devices';
 import { Refusal } from '@eme/protocol/core/errors';
 import { listLogsEndpoint, readLogsEndpoint, reportSyncedEndpoint } from '@eme/protocol/core/logs';
 import { classOfSlot, SETTINGS_SLOT, stateChangesEndpoint, writeStateEndpoint } from '@eme/protocol/core/sealed-state';
@@ -7,13 +12,15 @@ import { HISTORY_COOKIE, refreshEndpoint } from '@eme/protocol/core/session';
 import { DAY, HOUR, SECOND } from '@eme/protocol/core/time';
 import { z } from 'zod';
 import type { Context, Registries } from './context';
+import { oldestAcceptedOf } from './devices/day-keys';
+import { markDormantDevices } from './devices/dormancy';
 import { addListEntries } from './devices/list';
 import { rosterOf } from './devices/queries';
-import { createSeenPath, registerDevice, retireIdleDevices } from './devices/service';
+import { createSeenPath, registerDevice } from './devices/service';
 import { openApiOf } from './http/openapi';
 import { pruneLogs } from './logs/prune';
 import { listLogs, readLogs } from './logs/read';
-import { refreshSession, sweepSessions } from './sessions';
+import { refreshSession, requireListed, sweepSessions } from './sessions';
 import { stateChanges } from './state/changes';
 import { settingsRules } from './state/rules';
 import { sweepExpiredStates, writeState } from './state/write';
@@ -40,8 +47,12 @@ export function registerCore(context: Context, { router, stateRules }: Registrie
   let openApi: object | undefined;
   router.app.get('/openapi.json', () => (openApi ??= openApiOf(router.endpoints)));
 
-  router.on(refreshEndpoint, ({ refreshToken }) => refreshSession(context, refreshToken));
+  router.on(refreshEndpoint, ({ refreshToken, proof }) => refreshSession(context, refreshToken, proof));
   router.on(registerDeviceEndpoint, (registration, caller) => registerDevice(context, caller, registration));
+  router.on(acceptedDayKeysEndpoint, async (_input, { deviceId }) => {
+    const device = await db.selectFrom('devices').selectAll().where('id', '=', deviceId).executeTakeFirstOrThrow();
+    return { oldestAccepted: oldestAcceptedOf(device, context.now()) };
+  });
   router.on(lookUpDevicesEndpoint, ({ userIds }) => rosterOf(db, userIds));
   router.on(extendListEndpoint, (request, caller) => addListEntries(context, caller, request).then(() => ({})));
 
@@ -55,9 +66,10 @@ export function registerCore(context: Context, { router, stateRules }: Registrie
   });
 
   stateRules.set(SETTINGS_SLOT, settingsRules);
-  router.on(writeStateEndpoint, (request, caller) => {
+  router.on(writeStateEndpoint, async (request, caller) => {
     const rules = stateRules.get(classOfSlot(request.slot));
     if (!rules) throw new Refusal('not_found');
+    await requireListed(db, caller);
     return writeState(context, rules, caller, request);
   });
   router.on(stateChangesEndpoint, ({ classes, known }, { deviceId }) =>
@@ -65,7 +77,7 @@ export function registerCore(context: Context, { router, stateRules }: Registrie
   );
 
   jobs.every(20 * SECOND, 'erase expired state', () => sweepExpiredStates(context));
-  jobs.every(HOUR, 'retire idle devices', () => retireIdleDevices(context));
+  jobs.every(HOUR, 'mark dormant devices', () => markDormantDevices(context));
   jobs.every(HOUR, 'sweep sessions', () => sweepSessions(context));
   jobs.every(6 * HOUR, 'prune logs', () => pruneLogs(context));
 }

@@ -1,4 +1,3 @@
-import { DEVICE_IDLE_LIMIT_MS } from '@eme/protocol/core/devices';
 import type { Run } from '@eme/protocol/core/socket';
 import { DAY, MINUTE } from '@eme/protocol/core/time';
 import type { Context } from './context';
@@ -6,6 +5,8 @@ import type { Database } from './database/database';
 import { raiseSequenceFloor } from './logs/epoch';
 import { newId } from './random';
 
+/** A device that names an older run is told that anything may be lost, which costs it one fuller sync. */
+const RUNS_KEPT_MS = 365 * DAY;
 const BEAT_INTERVAL_MS = MINUTE;
 /** A machine that has missed its beats for this long was suspended, and may have woken from a snapshot. */
 const LONGEST_PAUSE_MS = 2 * BEAT_INTERVAL_MS;
@@ -13,18 +14,6 @@ const LONGEST_PAUSE_MS = 2 * BEAT_INTERVAL_MS;
 async function lastAliveBefore(db: Database, time: number) {
   const latest = db.selectFrom('runs').select('aliveUntil').where('startedAt', '<', time);
   return (await latest.orderBy('aliveUntil', 'desc').limit(1).executeTakeFirst())?.aliveUntil;
-}
-
-/** Time with no server must not count as idle, or starting from an old copy would retire every device. */
-async function excuseDowntime(db: Database, now: number) {
-  const downtime = now - ((await lastAliveBefore(db, now)) ?? now);
-  if (downtime < DAY) return;
-  await db
-    .updateTable('devices')
-    .set((row) => ({ lastSeen: row('lastSeen', '+', downtime) }))
-    .where('retiredAt', 'is', null)
-    .where('lastSeen', '<', now - DAY)
-    .execute();
 }
 
 /**
@@ -92,10 +81,9 @@ export class Runs {
     const run = { id: newId(), startedAt: now() };
     await db.transaction().execute(async (tx) => {
       await raiseSequenceFloor(tx, run.startedAt);
-      await excuseDowntime(tx, run.startedAt);
       await tx
         .deleteFrom('runs')
-        .where('aliveUntil', '<', run.startedAt - DEVICE_IDLE_LIMIT_MS)
+        .where('aliveUntil', '<', run.startedAt - RUNS_KEPT_MS)
         .execute();
       await tx
         .insertInto('runs')

@@ -1,7 +1,8 @@
 import { createHash, createHmac } from 'node:crypto';
-import { DEVICE_IDLE_LIMIT_MS } from '@eme/protocol/core/devices';
+import { devicesChangedEvent, isSignedBy } from '@eme/protocol/core/devices';
 import { Refusal } from '@eme/protocol/core/errors';
-import { ACCESS_TOKEN_LIFETIME_MS, type SessionTokens } from '@eme/protocol/core/session';
+import { ACCESS_TOKEN_LIFETIME_MS, refreshStatement, type SessionTokens } from '@eme/protocol/core/session';
+import { DAY } from '@eme/protocol/core/time';
 import type { ExpressionBuilder } from 'kysely';
 import type { Context } from './context';
 import type { Database, Work } from './database/database';
@@ -13,12 +14,17 @@ export interface Caller {
   userId: string;
   deviceId: string | null;
   identityKey: string | null;
+  /** Its device was on the account's list when it was last looked at. Ask `requireListed`. */
+  isListed?: boolean;
 }
 
 export interface DeviceCaller extends Caller {
   deviceId: string;
   identityKey: string;
 }
+
+/** A sign-in with no device ends after this long unused. A device's never does. */
+const IDLE_SESSION_MS = 180 * DAY;
 
 export const hashOf = (token: string) => createHash('sha256').update(token).digest('base64url');
 
@@ -46,24 +52,46 @@ function tokensFrom(salt: string, seed: string, now: number) {
   };
 }
 
-export async function startSession({ db, now }: Context, userId: string): Promise<SessionTokens> {
+/** Tells the account's devices to look at who is signed in. */
+export const announceSignIns = ({ fanOut }: Context, userId: string) =>
+  fanOut.tell([userId], devicesChangedEvent, { userId });
+
+export async function startSession(context: Context, userId: string): Promise<SessionTokens> {
+  const { db, now } = context;
   const salt = newToken();
   const lastingPart = newToken();
   const { tokens, stored } = tokensFrom(salt, `${lastingPart}.${newToken()}`, now());
   const sessionId = newId();
   await db
     .insertInto('sessions')
-    .values({ id: sessionId, userId, salt, lastingHash: hashOf(lastingPart), ...stored })
+    .values({ id: sessionId, userId, salt, lastingHash: hashOf(lastingPart), createdAt: now(), ...stored })
     .execute();
+  announceSignIns(context, userId);
   return { ...tokens, sessionId };
 }
 
+/** A token that was ended after the backup works again after a restore, so there the device's key must vouch for it. */
+async function isProvenByDevice(db: Database, deviceId: string | null, refreshToken: string, proof?: string) {
+  const device = await db
+    .selectFrom('devices')
+    .leftJoin('deviceLists', 'deviceLists.userId', 'devices.userId')
+    .select('identityKey')
+    .where('id', '=', deviceId)
+    .where((row) => row.or([row('status', '!=', 'waiting'), row('list', 'is', null)]))
+    .executeTakeFirst();
+  return device && proof && isSignedBy(crypto.subtle, device.identityKey, proof, refreshStatement(refreshToken));
+}
+
 /** A repeat gets the same tokens, so a request that arrives late cannot undo the one that was answered. */
-export async function refreshSession({ db, now }: Context, refreshToken: string): Promise<SessionTokens> {
+export async function refreshSession(
+  { db, now }: Context,
+  refreshToken: string,
+  proof?: string,
+): Promise<SessionTokens> {
   const presented = hashOf(refreshToken);
   const [lastingPart, count] = [lastingPartOf(refreshToken), countOf(refreshToken)];
   const lastingHash = hashOf(lastingPart);
-  const ofSession = db.selectFrom('sessions').select(['id', 'salt']).where('lastingHash', '=', lastingHash);
+  const ofSession = db.selectFrom('sessions').selectAll().where('lastingHash', '=', lastingHash);
   const session = await ofSession.executeTakeFirst();
   if (!session) throw new Refusal('unauthorized');
   const isGenuine = presented === hashOf(refreshTokenAt(session.salt, lastingPart, count));
@@ -74,6 +102,9 @@ export async function refreshSession({ db, now }: Context, refreshToken: string)
       // A genuine token from further on than the database remembers shows that an older copy was put back.
       ...(isGenuine ? [row('refreshCount', '<', count)] : []),
     ]);
+  const isAfterRestore = session.refreshHash === lastingHash || count > session.refreshCount;
+  if (isAfterRestore && !(await isProvenByDevice(db, session.deviceId, refreshToken, proof)))
+    throw new Refusal('unauthorized');
   const { tokens, stored } = tokensFrom(session.salt, refreshToken, now());
   const { numUpdatedRows } = await db
     .updateTable('sessions')
@@ -90,16 +121,16 @@ export async function authenticate({ db, now }: Context, accessToken: string): P
   const session = await db
     .selectFrom('sessions')
     .leftJoin('devices', 'devices.id', 'sessions.deviceId')
-    .select(['sessions.id as sessionId', 'sessions.userId', 'deviceId', 'identityKey', 'previousRefreshHash'])
+    .select(['sessions.id as sessionId', 'sessions.userId', 'deviceId', 'identityKey', 'status', 'previousRefreshHash'])
     .where('accessHash', '=', accessHash)
     .where('accessExpiresAt', '>', now())
     .executeTakeFirst();
   if (!session) throw new Refusal('unauthorized');
-  const { previousRefreshHash, ...caller } = session;
+  const { previousRefreshHash, status, ...caller } = session;
   if (previousRefreshHash) {
     await db.updateTable('sessions').set({ previousRefreshHash: null }).where('accessHash', '=', accessHash).execute();
   }
-  return caller;
+  return { ...caller, isListed: status !== null && status !== 'waiting' };
 }
 
 export function requireDevice(caller: Caller): DeviceCaller {
@@ -107,13 +138,35 @@ export function requireDevice(caller: Caller): DeviceCaller {
   return caller as DeviceCaller;
 }
 
+/** A socket keeps its caller, and its device may have been listed since it opened. */
+export async function requireListed(db: Database, caller: Caller) {
+  caller.isListed ||=
+    (await db
+      .selectFrom('devices')
+      .select('id')
+      .where('id', '=', caller.deviceId)
+      .where('status', '!=', 'waiting')
+      .executeTakeFirst()) !== undefined;
+  if (!caller.isListed) throw new Refusal('device_unapproved');
+}
+
 export async function endSessions(context: Context, work: Work, column: 'id' | 'deviceId' | 'userId', value: string) {
-  const ended = await work.db.deleteFrom('sessions').where(column, '=', value).returning('deviceId').execute();
-  work.afterCommit(() => ended.forEach(({ deviceId }) => deviceId && context.fanOut.signOut(deviceId)));
+  const ended = await work.db
+    .deleteFrom('sessions')
+    .where(column, '=', value)
+    .returning(['userId', 'deviceId'])
+    .execute();
+  work.afterCommit(() => {
+    for (const { userId, deviceId } of ended) {
+      if (deviceId) context.fanOut.signOut(deviceId);
+      else announceSignIns(context, userId);
+    }
+  });
 }
 
 /** A token that release 0.1.0 gave out has no count to prove it newer than a backup, so the next refresh takes any. */
 export async function forgiveRotations(db: Database) {
+  await db.deleteFrom('sessions').where('deviceId', 'is', null).execute();
   await db
     .updateTable('sessions')
     .set((row) => ({ refreshHash: row.ref('lastingHash'), previousRefreshHash: null, accessExpiresAt: 0 }))
@@ -125,6 +178,6 @@ export async function sweepSessions({ db, now }: Context) {
   await db
     .deleteFrom('sessions')
     .where('deviceId', 'is', null)
-    .where('accessExpiresAt', '<', now() - DEVICE_IDLE_LIMIT_MS)
+    .where('accessExpiresAt', '<', now() - IDLE_SESSION_MS)
     .execute();
 }

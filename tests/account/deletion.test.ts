@@ -12,7 +12,7 @@ const tablesThatHold = async (world, text: string) => [
 test('deleting an account erases its data and blobs, here and on the server, and never frees the handle', async () => {
   const { world, ada, bo, chatId } = await threeFriends();
   const { id, credentials } = ada;
-  const tablet = await world.anotherDevice(ada);
+  const tablet = await world.approvedDevice(ada);
   unwrap(await ada.session.profile.rename('Ada Quillfeather'));
   unwrap(await ada.session.profile.setAvatar(Buffer.from([0xff, 0xd8, 0xff, 0]).toString('base64')));
   await ada.attach(chatId, new Uint8Array(2000));

@@ -100,7 +100,7 @@ describe('audiences', () => {
       .set({ publicKey: ada.core.keys.current.publicKey, counter: 2 })
       .where('userId', '=', cy.id)
       .execute();
-    await ada.core.pins.refresh(unreached);
+    await ada.core.deviceLists.refresh(unreached);
 
     await ada.post('for everyone');
     await eventually(() => others.filter((other) => other.blurbText(ada) === 'for everyone').length).toBe(98);

@@ -8,7 +8,7 @@ import { answer, callLines, dial, join, noticeTypes, ringOn, rung, watched } fro
 
 test('a call rings on every device, connects only once answered, and leaves a record and a line', async () => {
   const { world, ada, bo, chatId } = await twoFriends();
-  const tablet = await world.anotherDevice(bo);
+  const tablet = await world.approvedDevice(bo);
   const caller = dial(ada, chatId);
   await until(() => [bo, tablet].every((device) => ringOn(device) && noticeTypes(device).includes('ring')));
   expect(caller.rtc.connections).toEqual([]);

@@ -132,7 +132,7 @@ test("a booking's room admits its owner and the holder of its link, rings nobody
   expect(ada.traffic.join()).not.toContain('call.changed');
   const owner = join(ada, room);
   await Promise.all([guest.connectedTo(1), owner.connectedTo(1)]);
-  expect(ada.core.pins.people.get(booking.id)).toBeUndefined();
+  expect(ada.core.dayKeys.table.get(booking.id)).toBeUndefined();
   expect(await world.db.selectFrom('calls').selectAll().execute()).toMatchObject([
     { bookingId: booking.id, conversationId: null, roomId: booking.callRoomId },
   ]);
@@ -166,7 +166,7 @@ test("a guest's link gives nothing but its own room, even under a real device's 
   await ada.message(chatId, 'hello');
   const enter = (room) => link.request(joinCallCommand, { room, kind: 'voice', participantId: own.id, key });
   await expect(enter({ bookingId: other.id })).rejects.toThrow('not_found');
-  await expect(enter({ conversationId: chatId })).rejects.toThrow('cannot_ring');
+  await expect(enter({ conversationId: chatId })).rejects.toThrow('device_unapproved');
   await expect(link.request(typingCommand, { conversationId: chatId })).rejects.toThrow('invalid');
   expect(frames).toEqual([]);
 });

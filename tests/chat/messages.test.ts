@@ -116,7 +116,7 @@ describe('deleting for everyone', () => {
 
   test("the count is 2 of 3 after a deletion, then 0 after opening, on the reader's other device too", async () => {
     const { world, ada, bo, chatId } = await twoFriends();
-    const tablet = await world.anotherDevice(ada);
+    const tablet = await world.approvedDevice(ada);
     for (const text of ['one', 'two', 'three']) await bo.say(chatId, text);
     await ada.message(chatId, 'three');
     await deleteText(bo, chatId, 'three');

@@ -102,7 +102,7 @@ describe('requests', () => {
     'what a friend sent before the stance became %s is no request on a device that was away',
     async (stance) => {
       const { world, ada, bo, chatId } = await twoFriends();
-      const tablet = await world.anotherDevice(ada);
+      const tablet = await world.approvedDevice(ada);
       tablet.setOnline(false);
       await bo.say(chatId, 'as friends');
       await ada.session.relations.setStance(bo.id, stance);

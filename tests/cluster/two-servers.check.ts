@@ -57,7 +57,7 @@ describe('two servers', () => {
 
   test('a device is seen, and is signed out, from the other server; and rates are counted together', async () => {
     const { north, south, ada } = await twoServers({ RATE_SIGNIN: '2/900' });
-    const tablet = await south.anotherDevice(ada);
+    const tablet = await south.approvedDevice(ada);
     const id = tablet.core.deviceId;
     expect(await north.server.context.fanOut.connectedAmong([id, '0'.repeat(32)])).toEqual(new Set([id]));
     expect((await ada.core.api.call(listDevicesEndpoint, {})).items).toHaveLength(2);

@@ -1,6 +1,7 @@
 import { createHash, randomBytes } from 'node:crypto';
 import { fromBase64, toBase64 } from '@eme/protocol/core/bytes';
 import { dayKeyStatement, isDayKeyOf } from '@eme/protocol/core/devices';
+import { headerSchema } from '@eme/protocol/core/envelope/format';
 import { openEnvelope } from '@eme/protocol/core/envelope/open';
 import { bucketFor, padJson } from '@eme/protocol/core/envelope/padding';
 import { agreePairKey, importDaySecret } from '@eme/protocol/core/envelope/pair-key';
@@ -92,6 +93,16 @@ describe('the envelope', () => {
     expect(await openAsBo(envelope)).toBe(CONTENT);
   });
 
+  test('version 2 covers the whole header with its keys sorted, fields of a later version included', async () => {
+    const later = { ...header, version: 2, heads: ['a'.repeat(32)], later: [1, 'two'] };
+    const addressees = [{ deviceId: bo.userId, counter: 1, pairKey: await pairKey(ada, bo) }];
+    const envelope = sealEnvelope(later, padJson(JSON.parse(CONTENT)), { addressees, skips: [] }, randomBytes);
+    const openWith = (changed) => openAsBo({ ...envelope, header: headerSchema.parse(changed) });
+    expect(await openWith(Object.fromEntries(Object.entries(later).reverse()))).toBe(CONTENT);
+    for (const change of [{ later: [1] }, { later: undefined }, { other: true }, { heads: [] }, { version: 1 }])
+      expect(await openWith(JSON.parse(JSON.stringify({ ...later, ...change })))).toBeNull();
+  });
+
   test('any changed bit of the nonce, the body or the wrap is refused', async () => {
     const envelope = await sealed();
     const key = await pairKey(bo, ada);
@@ -114,6 +125,7 @@ describe('the envelope', () => {
     ['media', { mediaIds: [] }],
     ['a revision', { revision: 1 }],
     ['a deadline', { expiresAt: 1 }],
+    ['a field that version 1 did not have', { heads: [] }],
     ['another version', { version: 2 }],
   ])('a header with %s is refused', async (_what, change) => {
     expect(await openAsBo({ ...(await sealed()), header: { ...header, ...change } })).toBeNull();

@@ -1,7 +1,6 @@
 import { execFileSync } from 'node:child_process';
 import { cpSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
-import { DEVICE_IDLE_LIMIT_MS } from '@eme/protocol/core/devices';
 import { PROTOCOL_VERSION } from '@eme/protocol/core/socket';
 import { DAY, HOUR } from '@eme/protocol/core/time';
 import { newId } from '@eme/server/core/random';
@@ -97,7 +96,7 @@ describe('when an older copy of the data is put back', () => {
     const cy = await world.signUp('Cy Dahl');
     const putBack = await copyOf(world);
     for (let step = 0; step < 2; step++) {
-      world.advance(DEVICE_IDLE_LIMIT_MS / 2 + DAY);
+      world.advance(91 * DAY);
       for (const device of world.devices) await device.reconnect();
     }
     const spent = JSON.parse(ada.disk.secrets.get('sign-in')).tokens.refreshToken;

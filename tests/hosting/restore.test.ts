@@ -1,6 +1,6 @@
+import { refreshStatement } from '@eme/protocol/core/session';
 import { randomBytes } from 'node:crypto';
 import { statusOf } from '@eme/client/features/chat/model';
-import { DEVICE_IDLE_LIMIT_MS } from '@eme/protocol/core/devices';
 import { DAY, HOUR, MINUTE } from '@eme/protocol/core/time';
 import { describe, expect, test } from 'vitest';
 import { unwrap, type Device } from '../support/device';
@@ -58,8 +58,8 @@ describe('after a restore from an older backup', () => {
     await bo.session.chat.receipts.markRead(chatId);
     await eventually(lastStatus).toBe('read');
 
-    // The same backup a second time, when it is older than a device may stay idle.
-    world.advance(DEVICE_IDLE_LIMIT_MS);
+    // The same backup a second time, when it is half a year old.
+    world.advance(180 * DAY);
     await restoreAndReturn(world, backup, bo, ada);
     await bo.say(chatId, 'again');
     await ada.message(chatId, 'again');
@@ -71,7 +71,11 @@ describe('after a restore from an older backup', () => {
     const { world, ada } = await twoFriends();
     const heldToken = () => JSON.parse(ada.disk.secrets.get('sign-in')).tokens.refreshToken;
     const refresh = async (refreshToken: string) =>
-      (await world.request('POST', '/auth/refresh', { body: { refreshToken } })).status;
+      (
+        await world.request('POST', '/auth/refresh', {
+          body: { refreshToken, proof: ada.core.keys.sign(refreshStatement(refreshToken)) },
+        })
+      ).status;
     const old = heldToken();
     const backup = await takeBackup(world);
     await timePasses(world);

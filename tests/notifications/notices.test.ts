@@ -18,10 +18,7 @@ function alertsOf(device) {
 }
 
 const previewOn = ({ core, session }, payload) =>
-  previewOf(
-    { core, chats: session.chat.chats, kinds: session.chat.kinds, verification: session.trust.verification },
-    payload,
-  );
+  previewOf({ core, chats: session.chat.chats, kinds: session.chat.kinds }, payload);
 
 test('a payload is opened with no write, and after a kill the message shows once and later ones open', async () => {
   const { ada, bo, chatId } = await twoFriends();

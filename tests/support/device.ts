@@ -118,6 +118,27 @@ export class Device {
     return until(() => this.core.sync.phase.getState() === 'synced');
   }
 
+  /** Waits until it is one of the account's own devices, and has synced as such. */
+  async admitted() {
+    await until(() => this.session.trust.admission() === 'approved');
+    await this.reconnect();
+  }
+
+  /** Gives the words of a new recovery phrase. */
+  async makePhrase() {
+    const { recovery } = this.session.trust;
+    const { words } = recovery.newPhrase();
+    unwrap(await recovery.confirm(words));
+    return words;
+  }
+
+  /** Answers for someone's new safety number, once this device has seen it. */
+  async acceptChange(of: { id: string }) {
+    const { verification } = this.session.trust;
+    unwrap(await verification.refresh(of.id));
+    unwrap(await verification.accept(of.id, verification.identityOf(of.id)));
+  }
+
   chatIdWith(other: { id: string }) {
     return pairIdOf(this.id, other.id);
   }
@@ -180,7 +201,7 @@ export class Device {
   async verify(other: { id: string }) {
     const { verification } = this.session.trust;
     unwrap(await verification.refresh(other.id));
-    unwrap(await verification.markVerified(other.id, verification.safetyNumberWith(other.id).deviceIds));
+    unwrap(await verification.markVerified(other.id, verification.identityOf(other.id)));
   }
 
   get blurbs() {

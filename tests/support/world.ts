@@ -2,7 +2,6 @@ import { execFileSync } from 'node:child_process';
 import { existsSync, mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { consentStatement } from '@eme/protocol/core/device-list/entry';
 import { RATES } from '@eme/protocol/core/rates';
 import { startServer, type RunningServer } from '@eme/server/server';
 import { clusterStorage } from './cluster';
@@ -92,6 +91,7 @@ export class World {
     return device;
   }
 
+  /** It has only signed in, so it waits for approval. */
   async anotherDevice(of: { handle: string }) {
     const device = await this.device(of.handle);
     await device.signIn();
@@ -105,15 +105,34 @@ export class World {
     return device;
   }
 
+  /** Both users see the same code, and say so. */
   async approve(by: Device, device: Device) {
-    await until(() => by.session.trust.devices.waitingIds().includes(device.core.deviceId));
-    const change = { type: 'add', identityKey: device.core.keys.identityKey } as const;
-    const consent = device.core.keys.sign(consentStatement(by.id, by.core.deviceLists.own.identity));
-    await by.core.ownList.append(change, { consent });
-    await device.core.deviceLists.refresh([by.id]);
-    unwrap(await by.session.trust.devices.approve(device.core.deviceId));
-    unwrap(await device.session.trust.devices.confirmCode(by.core.deviceId));
-    await until(() => device.session.trust.history.receiving.get().progress === 1);
+    const [approver, newcomer] = [by, device].map(({ session }) => session.trust.approvals);
+    const [approverId, newcomerId] = [by, device].map(({ core }) => core.deviceId);
+    await until(() => by.session.trust.devices.waiting().some(({ id }) => id === newcomerId));
+    unwrap(await approver.begin(newcomerId));
+    await until(() => newcomer.codeWith(approverId) !== undefined);
+    unwrap(await approver.confirm(newcomerId, newcomer.codeWith(approverId)));
+    unwrap(await newcomer.confirm(approverId, approver.codeWith(newcomerId)));
+    await device.admitted();
+  }
+
+  /** A new device of the account, signed in with its recovery phrase. */
+  async recoveredDevice(of: { handle: string }, words: string[]) {
+    const device = await this.anotherDevice(of);
+    unwrap(await device.session.trust.recovery.restore(words.join(' ')));
+    await device.admitted();
+    unwrap(await device.session.trust.recovery.finishReview());
+    return device;
+  }
+
+  /** A new device that begins a new identity for the account, with the same friends. */
+  async startedOverDevice(of: { handle: string }) {
+    const device = await this.anotherDevice(of);
+    const { startOver } = device.session.trust;
+    unwrap(await startOver.begin(device.credentials.password, startOver.claimedFriendIds()));
+    await device.admitted();
+    return device;
   }
 
   /** Makes two people contacts with an empty chat, and gives its id. */

@@ -39,6 +39,12 @@ export const useErrorTexts = defineTexts<Record<ErrorCode, string>>('errors', {
     bad_signature: 'The server did not accept this device’s keys.',
     device_required: 'Please sign in again.',
     device_retired: 'This device was removed from the account.',
+    sign_in_again: 'Sign out and in again, then try once more.',
+    phrase_protected: 'That recovery phrase can be ended only by typing it, or after the wait.',
+    phrase_length: 'A recovery phrase has 12 words.',
+    phrase_word: 'One of the words cannot be in a recovery phrase.',
+    phrase_wrong: 'These are not the right words for this account.',
+    identity_changed: 'Waiting for your answer, since their safety number has changed.',
     too_many_devices: 'Your account has as many devices as it can have.',
 
     // Sealed state
@@ -128,6 +134,12 @@ export const useErrorTexts = defineTexts<Record<ErrorCode, string>>('errors', {
     bad_signature: 'Serveren godtok ikke nøklene til denne enheten.',
     device_required: 'Logg inn på nytt.',
     device_retired: 'Denne enheten er fjernet fra kontoen.',
+    sign_in_again: 'Logg ut og inn igjen, og prøv på nytt.',
+    phrase_protected: 'Den frasen kan bare avsluttes ved å skrive den inn, eller etter ventetiden.',
+    phrase_length: 'En gjenopprettingsfrase har 12 ord.',
+    phrase_word: 'Ett av ordene finnes ikke i noen gjenopprettingsfrase.',
+    phrase_wrong: 'Dette er ikke de riktige ordene for denne kontoen.',
+    identity_changed: 'Venter på svaret ditt, siden sikkerhetsnummeret er endret.',
     too_many_devices: 'Kontoen din har så mange enheter som den kan ha.',
 
     // Sealed state

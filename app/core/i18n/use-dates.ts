@@ -33,6 +33,7 @@ export function useDates() {
     return {
       time,
       day,
+      dateAndTime: (at: number) => `${date(at)}, ${time(at)}`,
       /** For a list's row: the time today, and the day before that. */
       brief: (at: number) => (daysAgo(at) <= 0 ? time(at) : day(at, 'EEE')),
       /** A time that is still to come, with its date unless that is today. */

@@ -46,6 +46,7 @@ export const useCredentialTexts = defineTexts('credentials', {
       'Your profile, friends, mail, files and meetings are erased from the server, and your chats from this device. People keep the messages that they already got. Nobody can have {{handle}} again, not even you.',
     deleteQuestion: 'Delete {{handle}}?',
     delete: 'Delete',
+    deletionWaits: 'This device is not approved, so your account is deleted only on {{when}}.',
     accountDeleted: 'Your account is deleted.',
 
     signInFor: 'Sign in to continue to {{app}}.',
@@ -103,6 +104,7 @@ export const useCredentialTexts = defineTexts('credentials', {
       'Profil, venner, e-post, filer og møter slettes fra serveren, og samtalene dine fra denne enheten. Andre beholder meldingene de allerede har fått. Ingen kan få {{handle}} igjen, heller ikke du.',
     deleteQuestion: 'Slette {{handle}}?',
     delete: 'Slett',
+    deletionWaits: 'Denne enheten er ikke godkjent, så kontoen slettes først {{when}}.',
     accountDeleted: 'Kontoen din er slettet.',
 
     signInFor: 'Logg inn for å fortsette til {{app}}.',

@@ -1,2 +1,3 @@
 // What higher features may use.
 export { mailLanguage } from './mail-language';
+export { StepIntro, StepScreen } from './components/StepScreen';

@@ -1,19 +1,18 @@
-import type { Session } from '@eme/client/session';
-import { useCallback, useSyncExternalStore } from 'react';
+import type { TrustFeature } from '@eme/client/features/trust/index';
+import { useCallback, useRef, useSyncExternalStore } from 'react';
 import { useSession } from '@/core/session';
 
-/** Selects a primitive from what depends on pinned devices and private settings. */
-export function useTrust<Value>(select: (session: Session) => Value): Value {
-  const session = useSession();
-  const subscribe = useCallback(
-    (onChange: () => void) => {
-      const { trust, settings } = session;
-      const stops = [trust.knownDevices.rows, settings.values, settings.standing.rows].map((store) =>
-        store.subscribe(onChange),
-      );
-      return () => stops.forEach((stop) => stop());
+/** Selects plain data from the trust feature, and redraws only when that data differs. */
+export function useTrust<Value>(select: (trust: TrustFeature) => Value): Value {
+  const { trust } = useSession();
+  const last = useRef<{ json?: string; value: Value }>(undefined);
+  return useSyncExternalStore(
+    useCallback((onChange) => trust.subscribe(onChange), [trust]),
+    () => {
+      const value = select(trust);
+      const json = JSON.stringify(value);
+      if (!last.current || last.current.json !== json) last.current = { json, value };
+      return last.current.value;
     },
-    [session],
   );
-  return useSyncExternalStore(subscribe, () => select(session));
 }

@@ -1,6 +1,12 @@
 import { chunk, unique } from '@eme/protocol/core/collections';
 import { entryHashOf, type ListEntry } from '@eme/protocol/core/device-list/entry';
-import { entriesInOrder, extendList, identityClaimedBy, type DeviceList } from '@eme/protocol/core/device-list/list';
+import {
+  entriesInOrder,
+  extendList,
+  identityClaimedBy,
+  phraseIdsOf,
+  type DeviceList,
+} from '@eme/protocol/core/device-list/list';
 import { extendListEndpoint, lookUpDevicesEndpoint, USERS_PER_LOOKUP, type Roster } from '@eme/protocol/core/devices';
 import type { Api } from '../net/api';
 import type { Platform } from '../platform';
@@ -8,7 +14,7 @@ import type { LocalStore } from '../store/local-store';
 import type { Table } from '../store/table';
 import type { Transaction } from '../store/transaction';
 import { ifStillAllowed } from '../sync/restore';
-import type { CheckedKey, Pins } from './pins';
+import type { CheckedKey, DayKeys } from './day-keys';
 
 /** People whose signatures are checked side by side, between chances for the screen to draw. */
 const PEOPLE_PER_STEP = 128;
@@ -29,7 +35,7 @@ interface Parts {
   platform: Platform;
   api: Api;
   store: LocalStore;
-  dayKeys: Pins;
+  dayKeys: DayKeys;
   userId: string;
   deviceId: string;
 }
@@ -70,10 +76,14 @@ export class DeviceLists {
     return this.own?.devices[this.parts.deviceId] !== undefined;
   }
 
+  /** This device began the account's list. */
+  get isFounder() {
+    return this.own?.devices[this.parts.deviceId]?.n === 0;
+  }
+
   /** The id of the account's newest recovery phrase. */
   get recoveryDeviceId() {
-    const phrases = Object.entries(this.own?.devices ?? {}).filter(([, { recoveryKey }]) => recoveryKey);
-    return phrases.sort(([, a], [, b]) => b.n - a.n)[0]?.[0];
+    return phraseIdsOf(this.own).at(-1);
   }
 
   /** This device was signed in with a recovery phrase, so its first settings may have been an old copy. */
@@ -102,11 +112,6 @@ export class DeviceLists {
     return list?.removedIds.includes(deviceId) ? 'removed' : 'unknown';
   }
 
-  /** The list, current or earlier, that has this entry. */
-  listWith(userId: string, entryHash: string, tx?: Transaction) {
-    return listsOf(this.table.get(userId, tx)).find(({ entries }) => entryHash in entries);
-  }
-
   /** One of their listed devices has named entries that the server has not shown. Those may be removals. */
   isBehind(userId: string) {
     const { current, awaited } = this.table.get(userId) ?? {};
@@ -129,12 +134,6 @@ export class DeviceLists {
   /** Runs in the transaction that stores a list's first sight or a change to it. */
   onChanged(listener: (typeof this.changeListeners)[number]) {
     this.changeListeners.push(listener);
-  }
-
-  onIdentityChanged(listener: Listener) {
-    this.onChanged((tx, userId, before, after) =>
-      before && before.identity !== after.identity ? listener(tx, userId) : undefined,
-    );
   }
 
   onDeviceAdded(listener: Listener<[deviceId: string]>) {
@@ -181,7 +180,7 @@ export class DeviceLists {
         const isNewest = lookup >= (this.lastLookupOf.get(userId) ?? 0);
         const knownNow = this.knownListFor(userId, entries, tx);
         if (isNewest) this.lastLookupOf.set(userId, lookup);
-        if (isNewest) await dayKeys.record(tx, userId, keys);
+        if (isNewest) dayKeys.record(tx, userId, keys);
         if (isNewest || knownNow === this.listOf(userId, tx))
           await this.put(tx, userId, knownNow === known ? list : await this.extend(userId, knownNow, entries));
       }

@@ -1,14 +1,16 @@
 import { fromBase64, toBase64 } from '@eme/protocol/core/bytes';
 import {
-  DAY_KEY_GRACE_MS,
+  acceptedDayKeysEndpoint,
   DAY_KEY_LIFETIME_MS,
   deviceIdOf,
   possessionStatement,
   registerDeviceEndpoint,
   type SignedDayKey,
 } from '@eme/protocol/core/devices';
+import { RECOVERY_COUNTER } from '@eme/protocol/core/envelope/format';
 import { agreePairKey, importDaySecret, type PairKey } from '@eme/protocol/core/envelope/pair-key';
 import nacl from 'tweetnacl';
+import { createQueue } from '../concurrency';
 import type { Api } from '../net/api';
 import type { Platform } from '../platform';
 import { makeDayKey, makeIdentity } from './make-keys';
@@ -24,6 +26,8 @@ interface StoredKeys {
   identitySecret: string;
   /** Oldest first, and never empty. */
   dayKeys: OwnDayKey[];
+  /** By the sender's day key: what a recovery phrase agreed with it. They open the backup that this device came from. */
+  recoveryPairKeys?: Record<string, string>;
 }
 
 interface KeysInUse {
@@ -36,6 +40,7 @@ const secretNameOf = (accountKey: string) => `device-keys.${accountKey}`;
 /** This device's identity key and day keys. A secret is always saved before its public half leaves. */
 export class OwnKeys {
   readonly deviceId: string;
+  private readonly inTurn = createQueue();
   private readonly inUse = new Map<number, KeysInUse>();
 
   private constructor(
@@ -48,13 +53,18 @@ export class OwnKeys {
   }
 
   static async loadOrCreate(platform: Platform, accountKey: string, userId: string): Promise<OwnKeys> {
-    const saved = await platform.secrets.get(secretNameOf(accountKey));
-    if (saved) return new OwnKeys(platform, accountKey, userId, JSON.parse(saved) as StoredKeys);
+    const saved = await OwnKeys.load(platform, accountKey, userId);
+    if (saved) return saved;
     const { identitySecret } = makeIdentity(platform.random);
     const stored = { identitySecret, dayKeys: [makeDayKey(platform.random, userId, identitySecret, 1)] };
     const keys = new OwnKeys(platform, accountKey, userId, stored);
-    await keys.save(stored.dayKeys);
+    await keys.save(() => stored);
     return keys;
+  }
+
+  static async load(platform: Platform, accountKey: string, userId: string) {
+    const saved = await platform.secrets.get(secretNameOf(accountKey));
+    return saved ? new OwnKeys(platform, accountKey, userId, JSON.parse(saved) as StoredKeys) : undefined;
   }
 
   static erase(platform: Platform, accountKey: string) {
@@ -81,7 +91,23 @@ export class OwnKeys {
 
   /** Undefined until `agree` has run, and null if their key is not a usable one. */
   agreed(ownCounter: number, theirPublicKey: string): PairKey | null | undefined {
+    if (ownCounter === RECOVERY_COUNTER) {
+      const kept = this.stored.recoveryPairKeys?.[theirPublicKey];
+      return kept ? (fromBase64(kept) as Uint8Array as PairKey) : undefined;
+    }
     return this.inUse.get(ownCounter)?.pairKeys.get(theirPublicKey);
+  }
+
+  /** The phrase's own secret is not kept, so a device that is removed later cannot read what is sealed to the phrase. */
+  async keepRecoveryPairKeys(recoverySecret: Uint8Array, senderKeys: SignedDayKey[]) {
+    const { subtle } = this.platform;
+    const secret = await importDaySecret(subtle, recoverySecret);
+    const recoveryPairKeys: Record<string, string> = {};
+    for (const { publicKey } of senderKeys) {
+      const pairKey = await agreePairKey(subtle, secret, publicKey);
+      if (pairKey) recoveryPairKeys[publicKey] = toBase64(pairKey);
+    }
+    await this.save(() => ({ recoveryPairKeys }));
   }
 
   sign(statement: Uint8Array): string {
@@ -89,13 +115,16 @@ export class OwnKeys {
   }
 
   /** Also binds the session to this device. Repeating it is harmless. */
-  async publish(api: Api, replaceDeviceId?: string) {
+  async publish(api: Api) {
     const key = this.newest;
     const proof = this.sign(possessionStatement(api.sessionId));
     const name = this.platform.deviceName;
-    const { now } = await api.call(registerDeviceEndpoint, { name, dayKey: key.signed, proof, replaceDeviceId });
+    const oldestHeld = this.stored.dayKeys[0]?.signed.counter;
+    const { now } = await api.call(registerDeviceEndpoint, { name, dayKey: key.signed, proof, oldestHeld });
     if (!key.publishedAt)
-      await this.save(this.stored.dayKeys.map((each) => (each === key ? { ...key, publishedAt: now } : each)));
+      await this.save(({ dayKeys }) => ({
+        dayKeys: dayKeys.map((each) => (each === key ? { ...key, publishedAt: now } : each)),
+      }));
   }
 
   async rotateIfDue(api: Api, now: number) {
@@ -103,19 +132,21 @@ export class OwnKeys {
     if (publishedAt && now - publishedAt < DAY_KEY_LIFETIME_MS) return;
     if (publishedAt) {
       const next = makeDayKey(this.platform.random, this.userId, this.stored.identitySecret, signed.counter + 1);
-      await this.save([...this.stored.dayKeys, next]);
+      await this.save(({ dayKeys }) => ({ dayKeys: [...dayKeys, next] }));
     }
     await this.publish(api);
   }
 
-  /** Call after a full sync: nothing can still be on its way to a key that the server had stopped accepting by its start. */
-  async destroyReplaced(syncStartedAt: number) {
-    const { dayKeys } = this.stored;
-    const kept = dayKeys.filter(
-      (_, index) => (dayKeys[index + 1]?.publishedAt ?? Infinity) + DAY_KEY_GRACE_MS > syncStartedAt,
-    );
-    if (kept.length === dayKeys.length) return;
-    await this.save(kept);
+  /** Ask before a sync reads anything. It is the server's word, since this device's clock may be wrong. */
+  async oldestAccepted(api: Api) {
+    return this.stored.dayKeys.length > 1 ? (await api.call(acceptedDayKeysEndpoint, {})).oldestAccepted : 0;
+  }
+
+  /** Call once that sync has read everything. Nothing can then still be on its way to an older key. */
+  async destroyBefore(oldestAccepted: number) {
+    const isKept = (key: OwnDayKey) => key.signed.counter >= oldestAccepted || key === this.newest;
+    if (this.stored.dayKeys.every(isKept)) return;
+    await this.save(({ dayKeys }) => ({ dayKeys: dayKeys.filter(isKept), recoveryPairKeys: undefined }));
     for (const counter of [...this.inUse.keys()]) if (!this.holds(counter)) this.inUse.delete(counter);
   }
 
@@ -135,9 +166,11 @@ export class OwnKeys {
     return keys;
   }
 
-  private async save(dayKeys: OwnDayKey[]) {
-    const stored = { ...this.stored, dayKeys };
-    await this.platform.secrets.set(secretNameOf(this.accountKey), JSON.stringify(stored));
-    this.stored = stored;
+  private save(change: (stored: StoredKeys) => Partial<StoredKeys>) {
+    return this.inTurn(async () => {
+      const stored = { ...this.stored, ...change(this.stored) };
+      await this.platform.secrets.set(secretNameOf(this.accountKey), JSON.stringify(stored));
+      this.stored = stored;
+    });
   }
 }

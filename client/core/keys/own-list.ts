@@ -1,15 +1,18 @@
 import { entryStatement, type ListChange, type ListEntry } from '@eme/protocol/core/device-list/entry';
-import { nextEntry, type DeviceList } from '@eme/protocol/core/device-list/list';
+import { isForked, nextEntry, type DeviceList } from '@eme/protocol/core/device-list/list';
 import { extendListEndpoint } from '@eme/protocol/core/devices';
-import { isRefusal } from '@eme/protocol/core/errors';
 import { randomId } from '@eme/protocol/core/ids';
-import { createQueue } from '../concurrency';
+import { RECOVERABLE_SLOTS } from '@eme/protocol/core/sealed-state';
+import { z } from 'zod';
+import { coalesce, createQueue } from '../concurrency';
 import type { Api } from '../net/api';
 import type { Platform } from '../platform';
+import { retryOnConflict, type SealedState } from '../sealed-state';
+import { ifStillAllowed } from '../sync/restore';
 import type { DeviceLists } from './device-lists';
 import type { OwnKeys } from './own-keys';
-
-const MAX_CONFLICTS = 5;
+import { digestTextOf } from './sealer';
+import type { Upgrade } from './upgrade';
 
 /** This device, or a recovery phrase that has just been typed. */
 export interface Signer {
@@ -22,6 +25,8 @@ interface Parts {
   api: Api;
   keys: OwnKeys;
   deviceLists: DeviceLists;
+  states: SealedState;
+  upgrade: Upgrade;
   userId: string;
 }
 
@@ -31,15 +36,27 @@ export class OwnList {
 
   constructor(private readonly parts: Parts) {}
 
-  async catchUp() {
+  /** Gets the newest entries, and writes any that this device owes without being asked. */
+  readonly catchUp = coalesce(async () => {
     const { deviceLists, userId } = this.parts;
     await deviceLists.refresh([userId]);
-    try {
-      if (!deviceLists.own) await this.submit(this.firstEntry());
-    } catch (error) {
-      if (!isRefusal(error, 'device_unapproved', 'revision_conflict')) throw error;
-      await deviceLists.refresh([userId]);
-    }
+    await ifStillAllowed(this.writeOwed());
+    // Another device may have begun the list first.
+    if (!deviceLists.own) await deviceLists.refresh([userId]);
+  });
+
+  /** The settings and the archive's index stay valid, even if the removed device sealed them last. */
+  async remove(deviceId: string, signer?: Signer) {
+    const { states, deviceLists, userId } = this.parts;
+    if (deviceLists.own?.removedIds.includes(deviceId)) return;
+    const kept = new Map<string, string>();
+    await states.catchUp(RECOVERABLE_SLOTS, [], async (updates) => {
+      for (const update of updates) {
+        const isGood = update.ownerId === userId && (await states.open(update, z.unknown()))?.ok;
+        if (isGood && update.delivery) kept.set(update.slot, digestTextOf(update.delivery));
+      }
+    });
+    await this.append({ type: 'remove', deviceId, keptDigests: [...kept.values()] }, { signer });
   }
 
   firstEntry(invitedIds: string[] = []) {
@@ -53,23 +70,30 @@ export class OwnList {
 
   /** Signs the change after the newest entry, and again if another device got there first. */
   append(change: ListChange, { signer, consent }: { signer?: Signer; consent?: string } = {}) {
-    return this.inTurn(async () => {
-      const { deviceLists, userId } = this.parts;
-      for (let conflicts = 0; ; conflicts++) {
-        try {
-          return await this.submit({ ...this.sign(deviceLists.own, change, signer), consent });
-        } catch (error) {
-          if (!isRefusal(error, 'revision_conflict') || conflicts === MAX_CONFLICTS) throw error;
-          await deviceLists.refresh([userId]);
-        }
-      }
-    });
+    const { deviceLists, userId } = this.parts;
+    return this.inTurn(() =>
+      retryOnConflict({
+        write: () => this.submit({ ...this.sign(deviceLists.own, change, signer), consent }),
+        catchUp: () => deviceLists.refresh([userId]),
+      }),
+    );
   }
 
   async submit(entry: ListEntry) {
     const { api, deviceLists, userId } = this.parts;
     await api.call(extendListEndpoint, { userId, entries: [entry] });
     await deviceLists.adoptOwn([entry]);
-    await deviceLists.refresh([userId]);
+    // A device that has removed itself is signed out.
+    if (deviceLists.isListed) await deviceLists.refresh([userId]);
+  }
+
+  private async writeOwed() {
+    const { deviceLists, upgrade, keys, userId } = this.parts;
+    const { own } = deviceLists;
+    if (!own) return this.submit(this.firstEntry(upgrade.approvedIds.filter((id) => id !== keys.deviceId)));
+    const isFirstIdentity = deviceLists.table.get(userId)?.former.length === 0;
+    if (own.invitedIds.includes(keys.deviceId) && isFirstIdentity && upgrade.vouchesFor(userId, own))
+      await this.append({ type: 'add', identityKey: keys.identityKey });
+    else if (isForked(own) && deviceLists.isListed) await this.append({ type: 'merge' });
   }
 }

@@ -1,34 +1,44 @@
+import { toBase64, fromBase64 } from '@eme/protocol/core/bytes';
 import { chunk } from '@eme/protocol/core/collections';
+import { phraseIdsOf } from '@eme/protocol/core/device-list/list';
 import { deviceIdOf, type SignedDayKey } from '@eme/protocol/core/devices';
+import { digestOf } from '@eme/protocol/core/envelope/digest';
 import {
   ENVELOPE_VERSION,
+  RECOVERY_COUNTER,
   type Delivery,
   type Envelope,
   type EnvelopeHeader,
+  type SealedBody,
   type Skip,
   type SkipReason,
 } from '@eme/protocol/core/envelope/format';
 import { openEnvelope } from '@eme/protocol/core/envelope/open';
 import { padJson } from '@eme/protocol/core/envelope/padding';
 import { sealEnvelope, type Addressee } from '@eme/protocol/core/envelope/seal';
+import { Refusal } from '@eme/protocol/core/errors';
+import { RECOVERABLE_SLOTS } from '@eme/protocol/core/sealed-state';
 import type { z } from 'zod';
 import type { Platform } from '../platform';
 import type { Transaction } from '../store/transaction';
+import type { DayKeys } from './day-keys';
 import type { DeviceLists } from './device-lists';
+import type { Identities } from './identities';
+import type { KnownDayKey } from './known-day-key';
 import type { OwnKeys } from './own-keys';
-import type { PinnedDevice } from './pinned-device';
-import type { Pins } from './pins';
+import type { Upgrade } from './upgrade';
+import { hasChanged, verdictOn, type PersonTrust, type Verdict } from './who-may-read';
 
 /** Key agreements started side by side, between chances for the screen to draw. */
 const DEVICES_PER_STEP = 128;
 
 export interface Sealing {
-  header: Omit<EnvelopeHeader, 'version' | 'senderId' | 'senderKey'>;
+  header: Omit<EnvelopeHeader, 'version' | 'senderId' | 'senderKey' | 'heads'>;
   content: unknown;
   /** Everyone whose devices get a wrap. Include oneself for one's own devices. */
   userIds: string[];
   /** By user id: who they must be, as a group's revision or a repair's record names them. Anyone else gets no wrap. */
-  identities?: Record<string, string | undefined>;
+  identities?: Record<string, string | null | undefined>;
   /** Pads at least to this size, where even the bucket would say too much. */
   padToBytes?: number;
 }
@@ -41,15 +51,38 @@ export interface Sealed {
   addressed: Record<string, string | null>;
 }
 
-/** Says that a device must get nothing of this envelope until it is approved. */
-export type ApprovalGate = (device: { userId: string; deviceId: string }, sealing: Sealing) => boolean;
-
-export type UnopenedReason = SkipReason | 'forged' | 'key_destroyed' | 'unknown_format';
+export type UnopenedReason = SkipReason | 'forged' | 'key_destroyed' | 'unknown_format' | 'removed_device';
 
 export type Opened<Content> =
+  /** `senderIdentity` is missing for a version 1 envelope from someone who has no device list yet. */
   | { ok: true; content: Content; senderDeviceId: string; senderIdentity: string | undefined }
   /** `json` is authentic content that this version cannot parse. Keep it: the key to open it again will be destroyed. */
-  | { ok: false; reason: UnopenedReason; json?: string };
+  | { ok: false; reason: Exclude<UnopenedReason, 'removed_device'>; json?: string }
+  /** It is genuine, but its device no longer counts. A message may be shown marked as such, and nothing else. */
+  | { ok: false; reason: 'removed_device'; content: Content; json?: undefined };
+
+type Place = Pick<EnvelopeHeader, 'class' | 'scope'>;
+type PublicKey = Pick<SignedDayKey, 'publicKey' | 'counter'>;
+/** A device with the key to seal to, or the reason to skip it. */
+type Reader = { userId: string; deviceId: string; key: PublicKey | SkipReason };
+
+interface Parts {
+  platform: Platform;
+  userId: string;
+  keys: OwnKeys;
+  dayKeys: DayKeys;
+  deviceLists: DeviceLists;
+  identities: Identities;
+  upgrade: Upgrade;
+}
+
+const FORGED = { ok: false, reason: 'forged' } as const;
+
+/** How a removal names the sealed values that stay valid. */
+export const digestTextOf = ({ header, ciphertext }: SealedBody) => toBase64(digestOf(header, fromBase64(ciphertext)));
+
+const namedIn = ({ identities }: Pick<Sealing, 'identities'>, userId: string) =>
+  identities && (identities[userId] ?? null);
 
 function parseContent<Schema extends z.ZodType>(schema: Schema, json: string) {
   try {
@@ -59,129 +92,189 @@ function parseContent<Schema extends z.ZodType>(schema: Schema, json: string) {
   }
 }
 
-/** The one way in which anything private is sealed or opened. */
+/** The one way in which anything private is sealed or opened. `verdictOn` decides for whom, and from whom. */
 export class Sealer {
-  private readonly gates: ApprovalGate[] = [];
-
-  constructor(
-    private readonly platform: Platform,
-    private readonly userId: string,
-    private readonly keys: OwnKeys,
-    private readonly pins: Pins,
-    private readonly lists: DeviceLists,
-  ) {}
-
-  addGate(gate: ApprovalGate) {
-    this.gates.push(gate);
-  }
+  constructor(private readonly parts: Parts) {}
 
   async seal(sealing: Sealing): Promise<Sealed> {
-    await this.pins.ensure(sealing.userIds);
-    const senderKey = this.keys.current;
-    const addressees: Addressee[] = [];
-    const skips: Skip[] = [];
-    const unreached = new Set(sealing.userIds);
-
-    const devices = sealing.userIds.flatMap((userId) =>
-      this.pins
-        .devicesOf(userId)
-        .map(([deviceId, pinned]) => ({ userId, deviceId, key: this.keyFor({ userId, deviceId }, pinned, sealing) })),
-    );
-    await this.agreeWith(
-      devices.flatMap(({ key }) => (typeof key === 'string' ? [] : key)),
-      senderKey.counter,
-    );
-    for (const { userId, deviceId, key } of devices) {
-      const pairKey = typeof key !== 'string' && this.keys.agreed(senderKey.counter, key.publicKey);
-      if (pairKey) {
-        addressees.push({ deviceId, counter: key.counter, pairKey });
-        unreached.delete(userId);
-      } else skips.push({ deviceId, reason: typeof key === 'string' ? key : 'bad_key' });
-    }
-
-    const header = { ...sealing.header, version: ENVELOPE_VERSION, senderId: this.userId, senderKey };
-    const padded = padJson(sealing.content, sealing.padToBytes);
-    const envelope = sealEnvelope(header, padded, { addressees, skips }, this.platform.random);
-    const meant = sealing.userIds.map((id) => [id, sealing.identities?.[id] ?? this.lists.identityOf(id) ?? null]);
-    return { envelope, unreachedIds: [...unreached], addressed: Object.fromEntries(meant) as Sealed['addressed'] };
+    const { deviceLists, identities } = this.parts;
+    await deviceLists.ensure(sealing.userIds);
+    if (!deviceLists.isListed) throw new Refusal('device_unapproved');
+    const addressed: Sealed['addressed'] = {};
+    const readers = sealing.userIds.flatMap((userId) => {
+      const person = identities.trustIn(userId);
+      const named = namedIn(sealing, userId);
+      // What is held back from a changed identity was not meant for it, so a repair must not deliver it.
+      addressed[userId] = named ?? (hasChanged(person) ? person.accepted : person.list)?.identity ?? null;
+      return this.readersAmong(userId, person, sealing);
+    });
+    const envelope = await this.sealFor(readers, sealing);
+    const wrapped = new Set(envelope.wraps.map(({ deviceId }) => deviceId));
+    const reached = new Set(readers.flatMap(({ userId, deviceId }) => (wrapped.has(deviceId) ? userId : [])));
+    return { envelope, unreachedIds: sealing.userIds.filter((userId) => !reached.has(userId)), addressed };
   }
 
-  /** For one device, whose key came with what it is taking part in. Undefined if the key fails its check. */
-  async sealToDevice({ header, content }: Pick<Sealing, 'header' | 'content'>, userId: string, key: SignedDayKey) {
-    if (!(await this.pins.acceptsSender(userId, key))) return undefined;
-    const senderKey = this.keys.current;
-    await this.agreeWith([key], senderKey.counter);
-    const pairKey = this.keys.agreed(senderKey.counter, key.publicKey);
-    if (!pairKey) return undefined;
-    const addressees = [{ deviceId: deviceIdOf(key.identityKey), counter: key.counter, pairKey }];
-    const whole = { ...header, version: ENVELOPE_VERSION, senderId: this.userId, senderKey };
-    return sealEnvelope(whole, padJson(content), { addressees, skips: [] }, this.platform.random);
+  /** For one device, whose key came with the call that it is in. Undefined if it may not be sealed to. */
+  async sealToDevice(sealing: Omit<Sealing, 'userIds'>, userId: string, key: SignedDayKey) {
+    const { deviceLists, identities, dayKeys } = this.parts;
+    const isTrusted = () => identities.isTrusted(userId, deviceIdOf(key.identityKey), namedIn(sealing, userId));
+    if (!isTrusted()) await deviceLists.refresh([userId]);
+    if (!isTrusted() || !deviceLists.isListed || dayKeys.isLongReplaced(userId, key)) return undefined;
+    return this.sealToKey(sealing, userId, key);
+  }
+
+  /** For a booking's guest, who has no account and so no device list. */
+  sealToGuest(sealing: Omit<Sealing, 'userIds'>, bookingId: string, key: SignedDayKey) {
+    return this.sealToKey(sealing, bookingId, key);
   }
 
   /** Makes pair keys ahead, so that the first envelope to these people is as quick as the rest. */
   async warm(userIds: string[]) {
-    await this.pins.ensure(userIds);
-    const keys = userIds.flatMap((userId) => this.pins.devicesOf(userId).flatMap(([, { key }]) => key ?? []));
-    await this.agreeWith(keys, this.keys.current.counter);
+    const { deviceLists, dayKeys, keys } = this.parts;
+    await deviceLists.ensure(userIds);
+    const known = userIds.flatMap((userId) => dayKeys.signedInOf(userId).flatMap(([, { key }]) => key ?? []));
+    await this.agreeWith(known, keys.current.counter);
   }
 
-  /** Whether this device would get a wrap, as far as is known without sealing. */
-  wouldReach(device: { userId: string; deviceId: string }, sealing: Sealing) {
-    const pinned = this.pins.people.get(device.userId)?.[device.deviceId];
-    const key = pinned?.listed ? this.keyFor(device, pinned, sealing) : 'bad_key';
-    return typeof key !== 'string' && this.keys.agreed(this.keys.current.counter, key.publicKey) !== null;
+  /** Those of someone's devices that would get a wrap, as far as is known without sealing. */
+  reachableDevicesOf(userId: string, sealing: Pick<Sealing, 'identities'> = {}) {
+    const { identities, keys } = this.parts;
+    return this.readersAmong(userId, identities.trustIn(userId), sealing).flatMap(({ deviceId, key }) =>
+      typeof key !== 'string' && keys.agreed(keys.current.counter, key.publicKey) !== null ? deviceId : [],
+    );
+  }
+
+  /** Fetches the device lists that `open` will need for these envelopes. It uses the network, which `open` does not. */
+  prepareToOpen(headers: EnvelopeHeader[]) {
+    const { deviceLists } = this.parts;
+    const isUnfamiliar = ({ senderId, heads = [] }: EnvelopeHeader) =>
+      !deviceLists.table.get(senderId) || heads.some((head) => !deviceLists.listOf(senderId)?.entries[head]);
+    return deviceLists.refresh(headers.filter(isUnfamiliar).map(({ senderId }) => senderId));
   }
 
   /**
    * `expected` is where the delivery was found, which the authenticated header must agree with.
-   * With `tx` the sender's key is pinned; without it nothing is written.
+   * With `tx`, the sender's day key and heads are remembered. Without it nothing is written.
    */
   async open<Schema extends z.ZodType>(
     delivery: Delivery,
-    expected: Pick<EnvelopeHeader, 'class' | 'scope'>,
+    expected: Place,
     schema: Schema,
     tx?: Transaction,
   ): Promise<Opened<z.output<Schema>>> {
-    const { header, wrap } = delivery;
-    const { senderId, senderKey } = header;
-    if (header.version !== ENVELOPE_VERSION) return { ok: false, reason: 'unknown_format' };
-    if (header.class !== expected.class || header.scope !== expected.scope) return { ok: false, reason: 'forged' };
-    if ('reason' in wrap) return { ok: false, reason: wrap.reason };
-    if (!(await this.pins.acceptsSender(senderId, senderKey, tx))) return { ok: false, reason: 'forged' };
-    if (!this.keys.holds(wrap.counter)) return { ok: false, reason: 'key_destroyed' };
-
-    await this.agreeWith([senderKey], wrap.counter);
-    const pairKey = this.keys.agreed(wrap.counter, senderKey.publicKey);
-    const json = pairKey && openEnvelope(delivery, wrap, pairKey);
-    if (typeof json !== 'string') return { ok: false, reason: 'forged' };
-    if (tx) await this.pins.noteSender(tx, senderId, senderKey);
-
+    const { dayKeys, deviceLists, upgrade } = this.parts;
+    const { header } = delivery;
+    const { senderId, senderKey, heads = [] } = header;
+    const senderDeviceId = deviceIdOf(senderKey.identityKey);
+    const json = await this.unwrap(delivery, expected, tx);
+    if (typeof json !== 'string') return json;
+    const verdict = this.verdictOnSender(delivery, tx);
+    if (verdict === 'unknown') return FORGED;
     const parsed = parseContent(schema, json);
-    if (!parsed) return { ok: false, reason: 'unknown_format', json };
-    return {
-      ok: true,
-      content: parsed.content,
-      senderIdentity: this.lists.identityOf(senderId, tx),
-      senderDeviceId: deviceIdOf(senderKey.identityKey),
-    };
-  }
+    if (verdict === 'removed') return parsed ? { ok: false, reason: 'removed_device', ...parsed } : FORGED;
 
-  private keyFor(
-    device: { userId: string; deviceId: string },
-    pinned: PinnedDevice,
-    sealing: Sealing,
-  ): SignedDayKey | SkipReason {
-    if (device.deviceId === this.keys.deviceId) return this.keys.current;
-    if (sealing.identities && sealing.identities[device.userId] !== this.lists.identityOf(device.userId))
-      return 'unapproved';
-    if (this.gates.some((awaitsApproval) => awaitsApproval(device, sealing))) return 'unapproved';
-    return pinned.suspect || !pinned.key ? 'bad_key' : pinned.key;
-  }
-
-  private async agreeWith(keys: SignedDayKey[], ownCounter: number) {
-    const missing = keys.filter(({ publicKey }) => this.keys.agreed(ownCounter, publicKey) === undefined);
-    for (const some of chunk(missing, DEVICES_PER_STEP)) {
-      await Promise.all(some.map(({ publicKey }) => this.keys.agree(ownCounter, publicKey)));
+    if (tx) {
+      dayKeys.noteSender(tx, senderId, senderKey);
+      deviceLists.noteHeads(tx, senderId, senderDeviceId, heads);
+      if (header.version === 1) upgrade.noteSender(tx, header);
     }
+    if (!parsed) return { ok: false, reason: 'unknown_format', json };
+    return { ok: true, ...parsed, senderDeviceId, senderIdentity: deviceLists.identityOf(senderId, tx) };
+  }
+
+  /** The content, if the guest of this booking sealed it. */
+  async openFromGuest<Schema extends z.ZodType>(
+    delivery: Delivery,
+    expected: Place,
+    schema: Schema,
+    bookingId: string,
+  ) {
+    const json = delivery.header.senderId === bookingId && (await this.unwrap(delivery, expected));
+    return typeof json === 'string' ? parseContent(schema, json)?.content : undefined;
+  }
+
+  private verdictOnSender(delivery: Delivery, tx?: Transaction): Verdict {
+    const { identities, upgrade } = this.parts;
+    const { header } = delivery;
+    const person = identities.trustIn(header.senderId, tx);
+    const verdict = verdictOn(deviceIdOf(header.senderKey.identityKey), person);
+    if (header.version === 1) {
+      const before = upgrade.verdictOn(header, tx);
+      return before === 'unknown' || verdict === 'unknown' ? before : verdict;
+    }
+    const isKept = verdict === 'removed' && person.isSelf && person.list?.keptDigests.includes(digestTextOf(delivery));
+    return isKept ? 'trusted' : verdict;
+  }
+
+  /** The content as JSON text, if the holder of the header's day key sealed it for this place. */
+  private async unwrap(delivery: Delivery, expected: Place, tx?: Transaction) {
+    const { dayKeys, keys } = this.parts;
+    const { header, wrap } = delivery;
+    const { senderId, senderKey, version } = header;
+    if (version < 1 || version > ENVELOPE_VERSION) return { ok: false, reason: 'unknown_format' } as const;
+    if (header.class !== expected.class || header.scope !== expected.scope) return FORGED;
+    if ('reason' in wrap) return { ok: false, reason: wrap.reason } as const;
+    // Sealed state can rightly be far older than its sender's key.
+    const isStale = header.revision === undefined && dayKeys.isLongReplaced(senderId, senderKey, tx);
+    if (isStale || !(await dayKeys.isGenuine(senderId, senderKey, tx))) return FORGED;
+
+    if (keys.holds(wrap.counter)) await this.agreeWith([senderKey], wrap.counter);
+    const pairKey = keys.agreed(wrap.counter, senderKey.publicKey);
+    if (pairKey === undefined) return { ok: false, reason: 'key_destroyed' } as const;
+    return (pairKey && openEnvelope(delivery, wrap, pairKey)) ?? FORGED;
+  }
+
+  private readersAmong(userId: string, person: PersonTrust, sealing: Partial<Sealing>): Reader[] {
+    const { dayKeys, keys } = this.parts;
+    const named = namedIn(sealing, userId);
+    const isRecoverable = person.isSelf && RECOVERABLE_SLOTS.includes(sealing.header?.class ?? '');
+    const isTrusted = (deviceId: string) => verdictOn(deviceId, person, named) === 'trusted';
+    function keyOf(deviceId: string, { key, suspect, status }: KnownDayKey): Reader['key'] {
+      if (deviceId === keys.deviceId) return keys.current;
+      // A phrase is sealed to under the key in its own entry, and only below.
+      if (!isTrusted(deviceId) || person.list?.devices[deviceId]?.recoveryKey)
+        return status === 'waiting' ? 'unlisted' : 'unapproved';
+      if (status === 'dormant' && !isRecoverable) return 'dormant';
+      return suspect || !key ? 'bad_key' : key;
+    }
+    const devices = dayKeys
+      .signedInOf(userId)
+      .map(([deviceId, known]) => ({ userId, deviceId, key: keyOf(deviceId, known) }));
+    const phrases = (isRecoverable ? phraseIdsOf(person.list).filter(isTrusted) : []).map((deviceId) => {
+      const publicKey = person.list?.devices[deviceId]?.recoveryKey as string;
+      return { userId, deviceId, key: { publicKey, counter: RECOVERY_COUNTER } };
+    });
+    return [...devices, ...phrases];
+  }
+
+  private async sealToKey(sealing: Omit<Sealing, 'userIds'>, userId: string, key: SignedDayKey) {
+    if (!(await this.parts.dayKeys.isGenuine(userId, key))) return undefined;
+    const envelope = await this.sealFor([{ userId, deviceId: deviceIdOf(key.identityKey), key }], sealing);
+    return envelope.wraps.length > 0 ? envelope : undefined;
+  }
+
+  private async sealFor(readers: Reader[], sealing: Omit<Sealing, 'userIds'>) {
+    const { platform, userId: senderId, keys, deviceLists } = this.parts;
+    const senderKey = keys.current;
+    const header = { ...sealing.header, version: ENVELOPE_VERSION, senderId, senderKey, heads: deviceLists.own?.heads };
+    await this.agreeWith(
+      readers.flatMap(({ key }) => (typeof key === 'string' ? [] : key)),
+      senderKey.counter,
+    );
+    const addressees: Addressee[] = [];
+    const skips: Skip[] = [];
+    for (const { deviceId, key } of readers) {
+      const pairKey = typeof key !== 'string' && keys.agreed(senderKey.counter, key.publicKey);
+      if (pairKey) addressees.push({ deviceId, counter: key.counter, pairKey });
+      else skips.push({ deviceId, reason: typeof key === 'string' ? key : 'bad_key' });
+    }
+    return sealEnvelope(header, padJson(sealing.content, sealing.padToBytes), { addressees, skips }, platform.random);
+  }
+
+  private async agreeWith(theirs: PublicKey[], ownCounter: number) {
+    const { keys } = this.parts;
+    const missing = theirs.filter(({ publicKey }) => keys.agreed(ownCounter, publicKey) === undefined);
+    for (const some of chunk(missing, DEVICES_PER_STEP))
+      await Promise.all(some.map(({ publicKey }) => keys.agree(ownCounter, publicKey)));
   }
 }

@@ -1,6 +1,6 @@
 import type { Endpoint } from '@eme/protocol/core/contract';
 import { isRefusal } from '@eme/protocol/core/errors';
-import { refreshEndpoint, type SessionTokens } from '@eme/protocol/core/session';
+import { refreshEndpoint, refreshStatement, type SessionTokens } from '@eme/protocol/core/session';
 import { MINUTE } from '@eme/protocol/core/time';
 import type { z } from 'zod';
 import { createQueue, Signal } from '../concurrency';
@@ -19,6 +19,8 @@ export class Api {
     readonly serverUrl: string,
     private tokens: SessionTokens,
     private readonly saveTokens: (tokens: SessionTokens) => Promise<void>,
+    /** Signs with this device's identity key, where the session has a device. */
+    private readonly sign?: (statement: Uint8Array) => string,
   ) {}
 
   get sessionId() {
@@ -76,6 +78,7 @@ export class Api {
       this.refreshedAt = platform.now();
       const tokens = await callEndpoint({ platform, serverUrl }, refreshEndpoint, {
         refreshToken: this.tokens.refreshToken,
+        proof: this.sign?.(refreshStatement(this.tokens.refreshToken)),
       });
       // Saved before they are used, because using them is what ends the old refresh token.
       await this.saveTokens(tokens);

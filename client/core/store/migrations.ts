@@ -1,11 +1,12 @@
 import { Refusal } from '@eme/protocol/core/errors';
 import { countSettings } from './count-settings';
+import { freezePins } from './freeze-pins';
 import type { Transaction } from './transaction';
 
 const VERSION_RECORD = 'format-version';
 
 /** Step `n` takes a store from version `n` to the next. A new store is at 0, and has nothing to change. */
-const STEPS: ((tx: Transaction) => void | Promise<void>)[] = [() => undefined, countSettings];
+const STEPS: ((tx: Transaction) => void | Promise<void>)[] = [() => undefined, countSettings, freezePins];
 
 export async function migrateStore(tx: Transaction) {
   const version = (await tx.get<number>(VERSION_RECORD)) ?? 0;

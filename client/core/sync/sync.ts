@@ -8,6 +8,7 @@ import { createStore } from 'zustand/vanilla';
 import type { ServerClock } from '../clock';
 import { createQueue, Signal } from '../concurrency';
 import type { OwnKeys } from '../keys/own-keys';
+import type { Upgrade } from '../keys/upgrade';
 import type { Lifetime } from '../lifetime';
 import type { Api } from '../net/api';
 import type { Connection, Hello } from '../net/connection';
@@ -36,6 +37,8 @@ export interface SyncFacts {
 /** A sync that has read the logs, and is waiting for the sealed state. */
 interface Round extends SyncFacts {
   startedAt: number;
+  /** The server accepted no older day key of this device when the sync began. */
+  oldestAccepted: number;
   unread: Set<CatchUp>;
 }
 
@@ -48,6 +51,9 @@ interface SyncParts {
   store: LocalStore;
   lifetime: Lifetime;
   syncedUntil: StoredValue<number>;
+  upgrade: Upgrade;
+  /** False while the device waits for approval. It then reads only the account's own log, and no sealed state. */
+  mayReadSealed: () => boolean;
 }
 
 /**
@@ -71,6 +77,8 @@ export class Sync {
   /** Entries that came before the device was ready for them. */
   private early: LogEntry[] = [];
   private round?: Round;
+  /** What `mayReadSealed` said for this connection, once it has been asked. */
+  private readsSealed?: boolean;
   private cancelResync?: () => void;
 
   constructor(private readonly parts: SyncParts) {
@@ -97,7 +105,7 @@ export class Sync {
   afterLogs(step: (facts: SyncFacts) => Promise<void>) {
     const catchUp: CatchUp = new CatchUp(this.parts.lifetime, this.isConnected, async () => {
       const { round } = this;
-      if (!round) return;
+      if (!round || !this.readsSealed) return;
       await step(round);
       round.unread.delete(catchUp);
       await this.completeIfRead(round);
@@ -129,7 +137,7 @@ export class Sync {
     connection.dropped.listen(() => {
       this.cancelResync?.();
       this.early = [];
-      this.round = undefined;
+      this.round = this.readsSealed = undefined;
       this.phase.setState('idle', true);
     });
     connection.start({
@@ -141,8 +149,15 @@ export class Sync {
     });
   }
 
+  /** Call when `mayReadSealed` may have changed. If it has, a new connection syncs afresh. */
+  followAccess() {
+    if (this.readsSealed === !this.parts.mayReadSealed()) this.parts.connection.drop();
+  }
+
   /** One full sync. It runs by itself on each connection. */
   async run() {
+    // A clock that has jumped since the connection opened must not date the sync.
+    await this.parts.connection.checkTime();
     await this.catchUpFeatures(await this.readLogs());
   }
 
@@ -156,23 +171,25 @@ export class Sync {
       const facts = { since: syncedUntil.get(), restoredTo };
       for (const feature of this.features) feature.expectFetch(startedAt);
       await keys.rotateIfDue(api, startedAt);
+      const oldestAccepted = await keys.oldestAccepted(api);
       for (const step of this.beforeSteps) await step(facts);
+      this.readsSealed = this.parts.mayReadSealed();
       await logs.readKept();
 
-      const listed = await api.listAll(listLogsEndpoint);
-      for (const step of this.listingSteps) await step(listed);
+      const listed = (await api.listAll(listLogsEndpoint)).filter(({ logId }) => this.reads(logId));
+      for (const step of this.readsSealed ? this.listingSteps : []) await step(listed);
       const behind = listed.filter(({ logId, head }) => head > logs.cursorOf(logId)).map(({ logId }) => logId);
       // The account's own log comes before sending starts, since it says who has been blocked or unfriended.
       await logs.catchUp(behind.filter((logId) => logId === logs.userId));
-      if (restoredTo !== null) {
+      if (restoredTo !== null && this.readsSealed) {
         await logs.catchUp(behind);
         for (const step of this.restoreSteps) await step(restoredTo);
         await store.transact((tx) => this.restoredTo.set(tx, null));
       }
       this.advance('ready');
       await logs.catchUp(behind.filter((logId) => logId !== logs.userId));
-      await logs.take(this.early.splice(0));
-      return (this.round = { ...facts, startedAt, unread: new Set(this.sealedCatchUps) });
+      await logs.take(this.early.splice(0).filter(({ logId }) => this.reads(logId)));
+      return (this.round = { ...facts, startedAt, oldestAccepted, unread: new Set(this.sealedCatchUps) });
     });
   }
 
@@ -186,17 +203,24 @@ export class Sync {
   }
 
   /** Once the logs and all sealed state are read, nothing is left that an old day key is needed for. */
-  private async completeIfRead({ unread, startedAt }: Round) {
-    const { api, keys, store, syncedUntil } = this.parts;
+  private async completeIfRead({ unread, startedAt, oldestAccepted }: Round) {
+    const { api, keys, store, syncedUntil, upgrade } = this.parts;
     if (unread.size > 0) return;
     // It takes its turn, because the next sync may be saving a new key.
     const isLatest = await this.inTurn(async () => {
       if (this.round?.startedAt !== startedAt) return false;
-      await store.transact((tx) => syncedUntil.set(tx, startedAt));
-      await keys.destroyReplaced(startedAt);
+      await store.transact((tx) => {
+        syncedUntil.set(tx, startedAt);
+        upgrade.finish(tx);
+      });
+      await keys.destroyBefore(oldestAccepted);
       return true;
     });
     if (isLatest) await api.call(reportSyncedEndpoint, { until: startedAt });
+  }
+
+  private reads(logId: string) {
+    return this.readsSealed === true || logId === this.parts.logs.userId;
   }
 
   private advance(phase: SyncPhase) {
@@ -228,7 +252,7 @@ export class Sync {
     if (logId === undefined || seq === undefined || at === undefined) {
       for (const handle of this.eventHandlers.get(type) ?? []) await handle(data);
     } else if (this.phase.getState() === 'idle') this.early.push({ type, logId, seq, at, data });
-    else await this.parts.logs.take([{ type, logId, seq, at, data }]);
+    else if (this.reads(logId)) await this.parts.logs.take([{ type, logId, seq, at, data }]);
   }
 
   private orReconnect(work: Promise<void>) {

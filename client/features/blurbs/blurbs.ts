@@ -5,7 +5,6 @@ import type { Core } from '../../core/core';
 import type { ChatFeature } from '../chat/chat';
 import type { People } from '../people/people';
 import type { Relations } from '../people/relations';
-import type { Verification } from '../trust/verification';
 import { Audiences } from './audiences';
 import { Feed } from './feed';
 import { OwnBlurb } from './own-blurb';
@@ -14,16 +13,10 @@ import { seenKeyOf } from './preferences';
 import { Reading } from './reading';
 import { StateTables } from './state-tables';
 
-export function createBlurbs(
-  core: Core,
-  people: People,
-  relations: Relations,
-  verification: Verification,
-  chat: ChatFeature,
-) {
+export function createBlurbs(core: Core, people: People, relations: Relations, chat: ChatFeature) {
   const tables = new StateTables(core);
   const audiences = new Audiences(core, relations);
-  const feed = new Feed(core, relations, verification, tables);
+  const feed = new Feed(core, relations, tables);
   const reading = new Reading(core, people, chat, tables, feed);
   const own = new OwnBlurb(core, people, tables, audiences);
   const mood = new OwnMood(core, tables, audiences);

@@ -4,7 +4,6 @@ import { isContact } from '@eme/protocol/features/people/api';
 import { Signal } from '../../core/concurrency';
 import type { Core } from '../../core/core';
 import type { Relations } from '../people/relations';
-import type { Verification } from '../trust/verification';
 import { blurbsMutedKeyOf, SEEN_BY_KEY, seenKeyOf } from './preferences';
 import type { StateValue, StateTable } from './state-table';
 import type { StateTables } from './state-tables';
@@ -28,7 +27,6 @@ export class Feed {
   constructor(
     private readonly core: Core,
     private readonly relations: Relations,
-    private readonly verification: Verification,
     private readonly tables: StateTables,
   ) {
     const { blurbs, moods, responses } = tables;
@@ -38,7 +36,7 @@ export class Feed {
       responses.table,
       relations.table,
       core.outbox.items,
-      core.settings.standing,
+      core.settings.approval,
     ];
     for (const store of [...watched.map(({ rows }) => rows), core.settings.values])
       store.subscribe(() => this.changed.emit());
@@ -106,9 +104,6 @@ export class Feed {
   private shown<Content>(stateTable: StateTable<Content>, ownerId: string, slot?: string) {
     const note = stateTable.currentOf(ownerId, slot);
     if (!note || ownerId === this.core.userId) return note;
-    return isContact(this.relations.table.get(ownerId)) &&
-      !this.verification.awaitsApproval(ownerId, note.senderDeviceId)
-      ? note
-      : undefined;
+    return isContact(this.relations.table.get(ownerId)) && !this.core.identities.hasChanged(ownerId) ? note : undefined;
   }
 }

@@ -25,13 +25,6 @@ export class Publisher<Content> {
     private readonly slot: typeof BLURB_SLOT | typeof MOOD_SLOT,
   ) {
     this.unreachedIds = core.store.value<string[]>(`${slot}-unreached`, []);
-    core.sealer.addGate(
-      ({ userId, deviceId }, { header }) =>
-        header.class === slot &&
-        userId === core.userId &&
-        core.settings.access === 'approved' &&
-        !core.settings.isApproved(deviceId),
-    );
   }
 
   /**
@@ -79,23 +72,16 @@ export class Publisher<Content> {
 
   /** Whether someone has it who should not, or a device that should have it can now be given it. */
   async isMisplaced(readerIds: string[]): Promise<boolean> {
-    const { api, pins, sealer, store, userId } = this.core;
+    const { api, deviceLists, sealer, store, userId } = this.core;
     const coverage = await api.call(coverageEndpoint, { slot: this.slot });
     const audience = new Set([userId, ...readerIds]);
     if (coverage.readerIds.some((id) => !audience.has(id))) return true;
 
     const without = coverage.without.filter((device) => audience.has(device.userId));
-    await pins.refresh(without.map((device) => device.userId));
-    const sealing = {
-      header: { class: this.slot, scope: this.slot, id: userId },
-      content: null,
-      userIds: [...audience],
-    };
-    if (without.some((device) => sealer.wouldReach(device, sealing))) return true;
+    await deviceLists.refresh(without.map((device) => device.userId));
+    if (without.some((device) => sealer.reachableDevicesOf(device.userId).includes(device.deviceId))) return true;
 
-    const unreachedIds = readerIds.filter(
-      (id) => !pins.devicesOf(id).some(([deviceId]) => sealer.wouldReach({ userId: id, deviceId }, sealing)),
-    );
+    const unreachedIds = readerIds.filter((id) => sealer.reachableDevicesOf(id).length === 0);
     await store.transact((tx) => this.unreachedIds.set(tx, unreachedIds));
     return false;
   }

@@ -64,7 +64,7 @@ export class StateTables {
   }
 
   private async receive(updates: StateUpdate[]) {
-    await this.core.pins.ensure(updates.flatMap(({ ownerId, delivery }) => (delivery ? ownerId : [])));
+    await this.core.states.prepareToOpen(updates);
     await this.core.store.transact(async (tx) => {
       for (const update of updates) for (const stateTable of this.all) await stateTable.receive(tx, update);
     });

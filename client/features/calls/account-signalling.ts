@@ -9,7 +9,7 @@ import { isMemberOf, peerIdOf } from '../chat/model';
 import type { Signalling } from './live-call';
 import type { CallParts } from './parts';
 
-export type SignallingNeeds = 'keys' | 'connection' | 'platform' | 'sealer' | 'pins' | 'store' | 'lifetime';
+export type SignallingNeeds = 'keys' | 'connection' | 'platform' | 'sealer' | 'store' | 'lifetime';
 
 /** Calls are possible in a contact's chat, and in a group that the user has accepted. */
 export function isCallable({ core, chat, relations }: CallParts, chatId: string) {
@@ -19,18 +19,16 @@ export function isCallable({ core, chat, relations }: CallParts, chatId: string)
   return !peerId || isContact(relations.table.get(peerId));
 }
 
-export const isTrustedIn = ({ chat, verification }: CallParts, chatId: string, { personId, key }: Participant) =>
+/** Their device is on their list, and they are who the user, or the group, takes them to be. */
+export const isTrustedIn = ({ core, chat }: CallParts, chatId: string, { personId, key }: Participant) =>
   chat.chats.table.get(chatId)?.memberIds.includes(personId) === true &&
-  !verification.awaitsApproval(personId, deviceIdOf(key.identityKey));
+  core.identities.isTrusted(personId, deviceIdOf(key.identityKey));
 
 /** Signals go over the account's own socket, sealed with this device's keys. */
 export function accountSignalling(parts: CallParts<SignallingNeeds>, room: Room): Signalling {
   const { core, chat } = parts;
   const chatId = 'conversationId' in room ? room.conversationId : undefined;
-  const isTrusted = (participant: Participant) =>
-    'bookingId' in room
-      ? participant.personId === room.bookingId
-      : isTrustedIn(parts, room.conversationId, participant);
+  const isMember = ({ personId }: Participant) => chat.chats.table.get(chatId ?? '')?.memberIds.includes(personId);
 
   return {
     async prepare() {
@@ -41,21 +39,20 @@ export function accountSignalling(parts: CallParts<SignallingNeeds>, room: Room)
     },
     request: (command, data) => core.connection.request(command, data),
     async seal(to, callId, content) {
-      if (!isTrusted(to)) throw new Refusal('device_unapproved');
-      const header = { class: SIGNAL_CLASS, scope: callId, id: randomId(core.platform.random) };
-      const envelope = await core.sealer.sealToDevice({ header, content }, to.personId, to.key);
+      const sealing = { header: { class: SIGNAL_CLASS, scope: callId, id: randomId(core.platform.random) }, content };
+      const envelope =
+        'bookingId' in room
+          ? await core.sealer.sealToGuest(sealing, room.bookingId, to.key)
+          : isMember(to) && (await core.sealer.sealToDevice(sealing, to.personId, to.key));
       if (!envelope) throw new Refusal('device_unapproved');
       return envelope;
     },
     async open(from, callId, delivery) {
-      if (!isTrusted(from)) return undefined;
       const expected = { class: SIGNAL_CLASS, scope: callId };
-      // A member's device is pinned, and announced in the chat if it is new. A guest's key is not worth keeping.
-      if (chatId) await core.pins.ensure([from.personId]);
-      const opened = await core.store.transact((tx) =>
-        core.sealer.open(delivery, expected, signalSchema, chatId ? tx : undefined),
-      );
-      return opened.ok ? opened.content : undefined;
+      if ('bookingId' in room) return core.sealer.openFromGuest(delivery, expected, signalSchema, room.bookingId);
+      await core.sealer.prepareToOpen([delivery.header]);
+      const opened = await core.store.transact((tx) => core.sealer.open(delivery, expected, signalSchema, tx));
+      return opened.ok && isTrustedIn(parts, room.conversationId, from) ? opened.content : undefined;
     },
     report: (error) => core.lifetime.report(error),
   };

@@ -1,3 +1,4 @@
+import { deviceIdOf } from '@eme/protocol/core/devices';
 import { declineCallCommand } from '@eme/protocol/features/calls/api';
 import { RING_MS, type CallKind, type CallView } from '@eme/protocol/features/calls/call';
 import { createStore } from 'zustand/vanilla';
@@ -31,6 +32,14 @@ export class Rings {
   async learn(views: CallView[], isComplete: boolean) {
     const calls = views.filter((view): view is ChatCall => view.conversationId !== null);
     await this.parts.chat.readers.ensure(calls.map(({ conversationId }) => conversationId));
+    // A caller may be on a device that this one has not heard of yet.
+    const { identities, deviceLists } = this.parts.core;
+    const callers = calls.flatMap(({ isRinging, participants }) => (isRinging ? participants : []));
+    await deviceLists.refresh(
+      callers.flatMap(({ personId, key }) =>
+        identities.isTrusted(personId, deviceIdOf(key.identityKey)) ? [] : personId,
+      ),
+    );
     const all = isComplete ? {} : { ...this.underWay.getState() };
     for (const call of calls) {
       const known = all[call.conversationId];

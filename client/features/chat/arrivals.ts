@@ -32,6 +32,7 @@ export interface Arrival<Content = unknown> {
   expiresAt?: number;
   addressed?: string;
   skippedSome?: true;
+  fromUnlistedDevice?: true;
 }
 
 type Deletion = Pick<Arrival, 'chatId' | 'senderId' | 'at'> & Partial<Arrival>;
@@ -78,7 +79,7 @@ export class Arrivals {
 
   private async addMessage(tx: Transaction, arrival: Arrival<ReceivedContent>) {
     const { chats } = this;
-    const { chatId, id, senderId, seq, at, content, expiresAt, addressed, skippedSome } = arrival;
+    const { chatId, id, senderId, seq, at, content, expiresAt, addressed, skippedSome, fromUnlistedDevice } = arrival;
     const key = messageKeyOf(senderId, id);
     const message: StoredMessage = {
       type: 'message',
@@ -91,6 +92,7 @@ export class Arrivals {
       expiresAt,
       addressed,
       skippedSome,
+      fromUnlistedDevice,
     };
     if (await chats.timelines.hasSeen(tx, chatId, key)) {
       // It could not be shown at first. Its place is still there, unless it was deleted meanwhile.

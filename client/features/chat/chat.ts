@@ -3,7 +3,6 @@ import type { Core } from '../../core/core';
 import { attempt } from '../../core/result';
 import type { People } from '../people/people';
 import type { Relations } from '../people/relations';
-import type { Verification } from '../trust/verification';
 import type { Transaction } from '../../core/store/transaction';
 import { Annotations } from './annotations';
 import { Arrivals } from './arrivals';
@@ -19,6 +18,8 @@ import { GroupSigner } from './groups/group-signer';
 import { GroupStore } from './groups/group-store';
 import { GroupUpkeep } from './groups/group-upkeep';
 import { Groups } from './groups/groups';
+import { releaseHeldArrivals } from './held-arrivals';
+import { writeIdentityLines } from './identity-lines';
 import { Inbound } from './inbound';
 import { MessageKinds } from './kinds';
 import { mentionsIn } from './mentions';
@@ -41,7 +42,7 @@ import { TimelineWindow } from './timeline-window';
 import { Timers } from './timers';
 import { Typing } from './typing';
 
-export function createChat(core: Core, people: People, relations: Relations, verification: Verification) {
+export function createChat(core: Core, people: People, relations: Relations) {
   const kinds = new MessageKinds();
   const chats = new Chats(core, people, relations, kinds);
   const receipts = new Receipts(core, chats);
@@ -57,12 +58,14 @@ export function createChat(core: Core, people: People, relations: Relations, ver
   const drafts = new Drafts(core, chats.timelines);
   const typing = new Typing(core);
   const arrivals = new Arrivals(core, chats, receipts, typing);
-  const inbound = new Inbound(core, people, verification, chats, readers, requests, arrivals);
+  const inbound = new Inbound(core, people, chats, readers, requests, arrivals);
   const outbound = new Outbound(core, relations, chats, readers, kinds, drafts, inbound);
   const resealing = new Resealing(core, relations, readers);
   new ChatRestore(core, { relations, chats, chains, requests, outbound, resealing });
   const searchIndex = new SearchIndex(core, chats, kinds);
   takeSignedDeletions(core, arrivals);
+  writeIdentityLines(core, chats);
+  releaseHeldArrivals(core, arrivals);
   return {
     kinds,
     chats,

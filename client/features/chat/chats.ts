@@ -47,17 +47,7 @@ export class Chats {
   constructor(
     private readonly core: Pick<
       Core,
-      | 'userId'
-      | 'deviceId'
-      | 'platform'
-      | 'lifetime'
-      | 'clock'
-      | 'store'
-      | 'api'
-      | 'sync'
-      | 'outbox'
-      | 'pins'
-      | 'settings'
+      'userId' | 'deviceId' | 'platform' | 'lifetime' | 'clock' | 'store' | 'api' | 'sync' | 'outbox' | 'settings'
     >,
     private readonly people: People,
     private readonly relations: Relations,
@@ -72,11 +62,6 @@ export class Chats {
     core.sync.onLogsListed((logs) =>
       this.meetOlderChats(logs.filter(({ earlier }) => earlier).map(({ logId }) => logId)),
     );
-    core.pins.onNewDevice(async (tx, userId) => {
-      if (userId === core.userId) return;
-      const shared = this.table.all(tx).filter((chat) => chat.latest && chat.memberIds.includes(userId));
-      for (const chat of shared) await this.addNotice(tx, chat.id, { notice: 'device-added', userIds: [userId] });
-    });
   }
 
   /** Fetches the conversations that this device has not met, and their members' names. */

@@ -3,11 +3,9 @@ import type { LogEntry } from '@eme/protocol/core/logs';
 import { messageKeyOf } from '@eme/protocol/features/chat/content';
 import { CHAT_EVENTS, hasTarget, type ChatClass } from '@eme/protocol/features/chat/messages';
 import type { Core } from '../../core/core';
-import type { Table } from '../../core/store/table';
 import type { Transaction } from '../../core/store/transaction';
 import type { People } from '../people/people';
-import type { Verification } from '../trust/verification';
-import type { Arrival, Arrivals } from './arrivals';
+import type { Arrivals } from './arrivals';
 import type { Chats } from './chats';
 import type { SetAside } from './model';
 import type { Readers } from './readers';
@@ -22,19 +20,15 @@ const placeholderKeyOf = ({ at, seq }: LogEntry) => `${at.toString(16).padStart(
 export class Inbound {
   /** The ids of messages being sent that some member's device gets no key for. */
   readonly partlySkipped = new Set<string>();
-  /** What verified contacts' unknown devices sent. It is kept opened, since day keys do not wait for the user. */
-  private readonly held: Table<{ deviceId: string; arrival: Arrival }>;
 
   constructor(
-    private readonly core: Pick<Core, 'userId' | 'lifetime' | 'store' | 'logs' | 'pins' | 'sealer' | 'settings'>,
+    private readonly core: Pick<Core, 'userId' | 'logs' | 'sealer'>,
     private readonly people: People,
-    private readonly verification: Verification,
     private readonly chats: Chats,
     private readonly readers: Readers,
     private readonly requests: Requests,
     private readonly arrivals: Arrivals,
   ) {
-    this.held = core.store.table('held-arrivals', 4);
     const prepare = (entries: Entry[]) => this.prepare(entries);
     for (const [name, event] of Object.entries(CHAT_EVENTS)) {
       core.logs.on(event, { prepare, apply: (tx, entry) => this.apply(tx, name as ChatClass, entry) });
@@ -47,13 +41,16 @@ export class Inbound {
         if (found) await chats.replace(tx, entry.logId, found, null);
       },
     });
-    core.settings.values.subscribe(() => this.held.entries().size > 0 && core.lifetime.background(this.release()));
   }
 
   private async prepare(entries: Entry[]) {
-    const senderIds = entries.map(({ data }) => data.header.senderId);
-    await Promise.all([this.readers.ensure(entries.map(({ logId }) => logId)), this.core.pins.ensure(senderIds)]);
-    await this.people.ensure(senderIds);
+    const headers = entries.map(({ data }) => data.header);
+    // The chats come first, so that a changed safety number finds them and leaves its line.
+    await this.readers.ensure(entries.map(({ logId }) => logId));
+    await Promise.all([
+      this.core.sealer.prepareToOpen(headers),
+      this.people.ensure(headers.map(({ senderId }) => senderId)),
+    ]);
   }
 
   private async apply(tx: Transaction, name: ChatClass, entry: Entry) {
@@ -70,7 +67,9 @@ export class Inbound {
     }
 
     const opened = await core.sealer.open(delivery, { class: name, scope: chatId }, this.arrivals.schemaOf(name), tx);
-    if (!opened.ok) {
+    // Of what a removed device sends, only a message is shown, since its date is only the server's word.
+    if (!opened.ok && opened.reason === 'removed_device' && name !== 'message') return;
+    if (!opened.ok && opened.reason !== 'removed_device') {
       const wasSkipped = 'reason' in delivery.wrap;
       if (wasSkipped && name !== 'message') return;
       // A skipped message keeps its own key, so that handed-over history can fill its place.
@@ -106,21 +105,7 @@ export class Inbound {
       addressed,
       skippedSome,
     };
-    if (!this.verification.awaitsApproval(senderId, opened.senderDeviceId)) return this.arrivals.apply(tx, arrival);
-    this.held.put(tx, `${chatId}/${seq}`, { deviceId: opened.senderDeviceId, arrival });
-    if (name === 'message') await this.setAside(tx, entry, { senderId, reason: 'held', expiresAt }, key);
-  }
-
-  private release() {
-    return this.core.store.transact(async (tx) => {
-      for (const [id, { deviceId, arrival }] of [...this.held.entries(tx)].sort(
-        ([, a], [, b]) => a.arrival.seq - b.arrival.seq,
-      )) {
-        if (this.verification.awaitsApproval(arrival.senderId, deviceId)) continue;
-        this.held.remove(tx, id);
-        await this.arrivals.apply(tx, arrival);
-      }
-    });
+    await this.arrivals.apply(tx, opened.ok ? arrival : { ...arrival, fromUnlistedDevice: true });
   }
 
   /** Leaves a line for an entry that cannot be shown. It gets a new key by default, so that a forgery cannot take a real message's place. */

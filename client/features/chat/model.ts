@@ -39,6 +39,8 @@ export interface ChatMessage extends ItemBase {
   resentSeq?: number;
   /** Some member's device was skipped, so it cannot read this. */
   skippedSome?: true;
+  /** It came from a device that was known by then to be off its sender's list. */
+  fromUnlistedDevice?: true;
   /** Emoji by user id. */
   reactions?: Record<string, string>;
   /** Values by type and then by user id, as they arrived. */
@@ -62,8 +64,8 @@ export interface DeletedMessage extends ItemBase {
 export interface SetAside extends ItemBase {
   type: 'set-aside';
   senderId?: string;
-  /** `held`: it came from a verified contact's unknown device, and is shown once that is approved. */
-  reason: UnopenedReason | 'held';
+  /** Only version 0.1.0 wrote `held`, for a message from a verified contact's unknown device. */
+  reason: Exclude<UnopenedReason, 'removed_device'> | 'held';
   json?: string;
 }
 
@@ -74,6 +76,7 @@ export interface ChatNotice extends ItemBase {
     | 'earlier-history'
     | 'missed'
     | 'device-added'
+    | 'identity-changed'
     | 'not-deleted'
     | 'not-edited'
     | 'joined'

@@ -39,7 +39,17 @@ export class Outbound {
   constructor(
     private readonly core: Pick<
       Core,
-      'userId' | 'deviceId' | 'clock' | 'store' | 'api' | 'connection' | 'logs' | 'outbox' | 'pins' | 'sealer'
+      | 'userId'
+      | 'deviceId'
+      | 'clock'
+      | 'store'
+      | 'api'
+      | 'connection'
+      | 'logs'
+      | 'outbox'
+      | 'deviceLists'
+      | 'identities'
+      | 'sealer'
     >,
     private readonly relations: Relations,
     private readonly chats: Chats,
@@ -105,7 +115,8 @@ export class Outbound {
         const { seq, at } = await connection.request(sendCommand, { ...envelope, signature });
         const { wraps, skips, ...body } = envelope;
         const data = { ...body, wrap: wraps.find((wrap) => wrap.deviceId === deviceId) };
-        if (skips.length > 0) this.inbound.partlySkipped.add(header.id);
+        if (skips.some(({ reason }) => reason === 'bad_key' || reason === 'unapproved'))
+          this.inbound.partlySkipped.add(header.id);
         await logs.take([{ type: CHAT_EVENTS[header.class].type, logId: header.scope, seq, at, data }]);
         return void this.inbound.partlySkipped.delete(header.id);
       } catch (error) {
@@ -180,20 +191,21 @@ export class Outbound {
   }
 
   private async seal(sealing: Sealing): Promise<Envelope> {
-    const { sealer, pins, userId } = this.core;
+    const { sealer, deviceLists, identities, userId } = this.core;
     const peerId = sealing.header.class === 'message' && peerIdOf(this.chatOf(sealing.header.scope), userId);
     let sealed = await sealer.seal(sealing);
     if (!peerId || !sealed.unreachedIds.includes(peerId)) return sealed.envelope;
     // A direct message that nobody could read waits, unless what we know of their devices is just out of date.
-    await pins.refresh([peerId]);
+    await deviceLists.refresh([peerId]);
     sealed = await sealer.seal(sealing);
-    if (sealed.unreachedIds.includes(peerId)) throw new Refusal('no_reader');
+    if (sealed.unreachedIds.includes(peerId))
+      throw new Refusal(identities.hasChanged(peerId) ? 'identity_changed' : 'no_reader');
     return sealed.envelope;
   }
 
   private async learnRoster(chatId: string, readers: ChatReaders, context: unknown) {
     const { roster } = parseReply(rosterChangedSchema, context);
-    await this.core.pins.learn(roster);
+    await this.core.deviceLists.learn(roster);
     await this.readers.catchUp(chatId, readers, Object.keys(roster));
   }
 }

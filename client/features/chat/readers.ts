@@ -21,7 +21,7 @@ export interface ChatReaders {
 /** Says who may read and write in a conversation: the pair that its id names, or the members of its signed revision. */
 export class Readers {
   constructor(
-    private readonly core: Pick<Core, 'userId' | 'logs' | 'deviceLists'>,
+    private readonly core: Pick<Core, 'userId' | 'logs' | 'deviceLists' | 'identities'>,
     private readonly chats: Chats,
     private readonly groups: GroupStore,
     private readonly chains: GroupChains,
@@ -39,15 +39,17 @@ export class Readers {
 
   /** Whom to seal to now, which may need the server. With `onlyIds`, the user and those people alone get wraps. */
   async of(chatId: string, onlyIds?: string[]): Promise<ChatReaders> {
-    const { userId, deviceLists } = this.core;
+    const { userId, deviceLists, identities } = this.core;
     const chat = this.chats.table.get(chatId);
     if (!chat) throw new Refusal('not_found');
     const isAllowed = (id: string) => id === userId || (onlyIds?.includes(id) ?? true);
-    const identitiesOf = (ids: string[]) =>
-      Object.fromEntries(ids.filter(isAllowed).map((id) => [id, deviceLists.identityOf(id)]));
+    // In a group an admin says who someone is. In a direct chat only the user can.
+    const identityOf = (id: string) =>
+      chat.type === 'direct' ? identities.acceptedOf(id) : deviceLists.identityOf(id);
+    const identitiesOf = (ids: string[]) => Object.fromEntries(ids.filter(isAllowed).map((id) => [id, identityOf(id)]));
     if (chat.type === 'direct') {
       await deviceLists.ensure(chat.memberIds);
-      const addressed = deviceLists.identityOf(peerIdOf(chat, userId) ?? userId);
+      const addressed = identityOf(peerIdOf(chat, userId) ?? userId);
       return { userIds: chat.memberIds, identities: identitiesOf(chat.memberIds), addressed };
     }
 

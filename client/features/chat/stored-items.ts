@@ -17,6 +17,7 @@ export const storedMessageSchema = z
     expiresAt: instantSchema.optional(),
     editedAt: instantSchema.optional(),
     editSeq: sequenceSchema.optional(),
+    fromUnlistedDevice: z.literal(true).optional(),
     pinSeq: sequenceSchema.optional(),
     addressed: addressedSchema.optional(),
     resentSeq: sequenceSchema.optional(),

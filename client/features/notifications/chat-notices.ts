@@ -6,7 +6,6 @@ import type { Transaction } from '../../core/store/transaction';
 import type { Chats } from '../chat/chats';
 import type { ChatMessage, MessageKinds } from '../chat';
 import type { Chat } from '../chat/model';
-import type { Verification } from '../trust/verification';
 import { openedPreviewOf, previewOf, type Preview } from './preview';
 import { LINES_PER_NOTICE, type PushChannel, type PushPayload } from './push-channel';
 
@@ -33,7 +32,6 @@ export class ChatNotices {
     private readonly core: Pick<Core, ChatNoticeNeeds>,
     private readonly chats: Chats,
     private readonly kinds: MessageKinds,
-    private readonly verification: Verification,
     channel: PushChannel,
   ) {
     const { notices, lifetime } = core;
@@ -64,11 +62,11 @@ export class ChatNotices {
   }
 
   private async receive(payload: PushPayload) {
-    const { core, chats, kinds, verification } = this;
+    const { core, chats, kinds } = this;
     const { notices, store } = core;
     const thread = payload.conversationId;
     if (notices.isWatched(thread) || this.chats.isMuted(thread)) return;
-    const preview = await previewOf({ core, chats, kinds, verification }, payload);
+    const preview = await previewOf({ core, chats, kinds }, payload);
     await store.transact(async (tx) => {
       const chat = chats.table.get(thread, tx);
       const before = notices.table.get(thread, tx);

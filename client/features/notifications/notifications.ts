@@ -3,7 +3,6 @@ import type { Core } from '../../core/core';
 import { attempt } from '../../core/result';
 import type { Feed } from '../blurbs/feed';
 import type { ChatFeature } from '../chat/chat';
-import type { Verification } from '../trust/verification';
 import { Answers, type AnswerNeeds } from './answers';
 import { AwayMail, type AwayMailNeeds } from './away-mail';
 import { raiseBlurbNotices } from './blurb-notices';
@@ -21,12 +20,11 @@ export class Notifications {
   constructor(
     private readonly core: Pick<Core, ChatNoticeNeeds | AwayMailNeeds | AnswerNeeds | 'logs' | 'userId' | 'connection'>,
     private readonly chat: Pick<ChatFeature, 'kinds' | 'chats' | 'outbound' | 'receipts' | 'drafts'>,
-    verification: Verification,
     feed: Feed,
   ) {
     this.awayMail = new AwayMail(core);
     this.answers = new Answers(core, chat);
-    new ChatNotices(core, chat.chats, chat.kinds, verification, new SocketPushChannel(core));
+    new ChatNotices(core, chat.chats, chat.kinds, new SocketPushChannel(core));
     raiseBlurbNotices(core, feed);
   }
 

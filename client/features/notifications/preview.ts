@@ -4,7 +4,6 @@ import { receivedContentSchema, messageKeyOf, type MessageContent } from '@eme/p
 import type { Core } from '../../core/core';
 import type { ChatMessage, MessageKinds } from '../chat';
 import type { Chats } from '../chat/chats';
-import type { Verification } from '../trust/verification';
 import type { PushPayload } from './push-channel';
 
 const PREVIEW_CHARACTERS = 200;
@@ -27,12 +26,7 @@ export function openedPreviewOf(message: Pick<ChatMessage, 'key' | 'senderId' | 
 
 /** Turns a payload into what its notification says. It needs no screen, and writes nothing. */
 export async function previewOf(
-  {
-    core,
-    chats,
-    kinds,
-    verification,
-  }: { core: Pick<Core, 'sealer'>; chats: Chats; kinds: MessageKinds; verification: Verification },
+  { core, chats, kinds }: { core: Pick<Core, 'sealer'>; chats: Chats; kinds: MessageKinds },
   { conversationId, ciphertext }: PushPayload,
 ): Promise<Preview> {
   if (chats.table.get(conversationId)?.state !== 'active') return { type: 'request' };
@@ -40,7 +34,7 @@ export async function previewOf(
     const delivery = deliverySchema.parse(JSON.parse(ciphertext));
     const { senderId, id, expiresAt } = delivery.header;
     const opened = await core.sealer.open(delivery, { class: 'message', scope: conversationId }, receivedContentSchema);
-    if (!opened.ok || verification.awaitsApproval(senderId, opened.senderDeviceId)) return { type: 'unopened' };
+    if (!opened.ok) return { type: 'unopened' };
     const content = kinds.read(opened.content);
     return openedPreviewOf({ key: messageKeyOf(senderId, id), senderId, content, expiresAt });
   } catch {

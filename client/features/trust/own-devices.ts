@@ -1,92 +1,163 @@
-import { unique } from '@eme/protocol/core/collections';
-import { Refusal } from '@eme/protocol/core/errors';
-import { listDevicesEndpoint, removeDeviceEndpoint } from '@eme/protocol/features/trust/api';
-import { approvalCodeOf } from '@eme/protocol/features/trust/codes';
-import { approvalKeyOf, voucherFrom, voucherKeyOf } from '../../core/approvals';
+import { phraseIdsOf } from '@eme/protocol/core/device-list/list';
+import { devicesChangedEvent } from '@eme/protocol/core/devices';
+import { parseOrRefuse } from '@eme/protocol/core/errors';
+import {
+  endSignInEndpoint,
+  listDevicesEndpoint,
+  renameDeviceEndpoint,
+  type DevicesOverview,
+  type SignIn,
+} from '@eme/protocol/features/trust/api';
+import { coalesce } from '../../core/concurrency';
 import type { Core } from '../../core/core';
 import { attempt } from '../../core/result';
-import { consentKeyOf, type Relations } from '../people/relations';
-import type { Handover } from './handover';
+import type { StoredValue } from '../../core/store/stored-value';
 
+/** A row under Devices. `listed` is the device list's word, and the name and times are the server's. */
+export interface OwnSignIn extends Pick<SignIn, 'id' | 'name' | 'createdAt'> {
+  kind: 'listed' | 'waiting' | 'no-device';
+  lastSeen: number | null;
+}
+
+const NOTHING: DevicesOverview = { items: [], approvals: [], waits: [], passwordChangedAt: 0 };
+
+type Needs = 'userId' | 'deviceId' | 'api' | 'store' | 'sync' | 'clock' | 'settings' | 'deviceLists' | 'ownList';
+
+/** The account's devices and other sign-ins: showing, naming and removing them. */
 export class OwnDevices {
-  constructor(
-    private readonly core: Core,
-    private readonly relations: Relations,
-    private readonly history: Handover,
-  ) {}
+  readonly overview: StoredValue<DevicesOverview>;
+  /** The sign-ins that the user has been shown. Null until this device has been approved. */
+  readonly seenIds: StoredValue<string[] | null>;
+  private readonly passwordChangedAt: StoredValue<number>;
+  private readonly followers: (() => Promise<void>)[] = [];
 
-  /** As this device has pinned them. */
-  otherIds(): string[] {
-    const { pins, userId, deviceId } = this.core;
-    return pins.devicesOf(userId).flatMap(([id]) => (id === deviceId ? [] : id));
-  }
-
-  /** Those that this device could approve. */
-  waitingIds(): string[] {
-    const { settings } = this.core;
-    return settings.access === 'approved'
-      ? this.otherIds().filter((id) => settings.get(approvalKeyOf(id)) === undefined)
-      : [];
-  }
-
-  codeWith(deviceId: string) {
-    return approvalCodeOf([this.core.deviceId, deviceId]);
-  }
-
-  list() {
-    return attempt(async () => {
-      const { api, pins, userId } = this.core;
-      const [{ items }] = await Promise.all([api.call(listDevicesEndpoint, {}), pins.refresh([userId])]);
-      return items.reverse();
+  constructor(private readonly core: Pick<Core, Needs>) {
+    this.overview = core.store.value('devices-overview', NOTHING);
+    this.seenIds = core.store.value<string[] | null>('seen-sign-ins', null);
+    this.passwordChangedAt = core.store.value('password-changed-at', 0);
+    const feature = core.sync.addFeature('devices', () => this.fetch());
+    core.sync.onEvent(devicesChangedEvent, ({ userId }) => {
+      if (userId === core.userId) {
+        feature.expectFetch(core.clock.now());
+        void feature.retry();
+      }
     });
   }
 
-  /** On an approved device: gives the other the settings, the blurb and mood, and the history. */
-  approve(deviceId: string) {
+  /** Runs after each look at the server, for whatever this device owes in return. */
+  onFetched(follow: () => Promise<void>) {
+    this.followers.push(follow);
+  }
+
+  readonly fetch = coalesce(async () => {
+    const { api, store, settings } = this.core;
+    const overview = await api.call(listDevicesEndpoint, {});
+    await store.transact((tx) => {
+      if (JSON.stringify(overview) !== JSON.stringify(this.overview.get(tx))) this.overview.set(tx, overview);
+      if (overview.passwordChangedAt > this.passwordChangedAt.get(tx))
+        this.passwordChangedAt.set(tx, overview.passwordChangedAt);
+    });
+    if (this.seenIds.get() === null && settings.access === 'approved') await this.markSeen();
+    for (const follow of this.followers) await follow();
+  });
+
+  refresh() {
+    return attempt(() => this.core.ownList.catchUp().then(this.fetch));
+  }
+
+  /** This device first. A listed device is here even if the server leaves it out, so that none can be hidden. */
+  all(): OwnSignIn[] {
+    const { deviceLists, userId, deviceId } = this.core;
+    const { items } = this.overview.get();
+    const listedIds = deviceLists.deviceIdsOf(userId);
+    const listed = listedIds.map((id): OwnSignIn => {
+      const { name = null, createdAt = null, lastSeen = null } = items.find((item) => item.id === id) ?? {};
+      return { id, name, createdAt, lastSeen, kind: 'listed' };
+    });
+    const others = items
+      .filter(({ id }) => !listedIds.includes(id) && !deviceLists.own?.removedIds.includes(id))
+      .map(({ status, ...item }): OwnSignIn => ({ ...item, kind: status === 'no-device' ? status : 'waiting' }));
+    const rank = ({ id, lastSeen }: OwnSignIn) => (id === deviceId ? Infinity : (lastSeen ?? 0));
+    return [...listed, ...others].sort((a, b) => rank(b) - rank(a));
+  }
+
+  /** Those that ask to be approved. A device from before the account had a list needs only to be updated. */
+  waiting() {
+    const { deviceLists, deviceId } = this.core;
+    return this.all().filter(
+      ({ id, kind }) => kind === 'waiting' && id !== deviceId && !deviceLists.own?.invitedIds.includes(id),
+    );
+  }
+
+  unseen() {
+    const seenIds = this.seenIds.get();
+    return seenIds ? this.all().filter(({ id }) => id !== this.core.deviceId && !seenIds.includes(id)) : [];
+  }
+
+  /** A second phrase has appeared that the user has not been shown. Unless it is stopped, it replaces the first. */
+  get hasUnseenPhrase() {
+    const [, ...newer] = phraseIdsOf(this.core.deviceLists.own);
+    return newer.some((id) => this.seenIds.get()?.includes(id) === false);
+  }
+
+  /** For what this device has added itself. */
+  noteSeen(id: string) {
+    return this.core.store.transact((tx) => this.seenIds.set(tx, [...(this.seenIds.get(tx) ?? []), id]));
+  }
+
+  markSeen() {
+    return this.core.store.transact((tx) =>
+      this.seenIds.set(tx, [...this.all().map(({ id }) => id), ...phraseIdsOf(this.core.deviceLists.own)]),
+    );
+  }
+
+  /** A restore of the server has brought back a password that the user has since changed. */
+  get hasOldPasswordBack() {
+    return this.overview.get().passwordChangedAt < this.passwordChangedAt.get();
+  }
+
+  /** The devices and phrases that this one signed in, directly or through another. A stolen device may have added them. */
+  addedBy(deviceId: string): string[] {
+    const { own } = this.core.deviceLists;
+    const found = new Set([deviceId]);
+    const byAge = Object.entries(own?.devices ?? {}).sort(([, a], [, b]) => a.n - b.n);
+    // The oldest phrase cannot be removed in this way, and this device is known to be the user's.
+    const spared = [phraseIdsOf(own)[0], this.core.deviceId];
+    for (const [id, { addedBy }] of byAge) if (found.has(addedBy) && !spared.includes(id)) found.add(id);
+    return [...found].slice(1);
+  }
+
+  rename(id: string, name: string) {
     return attempt(async () => {
-      const { settings, store, keys, userId } = this.core;
-      if (settings.access !== 'approved') throw new Refusal('device_unapproved');
-      const approvedIds = unique([...settings.idsOf(approvalKeyOf).filter((id) => settings.isApproved(id)), deviceId]);
-      await store.transact((tx) => {
-        settings.edit(tx, approvalKeyOf(deviceId), true);
-        settings.edit(tx, voucherKeyOf(keys.deviceId), voucherFrom(keys, userId, approvedIds));
-        this.history.begin(tx, deviceId);
-      });
+      await this.core.api.call(renameDeviceEndpoint, parseOrRefuse(renameDeviceEndpoint.input, { id, name }));
+      await this.fetch();
     });
   }
 
-  /** On the new device: the user has seen the same code on that one. */
-  confirmCode(deviceId: string) {
-    return attempt(() => this.core.settings.trustDevice(deviceId));
-  }
-
-  remove(deviceId: string) {
-    return attempt(() => this.retire([deviceId]));
-  }
-
-  /** For someone with no other device left. It removes the rest, and takes `friendIds`, which the user has confirmed, as their friends. */
-  startOver(friendIds: string[]) {
+  /** Takes devices off the list, or ends sign-ins that are not on it. It resolves once the settings are sealed without them. */
+  remove(...ids: string[]) {
     return attempt(async () => {
-      const { settings, pins, userId } = this.core;
-      await pins.refresh([userId]);
-      await this.retire(this.otherIds());
-      await this.core.store.transact((tx) => friendIds.forEach((id) => settings.edit(tx, consentKeyOf(id), true)));
-      await settings.startOver();
+      const { api, ownList, deviceLists, settings } = this.core;
+      await ownList.catchUp();
+      // Once they are removed, nothing that they wrote is read.
+      await settings.catchUp();
+      for (const id of ids) {
+        const { own } = deviceLists;
+        if (own?.devices[id] || own?.invitedIds.includes(id)) await ownList.remove(id);
+        else await api.call(endSignInEndpoint, { id });
+      }
+      await settings.flush();
+      await this.fetch();
     });
   }
 
-  /** Whom the server lists as contacts, or as asked, for the user to confirm when starting over. */
-  claimedFriendIds() {
-    return this.relations.table.all().flatMap(({ userId, stance }) => (stance === 'open' ? userId : []));
-  }
-
-  private async retire(deviceIds: string[]) {
-    const { api, settings, pins, userId } = this.core;
-    for (const id of deviceIds) {
-      await api.call(removeDeviceEndpoint, { id });
-      // So that it gets nothing more, even from a server that goes on listing it.
-      await settings.set(approvalKeyOf(id), false);
-    }
-    await pins.refresh([userId]);
+  /** Before this device is erased, so that nobody seals to it again. */
+  async leaveList() {
+    const { ownList, deviceLists, settings, deviceId } = this.core;
+    await ownList.catchUp();
+    if (!deviceLists.isListed) return false;
+    await settings.flush();
+    await ownList.remove(deviceId);
+    return true;
   }
 }

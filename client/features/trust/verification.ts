@@ -1,74 +1,67 @@
-import { unique } from '@eme/protocol/core/collections';
+import { isForked } from '@eme/protocol/core/device-list/list';
 import { Refusal } from '@eme/protocol/core/errors';
 import { safetyNumberOf } from '@eme/protocol/features/trust/codes';
-import { z } from 'zod';
 import type { Core } from '../../core/core';
-import type { Sealing } from '../../core/keys/sealer';
+import { hasChanged } from '../../core/keys/who-may-read';
 import { attempt } from '../../core/result';
-import { defineSettingFamily } from '../../core/setting-keys';
 
-/** In the private settings: the devices that the user has verified this person with. */
-const verifiedKeyOf = defineSettingFamily('verified/', z.array(z.string()), { narrower: 'set' });
-
-/** `changed`: verified, and since then a device has appeared that the user has not approved. */
+/** `changed` means that they have a new identity, and nothing is sealed to it until the user has answered. */
 export type VerificationStatus = 'unverified' | 'verified' | 'changed';
 
+/** Safety numbers, and the user's answers about them. */
 export class Verification {
-  private readonly toVerified = new WeakMap<Sealing, boolean>();
-
-  constructor(private readonly core: Core) {
-    core.sealer.addGate(({ userId, deviceId }, sealing) =>
-      userId === core.userId
-        ? !core.settings.isApproved(deviceId) && this.isToVerified(sealing)
-        : this.awaitsApproval(userId, deviceId),
-    );
-    // A message may be waiting for an approval.
+  constructor(
+    private readonly core: Pick<Core, 'userId' | 'store' | 'outbox' | 'settings' | 'deviceLists' | 'identities'>,
+  ) {
+    // The answer may have been given on another of the user's devices.
     core.settings.values.subscribe(
-      () => core.outbox.items.all().some(({ reason }) => reason === 'no_reader') && core.outbox.wake(),
+      () => core.outbox.items.all().some(({ reason }) => reason === 'identity_changed') && core.outbox.wake(),
     );
-  }
-
-  awaitsApproval(userId: string, deviceId: string): boolean {
-    return this.verifiedIdsOf(userId)?.includes(deviceId) === false;
   }
 
   statusOf(userId: string): VerificationStatus {
-    if (!this.verifiedIdsOf(userId)) return 'unverified';
-    return this.deviceIdsOf(userId).some((deviceId) => this.awaitsApproval(userId, deviceId)) ? 'changed' : 'verified';
+    const person = this.core.identities.trustIn(userId);
+    if (hasChanged(person)) return 'changed';
+    return person.verified && !(person.list && isForked(person.list)) ? 'verified' : 'unverified';
   }
 
-  /** With the devices that it covers, to hand to `markVerified`: what is marked must be what was compared. */
+  /** The one to pass to `accept` or `markVerified`, so that what is answered for is what was on the screen. */
+  identityOf(userId: string) {
+    return this.core.deviceLists.identityOf(userId);
+  }
+
+  /** Undefined while either of the two has no device list. */
   safetyNumberWith(userId: string) {
-    const sides = [userId, this.core.userId].map((id) => ({ userId: id, deviceIds: this.deviceIdsOf(id) }));
-    return { digits: safetyNumberOf(sides), deviceIds: this.deviceIdsOf(userId) };
+    const [theirs, ours] = [this.identityOf(userId), this.identityOf(this.core.userId)];
+    if (!theirs || !ours) return undefined;
+    return safetyNumberOf([
+      { userId, identity: theirs },
+      { userId: this.core.userId, identity: ours },
+    ]);
   }
 
   refresh(userId: string) {
-    return attempt(() => this.core.pins.refresh([userId, this.core.userId]));
+    return attempt(() => this.core.deviceLists.refresh([userId, this.core.userId]));
   }
 
-  /** Null ends the verification. */
-  markVerified(userId: string, deviceIds: string[] | null) {
+  /** Goes on with someone's new identity without comparing safety numbers. */
+  accept(userId: string, identity: string) {
+    return this.answer(userId, identity, false);
+  }
+
+  markVerified(userId: string, identity: string) {
+    return this.answer(userId, identity, true);
+  }
+
+  endVerification(userId: string) {
+    return attempt(() => this.core.store.transact((tx) => this.core.identities.setVerified(tx, userId, null)));
+  }
+
+  private answer(userId: string, identity: string, isVerified: boolean) {
     return attempt(async () => {
-      if (this.core.settings.access !== 'approved') throw new Refusal('device_unapproved');
-      await this.core.settings.set(
-        verifiedKeyOf(userId),
-        deviceIds && unique([...(this.verifiedIdsOf(userId) ?? []), ...deviceIds]),
-      );
+      const { settings, store, identities } = this.core;
+      if (settings.access !== 'approved') throw new Refusal('device_unapproved');
+      await store.transact((tx) => identities.accept(tx, userId, identity, { isVerified }));
     });
-  }
-
-  private verifiedIdsOf(userId: string) {
-    return this.core.settings.get(verifiedKeyOf(userId));
-  }
-
-  private deviceIdsOf(userId: string) {
-    return this.core.pins.devicesOf(userId).map(([deviceId]) => deviceId);
-  }
-
-  private isToVerified(sealing: Sealing) {
-    const isSo = this.toVerified.get(sealing) ?? sealing.userIds.some((userId) => this.verifiedIdsOf(userId));
-    this.toVerified.set(sealing, isSo);
-    return isSo;
   }
 }

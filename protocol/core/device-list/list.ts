@@ -41,6 +41,13 @@ export interface DeviceList extends ListState {
 
 export const isForked = (list: DeviceList) => list.heads.length > 1;
 
+/** The ids of its recovery phrases, oldest first. There are two while one replaces another. */
+export const phraseIdsOf = (list?: DeviceList) =>
+  Object.entries(list?.devices ?? {})
+    .filter(([, { recoveryKey }]) => recoveryKey)
+    .sort(([, a], [, b]) => a.n - b.n)
+    .map(([id]) => id);
+
 export const entriesInOrder = (list: DeviceList) => Object.values(list.entries).sort((a, b) => a.n - b.n);
 
 /** The identity that these entries claim. Nothing is checked. */

@@ -1,10 +1,10 @@
-import { sha256 } from '@noble/hashes/sha2.js';
 import { z } from 'zod';
-import { base64Of, base64UpTo, toUtf8 } from '../bytes';
+import { base64Of, base64UpTo } from '../bytes';
+import { MAX_BRANCHES } from '../device-list/entry';
 import { signedDayKeySchema } from '../devices';
 import { idSchema, instantSchema, sequenceSchema } from '../ids';
 
-export const ENVELOPE_VERSION = 1;
+export const ENVELOPE_VERSION = 2;
 export const KEY_BYTES = 32;
 export const NONCE_BYTES = 24;
 export const DIGEST_BYTES = 32;
@@ -12,8 +12,14 @@ const TAG_BYTES = 16;
 
 export const addressedSchema = z.string().regex(/^([0-9a-f]{32}){1,2}$/);
 
-/** The part that the server can read. Every wrap authenticates all of it. */
-export const headerSchema = z.object({
+/** The `counter` of a wrap for a recovery phrase, whose one key never rotates. Day keys count from 1. */
+export const RECOVERY_COUNTER = 0;
+
+const plainSchema = z.union([z.string().max(256), z.number(), z.boolean()]);
+/** What a later version may add to the header. It is flat, so that checking it takes bounded work. */
+const laterFieldSchema = z.union([plainSchema, z.array(plainSchema).max(256)]);
+
+const knownHeaderSchema = z.object({
   version: sequenceSchema,
   /** What is inside: message, reaction, deletion, settings, blurb and so on. */
   class: z.string().regex(/^[a-z-]{1,24}$/),
@@ -32,8 +38,13 @@ export const headerSchema = z.object({
   firstAddressed: addressedSchema.optional(),
   senderId: idSchema,
   senderKey: signedDayKeySchema,
+  /** The heads of the sender's device list. A booking's guest has none. */
+  heads: z.array(idSchema).max(MAX_BRANCHES).optional(),
 });
-export type EnvelopeHeader = z.infer<typeof headerSchema>;
+export type EnvelopeHeader = z.infer<typeof knownHeaderSchema>;
+
+/** The part that the server can read. Every wrap authenticates all of it, so fields that are not known are kept. */
+export const headerSchema = knownHeaderSchema.catchall(laterFieldSchema) as unknown as typeof knownHeaderSchema;
 
 /** The content key and the digest, boxed for one device. `counter` names the day key that opens it. */
 const wrapSchema = z.object({
@@ -43,7 +54,11 @@ const wrapSchema = z.object({
 });
 export type Wrap = z.infer<typeof wrapSchema>;
 
-const skipReasonSchema = z.enum(['bad_key', 'unapproved']);
+/**
+ * The sender's claim of why a device has no wrap. `unlisted` and `dormant` repeat the server's word, and it
+ * refuses them when they are out of date. `unapproved` is the sender's own decision.
+ */
+const skipReasonSchema = z.enum(['bad_key', 'unapproved', 'unlisted', 'dormant']);
 export type SkipReason = z.infer<typeof skipReasonSchema>;
 
 const skipSchema = z.object({ deviceId: idSchema, reason: skipReasonSchema });
@@ -69,26 +84,3 @@ export const deliverySchema = z.object({
   wrap: z.union([wrapSchema, skipSchema]),
 });
 export type Delivery = z.infer<typeof deliverySchema>;
-
-/** Ties a wrap to one header and one body, so that a fellow recipient cannot reuse it for another. */
-export function digestOf(header: EnvelopeHeader, ciphertext: Uint8Array): Uint8Array {
-  const { identityKey, publicKey, counter, signature } = header.senderKey;
-  const fields = [
-    'eme envelope',
-    header.version,
-    header.class,
-    header.scope,
-    header.id,
-    header.target ?? null,
-    header.mediaIds ?? null,
-    header.revision ?? null,
-    header.expiresAt ?? null,
-    header.senderId,
-    [identityKey, publicKey, counter, signature],
-  ];
-  return sha256
-    .create()
-    .update(toUtf8(JSON.stringify(fields)))
-    .update(ciphertext)
-    .digest();
-}

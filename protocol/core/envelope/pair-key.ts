@@ -1,8 +1,9 @@
+import { hsalsa } from '@noble/ciphers/salsa.js';
+import { u32 } from '@noble/ciphers/utils.js';
 import { concatBytes, hexToBytes } from '@noble/hashes/utils.js';
 import { fromBase64, toUtf8 } from '../bytes';
 import { nullIfInputIsBad } from '../web-crypto';
 import { KEY_BYTES } from './format';
-import { hsalsa20 } from './nacl-core';
 
 /** What two day keys agree on. Equal to `nacl.box.before`, which is too slow on a phone. */
 export type PairKey = Uint8Array & { readonly brand: 'PairKey' };
@@ -33,6 +34,6 @@ export async function agreePairKey(subtle: SubtleCrypto, ours: CryptoKey, theirP
   );
   if (!shared) return null;
   const key = new Uint8Array(KEY_BYTES);
-  hsalsa20(key, new Uint8Array(16), new Uint8Array(shared), SIGMA);
+  hsalsa(u32(SIGMA), new Uint32Array(shared), new Uint32Array(4), u32(key));
   return key as PairKey;
 }

@@ -1,19 +1,9 @@
+import { xsalsa20poly1305 } from '@noble/ciphers/salsa.js';
+import { concatBytes } from '@noble/ciphers/utils.js';
 import { toBase64, type RandomBytes } from '../bytes';
-import {
-  DIGEST_BYTES,
-  digestOf,
-  KEY_BYTES,
-  NONCE_BYTES,
-  type Envelope,
-  type EnvelopeHeader,
-  type Skip,
-} from './format';
-import { SecretBoxer } from './nacl-core';
+import { digestOf } from './digest';
+import { KEY_BYTES, NONCE_BYTES, type Envelope, type EnvelopeHeader, type Skip } from './format';
 import type { PairKey } from './pair-key';
-
-const bodyBoxer = new SecretBoxer();
-const wrapBoxer = new SecretBoxer();
-const wrapped = new Uint8Array(KEY_BYTES + DIGEST_BYTES);
 
 export interface Addressee {
   deviceId: string;
@@ -31,9 +21,8 @@ export function sealEnvelope(
   const contentKey = fresh.subarray(0, KEY_BYTES);
   // One nonce serves the body and every wrap, since each is under a different key.
   const nonce = fresh.subarray(KEY_BYTES);
-  const ciphertext = bodyBoxer.seal(padded, nonce, contentKey);
-  wrapped.set(contentKey);
-  wrapped.set(digestOf(header, ciphertext), KEY_BYTES);
+  const ciphertext = xsalsa20poly1305(contentKey, nonce).encrypt(padded);
+  const wrapped = concatBytes(contentKey, digestOf(header, ciphertext));
   return {
     header,
     nonce: toBase64(nonce),
@@ -41,7 +30,7 @@ export function sealEnvelope(
     wraps: to.addressees.map(({ deviceId, counter, pairKey }) => ({
       deviceId,
       counter,
-      box: toBase64(wrapBoxer.seal(wrapped, nonce, pairKey)),
+      box: toBase64(xsalsa20poly1305(pairKey, nonce).encrypt(wrapped)),
     })),
     skips: to.skips,
   };

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { defineEndpoint } from '../../core/contract';
+import { instantSchema } from '../../core/ids';
 import { emailSchema, newPasswordSchema, passwordSchema } from './fields';
 import { codeSchema } from './links';
 
@@ -72,5 +73,6 @@ export const deleteAccountEndpoint = defineEndpoint({
   summary: 'Erase the account for good. It needs the password, if the account has one',
   access: 'user',
   input: z.object({ password: passwordSchema.optional() }),
-  reply: z.object({}),
+  /** With a recovery phrase, a deletion from a sign-in that is not on the device list waits until then. */
+  reply: z.object({ dueAt: instantSchema.optional() }),
 });

@@ -1,35 +1,66 @@
 import { z } from 'zod';
-import { defineEndpoint, defineEvent } from '../../core/contract';
-import { ownDeviceSchema } from '../../core/devices';
-import { idSchema } from '../../core/ids';
-import { stateUpdateSchema } from '../../core/sealed-state';
-import { DAY } from '../../core/time';
+import { defineEndpoint } from '../../core/contract';
+import { deviceStatusSchema, MAX_DEVICE_NAME_CHARACTERS, signedDayKeySchema } from '../../core/devices';
+import { idSchema, instantSchema } from '../../core/ids';
+import { RECOVERABLE_SLOTS } from '../../core/sealed-state';
+import { lineSchema } from '../../core/text';
+import { approvalSchema } from './approvals';
+import { waitSchema } from './waits';
+
+/** A device, or a sign-in that has none, such as a program's. */
+const signInSchema = z.object({
+  id: idSchema,
+  name: z.string().nullable(),
+  status: z.enum([...deviceStatusSchema.options, 'no-device']),
+  /** Null for a sign-in from before times were kept. */
+  createdAt: instantSchema.nullable(),
+  lastSeen: instantSchema,
+});
+export type SignIn = z.infer<typeof signInSchema>;
+
+const devicesOverviewSchema = z.object({
+  items: z.array(signInSchema),
+  approvals: z.array(approvalSchema),
+  waits: z.array(waitSchema),
+  /** 0 if it never was. A device that knows of a later change can tell that a restore has undone it. */
+  passwordChangedAt: instantSchema,
+});
+export type DevicesOverview = z.infer<typeof devicesOverviewSchema>;
 
 export const listDevicesEndpoint = defineEndpoint({
   method: 'GET',
   path: '/devices',
-  summary: "List the caller's devices",
+  summary: "List the caller's devices and other sign-ins, with the approvals and the changes that wait",
   access: 'user',
   input: z.object({}),
-  reply: z.object({ items: z.array(ownDeviceSchema) }),
+  reply: devicesOverviewSchema,
 });
 
-export const removeDeviceEndpoint = defineEndpoint({
+export const deviceNameSchema = lineSchema(MAX_DEVICE_NAME_CHARACTERS);
+
+export const renameDeviceEndpoint = defineEndpoint({
+  method: 'PATCH',
+  path: '/devices/:id',
+  summary: "Name one of the caller's devices",
+  access: 'device',
+  input: z.object({ id: idSchema, name: deviceNameSchema }),
+  reply: z.object({}),
+});
+
+export const endSignInEndpoint = defineEndpoint({
   method: 'DELETE',
   path: '/devices/:id',
-  summary: "Retire one of the caller's devices, and sign it out at once",
+  summary: 'End a sign-in that is not on the device list. A listed device is removed by a signed entry instead',
   access: 'device',
   input: z.object({ id: idSchema }),
   reply: z.object({}),
 });
 
-// History goes to a newly approved device as numbered parts, each a sealed value that the receiver erases once it has it.
-
-export const HISTORY_CLASS = 'history';
-export const HISTORY_LIFETIME_MS = 7 * DAY;
-export const MAX_HISTORY_PART_BYTES = 512 * 1024;
-/** Parts that may wait on the server. The sender carries on as the receiver takes them. */
-export const MAX_WAITING_HISTORY_PARTS = 400;
-
-export const historySlotOf = (deviceId: string, part: number) => `${HISTORY_CLASS}:${deviceId}:${part}`;
-export const historyPartEvent = defineEvent('history.part', stateUpdateSchema);
+export const takeRecoveryWrapsEndpoint = defineEndpoint({
+  method: 'POST',
+  path: '/devices/recovery',
+  summary: "Give the calling device a recovery phrase's wraps of the settings and the archive's index",
+  access: 'device',
+  input: z.object({ recoveryId: idSchema }),
+  reply: z.object({ senderKeys: z.array(signedDayKeySchema).max(RECOVERABLE_SLOTS.length) }),
+});

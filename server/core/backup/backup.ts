@@ -85,8 +85,6 @@ export async function restore(settings: ServerSettings, known: Migrations, folde
         await copyTables(await tablesInOrder(backup), backup, to);
         await beginEpoch(to, Date.parse(takenAt));
         await forgiveRotations(to);
-        // The time since the backup must not count as idle, or an old one would retire every device.
-        await to.updateTable('devices').set({ lastSeen: now() }).where('retiredAt', 'is', null).execute();
       });
       return takenAt;
     }),

@@ -129,6 +129,10 @@ const createDeviceLists: Migration = {
       .alterTable('devices')
       .addColumn('status', 'text', (column) => column.notNull().defaultTo('waiting'))
       .execute();
+    await schema.alterTable('devices').addColumn('retiredFor', 'text').execute();
+    await schema.alterTable('devices').addColumn('cancelledAt', 'bigint').execute();
+    await schema.alterTable('sessions').addColumn('createdAt', 'bigint').execute();
+    await schema.alterTable('users').addColumn('passwordChangedAt', 'bigint').execute();
   },
 };
 

@@ -15,6 +15,7 @@ export interface Tables {
     emailVerifiedAt: number | null;
     /** Null for someone who has only used social login. */
     passwordHash: string | null;
+    passwordChangedAt: number | null;
     storedBytes: Generated<number>;
     createdAt: number;
     updatedAt: number;
@@ -34,6 +35,7 @@ export interface Tables {
     refreshCount: Generated<number>;
     /** Still good until the tokens that replaced it are used, in case they never arrived. */
     previousRefreshHash: string | null;
+    createdAt: number | null;
   };
   devices: {
     id: string;
@@ -49,7 +51,10 @@ export interface Tables {
     lastSeen: number;
     syncedUntil: number;
     retiredAt: number | null;
+    retiredFor: 'removed' | 'started-over' | null;
     status: Generated<DeviceStatus>;
+    /** When it last cancelled a waiting change to its account. */
+    cancelledAt: number | null;
   };
   /** `list` is JSON: the account's checked `DeviceList`. Starting over replaces it. */
   deviceLists: { userId: string; list: string };

@@ -1,5 +1,5 @@
-import { entryHashOf, MAX_DEVICES } from '@eme/protocol/core/device-list/entry';
-import { extendList, type DeviceList } from '@eme/protocol/core/device-list/list';
+import { entryHashOf, MAX_DEVICES, type ListEntry } from '@eme/protocol/core/device-list/entry';
+import { extendList, phraseIdsOf, type DeviceList } from '@eme/protocol/core/device-list/list';
 import type { extendListEndpoint } from '@eme/protocol/core/devices';
 import { Refusal } from '@eme/protocol/core/errors';
 import { SETTINGS_SLOT } from '@eme/protocol/core/sealed-state';
@@ -55,7 +55,25 @@ export async function storeList(context: Context, work: Work, userId: string, li
   await context.hooks.devicesChanged.run(work, userId);
 }
 
-const countDevices = (list: DeviceList) => Object.values(list.devices).filter(({ recoveryKey }) => !recoveryKey).length;
+/** The old phrase, the new one, and one more for a change of mind. */
+const MAX_PHRASES = 3;
+
+function checkSize(list: DeviceList) {
+  const phrases = phraseIdsOf(list).length;
+  if (phrases > MAX_PHRASES || Object.keys(list.devices).length - phrases > MAX_DEVICES)
+    throw new Refusal('too_many_devices');
+}
+
+const conflictWith = ({ entries }: DeviceList) =>
+  new Refusal('revision_conflict', { context: { revision: Object.keys(entries).length } });
+
+export interface ListExtension {
+  userId: string;
+  before: DeviceList;
+  after: DeviceList;
+  entries: ListEntry[];
+  wereLost: boolean;
+}
 
 export function addListEntries(
   context: Context,
@@ -68,15 +86,15 @@ export function addListEntries(
     const before = await deviceListOf(work.db, userId);
     const added = entries.filter((entry) => !before?.entries[entryHashOf(entry)]);
     if (added.length === 0) return;
-    if (before && added.some(({ n }) => n === 0)) throw new Refusal('revision_conflict');
+    if (before && added.some(({ n }) => n === 0)) throw conflictWith(before);
     const after = await extendList(crypto.subtle, userId, before, entries);
     if (!after || after === before) throw new Refusal('bad_signature');
 
     if (!before && (userId !== caller.userId || !(await mayStartList(work, after, caller))))
       throw new Refusal('device_unapproved');
-    if (before && !wereLost && after.heads.length > before.heads.length) throw new Refusal('revision_conflict');
-    if (countDevices(after) > MAX_DEVICES) throw new Refusal('too_many_devices');
-    if (before) await context.hooks.listExtending.run(work, before, added);
+    if (before && !wereLost && after.heads.length > before.heads.length) throw conflictWith(before);
+    checkSize(after);
+    if (before) await context.hooks.listExtending.run(work, { userId, before, after, entries: added, wereLost });
     await storeList(context, work, userId, after);
   });
 }

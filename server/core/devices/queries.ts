@@ -28,7 +28,7 @@ export async function rosterOf(db: Database, userIds: string[]): Promise<Roster>
 
 export const listOwnDevices = (db: Database, userId: string) =>
   currentDevices(db)
-    .select(['id', 'name', 'createdAt', 'lastSeen'])
+    .select(['id', 'name', 'status', 'createdAt', 'lastSeen'])
     .where('userId', '=', userId)
     .orderBy('lastSeen')
     .execute();

@@ -1,27 +1,27 @@
 import {
-  DEVICE_IDLE_LIMIT_MS,
   deviceIdOf,
   isDayKeyOf,
   isSignedBy,
+  MAX_SIGNED_IN_DEVICES,
   possessionStatement,
   type registerDeviceEndpoint,
 } from '@eme/protocol/core/devices';
-import { MAX_DEVICES } from '@eme/protocol/core/device-list/entry';
 import { Refusal } from '@eme/protocol/core/errors';
 import type { z } from 'zod';
 import type { Context } from '../context';
 import { transact, type Work } from '../database/database';
 import { groupCommits } from '../database/group-commit';
 import { lockLogs, startDeviceAtHeads } from '../logs/append';
-import { endSessions, type Caller } from '../sessions';
+import { announceSignIns, endSessions, type Caller } from '../sessions';
 import { troubleOf } from '../trouble';
 import { withCurrentKeyReplaced } from './day-keys';
-import { currentDevices, listOwnDevices } from './queries';
+import { wakeDevice, wakeIfAllDormant } from './dormancy';
+import { deviceListOf, listOwnDevices } from './queries';
 
 type Registration = z.infer<typeof registerDeviceEndpoint.input>;
 
 export async function registerDevice(context: Context, caller: Caller, registration: Registration) {
-  const { dayKey, proof } = registration;
+  const { dayKey, proof, oldestHeld } = registration;
   const deviceId = deviceIdOf(dayKey.identityKey);
   if (caller.deviceId && caller.deviceId !== deviceId) throw new Refusal('forbidden');
   const checks = await Promise.all([
@@ -37,37 +37,50 @@ export async function registerDevice(context: Context, caller: Caller, registrat
     if (known && (known.retiredAt || known.userId !== caller.userId)) throw new Refusal('device_retired');
     if (!known) await addDevice(context, work, caller.userId, registration);
     else if (dayKey.counter > known.counter) {
-      const replacement = { ...dayKey, replacedKeys: withCurrentKeyReplaced(known, now) };
+      const replacement = { ...dayKey, replacedKeys: withCurrentKeyReplaced(known, oldestHeld, now) };
       await work.db.updateTable('devices').set(replacement).where('id', '=', deviceId).execute();
     }
+    if (known?.status === 'dormant') await wakeDevice(context, work, known);
     if (caller.deviceId) return;
     await endSessions(context, work, 'deviceId', deviceId);
     await work.db.updateTable('sessions').set({ deviceId }).where('id', '=', caller.sessionId).execute();
+    work.afterCommit(() => announceSignIns(context, caller.userId));
   });
   return { deviceId, now };
 }
 
 async function addDevice(context: Context, work: Work, userId: string, registration: Registration) {
-  const { dayKey, name, replaceDeviceId } = registration;
-  if (replaceDeviceId) await retireDevice(context, work, userId, replaceDeviceId);
+  const { dayKey, name } = registration;
   const devices = await listOwnDevices(work.db, userId);
-  if (devices.length >= MAX_DEVICES) throw new Refusal('too_many_devices', { context: devices });
+  const longestWaiting = devices.find(({ status }) => status === 'waiting');
+  if (devices.length >= MAX_SIGNED_IN_DEVICES && longestWaiting)
+    await retireDevice(context, work, userId, longestWaiting.id);
   const now = context.now();
   const times = { createdAt: now, lastSeen: now, syncedUntil: now };
   const id = deviceIdOf(dayKey.identityKey);
+  // A restore can lose a device's row, and another device can have put its entry back.
+  const list = await deviceListOf(work.db, userId);
+  if (list?.removedIds.includes(id)) throw new Refusal('device_retired');
+  const status = list?.devices[id] ? 'listed' : 'waiting';
   await work.db
     .insertInto('devices')
-    .values({ id, userId, name, ...dayKey, replacedKeys: '[]', ...times })
+    .values({ id, userId, name, status, ...dayKey, replacedKeys: '[]', ...times })
     .execute();
   await startDeviceAtHeads(work, userId, id);
   await context.hooks.devicesChanged.run(work, userId);
 }
 
 /** The row stays, so that the same identity key can never come back. */
-export async function retireDevice(context: Context, work: Work, userId: string, deviceId: string) {
+export async function retireDevice(
+  context: Context,
+  work: Work,
+  userId: string,
+  deviceId: string,
+  retiredFor: 'removed' | 'started-over' = 'removed',
+) {
   const retired = await work.db
     .updateTable('devices')
-    .set({ retiredAt: context.now() })
+    .set({ retiredAt: context.now(), retiredFor })
     .where('id', '=', deviceId)
     .where('userId', '=', userId)
     .where('retiredAt', 'is', null)
@@ -77,6 +90,7 @@ export async function retireDevice(context: Context, work: Work, userId: string,
   await work.db.deleteFrom('stateWraps').where('deviceId', '=', deviceId).execute();
   await work.db.deleteFrom('deviceStarts').where('deviceId', '=', deviceId).execute();
   await endSessions(context, work, 'deviceId', deviceId);
+  await wakeIfAllDormant(work, userId);
   await context.hooks.devicesChanged.run(work, userId);
 }
 
@@ -93,12 +107,4 @@ export function createSeenPath({ db, now }: Context) {
     commit({ deviceId, until }).catch((error: unknown) => {
       if (troubleOf(error) !== 'server_full') throw error;
     });
-}
-
-export async function retireIdleDevices(context: Context) {
-  const idle = await currentDevices(context.db)
-    .select(['id', 'userId'])
-    .where('lastSeen', '<', context.now() - DEVICE_IDLE_LIMIT_MS)
-    .execute();
-  for (const { id, userId } of idle) await transact(context.db, (work) => retireDevice(context, work, userId, id));
 }

@@ -3,7 +3,7 @@ import type { Context } from '../context';
 
 const LOGS_PER_STEP = 200;
 
-/** Drops old entries once every current device of every reader has synced past them. */
+/** Drops old entries once each reader's active devices have synced past them. The others catch up from the archive. */
 export async function pruneLogs({ db, now }: Context) {
   for (let after = ''; ;) {
     const logs = await db
@@ -13,9 +13,11 @@ export async function pruneLogs({ db, now }: Context) {
         log
           .selectFrom('logReaders')
           .innerJoin('devices', 'devices.userId', 'logReaders.userId')
+          .leftJoin('deviceLists', 'deviceLists.userId', 'devices.userId')
           .select((device) => device.fn.min('syncedUntil').as('slowest'))
           .whereRef('logId', '=', 'logs.id')
           .where('retiredAt', 'is', null)
+          .where((device) => device.or([device('status', '=', 'listed'), device('list', 'is', null)]))
           .as('syncedUntil'),
         log.selectFrom('entries').select('at').whereRef('logId', '=', 'logs.id').orderBy('seq').limit(1).as('oldestAt'),
       ])

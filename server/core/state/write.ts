@@ -1,9 +1,11 @@
 import { chunk, unique } from '@eme/protocol/core/collections';
 import type { Envelope, Skip, Wrap } from '@eme/protocol/core/envelope/format';
+import { phraseIdsOf } from '@eme/protocol/core/device-list/list';
 import { Refusal } from '@eme/protocol/core/errors';
 import {
   classOfSlot,
   CLOCK_SLACK_MS,
+  RECOVERABLE_SLOTS,
   SETTINGS_SLOT,
   type StateVersion,
   type writeStateEndpoint,
@@ -12,7 +14,7 @@ import type { z } from 'zod';
 import type { Context } from '../context';
 import { ROWS_PER_STATEMENT, scrubDeleted, transact, type Work } from '../database/database';
 import { isCovered } from '../devices/day-keys';
-import { currentDevices, rosterOf } from '../devices/queries';
+import { currentDevices, deviceListOf, rosterOf } from '../devices/queries';
 import { bodyJsonOf, checkSender, deliveryJsonOf, wrapsByDevice } from '../envelopes';
 import { lockLogs } from '../logs/append';
 import type { DeviceCaller } from '../sessions';
@@ -53,13 +55,24 @@ async function addressedDevices({ db }: Work, envelope: Envelope, now: number): 
   const devices = new Map<string, AddressedDevice>();
   for (const ids of chunk([...wraps.keys()], ROWS_PER_STATEMENT)) {
     const owners = db.selectFrom('devices').select('userId').where('id', 'in', ids);
-    const found = currentDevices(db).select(['id', 'userId', 'counter', 'replacedKeys']).where('userId', 'in', owners);
+    const found = currentDevices(db)
+      .select(['id', 'userId', 'counter', 'replacedKeys', 'status'])
+      .where('userId', 'in', owners);
     for (const device of await found.execute()) devices.set(device.id, device);
   }
-  const missed = [...devices.values()].filter((device) => !isCovered(device, wraps.get(device.id), now));
+  const isRecoverable = RECOVERABLE_SLOTS.includes(envelope.header.scope);
+  const missed = [...devices.values()].filter((device) => !isCovered(device, wraps.get(device.id), now, isRecoverable));
   if (missed.length === 0) return [...devices.values()];
   const roster = await rosterOf(db, unique(missed.map(({ userId }) => userId)));
   throw new Refusal('roster_changed', { context: { roster } });
+}
+
+/** The recovery phrases that this value must have wraps for. One that left a phrase out would end its backup. */
+async function addressedPhrases({ db }: Work, { header, wraps }: Envelope) {
+  if (!RECOVERABLE_SLOTS.includes(header.scope)) return [];
+  const phraseIds = phraseIdsOf(await deviceListOf(db, header.senderId));
+  if (phraseIds.every((id) => wraps.some(({ deviceId }) => deviceId === id))) return phraseIds.map((id) => ({ id }));
+  throw new Refusal('roster_changed', { context: { roster: await rosterOf(db, [header.senderId]) } });
 }
 
 const stateAt = ({ db }: Work, ownerId: string, slot: string) =>
@@ -108,7 +121,7 @@ export function writeState(context: Context, rules: StateRules, caller: DeviceCa
       const version = { ownerId, slot, revision };
       const body = bodyJsonOf(envelope);
       const wraps = wrapsByDevice(envelope);
-      const rows = devices.map((device) => {
+      const rows = [...devices, ...(await addressedPhrases(work, envelope))].map((device) => {
         const wrap = wraps.get(device.id) as Wrap | Skip;
         return { ownerId, slot, deviceId: device.id, wrap: JSON.stringify(wrap), opens: Number('box' in wrap) };
       });

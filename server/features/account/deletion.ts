@@ -3,11 +3,9 @@ import { scrubDeleted, transact } from '../../core/database/database';
 import { lockLogs } from '../../core/logs/append';
 import { endSessions } from '../../core/sessions';
 import { removeAvatarBlob } from './avatars';
-import { confirmPassword } from './passwords';
 
 /** Features erase what they hold on `accountDeleted`, and rows that refer to the account go with it. Only the handle stays. */
-export async function deleteAccount(context: Context, userId: string, password?: string) {
-  await confirmPassword(context, userId, password);
+export async function deleteAccount(context: Context, userId: string) {
   await transact(context.db, async (work) => {
     const { db } = work;
     if ((await lockLogs(work, [userId])).size === 0) return;

@@ -1,9 +1,10 @@
 import { Refusal } from '@eme/protocol/core/errors';
 import type { PasswordChange } from '@eme/protocol/features/account/credentials';
+import { FRESH_SIGN_IN_MS } from '@eme/protocol/features/trust/waits';
 import { hash, verify } from '@node-rs/argon2';
 import type { Context } from '../../core/context';
 import { transact, type Work } from '../../core/database/database';
-import { endSessions, type Caller } from '../../core/sessions';
+import { announceSignIns, endSessions, type Caller } from '../../core/sessions';
 import { markEmailVerified } from './mailed-links';
 import { accountWith } from './service';
 import { ticketsOf } from './tickets';
@@ -20,8 +21,20 @@ export async function confirmPassword({ db, limits }: Context, userId: string, p
   return passwordHash;
 }
 
-const settingPassword = ({ db }: Work, userId: string, passwordHash: string) =>
-  db.updateTable('users').set({ passwordHash }).where('id', '=', userId).returning('id');
+/** For what a stolen token must not be enough for: the password, or with none, a sign-in that has just been made. */
+export async function confirmOwner(context: Context, userId: string, sessionId: string | undefined, password?: string) {
+  if (await confirmPassword(context, userId, password)) return;
+  const fresh = await context.db
+    .selectFrom('sessions')
+    .select('id')
+    .where('id', '=', sessionId ?? '')
+    .where('createdAt', '>', context.now() - FRESH_SIGN_IN_MS)
+    .executeTakeFirst();
+  if (!fresh) throw new Refusal('sign_in_again');
+}
+
+const settingPassword = ({ now }: Context, { db }: Work, userId: string, passwordHash: string) =>
+  db.updateTable('users').set({ passwordHash, passwordChangedAt: now() }).where('id', '=', userId).returning('id');
 
 /** Ends whatever the old password, or an old link, had opened. */
 async function shutOthersOut(context: Context, work: Work, userId: string, keptSessionId = '') {
@@ -32,6 +45,7 @@ async function shutOthersOut(context: Context, work: Work, userId: string, keptS
     .where('userId', '=', userId)
     .where('id', '!=', keptSessionId);
   for (const { id } of await others.execute()) await endSessions(context, work, 'id', id);
+  work.afterCommit(() => announceSignIns(context, userId));
 }
 
 export async function changePassword(context: Context, { userId, sessionId }: Caller, change: PasswordChange) {
@@ -40,7 +54,9 @@ export async function changePassword(context: Context, { userId, sessionId }: Ca
   if (!oldHash) throw new Refusal('forbidden');
   const newHash = await hash(change.newPassword);
   await transact(context.db, async (work) => {
-    const changed = await settingPassword(work, userId, newHash).where('passwordHash', '=', oldHash).executeTakeFirst();
+    const changed = await settingPassword(context, work, userId, newHash)
+      .where('passwordHash', '=', oldHash)
+      .executeTakeFirst();
     if (!changed) throw wrongPassword();
     await shutOthersOut(context, work, userId, sessionId);
   });
@@ -53,7 +69,7 @@ export async function redeemResetLink(context: Context, address: string, code: s
     const ticket = await ticketsOf(context, work.db).take('reset', code);
     if (!ticket) throw new Refusal('link_expired');
     const { userId, mailed } = ticket;
-    await settingPassword(work, userId, passwordHash).execute();
+    await settingPassword(context, work, userId, passwordHash).execute();
     await shutOthersOut(context, work, userId);
     // Whoever opened the account with this address never proved it, and may not be the one who just did.
     if (mailed && (await markEmailVerified(context, work, userId)))

@@ -12,7 +12,6 @@ import {
   askToResetEndpoint,
   askToVerifyEndpoint,
   changePasswordEndpoint,
-  deleteAccountEndpoint,
   getAccountEndpoint,
   resetPasswordEndpoint,
   verifyEmailEndpoint,
@@ -21,7 +20,6 @@ import type { ServerFeature } from '../../core/context';
 import type { Router } from '../../core/http/router';
 import { sendAvatar, setAvatar } from './avatars';
 import { accountContextOf, type AccountContext } from './context';
-import { deleteAccount } from './deletion';
 import { askToReset, askToVerify, mailResetLinks, RESET_JOB, verifyEmail } from './mailed-links';
 import { changePassword, redeemResetLink } from './passwords';
 import { accountWith, editProfile, signIn, signOut, signUp } from './service';
@@ -47,7 +45,6 @@ function serveCredentials(context: AccountContext, router: Router) {
   router.on(resetPasswordEndpoint, ({ code, newPassword }, _caller, { request }) =>
     done(redeemResetLink(context, request.ip, code, newPassword)),
   );
-  router.on(deleteAccountEndpoint, ({ password }, { userId }) => done(deleteAccount(context, userId, password)));
 }
 
 export const accountFeature: ServerFeature = {

@@ -12,6 +12,7 @@ import { CHECK_INTERVAL_MS } from '@eme/protocol/features/calls/call';
 import type { ServerFeature } from '../../core/context';
 import { Commands } from '../../core/socket/commands';
 import { serveCommands } from '../../core/socket/gateway';
+import { requireListed } from '../../core/sessions';
 import { guestGreeter } from './guest-socket';
 import { checkCalls, declineCall, joinCall, leaveCall, listCalls, peersOf, relaySignal, stayInCall } from './service';
 import { callsMigrations } from './tables';
@@ -28,7 +29,15 @@ export const callsFeature: ServerFeature = {
     const guestCommands = new Commands(limits);
 
     for (const each of [commands, guestCommands]) {
-      each.on(joinCallCommand, (joining, caller) => joinCall(context, joining, caller), 'call');
+      each.on(
+        joinCallCommand,
+        async (joining, caller) => {
+          // A device that waits for approval can take meetings, which the password opens anyway.
+          if ('conversationId' in joining.room) await requireListed(db, caller);
+          return joinCall(context, joining, caller);
+        },
+        'call',
+      );
       each.on(stayInCallCommand, ({ callId, participantId }, { userId }) =>
         stayInCall(context, callId, userId, participantId),
       );
@@ -40,7 +49,10 @@ export const callsFeature: ServerFeature = {
         peersOf(db, callId, caller).then(() => relayAccessFor(callId)),
       );
     }
-    commands.on(declineCallCommand, ({ callId }, { userId }) => declineCall(context, callId, userId).then(nothing));
+    commands.on(declineCallCommand, async ({ callId }, caller) => {
+      await requireListed(db, caller);
+      return declineCall(context, callId, caller.userId).then(nothing);
+    });
     router.on(listCallsEndpoint, async (_input, { userId }) => ({ items: await listCalls(db, userId) }));
     serveCommands(router.app, context, GUEST_SOCKET_PATH, guestGreeter(context), guestCommands);
     jobs.every(CHECK_INTERVAL_MS, 'check calls', () => checkCalls(context));

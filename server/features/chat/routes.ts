@@ -14,6 +14,7 @@ import {
 import { typingCommand } from '@eme/protocol/features/chat/typing';
 import type { ServerFeature } from '../../core/context';
 import { transact } from '../../core/database/database';
+import { requireListed } from '../../core/sessions';
 import { createDirectConversation, describeConversations } from './conversations';
 import { leaveConversations } from './account-deletion';
 import { acceptInvitation } from './group-members';
@@ -53,9 +54,13 @@ export const chatFeature: ServerFeature = {
     context.jobs.every(20 * SECOND, 'erase disappearing messages', () => sweepExpiredEntries(context));
 
     commands.on(sendCommand, createSendPath(context), 'send');
-    commands.on(typingCommand, ({ conversationId }, { userId }) => relayTyping(context, userId, conversationId));
-    commands.on(reportReceiptsCommand, async (reports, { userId }) => {
-      await reportReceipts(reports, userId);
+    commands.on(typingCommand, async ({ conversationId }, caller) => {
+      await requireListed(db, caller);
+      return relayTyping(context, caller.userId, conversationId);
+    });
+    commands.on(reportReceiptsCommand, async (reports, caller) => {
+      await requireListed(db, caller);
+      await reportReceipts(reports, caller.userId);
       return {};
     });
   },

@@ -9,7 +9,7 @@ import { isCovered, type DeviceKeys } from '../../core/devices/day-keys';
 import { rosterOf } from '../../core/devices/queries';
 import { bodyJsonOf, checkSender, deliveryJsonOf, wrapsByDevice } from '../../core/envelopes';
 import { entryFrameOf, insertEntries, lockLogs, type StoredEntry } from '../../core/logs/append';
-import type { DeviceCaller } from '../../core/sessions';
+import { requireListed, type DeviceCaller } from '../../core/sessions';
 import { claimMedia } from '../media/claims';
 import { hasAccepted, hasDeclined, memberships } from './membership';
 import { eraseMessage, targetRefusalOf, type Deletion } from './targets';
@@ -31,7 +31,7 @@ const seatsIn = (db: Database, conversationIds: string[]) =>
   memberships(db)
     .leftJoin('devices', (join) => join.onRef('devices.userId', '=', 'members.userId').on('retiredAt', 'is', null))
     .innerJoin('conversations', 'conversations.id', 'members.conversationId')
-    .select(['devices.id as deviceId', 'counter', 'replacedKeys', 'type', 'revisionHash'])
+    .select(['devices.id as deviceId', 'counter', 'replacedKeys', 'devices.status', 'type', 'revisionHash'])
     .where('members.conversationId', 'in', conversationIds)
     .execute();
 type Seat = Awaited<ReturnType<typeof seatsIn>>[number];
@@ -155,6 +155,7 @@ export function createSendPath(context: Context) {
   const commit = groupCommits(context.db, (work, sends: Send[]) => commitSends(context, work, sends));
   return async (envelope: Send['envelope'], caller: DeviceCaller) => {
     checkSender(envelope, caller);
+    await requireListed(context.db, caller);
     const name = envelope.header.class;
     if (!isChatClass(name)) throw new Refusal('invalid', { fields: { 'header.class': 'unknown' } });
     if (hasTarget(name) !== (envelope.header.target !== undefined)) {

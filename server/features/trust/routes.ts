@@ -1,51 +1,39 @@
-import { Refusal } from '@eme/protocol/core/errors';
-import { SECOND } from '@eme/protocol/core/time';
+import { MINUTE } from '@eme/protocol/core/time';
+import { deleteAccountEndpoint } from '@eme/protocol/features/account/credentials';
 import {
-  HISTORY_CLASS,
-  HISTORY_LIFETIME_MS,
-  historyPartEvent,
+  endSignInEndpoint,
   listDevicesEndpoint,
-  MAX_HISTORY_PART_BYTES,
-  MAX_WAITING_HISTORY_PARTS,
-  removeDeviceEndpoint,
+  renameDeviceEndpoint,
+  takeRecoveryWrapsEndpoint,
 } from '@eme/protocol/features/trust/api';
+import { answerApprovalEndpoint, offerApprovalEndpoint } from '@eme/protocol/features/trust/approvals';
+import { cancelWaitEndpoint, signOutReasonEndpoint, startOverEndpoint } from '@eme/protocol/features/trust/waits';
 import type { ServerFeature } from '../../core/context';
-import { transact } from '../../core/database/database';
-import { listOwnDevices } from '../../core/devices/queries';
-import { retireDevice } from '../../core/devices/service';
-import { requireOwnDevices, type StateRules } from '../../core/state/rules';
+import { answerApproval, dropFinishedApprovals, offerApproval } from './approvals';
+import { guardPhrases, takeRecoveryWraps } from './phrases';
+import { endSignIn, overviewOf, renameDevice, signOutReasonOf } from './sign-ins';
+import { trustMigrations } from './tables';
+import { askToDelete, askToStartOver, makeDueChanges } from './start-over';
+import { cancelWait } from './waits';
 
-const historyRules: StateRules = {
-  event: historyPartEvent,
-  maxBytes: MAX_HISTORY_PART_BYTES,
-  maxLifetimeMs: HISTORY_LIFETIME_MS,
-  async onWrite({ db }, write) {
-    requireOwnDevices(write);
-    const waiting = await db
-      .selectFrom('states')
-      .select('slot')
-      .where('ownerId', '=', write.caller.userId)
-      .where('class', '=', HISTORY_CLASS)
-      .execute();
-    if (write.header && waiting.length >= MAX_WAITING_HISTORY_PARTS)
-      throw new Refusal('rate_limited', { retryAfterMs: 10 * SECOND });
-  },
-};
+const done = (work: Promise<unknown>) => work.then(() => ({}));
 
 export const trustFeature: ServerFeature = {
-  migrations: {},
-  register(context, { router, stateRules }) {
-    stateRules.set(HISTORY_CLASS, historyRules);
-    router.on(listDevicesEndpoint, async (_input, { userId }) => {
-      const devices = await listOwnDevices(context.db, userId);
-      const connected = await context.fanOut.connectedAmong(devices.map(({ id }) => id));
-      return {
-        items: devices.map((device) => (connected.has(device.id) ? { ...device, lastSeen: context.now() } : device)),
-      };
-    });
-    router.on(removeDeviceEndpoint, async ({ id }, { userId }) => {
-      await transact(context.db, (work) => retireDevice(context, work, userId, id));
-      return {};
-    });
+  migrations: trustMigrations,
+  register(context, { router }) {
+    router.on(listDevicesEndpoint, (_input, { userId }) => overviewOf(context, userId));
+    router.on(renameDeviceEndpoint, ({ id, name }, caller) => done(renameDevice(context, caller, id, name)));
+    router.on(endSignInEndpoint, ({ id }, caller) => done(endSignIn(context, caller, id)));
+    router.on(signOutReasonEndpoint, (signed, _caller, { request }) => signOutReasonOf(context, request.ip, signed));
+    router.on(offerApprovalEndpoint, (offer, caller) => done(offerApproval(context, caller, offer)));
+    router.on(answerApprovalEndpoint, (answer, caller) => done(answerApproval(context, caller, answer)));
+    router.on(takeRecoveryWrapsEndpoint, ({ recoveryId }, caller) => takeRecoveryWraps(context, caller, recoveryId));
+    router.on(startOverEndpoint, (request, caller) => askToStartOver(context, caller, request));
+    router.on(deleteAccountEndpoint, ({ password }, caller) => askToDelete(context, caller, password));
+    router.on(cancelWaitEndpoint, (signed, _caller, { request }) => done(cancelWait(context, request.ip, signed)));
+
+    context.hooks.listExtending.add((work, extension) => guardPhrases(context, work, extension));
+    context.hooks.devicesChanged.add(dropFinishedApprovals);
+    context.jobs.every(MINUTE, 'make the changes that have waited', () => makeDueChanges(context));
   },
 };

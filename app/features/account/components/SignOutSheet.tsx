@@ -19,7 +19,9 @@ export function SignOutSheet({ onClose }: { onClose: () => void }) {
 
   async function confirmErasing() {
     onClose();
-    const message = t(devices.otherIds().length > 0 ? 'eraseOneCopy' : 'eraseLastCopy');
+    const message = t(
+      devices.all().filter(({ kind }) => kind === 'listed').length > 1 ? 'eraseOneCopy' : 'eraseLastCopy',
+    );
     if (await askToConfirm({ title: t('eraseTitle'), message, action: t('erase'), danger: true })) await signOut(true);
   }
 

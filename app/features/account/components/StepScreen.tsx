@@ -15,22 +15,28 @@ interface Props {
   children?: ReactNode;
 }
 
+export function StepIntro({ icon, heading, text }: Omit<Props, 'title' | 'children'>) {
+  return (
+    <View aria-live="polite" style={styles.intro}>
+      <Icon of={icon} size={48} color="goldText" />
+      {heading !== undefined && (
+        <Txt role="heading" aria-level={2} size="title" weight="semibold" centered>
+          {heading}
+        </Txt>
+      )}
+      <Txt color="quiet" centered style={styles.text}>
+        {text}
+      </Txt>
+    </View>
+  );
+}
+
 /** One step of looking after an account: an icon and a few words over its fields and buttons. */
-export function StepScreen({ title, icon, heading, text, children }: Props) {
+export function StepScreen({ title, children, ...intro }: Props) {
   return (
     <Screen header={<ScreenHeader title={title} />}>
       <ScrollColumn form>
-        <View aria-live="polite" style={styles.intro}>
-          <Icon of={icon} size={48} color="goldText" />
-          {heading !== undefined && (
-            <Txt role="heading" aria-level={2} size="title" weight="semibold" centered>
-              {heading}
-            </Txt>
-          )}
-          <Txt color="quiet" centered style={styles.text}>
-            {text}
-          </Txt>
-        </View>
+        <StepIntro {...intro} />
         {children}
       </ScrollColumn>
     </Screen>

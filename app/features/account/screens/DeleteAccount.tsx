@@ -5,6 +5,8 @@ import { Button } from '@/components/Button';
 import { askToConfirm } from '@/components/confirm';
 import { showToast } from '@/components/toasts';
 import { client } from '@/core/client';
+import { useDates } from '@/core/i18n/use-dates';
+import { goHome } from '@/core/navigation/navigator';
 import { useRouteParams } from '@/core/navigation/routes';
 import { useMe } from '@/features/people';
 import { PasswordField } from '../components/fields';
@@ -16,11 +18,20 @@ export function DeleteAccount() {
   const t = useCredentialTexts();
   const { hasPassword } = useRouteParams<'DeleteAccount'>();
   const handle = `@${useMe().handle}`;
+  const dates = useDates();
+  function announce(dueAt?: number) {
+    if (!dueAt) return showToast({ text: t('accountDeleted') });
+    goHome();
+    showToast({ text: t('deletionWaits', { when: dates.dateAndTime(dueAt) }) });
+  }
   const { form, submit, isSubmitting } = useActionForm({
     schema: deleteAccountEndpoint.input,
     defaultValues: hasPassword ? { password: '' } : {},
-    action: ({ password }) => client.deleteAccount(password),
-    onDone: () => showToast({ text: t('accountDeleted') }),
+    action: async ({ password }) => {
+      const result = await client.deleteAccount(password);
+      if (result.ok) announce(result.value);
+      return result;
+    },
   });
 
   async function confirm() {

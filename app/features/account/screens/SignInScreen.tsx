@@ -1,5 +1,4 @@
 import { signInEndpoint } from '@eme/protocol/features/account/api';
-import Info from 'lucide-react-native/icons/info';
 import { useEffect } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { View } from 'react-native';
@@ -7,18 +6,18 @@ import { StyleSheet } from 'react-native-unistyles';
 import { useStore } from 'zustand';
 import { Button } from '@/components/Button';
 import { CardSection } from '@/components/CardSection';
-import { NoticeStrip } from '@/components/NoticeStrip';
 import { Screen, ScrollColumn } from '@/components/Screen';
 import { Txt } from '@/components/Txt';
 import { client } from '@/core/client';
 import { goTo } from '@/core/navigation/navigator';
+import { Slot } from '@/core/Slot';
 import { useSignInPurpose, useOpeningLink } from '../opening-link';
 import { ConsentNotice } from '../components/ConsentNotice';
 import { EmailField, PasswordField, ServerField } from '../components/fields';
 import { SocialButton } from '../components/SocialButton';
 import { Welcome } from '../components/Welcome';
+import { enter } from '../enter';
 import { useActionForm } from '../hooks/use-action-form';
-import { useEntry } from '../hooks/use-entry';
 import { lastServerAddress, serverAddressSchema } from '../server-address';
 import { loadSignInOptions } from '../sign-in-options';
 import { useAccountTexts } from '../texts';
@@ -27,7 +26,6 @@ const schema = signInEndpoint.input.extend({ server: serverAddressSchema });
 
 export function SignInScreen() {
   const t = useAccountTexts();
-  const { enter, sheet } = useEntry();
   const { form, submit, isSubmitting } = useActionForm({
     schema,
     defaultValues: { email: '', password: '', server: lastServerAddress() },
@@ -43,7 +41,7 @@ export function SignInScreen() {
   return (
     <Screen>
       <ScrollColumn form top={<Welcome />}>
-        {hasExpired && <NoticeStrip icon={Info} text={t('sessionEnded')} />}
+        <Slot name="SignInNotice" hasExpired={hasExpired} />
         {consentId !== undefined && <ConsentNotice consentId={consentId} />}
         <CardSection padded>
           <FormProvider {...form}>
@@ -62,7 +60,6 @@ export function SignInScreen() {
           </View>
         </CardSection>
       </ScrollColumn>
-      {sheet}
     </Screen>
   );
 }

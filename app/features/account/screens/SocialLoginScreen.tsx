@@ -10,26 +10,25 @@ import { useState } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { Button } from '@/components/Button';
 import { useLoaded } from '@/components/use-loaded';
-import { goBack } from '@/core/navigation/navigator';
 import { useRouteParams } from '@/core/navigation/routes';
 import { useSignInPurpose } from '../opening-link';
 import { NewProfileFields } from '../components/fields';
 import { StepScreen } from '../components/StepScreen';
 import { UnfinishedStep } from '../components/UnfinishedStep';
+import { enter } from '../enter';
 import { useActionForm } from '../hooks/use-action-form';
-import { useEntry } from '../hooks/use-entry';
 import { noteInvitationNeeded } from '../sign-in-options';
 import { useAccountTexts } from '../texts';
 import { useCredentialTexts } from '../credential-texts';
 
-function FirstLogin({ email, name, enter }: Newcomer & { enter: (profile: NewProfile) => Promise<Result> }) {
+function FirstLogin({ email, name, finish }: Newcomer & { finish: (profile: NewProfile) => Promise<Result> }) {
   const t = useCredentialTexts();
   const account = useAccountTexts();
   const invitation = useSignInPurpose((purpose) => purpose.invitation ?? '');
   const { form, submit, isSubmitting } = useActionForm({
     schema: newProfileSchema,
     defaultValues: { invitation, displayName: name, handle: '' },
-    action: (profile) => enter(profile).then(noteInvitationNeeded),
+    action: (profile) => finish(profile).then(noteInvitationNeeded),
   });
   const title = account('createAccount');
   return (
@@ -46,20 +45,14 @@ function FirstLogin({ email, name, enter }: Newcomer & { enter: (profile: NewPro
 export function SocialLoginScreen() {
   const account = useAccountTexts();
   const { serverUrl, ...proof } = useRouteParams<'SocialLogin'>();
-  const { enter, sheet } = useEntry(goBack);
   const [tryCode] = useState(() => () => enter(serverUrl, proof));
   const { problem, reload } = useLoaded(tryCode);
-  return (
-    <>
-      {problem?.code === 'handle_needed' ? (
-        <FirstLogin
-          {...newcomerSchema.parse(problem.context)}
-          enter={(profile) => enter(serverUrl, { ...proof, profile })}
-        />
-      ) : (
-        <UnfinishedStep title={account('signIn')} problem={problem} retry={reload} />
-      )}
-      {sheet}
-    </>
+  return problem?.code === 'handle_needed' ? (
+    <FirstLogin
+      {...newcomerSchema.parse(problem.context)}
+      finish={(profile) => enter(serverUrl, { ...proof, profile })}
+    />
+  ) : (
+    <UnfinishedStep title={account('signIn')} problem={problem} retry={reload} />
   );
 }

@@ -54,6 +54,11 @@ function LiveMessage({ message, isOwn }: { message: ChatMessage; isOwn: boolean 
         )}
       </WithMenu>
       <ReactionPills message={message} isOwn={isOwn} />
+      {message.fromUnlistedDevice && (
+        <Txt size="caption" color="error" style={styles.note}>
+          {t('fromUnlistedDevice')}
+        </Txt>
+      )}
       {message.skippedSome && (
         <Txt size="caption" color="quiet" style={styles.note}>
           {t('skippedSome')}

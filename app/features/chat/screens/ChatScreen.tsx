@@ -63,7 +63,7 @@ const OpenChat = memo(function OpenChat({ chatId, title, peerId, isGroup, isMemb
       {canWrite && account === 'exists' && (
         <NoticeStrip icon={Hourglass} text={t('awaitingAcceptance', { name: title })} />
       )}
-      {peerId && <VerificationNotice userId={peerId} />}
+      {peerId && <VerificationNotice userId={peerId} chatId={chatId} />}
       <Slot name="ChatBanner" chatId={chatId} peerId={peerId} />
       <Timeline inGroup={isGroup} />
       {canWrite && <Composer />}

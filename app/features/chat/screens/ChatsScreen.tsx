@@ -16,7 +16,7 @@ import { TopBar } from '@/core/frame/TopBar';
 import { useCommonTexts } from '@/core/i18n/common-texts';
 import { goTo, useOpenKeys } from '@/core/navigation/navigator';
 import { Slot } from '@/core/Slot';
-import { DeviceNotice } from '@/features/trust';
+import { AdmissionGate, PhraseOffer, TrustNotice } from '@/features/trust';
 import { ChatRows } from '../components/ChatRows';
 import { UnreadFilter } from '../components/UnreadFilter';
 import { useChatIds, useChatList } from '../hooks/use-chats';
@@ -76,7 +76,7 @@ function ChatsList() {
   );
   return (
     <Screen header={<ChatsBar />}>
-      <DeviceNotice />
+      <TrustNotice />
       <Slot name="ChatListNotice" />
       <ChatRows
         chatIds={chatIds}
@@ -92,6 +92,7 @@ function ChatsList() {
         ListFooterComponent={
           <>
             {archived > 0 && !isFiltered && <ArchivedRow count={archived} />}
+            {chatIds.length > 0 && !isFiltered && <PhraseOffer />}
             <BottomInset />
           </>
         }
@@ -102,5 +103,6 @@ function ChatsList() {
 
 export function ChatsScreen() {
   const isSearching = useListSearch(({ isOpen }) => isOpen);
-  return useIsWide() && isSearching ? <ListSearch /> : <ChatsList />;
+  const list = useIsWide() && isSearching ? <ListSearch /> : <ChatsList />;
+  return <AdmissionGate title={useChatTexts()('chats')}>{list}</AdmissionGate>;
 }

@@ -29,7 +29,7 @@ function Cards({ person }: { person: Person }) {
   const { relations, settings } = useSession();
   const { id: userId, displayName: name } = person;
   const relation = useTableRow(relations.table, userId);
-  const hasSettings = useStore(settings.standing.rows, () => settings.access === 'approved');
+  const hasSettings = useStore(settings.approval.rows, () => settings.access === 'approved');
   const hasConsent = Boolean(useSetting(consentKeyOf(userId)));
   // Left out when starting over: a contact by the server's word, whom the user has yet to confirm.
   const isUnconfirmed = hasSettings && !hasConsent && isContact(relation);

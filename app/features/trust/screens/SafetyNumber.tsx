@@ -20,9 +20,7 @@ export function SafetyNumber() {
   const { userId } = useRouteParams<'SafetyNumber'>();
   const name = useNameOf(userId);
   const status = useVerificationOf(userId);
-  const digits = useTrust(() => verification.safetyNumberWith(userId).digits);
-  const { deviceIds } = verification.safetyNumberWith(userId);
-  const mark = (ids: string[] | null) => runAction(() => verification.markVerified(userId, ids));
+  const [digits, identity] = useTrust(() => [verification.safetyNumberWith(userId), verification.identityOf(userId)]);
   useEffect(() => void runAction(() => verification.refresh(userId)), [verification, userId]);
 
   return (
@@ -36,16 +34,28 @@ export function SafetyNumber() {
           />
         </CardSection>
         <CardSection padded>
-          <Digits label={t('safetyNumber')} digits={digits} />
-          <Txt color="quiet">{t('safetyHint', { name })}</Txt>
-          {status !== 'verified' && (
+          {digits && <Digits label={t('safetyNumber')} digits={digits} />}
+          <Txt color="quiet">{t(digits ? 'safetyHint' : 'noNumberYet', { name })}</Txt>
+          {digits && identity && status !== 'verified' && (
             <Button
-              label={t(status === 'changed' ? 'approveDevice' : 'markVerified')}
-              disabled={deviceIds.length === 0}
-              onPress={() => mark(deviceIds)}
+              label={t('markVerified')}
+              onPress={() => runAction(() => verification.markVerified(userId, identity))}
             />
           )}
-          {status !== 'unverified' && <Button look="neutral" label={t('unverify')} onPress={() => mark(null)} />}
+          {identity && status === 'changed' && (
+            <Button
+              look="neutral"
+              label={t('acceptChange')}
+              onPress={() => runAction(() => verification.accept(userId, identity))}
+            />
+          )}
+          {status === 'verified' && (
+            <Button
+              look="neutral"
+              label={t('unverify')}
+              onPress={() => runAction(() => verification.endVerification(userId))}
+            />
+          )}
         </CardSection>
       </ScrollColumn>
     </Screen>

@@ -48,13 +48,14 @@ export class GroupStore {
   private readonly changedIdentities: Table<true>;
 
   constructor(
-    private readonly core: Pick<Core, 'userId' | 'store' | 'settings' | 'deviceLists'>,
+    private readonly core: Pick<Core, 'userId' | 'store' | 'settings' | 'deviceLists' | 'identities'>,
     private readonly chats: Chats,
   ) {
     this.table = core.store.table('groups', 16);
     this.profiles = core.store.table('group-profiles', 32);
     this.changedIdentities = core.store.table('changed-identities');
-    core.deviceLists.onIdentityChanged(async (tx, userId) => {
+    core.identities.onChanged(async (tx, userId, cause) => {
+      if (cause === 'fork') return;
       this.changedIdentities.put(tx, userId, true);
       await this.reconsider(tx, userId);
     });

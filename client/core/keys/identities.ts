@@ -1,0 +1,110 @@
+import { isForked, type DeviceList } from '@eme/protocol/core/device-list/list';
+import { idSchema } from '@eme/protocol/core/ids';
+import { z } from 'zod';
+import type { PrivateSettings } from '../private-settings';
+import { defineSettingFamily } from '../setting-keys';
+import type { Transaction } from '../store/transaction';
+import type { DeviceLists } from './device-lists';
+import { verifiedDevicesKeyOf, type Upgrade } from './upgrade';
+import { hasChanged, verdictOn, type PersonTrust } from './who-may-read';
+
+// They are in the private settings, so that a new device does not take everyone on trust afresh.
+const acceptedKeyOf = defineSettingFamily('identity/', z.object({ identity: idSchema, isAnswer: z.boolean() }));
+const verifiedKeyOf = defineSettingFamily('verified-identity/', idSchema, { narrower: 'set' });
+
+/** Stands for whoever someone was before device lists, when their first list does not come from that person. */
+const EARLIER_IDENTITY = '0'.repeat(32);
+
+type ChangeListener = (tx: Transaction, userId: string, cause: 'new-identity' | 'fork') => void | Promise<void>;
+
+interface Parts {
+  userId: string;
+  deviceLists: DeviceLists;
+  upgrade: Upgrade;
+  /** The settings are sealed with the help of this class, so they are made after it. */
+  settings: () => PrivateSettings;
+}
+
+/** Who the user takes each person to be, and when that no longer matches the person's device list. */
+export class Identities {
+  private readonly listeners: ChangeListener[] = [];
+
+  constructor(private readonly parts: Parts) {
+    parts.deviceLists.onChanged((tx, userId, before, after) => this.review(tx, userId, before, after));
+  }
+
+  /** Runs in the transaction that finds that someone's safety number has changed. */
+  onChanged(listener: ChangeListener) {
+    this.listeners.push(listener);
+  }
+
+  trustIn(userId: string, tx?: Transaction): PersonTrust {
+    const { deviceLists } = this.parts;
+    const settings = this.parts.settings();
+    const known = deviceLists.table.get(userId, tx);
+    const wasVerified = settings.get(verifiedDevicesKeyOf(userId), tx) && EARLIER_IDENTITY;
+    return {
+      isSelf: userId === this.parts.userId,
+      list: known?.current,
+      former: known?.former ?? [],
+      isBehind: deviceLists.isBehind(userId),
+      accepted: settings.get(acceptedKeyOf(userId), tx),
+      verified: settings.get(verifiedKeyOf(userId), tx) ?? wasVerified,
+    };
+  }
+
+  hasChanged(userId: string, tx?: Transaction) {
+    return hasChanged(this.trustIn(userId, tx));
+  }
+
+  /** Their identity, unless it has changed and the user has not answered. */
+  acceptedOf(userId: string) {
+    return this.hasChanged(userId) ? undefined : this.parts.deviceLists.identityOf(userId);
+  }
+
+  /** Whether this device of theirs may be sealed to. See `verdictOn` for `named`. */
+  isTrusted(userId: string, deviceId: string, named?: string | null) {
+    return verdictOn(deviceId, this.trustIn(userId), named) === 'trusted';
+  }
+
+  /** The user's answer: this identity is that person. It ends the verification of any other. */
+  accept(tx: Transaction, userId: string, identity: string, { isVerified }: { isVerified: boolean }) {
+    this.parts.settings().edit(tx, acceptedKeyOf(userId), { identity, isAnswer: true });
+    this.setVerified(tx, userId, isVerified ? identity : null);
+  }
+
+  setVerified(tx: Transaction, userId: string, identity: string | null) {
+    const settings = this.parts.settings();
+    settings.edit(tx, verifiedKeyOf(userId), identity);
+    if (settings.get(verifiedDevicesKeyOf(userId), tx)) settings.edit(tx, verifiedDevicesKeyOf(userId), null);
+  }
+
+  /** Call when the device first has the settings. Until then it had nothing to compare the lists with. */
+  async reviewAll(tx: Transaction) {
+    for (const [userId, { current }] of this.parts.deviceLists.table.entries(tx))
+      if (current) await this.review(tx, userId, undefined, current);
+  }
+
+  private async review(tx: Transaction, userId: string, before: DeviceList | undefined, after: DeviceList) {
+    if (userId === this.parts.userId || this.parts.settings().accessIn(tx) !== 'approved') return;
+    const isExpected = before ? before.identity === after.identity : this.takeOnTrust(tx, userId, after);
+    const hasJustForked = isForked(after) && !(before && isForked(before));
+    if (isExpected && !hasJustForked) return;
+    for (const listener of this.listeners) await listener(tx, userId, isExpected ? 'fork' : 'new-identity');
+  }
+
+  /** For the first list that this device sees of someone. False if the user knew them as somebody else. */
+  private takeOnTrust(tx: Transaction, userId: string, list: DeviceList) {
+    const settings = this.parts.settings();
+    const accepted = settings.get(acceptedKeyOf(userId), tx);
+    if (accepted?.isAnswer) return accepted.identity === list.identity;
+    if (!this.parts.upgrade.vouchesFor(userId, list, tx)) {
+      settings.edit(tx, acceptedKeyOf(userId), { identity: EARLIER_IDENTITY, isAnswer: false });
+      return false;
+    }
+    if (accepted) return accepted.identity === list.identity;
+    settings.edit(tx, acceptedKeyOf(userId), { identity: list.identity, isAnswer: false });
+    if (settings.get(verifiedDevicesKeyOf(userId), tx)) this.setVerified(tx, userId, list.identity);
+    return true;
+  }
+}

@@ -1,0 +1,66 @@
+import { phraseIdsOf } from '@eme/protocol/core/device-list/list';
+import { deviceIdOf } from '@eme/protocol/core/devices';
+import type { SealedBody } from '@eme/protocol/core/envelope/format';
+import { Refusal } from '@eme/protocol/core/errors';
+import { RECOVERABLE_SLOTS } from '@eme/protocol/core/sealed-state';
+import { DAY } from '@eme/protocol/core/time';
+import type { Context } from '../../core/context';
+import { transact, type Work } from '../../core/database/database';
+import type { ListExtension } from '../../core/devices/list';
+import { lockLogs } from '../../core/logs/append';
+import { requireListed, type DeviceCaller } from '../../core/sessions';
+import { beginWait, endWait, listWaits } from './waits';
+
+/** For this long after a backup that was restored, a removal that it lost can be put back without waiting again. */
+const PUT_BACK_MS = 30 * DAY;
+
+/** The oldest phrase is the owner's way back from a stolen device, so only it or the wait can remove it. */
+export async function guardPhrases(context: Context, work: Work, extension: ListExtension) {
+  const { userId, before, after, entries, wereLost } = extension;
+  const [oldIds, newIds] = [phraseIdsOf(before), phraseIdsOf(after)];
+  const [oldest] = oldIds;
+  if (oldest && !newIds.includes(oldest)) {
+    const isByItself = entries.some(
+      ({ change, signer }) => change.type === 'remove' && change.deviceId === oldest && deviceIdOf(signer) === oldest,
+    );
+    const waits = await listWaits(work.db, userId);
+    const hasWaited = waits.some(({ kind, dueAt }) => kind === 'phrase' && dueAt <= context.now());
+    const isPutBack = wereLost && context.now() < (context.epoch.restoredTo ?? -Infinity) + PUT_BACK_MS;
+    if (!isByItself && !hasWaited && !isPutBack) throw new Refusal('phrase_protected');
+  }
+  if (newIds.length < 2) await endWait(work, userId, 'phrase');
+  else if (newIds.some((id) => !oldIds.includes(id)))
+    await beginWait(context, work, { userId, kind: 'phrase', deviceId: null });
+}
+
+/** They are of no use without the phrase. A wrap that the device already has for itself is left as it is. */
+export async function takeRecoveryWraps(context: Context, caller: DeviceCaller, recoveryId: string) {
+  const { userId: ownerId, deviceId } = caller;
+  await requireListed(context.db, caller);
+  return transact(context.db, async (work) => {
+    await lockLogs(work, [ownerId]);
+    const rows = await work.db
+      .selectFrom('stateWraps')
+      .innerJoin('states', (join) =>
+        join.onRef('states.ownerId', '=', 'stateWraps.ownerId').onRef('states.slot', '=', 'stateWraps.slot'),
+      )
+      .select(['states.slot', 'wrap', 'body'])
+      .where('states.ownerId', '=', ownerId)
+      .where('states.slot', 'in', RECOVERABLE_SLOTS)
+      .where('deviceId', '=', recoveryId)
+      .execute();
+    for (const { slot, wrap } of rows) {
+      await work.db
+        .insertInto('stateWraps')
+        .values({ ownerId, slot, deviceId, wrap, opens: 1 })
+        .onConflict((conflict) =>
+          conflict
+            .columns(['ownerId', 'slot', 'deviceId'])
+            .doUpdateSet({ wrap, opens: 1 })
+            .where('stateWraps.opens', '=', 0),
+        )
+        .execute();
+    }
+    return { senderKeys: rows.map(({ body }) => (JSON.parse(body) as SealedBody).header.senderKey) };
+  });
+}

@@ -1,0 +1,125 @@
+import { HOUR } from '@eme/protocol/core/time';
+import { describe, expect, test } from 'vitest';
+import { unwrap } from '../support/device';
+import { codeOf, createWorld, eventually, twoFriends } from '../support/setup';
+import { linesOf } from './support';
+
+describe('the recovery phrase', () => {
+  test.each(['lost', 'erased'])(
+    'brings back friends and verified contacts when the only device is %s, with no warning',
+    async (fate) => {
+      const { world, ada: old, bo, chatId } = await twoFriends();
+      await old.verify(bo);
+      await bo.verify(old);
+      const words = await old.makePhrase();
+      const oldId = old.core.deviceId;
+      expect([...old.disk.secrets.values(), ...old.traffic].join()).not.toContain(words.slice(0, 2).join(' '));
+      if (fate === 'lost') await old.kill();
+      else unwrap(await old.client.signOut({ erase: true }));
+      const queued = fate === 'erased' && (await bo.queue(chatId, 'while you were gone'));
+      if (queued) await eventually(() => bo.core.outbox.items.get(queued)?.reason).toBe('no_reader');
+
+      const fresh = await world.recoveredDevice(old, words);
+      expect([...fresh.session.relations.friendIds.getState()]).toEqual([bo.id]);
+      if (queued) await fresh.message(chatId, 'while you were gone');
+      else unwrap(await fresh.session.trust.devices.remove(oldId));
+      await fresh.startChat([bo]);
+      await fresh.say(chatId, 'I am back');
+      await bo.message(chatId, 'I am back');
+      expect(await linesOf(bo, chatId)).toEqual([...(queued ? ['while you were gone'] : []), 'I am back']);
+      expect([
+        fresh.session.trust.verification.statusOf(bo.id),
+        bo.session.trust.verification.statusOf(fresh.id),
+      ]).toEqual(['verified', 'verified']);
+    },
+  );
+
+  test('is taken in any case and spacing, with numbers and line breaks, and a wrong word is pointed out', async () => {
+    const world = await createWorld();
+    const ada = await world.signUp('Ada Lind');
+    const words = await ada.makePhrase();
+    const fresh = await world.anotherDevice(ada);
+    const { recovery } = fresh.session.trust;
+    const problemWith = async (typed: string[]) => ((await recovery.restore(typed.join(' '))) as any).problem;
+
+    expect(await problemWith(words.with(2, 'aple'))).toMatchObject({
+      code: 'phrase_word',
+      context: { position: 3, word: 'aple' },
+    });
+    expect(await problemWith(words.slice(1))).toMatchObject({ code: 'phrase_length', context: { count: 11 } });
+    expect((await problemWith(recovery.newPhrase().words)).code).toBe('phrase_wrong');
+    unwrap(
+      await recovery.restore(words.map((word, index) => ` ${index + 1}.\u00a0${word.toUpperCase()},`).join('\r\n')),
+    );
+    expect(fresh.session.trust.admission()).toBe('approved');
+  });
+
+  test('gets wraps of the settings and the index, and of nothing else', async () => {
+    const { ada, bo, chatId } = await twoFriends();
+    await ada.makePhrase();
+    await ada.say(chatId, 'one');
+    await bo.say(chatId, 'two');
+    await ada.post('three');
+    const withPhrase = [...ada.traffic, ...bo.traffic].filter((text) =>
+      text.includes(`"deviceId":"${ada.core.deviceLists.recoveryDeviceId}","counter"`),
+    );
+    const classes = new Set(withPhrase.map((text) => /"class":"([a-z-]+)"/.exec(text)[1]));
+    classes.delete('archive');
+    expect([...classes]).toEqual(['settings']);
+  });
+
+  test('is not confirmed while the settings cannot be sealed to it, and trying again finishes', async () => {
+    const world = await createWorld();
+    const ada = await world.signUp('Ada Lind');
+    const { recovery } = ada.session.trust;
+    const { words } = recovery.newPhrase();
+    ada.faults.http = (path, _init, pass) =>
+      path === '/state/settings' ? Promise.reject(new TypeError('offline')) : pass();
+    expect(await codeOf(recovery.confirm(words))).toBe('unreachable');
+    ada.faults.http = undefined;
+    unwrap(await recovery.confirm(words));
+    await ada.kill();
+    await world.recoveredDevice(ada, words);
+  });
+});
+
+describe('replacing the phrase', () => {
+  async function replaced() {
+    const world = await createWorld();
+    const ada = await world.signUp('Ada Lind');
+    const [old, newer] = [await ada.makePhrase(), await ada.makePhrase()];
+    const tryOn = async (words: string[]) =>
+      (await codeOf((await world.anotherDevice(ada)).session.trust.recovery.restore(words.join(' ')))) ?? 'works';
+    return { world, ada, old, newer, tryOn };
+  }
+
+  test('typing the old one ends it at once, which a device alone cannot do', async () => {
+    const { ada, old, newer, tryOn } = await replaced();
+    const [oldId] = Object.keys(ada.core.deviceLists.own.devices).slice(1);
+    expect(await codeOf(ada.session.trust.devices.remove(oldId))).toBe('phrase_protected');
+    expect(await codeOf(ada.session.trust.recovery.removeOld(newer.join(' ')))).toBe('phrase_wrong');
+    unwrap(await ada.session.trust.recovery.removeOld(old.join(' ')));
+    expect([await tryOn(old), await tryOn(newer)]).toEqual(['phrase_wrong', 'works']);
+  });
+
+  test('the old one ends by itself after 72 hours', async () => {
+    const { world, ada, old, newer, tryOn } = await replaced();
+    world.advance(71 * HOUR);
+    await ada.reconnect();
+    expect(ada.session.trust.recovery.hasOldPhrase).toBe(true);
+    world.advance(2 * HOUR);
+    await ada.reconnect();
+    await ada.core.settings.flush();
+    expect([await tryOn(old), await tryOn(newer)]).toEqual(['phrase_wrong', 'works']);
+  });
+
+  test("until then the old one can cancel, which ends a thief's new phrase", async () => {
+    const { world, ada: stolen, old, newer, tryOn } = await replaced();
+    const stolenId = stolen.core.deviceId;
+    const owner = await world.recoveredDevice(stolen, old);
+    const { devices, recovery } = owner.session.trust;
+    unwrap(await devices.remove(stolenId));
+    unwrap(await recovery.keepOldest());
+    expect([devices.overview.get().waits, await tryOn(newer), await tryOn(old)]).toEqual([[], 'phrase_wrong', 'works']);
+  });
+});
