@@ -21,9 +21,9 @@ export function createSession(core: Core) {
   const profile = createProfile(core, people);
   const trust = createTrust(core, relations);
   const chat = createChat(core, people, relations);
-  const blurbs = createBlurbs(core, people, relations, chat);
   const media = new Media(core, chat);
-  const notifications = new Notifications(core, chat, blurbs.feed);
+  const blurbs = createBlurbs(core, { people, relations, chat, media });
+  const notifications = new Notifications(core, chat, blurbs);
   const calls = new Calls({ core, chat, relations });
   return {
     /** For `Client` and for tests. Screens use what follows. */

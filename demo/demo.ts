@@ -15,6 +15,11 @@ export function throwawayDirectory() {
 /** Signs the demo accounts up. Each then writes to whoever signs up after them. Gives the way to stop them. */
 export async function addDemoFriends({ url, context }: RunningServer) {
   const friends = await Promise.all(CAST.map((role) => startDemoFriend(url, role)));
+  // They are each other's friends, so that the plan has faces and the poll has votes from the start.
+  for (const { session } of friends) {
+    for (const other of friends)
+      if (other.session !== session) await session.relations.setStance(other.session.userId, 'open');
+  }
   context.hooks.profileChanged.add(async (work, userId) => {
     const user = await work.db.selectFrom('users').selectAll().where('id', '=', userId).executeTakeFirstOrThrow();
     if (user.updatedAt === user.createdAt)

@@ -1,9 +1,11 @@
 import { randomBytes } from 'node:crypto';
 import { Client } from '@eme/client/client';
+import type { Blurb } from '@eme/client/features/blurbs/index';
 import type { Session } from '@eme/client/session';
 import { SECOND } from '@eme/protocol/core/time';
 import { createHeadlessPlatform } from '../headless/platform';
 import type { Role } from './cast';
+import { drawPhoto } from './photo';
 
 /** Long enough to be seen reading and typing. */
 const PAUSE_MS = 1.5 * SECOND;
@@ -30,18 +32,30 @@ function answerMessages({ core, chat }: Session, { answers }: Role) {
   });
 }
 
-function keepBlurbing({ core, blurbs }: Session, { blurb, mood, reaction }: Role) {
-  const post = () => void blurbs.own.post({ ...blurb, audience: { kind: 'all', ids: [] } });
+function keepBlurbing({ core, blurbs }: Session, { blurb, mood, reaction, planAnswer, vote }: Role) {
+  async function post() {
+    const { hasPhoto, ...writing } = blurb(core.clock.now());
+    const added = hasPhoto ? await blurbs.pictures.add(await drawPhoto()) : undefined;
+    await blurbs.own.post({
+      ...writing,
+      picture: added?.ok ? added.value : undefined,
+      audience: { kind: 'all', ids: [] },
+    });
+  }
+  function respond(to: Blurb) {
+    if (to.content.plan) return blurbs.reading.answer(to, planAnswer);
+    return to.content.poll ? blurbs.reading.vote(to, vote) : blurbs.reading.react(to, reaction);
+  }
+
   const stopWaiting = core.sync.finished.listen(() => {
     stopWaiting();
-    post();
+    void post();
     void blurbs.mood.set(mood);
   });
-  blurbs.tables.blurbs.changed.listen((_slot, before, after) => {
-    if (before?.ownerId === core.userId && !after) post();
-    if (after && after.ownerId !== core.userId && before?.id !== after.id) {
-      core.lifetime.after(PAUSE_MS, () => void blurbs.reading.react(after, reaction));
-    }
+  blurbs.tables.blurbs.changed.listen((before, after) => {
+    if (before?.ownerId === core.userId && !after) void post();
+    if (after && after.ownerId !== core.userId && before?.id !== after.id)
+      core.lifetime.after(PAUSE_MS, () => void respond(after));
   });
 }
 
@@ -62,5 +76,5 @@ export async function startDemoFriend(serverUrl: string, role: Role) {
     if (started?.ok) await session?.chat.outbound.send(started.value, { kind: 'text', text: role.greeting });
   }
 
-  return { greet, stop: () => client.stop() };
+  return { greet, session, stop: () => client.stop() };
 }

@@ -13,5 +13,5 @@ const environment = {
 const stopFriends = await addDemoFriends(await serveUntilStopped({ environment, webRoot: WEB_ROOT }, buildWebIfStale));
 for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => void stopFriends());
 console.log(
-  'This is a demo, and is erased when it stops. Create an account, and accept the three demo accounts in Requests.',
+  'This is a demo, and is erased when it stops. Create an account, and accept the three requests that are then waiting.',
 );

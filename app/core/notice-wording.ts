@@ -4,8 +4,8 @@ export type Opening =
   | { screen: 'mail'; id: string }
   | { screen: 'requests' }
   | { screen: 'meetings' }
-  | { screen: 'blurb'; id: string }
-  | { screen: 'own-blurb' };
+  | { screen: 'blurb'; id: string; blurbId?: string }
+  | { screen: 'own-blurb'; blurbId?: string };
 
 /** What a notification says. Each feature words its own notices. */
 export interface Wording {

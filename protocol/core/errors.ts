@@ -69,6 +69,10 @@ export const ERRORS = {
   identity_changed: [0, "The recipient's safety number has changed"],
   no_reader: [0, 'The recipient has no device that can read this'],
 
+  // Blurbs
+  blurb_limit: [409, 'The account has the most live blurbs it can have'],
+  blurb_answered: [0, 'A plan or a poll cannot be changed that way once it has answers'],
+
   // Media
   video_format: [0, 'The video is not an MP4 or a MOV'],
   picture_too_large: [0, 'The picture is too large'],

@@ -63,5 +63,18 @@ export function countLoneEmoji(text: string): number {
   return count;
 }
 
-/** Splits a text at its `@handle`s: the odd pieces are the handles, without the sign. */
-export const splitAtHandles = (text: string) => text.split(/\B@([a-z0-9]+(?:[._-][a-z0-9]+)*)/i);
+const HANDLE = String.raw`\B@([a-z0-9]+(?:[._-][a-z0-9]+)*)`;
+const LINK = String.raw`[a-z]+://\S*|[a-z0-9-]+\.[a-z]{2,}(?::\d+)?[/?#]\S*`;
+const HANDLE_OR_LINK = new RegExp(`${HANDLE}|${LINK}`, 'gi');
+
+/** Splits a text at its `@handle`s: the odd pieces are the handles, without the sign. One inside a link is no handle. */
+export function splitAtHandles(text: string): string[] {
+  const pieces: string[] = [];
+  let from = 0;
+  for (const { 0: whole, 1: handle, index } of text.matchAll(HANDLE_OR_LINK)) {
+    if (!handle) continue;
+    pieces.push(text.slice(from, index), handle);
+    from = index + whole.length;
+  }
+  return [...pieces, text.slice(from)];
+}

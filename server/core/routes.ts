@@ -23,7 +23,8 @@ import { listLogs, readLogs } from './logs/read';
 import { refreshSession, requireListed, sweepSessions } from './sessions';
 import { stateChanges } from './state/changes';
 import { settingsRules } from './state/rules';
-import { sweepExpiredStates, writeState } from './state/write';
+import { sweepExpiredStates } from './state/sweep';
+import { writeState } from './state/write';
 
 /** Browsers keep no cookie for longer. */
 const COOKIE_LIFETIME_MS = 400 * DAY;

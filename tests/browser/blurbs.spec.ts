@@ -78,7 +78,7 @@ test('Choose who, and Mention: only the audience is offered and given it, and th
 test('Change: edit, narrow the audience, replace and clear', async ({ world, openPhone }) => {
   const { ada, bo, others } = await friends(world, 'Cy Dahl');
   await ada.post('teh typo');
-  const first = ada.blurbs.own.live;
+  const first = ada.blurbs.feed.blurbOf(ada.id);
   const a = await openPhone(ada);
   const seenByBo = () => bo.blurbs.feed.blurbOf(ada.id);
   await a.button('Your blurb').click();

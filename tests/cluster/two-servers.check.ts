@@ -51,7 +51,7 @@ describe('two servers', () => {
     await eventually(() => ada.blurbs.tables.responses.table.all()).toMatchObject([
       { note: { content: { emoji: '👍' } } },
     ]);
-    unwrap(await ada.blurbs.own.clear());
+    await ada.clearBlurb();
     await eventually(() => bo.blurbText(ada)).toBeUndefined();
   });
 

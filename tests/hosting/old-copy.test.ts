@@ -110,7 +110,7 @@ describe('when an older copy of the data is put back', () => {
     await bo.say(chatId, 'hello again');
     await ada.message(chatId, 'hello again');
     await eventually(() =>
-      world.db.selectFrom('states').select('ownerId').where('slot', '=', 'blurb').execute(),
+      world.db.selectFrom('states').select('ownerId').where('slot', 'like', 'blurb:%').execute(),
     ).toEqual([{ ownerId: ada.id }]);
     const stance = world.db.selectFrom('relations').select('stance').where('userId', '=', ada.id);
     expect(await stance.where('otherId', '=', cy.id).execute()).toEqual([{ stance: 'blocked' }]);

@@ -95,21 +95,21 @@ describe('after a restore from an older backup', () => {
     cy.setOnline(false);
     await ada.post('new news');
     unwrap(await ada.blurbs.mood.set({ emoji: '🙂', label: 'Fine' }));
-    unwrap(await bo.blurbs.own.clear());
+    await bo.clearBlurb();
     await Promise.all([ada.drained(), bo.drained()]);
     await eventually(() => [tablet.blurbText(ada), ada.blurbText(bo)]).toEqual(['new news', undefined]);
-    const { id, expiresAt } = ada.blurbs.own.live;
+    const { id, expiresAt } = ada.blurbs.feed.blurbOf(ada.id);
 
     await restoreAndReturn(world, backup, bo, tablet, ada, cy);
     for (const reader of [bo, cy, tablet]) {
-      await eventually(() => reader.blurbs.tables.moods.currentOf(ada.id)?.content.label).toBe('Fine');
-      expect(reader.blurbs.tables.blurbs.currentOf(ada.id)).toMatchObject({
+      await eventually(() => reader.blurbs.tables.moods.allOf(ada.id)[0]?.content.label).toBe('Fine');
+      expect(reader.blurbs.tables.blurbs.allOf(ada.id)[0]).toMatchObject({
         id,
         expiresAt,
         content: { text: 'new news' },
       });
     }
-    expect(await world.db.selectFrom('states').select('ownerId').where('slot', '=', 'blurb').execute()).toEqual([
+    expect(await world.db.selectFrom('states').select('ownerId').where('slot', 'like', 'blurb:%').execute()).toEqual([
       { ownerId: ada.id },
     ]);
 

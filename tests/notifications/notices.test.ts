@@ -117,7 +117,7 @@ test('a mention and a reaction notify, and go when the blurb is cleared or expir
   const { world, ada, bo } = await twoFriends();
   await ada.post('coffee with @bo');
   await eventually(() => noticesOf(bo)).toEqual(['mention']);
-  unwrap(await ada.blurbs.own.clear());
+  await ada.clearBlurb();
   await eventually(() => noticesOf(bo)).toEqual([]);
 
   await ada.post('sunshine');

@@ -2,10 +2,9 @@ import { Client } from '@eme/client/client';
 import { sourceOfBytes } from '@eme/client/core/files';
 import type { Platform } from '@eme/client/core/platform';
 import type { Result } from '@eme/client/core/result';
-import type { Audience } from '@eme/client/features/blurbs/audiences';
+import type { Audience, BlurbDraft } from '@eme/client/features/blurbs/index';
 import type { ChatMessage } from '@eme/client/features/chat/model';
 import { pairIdOf } from '@eme/protocol/core/ids';
-import type { BlurbColor } from '@eme/protocol/features/blurbs/content';
 import type { Person } from '@eme/protocol/features/people/profile';
 import { createHeadlessPlatform, emptyDisk } from '../../headless/platform';
 import { until } from './until';
@@ -208,10 +207,17 @@ export class Device {
     return this.session.blurbs;
   }
 
-  /** Posts a blurb, and waits until the server has it. */
-  async post(text: string, audience: Audience = { kind: 'all', ids: [] }, color: BlurbColor = 'paper') {
-    unwrap(await this.blurbs.own.post({ text, color, audience }));
+  /** Picks an audience as the sheet does, posts a blurb to it, and gives the blurb once the server has it. */
+  async post(text: string, audience: Audience = { kind: 'all', ids: [] }, more: Partial<BlurbDraft> = {}) {
+    unwrap(await this.blurbs.audiences.confirm(audience));
+    unwrap(await this.blurbs.own.post({ text, color: 'paper', audience, ...more }));
     await this.drained();
+    return this.blurbs.own.replacedBy(audience)?.live;
+  }
+
+  /** Clears the newest blurb, without waiting for the server. */
+  async clearBlurb() {
+    unwrap(await this.blurbs.own.clear(this.blurbs.own.circles()[0].blurbId));
   }
 
   blurbText(of: { id: string }) {

@@ -70,6 +70,9 @@ export const useErrorTexts = defineTexts<Record<ErrorCode, string>>('errors', {
     invitation_withdrawn: 'That invitation has been withdrawn.',
     group_full: 'A group can have at most 256 members.',
     no_reader: 'This will be sent when they have a device that can read it.',
+    // Blurbs
+    blurb_limit: 'You have three live blurbs. Clear one, or share with one of their audiences.',
+    blurb_answered: 'Friends have answered, so the plan or the choices must stay.',
     // Media
     video_format: 'Only MP4 and MOV videos can be sent.',
     file_empty: 'This file is empty.',
@@ -165,6 +168,9 @@ export const useErrorTexts = defineTexts<Record<ErrorCode, string>>('errors', {
     invitation_withdrawn: 'Invitasjonen er trukket tilbake.',
     group_full: 'En gruppe kan ha høyst 256 medlemmer.',
     no_reader: 'Dette sendes når de har en enhet som kan lese det.',
+    // Blurbs
+    blurb_limit: 'Du har tre lapper ute. Fjern én, eller del med de samme som en av dem.',
+    blurb_answered: 'Venner har svart, så planen eller alternativene må bli stående.',
     // Media
     video_format: 'Bare MP4- og MOV-videoer kan sendes.',
     file_empty: 'Denne filen er tom.',

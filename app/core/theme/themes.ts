@@ -39,9 +39,10 @@ const light = {
   person7: '#6B3FC0',
   person8: '#A8256E',
   initials: '#FFFFFF',
-  // Blurb bubbles
+  // Blurb bubbles keep their pastels and dark text in both themes.
   paper: '#FFFFFF',
   onPaper: '#1A1A1A',
+  onPaperQuiet: '#595959',
   sun: '#FAD978',
   onSun: '#3A2A00',
   rose: '#FBCFD4',
@@ -84,16 +85,7 @@ const dark: typeof light = {
   person7: '#C9B3FB',
   person8: '#F9A8D2',
   initials: '#141414',
-  paper: '#3D3D3D',
-  onPaper: '#FAFAFA',
-  sun: '#7A5C06',
-  onSun: '#FFF6DA',
-  rose: '#7D2E3F',
-  onRose: '#FFE9EC',
-  sky: '#1F5179',
-  onSky: '#E6F3FF',
-  moss: '#335E2A',
-  onMoss: '#EAF8E3',
+  paper: '#F1EEE7',
 };
 
 /** `textScale` follows a browser's text size. Phones scale text themselves, and pass 1. */

@@ -1,3 +1,19 @@
 // The words that notifications use. The service worker bundles this file, so nothing here may reach a screen.
-export { piecesOf } from './shown-words';
-export { useBlurbTexts } from './texts';
+import type { BlurbAlert } from '@eme/client/features/blurbs/index';
+import type { Session } from '@eme/client/session';
+import type { Wording } from '@/core/notice-wording';
+import { nameOf } from '@/features/chat/wording';
+import { lineOf } from './shown-words';
+import { useBlurbTexts } from './texts';
+
+export function blurbWording(session: Session, { type, userId, blurbId, text }: BlurbAlert): Wording {
+  const [name, t] = [nameOf(session, userId), useBlurbTexts.now];
+  const isOwn = type === 'reaction' || type === 'answer';
+  const line = lineOf(session.blurbs.feed.blurbOf(isOwn ? session.userId : userId, blurbId)?.content ?? { text });
+  const opens = isOwn
+    ? ({ screen: 'own-blurb', blurbId } as const)
+    : ({ screen: 'blurb', id: userId, blurbId } as const);
+  if (type === 'reaction') return { title: name, body: t('reacted', { emoji: text }), opens, personId: userId };
+  const title = t(({ mention: 'mentionedYou', post: 'posted', answer: 'isIn' } as const)[type], { name });
+  return { title, body: line, opens, personId: userId };
+}

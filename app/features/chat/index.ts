@@ -4,6 +4,7 @@ export { BubbleFrame, BubbleLines, BubbleQuote } from './components/Bubble';
 export { ChatAvatar } from './components/ChatAvatar';
 export { SystemLine } from './components/SystemLine';
 export { useUnreadChatCount } from './hooks/use-chats';
+export { useChatIds } from './hooks/use-chats';
 export { useOpenChat } from './hooks/use-open-chat';
 export { useTimelineItem } from './hooks/use-timeline-item';
 export { defineMessageKind, type BubbleProps, useMessageKinds } from './message-kinds';

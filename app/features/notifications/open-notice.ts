@@ -24,8 +24,8 @@ function show(opening: Opening) {
     case 'meetings':
       return openMeetings();
     case 'blurb':
-      return readBlurbOf(opening.id);
+      return readBlurbOf(opening.id, opening.blurbId);
     case 'own-blurb':
-      return openSheet({ type: 'own' });
+      return openSheet({ type: 'own', blurbId: opening.blurbId });
   }
 }

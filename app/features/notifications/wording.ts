@@ -4,7 +4,7 @@ import { isMemberOf, peerIdOf } from '@eme/client/features/chat/model';
 import type { Session } from '@eme/client/session';
 import { useErrorTexts } from '@/core/i18n/error-texts';
 import type { Wording } from '@/core/notice-wording';
-import { piecesOf, useBlurbTexts } from '@/features/blurbs/wording';
+import { blurbWording } from '@/features/blurbs/wording';
 import { callWording } from '@/features/calls/wording';
 import { chatSummaryOf, nameOf, titleOf, useChatTexts } from '@/features/chat/wording';
 import { mailWording } from '@/features/mail/wording';
@@ -31,18 +31,6 @@ function chatWording(session: Session, { thread, lines, count }: Notice & { type
     canReply: chat && isMemberOf(chat, userId),
     personId: chat && peerIdOf(chat, userId),
   };
-}
-
-function blurbWording(session: Session, { alert: { type, userId, text } }: Notice & { type: 'blurb' }): Wording {
-  const [name, blurbTexts] = [nameOf(session, userId), useBlurbTexts.now];
-  return type === 'mention'
-    ? {
-        title: blurbTexts('mentionedYou', { name }),
-        body: piecesOf(session.blurbs.feed.blurbOf(userId)?.content ?? { text }).join(''),
-        opens: { screen: 'blurb', id: userId },
-        personId: userId,
-      }
-    : { title: name, body: blurbTexts('reacted', { emoji: text }), opens: { screen: 'own-blurb' }, personId: userId };
 }
 
 function unsentReplyWording(session: Session, { chatId, reason }: Notice & { type: 'unsent-reply' }): Wording {
@@ -73,6 +61,6 @@ export function wordingOf(session: Session, notice: Notice): Wording {
     case 'booking':
       return { ...bookingWording(notice.booking), opens: { screen: 'meetings' } };
     case 'blurb':
-      return blurbWording(session, notice);
+      return blurbWording(session, notice.alert);
   }
 }

@@ -1,15 +1,7 @@
 import type { SettingRecord, SettingValue } from '../settings-copy';
 import { Table } from './table';
+import { takeRows } from './take-rows';
 import type { Transaction } from './transaction';
-
-async function takeRows<Row>(tx: Transaction, name: string, records: number) {
-  const rows: [string, Row][] = [];
-  for (const record of new Table(name, records).recordNames) {
-    rows.push(...((await tx.get<[string, Row][]>(record)) ?? []));
-    tx.remove(record);
-  }
-  return rows;
-}
 
 /** Version 0.1.0 kept the settings as bare values, with the unsent edits beside them. Each now gets a counter. */
 export async function countSettings(tx: Transaction) {

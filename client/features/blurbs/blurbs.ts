@@ -1,48 +1,94 @@
-import { devicesChangedEvent } from '@eme/protocol/core/devices';
-import { BLURB_SLOT, MOOD_SLOT } from '@eme/protocol/features/blurbs/api';
-import { coalesce } from '../../core/concurrency';
+import { Signal } from '../../core/concurrency';
 import type { Core } from '../../core/core';
-import type { ChatFeature } from '../chat/chat';
-import type { People } from '../people/people';
-import type { Relations } from '../people/relations';
+import type { ChatFeature } from '../chat';
+import type { Media } from '../media';
+import type { People, Relations } from '../people';
+import { Alerts } from './alerts';
+import { Answers } from './answers';
 import { Audiences } from './audiences';
+import { BlurbQueue, type BlurbQueueNeeds } from './blurb-queue';
+import { BlurbSender, type BlurbSenderNeeds } from './blurb-sender';
+import { Copies } from './copies';
+import { DeviceTrust, type DeviceTrustNeeds } from './device-trust';
+import { Drafts } from './drafts';
 import { Feed } from './feed';
-import { OwnBlurb } from './own-blurb';
-import { OwnMood } from './own-mood';
-import { seenKeyOf } from './preferences';
+import { Lists } from './lists';
+import { OwnBlurbs } from './own-blurbs';
+import { OwnMood, type OwnMoodNeeds } from './own-mood';
+import { createPictures } from './pictures';
+import { PlanGroups } from './plan-groups';
+import { Publisher } from './publisher';
 import { Reading } from './reading';
+import { SeenMarks } from './seen-marks';
 import { StateTables } from './state-tables';
+import { Upkeep } from './upkeep';
+import { Versions } from './versions';
 
-export function createBlurbs(core: Core, people: People, relations: Relations, chat: ChatFeature) {
-  const tables = new StateTables(core);
-  const audiences = new Audiences(core, relations);
-  const feed = new Feed(core, relations, tables);
-  const reading = new Reading(core, people, chat, tables, feed);
-  const own = new OwnBlurb(core, people, tables, audiences);
-  const mood = new OwnMood(core, tables, audiences);
+type Needs = DeviceTrustNeeds & OwnMoodNeeds & BlurbQueueNeeds & BlurbSenderNeeds & Pick<Core, 'lifetime'>;
 
-  // Latecomers get the live blurb and mood from whichever of the author's devices is online.
-  let isOwed = false;
-  const isSending = () =>
-    [BLURB_SLOT, MOOD_SLOT].some((queue) => core.outbox.queued(queue).some(({ state }) => state === 'sending'));
-  const reconcile = coalesce(async () => {
-    if ((isOwed = isSending()) || core.sync.phase.getState() !== 'synced') return;
-    await own.reconcile();
-    await mood.reconcile();
-  });
-  const reconcileSoon = () => core.lifetime.background(reconcile());
-
-  core.sync.finished.listen(reconcileSoon);
-  core.sync.onEvent(devicesChangedEvent, reconcileSoon);
-  relations.friendIds.subscribe(reconcileSoon);
-  core.outbox.items.rows.subscribe(() => isOwed && reconcileSoon());
-  tables.blurbs.changed.listen((_slot, _before, after) => {
-    if (after?.ownerId === core.userId && after.senderDeviceId !== core.deviceId) reconcileSoon();
-  });
-  core.settings.values.subscribe((now, before) => {
-    const differs = (key: string) => !key.startsWith(seenKeyOf.prefix) && now.get(key) !== before.get(key);
-    if ([...now.keys()].some(differs) || [...before.keys()].some(differs)) reconcileSoon();
-  });
-
-  return { tables, audiences, feed, reading, own, mood, reconcile };
+interface LowerFeatures {
+  people: People;
+  relations: Relations;
+  chat: ChatFeature;
+  media: Media;
 }
+
+export function createBlurbs(core: Needs, { people, relations, chat, media }: LowerFeatures) {
+  const { chats } = chat;
+  const trust = new DeviceTrust(core);
+  const tables = new StateTables(core);
+
+  const seenMarks = new SeenMarks(core, tables);
+  const feed = new Feed(core, relations, trust, tables, seenMarks);
+  const reading = new Reading(core, people, chat, tables, feed, seenMarks);
+  const answers = new Answers(core, chats, tables, feed);
+  const alerts = new Alerts(core, tables, feed, seenMarks, answers);
+
+  const lists = new Lists(core, relations);
+  const audiences = new Audiences(core, trust, relations, chats, lists);
+  const drafts = new Drafts(core);
+  const versions = new Versions(core, people, audiences, answers);
+  const publisher = new Publisher(core, trust, tables, tables.blurbs);
+  const queue: BlurbQueue = new BlurbQueue(core, (item) => sender.send(item));
+  const parts = { people, relations, chats, trust, tables, audiences, answers, drafts, queue, versions, publisher };
+  const sender = new BlurbSender(core, parts);
+  const own = new OwnBlurbs(core, parts);
+  const mood = new OwnMood(core, trust, tables, audiences);
+  const upkeep = new Upkeep(core, { ...parts, mood, copies: new Copies(core, trust, tables) });
+
+  // Only for someone who posts, since it fetches every friend's keys.
+  core.sync.finished.listen(() => audiences.hasChosenBefore() && void own.prepare());
+
+  /** Something that a getter of this feature returns may have changed. */
+  const changed = new Signal();
+  const watched = [
+    ...tables.all.map(({ table }) => table),
+    relations.table,
+    core.outbox.items,
+    people.profiles,
+    core.deviceLists.table,
+  ];
+  for (const store of [...watched.map(({ rows }) => rows), relations.friendIds, core.settings.values])
+    store.subscribe(() => changed.emit());
+
+  return {
+    changed,
+    trust,
+    tables,
+    feed,
+    reading,
+    alerts,
+    answers,
+    lists,
+    audiences,
+    drafts,
+    own,
+    mood,
+    planGroups: new PlanGroups(core, { people, chat, media, tables, answers }),
+    pictures: createPictures(core),
+    unreachedIds: publisher.unreachedIds,
+    reconcile: upkeep.reconcile,
+  };
+}
+
+export type BlurbsFeature = ReturnType<typeof createBlurbs>;

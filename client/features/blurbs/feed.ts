@@ -1,109 +1,75 @@
-import { responseSlotFor } from '@eme/protocol/features/blurbs/api';
-import type { BlurbContent } from '@eme/protocol/features/blurbs/content';
+import { unique } from '@eme/protocol/core/collections';
+import { MOOD_SLOT } from '@eme/protocol/features/blurbs/api';
+import { BLURB_LIFETIME_MS } from '@eme/protocol/features/blurbs/content';
 import { isContact } from '@eme/protocol/features/people/api';
-import { Signal } from '../../core/concurrency';
 import type { Core } from '../../core/core';
-import type { Relations } from '../people/relations';
-import { blurbsMutedKeyOf, SEEN_BY_KEY, seenKeyOf } from './preferences';
-import type { StateValue, StateTable } from './state-table';
-import type { StateTables } from './state-tables';
+import type { Relations } from '../people';
+import type { DeviceTrust } from './device-trust';
+import { blurbsMutedKeyOf, followedKeyOf } from './preferences';
+import type { SeenMarks } from './seen-marks';
+import type { StateValue } from './state-table';
+import type { Blurb, StateTables } from './state-tables';
 
-export type Blurb = StateValue<BlurbContent>;
+export const postedAtOf = ({ content, expiresAt = 0 }: Blurb) => content.postedAt ?? expiresAt - BLURB_LIFETIME_MS;
 
-export interface BlurbAlert {
-  type: 'mention' | 'reaction';
-  userId: string;
-  blurbId: string;
-  /** The blurb's text, or the emoji. */
-  text: string;
-}
-
-/** What the user is shown of other people's blurbs, moods and responses. */
+/** What the user is shown of blurbs and moods. */
 export class Feed {
-  /** Something that a getter of the blurbs feature returns may have changed. */
-  readonly changed = new Signal();
-  readonly alerts = new Signal<[BlurbAlert]>();
-
   constructor(
-    private readonly core: Core,
+    private readonly core: Pick<Core, 'settings' | 'userId'>,
     private readonly relations: Relations,
+    private readonly trust: DeviceTrust,
     private readonly tables: StateTables,
-  ) {
-    const { blurbs, moods, responses } = tables;
-    const watched = [
-      blurbs.table,
-      moods.table,
-      responses.table,
-      relations.table,
-      core.outbox.items,
-      core.settings.approval,
-    ];
-    for (const store of [...watched.map(({ rows }) => rows), core.settings.values])
-      store.subscribe(() => this.changed.emit());
+    private readonly seenMarks: SeenMarks,
+  ) {}
 
-    blurbs.changed.listen((_slot, before, after) => {
-      const mentionsMe = (blurb?: Blurb) => blurb?.content.mentions.some(({ userId }) => userId === core.userId);
-      const isNew = after && mentionsMe(after) && !(before?.id === after.id && mentionsMe(before));
-      if (!isNew || !this.blurbOf(after.ownerId) || this.isMuted(after.ownerId) || this.isSeen(after)) return;
-      this.alerts.emit({ type: 'mention', userId: after.ownerId, blurbId: after.id, text: after.content.text });
-    });
-    responses.changed.listen((slot, before, after) => {
-      const emoji = after?.content.emoji;
-      if (
-        !emoji ||
-        slot !== responseSlotFor(core.userId) ||
-        (before?.id === after.id && before.content.emoji === emoji)
-      )
-        return;
-      if (this.shown(responses, after.ownerId, slot))
-        this.alerts.emit({ type: 'reaction', userId: after.ownerId, blurbId: after.id, text: emoji });
-    });
-  }
-
-  /** The user's own too. */
-  blurbOf(userId: string): Blurb | undefined {
-    return this.shown(this.tables.blurbs, userId);
+  /** The newest of someone's blurbs that the user may see, their own too. With `blurbId`, that one while it lives. */
+  blurbOf(userId: string, blurbId?: string): Blurb | undefined {
+    return this.tables.blurbs
+      .allOf(userId)
+      .filter((blurb) => (blurbId ?? blurb.id) === blurb.id && this.mayShow(blurb))
+      .sort((a, b) => postedAtOf(b) - postedAtOf(a) || a.id.localeCompare(b.id))[0];
   }
 
   moodOf(userId: string) {
-    return this.shown(this.tables.moods, userId)?.content;
+    const mood = this.tables.moods.currentOf(userId, MOOD_SLOT);
+    return mood && this.mayShow(mood) ? mood.content : undefined;
   }
 
   isMuted(userId: string) {
     return this.core.settings.get(blurbsMutedKeyOf(userId)) === true;
   }
 
-  isSeen({ ownerId, id }: Blurb) {
-    return this.core.settings.get(seenKeyOf(ownerId))?.[0] === id;
+  /** Only friends are listed, since nobody else's blurbs could show. */
+  mutedIds() {
+    return this.core.settings.idsOf(blurbsMutedKeyOf).filter((id) => isContact(this.relations.table.get(id)));
+  }
+
+  isFollowed(userId: string) {
+    return this.core.settings.get(followedKeyOf(userId)) === true;
+  }
+
+  isSeen(blurb: Blurb) {
+    return this.seenMarks.has('blurb', blurb);
+  }
+
+  mentionsMe(blurb?: Blurb) {
+    return blurb?.content.mentions.some(({ userId }) => userId === this.core.userId) ?? false;
   }
 
   /** Whose blurbs the strip shows: unseen before seen, and within each, close friends' first, then the newest. */
   authorIds(): string[] {
-    const rank = (blurb: Blurb) => (this.isSeen(blurb) ? 2 : 0) + (blurb.content.closeFriends ? 0 : 1);
-    return this.tables.blurbs.table
-      .all()
-      .flatMap(({ ownerId }) =>
+    const rankOf = (blurb: Blurb) => (this.isSeen(blurb) ? 2 : 0) + (blurb.content.closeFriends ? 0 : 1);
+    return unique(this.tables.blurbs.table.all().map(({ ownerId }) => ownerId))
+      .flatMap((ownerId) =>
         ownerId === this.core.userId || this.isMuted(ownerId) ? [] : (this.blurbOf(ownerId) ?? []),
       )
-      .map((blurb) => ({ blurb, rank: rank(blurb) }))
-      .sort((a, b) => a.rank - b.rank || (b.blurb.expiresAt ?? 0) - (a.blurb.expiresAt ?? 0))
+      .map((blurb) => ({ blurb, rank: rankOf(blurb) }))
+      .sort((a, b) => a.rank - b.rank || postedAtOf(b.blurb) - postedAtOf(a.blurb))
       .map(({ blurb }) => blurb.ownerId);
   }
 
-  /** Who has reacted to, or is known to have seen, the user's live blurb. */
-  responses() {
-    const { userId, settings } = this.core;
-    const blurbId = this.blurbOf(userId)?.id;
-    const slot = responseSlotFor(userId);
-    return this.tables.responses.table
-      .all()
-      .flatMap((row) => (row.slot === slot ? (this.shown(this.tables.responses, row.ownerId, slot) ?? []) : []))
-      .filter(({ id, content }) => id === blurbId && (content.emoji || (content.seen && settings.get(SEEN_BY_KEY))));
-  }
-
-  private shown<Content>(stateTable: StateTable<Content>, ownerId: string, slot?: string) {
-    const note = stateTable.currentOf(ownerId, slot);
-    if (!note || ownerId === this.core.userId) return note;
-    return isContact(this.relations.table.get(ownerId)) && !this.core.identities.hasChanged(ownerId) ? note : undefined;
+  mayShow(value: StateValue<unknown>) {
+    if (value.ownerId === this.core.userId) return true;
+    return isContact(this.relations.table.get(value.ownerId)) && this.trust.mayShow(value.ownerId);
   }
 }

@@ -1,1 +1,14 @@
-export type { Blurb, BlurbAlert, Feed } from './feed';
+export type { BlurbAlert } from './alerts';
+export { isActive, type Answer } from './answers';
+export { circleOf, listIdOf, type Audience, type AudienceName } from './audiences';
+export { createBlurbs, type BlurbsFeature } from './blurbs';
+export { isEmptyDraft, type BlurbDraft } from './drafts';
+export { postedAtOf } from './feed';
+export { MAX_NAMED_LISTS } from './lists';
+export { BLURB_LIVES, deadlineOf, MOOD_LIVES, type BlurbLife, type Life } from './lives';
+export { writingOf, type Circle } from './own-blurbs';
+export type { TimedMood } from './own-mood';
+export type { LocalPicture } from './pictures';
+export { SEEN_BY_KEY, STRIP_HIDDEN_KEY } from './preferences';
+export type { Blurb } from './state-tables';
+export { positionOf } from './tally';

@@ -6,5 +6,4 @@ import { defineSetting, defineSettingFamily } from '../../core/setting-keys';
 export const SEEN_BY_KEY = defineSetting('blurbs/seen-by', z.boolean());
 export const STRIP_HIDDEN_KEY = defineSetting('blurbs/hidden', z.boolean(), { narrower: 'set' });
 export const blurbsMutedKeyOf = defineSettingFamily('blurb-muted/', z.boolean(), { narrower: 'set' });
-/** Holds the id and deadline of the blurb that was seen, and is removed at that deadline. */
-export const seenKeyOf = defineSettingFamily('blurb-seen/', z.tuple([z.string(), z.number()]));
+export const followedKeyOf = defineSettingFamily('blurb-followed/', z.boolean());

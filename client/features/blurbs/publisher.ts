@@ -1,50 +1,55 @@
-import { BLURB_SLOT, coverageEndpoint, MOOD_SLOT } from '@eme/protocol/features/blurbs/api';
+import { coverageEndpoint } from '@eme/protocol/features/blurbs/api';
 import { BLURB_PADDING_BYTES } from '@eme/protocol/features/blurbs/content';
+import { createStore } from 'zustand/vanilla';
 import { createQueue } from '../../core/concurrency';
 import type { Core } from '../../core/core';
 import { retryOnConflict } from '../../core/sealed-state';
-import type { StoredValue } from '../../core/store/stored-value';
 import { ifStillAllowed } from '../../core/sync/restore';
-import type { StateValue, StateTable } from './state-table';
+import type { DeviceTrust } from './device-trust';
+import type { StateTable, StateValue } from './state-table';
 import type { StateTables } from './state-tables';
 
-/** A value and its readers; `erase`; or nothing, when there turns out to be nothing to do. */
-export type Publication<Content> =
-  (Pick<StateValue<Content>, 'id' | 'content' | 'expiresAt'> & { readerIds: string[] }) | 'erase' | undefined;
+export type Version<Content> = Pick<StateValue<Content>, 'id' | 'content' | 'expiresAt'> & {
+  readerIds: string[];
+  mediaIds?: string[];
+};
 
-/** Writes one of the user's own slots, the blurb or the mood, and keeps it in the hands of exactly its audience. */
+/** A value and its readers; `erase`; or nothing, when there turns out to be nothing to do. */
+export type Publication<Content> = Version<Content> | 'erase' | undefined;
+
+export type PublisherNeeds = Pick<Core, 'api' | 'deviceId' | 'logs' | 'settings' | 'states' | 'store' | 'userId'>;
+
+/** Writes the user's own blurbs or mood, and keeps each in the hands of exactly its audience. */
 export class Publisher<Content> {
-  /** Those in the audience with no device that could be given it. */
-  readonly unreachedIds: StoredValue<string[]>;
+  /** By slot: those in the audience with no device that could be given it. */
+  readonly unreachedIds = createStore<Record<string, string[] | undefined>>(() => ({}));
   private readonly inTurn = createQueue();
 
   constructor(
-    private readonly core: Core,
+    private readonly core: PublisherNeeds,
+    private readonly trust: DeviceTrust,
     private readonly tables: StateTables,
-    private readonly stateTable: StateTable<Content>,
-    private readonly slot: typeof BLURB_SLOT | typeof MOOD_SLOT,
-  ) {
-    this.unreachedIds = core.store.value<string[]>(`${slot}-unreached`, []);
-  }
+    private readonly table: StateTable<Content>,
+  ) {}
 
   /**
    * `prepare` is asked again, with fresh state, whenever another device wrote the slot or the private
    * settings first. So no wrap is ever stored that was worked out from stale lists.
    */
-  publish(prepare: (live: StateValue<Content> | undefined) => Publication<Content>) {
+  publish(slot: string, prepare: (live: StateValue<Content> | undefined) => Publication<Content>) {
     return this.inTurn(async () => {
       const { settings, logs, userId } = this.core;
       let onServer: number | undefined;
       return retryOnConflict({
         write: async () => {
           await settings.flush();
-          await this.write(prepare(this.stateTable.currentOf(userId)), onServer);
+          await this.write(slot, prepare(this.table.currentOf(userId, slot)), onServer);
         },
         alsoOn: ['not_a_friend'],
         catchUp: async (claimed) => {
           await Promise.all([settings.catchUp(), logs.catchUp([userId]), this.tables.catchUp()]);
           // Only the refusal tells of a value that this device was not given, or of an older one that a restore brought back.
-          const { replaces } = this.stateTable.basisOf();
+          const { replaces } = this.table.basisOf(slot);
           onServer = replaces === 0 || (claimed ?? replaces) < replaces ? claimed : undefined;
         },
       });
@@ -52,65 +57,67 @@ export class Publisher<Content> {
   }
 
   /**
-   * After a restore, writes again what the server has lost: the erasure, or the value if this device
-   * wrote it. Another device's value is left to that device, which knows better whether it still holds.
+   * After a restore, writes again what the server has lost: the erasures, and the values that this device
+   * wrote. Another device's value is left to that device, which knows better whether it still holds.
    */
-  async reinstate(restoredTo: number, prepare: (live: StateValue<Content> | undefined) => Publication<Content>) {
+  async reinstate(restoredTo: number, prepare: (live: StateValue<Content>) => Promise<Publication<Content>>) {
     const { states, userId, deviceId } = this.core;
-    const [row, live] = [this.stateTable.rowOf(userId), this.stateTable.currentOf(userId)];
-    if (!row) return;
-    let onServer = 0;
-    await states.catchUp([this.slot], [], (updates) => {
-      onServer = updates.find(({ ownerId }) => ownerId === userId)?.revision ?? onServer;
+    // Erasures go first, to make room.
+    const rows = [...this.table.rowsOf(userId)].sort((a, b) => Number(Boolean(a.value)) - Number(Boolean(b.value)));
+    if (rows.length === 0) return;
+    const revisions = new Map<string, number>();
+    await states.catchUp([this.table.className], [], (updates) => {
+      for (const { ownerId, slot, revision } of updates) if (ownerId === userId) revisions.set(slot, revision);
       return Promise.resolve();
     });
-    if (onServer >= row.revision) return;
-    const isLost = live?.senderDeviceId === deviceId && row.revision > restoredTo;
-    const wanted = isLost ? prepare(live) : !live && onServer > 0 ? 'erase' : undefined;
-    await ifStillAllowed(this.inTurn(() => this.write(wanted, onServer)));
+    for (const row of rows) {
+      const [live, onServer] = [this.table.liveIn(row), revisions.get(row.slot) ?? 0];
+      if (onServer >= row.revision) continue;
+      const isLost = live?.senderDeviceId === deviceId && row.revision > restoredTo;
+      const writeAgain = async () =>
+        this.write(row.slot, isLost ? await prepare(live) : !live && onServer > 0 ? 'erase' : undefined, onServer);
+      await ifStillAllowed(this.inTurn(writeAgain));
+    }
   }
 
-  /** Whether someone has it who should not, or a device that should have it can now be given it. */
-  async isMisplaced(readerIds: string[]): Promise<boolean> {
-    const { api, deviceLists, sealer, store, userId } = this.core;
-    const coverage = await api.call(coverageEndpoint, { slot: this.slot });
+  /** Whether it was sealed by a removed device, someone has it who should not, or a device that should have it can now be given it. */
+  async isMisplaced(slot: string, readerIds: string[]): Promise<boolean> {
+    const { api, userId } = this.core;
+    const live = this.table.currentOf(userId, slot);
+    if (live && this.trust.isRemoved(live.senderDeviceId)) return true;
+    const coverage = await api.call(coverageEndpoint, { slot });
     const audience = new Set([userId, ...readerIds]);
     if (coverage.readerIds.some((id) => !audience.has(id))) return true;
+    if (await this.trust.wouldReachAny(coverage.without.filter((device) => audience.has(device.userId)))) return true;
 
-    const without = coverage.without.filter((device) => audience.has(device.userId));
-    await deviceLists.refresh(without.map((device) => device.userId));
-    if (without.some((device) => sealer.reachableDevicesOf(device.userId).includes(device.deviceId))) return true;
-
-    const unreachedIds = readerIds.filter((id) => sealer.reachableDevicesOf(id).length === 0);
-    await store.transact((tx) => this.unreachedIds.set(tx, unreachedIds));
+    const [addressed, skipped] = [new Set(coverage.readerIds), new Set(coverage.unreachedIds)];
+    this.unreachedIds.setState({ [slot]: readerIds.filter((id) => !addressed.has(id) || skipped.has(id)) });
     return false;
   }
 
-  private async write(prepare: Publication<Content>, onServer?: number) {
-    if (!prepare) return;
+  private async write(slot: string, publication: Publication<Content>, onServer?: number) {
+    if (!publication) return;
     const { states, settings, store, userId } = this.core;
-    const { slot, stateTable } = this;
-    const basis = stateTable.basisOf();
+    const basis = this.table.basisOf(slot);
     const replaces = onServer ?? basis.replaces;
-    if (prepare === 'erase') {
+    if (publication === 'erase') {
       await states.erase(slot, replaces);
-      return store.transact((tx) => stateTable.markGone(tx, { ownerId: userId, slot, revision: replaces + 1 }));
+      const revision = Math.max(replaces, basis.after ?? 0) + 1;
+      return store.transact((tx) => this.table.markGone(tx, { ownerId: userId, slot, revision }));
     }
-    const { readerIds, ...note } = prepare;
-    const settingsRevision = settings.access === 'approved' ? settings.revision : undefined;
-    const userIds = [userId, ...readerIds];
+    this.trust.requireListed();
+    const { readerIds, mediaIds, ...value } = publication;
     const sealed = await states.write({
       ...basis,
-      ...note,
+      ...value,
       slot,
       replaces,
-      settingsRevision,
-      userIds,
+      mediaIds,
+      settingsRevision: settings.revision,
+      userIds: [userId, ...readerIds],
       padToBytes: BLURB_PADDING_BYTES,
     });
-    await store.transact((tx) => {
-      stateTable.record(tx, slot, sealed.revision, note);
-      this.unreachedIds.set(tx, sealed.unreachedIds);
-    });
+    await store.transact((tx) => this.table.record(tx, sealed.revision, { ...value, slot }));
+    this.unreachedIds.setState({ [slot]: sealed.unreachedIds });
   }
 }

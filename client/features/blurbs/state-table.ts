@@ -1,53 +1,85 @@
+import { groupBy } from '@eme/protocol/core/collections';
 import { classOfSlot, CLOCK_SLACK_MS, type StateUpdate, type StateVersion } from '@eme/protocol/core/sealed-state';
+import type { StateCopy } from '@eme/protocol/features/blurbs/content';
 import type { z } from 'zod';
 import { Signal } from '../../core/concurrency';
 import type { Core } from '../../core/core';
-import type { Table } from '../../core/store/table';
+import type { Rows, Table } from '../../core/store/table';
 import type { Transaction } from '../../core/store/transaction';
 
 export interface StateValue<Content> {
   id: string;
   ownerId: string;
+  slot: string;
   senderDeviceId: string;
   content: Content;
   expiresAt?: number;
 }
 
-/** A row with no note stays for its revision, so that a late, older update cannot bring anything back. */
+/** A row with no value stays for its revision, so that a late, older update cannot bring anything back. */
 export interface StateRow<Content> extends StateVersion {
-  note?: StateValue<Content>;
+  value?: StateValue<Content>;
   /** The server no longer has it for this device. Otherwise it is there, and could not be opened. */
   gone?: true;
+  /** When every value that the slot has had is past its deadline. */
   keepUntil?: number;
 }
+
+export interface StateClass<Content> {
+  name: string;
+  schema: z.ZodType<Content>;
+  /** Part of the stored format. */
+  records: number;
+  maxLifetimeMs: number;
+  isDeadlineOptional?: boolean;
+  /** Runs inside the transaction that changes a slot's value. */
+  onChange?: (tx: Transaction, before?: StateValue<Content>, after?: StateValue<Content>) => Promise<void>;
+}
+
+export type StateTableNeeds = Pick<Core, 'clock' | 'deviceId' | 'states' | 'store' | 'userId'>;
 
 const keyOf = (ownerId: string, slot: string) => `${slot}/${ownerId}`;
 
 /** The current values of one class of sealed state, everyone's that this device has been given. */
 export class StateTable<Content> {
   readonly table: Table<StateRow<Content>>;
-  /** After a commit, with the note that was there and the one that is now. */
-  readonly changed = new Signal<
-    [slot: string, before: StateValue<Content> | undefined, after: StateValue<Content> | undefined]
-  >();
+  /** After a commit, with the value that was there and the one that is now. A copy from another device is no news. */
+  readonly changed = new Signal<[before: StateValue<Content> | undefined, after: StateValue<Content> | undefined]>();
+  private readonly byOwner = new WeakMap<Rows<StateRow<Content>>, Map<string, StateRow<Content>[]>>();
 
   constructor(
-    private readonly core: Core,
-    readonly className: string,
-    private readonly schema: z.ZodType<Content>,
-    private readonly lifetimeMs?: number,
+    private readonly core: StateTableNeeds,
+    private readonly stateClass: StateClass<Content>,
   ) {
-    this.table = core.store.table(`shelf-${className}`, 8);
+    this.table = core.store.table(`shelf-${stateClass.name}`, stateClass.records);
   }
 
-  rowOf(ownerId: string, slot = this.className, tx?: Transaction) {
+  get className() {
+    return this.stateClass.name;
+  }
+
+  rowOf(ownerId: string, slot: string, tx?: Transaction) {
     return this.table.get(keyOf(ownerId, slot), tx);
   }
 
+  rowsOf(ownerId: string) {
+    const rows = this.table.entries();
+    const byOwner = this.byOwner.get(rows) ?? groupBy(rows.values(), (row) => row.ownerId);
+    this.byOwner.set(rows, byOwner);
+    return byOwner.get(ownerId) ?? [];
+  }
+
+  currentOf(ownerId: string, slot: string) {
+    return this.liveIn(this.rowOf(ownerId, slot));
+  }
+
+  allOf(ownerId: string) {
+    return this.rowsOf(ownerId).flatMap((row) => this.liveIn(row) ?? []);
+  }
+
   /** Never past its deadline, even if the sweep has not run. */
-  currentOf(ownerId: string, slot = this.className): StateValue<Content> | undefined {
-    const note = this.rowOf(ownerId, slot)?.note;
-    return note && (note.expiresAt ?? Infinity) > this.core.clock.now() ? note : undefined;
+  liveIn(row?: StateRow<Content>) {
+    return row?.value && (row.value.expiresAt ?? Infinity) > this.core.clock.now() ? row.value : undefined;
   }
 
   versions(): StateVersion[] {
@@ -55,9 +87,9 @@ export class StateTable<Content> {
   }
 
   /** What a write to one's own slot must say of the value before it. */
-  basisOf(slot = this.className) {
+  basisOf(slot: string) {
     const row = this.rowOf(this.core.userId, slot);
-    const isLive = row && !row.gone && (row.keepUntil ?? Infinity) > this.core.clock.now();
+    const isLive = row && !row.gone && (row.value?.expiresAt ?? row.keepUntil ?? Infinity) > this.core.clock.now();
     return { replaces: isLive ? row.revision : 0, after: row?.revision };
   }
 
@@ -66,54 +98,63 @@ export class StateTable<Content> {
     if (classOfSlot(version.slot) !== this.className || !this.isNews(tx, version, delivery !== null)) return;
     if (!delivery) return this.markGone(tx, version);
     const { id, expiresAt } = delivery.header;
-    const now = this.core.clock.now();
-    const latest = this.lifetimeMs && now + this.lifetimeMs + CLOCK_SLACK_MS;
-    const opened = await this.core.states.open(update, this.schema, tx);
+    const opened = await this.core.states.open(update, this.stateClass.schema, tx);
     if (opened?.ok === false && opened.reason === 'forged') return;
-    // The server should have refused a deadline that is too far off, but is not relied on to.
-    const isInTime = latest
-      ? expiresAt !== undefined && expiresAt > now && expiresAt <= latest
-      : expiresAt === undefined;
-    const note =
-      opened?.ok && isInTime
-        ? { id, ownerId: version.ownerId, expiresAt, content: opened.content, senderDeviceId: opened.senderDeviceId }
+    const { ownerId, slot } = version;
+    const value =
+      opened?.ok && this.isInTime(expiresAt)
+        ? { id, ownerId, slot, expiresAt, content: opened.content, senderDeviceId: opened.senderDeviceId }
         : undefined;
-    this.put(tx, { ...version, note, keepUntil: latest && Math.min(expiresAt ?? 0, latest) });
+    await this.put(tx, { ...version, value }, expiresAt);
+  }
+
+  /** Takes a copy only of the very version that the server has, so a copy brings back nothing that has ended. */
+  async fill(tx: Transaction, { revision, content, ...copy }: StateCopy) {
+    const row = this.rowOf(copy.ownerId, copy.slot, tx);
+    if (row?.revision !== revision || row.value || row.gone || !this.isInTime(copy.expiresAt)) return;
+    const parsed = this.stateClass.schema.safeParse(content);
+    if (!parsed.success) return;
+    const value = { ...copy, content: parsed.data };
+    this.table.put(tx, keyOf(row.ownerId, row.slot), { ...row, value });
+    await this.stateClass.onChange?.(tx, undefined, value);
   }
 
   /** For what this device has just written. */
-  record(
-    tx: Transaction,
-    slot: string,
-    revision: number,
-    note: Pick<StateValue<Content>, 'id' | 'content' | 'expiresAt'>,
-  ) {
+  async record(tx: Transaction, revision: number, written: Omit<StateValue<Content>, 'ownerId' | 'senderDeviceId'>) {
     const { userId: ownerId, deviceId: senderDeviceId } = this.core;
-    const version = { ownerId, slot, revision };
+    const version = { ownerId, slot: written.slot, revision };
     if (this.isNews(tx, version, true))
-      this.put(tx, { ...version, note: { ...note, ownerId, senderDeviceId }, keepUntil: note.expiresAt });
+      await this.put(tx, { ...version, value: { ...written, ownerId, senderDeviceId } }, written.expiresAt);
   }
 
-  markGone(tx: Transaction, version: StateVersion) {
+  async markGone(tx: Transaction, version: StateVersion) {
     if (!this.isNews(tx, version, false)) return;
-    // By then any older value has passed its own deadline.
-    const keepUntil =
-      this.lifetimeMs &&
-      (this.rowOf(version.ownerId, version.slot, tx)?.keepUntil ?? this.core.clock.now() + this.lifetimeMs);
-    this.put(tx, { ...version, gone: true, keepUntil });
+    const isKnown = this.rowOf(version.ownerId, version.slot, tx) !== undefined;
+    await this.put(tx, { ...version, gone: true }, isKnown ? 0 : Infinity);
   }
 
   nextDeadline() {
-    return this.table.all().reduce((soonest, { keepUntil = Infinity }) => Math.min(soonest, keepUntil), Infinity);
+    return this.table
+      .all()
+      .reduce((soonest, row) => Math.min(soonest, row.value?.expiresAt ?? row.keepUntil ?? Infinity), Infinity);
   }
 
-  sweep(tx: Transaction) {
+  async sweep(tx: Transaction) {
     const now = this.core.clock.now();
-    for (const [key, { slot, note, keepUntil = Infinity }] of this.table.entries(tx)) {
-      if (keepUntil > now) continue;
-      this.table.remove(tx, key);
-      if (note) tx.afterCommit(() => this.changed.emit(slot, note, undefined));
+    for (const [key, { value, ...row }] of this.table.entries(tx)) {
+      if ((value?.expiresAt ?? Infinity) <= now) await this.put(tx, { ...row, gone: true }, 0);
+      if ((row.keepUntil ?? Infinity) <= now) this.table.remove(tx, key);
     }
+  }
+
+  private get latestDeadline() {
+    return this.core.clock.now() + this.stateClass.maxLifetimeMs + CLOCK_SLACK_MS;
+  }
+
+  /** The server should have refused a deadline that is too far off, but is not relied on to. */
+  private isInTime(expiresAt?: number) {
+    if (expiresAt === undefined) return this.stateClass.isDeadlineOptional === true;
+    return expiresAt > this.core.clock.now() && expiresAt <= this.latestDeadline;
   }
 
   /** A value outranks the word that its predecessor is gone, which can carry the same revision. */
@@ -122,9 +163,14 @@ export class StateTable<Content> {
     return !held || revision > held.revision || (revision === held.revision && hasValue && held.gone === true);
   }
 
-  private put(tx: Transaction, row: StateRow<Content>) {
-    const before = this.rowOf(row.ownerId, row.slot, tx)?.note;
-    this.table.put(tx, keyOf(row.ownerId, row.slot), row);
-    if (before || row.note) tx.afterCommit(() => this.changed.emit(row.slot, before, row.note));
+  private async put(tx: Transaction, row: StateRow<Content>, deadline = 0) {
+    const held = this.rowOf(row.ownerId, row.slot, tx);
+    const keepUntil = this.stateClass.isDeadlineOptional
+      ? undefined
+      : Math.max(held?.keepUntil ?? 0, Math.min(deadline, this.latestDeadline));
+    this.table.put(tx, keyOf(row.ownerId, row.slot), { ...row, keepUntil });
+    if (!held?.value && !row.value) return;
+    await this.stateClass.onChange?.(tx, held?.value, row.value);
+    tx.afterCommit(() => this.changed.emit(held?.value, row.value));
   }
 }

@@ -1,79 +1,155 @@
-import type { StateUpdate } from '@eme/protocol/core/sealed-state';
+import { classOfSlot, type StateUpdate, type StateVersion } from '@eme/protocol/core/sealed-state';
 import { SECOND } from '@eme/protocol/core/time';
 import {
-  BLURB_SLOT,
+  BLURB_CLASS,
   blurbUpdatedEvent,
+  COPIES_CLASS,
+  copiesUpdatedEvent,
   MOOD_SLOT,
   moodUpdatedEvent,
   RESPONSE_CLASS,
   responseUpdatedEvent,
+  SEEN_CLASS,
+  SEEN_PAGE_LIFETIME_MS,
+  seenUpdatedEvent,
 } from '@eme/protocol/features/blurbs/api';
 import {
   BLURB_LIFETIME_MS,
   blurbContentSchema,
+  copiesSchema,
+  MAX_MOOD_LIFETIME_MS,
   moodContentSchema,
   responseContentSchema,
+  seenPageSchema,
+  type BlurbContent,
+  type MoodContent,
 } from '@eme/protocol/features/blurbs/content';
 import { createQueue } from '../../core/concurrency';
 import type { Core } from '../../core/core';
-import { StateTable } from './state-table';
+import type { Table } from '../../core/store/table';
+import { swapPicture } from './pictures';
+import { StateTable, type StateTableNeeds, type StateValue } from './state-table';
+
+export type Blurb = StateValue<BlurbContent>;
 
 /** Timers stop while a device sleeps, so deadlines are looked at this often as well. */
 const SWEEP_AT_LEAST_EVERY_MS = 20 * SECOND;
 
-/** Keeps the blurbs, moods and responses on this device in step with the server, and erases them on time. */
+export type StateTablesNeeds = StateTableNeeds & Pick<Core, 'encryptedFiles' | 'lifetime' | 'sync'>;
+
+/** Keeps the blurbs, moods, responses and seen marks on this device in step with the server, and erases them on time. */
 export class StateTables {
   readonly blurbs;
   readonly moods;
   readonly responses;
-  private readonly all;
+  readonly seen;
+  readonly all;
+  /** The versions of the copies that were read. Their content is not kept, since it could outlast a cleared blurb. */
+  private readonly copiesRead: Table<StateVersion>;
   private readonly inTurn = createQueue();
   private cancelSweep?: () => void;
 
-  constructor(private readonly core: Core) {
-    this.blurbs = new StateTable(core, BLURB_SLOT, blurbContentSchema, BLURB_LIFETIME_MS);
-    this.moods = new StateTable(core, MOOD_SLOT, moodContentSchema);
-    this.responses = new StateTable(core, RESPONSE_CLASS, responseContentSchema, BLURB_LIFETIME_MS);
-    this.all = [this.blurbs, this.moods, this.responses];
+  constructor(private readonly core: StateTablesNeeds) {
+    // Loose, so that sealing a value again keeps what a later version put in it.
+    this.blurbs = new StateTable<BlurbContent>(core, {
+      name: BLURB_CLASS,
+      schema: blurbContentSchema.loose(),
+      records: 128,
+      maxLifetimeMs: BLURB_LIFETIME_MS,
+      onChange(tx, before, after) {
+        const { ownerId, slot } = (before ?? after) as Blurb;
+        return swapPicture(core, tx, `${slot}/${ownerId}`, before?.content.picture, after?.content.picture);
+      },
+    });
+    this.moods = new StateTable<MoodContent>(core, {
+      name: MOOD_SLOT,
+      schema: moodContentSchema.loose(),
+      records: 8,
+      maxLifetimeMs: MAX_MOOD_LIFETIME_MS,
+      isDeadlineOptional: true,
+    });
+    this.responses = new StateTable(core, {
+      name: RESPONSE_CLASS,
+      schema: responseContentSchema,
+      records: 8,
+      maxLifetimeMs: BLURB_LIFETIME_MS,
+    });
+    this.seen = new StateTable(core, {
+      name: SEEN_CLASS,
+      schema: seenPageSchema,
+      records: 4,
+      maxLifetimeMs: SEEN_PAGE_LIFETIME_MS,
+    });
+    this.all = [this.blurbs, this.moods, this.responses, this.seen];
+    this.copiesRead = core.store.table('blurb-copies-read');
 
-    for (const event of [blurbUpdatedEvent, moodUpdatedEvent, responseUpdatedEvent]) {
+    for (const event of [blurbUpdatedEvent, moodUpdatedEvent, responseUpdatedEvent, seenUpdatedEvent]) {
       core.sync.onEvent(event, (update) => this.inTurn(() => this.receive([update])));
     }
+    core.sync.onEvent(copiesUpdatedEvent, () => this.catchUp());
     core.sync.afterLogs(() => this.catchUp());
-    for (const { table } of [this.blurbs, this.responses]) table.rows.subscribe(() => this.scheduleSweep());
+    for (const { table } of this.all) table.rows.subscribe(() => this.scheduleSweep());
     core.clock.adjusted.listen(() => this.scheduleSweep());
   }
 
   catchUp() {
-    return this.inTurn(() =>
-      this.core.states.catchUp(
-        this.all.map(({ className }) => className),
-        this.all.flatMap((stateTable) => stateTable.versions()),
-        (updates) => this.receive(updates),
-      ),
-    );
+    return this.inTurn(async () => {
+      const copies: StateUpdate[] = [];
+      await this.fetch([COPIES_CLASS], this.copiesRead.all(), copies);
+      if (copies.length === 0) return;
+      // The server lists what the copies are of as it stores them, which may have been after the first page was read.
+      await this.fetch([], [], []);
+      await this.takeCopies(copies);
+    });
   }
 
   /** It runs by itself at each deadline. */
   async sweep() {
     try {
-      await this.core.store.transact((tx) => this.all.forEach((stateTable) => stateTable.sweep(tx)));
+      await this.core.store.transact(async (tx) => {
+        for (const table of this.all) await table.sweep(tx);
+      });
     } finally {
       this.scheduleSweep(SECOND);
     }
   }
 
+  private fetch(otherClasses: string[], otherVersions: StateVersion[], others: StateUpdate[]) {
+    return this.core.states.catchUp(
+      [...this.all.map(({ className }) => className), ...otherClasses],
+      [...this.all.flatMap((table) => table.versions()), ...otherVersions],
+      (updates) => {
+        others.push(...updates.filter(({ slot }) => otherClasses.includes(classOfSlot(slot))));
+        return this.receive(updates);
+      },
+    );
+  }
+
   private async receive(updates: StateUpdate[]) {
     await this.core.states.prepareToOpen(updates);
     await this.core.store.transact(async (tx) => {
-      for (const update of updates) for (const stateTable of this.all) await stateTable.receive(tx, update);
+      for (const update of updates) for (const table of this.all) await table.receive(tx, update);
+    });
+  }
+
+  private takeCopies(updates: StateUpdate[]) {
+    const { store, states, userId } = this.core;
+    return store.transact(async (tx) => {
+      for (const update of updates.filter(({ ownerId }) => ownerId === userId)) {
+        const { delivery, ...version } = update;
+        if (delivery) this.copiesRead.put(tx, version.slot, version);
+        else this.copiesRead.remove(tx, version.slot);
+        const opened = await states.open(update, copiesSchema, tx);
+        if (!opened?.ok) continue;
+        for (const copy of opened.content) for (const table of this.all) await table.fill(tx, copy);
+      }
     });
   }
 
   private scheduleSweep(noSoonerThanMs = 0) {
     const { clock, lifetime } = this.core;
     this.cancelSweep?.();
-    const deadline = Math.min(...this.all.map((stateTable) => stateTable.nextDeadline()));
+    const deadline = Math.min(...this.all.map((table) => table.nextDeadline()));
     if (deadline === Infinity) return;
     const delayMs = Math.max(noSoonerThanMs, Math.min(deadline - clock.now(), SWEEP_AT_LEAST_EVERY_MS));
     this.cancelSweep = lifetime.after(delayMs, () => lifetime.background(this.sweep()));

@@ -76,7 +76,8 @@ export class MessageKinds {
   snippetOf(item: TimelineItem): TimelineItem {
     if (item.type === 'set-aside') return { ...item, json: undefined };
     if (item.type !== 'message') return item;
-    const short = { ...item.content, text: firstCharacters(item.content.text, SNIPPET_CHARACTERS), replyTo: undefined };
+    const replyTo = item.content.replyTo?.type === 'blurb' ? item.content.replyTo : undefined;
+    const short = { ...item.content, text: firstCharacters(item.content.text, SNIPPET_CHARACTERS), replyTo };
     const content = this.of(short).snippet?.(short) ?? short;
     return { ...item, content, received: { kind: item.received.kind }, reactions: undefined, annotations: undefined };
   }

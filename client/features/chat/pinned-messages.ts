@@ -58,12 +58,14 @@ export class PinnedMessages {
   /** Past the limit, the message that was pinned first is unpinned. */
   setPinned(chatId: string, key: string, isPinned: boolean) {
     return attempt(async () => {
-      const payload = { ...parseOrRefuse(pinContentSchema, { key, isPinned }), chatId };
+      const content = parseOrRefuse(pinContentSchema, { key, isPinned });
       this.outbound.checkWritable(chatId);
-      await this.core.store.transact((tx) =>
-        this.enqueue(tx, { id: this.chats.newId(), queue: queueOf(chatId), payload }),
-      );
+      await this.core.store.transact((tx) => this.queue(tx, chatId, content));
     });
+  }
+
+  queue(tx: Transaction, chatId: string, content: PinContent) {
+    this.enqueue(tx, { id: this.chats.newId(), queue: queueOf(chatId), payload: { ...content, chatId } });
   }
 
   private follow(tx: Transaction, chatId: string, before: TimelineItem | null, after: TimelineItem | null) {

@@ -1,1 +1,2 @@
 export { Media } from './media';
+export { checkSize, withoutMetadata, type Attachment } from './attachment';

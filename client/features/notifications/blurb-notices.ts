@@ -1,6 +1,6 @@
 import type { Core } from '../../core/core';
 import type { Notice } from '../../core/notices';
-import type { BlurbAlert, Feed } from '../blurbs/feed';
+import type { BlurbAlert, BlurbsFeature } from '../blurbs';
 
 declare module '../../core/notices' {
   interface NoticeSubjects {
@@ -8,28 +8,30 @@ declare module '../../core/notices' {
   }
 }
 
-/** Mentions and reactions notify, and go when their blurb does. */
+/** Mentions, reactions, "I'm in" and followed friends' posts notify. A notice follows edits quietly, and goes with its blurb. */
 export function raiseBlurbNotices(
-  { notices, store, lifetime, userId }: Pick<Core, 'notices' | 'store' | 'lifetime' | 'userId'>,
-  feed: Feed,
+  { notices, store, lifetime }: Pick<Core, 'lifetime' | 'notices' | 'store'>,
+  { alerts, changed }: Pick<BlurbsFeature, 'alerts' | 'changed'>,
 ) {
-  function isOver(notice: Notice) {
-    if (notice.type !== 'blurb') return false;
-    const { type, blurbId, userId: otherId, text } = notice.alert;
-    const blurb = feed.blurbOf(type === 'mention' ? otherId : userId);
-    if (blurb?.id !== blurbId) return true;
-    if (type === 'mention') return feed.isSeen(blurb) || blurb.content.text !== text;
-    return !feed.responses().some(({ ownerId, content }) => ownerId === otherId && content.emoji);
-  }
+  const isStale = (notice: Notice) => notice.type === 'blurb' && alerts.renewed(notice.alert) !== notice.alert;
 
-  feed.alerts.listen((alert) => {
-    const notice = { thread: `${alert.type}/${alert.userId}`, kind: 'other', type: 'blurb', alert } as const;
-    lifetime.background(store.transact((tx) => isOver(notice) || notices.show(tx, notice)));
+  alerts.raised.listen((raised) => {
+    const showing = store.transact((tx) => {
+      const alert = alerts.renewed(raised);
+      if (alert) notices.show(tx, { thread: `${alert.type}/${alert.userId}`, kind: 'other', type: 'blurb', alert });
+    });
+    lifetime.background(showing);
   });
-  feed.changed.listen(() => {
-    if (!notices.table.all().some(isOver)) return;
-    lifetime.background(
-      store.transact((tx) => notices.table.all(tx).forEach((each) => isOver(each) && notices.clear(tx, each.thread))),
-    );
+  changed.listen(() => {
+    if (!notices.table.all().some(isStale)) return;
+    const mending = store.transact((tx) => {
+      for (const notice of notices.table.all(tx)) {
+        if (notice.type !== 'blurb' || !isStale(notice)) continue;
+        const alert = alerts.renewed(notice.alert);
+        if (alert) notices.revise(tx, { ...notice, alert });
+        else notices.clear(tx, notice.thread);
+      }
+    });
+    lifetime.background(mending);
   });
 }

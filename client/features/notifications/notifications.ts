@@ -1,7 +1,7 @@
 import { SECOND } from '@eme/protocol/core/time';
 import type { Core } from '../../core/core';
 import { attempt } from '../../core/result';
-import type { Feed } from '../blurbs/feed';
+import type { BlurbsFeature } from '../blurbs';
 import type { ChatFeature } from '../chat/chat';
 import { Answers, type AnswerNeeds } from './answers';
 import { AwayMail, type AwayMailNeeds } from './away-mail';
@@ -20,12 +20,12 @@ export class Notifications {
   constructor(
     private readonly core: Pick<Core, ChatNoticeNeeds | AwayMailNeeds | AnswerNeeds | 'logs' | 'userId' | 'connection'>,
     private readonly chat: Pick<ChatFeature, 'kinds' | 'chats' | 'outbound' | 'receipts' | 'drafts'>,
-    feed: Feed,
+    blurbs: BlurbsFeature,
   ) {
     this.awayMail = new AwayMail(core);
     this.answers = new Answers(core, chat);
     new ChatNotices(core, chat.chats, chat.kinds, new SocketPushChannel(core));
-    raiseBlurbNotices(core, feed);
+    raiseBlurbNotices(core, blurbs);
   }
 
   /** Marks the chat read, and queues the reply if there is one. Systems repeat answers, so each `id` counts once. */

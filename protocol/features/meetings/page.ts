@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { normalizeClockTime } from '../../core/clock-time';
 import { MAX_DURATION_MIN, MAX_WINDOWS, MIN_DURATION_MIN } from './limits';
 
 // Each message is a reason that the app translates.
@@ -14,15 +15,6 @@ export const slugSchema = z
   .min(1, 'required')
   .max(60, { error: 'too_long', abort: true })
   .regex(/^[a-z0-9]+([._-][a-z0-9]+)*$/, 'slug_format');
-
-/** "9", "930", "9.30", "09:30" and "9:30 am" are all ways to type a time. */
-function normalizeClockTime(text: string) {
-  const [, typed, minutes = '00', half] =
-    /^(\d{1,2})(?:[:.,]?(\d\d))?\s*(?:([ap])\.?m\.?)?$/.exec(text.trim().toLowerCase()) ?? [];
-  if (!typed || (half && Number(typed) > 12)) return text;
-  const hours = half ? (Number(typed) % 12) + (half === 'p' ? 12 : 0) : Number(typed);
-  return `${String(hours).padStart(2, '0')}:${minutes}`;
-}
 
 /** "9" to "5" means an afternoon far more often than 20 hours, so it is asked about. "05:00" and "5 am" are clear. */
 export function isEndUnclear(typed: { start: string; end: string }) {

@@ -29,6 +29,8 @@ export interface StateRules {
   maxBytes: number;
   /** A value must have a deadline no further off than this. Without it, a value must have none. */
   maxLifetimeMs?: number;
+  /** A value may also stay until it is replaced. */
+  isDeadlineOptional?: boolean;
   /** Runs inside the commit. It throws a refusal if the slot or an addressee is not allowed. */
   onWrite: (work: Work, write: StateWrite) => void | Promise<void>;
 }

@@ -12,7 +12,7 @@ import {
 } from '@eme/protocol/core/sealed-state';
 import type { z } from 'zod';
 import type { Context } from '../context';
-import { ROWS_PER_STATEMENT, scrubDeleted, transact, type Work } from '../database/database';
+import { ROWS_PER_STATEMENT, transact, type Work } from '../database/database';
 import { isCovered } from '../devices/day-keys';
 import { currentDevices, deviceListOf, rosterOf } from '../devices/queries';
 import { bodyJsonOf, checkSender, deliveryJsonOf, wrapsByDevice } from '../envelopes';
@@ -34,7 +34,9 @@ const goneFrameOf = (rules: StateRules, { ownerId, slot, revision }: StateVersio
 function checkEnvelope(envelope: Envelope, { slot, replaces }: WriteRequest, rules: StateRules, now: number) {
   const { scope, revision = 0, expiresAt } = envelope.header;
   const fits = scope === slot && envelope.header.class === classOfSlot(slot) && revision > replaces;
-  if (!fits || (expiresAt === undefined) !== (rules.maxLifetimeMs === undefined)) {
+  const isDeadlineAsRuled =
+    rules.isDeadlineOptional ?? (expiresAt === undefined) === (rules.maxLifetimeMs === undefined);
+  if (!fits || !isDeadlineAsRuled) {
     throw new Refusal('invalid', {
       detail: 'The header needs the slot, its class, a higher revision, and a deadline if the class has them',
     });
@@ -158,9 +160,4 @@ export async function withdrawState(
   }
   const frame = goneFrameOf(rules, { ownerId, slot, revision: state.revision });
   work.afterCommit(() => withdrawn.forEach(({ deviceId }) => context.fanOut.toDevice(deviceId, frame)));
-}
-
-export async function sweepExpiredStates({ db, now }: Context) {
-  await db.deleteFrom('states').where('expiresAt', '<=', now()).execute();
-  await scrubDeleted(db);
 }

@@ -1,17 +1,20 @@
 import { unique } from '@eme/protocol/core/collections';
 import {
-  BLURB_SLOT,
+  BLURB_CLASS,
+  COPIES_CLASS,
   coverageEndpoint,
   MOOD_SLOT,
   RESPONSE_CLASS,
   responseSlotFor,
+  SEEN_CLASS,
 } from '@eme/protocol/features/blurbs/api';
 import type { ServerFeature } from '../../core/context';
 import type { Database } from '../../core/database/database';
 import { currentDevices } from '../../core/devices/queries';
 import { withdrawState } from '../../core/state/write';
 import { contactsOf } from '../people/relations';
-import { blurbRulesFor, moodRules, responseRules } from './rules';
+import { copiesRules } from './copies';
+import { blurbRulesFor, liveStatesOf, moodRules, responseRules, seenRulesFor } from './rules';
 
 async function coverageOf(db: Database, ownerId: string, slot: string) {
   const friendsAndSelf = contactsOf(db, ownerId)
@@ -24,8 +27,11 @@ async function coverageOf(db: Database, ownerId: string, slot: string) {
     .select(['userId', 'devices.id as deviceId', 'opens'])
     .where('userId', 'in', friendsAndSelf)
     .execute();
+  const readerIds = unique(devices.filter(({ opens }) => opens !== null).map(({ userId }) => userId));
+  const reached = new Set(devices.filter(({ opens }) => opens).map(({ userId }) => userId));
   return {
-    readerIds: unique(devices.filter(({ opens }) => opens !== null).map(({ userId }) => userId)),
+    readerIds,
+    unreachedIds: readerIds.filter((userId) => !reached.has(userId)),
     without: devices.filter(({ opens }) => !opens).map(({ userId, deviceId }) => ({ userId, deviceId })),
   };
 }
@@ -34,7 +40,8 @@ export const blurbsFeature: ServerFeature = {
   migrations: {},
   register(context, { router, stateRules }) {
     const blurbRules = blurbRulesFor(context);
-    stateRules.set(BLURB_SLOT, blurbRules).set(MOOD_SLOT, moodRules).set(RESPONSE_CLASS, responseRules);
+    stateRules.set(BLURB_CLASS, blurbRules).set(MOOD_SLOT, moodRules).set(RESPONSE_CLASS, responseRules);
+    stateRules.set(SEEN_CLASS, seenRulesFor(context)).set(COPIES_CLASS, copiesRules);
     router.on(coverageEndpoint, ({ slot }, { userId }) => coverageOf(context.db, userId, slot));
 
     context.hooks.contactEnded.add(async (work, a, b) => {
@@ -42,9 +49,14 @@ export const blurbsFeature: ServerFeature = {
         [a, b],
         [b, a],
       ] as const) {
-        await withdrawState(context, work, blurbRules, { ownerId, slot: BLURB_SLOT, fromUserId });
         await withdrawState(context, work, moodRules, { ownerId, slot: MOOD_SLOT, fromUserId });
-        await withdrawState(context, work, responseRules, { ownerId, slot: responseSlotFor(fromUserId) });
+        for (const { slot } of await liveStatesOf(context, work, ownerId, BLURB_CLASS)) {
+          await withdrawState(context, work, blurbRules, { ownerId, slot, fromUserId });
+          await withdrawState(context, work, responseRules, {
+            ownerId: fromUserId,
+            slot: responseSlotFor({ ownerId, slot }),
+          });
+        }
       }
     });
   },

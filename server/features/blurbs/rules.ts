@@ -1,32 +1,57 @@
 import { Refusal } from '@eme/protocol/core/errors';
-import { subjectOfSlot } from '@eme/protocol/core/sealed-state';
 import {
-  BLURB_SLOT,
+  BLURB_CLASS,
+  blurbRespondedToIn,
+  blurbSlotSchema,
   blurbUpdatedEvent,
+  MAX_SEEN_PAGES,
   MOOD_SLOT,
   moodUpdatedEvent,
   responseSlotFor,
   responseUpdatedEvent,
+  SEEN_CLASS,
+  SEEN_PAGE_LIFETIME_MS,
+  seenUpdatedEvent,
 } from '@eme/protocol/features/blurbs/api';
-import { BLURB_LIFETIME_MS, MAX_BLURB_BYTES } from '@eme/protocol/features/blurbs/content';
+import {
+  BLURB_LIFETIME_MS,
+  BLURB_PADDING_BYTES,
+  MAX_BLURB_BYTES,
+  MAX_LIVE_BLURBS,
+  MAX_MOOD_LIFETIME_MS,
+} from '@eme/protocol/features/blurbs/content';
 import type { Context } from '../../core/context';
 import type { Work } from '../../core/database/database';
 import { lockLogs } from '../../core/logs/append';
-import type { StateRules, StateWrite } from '../../core/state/rules';
+import { requireOwnDevices, type StateRules, type StateWrite } from '../../core/state/rules';
 import { withdrawState } from '../../core/state/write';
 import { contactsOf } from '../people/relations';
 
-async function requireFriends({ db }: Work, expectedSlot: string, { caller, slot, devices }: StateWrite) {
-  if (slot !== expectedSlot) throw new Refusal('not_found');
+async function requireFriends({ db }: Work, { caller, devices }: StateWrite) {
   const contacts = await contactsOf(db, caller.userId).select('mine.otherId').execute();
   const allowed = new Set([caller.userId, ...contacts.map(({ otherId }) => otherId)]);
   if (devices.some(({ userId }) => !allowed.has(userId))) throw new Refusal('not_a_friend');
 }
 
+/** While a write's rules run, the slot that it is for is empty, so these are the owner's other values. */
+export const liveStatesOf = ({ now }: Context, { db }: Work, ownerId: string, className: string) =>
+  db
+    .selectFrom('states')
+    .select(['slot', 'revision'])
+    .where('ownerId', '=', ownerId)
+    .where('class', '=', className)
+    .where('expiresAt', '>', now())
+    .execute();
+
 export const moodRules: StateRules = {
   event: moodUpdatedEvent,
   maxBytes: MAX_BLURB_BYTES,
-  onWrite: (work, write) => requireFriends(work, MOOD_SLOT, write),
+  maxLifetimeMs: MAX_MOOD_LIFETIME_MS,
+  isDeadlineOptional: true,
+  onWrite(work, write) {
+    if (write.slot !== MOOD_SLOT) throw new Refusal('not_found');
+    return requireFriends(work, write);
+  },
 };
 
 /** A response is to a live blurb that its sender was given, goes to the author alone, and ends with the blurb. */
@@ -36,21 +61,21 @@ export const responseRules: StateRules = {
   maxLifetimeMs: BLURB_LIFETIME_MS,
   async onWrite(work, { caller, slot, header, devices }) {
     if (!header) return;
-    const authorId = subjectOfSlot(slot) ?? '';
-    if (devices.some(({ userId }) => userId !== caller.userId && userId !== authorId)) throw new Refusal('forbidden');
-    await lockLogs(work, [authorId]);
+    const place = blurbRespondedToIn(slot);
+    if (devices.some(({ userId }) => userId !== caller.userId && userId !== place.ownerId))
+      throw new Refusal('forbidden');
+    await lockLogs(work, [place.ownerId]);
     const blurb = await work.db
       .selectFrom('states')
       .innerJoin('stateWraps', (join) =>
         join.onRef('stateWraps.ownerId', '=', 'states.ownerId').onRef('stateWraps.slot', '=', 'states.slot'),
       )
       .select(['id', 'expiresAt'])
-      .where('states.ownerId', '=', authorId)
-      .where('states.slot', '=', BLURB_SLOT)
+      .where('states.ownerId', '=', place.ownerId)
+      .where('states.slot', '=', place.slot)
       .where('deviceId', '=', caller.deviceId)
       .executeTakeFirst();
-    const fits = slot === responseSlotFor(authorId) && blurb?.id === header.id && blurb.expiresAt === header.expiresAt;
-    if (!fits) throw new Refusal('not_found');
+    if (blurb?.id !== header.id || blurb.expiresAt !== header.expiresAt) throw new Refusal('not_found');
   },
 };
 
@@ -59,13 +84,29 @@ export const blurbRulesFor = (context: Context): StateRules => ({
   maxBytes: MAX_BLURB_BYTES,
   maxLifetimeMs: BLURB_LIFETIME_MS,
   async onWrite(work, write) {
-    await requireFriends(work, BLURB_SLOT, write);
-    const slot = responseSlotFor(write.caller.userId);
+    const authorId = write.caller.userId;
+    if (!blurbSlotSchema.safeParse(write.slot).success) throw new Refusal('not_found');
+    await requireFriends(work, write);
+    const others = await liveStatesOf(context, work, authorId, BLURB_CLASS);
+    if (write.header && others.length >= MAX_LIVE_BLURBS) throw new Refusal('blurb_limit', { context: others });
+
+    const slot = responseSlotFor({ ownerId: authorId, slot: write.slot });
     const audience = new Set(write.devices.map(({ userId }) => userId));
     const responses = await work.db.selectFrom('states').select(['ownerId', 'id']).where('slot', '=', slot).execute();
     for (const { ownerId, id } of responses) {
       if (id !== write.header?.id || !audience.has(ownerId))
         await withdrawState(context, work, responseRules, { ownerId, slot });
     }
+  },
+});
+
+export const seenRulesFor = (context: Context): StateRules => ({
+  event: seenUpdatedEvent,
+  maxBytes: BLURB_PADDING_BYTES,
+  maxLifetimeMs: SEEN_PAGE_LIFETIME_MS,
+  async onWrite(work, write) {
+    requireOwnDevices(write);
+    const others = await liveStatesOf(context, work, write.caller.userId, SEEN_CLASS);
+    if (write.header && others.length >= MAX_SEEN_PAGES) throw new Refusal('too_large');
   },
 });

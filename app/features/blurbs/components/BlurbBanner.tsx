@@ -1,43 +1,72 @@
 import type { BlurbColor } from '@eme/protocol/features/blurbs/content';
-import MessageCircleMore from 'lucide-react-native/icons/message-circle-more';
+import ChartBar from 'lucide-react-native/icons/chart-bar';
+import Hand from 'lucide-react-native/icons/hand';
+import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Icon } from '@/components/Icon';
 import { Touchable } from '@/components/Touchable';
 import { useNameOf } from '@/features/people';
 import { useBlurbs } from '../hooks/use-blurbs';
-import { piecesOf } from '../shown-words';
 import { readBlurbOf } from '../open-sheet';
+import { lineOf } from '../shown-words';
 import { useBlurbTexts } from '../texts';
-import { BlurbWordsText, INKS } from './SpeechBubble';
+import { BlurbPicture } from './BlurbPicture';
+import { BlurbWords, INKS } from './SpeechBubble';
 
-/** A friend's live blurb, under the header of their chat. */
+/** A friend's live blurb, as a bubble that hangs from their avatar in the header of their chat. */
 export function BlurbBanner({ userId }: { userId: string }) {
   const t = useBlurbTexts();
   const name = useNameOf(userId);
-  const words = useBlurbs(({ feed }) => (feed.isMuted(userId) ? undefined : feed.blurbOf(userId)?.content));
-  if (!words) return null;
+  const blurb = useBlurbs(({ feed }) => (feed.isMuted(userId) ? undefined : feed.blurbOf(userId)?.content));
+  if (!blurb) return null;
+  const { color, picture, plan, poll, text } = blurb;
   return (
-    <Touchable
-      aria-label={`${t('quoteOf', { name })}, ${piecesOf(words).join('')}`}
-      style={styles.banner(words.color)}
-      onPress={() => readBlurbOf(userId)}
-    >
-      <Icon of={MessageCircleMore} size={16} color={INKS[words.color]} />
-      <BlurbWordsText words={words} size="small" centered={false} numberOfLines={2} style={styles.words} />
-    </Touchable>
+    <View style={styles.row}>
+      <View style={styles.dot(color)} />
+      <Touchable
+        aria-label={`${t('quoteOf', { name })}, ${lineOf(blurb)}`}
+        style={styles.bubble(color)}
+        onPress={() => readBlurbOf(userId)}
+      >
+        {picture && <BlurbPicture picture={picture} width={32} height={32} />}
+        {(plan ?? poll) && <Icon of={plan ? Hand : ChartBar} size={16} color={INKS[color]} />}
+        {text !== '' && (
+          <BlurbWords blurb={blurb} size="small" centered={false} numberOfLines={2} style={styles.words} />
+        )}
+      </Touchable>
+    </View>
   );
 }
 
 const styles = StyleSheet.create((theme) => ({
-  banner: (color: BlurbColor) => ({
+  row: {
+    alignItems: 'flex-start',
+    paddingTop: 10,
+    paddingBottom: theme.space.xs,
+    paddingLeft: 44,
+    paddingRight: theme.space.lg,
+  },
+  dot: (color: BlurbColor) => ({
+    position: 'absolute',
+    top: 4,
+    left: 62,
+    width: 14,
+    height: 14,
+    borderRadius: 7,
+    backgroundColor: theme.colors[color],
+    boxShadow: theme.shadow,
+  }),
+  bubble: (color: BlurbColor) => ({
     minHeight: theme.size.touch,
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'center',
     gap: theme.space.sm,
-    paddingHorizontal: theme.space.lg,
+    paddingHorizontal: 14,
     paddingVertical: theme.space.xs,
+    borderRadius: theme.size.touch / 2,
     backgroundColor: theme.colors[color],
+    boxShadow: theme.shadow,
   }),
   words: { flexShrink: 1, minWidth: 0 },
 }));

@@ -1,32 +1,68 @@
 import { useEffect } from 'react';
+import { create } from 'zustand';
 import { askToConfirm } from '@/components/confirm';
+import { runAction } from '@/components/toasts';
 import { useSession, useStoredValue } from '@/core/session';
 import { closeSheet, openSheet, useBlurbSheet } from '../open-sheet';
+import { watchBlurbLinks } from '../opening-link';
 import { useBlurbTexts } from '../texts';
+import { ListSheet } from './ListSheet';
 import { MoodSheet } from './MoodSheet';
 import { OwnSheet } from './OwnSheet';
 import { ReadingSheet } from './ReadingSheet';
 import { WritingSheet } from './WritingSheet';
 
+/** The text from a sister app's link. It waits here until someone is signed in. */
+const useLinkedText = create<string | null>(() => null);
+watchBlurbLinks((text) => useLinkedText.setState(text, true));
+
+function useSisterAppLink() {
+  const { drafts } = useSession().blurbs;
+  const text = useLinkedText();
+  useEffect(() => {
+    if (!text) return;
+    useLinkedText.setState(null, true);
+    closeSheet();
+    const draft = { text: text.replace(/[\r\n]+/g, ' '), color: drafts.current.get().color };
+    void runAction(
+      () => drafts.startWith(draft),
+      () => openSheet({ type: 'write' }),
+    );
+  }, [text, drafts]);
+}
+
 function useDroppedBlurbNotice() {
   const t = useBlurbTexts();
-  const { lifetime, blurbs } = useSession();
-  const wasDropped = useStoredValue(blurbs.own.wasDropped);
+  const { drafts } = useSession().blurbs;
+  const wasDropped = useStoredValue(drafts.wasDropped);
 
   useEffect(() => {
     if (!wasDropped) return;
-    void askToConfirm({ title: t('failed'), message: t('dropped'), action: t('newBlurb') }).then((yes) => {
-      lifetime.background(blurbs.own.forgetDropped());
-      if (yes) openSheet({ type: 'write', isEdit: false });
+    const question = { title: t('postFailed'), message: t('dropped'), action: t('openDraft'), refusal: t('later') };
+    void askToConfirm(question).then((yes) => {
+      void drafts.dismissDropped();
+      if (yes) openSheet({ type: 'write' });
     });
-  }, [wasDropped, lifetime, blurbs, t]);
+  }, [wasDropped, drafts, t]);
 }
 
 export function BlurbOverlay() {
   const sheet = useBlurbSheet();
+  useSisterAppLink();
   useDroppedBlurbNotice();
   useEffect(() => closeSheet, []);
-  if (sheet?.type === 'read') return <ReadingSheet {...sheet} />;
-  if (sheet?.type === 'write') return <WritingSheet {...sheet} />;
-  return sheet && (sheet.type === 'own' ? <OwnSheet /> : <MoodSheet />);
+  switch (sheet?.type) {
+    case 'read':
+      return <ReadingSheet {...sheet} />;
+    case 'write':
+      return <WritingSheet key={sheet.blurbId} blurbId={sheet.blurbId} />;
+    case 'own':
+      return <OwnSheet blurbId={sheet.blurbId} />;
+    case 'mood':
+      return <MoodSheet />;
+    case 'list':
+      return <ListSheet listId={sheet.listId} />;
+    case undefined:
+      return null;
+  }
 }

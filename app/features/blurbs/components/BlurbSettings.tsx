@@ -1,20 +1,41 @@
 import type { SettingKey } from '@eme/client/core/setting-keys';
-import { blurbsMutedKeyOf, SEEN_BY_KEY, STRIP_HIDDEN_KEY } from '@eme/client/features/blurbs/preferences';
+import { SEEN_BY_KEY, STRIP_HIDDEN_KEY, type AudienceName } from '@eme/client/features/blurbs/index';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Eye from 'lucide-react-native/icons/eye';
 import MessageCircleMore from 'lucide-react-native/icons/message-circle-more';
+import Plus from 'lucide-react-native/icons/plus';
 import { Button } from '@/components/Button';
 import { CardSection } from '@/components/CardSection';
-import { SwitchRow } from '@/components/OptionRow';
+import { Icon } from '@/components/Icon';
+import { OptionRow, SwitchRow } from '@/components/OptionRow';
 import { runAction } from '@/components/toasts';
 import { useSession, useSetting } from '@/core/session';
 import { PersonRow } from '@/features/people';
+import { AUDIENCE_ICONS, useAudienceNames } from '../hooks/use-audience-names';
 import { useBlurbs } from '../hooks/use-blurbs';
+import { openSheet } from '../open-sheet';
 import { useBlurbTexts } from '../texts';
+
+function ListRow({ kind, id }: AudienceName) {
+  const t = useBlurbTexts();
+  const nameOf = useAudienceNames();
+  const count = useBlurbs(({ audiences }) => audiences.readersOf(audiences.named({ kind, id })).length);
+  return (
+    <OptionRow
+      icon={AUDIENCE_ICONS[kind]}
+      label={nameOf({ kind, id })}
+      hint={t('people', { count })}
+      trailing={<Icon of={ChevronRight} color="quiet" />}
+      onPress={() => openSheet({ type: 'list', listId: id ?? kind })}
+    />
+  );
+}
 
 export function BlurbSettings() {
   const t = useBlurbTexts();
   const { settings, lifetime, blurbs } = useSession();
-  const mutedIds = useBlurbs(() => settings.idsOf(blurbsMutedKeyOf));
+  const mutedIds = useBlurbs(({ feed }) => feed.mutedIds());
+  const lists = useBlurbs(({ lists }) => lists.named());
   const set = (key: SettingKey<boolean>, on: boolean) => lifetime.background(settings.set(key, on || null));
   return (
     <CardSection title={t('blurbs')}>
@@ -31,6 +52,11 @@ export function BlurbSettings() {
         value={useSetting(SEEN_BY_KEY) === true}
         onChange={(on) => set(SEEN_BY_KEY, on)}
       />
+      <ListRow kind="close" />
+      {lists.map(({ id }) => (
+        <ListRow key={id} kind="list" id={id} />
+      ))}
+      <OptionRow icon={Plus} label={t('newList')} onPress={() => openSheet({ type: 'list' })} />
       {mutedIds.map((userId) => (
         <PersonRow
           key={userId}

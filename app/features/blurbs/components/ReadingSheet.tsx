@@ -1,35 +1,45 @@
-import type { Blurb } from '@eme/client/features/blurbs/feed';
+import type { Blurb } from '@eme/client/features/blurbs/index';
 import { isBlank } from '@eme/protocol/core/text';
+import Bell from 'lucide-react-native/icons/bell';
+import BellRing from 'lucide-react-native/icons/bell-ring';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
+import type { LucideIcon } from 'lucide-react-native';
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { StyleSheet } from 'react-native-unistyles';
-import { Button } from '@/components/Button';
 import { EmojiSheet } from '@/components/EmojiSheet';
+import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import { Gutter } from '@/components/Paragraph';
 import { QuickEmoji, useRememberEmoji } from '@/components/QuickEmoji';
 import { Sheet } from '@/components/Sheet';
 import { TextField } from '@/components/TextField';
 import { runAction, showToast } from '@/components/toasts';
+import { Touchable, type TouchableProps } from '@/components/Touchable';
 import { Txt } from '@/components/Txt';
+import { useBusy } from '@/components/use-busy';
 import { useSession } from '@/core/session';
 import { useNow } from '@/core/use-now';
 import { useNameOf } from '@/features/people';
 import { moodLineOf, useBlurbOf, useBlurbs, useBlurbTimes, useMoodOf } from '../hooks/use-blurbs';
 import { useConfirmMute } from '../hooks/use-confirm-mute';
-import { closeSheet, readBlurbOf } from '../open-sheet';
+import { closeSheet, openSheet } from '../open-sheet';
+import { shortNameOf } from '../shown-words';
 import { useBlurbTexts } from '../texts';
-import { BlurbFigure, Stage } from './BlurbFigure';
+import { LargeBubble } from './BlurbBubble';
+import { Facts, SHEET_AVATAR, Stage } from './BlurbFigure';
+import { PlanCard } from './PlanCard';
+import { PollCard } from './PollCard';
+import { CLOSE_FRIENDS_MARK, RingedAvatar } from './RingedAvatar';
 
 const SWIPE = 48;
 
-/** The blurb, between arrows to its neighbours. A swipe does the same. */
+/** The blurb, with arrows to its neighbours beside the avatar. A swipe does the same. */
 function Pager({ blurb, authorId, authorIds }: { blurb?: Blurb; authorId: string; authorIds: string[] }) {
   const t = useBlurbTexts();
   const mood = useMoodOf(authorId);
@@ -37,104 +47,145 @@ function Pager({ blurb, authorId, authorIds }: { blurb?: Blurb; authorId: string
   const now = useNow();
   const liveIds = useBlurbs(({ feed }) => authorIds.filter((id) => id === authorId || feed.blurbOf(id)));
   const [before, after] = [-1, 1].map((step) => liveIds[liveIds.indexOf(authorId) + step]);
-  const turnTo = (id?: string) => void (id && readBlurbOf(id, authorIds));
+  const turnTo = (id?: string) => void (id && openSheet({ type: 'read', authorId: id, authorIds }));
   const swipe = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetX([-16, 16])
     .onEnd(({ translationX }) => Math.abs(translationX) > SWIPE && turnTo(translationX < 0 ? after : before));
   const times = blurb && timesOf(blurb, now);
+  const arrow = (icon: LucideIcon, label: string, id?: string) =>
+    liveIds.length > 1 && (
+      <IconButton icon={icon} label={label} color="text" fill="inset" disabled={!id} onPress={() => turnTo(id)} />
+    );
+  const isClose = blurb?.content.closeFriends;
 
   return (
     <GestureDetector gesture={swipe} touchAction="pan-y">
       <View collapsable={false} aria-live="polite">
-        {blurb ? (
-          <BlurbFigure
-            userId={authorId}
-            words={blurb.content}
-            isForCloseFriends={blurb.content.closeFriends}
-            lines={[
-              [mood && moodLineOf(mood)],
-              [times?.age, times?.left, blurb.content.edited && t('edited'), blurb.content.closeFriends && t('close')],
-            ]}
-          />
-        ) : (
-          <Stage bubble={null}>
-            <Txt color="quiet" centered style={styles.expired}>
-              {t('expired')}
-            </Txt>
-          </Stage>
-        )}
-        {liveIds.length > 1 && (
-          <View pointerEvents="box-none" style={styles.arrows}>
-            <IconButton
-              icon={ChevronLeft}
-              label={t('previous')}
-              color="text"
-              fill="inset"
-              disabled={!before}
-              onPress={() => turnTo(before)}
-            />
-            <IconButton
-              icon={ChevronRight}
-              label={t('next')}
-              color="text"
-              fill="inset"
-              disabled={!after}
-              onPress={() => turnTo(after)}
-            />
+        <Stage>
+          {blurb && <LargeBubble hasLinks blurb={blurb.content} />}
+          <View style={styles.between}>
+            {arrow(ChevronLeft, t('previous'), before)}
+            <View style={styles.grow}>
+              <RingedAvatar userId={authorId} size={SHEET_AVATAR} mark={isClose ? CLOSE_FRIENDS_MARK : undefined} />
+            </View>
+            {arrow(ChevronRight, t('next'), after)}
           </View>
-        )}
+          <Facts of={[mood && moodLineOf(mood)]} />
+          <Facts
+            of={
+              times
+                ? [times.age, times.left, blurb.content.edited && t('edited'), isClose && t('close')]
+                : [t('expired')]
+            }
+          />
+        </Stage>
       </View>
     </GestureDetector>
   );
 }
 
-export function ReadingSheet({ authorId, authorIds }: { authorId: string; authorIds: string[] }) {
+/** What is typed is kept for that friend, so that neither paging, closing nor the blurb's end loses it. */
+function ReplyField({ authorId, blurbId, name }: { authorId: string; blurbId?: string; name: string }) {
   const t = useBlurbTexts();
   const { reading } = useSession().blurbs;
-  const name = useNameOf(authorId);
-  const firstName = name.split(' ')[0] as string;
-  const blurb = useBlurbOf(authorId);
-  const chosen = useBlurbs(() => blurb && reading.reactionTo(blurb));
+  const [text, setText] = useState(() => reading.replyDrafts.get(authorId) ?? '');
+  const [lastId, setLastId] = useState(blurbId);
+  if (blurbId && blurbId !== lastId) setLastId(blurbId);
+
+  function type(typed: string) {
+    setText(typed);
+    void reading.saveReply(authorId, typed);
+  }
+  const { press: send } = useBusy(async () => {
+    if (!lastId || isBlank(text)) return;
+    await runAction(
+      () => reading.reply({ ownerId: authorId, id: lastId }, text),
+      () => {
+        setText('');
+        showToast({ text: t('replySent', { name }) });
+      },
+    );
+  });
+
+  if (!lastId || (!blurbId && !text)) return null;
+  return (
+    <View style={styles.reply}>
+      <View style={styles.grow}>
+        <TextField
+          icon={MessageCircle}
+          label={t('replyTo', { name })}
+          value={text}
+          onChangeText={type}
+          enterKeyHint="send"
+          onSubmitEditing={() => void send()}
+        />
+      </View>
+      <IconButton
+        icon={SendHorizontal}
+        label={t('sendReply')}
+        color="onGold"
+        fill="gold"
+        disabled={isBlank(text)}
+        onPress={send}
+      />
+    </View>
+  );
+}
+
+function QuietAction({
+  icon,
+  label,
+  isOn = false,
+  ...pressing
+}: TouchableProps & { icon: LucideIcon; label: string; isOn?: boolean }) {
+  const color = isOn ? 'goldText' : 'quiet';
+  return (
+    <Touchable {...pressing} style={styles.quiet}>
+      <Icon of={icon} size={16} color={color} />
+      <Txt size="small" weight="medium" color={color} style={styles.shrink}>
+        {label}
+      </Txt>
+    </Touchable>
+  );
+}
+
+export function ReadingSheet({
+  authorId,
+  authorIds,
+  blurbId,
+}: {
+  authorId: string;
+  authorIds: string[];
+  blurbId?: string;
+}) {
+  const t = useBlurbTexts();
+  const { reading } = useSession().blurbs;
+  const fullName = useNameOf(authorId);
+  const name = shortNameOf(fullName);
+  const blurb = useBlurbOf(authorId, blurbId);
+  const chosen = useBlurbs(() => blurb && reading.responseTo(blurb).emoji);
+  const isFollowed = useBlurbs(({ feed }) => feed.isFollowed(authorId));
   const remember = useRememberEmoji();
   const mute = useConfirmMute(authorId);
   const [isChoosing, setChoosing] = useState(false);
-  // By author, and with the blurb that each began under, so that neither paging nor expiry loses a reply.
-  const [replies, setReplies] = useState<
-    Record<string, { text: string; to: Pick<Blurb, 'id' | 'ownerId'> } | undefined>
-  >({});
-  const reply = replies[authorId];
 
   useEffect(() => void (blurb && reading.markSeen(blurb)), [reading, blurb]);
 
   const react = (emoji: string | null) => void (blurb && runAction(() => reading.react(blurb, emoji)));
-  function type(text: string) {
-    const to = blurb ? { id: blurb.id, ownerId: authorId } : reply?.to;
-    setReplies({ ...replies, [authorId]: to && { text, to } });
-  }
-  async function send() {
-    if (!reply || isBlank(reply.text)) return;
-    await runAction(
-      () => reading.reply(reply.to, reply.text),
-      () => {
-        setReplies((all) => ({ ...all, [authorId]: undefined }));
-        showToast({ text: t('replySent', { name: firstName }) });
-      },
-    );
-  }
   function pick(emoji: string) {
     remember(emoji);
     react(emoji);
     setChoosing(false);
   }
 
-  if (isChoosing) {
-    return <EmojiSheet onPick={pick} onClose={closeSheet} onBack={() => setChoosing(false)} />;
-  }
+  if (isChoosing) return <EmojiSheet onPick={pick} onClose={closeSheet} onBack={() => setChoosing(false)} />;
   return (
-    <Sheet title={name} onClose={closeSheet}>
+    <Sheet title={fullName} onClose={closeSheet}>
       <Pager blurb={blurb} authorId={authorId} authorIds={authorIds} />
       <Gutter>
+        {blurb?.content.plan && <PlanCard blurb={blurb} plan={blurb.content.plan} name={name} />}
+        {blurb?.content.poll && <PollCard blurb={blurb} choices={blurb.content.poll.choices} name={name} />}
         {blurb && (
           <QuickEmoji
             chosen={chosen}
@@ -142,44 +193,40 @@ export function ReadingSheet({ authorId, authorIds }: { authorId: string; author
             onMore={() => setChoosing(true)}
           />
         )}
-        {(blurb ?? reply) && (
-          <View style={styles.reply}>
-            <View style={styles.grow}>
-              <TextField
-                icon={MessageCircle}
-                label={t('replyTo', { name: firstName })}
-                value={reply?.text ?? ''}
-                onChangeText={type}
-                enterKeyHint="send"
-                onSubmitEditing={() => void send()}
-              />
-            </View>
-            <IconButton
-              icon={SendHorizontal}
-              label={t('sendReply')}
-              color="onGold"
-              fill="gold"
-              disabled={isBlank(reply?.text ?? '')}
-              onPress={send}
-            />
-          </View>
-        )}
+        <ReplyField key={authorId} authorId={authorId} blurbId={blurb?.id} name={name} />
       </Gutter>
-      <Button look="quiet" icon={EyeOff} label={t('mute', { name: firstName })} onPress={() => void mute()} />
+      <View style={styles.footer}>
+        <QuietAction
+          role="checkbox"
+          aria-checked={isFollowed}
+          isOn={isFollowed}
+          icon={isFollowed ? BellRing : Bell}
+          label={t('follow')}
+          onPress={() => void runAction(() => reading.setFollowed(authorId, !isFollowed))}
+        />
+        <QuietAction
+          aria-label={t('mute', { name })}
+          icon={EyeOff}
+          label={t('muteAction')}
+          onPress={() => void mute()}
+        />
+      </View>
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create((theme) => ({
-  arrows: {
-    position: 'absolute',
-    left: theme.space.lg,
-    right: theme.space.lg,
-    bottom: 2 * theme.type.small.lineHeight + theme.space.lg,
-    flexDirection: 'row',
-    justifyContent: 'space-between',
-  },
-  expired: { marginBottom: 64, fontStyle: 'italic' },
+  between: { flexDirection: 'row', alignItems: 'center' },
   reply: { flexDirection: 'row', alignItems: 'center', gap: theme.space.sm },
   grow: { flex: 1 },
+  shrink: { flexShrink: 1 },
+  footer: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', paddingHorizontal: theme.space.sm },
+  quiet: {
+    minHeight: theme.size.touch,
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: theme.space.md,
+  },
 }));

@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import Star from 'lucide-react-native/icons/star';
 import { Text, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Icon } from '@/components/Icon';
@@ -14,6 +15,8 @@ export interface AvatarMark {
   fill: ColorRole;
   ink: ColorRole;
 }
+
+export const CLOSE_FRIENDS_MARK: AvatarMark = { icon: Star, fill: 'success', ink: 'card' };
 
 interface Props {
   userId: string;
@@ -35,7 +38,7 @@ export function RingedAvatar({ userId, size, isNew = false, mark }: Props) {
         </View>
       )}
       {mood && (
-        <View style={[styles.badge(badge, 'paper'), styles.right]}>
+        <View style={[styles.badge(badge, 'inset'), styles.right]}>
           <Text allowFontScaling={false} style={styles.emoji(badge)}>
             {mood.emoji}
           </Text>

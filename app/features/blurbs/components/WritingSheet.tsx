@@ -1,172 +1,206 @@
-import type { BlurbColor } from '@eme/protocol/features/blurbs/content';
+import { BLURB_LIVES, type BlurbDraft } from '@eme/client/features/blurbs/index';
+import { BLURB_POLL_LIMITS } from '@eme/protocol/features/blurbs/content';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import Smile from 'lucide-react-native/icons/face-slightly-smiling';
-import { useEffect, useRef, useState } from 'react';
-import { type TextInput, View } from 'react-native';
-import { StyleSheet, useUnistyles } from 'react-native-unistyles';
+import FilePen from 'lucide-react-native/icons/file-pen';
+import Trash from 'lucide-react-native/icons/trash';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { useStore } from 'zustand';
 import { Button } from '@/components/Button';
+import { askToConfirm } from '@/components/confirm';
 import { Icon } from '@/components/Icon';
-import { OptionRow } from '@/components/OptionRow';
+import { IconButton } from '@/components/IconButton';
+import { NoticeStrip } from '@/components/NoticeStrip';
+import { ChoiceRow, OptionRow } from '@/components/OptionRow';
 import { Gutter, Paragraph } from '@/components/Paragraph';
-import { PrivateInput } from '@/components/PrivateInput';
 import { Sheet } from '@/components/Sheet';
+import { runAction } from '@/components/toasts';
 import { Txt } from '@/components/Txt';
-import { directionOf } from '@/core/i18n/direction';
-import { directionProps } from '@/core/i18n/direction-props';
+import { useErrorTexts } from '@/core/i18n/error-texts';
 import { useSession } from '@/core/session';
 import { AddFriendRow, ShareLinkRow } from '@/features/people';
+import { ChoiceBars, PollEditor } from '@/features/polls';
+import { AUDIENCE_ICONS, useAudienceLine } from '../hooks/use-audience-names';
 import { useBlurbWriter, type BlurbWriter } from '../hooks/use-blurb-writer';
-import { moodLineOf, useAudienceLine, useMoodOf } from '../hooks/use-blurbs';
 import { closeSheet } from '../open-sheet';
+import { lineOf } from '../shown-words';
 import { useBlurbTexts } from '../texts';
-import { AUDIENCE_ICONS, AudienceStep } from './AudienceStep';
-import { SHEET_AVATAR, Stage } from './BlurbFigure';
-import { ColorChoices } from './ColorChoices';
-import { MentionChoices, useMentionChoices } from './MentionChoices';
+import { AudienceStep } from './AudienceStep';
+import { BubbleEditor } from './BubbleEditor';
+import { ExtrasRow } from './ExtrasRow';
 import { MoodSheet } from './MoodSheet';
-import { RingedAvatar } from './RingedAvatar';
-import { INKS, SpeechBubble } from './SpeechBubble';
-import { CLOSE_FRIENDS_MARK } from './tiles';
+import { PictureStep } from './PictureStep';
+import { PlanRows, TimeStep } from './plan-editor';
 
-const chevron = <Icon of={ChevronRight} color="quiet" />;
+type Step = 'audience' | 'mood' | 'picture' | 'life' | 'when';
 
-/** The bubble is the field, so what is typed is what friends will see. */
-function BubbleEditor({ writer }: { writer: BlurbWriter }) {
+function SetAsideDrafts({ writer }: { writer: BlurbWriter }) {
   const t = useBlurbTexts();
-  const { colors } = useUnistyles().theme;
-  const { userId } = useSession();
-  const { words, change, left, isRefused, audience, readerIds } = writer;
-  const input = useRef<TextInput>(null);
-  // Counted from the end, where typing leaves it unchanged.
-  const [afterCaret, setAfterCaret] = useState(0);
-  const mentions = useMentionChoices(words.text, words.text.length - afterCaret, readerIds);
-
-  useEffect(() => {
-    const timer = setTimeout(() => input.current?.focus(), FOCUS_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, []);
-
-  const bubble = (
-    <SpeechBubble large color={words.color} isRefused={isRefused}>
-      <PrivateInput
-        ref={input}
-        aria-label={t('blurbText')}
-        aria-invalid={isRefused}
-        placeholder={t('prompt')}
-        placeholderTextColor={colors[words.color === 'paper' ? 'placeholder' : INKS[words.color]]}
-        multiline
-        submitBehavior="blurAndSubmit"
-        value={words.text}
-        onChangeText={(text) => change({ text: text.replace(/\r\n|[\r\n]/g, ' ') })}
-        onSelectionChange={({ nativeEvent: { selection } }) =>
-          setAfterCaret(Math.max(0, words.text.length - selection.end))
-        }
-        {...directionProps(directionOf(words.text))}
-        style={styles.input(words.color)}
-      />
-    </SpeechBubble>
-  );
-  return (
-    <>
-      <Stage bubble={bubble}>
-        <RingedAvatar
-          userId={userId}
-          size={SHEET_AVATAR}
-          mark={audience.kind === 'close' ? CLOSE_FRIENDS_MARK : undefined}
-        />
-        <Txt
-          role={isRefused ? 'alert' : undefined}
-          size="caption"
-          weight={isRefused ? 'semibold' : 'regular'}
-          color={isRefused ? 'error' : 'quiet'}
-          centered
-        >
-          {left < 0 ? t('over', { count: -left }) : isRefused ? t('unusable') : t('left', { count: left })}
-        </Txt>
-      </Stage>
-      <View style={styles.choices}>
-        {mentions.people.length > 0 ? (
-          <MentionChoices
-            people={mentions.people}
-            onChoose={(person) => {
-              change({ text: mentions.complete(person) });
-              input.current?.focus();
-            }}
-          />
-        ) : (
-          <ColorChoices chosen={words.color} onChoose={(color) => change({ color })} />
-        )}
+  const { drafts } = useSession().blurbs;
+  return [...useStore(drafts.setAside.rows)].map(([id, draft]) => (
+    <View key={id} style={styles.draft}>
+      <View style={styles.grow}>
+        <OptionRow icon={FilePen} label={t('earlierDraft')} hint={lineOf(draft)} onPress={() => writer.takeUp(id)} />
       </View>
-    </>
-  );
+      <IconButton
+        icon={Trash}
+        label={t('discardDraft')}
+        color="quiet"
+        onPress={() => runAction(() => drafts.discard(id))}
+      />
+    </View>
+  ));
 }
 
-/** Once the sheet is in place. Focusing a field that is still below the screen would scroll the page. */
-const FOCUS_DELAY_MS = 380;
-
-export function WritingSheet({ isEdit, step: firstStep }: { isEdit: boolean; step?: 'audience' }) {
+function WritingForm({ writer, onStep }: { writer: BlurbWriter; onStep: (step: Step) => void }) {
   const t = useBlurbTexts();
-  const writer = useBlurbWriter(isEdit);
-  const mood = useMoodOf(useSession().userId);
-  const audienceLine = useAudienceLine(writer.audience);
-  const [step, setStep] = useState<'audience' | 'mood' | undefined>(firstStep);
-  const back = () => setStep(undefined);
-
-  if (step === 'mood') return <MoodSheet onBack={back} />;
-  if (step === 'audience') {
-    return (
-      <Sheet title={t('audience')} onClose={closeSheet} onBack={back}>
-        <AudienceStep writer={writer} onDone={back} />
-      </Sheet>
-    );
-  }
+  const errorText = useErrorTexts();
+  const { draft, change, audience, isEdit, hasEnded, hasFriends, replaces } = writer;
+  const audienceLine = useAudienceLine(audience);
+  const { plan, poll, life = 'day' } = draft;
+  const promise = isEdit ? t('keepsDeadline') : t(`${life}Lasts`);
   return (
-    <Sheet title={t(isEdit ? 'editBlurb' : 'newBlurb')} onClose={closeSheet}>
+    <>
+      {hasEnded && <NoticeStrip icon={TriangleAlert} text={t('editEnded')} />}
       <BubbleEditor writer={writer} />
-      {writer.hasFriends && (
-        <OptionRow
-          icon={AUDIENCE_ICONS[writer.audience.kind]}
-          label={t('audience')}
-          hint={audienceLine}
-          trailing={chevron}
-          onPress={() => setStep('audience')}
+      <ExtrasRow writer={writer} onStep={onStep} />
+      {plan && (
+        <PlanRows
+          plan={plan}
+          hasTimePassed={writer.hasTimePassed}
+          onChange={(changed) => change({ plan: changed })}
+          onChooseTime={() => onStep('when')}
         />
       )}
-      <OptionRow
-        icon={Smile}
-        label={t(mood ? 'mood' : 'addMood')}
-        hint={mood && moodLineOf(mood)}
-        trailing={chevron}
-        onPress={() => setStep('mood')}
-      />
+      {poll && (
+        <Gutter>
+          {writer.isAnswered ? (
+            <ChoiceBars choices={poll.choices} />
+          ) : (
+            <PollEditor
+              choices={poll.choices}
+              limits={BLURB_POLL_LIMITS}
+              onChange={(choices) => change({ poll: { choices } })}
+            />
+          )}
+        </Gutter>
+      )}
+      {poll && writer.isAnswered && <Paragraph text={t('choicesFixed')} />}
+      {hasFriends && !isEdit && (
+        <OptionRow
+          icon={AUDIENCE_ICONS[audience.kind]}
+          label={t('audience')}
+          hint={audienceLine}
+          trailing={<Icon of={ChevronRight} color="quiet" />}
+          onPress={() => onStep('audience')}
+        />
+      )}
+      {!writer.hasRoom && <NoticeStrip icon={TriangleAlert} text={errorText('blurb_limit')} />}
       <Gutter>
-        <Button large label={t('share')} disabled={!writer.canShare} onPress={writer.share} />
+        <Button
+          large
+          label={t(isEdit ? 'saveChanges' : 'share')}
+          disabled={!writer.canShare}
+          onPress={() => (writer.needsConfirming() ? onStep('audience') : writer.share())}
+        />
         <Txt size="caption" color="quiet" centered>
-          {t(isEdit ? 'keepsDeadline' : 'lasts')}
+          {replaces ? `${t('replaces', { text: lineOf(replaces.writing) })} ${promise}` : promise}
         </Txt>
       </Gutter>
-      {!writer.hasFriends && (
+      {!isEdit && !hasEnded && <SetAsideDrafts writer={writer} />}
+      {!hasFriends && (
         <>
           <Paragraph text={t('noFriends')} />
           <AddFriendRow before={closeSheet} />
           <ShareLinkRow />
         </>
       )}
+    </>
+  );
+}
+
+function WritingStep({
+  step,
+  writer,
+  onDone,
+}: {
+  step: Exclude<Step, 'mood'>;
+  writer: BlurbWriter;
+  onDone: () => void;
+}) {
+  const t = useBlurbTexts();
+  const { draft, audience } = writer;
+  function finish(part: Partial<BlurbDraft>) {
+    writer.change(part);
+    onDone();
+  }
+  switch (step) {
+    case 'audience':
+      return <AudienceStep start={audience} onDone={(chosen) => finish({ audience: chosen })} />;
+    case 'picture':
+      return <PictureStep onDone={(picture) => finish({ picture })} />;
+    case 'when':
+      return (
+        <TimeStep
+          startsAt={draft.plan?.startsAt}
+          onDone={(startsAt) => finish({ plan: { ...draft.plan, startsAt } })}
+        />
+      );
+    case 'life':
+      return (
+        <View role="radiogroup" aria-label={t('life')}>
+          {BLURB_LIVES.map((life) => (
+            <ChoiceRow
+              key={life}
+              label={t(life)}
+              chosen={life === (draft.life ?? 'day')}
+              onPress={() => finish({ life })}
+            />
+          ))}
+        </View>
+      );
+  }
+}
+
+export function WritingSheet({ blurbId }: { blurbId?: string }) {
+  const t = useBlurbTexts();
+  const writer = useBlurbWriter(blurbId);
+  const [step, setStep] = useState<Step>();
+  // A sheet that was dragged shut has to be drawn anew if the user then chooses to go on.
+  const [openings, setOpenings] = useState(0);
+  const back = () => setStep(undefined);
+
+  async function close() {
+    const question = {
+      title: t('discardTitle'),
+      message: t('discardHint'),
+      action: t('discard'),
+      refusal: t('keepEditing'),
+    };
+    if (!writer.isUnsaved || (await askToConfirm({ ...question, danger: true }))) closeSheet();
+    else setOpenings(openings + 1);
+  }
+
+  if (step === 'mood') return <MoodSheet key={openings} onBack={back} onClose={() => void close()} />;
+  return (
+    <Sheet
+      key={openings}
+      title={t(step ?? (writer.isEdit ? 'editBlurb' : 'newBlurb'))}
+      onClose={() => void close()}
+      onBack={step && back}
+    >
+      {step ? (
+        <WritingStep step={step} writer={writer} onDone={back} />
+      ) : (
+        <WritingForm writer={writer} onStep={setStep} />
+      )}
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create((theme) => ({
-  input: (color: BlurbColor) => ({
-    width: 232,
-    maxWidth: '100%',
-    maxHeight: 8 * theme.type.title.lineHeight,
-    padding: 0,
-    ...theme.type.title,
-    fontWeight: '500',
-    textAlign: 'center',
-    color: theme.colors[INKS[color]],
-    _web: { fieldSizing: 'content', outlineStyle: 'none' },
-  }),
-  choices: { paddingBottom: theme.space.sm },
+  draft: { flexDirection: 'row', alignItems: 'center', paddingRight: theme.space.xs },
+  grow: { flex: 1 },
 }));

@@ -1,36 +1,41 @@
+import Bell from 'lucide-react-native/icons/bell';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Smile from 'lucide-react-native/icons/face-slightly-smiling';
 import MessageCircleMore from 'lucide-react-native/icons/message-circle-more';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
 import { CardSection } from '@/components/CardSection';
 import { OptionRow, SwitchRow } from '@/components/OptionRow';
 import { runAction } from '@/components/toasts';
+import { Touchable } from '@/components/Touchable';
 import { Txt } from '@/components/Txt';
 import { useSession } from '@/core/session';
-import { moodLineOf, useBlurbOf, useBlurbs, useMoodOf, useOwnBlurb } from '../hooks/use-blurbs';
-import { piecesOf } from '../shown-words';
-import { openSheet } from '../open-sheet';
+import { moodLineOf, useBlurbOf, useBlurbs, useCircles, useMoodOf } from '../hooks/use-blurbs';
+import { openSheet, readBlurbOf } from '../open-sheet';
+import { lineOf } from '../shown-words';
 import { useBlurbTexts } from '../texts';
-import { BlurbWordsText, SpeechBubble } from './SpeechBubble';
+import { LargeBubble } from './BlurbBubble';
 
 export function OwnBlurbCard() {
   const t = useBlurbTexts();
-  const { words } = useOwnBlurb();
+  const [newest] = useCircles();
   const mood = useMoodOf(useSession().userId);
+  const isWaiting = useBlurbs(({ mood }) => mood.isWaiting);
+  const moodHint = [mood ? moodLineOf(mood) : !isWaiting && t('addMood'), isWaiting && t('moodWaiting')];
   return (
     <CardSection>
       <OptionRow
         icon={MessageCircleMore}
         label={t('yourBlurb')}
-        hint={words ? piecesOf(words).join('') : t('addBlurb')}
-        onPress={() => openSheet(words ? { type: 'own' } : { type: 'write', isEdit: false })}
+        hint={newest ? lineOf(newest.writing) : t('addBlurb')}
+        onPress={() => openSheet({ type: newest ? 'own' : 'write' })}
       />
       <OptionRow
         icon={Smile}
         label={t('mood')}
-        hint={mood ? moodLineOf(mood) : t('addMood')}
+        hint={moodHint.filter(Boolean).join(' · ')}
         onPress={() => openSheet({ type: 'mood' })}
       />
     </CardSection>
@@ -39,14 +44,14 @@ export function OwnBlurbCard() {
 
 /** Puts a friend's blurb over their portrait, and their mood under it. */
 export function FriendBlurb({ userId, children }: { userId: string; children: ReactNode }) {
-  const words = useBlurbOf(userId)?.content;
+  const blurb = useBlurbOf(userId)?.content;
   const mood = useMoodOf(userId);
   return (
     <View>
-      {words && (
-        <SpeechBubble large color={words.color}>
-          <BlurbWordsText large words={words} />
-        </SpeechBubble>
+      {blurb && (
+        <Touchable aria-label={lineOf(blurb)} style={styles.bubble} onPress={() => readBlurbOf(userId)}>
+          <LargeBubble hasTag blurb={blurb} tallestPicture={140} />
+        </Touchable>
       )}
       {children}
       {mood && <Txt centered>{moodLineOf(mood)}</Txt>}
@@ -56,23 +61,28 @@ export function FriendBlurb({ userId, children }: { userId: string; children: Re
 
 export function FriendBlurbRows({ userId }: { userId: string }) {
   const t = useBlurbTexts();
-  const { audiences, reading } = useSession().blurbs;
-  const { hasLists, isClose, isMuted } = useBlurbs(({ feed }) => ({
-    hasLists: audiences.hasLists,
-    isClose: audiences.ofKind('close').ids.includes(userId),
+  const { lists, reading } = useSession().blurbs;
+  const { isClose, isFollowed, isMuted } = useBlurbs(({ feed }) => ({
+    isClose: lists.membersOf('close').includes(userId),
+    isFollowed: feed.isFollowed(userId),
     isMuted: feed.isMuted(userId),
   }));
   return (
     <>
-      {hasLists && (
-        <SwitchRow
-          icon={Star}
-          label={t('closeFriendRow')}
-          hint={t('closeFriendHint')}
-          value={isClose}
-          onChange={(on) => void runAction(() => audiences.setCloseFriend(userId, on))}
-        />
-      )}
+      <SwitchRow
+        icon={Star}
+        label={t('closeFriendRow')}
+        hint={t('closeFriendHint')}
+        value={isClose}
+        onChange={(on) => void runAction(() => lists.change('close', on ? [] : [userId], on ? [userId] : []))}
+      />
+      <SwitchRow
+        icon={Bell}
+        label={t('follow')}
+        hint={t('notTold')}
+        value={isFollowed}
+        onChange={(on) => void runAction(() => reading.setFollowed(userId, on))}
+      />
       <SwitchRow
         icon={EyeOff}
         label={t('muteRow')}
@@ -82,3 +92,7 @@ export function FriendBlurbRows({ userId }: { userId: string }) {
     </>
   );
 }
+
+const styles = StyleSheet.create((theme) => ({
+  bubble: { alignSelf: 'center', maxWidth: '100%', marginTop: theme.space.sm, marginBottom: theme.space.sm, zIndex: 1 },
+}));

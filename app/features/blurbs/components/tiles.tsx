@@ -1,8 +1,8 @@
-import type { Blurb } from '@eme/client/features/blurbs/feed';
+import { isActive, type Blurb, type Circle } from '@eme/client/features/blurbs/index';
+import { countCharacters } from '@eme/protocol/core/text';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
 import Plus from 'lucide-react-native/icons/plus';
-import Star from 'lucide-react-native/icons/star';
 import { memo, useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
@@ -13,18 +13,20 @@ import { useSession } from '@/core/session';
 import { useTextScale } from '@/core/theme/use-text-scale';
 import { useNow } from '@/core/use-now';
 import { useNameOf } from '@/features/people';
-import { moodLineOf, useBlurbOf, useBlurbs, useBlurbTimes, useMoodOf, useOwnBlurb } from '../hooks/use-blurbs';
-import { piecesOf } from '../shown-words';
+import { moodLineOf, useBlurbOf, useBlurbs, useBlurbTimes, useCircles, useMoodOf } from '../hooks/use-blurbs';
 import { useConfirmMute } from '../hooks/use-confirm-mute';
 import { FADE_MS } from '../hooks/use-steady-order';
 import { openSheet } from '../open-sheet';
+import { lineOf, piecesOf, shortNameOf, type ShownBlurb } from '../shown-words';
 import { useBlurbTexts } from '../texts';
+import { SmallBubble, THUMBNAIL } from './BlurbBubble';
 import { BubbleEntrance } from './BubbleEntrance';
-import { RING, RingedAvatar, type AvatarMark } from './RingedAvatar';
-import { BlurbWordsText, SpeechBubble } from './SpeechBubble';
+import { CLOSE_FRIENDS_MARK, RING, RingedAvatar, type AvatarMark } from './RingedAvatar';
+import { SpeechBubble } from './SpeechBubble';
 
-const AVATAR = 64;
-export const CLOSE_FRIENDS_MARK: AvatarMark = { icon: Star, fill: 'success', ink: 'card' };
+const AVATAR = 60;
+/** The bubble's padding, its tail, and the tag above it. */
+const BUBBLE_EXTRAS = 32;
 const MARKS = {
   empty: { icon: Plus, fill: 'gold', ink: 'onGold' },
   waiting: { icon: Clock, fill: 'neutral', ink: 'text' },
@@ -32,21 +34,21 @@ const MARKS = {
 } satisfies Record<string, AvatarMark>;
 
 /** It depends on the text size alone, so that the strip's height never changes. */
-export function useTileSize() {
-  const scale = useTextScale();
-  const [threeLines, nameLine] = [3 * 16 * scale, 16 * scale];
-  return { width: Math.round(44 + 60 * scale), height: Math.ceil(threeLines + nameLine) + AVATAR + 2 * RING + 20 };
+export const useTileHeight = () => Math.ceil(4 * 16 * useTextScale()) + AVATAR + 2 * RING + BUBBLE_EXTRAS;
+
+/** A longer text gets a wider bubble, in three steps, so that most blurbs can be read whole without a tap. */
+export function tileWidthOf(blurb: ShownBlurb | undefined, textScale: number) {
+  const characters = blurb ? countCharacters(piecesOf(blurb).join('')) : 0;
+  const textWidth = characters <= 26 ? 78 : characters <= 48 ? 112 : 150;
+  const pictureWidth = blurb?.picture && characters > 0 ? THUMBNAIL + 6 : 0;
+  return Math.round(Math.min(280, 26 + pictureWidth + textWidth * (0.25 + 0.75 * textScale)));
 }
 
-function Tile({
-  name,
-  isStrong,
-  children,
-  ...pressing
-}: TouchableProps & { name: string; isStrong?: boolean; children: ReactNode }) {
-  const { width, height } = useTileSize();
+type TileProps = TouchableProps & { name: string; width: number; isStrong?: boolean; children: ReactNode };
+
+function Tile({ name, width, isStrong, children, ...pressing }: TileProps) {
   return (
-    <Touchable {...pressing} style={styles.tile(width, height)}>
+    <Touchable {...pressing} style={styles.tile(width, useTileHeight())}>
       {children}
       <Txt
         size="caption"
@@ -61,45 +63,71 @@ function Tile({
   );
 }
 
-export function OwnTile() {
+/** What a screen reader hears of a bubble. */
+function useSpoken(blurb?: ShownBlurb) {
+  const t = useBlurbTexts();
+  if (!blurb) return [];
+  const { picture, plan, poll, tally, text } = blurb;
+  const count = Math.min(tally?.goingCount ?? 0, plan?.places ?? Infinity);
+  return [
+    lineOf(blurb),
+    text && picture && t(picture.kind),
+    plan && t('whosIn'),
+    count > 0 && t('inCount', { count }),
+    poll && t('poll'),
+  ];
+}
+
+export const pendingTextKeyOf = ({ type, hasFailed }: NonNullable<Circle['pending']>) =>
+  `${type}${hasFailed ? 'Failed' : 'Waiting'}` as const;
+
+export function OwnTile({ width }: { width: number }) {
   const t = useBlurbTexts();
   const { userId } = useSession();
-  const { words, waiting, live } = useOwnBlurb();
-  const reactions = useBlurbs(({ feed }) =>
-    live && words ? feed.responses().filter(({ content }) => content.emoji).length : 0,
+  const circles = useCircles();
+  const [newest] = circles;
+  const answerCount = useBlurbs(
+    ({ answers }) => circles.flatMap(({ live }) => (live ? answers.to(live).filter(isActive) : [])).length,
   );
-  const [firstText] = useState(words?.text);
-  const status = waiting && words && (waiting.state === 'failed' ? 'failed' : 'waiting');
-  const mark = status
-    ? MARKS[status]
-    : words
-      ? live?.content.closeFriends
-        ? CLOSE_FRIENDS_MARK
-        : undefined
-      : MARKS.empty;
+  const [firstId] = useState(newest?.blurbId);
+  const unsettled = circles.find(({ pending }) => pending?.hasFailed) ?? circles.find(({ pending }) => pending);
+  const pending = unsettled?.pending;
+  const settledMark = newest ? (newest.audience?.kind === 'close' ? CLOSE_FRIENDS_MARK : undefined) : MARKS.empty;
   const spoken = [
     t('yourBlurb'),
-    words ? piecesOf(words).join('') : t('addBlurb'),
-    status && t(status),
-    reactions > 0 && t('reactions', { count: reactions }),
+    ...useSpoken(newest?.writing),
+    !newest && t('addBlurb'),
+    circles.length > 1 && t('yourBlurbs', { count: circles.length }),
+    pending && t(pendingTextKeyOf(pending)),
+    answerCount > 0 && t('answerCount', { count: answerCount }),
   ];
   return (
     <Tile
-      name={t('yourBlurb')}
+      name={circles.length > 1 ? t('yourBlurbs', { count: circles.length }) : t('yourBlurb')}
+      width={width}
       aria-label={spoken.filter(Boolean).join(', ')}
-      onPress={() => openSheet(words ? { type: 'own' } : { type: 'write', isEdit: false })}
+      onPress={() => openSheet(newest ? { type: 'own', blurbId: unsettled?.blurbId } : { type: 'write' })}
     >
-      <BubbleEntrance key={words?.text} springsIn={words?.text !== firstText} isLeaving={false}>
-        <SpeechBubble color={words?.color ?? 'paper'}>
-          <BlurbWordsText
-            words={words ?? { text: t('addBlurb'), color: 'paper' }}
-            {...(!words && { color: 'quiet' })}
-          />
-        </SpeechBubble>
+      <BubbleEntrance key={newest?.blurbId} springsIn={newest?.blurbId !== firstId} isLeaving={false}>
+        {newest ? (
+          <SmallBubble blurb={newest.writing} />
+        ) : (
+          <SpeechBubble color="paper">
+            <Txt size="caption" weight="medium" color="onPaperQuiet" centered numberOfLines={3}>
+              {t('addBlurb')}
+            </Txt>
+          </SpeechBubble>
+        )}
       </BubbleEntrance>
-      <RingedAvatar userId={userId} size={AVATAR} mark={mark} />
-      <View style={styles.count}>
-        <CountBadge count={reactions} />
+      <View style={styles.own}>
+        <RingedAvatar
+          userId={userId}
+          size={AVATAR}
+          mark={pending ? MARKS[pending.hasFailed ? 'failed' : 'waiting'] : settledMark}
+        />
+        <View style={styles.count}>
+          <CountBadge count={answerCount} />
+        </View>
       </View>
     </Tile>
   );
@@ -117,46 +145,45 @@ function useLingering(blurb: Blurb | undefined) {
 
 interface FriendTileProps {
   authorId: string;
+  width: number;
   /** The blurbs that have been drawn before, and so do not spring in. */
   drawnIds: Set<string>;
   onOpen: (authorId: string) => void;
 }
 
-export const FriendTile = memo(function FriendTile({ authorId, drawnIds, onOpen }: FriendTileProps) {
+export const FriendTile = memo(function FriendTile({ authorId, width, drawnIds, onOpen }: FriendTileProps) {
   const t = useBlurbTexts();
   const name = useNameOf(authorId);
   const mood = useMoodOf(authorId);
   const live = useBlurbOf(authorId);
   const blurb = useLingering(live);
   const isNew = useBlurbs(({ feed }) => live !== undefined && !feed.isSeen(live));
-  const age = useBlurbTimes();
+  const timesOf = useBlurbTimes();
   const now = useNow();
   const mute = useConfirmMute(authorId);
   useEffect(() => void (live && drawnIds.add(live.id)), [live, drawnIds]);
 
-  const spoken = live
-    ? [
-        piecesOf(live.content).join(''),
-        age(live, now).age,
-        live.content.closeFriends && t('close'),
-        isNew && t('new'),
-        mood && moodLineOf(mood),
-      ]
-    : [];
+  const spoken = [
+    t('quoteOf', { name }),
+    ...useSpoken(live?.content),
+    live && timesOf(live, now).age,
+    live?.content.closeFriends && t('close'),
+    isNew && t('new'),
+    live && mood && moodLineOf(mood),
+  ];
   return (
     <Tile
-      name={name.split(' ')[0] as string}
+      name={shortNameOf(name)}
+      width={width}
       isStrong={isNew}
-      aria-label={[t('quoteOf', { name }), ...spoken].filter(Boolean).join(', ')}
+      aria-label={spoken.filter(Boolean).join(', ')}
       disabled={!live}
       onPress={() => onOpen(authorId)}
       onLongPress={() => void mute()}
     >
       {blurb && (
         <BubbleEntrance key={blurb.id} springsIn={!drawnIds.has(blurb.id)} isLeaving={!live}>
-          <SpeechBubble color={blurb.content.color}>
-            <BlurbWordsText words={blurb.content} />
-          </SpeechBubble>
+          <SmallBubble blurb={blurb.content} />
         </BubbleEntrance>
       )}
       <RingedAvatar
@@ -177,5 +204,6 @@ const styles = StyleSheet.create((theme) => ({
     paddingHorizontal: theme.space.xs,
     paddingBottom: 2,
   }),
-  count: { position: 'absolute', left: '50%', marginLeft: 20, bottom: theme.type.caption.lineHeight + 40, zIndex: 2 },
+  own: { alignSelf: 'center', zIndex: 2 },
+  count: { position: 'absolute', top: 4, left: AVATAR - 6 },
 }));

@@ -1,59 +1,88 @@
-import type { Audience } from '@eme/client/features/blurbs/audiences';
-import type { BlurbWords } from '@eme/client/features/blurbs/own-blurb';
+import { writingOf, type BlurbDraft, type LocalPicture } from '@eme/client/features/blurbs/index';
 import { countCharacters, isBlank, toOneLine } from '@eme/protocol/core/text';
-import { blurbTextSchema, MAX_BLURB_CHARACTERS } from '@eme/protocol/features/blurbs/content';
-import { useState } from 'react';
+import {
+  blurbTextSchema,
+  blurbWritingSchema,
+  lacksText,
+  MAX_BLURB_CHARACTERS,
+  MAX_MENTIONS,
+} from '@eme/protocol/features/blurbs/content';
+import isEqual from 'fast-deep-equal';
+import { useEffect, useState } from 'react';
 import { runAction } from '@/components/toasts';
 import { useSession } from '@/core/session';
+import { useNow } from '@/core/use-now';
+import { writtenChoices } from '@/features/polls';
 import { closeSheet } from '../open-sheet';
-import { useBlurbs, useOwnBlurb } from './use-blurbs';
+import { useBlurbs, useCircles } from './use-blurbs';
 
-/** An edit starts from the live blurb. Anything else starts from the draft, which is saved as it is typed. */
-export function useBlurbWriter(isEdit: boolean) {
-  const { own, audiences } = useSession().blurbs;
-  const current = useOwnBlurb().words;
-  const [words, setWords] = useState<BlurbWords>(() =>
-    isEdit && current ? { text: current.text, color: current.color } : own.draft.get(),
-  );
-  const [choice, setChoice] = useState(() => {
-    // A blurb whose audience this device was not told must not fall back to a wider one.
-    const audience = isEdit
-      ? (own.audience ?? audiences.ofKind(audiences.hasLists ? 'only' : 'once'))
-      : audiences.remembered();
-    const start = isEdit && !own.audience ? { ...audience, ids: [] } : audience;
-    return { audience: start, listStartedAs: start.ids };
+/** An edit starts from its blurb, and is kept only here. Anything else is the draft, which is saved as it changes. */
+export function useBlurbWriter(blurbId?: string) {
+  const { own, audiences, drafts, pictures } = useSession().blurbs;
+  const now = useNow();
+  const circle = useCircles().find((each) => each.blurbId === blurbId);
+  const [start] = useState((): BlurbDraft | undefined => {
+    const { kind, id, ids } = circle?.audience ?? { kind: 'only', ids: [] };
+    return circle && { ...writingOf(circle.writing), audience: { kind, id, ids } };
   });
-  const readerIds = useBlurbs(() => audiences.pick(choice.audience));
-  const hasFriends = useBlurbs(() => audiences.candidateIds().length > 0);
+  const [draft, setDraft] = useState(() => start ?? drafts.current.get());
+  const [added] = useState<LocalPicture[]>([]);
+  useEffect(() => () => added.forEach(pictures.discard), [added, pictures]);
+  useEffect(() => void own.prepare(), [own]);
 
-  const left = MAX_BLURB_CHARACTERS - countCharacters(toOneLine(words.text));
-  const isValid = blurbTextSchema.safeParse(words.text).success;
+  const audience = useBlurbs(
+    () => circle?.audience ?? (draft.audience ? audiences.renewed(draft.audience) : audiences.remembered()),
+  );
+  const facts = useBlurbs(({ answers }) => ({
+    readerIds: audiences.readersOf(audience),
+    hasFriends: audiences.friendIds().length > 0,
+    mentionCount: own.mentionsIn(draft.text, audience).length,
+    isAnswered: circle?.live !== undefined && answers.isAnswered(circle.live),
+    replaces: circle ? undefined : own.replacedBy(audience),
+    hasRoom: circle !== undefined || own.hasRoomFor(audience),
+  }));
 
-  function change(part: Partial<BlurbWords>) {
-    const changed = { ...words, ...part };
-    setWords(changed);
-    if (!isEdit) void own.saveDraft(changed);
+  function change(part: Partial<BlurbDraft>) {
+    if (part.picture) added.push(part.picture);
+    const changed = { ...draft, audience, ...part };
+    setDraft(changed);
+    if (!start) void runAction(() => drafts.save(changed));
   }
 
-  function chooseKind(kind: Audience['kind']) {
-    const audience = audiences.ofKind(kind);
-    if (kind !== choice.audience.kind) setChoice({ audience, listStartedAs: audience.ids });
-  }
+  const request = { ...draft, audience, poll: draft.poll && { choices: writtenChoices(draft.poll.choices) } };
+  const startsAt = draft.plan?.startsAt;
+  const hasTimePassed = startsAt !== undefined && startsAt < now && startsAt !== circle?.writing.plan?.startsAt;
+  const hasTooManyMentions = facts.mentionCount > MAX_MENTIONS;
+  const isValid = blurbWritingSchema.safeParse(request).success && !lacksText(request);
+  const hasReaders = circle !== undefined || facts.readerIds.length > 0 || audience.kind === 'all';
 
-  const request = { ...words, ...choice };
   return {
-    words,
+    ...facts,
+    draft,
     change,
-    left,
+    audience,
+    isEdit: circle !== undefined,
+    /** The blurb that was being edited has ended, so what was written can only be shared as a new one. */
+    hasEnded: start !== undefined && !circle,
+    isUnsaved: start !== undefined && !isEqual(writingOf(draft), writingOf(start)),
+    left: MAX_BLURB_CHARACTERS - countCharacters(toOneLine(draft.text)),
     /** Too long, or otherwise not text that can be shared. */
-    isRefused: !isValid && !isBlank(words.text),
-    audience: choice.audience,
-    chooseKind,
-    choosePeople: (ids: string[]) => setChoice({ ...choice, audience: { ...choice.audience, ids } }),
-    readerIds,
-    hasFriends,
-    canShare: isValid && (readerIds.length > 0 || choice.audience.kind === 'all'),
-    share: () => runAction(() => (isEdit ? own.edit(request) : own.post(request)), closeSheet),
+    isRefused: hasTooManyMentions || (!isBlank(draft.text) && !blurbTextSchema.safeParse(draft.text).success),
+    hasTooManyMentions,
+    hasTimePassed,
+    canShare: isValid && hasReaders && facts.hasRoom && !hasTooManyMentions && !hasTimePassed,
+    needsConfirming: () => !circle && audiences.needsConfirming(audience),
+    takeUp: (id: string) =>
+      runAction(
+        () => drafts.takeUp(id),
+        () => setDraft(drafts.current.get()),
+      ),
+    share: () =>
+      runAction(
+        () =>
+          circle ? own.edit(circle.blurbId, { writing: request }) : own.post(request, { keepDraft: Boolean(start) }),
+        closeSheet,
+      ),
   };
 }
 

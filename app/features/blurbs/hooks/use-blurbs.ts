@@ -1,58 +1,42 @@
-import type { Audience } from '@eme/client/features/blurbs/audiences';
-import type { Blurb } from '@eme/client/features/blurbs/feed';
-import type { Session } from '@eme/client/session';
+import { postedAtOf, type Blurb, type BlurbsFeature } from '@eme/client/features/blurbs/index';
 import { MINUTE } from '@eme/protocol/core/time';
 import { BLURB_LIFETIME_MS, type Mood } from '@eme/protocol/features/blurbs/content';
-import { useCallback, useSyncExternalStore } from 'react';
-import { useShallow } from 'zustand/react/shallow';
+import isEqual from 'fast-deep-equal';
+import { useCallback, useRef, useSyncExternalStore } from 'react';
 import { useDates } from '@/core/i18n/use-dates';
 import { useSession } from '@/core/session';
-import type { ShownWords } from '../shown-words';
 import { useBlurbTexts } from '../texts';
 
-/** Redraws only when the selected value, or one of its own fields, changes. */
-export function useBlurbs<Value>(select: (blurbs: Session['blurbs']) => Value): Value {
+/** Redraws only when the selected value is no longer equal to what it was. */
+export function useBlurbs<Value>(select: (blurbs: BlurbsFeature) => Value): Value {
   const { blurbs } = useSession();
-  const subscribe = useCallback((onChange: () => void) => blurbs.feed.changed.listen(onChange), [blurbs]);
-  const stable = useShallow(select);
-  return useSyncExternalStore(subscribe, () => stable(blurbs));
+  const last = useRef<Value>(undefined);
+  const subscribe = useCallback((onChange: () => void) => blurbs.changed.listen(onChange), [blurbs]);
+  return useSyncExternalStore(subscribe, () => {
+    const value = select(blurbs);
+    return isEqual(value, last.current) ? (last.current as Value) : (last.current = value);
+  });
 }
 
-export const useBlurbOf = (userId: string) => useBlurbs(({ feed }) => feed.blurbOf(userId));
+export const useBlurbOf = (userId: string, blurbId?: string) => useBlurbs(({ feed }) => feed.blurbOf(userId, blurbId));
 
-export function useMoodOf(userId: string | undefined) {
+export const useCircles = () => useBlurbs(({ own }) => own.circles());
+
+export function useMoodOf(userId: string | undefined): Mood | undefined {
   const isOwn = userId === useSession().userId;
   return useBlurbs(({ feed, mood }) => (isOwn ? mood.current : userId === undefined ? undefined : feed.moodOf(userId)));
 }
 
 export const moodLineOf = ({ emoji, label }: Mood) => `${emoji} ${label}`.trim();
 
-/** The user's own blurb as they should see it: a change that is waiting counts as made. */
-export function useOwnBlurb() {
-  return useBlurbs(({ own: { live, waiting } }) => {
-    const change = waiting?.payload;
-    const words: ShownWords | undefined = change ? (change.type === 'clear' ? undefined : change) : live?.content;
-    return { words, waiting, live: change?.type === 'post' ? undefined : live };
-  });
-}
-
 export function useBlurbTimes() {
   const t = useBlurbTexts();
   const dates = useDates();
-  return ({ expiresAt = 0 }: Blurb, now: number) => {
-    const ageMs = now - (expiresAt - BLURB_LIFETIME_MS);
+  return (blurb: Blurb, now: number) => {
+    const ageMs = now - postedAtOf(blurb);
     return {
       age: ageMs < MINUTE ? t('justNow') : t('ago', { span: dates.span(ageMs) }),
-      left: t('timeLeft', { span: dates.span(Math.min(expiresAt - now, BLURB_LIFETIME_MS - 1)) }),
+      left: t('timeLeft', { span: dates.span(Math.min((blurb.expiresAt ?? 0) - now, BLURB_LIFETIME_MS - 1)) }),
     };
   };
-}
-
-/** Such as "Close friends · 3 people". */
-export function useAudienceLine(audience: Audience | undefined) {
-  const t = useBlurbTexts();
-  const count = useBlurbs(({ audiences }) => audience && audiences.pick(audience).length);
-  if (!audience || count === undefined) return t('chooseSomeone');
-  const { kind } = audience;
-  return `${t(kind === 'except' || kind === 'only' ? `${kind}Chosen` : kind)} · ${t('people', { count })}`;
 }

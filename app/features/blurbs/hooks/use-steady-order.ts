@@ -5,18 +5,18 @@ export const FADE_MS = 300;
 const REST_MS = 800;
 
 /**
- * The tiles' order, which does not change under a finger or a pointer, or while `isHeld`. When a tile
+ * The tiles' order and widths, which do not change under a finger or a pointer, or while `isHeld`. When a tile
  * is to go, it first stays for as long as its bubble takes to fade.
  */
-export function useSteadyOrder(wanted: string[], isHeld: boolean) {
+export function useSteadyOrder<Place extends { id: string }>(wanted: Place[], isHeld: boolean) {
   const [shown, setShown] = useState(wanted);
   const [isTouched, setTouched] = useState(false);
   const release = useRef<ReturnType<typeof setTimeout>>(undefined);
 
   useEffect(() => {
     if (isTouched || isHeld || shown === wanted) return;
-    const staying = new Set(wanted);
-    const timer = setTimeout(() => setShown(wanted), shown.every((id) => staying.has(id)) ? 0 : FADE_MS);
+    const staying = new Set(wanted.map(({ id }) => id));
+    const timer = setTimeout(() => setShown(wanted), shown.every(({ id }) => staying.has(id)) ? 0 : FADE_MS);
     return () => clearTimeout(timer);
   }, [wanted, shown, isTouched, isHeld]);
 

@@ -18,7 +18,7 @@ export function followMoodInWidget() {
   const drawSoon = () => void draw();
   i18next.on('languageChanged', drawSoon);
   client.state.subscribe(() => {
-    client.session?.blurbs.feed.changed.listen(drawSoon);
+    client.session?.blurbs.changed.listen(drawSoon);
     drawSoon();
   });
 }

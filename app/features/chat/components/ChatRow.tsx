@@ -45,6 +45,12 @@ function useSnippet(chat: Chat) {
   if (!unsent && !latestSenderId) return latestText;
   const text = brief(unsent ? snippetOf(unsent.payload) : latestText);
   if (unsent || latestSenderId === userId) return t('said', { name: t('you'), text });
+  if (
+    latest?.type === 'message' &&
+    latest.content.replyTo?.type === 'blurb' &&
+    latest.content.replyTo.authorId === userId
+  )
+    return t('said', { name: t('repliedToBlurb'), text });
   return type === 'group' ? t('said', { name: senderName, text }) : text;
 }
 
