@@ -110,3 +110,18 @@ test('the list stays true at midnight, after a deletion offline, and when an acc
   await a.page.clock.fastForward(DAY);
   await expect(a.timeline).toContainText('Yesterday');
 });
+
+test('a note to self is written like any chat, and is found by its name', async ({ world, openPhone }) => {
+  const a = await openPhone(await world.signUp('Ada Lind'));
+  await a.button('New chat').first().click();
+  await a.button('Note to self').click();
+  await a.send('milk');
+  await expect(a.timeline.getByRole('img', { name: 'Sent' })).toBeVisible();
+  await expect(a.button('Voice call')).toBeHidden();
+  await a.button('Chat settings').click();
+  await expect(a.button('Delete chat')).toBeVisible();
+  await expect(a.button('Leave')).toBeHidden();
+  await a.page.keyboard.press('Control+k');
+  await a.field('Search chats').fill('note');
+  await expect(a.button('Note to self')).toContainText('You: milk');
+});

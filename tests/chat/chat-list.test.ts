@@ -149,3 +149,20 @@ test('a deleted account is told from an ended friendship, and keeps its name', a
   expect([people.gone.get(boId), people.gone.get(cy.id)]).toEqual([true, undefined]);
   expect(people.profiles.get(boId).displayName).toBe('Bo Berg');
 });
+
+test("the chat with oneself reaches one's other devices, is no request, and is never unread", async () => {
+  const { world, ada } = await twoFriends();
+  const laptop = await world.approvedDevice(ada);
+  const chatId = await ada.startChat([ada]);
+  await ada.say(chatId, 'milk');
+  await laptop.message(chatId, 'milk');
+  expect(await laptop.startChat([laptop])).toBe(chatId);
+  await laptop.say(chatId, 'bread');
+  unwrap(await ada.attach(chatId, new Uint8Array(100), {}, { text: 'receipt' }));
+  const tablet = await world.approvedDevice(ada);
+  for (const device of [ada, laptop, tablet]) {
+    await eventually(async () => (await device.texts(chatId)).sort()).toEqual(['bread', 'milk', 'receipt']);
+    expect(device.chat(chatId)).toMatchObject({ state: 'active', unread: 0, memberIds: [ada.id] });
+    expect([listOf(device).idsIn('main')[0], device.session.notices.table.get(chatId)]).toEqual([chatId, undefined]);
+  }
+});
