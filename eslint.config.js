@@ -24,6 +24,7 @@ const appImports = [
   packages('server'),
   { regex: '^lucide-react-native$', allowTypeImports: true, message: 'Import each icon from its own module.' },
   { regex: '^react-native$', importNames: ['TextInput'], allowTypeImports: true, message: 'Use PrivateInput.' },
+  { regex: '^@shopify/flash-list$', importNames: ['FlashList'], message: 'Use List, which keeps the Tab order.' },
   { regex: '^expo-crypto$', importNamePattern: '^getRandomBytes', message: 'It uses Math.random in development.' },
 ];
 const importRules = {

@@ -1,8 +1,9 @@
-import type { TimelineItem } from '@eme/client/features/chat/model';
+import { isChatWithSelf, type TimelineItem } from '@eme/client/features/chat/model';
 import type { SearchHit } from '@eme/client/features/chat/search';
 import { hasAllWords, searchWordsOf } from '@eme/protocol/core/search';
 import { useEffect, useMemo, useState } from 'react';
 import { useSession } from '@/core/session';
+import { useListTexts } from '../list-texts';
 import { useChatIds } from './use-chats';
 
 const TYPING_PAUSE_MS = 60;
@@ -10,6 +11,7 @@ const TYPING_PAUSE_MS = 60;
 /** Chats whose names match, at once; then messages, as they are found. */
 export function useChatSearch(query: string, chatId?: string) {
   const { chat, people, userId: ownId } = useSession();
+  const selfTitle = useListTexts()('self');
   const chatIds = useChatIds('active');
   const words = useMemo(() => searchWordsOf(query), [query]);
   const [found, setFound] = useState<{ query: string; hits: SearchHit[]; isDone: boolean }>();
@@ -44,14 +46,16 @@ export function useChatSearch(query: string, chatId?: string) {
   const namedIds = useMemo(() => {
     if (chatId || words.length === 0) return [];
     return chatIds.filter((id) => {
-      const { title, memberIds = [] } = chat.chats.table.get(id) ?? {};
+      const found = chat.chats.table.get(id);
+      if (found && isChatWithSelf(found)) return hasAllWords(selfTitle, words);
+      const { title, memberIds = [] } = found ?? {};
       const others = memberIds.flatMap((userId) => (userId === ownId ? [] : (people.profiles.get(userId) ?? [])));
       return hasAllWords(
         title ?? others.map(({ displayName, handle }) => `${displayName} @${handle}`).join(' '),
         words,
       );
     });
-  }, [chat, people, ownId, chatIds, chatId, words]);
+  }, [chat, people, ownId, selfTitle, chatIds, chatId, words]);
 
   const current = found?.query === query ? found : undefined;
   return { words, namedIds, hits: current?.hits ?? [], isDone: current?.isDone ?? false };

@@ -13,6 +13,7 @@ import { DetailRow } from '@/components/OptionRow';
 import { Screen, ScrollColumn } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { Spinner } from '@/components/Spinner';
+import { TapShield } from '@/components/TapShield';
 import { TextField } from '@/components/TextField';
 import { useErrorTexts } from '@/core/i18n/error-texts';
 import { sizeText } from '@/core/i18n/size-text';
@@ -89,6 +90,12 @@ export function ComposeMail() {
               />
             ))}
             {activity === 'attaching' && <DetailRow icon={Paperclip} label={t('attaching')} trailing={<Spinner />} />}
+            <TapShield
+              ids={[
+                ...(draft.quote ? ['quote'] : []),
+                ...draft.attachments.map(({ source }) => JSON.stringify(source)),
+              ]}
+            />
           </CardSection>
         )}
         <BodyEditor

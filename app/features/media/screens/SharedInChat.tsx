@@ -1,7 +1,6 @@
 import type { ChatMessage } from '@eme/client/features/chat/model';
 import { picturesOf } from '@eme/client/features/media/content';
 import { SHARED_LISTS, webLinksOf, type SharedList } from '@eme/client/features/media/shared-items';
-import { FlashList } from '@shopify/flash-list';
 import FileIcon from 'lucide-react-native/icons/file';
 import Images from 'lucide-react-native/icons/images';
 import LinkIcon from 'lucide-react-native/icons/link';
@@ -12,6 +11,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import { EmptyState } from '@/components/EmptyState';
 import { IconButton } from '@/components/IconButton';
 import { Link } from '@/components/LinkedText';
+import { List } from '@/components/List';
 import { OptionRow } from '@/components/OptionRow';
 import { BottomInset, Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
@@ -55,7 +55,7 @@ function PictureGrid({ chatId, messages, onEndReached }: ListProps) {
   return (
     <View style={styles.grow} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
       {width > 0 && (
-        <FlashList
+        <List
           key={columns}
           data={tiles}
           numColumns={columns}
@@ -114,7 +114,7 @@ function SharedRow({
   );
 }
 
-function List({ chatId, list }: { chatId: string; list: SharedList }) {
+function SharedItems({ chatId, list }: { chatId: string; list: SharedList }) {
   const t = useMediaTexts();
   const errorText = useErrorTexts();
   const { messages, problem, loadMore } = useSharedList(chatId, list);
@@ -124,7 +124,7 @@ function List({ chatId, list }: { chatId: string; list: SharedList }) {
     return <EmptyState icon={ICONS[list]} title={t('nothingShared')} hint={t(`${list}Hint`)} />;
   if (list === 'pictures') return <PictureGrid chatId={chatId} messages={messages} onEndReached={loadMore} />;
   return (
-    <FlashList
+    <List
       data={messages}
       keyExtractor={({ key }) => key}
       renderItem={({ item }) => <SharedRow chatId={chatId} list={list} message={item} />}
@@ -147,7 +147,7 @@ export function SharedInChat() {
         chosenId={list}
         onChoose={setList}
       />
-      <List key={list} chatId={chatId} list={list} />
+      <SharedItems key={list} chatId={chatId} list={list} />
     </Screen>
   );
 }
