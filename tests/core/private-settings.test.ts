@@ -22,11 +22,11 @@ async function twoDevices() {
 test('a restore brings back no close friend and undoes no verification, whichever device returns first', async () => {
   const { world, ada: phone, bo, cy } = await threeFriends();
   const laptop = await world.approvedDevice(phone);
-  unwrap(await phone.blurbs.audiences.setCloseFriend(bo.id, true));
-  await eventually(() => laptop.blurbs.audiences.ofKind('close').ids).toEqual([bo.id]);
+  unwrap(await phone.blurbs.lists.change('close', [], [bo.id]));
+  await eventually(() => laptop.blurbs.lists.membersOf('close')).toEqual([bo.id]);
   const backup = await takeBackup(world);
   laptop.setOnline(false);
-  unwrap(await phone.blurbs.audiences.setCloseFriend(bo.id, false));
+  unwrap(await phone.blurbs.lists.change('close', [bo.id], []));
   await phone.verify(cy);
   await phone.core.settings.flush();
 
@@ -41,7 +41,7 @@ test('a restore brings back no close friend and undoes no verification, whicheve
 
   for (const { blurbs, session, core } of [phone, laptop]) {
     await eventually(() => [
-      blurbs.audiences.ofKind('close').ids,
+      blurbs.lists.membersOf('close'),
       session.trust.verification.statusOf(cy.id),
       core.settings.get(COLOUR),
     ]).toEqual([[], 'verified', 'gold']);
