@@ -59,7 +59,7 @@ describe('receipts', () => {
     await bo.message(groupId, 'hello');
     await bo.session.chat.receipts.markRead(groupId);
     const message = await ada.message(groupId, 'hello');
-    await eventually(async () => unwrap(await ada.session.chat.receipts.listFor(groupId, message))).toMatchObject([
+    await eventually(async () => unwrap(await ada.session.chat.deliveries.listFor(groupId, message))).toMatchObject([
       { userId: bo.id, status: 'read' },
       { userId: cy.id, status: 'sent' },
     ]);

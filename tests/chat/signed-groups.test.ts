@@ -1,13 +1,15 @@
+import { groupHeadKeyOf } from '@eme/client/features/chat/groups/group-store';
 import { pairIdOf } from '@eme/protocol/core/ids';
+import { membershipChangedEvent } from '@eme/protocol/features/chat/conversations';
 import { parseRevision, revisionStatement } from '@eme/protocol/features/chat/group-revision';
 import { transact } from '@eme/server/core/database/database';
-import { createLog } from '@eme/server/core/logs/append';
+import { addReaders, appendEvent, createLog } from '@eme/server/core/logs/append';
 import { headOf, storeRevision } from '@eme/server/features/chat/group-revisions';
 import { describe, expect, test } from 'vitest';
 import { restoreFrom, takeBackup } from '../hosting/support';
 import { unwrap, type Device } from '../support/device';
 import { addFriend, linesOf, trio } from '../support/groups';
-import { eventually, threeFriends } from '../support/setup';
+import { codeOf, eventually, threeFriends } from '../support/setup';
 import { until } from '../support/until';
 import type { World } from '../support/world';
 
@@ -90,6 +92,47 @@ describe("only an admin's signature adds someone to a group", () => {
     await bo.reconnect();
     await expectNothingFor(spy, bo, groupId);
     expect(await linesOf(bo, groupId)).toEqual(['created', 'hello']);
+  });
+
+  test("a revision by an admin's removed device adds nobody, and a line says so that the server cannot erase", async () => {
+    const { world, ada, bo, groupId } = await trio();
+    const [stolen, spy] = [await world.approvedDevice(ada), await world.signUp('Spy')];
+    const revision = signedBy(stolen, await withMember(world, groupId, spy));
+    stolen.setOnline(false);
+    unwrap(await ada.session.trust.devices.remove(stolen.core.deviceId));
+    await plant(world, groupId, revision);
+    await eventually(() => linesOf(bo, groupId)).toContain('unconfirmed');
+    await expectNothingFor(spy, bo, groupId);
+
+    for (const state of ['request', 'declined', 'active'] as const)
+      await transact(world.db, (work) =>
+        appendEvent(world.server.context, work, bo.id, membershipChangedEvent, {
+          conversationId: groupId,
+          state,
+          requestedBy: spy.id,
+        }),
+      );
+    await bo.reconnect();
+    expect((await linesOf(bo, groupId)).slice(-2)).toEqual(['unconfirmed', 'plans']);
+
+    const { groups } = ada.session.chat;
+    expect(await codeOf(groups.change(groupId, { type: 'details', title: 'New' }))).toBe('members_unconfirmed');
+    unwrap(await groups.change(groupId, { type: 'drop-unconfirmed' }));
+    await eventually(() => bo.session.chat.groups.store.table.get(groupId).unconfirmedIds).toEqual([]);
+  });
+
+  test('after a device is removed, its owner signs the head again for the members who had not seen it', async () => {
+    const { world, ada, bo, groupId, change } = await trio();
+    const [tablet, dina] = [await world.approvedDevice(ada), await addFriend(world, ada, 'Dina Moe')];
+    bo.setOnline(false);
+    await until(() => tablet.chat(groupId)?.adminIds.length === 1);
+    unwrap(await change(tablet, { type: 'add', userIds: [dina.id] }));
+    await until(() => ada.chat(groupId).memberIds.includes(dina.id));
+    tablet.setOnline(false);
+    unwrap(await ada.session.trust.devices.remove(tablet.core.deviceId));
+    await eventually(async () => (await headOf(world.db, groupId)).revision.n).toBe(3);
+    await bo.reconnect();
+    expect(bo.chat(groupId).memberIds).toContain(dina.id);
   });
 
   test("a new device takes the group from its account's other devices, not from the server", async () => {
@@ -218,5 +261,92 @@ describe('a group after a restore of the server', () => {
     await Promise.all([bo.reconnect(), dina.reconnect()]);
     await bo.message(groupId, 'about Dina');
     expect(wrappedFor(ada)).not.toContain(dina.core.deviceId);
+  });
+});
+
+describe('someone who starts over', () => {
+  test('has no role and gets nothing in a group until an admin lets them back in', async () => {
+    const { world, ada, bo, cy, groupId, change } = await trio();
+    unwrap(await change(ada, { type: 'role', userId: cy.id, isAdmin: true }));
+    await cy.kill();
+    const newCy = await world.startedOverDevice(cy);
+    await eventually(() => linesOf(bo, groupId)).toContain('started-over');
+    await bo.say(groupId, 'while Cy is out');
+    expect(wrappedFor(bo)).not.toContain(newCy.core.deviceId);
+    await until(() => newCy.session.chat.groups.store.table.get(groupId));
+    expect(await codeOf(change(newCy, { type: 'add', userIds: [cy.id] }))).toBe('admins_only');
+
+    await until(() => !ada.chat(groupId).memberIds.includes(cy.id));
+    unwrap(await change(ada, { type: 'add', userIds: [cy.id] }));
+    await bo.say(groupId, 'welcome back');
+    await newCy.message(groupId, 'welcome back');
+    await newCy.say(groupId, 'thanks');
+    await eventually(async () => (await linesOf(bo, groupId)).slice(-3)).toEqual([
+      'let-back-in',
+      'welcome back',
+      'thanks',
+    ]);
+    expect(await newCy.texts(groupId)).toEqual(['welcome back', 'thanks']);
+    expect(newCy.chat(groupId)).toMatchObject({ title: 'Trip', adminIds: [ada.id] });
+  });
+
+  test('as the only admin is followed by the longest-standing member, and a line says why', async () => {
+    const { world, ada, bo, cy, groupId } = await trio();
+    await ada.kill();
+    await world.startedOverDevice(ada);
+    for (const device of [bo, cy]) {
+      await eventually(async () => (await linesOf(device, groupId)).slice(-2)).toEqual(['started-over', 'took-over']);
+      expect(device.chat(groupId).adminIds).toEqual([bo.id]);
+    }
+  });
+});
+
+describe('a group from version 0.1.0', () => {
+  /** Takes the group back to how that version left it: a title and a table on the server, and nothing signed. */
+  async function unsignedTrio() {
+    const group = await trio();
+    const { world, ada, groupId } = group;
+    for (const { core, session } of world.devices) {
+      await core.store.transact((tx) => {
+        session.chat.groups.store.table.remove(tx, groupId);
+        session.chat.groups.store.profiles.remove(tx, groupId);
+        core.settings.edit(tx, groupHeadKeyOf(groupId), null);
+      });
+    }
+    for (const device of world.devices) device.setOnline(false);
+    await world.db.deleteFrom('groupRevisions').execute();
+    await world.db
+      .updateTable('conversations')
+      .set({ title: 'Old trip', revisionHash: null })
+      .where('id', '=', groupId)
+      .execute();
+    await world.db.updateTable('members').set({ role: 'admin' }).where('userId', '=', ada.id).execute();
+    return group;
+  }
+
+  test('is signed by the first member who returns, with no line, and its title leaves the server', async () => {
+    const { world, ada, bo, cy, groupId } = await unsignedTrio();
+    for (const device of [bo, ada, cy]) await device.reconnect();
+    await cy.say(groupId, 'after the update');
+    for (const device of [ada, bo, cy]) {
+      await eventually(() => linesOf(device, groupId)).toEqual(['created', 'hello', 'after the update']);
+      expect(device.chat(groupId)).toMatchObject({ title: 'Old trip', adminIds: [ada.id], memberIds: { length: 3 } });
+    }
+    expect(world.dataFiles().some((file) => file.includes('Old trip'))).toBe(false);
+  });
+
+  test('counts a member whom a device did not know only once its user confirms them', async () => {
+    const { world, bo, groupId } = await unsignedTrio();
+    const dina = await world.signUp('Dina Moe');
+    await addRow(world, groupId, dina);
+    await transact(world.db, (work) => addReaders(work, groupId, [dina.id]));
+    await bo.reconnect();
+    await eventually(() => linesOf(bo, groupId)).toEqual(['created', 'hello', 'unconfirmed']);
+    await expectNothingFor(dina, bo, groupId);
+
+    const { groups } = bo.session.chat;
+    unwrap(await groups.confirm(groupId, groups.store.table.get(groupId)));
+    await bo.say(groupId, 'welcome');
+    expect(wrappedFor(bo)).toContain(dina.core.deviceId);
   });
 });

@@ -22,7 +22,7 @@ export function isCallable({ core, chat, relations }: CallParts, chatId: string)
 /** Their device is on their list, and they are who the user, or the group, takes them to be. */
 export const isTrustedIn = ({ core, chat }: CallParts, chatId: string, { personId, key }: Participant) =>
   chat.chats.table.get(chatId)?.memberIds.includes(personId) === true &&
-  core.identities.isTrusted(personId, deviceIdOf(key.identityKey));
+  core.identities.isTrusted(personId, deviceIdOf(key.identityKey), chat.readers.identityNamedIn(chatId, personId));
 
 /** Signals go over the account's own socket, sealed with this device's keys. */
 export function accountSignalling(parts: CallParts<SignallingNeeds>, room: Room): Signalling {
@@ -40,10 +40,12 @@ export function accountSignalling(parts: CallParts<SignallingNeeds>, room: Room)
     request: (command, data) => core.connection.request(command, data),
     async seal(to, callId, content) {
       const sealing = { header: { class: SIGNAL_CLASS, scope: callId, id: randomId(core.platform.random) }, content };
+      const named = chat.readers.identityNamedIn(chatId ?? '', to.personId);
+      const identities = named === undefined ? undefined : { [to.personId]: named };
       const envelope =
         'bookingId' in room
           ? await core.sealer.sealToGuest(sealing, room.bookingId, to.key)
-          : isMember(to) && (await core.sealer.sealToDevice(sealing, to.personId, to.key));
+          : isMember(to) && (await core.sealer.sealToDevice({ ...sealing, identities }, to.personId, to.key));
       if (!envelope) throw new Refusal('device_unapproved');
       return envelope;
     },

@@ -30,6 +30,10 @@ import { Outbound } from './outbound';
 import { PinnedMessages } from './pinned-messages';
 import { Readers } from './readers';
 import { Receipts } from './receipts';
+import { Deliveries } from './repair/deliveries';
+import { Repair } from './repair/repair';
+import { RepairAnswers } from './repair/repair-answers';
+import { RepairChannel } from './repair/repair-channel';
 import { Resealing } from './repair/resealing';
 import { Requests } from './requests';
 import { ChatRestore } from './restore';
@@ -58,9 +62,12 @@ export function createChat(core: Core, people: People, relations: Relations) {
   const drafts = new Drafts(core, chats.timelines);
   const typing = new Typing(core);
   const arrivals = new Arrivals(core, chats, receipts, typing);
-  const inbound = new Inbound(core, people, chats, readers, requests, arrivals);
+  const channel = new RepairChannel(core, chats, readers);
+  const repair = new Repair(core, { chats, groups: groupStore, readers, receipts, arrivals, channel });
+  const inbound = new Inbound(core, people, chats, readers, requests, arrivals, repair);
   const outbound = new Outbound(core, relations, chats, readers, kinds, drafts, inbound);
   const resealing = new Resealing(core, relations, readers);
+  new RepairAnswers(core, chats, groupStore, resealing, channel);
   new ChatRestore(core, { relations, chats, chains, requests, outbound, resealing });
   const searchIndex = new SearchIndex(core, chats, kinds);
   takeSignedDeletions(core, arrivals);
@@ -88,6 +95,8 @@ export function createChat(core: Core, people: People, relations: Relations) {
       mergeHistory(tx, { userId: core.userId, chats, receipts }, chatId, items),
     groups,
     readers,
+    repair,
+    deliveries: new Deliveries(core, chats, readers, outbound),
     starter,
     start: (others: Person[], title?: string) => starter.start(others, title),
     findItem: (chatId: string, key: string) => core.store.transact((tx) => chats.timelines.find(tx, chatId, key)),

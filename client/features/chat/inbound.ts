@@ -9,9 +9,11 @@ import type { Arrivals } from './arrivals';
 import type { Chats } from './chats';
 import type { SetAside } from './model';
 import type { Readers } from './readers';
+import type { Repair } from './repair/repair';
 import type { Requests } from './requests';
 
 type Entry = LogEntry<Delivery & { inPlace?: boolean }>;
+type Unshown = Pick<SetAside, 'senderId' | 'reason' | 'json' | 'expiresAt'>;
 
 /** Finds the line for an entry of an unknown type again, once an update has made it readable. */
 const placeholderKeyOf = ({ at, seq }: LogEntry) => `${at.toString(16).padStart(12, '0')}-${seq}`;
@@ -28,6 +30,7 @@ export class Inbound {
     private readonly readers: Readers,
     private readonly requests: Requests,
     private readonly arrivals: Arrivals,
+    private readonly repair: Repair,
   ) {
     const prepare = (entries: Entry[]) => this.prepare(entries);
     for (const [name, event] of Object.entries(CHAT_EVENTS)) {
@@ -70,18 +73,16 @@ export class Inbound {
     // Of what a removed device sends, only a message is shown, since its date is only the server's word.
     if (!opened.ok && opened.reason === 'removed_device' && name !== 'message') return;
     if (!opened.ok && opened.reason !== 'removed_device') {
-      const wasSkipped = 'reason' in delivery.wrap;
-      if (wasSkipped && name !== 'message') return;
-      // A skipped message keeps its own key, so that handed-over history can fill its place.
-      return this.setAside(
-        tx,
-        entry,
-        { senderId, reason: opened.reason, json: opened.json, expiresAt },
-        wasSkipped ? key : undefined,
-      );
+      const why = { senderId, reason: opened.reason, json: opened.json, expiresAt };
+      const canBeRepaired = 'reason' in delivery.wrap || opened.reason === 'key_destroyed';
+      return canBeRepaired ? this.leaveToRepair(tx, name, entry, why) : this.setAside(tx, entry, why);
     }
-    if (!(await this.readers.admits(tx, chat, delivery.header)) || (hasTarget(name) && !target))
-      return this.setAside(tx, entry, { reason: 'forged' });
+    if (hasTarget(name) && !target) return this.setAside(tx, entry, { reason: 'forged' });
+    if (!(await this.readers.admits(tx, chat, delivery.header))) {
+      const why = { reason: 'forged', expiresAt } as const;
+      // In a group, the user may yet confirm the sender.
+      return chat.type === 'group' ? this.leaveToRepair(tx, name, entry, why) : this.setAside(tx, entry, why);
+    }
     if (!isOwn && (name === 'message' ? !(await this.requests.admits(tx, chat, at)) : chat.state === 'declined'))
       return;
     if (!chat.onServer) chats.table.patch(tx, chatId, { onServer: true });
@@ -108,13 +109,15 @@ export class Inbound {
     await this.arrivals.apply(tx, opened.ok ? arrival : { ...arrival, fromUnlistedDevice: true });
   }
 
+  /** A message's line takes the message's own key, so that a repair or the archive can fill its place. */
+  private async leaveToRepair(tx: Transaction, name: ChatClass, entry: Entry, why: Unshown) {
+    const { header } = entry.data;
+    if (name === 'message') await this.setAside(tx, entry, why, messageKeyOf(header.senderId, header.id));
+    await this.repair.noteMissed(tx, entry.logId, header, entry);
+  }
+
   /** Leaves a line for an entry that cannot be shown. It gets a new key by default, so that a forgery cannot take a real message's place. */
-  private async setAside(
-    tx: Transaction,
-    { logId, seq, at }: LogEntry,
-    why: Pick<SetAside, 'senderId' | 'reason' | 'json' | 'expiresAt'>,
-    key = this.chats.newId(),
-  ) {
+  private async setAside(tx: Transaction, { logId, seq, at }: LogEntry, why: Unshown, key = this.chats.newId()) {
     const chat = this.chats.table.get(logId, tx);
     if (!chat || !(await this.requests.admits(tx, chat, at))) return;
     await this.chats.add(tx, logId, { ...why, type: 'set-aside', key, seq, at });

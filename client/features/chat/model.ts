@@ -65,7 +65,7 @@ export interface SetAside extends ItemBase {
   type: 'set-aside';
   senderId?: string;
   /** Only version 0.1.0 wrote `held`, for a message from a verified contact's unknown device. */
-  reason: Exclude<UnopenedReason, 'removed_device'> | 'held';
+  reason: Exclude<UnopenedReason, 'removed_device'> | 'held' | 'earlier';
   json?: string;
 }
 

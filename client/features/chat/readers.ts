@@ -65,6 +65,13 @@ export class Readers {
     return { userIds, identities: identitiesOf(presentIds), addressed: group.hash };
   }
 
+  /** In a group: the identity that its revision gives someone who counts there. A direct chat names none. */
+  identityNamedIn(chatId: string, userId: string) {
+    const chat = this.chats.table.get(chatId);
+    if (chat?.type !== 'group') return undefined;
+    return (chat.memberIds.includes(userId) && this.core.deviceLists.identityOf(userId)) || null;
+  }
+
   /** After the server has refused an envelope for its readers. The server's own list of them is never taken. */
   async catchUp(chatId: string, { addressed, userIds }: ChatReaders, serverIds?: string[]) {
     const isSame = serverIds?.length === userIds.length && serverIds.every((id) => userIds.includes(id));

@@ -2,7 +2,6 @@ import { chunk } from '@eme/protocol/core/collections';
 import { covers, unite, upTo } from '@eme/protocol/features/chat/ranges';
 import {
   joinReceipts,
-  listMemberReceiptsEndpoint,
   listReceiptsEndpoint,
   receiptEvent,
   receiptOf,
@@ -17,7 +16,7 @@ import type { Core } from '../../core/core';
 import { attempt } from '../../core/result';
 import type { Transaction } from '../../core/store/transaction';
 import type { Chats } from './chats';
-import { otherMemberIds, statusOf, type Chat, type ChatMessage } from './model';
+import type { Chat } from './model';
 
 /** Long enough to join "delivered" and "read" for an open chat, and a burst of messages, into one report. */
 const REPORT_DELAY_MS = 100;
@@ -63,19 +62,6 @@ export class Receipts {
         this.reportAfter(tx, chatId);
       }),
     );
-  }
-
-  /** How one of the user's messages stands with each other member. It needs the server. */
-  listFor(chatId: string, message: ChatMessage) {
-    return attempt(async () => {
-      const { items } = await this.core.api.call(listMemberReceiptsEndpoint, { id: chatId });
-      const receipts = new Map(items.map(({ userId, receipt }) => [userId, receipt]));
-      const chat = this.chats.table.get(chatId);
-      return (chat ? otherMemberIds(chat, this.core.userId) : []).map((userId) => ({
-        userId,
-        status: statusOf(message, receipts.get(userId) ?? joinReceipts([])),
-      }));
-    });
   }
 
   /** For any entry that this device has opened. Naming those that are no messages too keeps the gaps few. */

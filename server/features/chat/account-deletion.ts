@@ -1,5 +1,6 @@
 import { follows, parseRevision, type SignedRevision } from '@eme/protocol/features/chat/group-revision';
 import { memberGoneEvent } from '@eme/protocol/features/chat/groups';
+import { repairEvent } from '@eme/protocol/features/chat/repair';
 import type { Context } from '../../core/context';
 import type { Work } from '../../core/database/database';
 import { appendEvent, lockLogs } from '../../core/logs/append';
@@ -36,6 +37,7 @@ export async function leaveConversations(context: Context, work: Work, userId: s
     .execute();
   for (const { id, leaving } of groups) await leaveGroup(context, work, userId, id, leaving);
 
+  await db.deleteFrom('entries').where('senderId', '=', userId).where('type', '=', repairEvent.type).execute();
   for (const { id } of joined) {
     await lockLogs(work, [id]);
     const other = await db

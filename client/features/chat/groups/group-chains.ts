@@ -66,7 +66,7 @@ export class GroupChains {
     core.logs.on(groupProfileEvent, {
       prepare: async (entries) => {
         await meet(entries);
-        await core.deviceLists.ensure(entries.map(({ data }) => data.header.senderId));
+        await core.sealer.prepareToOpen(entries.map(({ data }) => data.header));
       },
       apply: async (tx, { logId, seq, at, data }) => {
         receipts.noteOpened(tx, logId, seq);

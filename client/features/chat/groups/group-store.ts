@@ -59,7 +59,9 @@ export class GroupStore {
       this.changedIdentities.put(tx, userId, true);
       await this.reconsider(tx, userId);
     });
-    core.deviceLists.onChanged((tx, userId, before) => (before ? undefined : this.reconsider(tx, userId)));
+    core.deviceLists.onChanged((tx, userId, before, after) =>
+      before?.identity === after.identity ? undefined : this.reconsider(tx, userId),
+    );
   }
 
   isCurrent({ userId, identity }: Pick<Member, 'userId' | 'identity'>, tx?: Transaction) {

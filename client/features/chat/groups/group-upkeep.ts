@@ -34,11 +34,7 @@ export class GroupUpkeep {
       return this.tendDue();
     });
     store.changed.listen((groupId) => this.schedule([groupId]));
-    let { access } = core.settings;
-    core.settings.values.subscribe(() => {
-      if (access !== core.settings.access) this.schedule(everyId());
-      access = core.settings.access;
-    });
+    core.settings.approval.rows.subscribe(() => this.schedule(everyId()));
     core.deviceLists.onChanged((tx, userId) => {
       if (userId === core.userId) tx.afterCommit(() => this.schedule(everyId()));
     });

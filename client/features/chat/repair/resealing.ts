@@ -17,7 +17,9 @@ export class Resealing {
     const { userId, clock } = this.core;
     if ((message.expiresAt ?? Infinity) <= clock.now()) return false;
     if (readerId === userId) return true;
-    if (message.senderId !== userId || clock.now() - message.at >= REPAIR_WINDOW_MS) return false;
+    // What a removed device wrote in the user's name must not go out again as theirs.
+    if (message.senderId !== userId || message.fromUnlistedDevice || clock.now() - message.at >= REPAIR_WINDOW_MS)
+      return false;
     const peerId = peerIdOf(chat, userId);
     if (peerId && this.relations.stanceTo(peerId, tx) !== 'open') return false;
     return this.readers.wasAddressed(tx, chat, message.addressed, readerId);

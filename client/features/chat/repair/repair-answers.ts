@@ -1,0 +1,76 @@
+import { toUtf8 } from '@eme/protocol/core/bytes';
+import { MAX_REPAIR_BYTES } from '@eme/protocol/features/chat/repair';
+import type { Core } from '../../../core/core';
+import type { Transaction } from '../../../core/store/transaction';
+import type { Chats } from '../chats';
+import type { GroupStore } from '../groups/group-store';
+import { storedFormOf, type StoredMessage } from '../model';
+import {
+  sendersPartOf,
+  type Correspondent,
+  type RepairAnswer,
+  type RepairChannel,
+  type RepairRequest,
+} from './repair-channel';
+import type { Resealing } from './resealing';
+
+type Asked = RepairRequest & { chatId: string; from: Correspondent };
+
+const EMPTY: RepairAnswer = { type: 'answer', messages: [], deletedKeys: [] };
+
+function inBatches(messages: StoredMessage[]) {
+  const batches: StoredMessage[][] = [];
+  let room = 0;
+  for (const message of messages) {
+    const bytes = toUtf8(JSON.stringify(message)).length;
+    if (bytes > room) {
+      batches.push([]);
+      room = MAX_REPAIR_BYTES;
+    }
+    batches.at(-1)?.push(message);
+    room -= bytes;
+  }
+  return batches;
+}
+
+/** Seals again what another device asks for, if it may have it. */
+export class RepairAnswers {
+  constructor(
+    private readonly core: Pick<Core, 'userId' | 'store' | 'logs' | 'outbox' | 'deviceLists'>,
+    private readonly chats: Chats,
+    private readonly groups: GroupStore,
+    private readonly resealing: Resealing,
+    private readonly channel: RepairChannel,
+  ) {
+    const enqueue = core.outbox.define<Asked>('repair-answer', ({ payload }) => this.answer(payload), {
+      untiring: true,
+    });
+    channel.onRequest = (tx, { id: chatId }, from, request) =>
+      enqueue(tx, { id: chats.newId(), queue: `repair/${from.userId}`, payload: { ...request, chatId, from } });
+  }
+
+  private async answer(asked: Asked) {
+    const { chatId, from } = asked;
+    // The log may hold the asker's removal, or the deletion of what they ask for.
+    await Promise.all([this.core.logs.catchUp([chatId]), this.core.deviceLists.refresh([from.userId])]);
+    const { messages, deletedKeys, profile } = await this.core.store.transact((tx) => this.gather(tx, asked));
+    if (profile || deletedKeys.length > 0) await this.channel.send(chatId, from, { ...EMPTY, deletedKeys, profile });
+    for (const batch of inBatches(messages)) await this.channel.send(chatId, from, { ...EMPTY, messages: batch });
+  }
+
+  private async gather(tx: Transaction, { chatId, from, keys, wantsProfile }: Asked): Promise<RepairAnswer> {
+    const { userId } = this.core;
+    const chat = this.chats.table.get(chatId, tx);
+    const isOwn = from.userId === userId;
+    if (!chat || !(isOwn || chat.memberIds.includes(from.userId))) return EMPTY;
+    const messages = [];
+    const deletedKeys = [];
+    for (const key of keys) {
+      const item = (await this.chats.timelines.find(tx, chatId, key))?.item;
+      if (item?.type === 'deleted' && (isOwn || item.senderId === userId)) deletedKeys.push(key);
+      if (item?.type === 'message' && (await this.resealing.allows(tx, chat, item, from.userId)))
+        messages.push(isOwn ? storedFormOf(item) : sendersPartOf(storedFormOf(item)));
+    }
+    return { ...EMPTY, messages, deletedKeys, profile: wantsProfile ? this.groups.profileOf(chatId, tx) : undefined };
+  }
+}

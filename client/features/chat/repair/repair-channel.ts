@@ -1,0 +1,84 @@
+import { messageKeySchema } from '@eme/protocol/features/chat/content';
+import { groupProfileSchema } from '@eme/protocol/features/chat/groups';
+import { KEYS_PER_REQUEST, REPAIR_CLASS, repairEvent, sendRepairEndpoint } from '@eme/protocol/features/chat/repair';
+import { isRefusal } from '@eme/protocol/core/errors';
+import { z } from 'zod';
+import type { Core } from '../../../core/core';
+import type { Transaction } from '../../../core/store/transaction';
+import type { Chats } from '../chats';
+import type { Chat, StoredMessage } from '../model';
+import type { Readers } from '../readers';
+import { storedMessageSchema } from '../stored-items';
+
+const keysSchema = z.array(messageKeySchema).max(KEYS_PER_REQUEST);
+const requestSchema = z.object({ type: z.literal('request'), keys: keysSchema, wantsProfile: z.boolean() });
+const answerSchema = z.object({
+  type: z.literal('answer'),
+  messages: z.array(storedMessageSchema).max(KEYS_PER_REQUEST),
+  deletedKeys: keysSchema,
+  profile: groupProfileSchema.optional(),
+});
+const repairSchema = z.discriminatedUnion('type', [requestSchema, answerSchema]);
+export type RepairRequest = z.infer<typeof requestSchema>;
+export type RepairAnswer = z.infer<typeof answerSchema>;
+
+/** What the sender wrote. What others have attached to a message is theirs to say, so it stays out. */
+export function sendersPartOf(message: StoredMessage): StoredMessage {
+  const { type, key, id, senderId, seq, at, content, expiresAt, editedAt, editSeq } = message;
+  return { type, key, id, senderId, seq, at, content, expiresAt, editedAt, editSeq };
+}
+
+/** One person, as they were when they asked, and perhaps one of their devices. */
+export interface Correspondent {
+  userId: string;
+  identity: string | undefined;
+  deviceId?: string;
+}
+
+type Listener<Content> = (tx: Transaction, chat: Chat, from: Correspondent, content: Content) => void | Promise<void>;
+
+/** Carries requests and answers between the devices of a conversation's members, through their accounts' own logs. */
+export class RepairChannel {
+  onRequest?: Listener<RepairRequest>;
+  onAnswer?: Listener<RepairAnswer>;
+
+  constructor(
+    private readonly core: Pick<Core, 'userId' | 'deviceId' | 'api' | 'logs' | 'sealer' | 'deviceLists'>,
+    private readonly chats: Chats,
+    readers: Readers,
+  ) {
+    core.logs.on(repairEvent, {
+      prepare: async (entries) => {
+        const headers = entries.map(({ data }) => data.header);
+        await readers.ensure(headers.map(({ scope }) => scope).filter((id) => chats.table.get(id)));
+        await core.sealer.prepareToOpen(headers);
+      },
+      apply: async (tx, { data }) => {
+        const { scope, senderId: userId } = data.header;
+        const chat = chats.table.get(scope, tx);
+        const opened = await core.sealer.open(data, { class: REPAIR_CLASS, scope }, repairSchema, tx);
+        if (!opened.ok || !chat || !(userId === core.userId || chat.memberIds.includes(userId))) return;
+        const from = { userId, identity: opened.senderIdentity, deviceId: opened.senderDeviceId };
+        if (opened.content.type === 'request') await this.onRequest?.(tx, chat, from, opened.content);
+        else await this.onAnswer?.(tx, chat, from, opened.content);
+      },
+    });
+  }
+
+  /** Refresh the recipient's device list first, because the server does not check these wraps. */
+  async send(chatId: string, { userId, identity, deviceId }: Correspondent, content: RepairRequest | RepairAnswer) {
+    const { api, sealer } = this.core;
+    const header = { class: REPAIR_CLASS, scope: chatId, id: this.chats.newId() };
+    const { envelope } = await sealer.seal({ header, content, userIds: [userId], identities: { [userId]: identity } });
+    const wraps = envelope.wraps.filter((wrap) =>
+      deviceId ? wrap.deviceId === deviceId : wrap.deviceId !== this.core.deviceId,
+    );
+    if (wraps.length === 0) return;
+    try {
+      await api.call(sendRepairEndpoint, { toId: userId, envelope: { ...envelope, wraps, skips: [] } });
+    } catch (error) {
+      // One of the two has left the conversation.
+      if (!isRefusal(error, 'not_found')) throw error;
+    }
+  }
+}

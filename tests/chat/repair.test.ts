@@ -1,0 +1,186 @@
+import { statusOf } from '@eme/client/features/chat/model';
+import { DAY } from '@eme/protocol/core/time';
+import { describe, expect, test } from 'vitest';
+import { unwrap, type Device } from '../support/device';
+import { addFriend, linesOf, trio } from '../support/groups';
+import { eventually, twoFriends } from '../support/setup';
+import { until } from '../support/until';
+
+const statusOn = async (sender: Device, chatId: string, text: string) =>
+  statusOf(await sender.message(chatId, text), sender.chat(chatId).theirs);
+
+const gapsOn = async (device: Device, chatId: string) =>
+  (await device.timeline(chatId)).filter(({ type }) => type === 'set-aside');
+
+/** The device is given a skip in place of its key to each live entry, until the returned function is called. */
+function skipEntries(device: Device) {
+  device.faults.incoming = (frame) =>
+    frame.data?.wrap && frame.type !== 'repair'
+      ? [{ ...frame, data: { ...frame.data, wrap: { deviceId: device.core.deviceId, reason: 'dormant' } } }]
+      : [frame];
+  return () => void (device.faults.incoming = undefined);
+}
+
+/** Waits until the sender has dealt with every request that has been made of them. */
+async function answered(asker: Device, sender: Device) {
+  await until(() => asker.session.chat.repair.wanted.all().every(({ askedAt }) => askedAt));
+  await sender.reconnect();
+  await sender.drained();
+  await asker.reconnect();
+}
+
+describe('repair', () => {
+  test('what was sent to a lost phone arrives, in its place, once the sender is online', async () => {
+    const { world, ada, bo, chatId } = await twoFriends();
+    const words = await bo.makePhrase();
+    await bo.kill();
+    for (const text of ['meet at 7 instead', 'by the bridge']) await ada.say(chatId, text);
+    unwrap(await ada.attach(chatId, Buffer.from('a map')));
+    await ada.drained();
+    ada.setOnline(false);
+
+    const newBo = await world.recoveredDevice(bo, words);
+    await eventually(() => gapsOn(newBo, chatId)).toHaveLength(3);
+    await newBo.say(chatId, 'new phone');
+    expect(await statusOn(ada, chatId, 'meet at 7 instead')).toBe('sent');
+    await ada.reconnect();
+    await eventually(() => newBo.texts(chatId)).toEqual(['meet at 7 instead', 'by the bridge', '', 'new phone']);
+    expect(`${await newBo.fileOf(await newBo.nthMessage(chatId, 2))}`).toBe('a map');
+    await eventually(() => statusOn(ada, chatId, 'meet at 7 instead')).toBe('delivered');
+    expect(newBo.session.chat.repair.wanted.all()).toEqual([]);
+  });
+
+  test("a group's message to someone who had no device arrives when they are back with their phrase", async () => {
+    const { world, ada, bo, groupId } = await trio();
+    const words = await bo.makePhrase();
+    const { handle } = bo;
+    unwrap(await bo.client.signOut({ erase: true }));
+    await ada.say(groupId, 'while Bo had nothing');
+    const newBo = await world.recoveredDevice({ handle }, words);
+    await newBo.message(groupId, 'while Bo had nothing');
+    await eventually(() => newBo.chat(groupId).title).toBe('Trip');
+  });
+
+  test('a message to someone who then starts over is never read, and goes again only when the sender says so', async () => {
+    const { world, ada, bo, chatId } = await twoFriends();
+    await ada.say(chatId, 'on the old phone');
+    await eventually(() => statusOn(ada, chatId, 'on the old phone')).toBe('delivered');
+    await bo.kill();
+    await ada.say(chatId, 'meet at 7 instead');
+    const newBo = await world.startedOverDevice(bo);
+    await ada.acceptChange(newBo);
+    await ada.say(chatId, 'later');
+    await newBo.message(chatId, 'later');
+    await newBo.session.chat.receipts.markRead(chatId);
+    await eventually(() => statusOn(ada, chatId, 'later')).toBe('read');
+
+    const { deliveries } = ada.session.chat;
+    const messages = await ada.messages(chatId);
+    expect(messages.map((message) => statusOf(message, ada.chat(chatId).theirs))).toEqual([
+      'delivered',
+      'sent',
+      'read',
+    ]);
+    expect(messages.map((message) => deliveries.isNotDelivered(chatId, message))).toEqual([false, true, false]);
+    await answered(newBo, ada);
+    expect(await newBo.texts(chatId)).toEqual(['later']);
+
+    (await Promise.all([1, 2].map(() => deliveries.sendAgain(chatId, messages[1])))).forEach(unwrap);
+    await eventually(() => newBo.texts(chatId)).toEqual(['later', 'meet at 7 instead']);
+    await eventually(() => ada.texts(chatId)).toEqual(['on the old phone', 'later', 'meet at 7 instead']);
+  });
+
+  test('a device that asks for what was not written to it gets nothing', async () => {
+    const { world, ada, bo, cy, groupId, change } = await trio();
+    await cy.kill();
+    await ada.say(groupId, 'for the old Cy');
+    const newCy = await world.startedOverDevice(cy);
+    const dina = await addFriend(world, ada, 'Dina Moe');
+    unwrap(await change(ada, { type: 'add', userIds: [dina.id, cy.id] }));
+    await bo.say(groupId, 'from Bo');
+    const keys = [await ada.message(groupId, 'for the old Cy'), await ada.message(groupId, 'from Bo')].map(
+      ({ key }) => key,
+    );
+    ada.traffic.length = 0;
+    for (const asker of [dina, newCy]) {
+      await asker.message(groupId, 'from Bo');
+      const to = { userId: ada.id, identity: ada.core.deviceLists.identityOf(ada.id) };
+      await (asker.session.chat.repair as any).parts.channel.send(groupId, to, {
+        type: 'request',
+        keys,
+        wantsProfile: false,
+      });
+    }
+    await until(() => ada.traffic.filter((text) => text.startsWith('{"type":"repair"')).length === 2);
+    await answered(dina, ada);
+    expect(ada.traffic.filter((text) => text.endsWith('/repairs'))).toEqual([]);
+  });
+
+  test('a skipped message is not delivered until it is repaired, and a skipped edit or deletion is repaired too', async () => {
+    const { ada, bo, chatId } = await twoFriends();
+    for (const text of ['to edit', 'to delete']) await ada.say(chatId, text);
+    await bo.message(chatId, 'to delete');
+    ada.faults.incoming = (frame) => (frame.type === 'repair' ? [] : [frame]);
+    const stop = skipEntries(bo);
+    await ada.say(chatId, 'skipped');
+    unwrap(await ada.session.chat.edits.edit(chatId, await ada.message(chatId, 'to edit'), { text: 'edited' }));
+    unwrap(await ada.session.chat.actions.deleteForEveryone(chatId, await ada.message(chatId, 'to delete')));
+    await until(() => bo.session.chat.repair.wanted.all().length === 3);
+    stop();
+    await ada.say(chatId, 'next');
+    await bo.message(chatId, 'next');
+    await bo.session.chat.receipts.markRead(chatId);
+    await eventually(() => statusOn(ada, chatId, 'next')).toBe('read');
+    expect(await statusOn(ada, chatId, 'skipped')).toBe('sent');
+
+    ada.faults.incoming = undefined;
+    await answered(bo, ada);
+    expect(await linesOf(bo, chatId)).toEqual(['edited', 'deleted', 'skipped', 'next']);
+    await eventually(() => statusOn(ada, chatId, 'skipped')).toBe('delivered');
+  });
+
+  test('a device that was away for 60 days gets everything from its sibling while the sender is offline', async () => {
+    const { world, ada, bo, chatId } = await twoFriends();
+    const tablet = await world.approvedDevice(bo);
+    tablet.setOnline(false);
+    for (const [days, text] of [
+      [31, 'after a month'],
+      [29, 'after two'],
+    ] as const) {
+      world.advance(days * DAY);
+      for (const device of [bo, ada]) await device.reconnect();
+      await world.runJobs();
+      await ada.say(chatId, text);
+      await bo.message(chatId, text);
+    }
+    ada.setOnline(false);
+    await tablet.reconnect();
+    await eventually(() => tablet.texts(chatId)).toEqual(['after a month', 'after two']);
+    expect(tablet.traffic.join()).toContain('"reason":"dormant"');
+  });
+
+  test('after 30 days the sender no longer answers, and the gap stays', async () => {
+    const { world, ada, bo, chatId } = await twoFriends();
+    ada.faults.incoming = (frame) => (frame.type === 'repair' ? [] : [frame]);
+    skipEntries(bo);
+    await ada.say(chatId, 'skipped');
+    await until(() => bo.session.chat.repair.wanted.all()[0]?.askedAt);
+    ada.setOnline(false);
+    world.advance(30 * DAY);
+    await answered(bo, ada);
+    expect(await linesOf(bo, chatId)).toEqual(['set-aside']);
+    await eventually(() => bo.session.chat.repair.wanted.all()).toEqual([]);
+  });
+
+  test('what was dropped while the sender was blocked is not offered to a new device', async () => {
+    const { world, ada, bo, chatId } = await twoFriends();
+    await ada.say(chatId, 'before');
+    await bo.session.relations.setStance(ada.id, 'blocked');
+    await ada.say(chatId, 'dropped');
+    await world.befriend(ada, bo);
+    const tablet = await world.approvedDevice(bo);
+    await tablet.message(chatId, 'before');
+    await answered(tablet, ada);
+    expect([await tablet.texts(chatId), await gapsOn(tablet, chatId)]).toEqual([['before'], []]);
+  });
+});
