@@ -67,6 +67,14 @@ const appFloorRules = FLOORS.map((feature, floor) => ({
   ),
 }));
 
+const clientFloorRules = FLOORS.map((feature, floor) => ({
+  files: [`client/features/${feature}/**`],
+  rules: forbidImports(...importRules.client, {
+    regex: `^(@eme/client/features/|(\\.\\./)+(features/|session$|(${FLOORS.slice(floor).join('|')})$|(${FLOORS.join('|')})/))`,
+    message: 'Import only a lower feature, through its index.ts.',
+  }),
+}));
+
 const hermesLacks = 'Hermes does not have it.';
 
 export default defineConfig(
@@ -90,6 +98,7 @@ export default defineConfig(
     { files: [`${name}/{core,components}/**`], rules: forbidImports(...patterns, features) },
   ]),
   ...appFloorRules,
+  ...clientFloorRules,
   {
     files: ['{protocol,client,server,app}/**/*.{ts,tsx}'],
     ignores: TESTS,

@@ -22,7 +22,7 @@ const post = async (world, path, body) => {
 
 test('changing the password signs the other devices out, and this one carries on', async () => {
   const { world, ada, bo, chatId, relay } = await friendsWithRelay();
-  const tablet = await world.anotherDevice(ada);
+  const tablet = await world.approvedDevice(ada);
   await post(world, '/auth/forgot', { email: 'ada@example.org' });
   const { code } = await nextMailedLink(relay);
   const { account } = ada.session;

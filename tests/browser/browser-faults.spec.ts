@@ -51,7 +51,9 @@ test('chat and photos work in a browser that closes its databases, stores no blo
   await expect(phone.dialog.getByText(/Add to Home Screen/)).toBeVisible();
   await expect.poll(() => phone.accessibilityFaults()).toEqual([]);
   await look(phone, 'protect');
-  await phone.confirm('Close');
+  await phone.confirm('Recovery phrase');
+  await expect(phone.page.getByRole('heading', { name: 'Recovery phrase', level: 1 })).toBeVisible();
+  await phone.button('Back').click();
   await look(phone, 'warning');
 
   await bo.say(chatId, 'first');

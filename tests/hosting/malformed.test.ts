@@ -106,6 +106,7 @@ describe('malformed input', () => {
     const { ada, bo, chatId } = await twoFriends();
     const { wraps, skips, ...body } = await envelopeFrom(ada, chatId, [bo.id]);
     const good = JSON.parse(JSON.stringify({ ...body, wrap: wraps[0] }));
+    await bo.core.sealer.prepareToOpen([good.header]);
     const open = (delivery) => bo.core.sealer.open(delivery, { class: 'message', scope: chatId }, textContentSchema);
     expect(await open(good)).toMatchObject({ ok: true, content: { text: 'hi' } });
     const property = fc.asyncProperty(damaged(good), async (delivery) => {

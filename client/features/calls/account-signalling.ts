@@ -5,7 +5,7 @@ import type { Room } from '@eme/protocol/features/calls/api';
 import type { Participant } from '@eme/protocol/features/calls/call';
 import { SIGNAL_CLASS, signalSchema } from '@eme/protocol/features/calls/signal';
 import { isContact } from '@eme/protocol/features/people/api';
-import { isMemberOf, peerIdOf } from '../chat/model';
+import { isMemberOf, peerIdOf } from '../chat';
 import type { Signalling } from './live-call';
 import type { CallParts } from './parts';
 

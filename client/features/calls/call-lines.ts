@@ -1,7 +1,7 @@
 import { callEndedEvent, type EndedCall } from '@eme/protocol/features/calls/api';
 import type { CallKind } from '@eme/protocol/features/calls/call';
 import type { Transaction } from '../../core/store/transaction';
-import type { CallRecord } from '../chat/model';
+import type { CallRecord } from '../chat';
 import { isCallable } from './account-signalling';
 import type { CallParts } from './parts';
 

@@ -1,6 +1,6 @@
 import type { Core } from '../../core/core';
-import type { ChatFeature } from '../chat/chat';
-import type { Relations } from '../people/relations';
+import type { ChatFeature } from '../chat';
+import type { Relations } from '../people';
 
 /** What calls are built on. Each module names the members of `Core` that it uses. */
 export interface CallParts<Needs extends keyof Core = never> {

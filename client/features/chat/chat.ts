@@ -1,8 +1,7 @@
 import type { Person } from '@eme/protocol/features/people/profile';
 import type { Core } from '../../core/core';
 import { attempt } from '../../core/result';
-import type { People } from '../people/people';
-import type { Relations } from '../people/relations';
+import type { People, Relations } from '../people';
 import type { Transaction } from '../../core/store/transaction';
 import { Annotations } from './annotations';
 import { Arrivals } from './arrivals';

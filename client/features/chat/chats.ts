@@ -11,8 +11,7 @@ import type { Core } from '../../core/core';
 import type { StoredValue } from '../../core/store/stored-value';
 import type { Table } from '../../core/store/table';
 import type { Transaction } from '../../core/store/transaction';
-import type { People } from '../people/people';
-import type { Relations } from '../people/relations';
+import type { People, Relations } from '../people';
 import type { MessageKinds } from './kinds';
 import { deletedChatKeyOf, muteKeyOf } from './list-settings';
 import {

@@ -4,7 +4,7 @@ import { messageKeyOf } from '@eme/protocol/features/chat/content';
 import { CHAT_EVENTS, hasTarget, type ChatClass } from '@eme/protocol/features/chat/messages';
 import type { Core } from '../../core/core';
 import type { Transaction } from '../../core/store/transaction';
-import type { People } from '../people/people';
+import type { People } from '../people';
 import type { Arrivals } from './arrivals';
 import type { Chats } from './chats';
 import type { SetAside } from './model';

@@ -9,7 +9,7 @@ import type { Sealing } from '../../core/keys/sealer';
 import { parseReply } from '../../core/net/http';
 import { attempt } from '../../core/result';
 import type { Transaction } from '../../core/store/transaction';
-import type { Relations } from '../people/relations';
+import type { Relations } from '../people';
 import type { Chats } from './chats';
 import type { Drafts } from './drafts';
 import type { Inbound } from './inbound';

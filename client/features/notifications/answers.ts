@@ -6,7 +6,7 @@ import type { Core } from '../../core/core';
 import type { StoredValue } from '../../core/store/stored-value';
 import type { Table } from '../../core/store/table';
 import type { Transaction } from '../../core/store/transaction';
-import type { ChatFeature } from '../chat/chat';
+import type { ChatFeature } from '../chat';
 
 declare module '../../core/notices' {
   interface NoticeSubjects {

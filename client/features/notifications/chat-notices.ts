@@ -3,9 +3,7 @@ import { coalesce, createQueue } from '../../core/concurrency';
 import type { Core } from '../../core/core';
 import type { Notice } from '../../core/notices';
 import type { Transaction } from '../../core/store/transaction';
-import type { Chats } from '../chat/chats';
-import type { ChatMessage, MessageKinds } from '../chat';
-import type { Chat } from '../chat/model';
+import type { Chats, ChatMessage, MessageKinds, Chat } from '../chat';
 import { openedPreviewOf, previewOf, type Preview } from './preview';
 import { LINES_PER_NOTICE, type PushChannel, type PushPayload } from './push-channel';
 

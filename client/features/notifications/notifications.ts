@@ -2,7 +2,7 @@ import { SECOND } from '@eme/protocol/core/time';
 import type { Core } from '../../core/core';
 import { attempt } from '../../core/result';
 import type { BlurbsFeature } from '../blurbs';
-import type { ChatFeature } from '../chat/chat';
+import type { ChatFeature } from '../chat';
 import { Answers, type AnswerNeeds } from './answers';
 import { AwayMail, type AwayMailNeeds } from './away-mail';
 import { raiseBlurbNotices } from './blurb-notices';

@@ -2,8 +2,7 @@ import { deliverySchema } from '@eme/protocol/core/envelope/format';
 import { firstCharacters, toOneLine } from '@eme/protocol/core/text';
 import { receivedContentSchema, messageKeyOf, type MessageContent } from '@eme/protocol/features/chat/content';
 import type { Core } from '../../core/core';
-import type { ChatMessage, MessageKinds } from '../chat';
-import type { Chats } from '../chat/chats';
+import type { ChatMessage, MessageKinds, Chats } from '../chat';
 import type { PushPayload } from './push-channel';
 
 const PREVIEW_CHARACTERS = 200;

@@ -5,19 +5,28 @@ import { StyleSheet } from 'react-native-unistyles';
 import { useStore } from 'zustand';
 import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
-import { Paragraph } from '@/components/Paragraph';
+import { Gutter, Paragraph } from '@/components/Paragraph';
 import { Sheet } from '@/components/Sheet';
 import { Txt } from '@/components/Txt';
 import { isStorageKept } from '@/core/client';
 import { useObstacleTexts } from '@/core/i18n/obstacle-texts';
+import { goTo } from '@/core/navigation/navigator';
 import { usePreferences } from '@/core/preferences';
 
 function ProtectionSheet({ onClose }: { onClose: () => void }) {
   const t = useObstacleTexts();
+  function openRecoveryPhrase() {
+    onClose();
+    goTo('RecoveryPhrase');
+  }
   return (
     <Sheet title={t('protectTitle')} onClose={onClose}>
       <Paragraph text={t('protectWhy')} />
       <Paragraph text={t('protectInstall')} />
+      <Paragraph text={t('protectRecovery')} />
+      <Gutter>
+        <Button label={t('recoveryPhrase')} onPress={openRecoveryPhrase} />
+      </Gutter>
     </Sheet>
   );
 }
