@@ -243,7 +243,7 @@ describe('the rest of a message', () => {
       const chatId = await cy.startChat([other]);
       await cy.say(chatId, 'hello');
       await Promise.all([other.reconnect(), cy.reconnect()]);
-      const { userId, stanceAt, ...relation } = cy.session.relations.table.get(other.id);
+      const { userId, stanceAt, stanceSeq, ...relation } = cy.session.relations.table.get(other.id);
       views.push({ relation, theirs: cy.chat(chatId).theirs, seq: (await cy.message(chatId, 'hello')).seq });
     }
     expect(views[1]).toEqual(views[0]);

@@ -7,6 +7,8 @@ const light = {
   /** Gold as text on the page, where plain gold is too pale. */
   goldText: '#7D6608',
   goldWash: '#FBF0CF',
+  /** One's own bubbles: soft enough for a yellow emoji to stand out. Text on it is `onGold`. */
+  own: '#F5E5B0',
   bar: '#1A1A1A',
   barInset: '#333333',
   onBar: '#FAFAFA',
@@ -60,6 +62,7 @@ const dark: typeof light = {
   onGold: '#0D0D0D',
   goldText: '#F0C040',
   goldWash: '#3A300F',
+  own: '#D8C89C',
   bar: '#0D0D0D',
   barInset: '#2A2A2A',
   page: '#141414',

@@ -4,6 +4,8 @@ import { TextBubble } from './components/Bubble';
 import { ChatsOverlay } from './components/ChatsOverlay';
 import { MessageButton } from './components/MessageButton';
 import { StorageWarning } from './components/StorageWarning';
+import { ShareReadingRow } from './components/ShareReadingRow';
+import { TimerRow, timerView } from './components/timers';
 import { useUnreadChatCount } from './hooks/use-chats';
 import { screenKeyOf } from './open-chat';
 import { AddMembers } from './screens/AddMembers';
@@ -35,7 +37,9 @@ export const chatFeature: AppFeature = {
     useBadge: useUnreadChatCount,
     Content: ChatsScreen,
   },
-  messageKinds: { text: { Bubble: TextBubble, snippet: ({ text }) => text, showsText: true } },
+  messageKinds: { text: { Bubble: TextBubble, snippet: ({ text }) => text, showsText: true }, timer: timerView },
+  PrivacyRow: ShareReadingRow,
+  ChatSettingsRow: TimerRow,
   PersonButton: MessageButton,
   ChatListNotice: StorageWarning,
   address: { query: 'chat', screen: 'Conversation', param: 'chatId', keyOf: screenKeyOf },

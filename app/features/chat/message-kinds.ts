@@ -1,5 +1,5 @@
 import type { SentStatus } from '@eme/client/features/chat/model';
-import type { MessageContent } from '@eme/protocol/features/chat/content';
+import type { ContentBase } from '@eme/protocol/features/chat/content';
 import { useMemo, use, type ComponentType } from 'react';
 import { FeaturesContext } from '@/core/feature';
 import { useChatTexts } from './texts';
@@ -7,17 +7,17 @@ import { useChatTexts } from './texts';
 export type BubbleStatus = SentStatus | 'sending' | 'waiting' | 'failed';
 
 /** What messages of every kind have. */
-export interface AnyContent {
-  kind: string;
-  text: string;
-  replyTo?: MessageContent['replyTo'];
-}
+export type AnyContent = ContentBase & { kind: string };
 
 export interface BubbleProps<Content = AnyContent> {
   content: Content;
   /** Missing until it is sent. */
   messageKey?: string;
   at: number;
+  /** Whose name it shows. In a group, that is for the first of a run of someone else's messages. */
+  authorId?: string;
+  isEdited?: boolean;
+  expiresAt?: number;
   /** Only one's own messages have one. */
   status?: BubbleStatus;
   /** Makes the bubble offer the message's menu to screen readers. */

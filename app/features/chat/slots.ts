@@ -4,7 +4,7 @@ import type { MessageContent } from '@eme/protocol/features/chat/content';
 import type { ComponentType, ReactNode } from 'react';
 import type { MessageKindView } from './message-kinds';
 
-type Caption = Pick<MessageContent, 'text' | 'replyTo'>;
+type Caption = Pick<MessageContent, 'text' | 'replyTo' | 'mentions'>;
 
 /** What the composer tells the feature that attaches things. */
 export interface ComposerHandle {

@@ -39,6 +39,18 @@ export class Edits {
     return senderId === this.core.userId && canEdit(at, this.core.clock.now()) && this.chats.kinds.isEditable(content);
   }
 
+  /** This user's newest message in the chat that can still be edited. */
+  lastEditable(chatId: string) {
+    return this.core.store.transact(async (tx) => {
+      let found: ChatMessage | undefined;
+      await this.chats.timelines.walkBack(tx, chatId, (item) => {
+        if (item.type === 'message' && this.canEdit(item)) found = item;
+        return !found && canEdit(item.at, this.core.clock.now());
+      });
+      return found;
+    });
+  }
+
   /** Resolves once the edit is safely in the outbox. */
   edit(chatId: string, message: ChatMessage, words: EditContent) {
     return attempt(async () => {

@@ -4,6 +4,7 @@ import { canDeleteForEveryone, deletionStatementOf } from '@eme/protocol/feature
 import type { Core } from '../../core/core';
 import type { OutboxItem } from '../../core/outbox';
 import { attempt } from '../../core/result';
+import type { Transaction } from '../../core/store/transaction';
 import type { Chats } from './chats';
 import type { ChatMessage } from './model';
 import type { Outbound } from './outbound';
@@ -59,34 +60,37 @@ export class MessageActions {
     return senderId === this.core.userId && canDeleteForEveryone(at, this.core.clock.now());
   }
 
-  async deleteForEveryone(chatId: string, message: ChatMessage) {
-    return this.canDeleteForEveryone(message)
-      ? this.takeBack(chatId, message.id)
-      : attempt(() => Promise.reject(new Refusal('delete_window')));
+  /** If one of them is too old, none is deleted. */
+  deleteForEveryone(chatId: string, ...messages: ChatMessage[]) {
+    return attempt(async () => {
+      if (!messages.every((message) => this.canDeleteForEveryone(message))) throw new Refusal('delete_window');
+      await this.core.store.transact((tx) => messages.forEach(({ id }) => this.queueDeletion(tx, chatId, id)));
+    });
   }
 
   /** Also for a message that is still in the outbox. It may have reached the server already, so a deletion always follows it. */
   takeBack(chatId: string, target: string) {
-    const { store, outbox, userId } = this.core;
+    return attempt(() => this.core.store.transact((tx) => this.queueDeletion(tx, chatId, target)));
+  }
+
+  /** From this device alone. */
+  deleteForMe(chatId: string, ...keys: string[]) {
     return attempt(() =>
-      store.transact((tx) => {
-        const isUpload = outbox.items.get(target, tx)?.kind === 'upload';
-        outbox.remove(tx, target);
-        if (isUpload) return;
-        const queue = deletionQueueOf(messageKeyOf(userId, target));
-        this.enqueueDeletion(tx, { id: this.chats.newId(), queue, payload: { chatId, target } });
+      this.core.store.transact(async (tx) => {
+ for (const key of keys) {       const found = await this.chats.timelines.find(tx, chatId, key);
+        if (found) await this.chats.replace(tx, chatId, found, null);
+}
       }),
     );
   }
 
-  /** From this device alone. */
-  deleteForMe(chatId: string, key: string) {
-    return attempt(() =>
-      this.core.store.transact(async (tx) => {
-        const found = await this.chats.timelines.find(tx, chatId, key);
-        if (found) await this.chats.replace(tx, chatId, found, null);
-      }),
-    );
+  private queueDeletion(tx: Transaction, chatId: string, target: string) {
+    const { outbox, userId } = this.core;
+    const isUpload = outbox.items.get(target, tx)?.kind === 'upload';
+    outbox.remove(tx, target);
+    if (isUpload) return;
+    const queue = deletionQueueOf(messageKeyOf(userId, target));
+    this.enqueueDeletion(tx, { id: this.chats.newId(), queue, payload: { chatId, target } });
   }
 
   private async sendDeletion({ id, payload: { chatId, target } }: OutboxItem<OutgoingDeletion>) {

@@ -78,12 +78,14 @@ export class Outbound {
     });
   }
 
-  checkWritable(chatId: string) {
+  isWritable(chat: Chat) {
     const { userId } = this.core;
-    const chat = this.chatOf(chatId);
     const peerId = peerIdOf(chat, userId);
-    if (!isMemberOf(chat, userId) || (peerId && this.relations.stanceTo(peerId) === 'blocked'))
-      throw new Refusal('forbidden');
+    return isMemberOf(chat, userId) && !(peerId && this.relations.stanceTo(peerId) === 'blocked');
+  }
+
+  checkWritable(chatId: string) {
+    if (!this.isWritable(this.chatOf(chatId))) throw new Refusal('forbidden');
   }
 
   /** Gives the message's id. */

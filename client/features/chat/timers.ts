@@ -1,4 +1,5 @@
 import { hashedId, sequenceSchema } from '@eme/protocol/core/ids';
+import type { MessageContent } from '@eme/protocol/features/chat/content';
 import { timerContentSchema, timerDurationSchema } from '@eme/protocol/features/chat/timers';
 import { z } from 'zod';
 import type { Core } from '../../core/core';
@@ -21,7 +22,7 @@ export const timerKeyOf = defineSettingFamily(
 /** How long a chat's messages last. Any member sets that for all, with a message that announces it. */
 export class Timers {
   constructor(
-    private readonly core: Pick<Core, 'userId' | 'clock' | 'settings'>,
+    private readonly core: Pick<Core, 'userId' | 'clock' | 'settings' | 'outbox'>,
     private readonly chats: Chats,
     private readonly outbound: Outbound,
   ) {
@@ -38,6 +39,12 @@ export class Timers {
 
   durationIn(chatId: string): number | null {
     return this.core.settings.get(timerKeyOf(chatId))?.durationMs ?? null;
+  }
+
+  /** A change that is still in the outbox. */
+  unsentIn(chatId: string) {
+    const unsent = this.core.outbox.queued<MessageContent>(chatId).map(({ payload }) => payload);
+    return unsent.filter((content) => content.kind === 'timer').at(-1);
   }
 
   /** It takes its turn among the chat's messages, so it holds for all that are written after it. Null turns it off. */

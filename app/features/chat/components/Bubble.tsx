@@ -3,18 +3,24 @@ import Check from 'lucide-react-native/icons/check';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
-import type { ReactNode } from 'react';
+import Forward from 'lucide-react-native/icons/forward';
+import Timer from 'lucide-react-native/icons/timer';
+import { createContext, use, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Icon } from '@/components/Icon';
-import { LinkedText } from '@/components/LinkedText';
 import { Txt } from '@/components/Txt';
 import { directionOf } from '@/core/i18n/direction';
 import { useDates } from '@/core/i18n/use-dates';
 import { Slot } from '@/core/Slot';
+import { personColorOf } from '@/core/theme/person-color';
+import type { ColorRole } from '@/core/theme/themes';
+import { useNameOf } from '@/features/people';
 import { useMessageKinds, type AnyContent, type BubbleProps, type BubbleStatus } from '../message-kinds';
+import { useMessageTexts } from '../message-texts';
 import { useChatTexts } from '../texts';
 import { MessageQuote } from './MessageQuote';
+import { MessageText } from './MessageText';
 
 const STATUS_ICONS = {
   sending: Clock,
@@ -25,12 +31,16 @@ const STATUS_ICONS = {
   read: CheckCheck,
 };
 
-function StatusMark({ status }: { status: BubbleStatus }) {
+/** The message that is being drawn, and the frame around it if it has one. They spare each kind from passing these on. */
+const MessageContext = createContext<BubbleProps | undefined>(undefined);
+const FrameContext = createContext<{ isOwn: boolean; tight?: boolean } | undefined>(undefined);
+
+function StatusMark({ status, color }: { status: BubbleStatus; color: ColorRole }) {
   const t = useChatTexts();
   const isRead = status === 'read';
   return (
     <View role="img" accessible aria-label={t(status)} style={styles.mark(isRead)}>
-      <Icon of={STATUS_ICONS[status]} size={14} color={isRead ? 'goldBright' : 'onGoldQuiet'} />
+      <Icon of={STATUS_ICONS[status]} size={14} color={isRead ? 'goldBright' : color} />
     </View>
   );
 }
@@ -38,17 +48,72 @@ function StatusMark({ status }: { status: BubbleStatus }) {
 /** A few emoji on their own are drawn large. */
 const MAX_LARGE_EMOJI = 3;
 
+function AuthorName({ userId }: { userId: string }) {
+  return (
+    <Txt size="small" weight="semibold" color={personColorOf(userId)} numberOfLines={1} style={styles.name}>
+      {useNameOf(userId)}
+    </Txt>
+  );
+}
+
+function Origin() {
+  const t = useMessageTexts();
+  const { authorId, content } = use(MessageContext) ?? {};
+  const frame = use(FrameContext);
+  const color = frame?.isOwn ? 'onGoldQuiet' : 'quiet';
+  if (!authorId && !content?.forwarded) return null;
+  return (
+    <View style={frame?.tight && styles.inset}>
+      {authorId && <AuthorName userId={authorId} />}
+      {content?.forwarded && (
+        <View style={styles.marks}>
+          <Icon of={Forward} size={14} color={color} />
+          <Txt size="caption" color={color} style={styles.italic}>
+            {t('forwarded')}
+          </Txt>
+        </View>
+      )}
+    </View>
+  );
+}
+
+/** What comes first in every bubble: who wrote it, that it was forwarded, and what it answers. */
 export function BubbleQuote({ replyTo }: Pick<AnyContent, 'replyTo'>) {
-  if (replyTo?.type === 'message') return <MessageQuote messageKey={replyTo.key} canJump />;
-  return replyTo && <Slot name="BlurbQuote" authorId={replyTo.authorId} blurbId={replyTo.blurbId} />;
+  return (
+    <>
+      <Origin />
+      {replyTo?.type === 'message' && <MessageQuote messageKey={replyTo.key} canJump />}
+      {replyTo?.type === 'blurb' && <Slot name="BlurbQuote" authorId={replyTo.authorId} blurbId={replyTo.blurbId} />}
+    </>
+  );
+}
+
+/** The time, with the marks that go beside it. `overlaid` gives it a dark ground, to lie on a picture. */
+export function BubbleStamp({ at, status, isEdited, expiresAt, overlaid }: BubbleProps & { overlaid?: boolean }) {
+  const t = useMessageTexts();
+  const time = useDates().time(at);
+  const color = overlaid ? 'onBar' : status ? 'onGoldQuiet' : 'quiet';
+  return (
+    <View style={[styles.marks, styles.stamp, overlaid && styles.overlaid]}>
+      {expiresAt !== undefined && (
+        <View role="img" accessible aria-label={t('disappearing')}>
+          <Icon of={Timer} size={12} color={color} />
+        </View>
+      )}
+      <Txt size="caption" color={color}>
+        {isEdited ? `${t('edited')} ${time}` : time}
+      </Txt>
+      {status && <StatusMark status={status} color={color} />}
+    </View>
+  );
 }
 
 /** A message's text, if its kind shows one, with the time and the status. */
-export function BubbleLines({ content, at, status, onMenu }: BubbleProps) {
+export function BubbleLines(props: BubbleProps) {
+  const { content, status, onMenu } = props;
   const { text } = content;
   const showsText = useMessageKinds().viewOf(content)?.showsText;
   const t = useChatTexts();
-  const dates = useDates();
   const isOwn = status !== undefined;
   const emojiCount = text.length < 64 ? countLoneEmoji(text) : 0;
   return (
@@ -62,15 +127,10 @@ export function BubbleLines({ content, at, status, onMenu }: BubbleProps) {
           onAccessibilityAction={onMenu}
           style={styles.text}
         >
-          <LinkedText text={text} />
+          <MessageText text={text} mentions={content.mentions} />
         </Txt>
       )}
-      <View style={styles.footer}>
-        <Txt size="caption" color={isOwn ? 'onGoldQuiet' : 'quiet'}>
-          {dates.time(at)}
-        </Txt>
-        {isOwn && <StatusMark status={status} />}
-      </View>
+      <BubbleStamp {...props} />
     </View>
   );
 }
@@ -87,7 +147,7 @@ export function BubbleFrame({
 }) {
   return (
     <View style={[styles.frame(status !== undefined), !tight && styles.padded, status === 'failed' && styles.failed]}>
-      {children}
+      <FrameContext value={{ isOwn: status !== undefined, tight }}>{children}</FrameContext>
     </View>
   );
 }
@@ -104,7 +164,8 @@ export function TextBubble(props: BubbleProps) {
 function UnknownBubble(props: BubbleProps) {
   return (
     <BubbleFrame status={props.status}>
-      <Txt size="small" color={props.status ? 'onGoldQuiet' : 'quiet'} style={styles.unknown}>
+      <BubbleQuote />
+      <Txt size="small" color={props.status ? 'onGoldQuiet' : 'quiet'} style={styles.italic}>
         {useChatTexts()('unknownKind')}
       </Txt>
       <BubbleLines {...props} />
@@ -115,21 +176,30 @@ function UnknownBubble(props: BubbleProps) {
 /** Draws a message as the feature that owns its kind has registered. */
 export function Bubble(props: BubbleProps) {
   const KindBubble = useMessageKinds().viewOf(props.content)?.Bubble ?? UnknownBubble;
-  return <KindBubble {...props} />;
+  return <MessageContext value={props}><KindBubble {...props} /></MessageContext>;
 }
 
 const styles = StyleSheet.create((theme) => ({
   frame: (isOwn: boolean) => ({
     borderRadius: theme.radius.md,
-    backgroundColor: isOwn ? theme.colors.gold : theme.colors.card,
+    backgroundColor: isOwn ? theme.colors.own : theme.colors.card,
   }),
   padded: { gap: theme.space.xs, paddingHorizontal: theme.space.md, paddingVertical: theme.space.sm },
-  unknown: { fontStyle: 'italic' },
+  name: { textAlign: 'left' },
+  inset: { paddingHorizontal: theme.space.sm, paddingTop: theme.space.xs },
+  italic: { fontStyle: 'italic' },
   // The time shares the last line when there is room, and takes its own when there is not.
   lines: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', columnGap: theme.space.sm },
   failed: { borderWidth: 2, borderColor: theme.colors.error },
   text: { flexShrink: 1, maxWidth: '100%' },
-  footer: { marginLeft: 'auto', flexDirection: 'row', alignItems: 'center', gap: theme.space.xs },
+  marks: { flexDirection: 'row', alignItems: 'center', gap: theme.space.xs },
+  stamp: { marginLeft: 'auto' },
+  overlaid: {
+    paddingHorizontal: theme.space.sm,
+    paddingVertical: 2,
+    borderRadius: theme.radius.pill,
+    backgroundColor: theme.colors.bar,
+  },
   mark: (isRead: boolean) => ({
     paddingHorizontal: 2,
     paddingVertical: 1,

@@ -1,86 +1,156 @@
+import { useFocusEffect } from '@react-navigation/native';
+import Check from 'lucide-react-native/icons/check';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
+import Smile from 'lucide-react-native/icons/smile';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
 import { Platform, type TextInput, View, type TextInputKeyPressEvent } from 'react-native';
 import { StyleSheet, useUnistyles } from 'react-native-unistyles';
+import { useStore } from 'zustand';
+import { EmojiSheet } from '@/components/EmojiSheet';
 import { IconButton } from '@/components/IconButton';
 import { PrivateInput } from '@/components/PrivateInput';
 import { Txt } from '@/components/Txt';
+import { useIsWide } from '@/core/frame/panes';
 import { directionOf, type Direction } from '@/core/i18n/direction';
 import { directionProps } from '@/core/i18n/direction-props';
+import { useCaret } from '../hooks/use-caret';
 import { useComposer } from '../hooks/use-composer';
+import { useOpenChat } from '../hooks/use-open-chat';
+import { useMessageTexts } from '../message-texts';
 import { useChatTexts } from '../texts';
+import { MentionSuggestions, useMentionSuggestions } from './mentions';
 import { MessageQuote } from './MessageQuote';
+import { useTimerOf } from './timers';
 
 /** Safari ends a composition before its Enter arrives, and marks that key only with this code. */
 const IME_KEY_CODE = 229;
+/** Longer than a slow double tap. */
+const SEND_STAYS_MS = 900;
 
-function isSendKey({ nativeEvent }: TextInputKeyPressEvent) {
-  const { key, shiftKey, isComposing, keyCode } = nativeEvent as Partial<KeyboardEvent>;
-  return Platform.OS === 'web' && key === 'Enter' && !shiftKey && !isComposing && keyCode !== IME_KEY_CODE;
+/** A key that was pressed in a browser, outside a composition. Enter counts with Ctrl or Cmd too. */
+function commandKeyOf({ nativeEvent }: TextInputKeyPressEvent) {
+  const { key, shiftKey, altKey, isComposing, keyCode } = nativeEvent as Partial<KeyboardEvent>;
+  return Platform.OS === 'web' && !shiftKey && !altKey && !isComposing && keyCode !== IME_KEY_CODE ? key : undefined;
+}
+
+/** Send stays for a moment after it has been used, so that a second tap does not land on the microphone that takes its place. */
+function useSendStays(isRecording: boolean) {
+  const [sends, setSends] = useState(0);
+  if (isRecording && sends === 0) setSends(1);
+  useEffect(() => {
+    const timer = sends > 0 && !isRecording ? setTimeout(() => setSends(0), SEND_STAYS_MS) : undefined;
+    return () => clearTimeout(timer);
+  }, [sends, isRecording]);
+  return { sendStays: sends > 0, noteSend: () => setSends(sends + 1) };
+}
+
+function QuoteLine({ label, onCancel, children }: { label: string; onCancel: () => void; children: ReactNode }) {
+  return (
+    <View style={styles.line}>
+      <View style={styles.grow}>{children}</View>
+      <IconButton icon={X} label={label} onPress={onCancel} />
+    </View>
+  );
 }
 
 // Not in `memo`: there React 19.2 never updates the effect events that its hooks use.
 export function Composer() {
   const t = useChatTexts();
+  const messageTexts = useMessageTexts();
   const { theme } = useUnistyles();
-  const { text, type, canSend, send, attachments, replyKey, cancelReply } = useComposer();
-  const isEmpty = text === '' && attachments.count === 0 && !attachments.isPreparing;
+  const { chatId, state } = useOpenChat();
+  const { attachments, replyKey, cancelReply, edit, editLast, ...draft } = useComposer();
+  const { text, type } = edit ?? draft;
+  const caret = useCaret(text, type);
+  const mentions = useMentionSuggestions(caret);
+  const { sendStays, noteSend } = useSendStays(attachments.takeover !== undefined);
+  const isSelecting = useStore(state, (open) => open.isSelecting);
+  const hasTimer = useTimerOf(chatId) !== null;
+  const isLaptop = useIsWide() && Platform.OS === 'web';
+  const [isPickingEmoji, setPickingEmoji] = useState(false);
   const input = useRef<TextInput>(null);
   const direction = directionOf(text);
+  const isEmpty = !edit && text === '' && attachments.count === 0 && !attachments.isPreparing;
+  const canSend = edit ? edit.canSave : draft.canSend;
 
-  useEffect(() => {
-    // After the menu that chose the reply has given the focus back.
-    const timer = replyKey === undefined ? undefined : setTimeout(() => input.current?.focus());
-    return () => clearTimeout(timer);
-  }, [replyKey]);
+  // On a phone the focus brings up the keyboard, so there it comes only with a reply or an edit.
+  const focusFor = isSelecting || isPickingEmoji ? undefined : (edit?.key ?? replyKey ?? (isLaptop ? chatId : undefined));
+  useFocusEffect(
+    useCallback(() => {
+      // After the menu or the sheet that has just closed has given the focus back.
+      const timer = focusFor === undefined ? undefined : setTimeout(() => input.current?.focus());
+      return () => clearTimeout(timer);
+    }, [focusFor]),
+  );
 
   function submit() {
     input.current?.focus();
-    void send();
+    if (!canSend) return;
+    noteSend();
+    void (edit ? edit.save() : draft.send());
+  }
+
+  function onKeyPress(event: TextInputKeyPressEvent) {
+    const keys: Partial<Record<string, () => void>> = mentions?.keys ?? {
+      Enter: submit,
+      ArrowUp: isEmpty ? editLast : undefined,
+      Escape: edit?.cancel ?? (replyKey === undefined ? undefined : cancelReply),
+    };
+    const run = keys[commandKeyOf(event) ?? ''];
+    if (run) event.preventDefault();
+    run?.();
   }
 
   return (
-    <>
-      {attachments.panel}
+    // Hidden and not removed, so that chosen files outlast a selection.
+    <View style={isSelecting && styles.hidden}>
+      {!edit && attachments.panel}
+      {mentions && (
+        <MentionSuggestions
+          {...mentions}
+          pick={(person) => {
+            mentions.pick(person);
+            input.current?.focus();
+          }}
+        />
+      )}
       <View style={styles.bar}>
-        {replyKey !== undefined && (
-          <View style={styles.line}>
-            <View style={styles.grow}>
-              <MessageQuote messageKey={replyKey} />
-            </View>
-            <IconButton icon={X} label={t('cancelReply')} onPress={cancelReply} />
-          </View>
+        {edit && (
+          <QuoteLine label={messageTexts('cancelEdit')} onCancel={edit.cancel}>
+            <MessageQuote messageKey={edit.key} heading={messageTexts('editing')} />
+          </QuoteLine>
         )}
-        {attachments.tray}
+        {!edit && replyKey !== undefined && (
+          <QuoteLine label={t('cancelReply')} onCancel={cancelReply}>
+            <MessageQuote messageKey={replyKey} />
+          </QuoteLine>
+        )}
+        {!edit && attachments.tray}
         <View style={styles.line}>
           {attachments.takeover ?? (
             <>
-              {attachments.button}
+              {!edit && attachments.button}
               <PrivateInput
                 ref={input}
                 aria-label={t('message')}
-                placeholder={t('message')}
+                placeholder={hasTimer ? messageTexts('disappearing') : t('message')}
                 placeholderTextColor={theme.colors.onBarQuiet}
                 multiline
-                value={text}
-                onChangeText={type}
-                onKeyPress={(event) => {
-                  if (!isSendKey(event)) return;
-                  event.preventDefault();
-                  submit();
-                }}
+                {...caret.inputProps}
+                onKeyPress={onKeyPress}
                 {...directionProps(direction)}
                 style={[styles.input, styles.directed(direction)]}
               />
+              {isLaptop && <IconButton icon={Smile} label={messageTexts('emoji')} onPress={() => setPickingEmoji(true)} />}
             </>
           )}
-          {attachments.idleAction && (attachments.takeover || isEmpty) ? (
+          {attachments.idleAction && (attachments.takeover || (isEmpty && !sendStays)) ? (
             attachments.idleAction
           ) : (
             <IconButton
-              icon={SendHorizontal}
-              label={t('send')}
+              icon={edit ? Check : SendHorizontal}
+              label={edit ? messageTexts('saveEdit') : t('send')}
               color="onGold"
               fill="gold"
               disabled={!canSend}
@@ -89,7 +159,16 @@ export function Composer() {
           )}
         </View>
       </View>
-    </>
+      {isPickingEmoji && (
+        <EmojiSheet
+          onPick={(emoji) => {
+            caret.insert(emoji);
+            setPickingEmoji(false);
+          }}
+          onClose={() => setPickingEmoji(false)}
+        />
+      )}
+    </View>
   );
 }
 
@@ -114,6 +193,7 @@ const styles = StyleSheet.create((theme, { insets }) => ({
   },
   locked: { minHeight: 60, justifyContent: 'center' },
   line: { flexDirection: 'row', alignItems: 'flex-end', gap: theme.space.sm },
+  hidden: { display: 'none' },
   grow: { flex: 1 },
   directed: (direction: Direction) => ({
     writingDirection: direction,

@@ -1,32 +1,36 @@
 import type { ChatMessage } from '@eme/client/features/chat/model';
+import { MAX_PINNED_MESSAGES } from '@eme/protocol/features/chat/messages';
 import type { LucideIcon } from 'lucide-react-native';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Copy from 'lucide-react-native/icons/copy';
-import Eraser from 'lucide-react-native/icons/eraser';
+import Forward from 'lucide-react-native/icons/forward';
+import Info from 'lucide-react-native/icons/info';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Pin from 'lucide-react-native/icons/pin';
+import PinOff from 'lucide-react-native/icons/pin-off';
 import Reply from 'lucide-react-native/icons/reply';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
-import Animated, { FadeIn } from 'react-native-reanimated';
+import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { useStore } from 'zustand';
 import { askToConfirm } from '@/components/confirm';
 import { copyText } from '@/components/copy-text';
 import { EmojiSheet } from '@/components/EmojiSheet';
 import { Icon } from '@/components/Icon';
-import { ModalLayer } from '@/components/ModalLayer';
 import { QuickEmoji, useRememberEmoji } from '@/components/QuickEmoji';
 import { runAction } from '@/components/toasts';
 import { Touchable } from '@/components/Touchable';
 import { Txt } from '@/components/Txt';
 import { useCommonTexts } from '@/core/i18n/common-texts';
 import { useSession } from '@/core/session';
-import { useOpenChat } from '../hooks/use-open-chat';
+import { useOpenChat, type OpenMenu } from '../hooks/use-open-chat';
 import { useTimelineItem } from '../hooks/use-timeline-item';
 import { useMessageKinds, type AnyContent } from '../message-kinds';
+import { useMessageTexts } from '../message-texts';
 import { useChatTexts } from '../texts';
+import { LiftedMessage } from './LiftedMessage';
 import { useReactionsTo } from './reactions';
-
-const EDGE = 72;
 
 function useClose() {
   const { state } = useOpenChat();
@@ -65,42 +69,42 @@ function CopyAction({ content }: { content: AnyContent }) {
   return hasText && <MenuAction icon={Copy} label={common('copy')} run={() => copyText(content.text)} />;
 }
 
-/** Under the message when it is in the top half of the screen, and over it otherwise. */
-function MenuCard({ y, top, children }: { y: number; top?: ReactNode; children: ReactNode }) {
-  const t = useChatTexts();
-  const { height } = useWindowDimensions();
-  const place = y < height / 2 ? { top: Math.max(EDGE, y + 8) } : { bottom: Math.max(EDGE, height - y + 44) };
+function PinAction({ messageKey }: { messageKey: string }) {
+  const t = useMessageTexts();
+  const { pinned } = useSession().chat;
+  const { chatId } = useOpenChat();
+  const keys = pinned.keysIn(chatId);
+  const isPinned = keys.includes(messageKey);
+  async function toggle() {
+    const question = { title: t('replacePinTitle'), message: t('replacePinHint', { count: MAX_PINNED_MESSAGES }), action: t('pin') };
+    if (!isPinned && keys.length === MAX_PINNED_MESSAGES && !(await askToConfirm(question))) return;
+    await runAction(() => pinned.setPinned(chatId, messageKey, !isPinned));
+  }
+  return <MenuAction icon={isPinned ? PinOff : Pin} label={t(isPinned ? 'unpin' : 'pin')} run={toggle} />;
+}
+
+function MenuCard({ menu, top, children }: { menu: OpenMenu; top?: ReactNode; children: ReactNode }) {
   return (
-    <ModalLayer label={t('messageActions')} onClose={useClose()}>
-      <Animated.View entering={FadeIn.duration(200)} style={{ position: 'absolute', alignSelf: 'center', ...place }}>
-        <View style={styles.card}>
-          {top && <View style={styles.top}>{top}</View>}
-          <View style={styles.actions}>{children}</View>
-        </View>
-      </Animated.View>
-    </ModalLayer>
+    <LiftedMessage {...menu} onClose={useClose()}>
+      {top && <View style={styles.top}>{top}</View>}
+      <View style={styles.actions}>{children}</View>
+    </LiftedMessage>
   );
 }
 
-function SentMenu({ message, y, canWrite }: { message: ChatMessage; y: number; canWrite: boolean }) {
-  const t = useChatTexts();
+function SentMenu({ message, menu, canWrite }: { message: ChatMessage; menu: OpenMenu; canWrite: boolean }) {
+  const t = useMessageTexts();
+  const chatTexts = useChatTexts();
   const { userId, chat } = useSession();
-  const { actions } = chat;
   const { chatId, state } = useOpenChat();
   const close = useClose();
   const remember = useRememberEmoji();
-  const chosen = useReactionsTo(message)[userId];
+  const reaction = useReactionsTo(message)[userId];
   const [isChoosing, setChoosing] = useState(false);
+  const { key } = message;
+  const chosen = [message];
 
-  const react = (emoji: string) =>
-    void runAction(() => actions.react(chatId, message.key, emoji === chosen ? null : emoji), close);
-  async function remove(scope: 'deleteForMe' | 'deleteForEveryone') {
-    if (!(await askToConfirm({ title: t(scope), message: t(`${scope}Hint`), action: t('delete'), danger: true })))
-      return;
-    await runAction(() =>
-      scope === 'deleteForMe' ? actions.deleteForMe(chatId, message.key) : actions.deleteForEveryone(chatId, message),
-    );
-  }
+  const react = (emoji: string) => void runAction(() => chat.actions.react(chatId, key, emoji === reaction ? null : emoji), close);
 
   if (isChoosing) {
     const pick = (emoji: string) => {
@@ -110,16 +114,15 @@ function SentMenu({ message, y, canWrite }: { message: ChatMessage; y: number; c
     return <EmojiSheet onPick={pick} onClose={close} />;
   }
   return (
-    <MenuCard
-      y={y}
-      top={canWrite && <QuickEmoji count={5} chosen={chosen} onPick={react} onMore={() => setChoosing(true)} />}
-    >
-      {canWrite && <MenuAction icon={Reply} label={t('reply')} run={() => state.setState({ replyKey: message.key })} />}
-      <CopyAction content={message.content} />
-      <MenuAction icon={Eraser} label={t('deleteForMe')} run={() => remove('deleteForMe')} />
-      {actions.canDeleteForEveryone(message) && (
-        <MenuAction danger icon={Trash} label={t('deleteForEveryone')} run={() => remove('deleteForEveryone')} />
-      )}
+    <MenuCard menu={menu} top={canWrite && <QuickEmoji count={5} chosen={reaction} onPick={react} onMore={() => setChoosing(true)} />}>
+      {canWrite && <MenuAction icon={Reply} label={chatTexts('reply')} run={() => state.setState({ replyKey: key, editKey: undefined })} />}
+      {canWrite && chat.edits.canEdit(message) && <MenuAction icon={Pencil} label={t('edit')} run={() => state.setState({ editKey: key })} />}
+      {chat.forwarding.canForward(message) && <MenuAction icon={Forward} label={t('forward')} run={() => state.setState({ chosen, sheet: 'forward' })} />}
+      <CopyAction content={menu.bubble.content} />
+      {canWrite && <PinAction messageKey={key} />}
+      <MenuAction icon={CircleCheck} label={t('select')} run={() => state.setState({ chosen, isSelecting: true })} />
+      <MenuAction icon={Info} label={t('details')} run={() => state.setState({ chosen, sheet: 'details' })} />
+      <MenuAction danger icon={Trash} label={chatTexts('delete')} run={() => state.setState({ chosen, sheet: 'delete' })} />
     </MenuCard>
   );
 }
@@ -129,41 +132,29 @@ export function MessageMenu({ canWrite }: { canWrite: boolean }) {
   const { actions } = useSession().chat;
   const { chatId, state } = useOpenChat();
   const menu = useStore(state, (open) => open.menu);
-  const latest = useTimelineItem(menu && 'message' in menu ? menu.message.key : undefined);
+  const latest = useTimelineItem(menu?.bubble.messageKey);
   if (!menu) return null;
-  if ('message' in menu) {
-    const message = latest === undefined ? menu.message : latest;
-    return message?.type === 'message' && <SentMenu message={message} y={menu.y} canWrite={canWrite} />;
+  const { subject } = menu;
+  if ('message' in subject) {
+    const message = latest === undefined ? subject.message : latest;
+    return message?.type === 'message' && <SentMenu message={message} menu={menu} canWrite={canWrite} />;
   }
   return (
-    <MenuCard y={menu.y}>
-      <CopyAction content={menu.outgoing.payload} />
-      <MenuAction
-        danger
-        icon={Trash}
-        label={t('delete')}
-        run={() => runAction(() => actions.takeBack(chatId, menu.outgoing.id))}
-      />
+    <MenuCard menu={menu}>
+      <CopyAction content={menu.bubble.content} />
+      <MenuAction danger icon={Trash} label={t('delete')} run={() => runAction(() => actions.takeBack(chatId, subject.outgoing.id))} />
     </MenuCard>
   );
 }
 
 const styles = StyleSheet.create((theme) => ({
-  card: {
-    width: 288,
-    borderRadius: theme.radius.lg,
-    borderWidth: 1,
-    borderColor: theme.colors.gold,
-    backgroundColor: theme.colors.card,
-  },
   top: { padding: theme.space.sm, borderBottomWidth: 1, borderColor: theme.colors.neutral },
   actions: { flexDirection: 'row', flexWrap: 'wrap', padding: theme.space.xs },
   action: {
-    flexGrow: 1,
-    flexBasis: theme.type.caption.fontSize * 5.5,
+    // Four to a row, and fewer when the text is large.
+    width: theme.type.caption.fontSize * 5.75,
     alignItems: 'center',
     gap: theme.space.xs,
     paddingVertical: theme.space.sm,
-    paddingHorizontal: 2,
   },
 }));

@@ -8,14 +8,22 @@ import { useTimelineItem } from '../hooks/use-timeline-item';
 import { useMessageKinds } from '../message-kinds';
 import { useChatTexts } from '../texts';
 
-export function MessageQuote({ messageKey, canJump = false }: { messageKey: string; canJump?: boolean }) {
+interface Props {
+  messageKey: string;
+  /** In place of the sender's name. */
+  heading?: string;
+  canJump?: boolean;
+}
+
+export function MessageQuote({ messageKey, heading, canJump = false }: Props) {
   const t = useChatTexts();
   const { snippetOf } = useMessageKinds();
   const { jumps } = useOpenChat();
   const item = useTimelineItem(messageKey);
   const senderId = messageKey.split(':')[1];
   const name = useNameOf(senderId);
-  const title = senderId === useSession().userId ? t('you') : name;
+  const isOwn = senderId === useSession().userId;
+  const title = heading ?? (isOwn ? t('you') : name);
   if (item === undefined) return <QuoteBox title={title} text=" " />;
   if (item?.type !== 'message')
     return <QuoteBox title={title} text={t(item?.type === 'deleted' ? 'deleted' : 'notHere')} isGone />;

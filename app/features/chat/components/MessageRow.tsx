@@ -7,22 +7,18 @@ import { useStore } from 'zustand';
 import { Icon } from '@/components/Icon';
 import { Txt } from '@/components/Txt';
 import { useSession } from '@/core/session';
-import { PersonAvatar, useNameOf, usePerson } from '@/features/people';
+import { PersonAvatar, usePerson } from '@/features/people';
 import { useOpenChat } from '../hooks/use-open-chat';
 import { useChatTexts } from '../texts';
-import { Bubble } from './Bubble';
+import { BubbleWithMenu } from './BubbleWithMenu';
 import { ReactionPills } from './reactions';
-import { WithMenu } from './WithMenu';
+import { SelectionTick } from './selection';
+import { TimerLine } from './timers';
 
-function SenderLine({ senderId }: { senderId: string }) {
-  return (
-    <View style={styles.sender}>
-      <PersonAvatar person={usePerson(senderId)} size={24} />
-      <Txt size="caption" weight="semibold" color="quiet" numberOfLines={1}>
-        {useNameOf(senderId)}
-      </Txt>
-    </View>
-  );
+const AVATAR_SIZE = 24;
+
+function SenderAvatar({ senderId }: { senderId: string }) {
+  return <PersonAvatar person={usePerson(senderId)} size={AVATAR_SIZE} />;
 }
 
 function Tombstone({ isOwn, text }: { isOwn: boolean; text: string }) {
@@ -36,7 +32,7 @@ function Tombstone({ isOwn, text }: { isOwn: boolean; text: string }) {
   );
 }
 
-function LiveMessage({ message, isOwn }: { message: ChatMessage; isOwn: boolean }) {
+function LiveMessage({ message, isOwn, showsName }: { message: ChatMessage; isOwn: boolean; showsName: boolean }) {
   const t = useChatTexts();
   const { outbox, chat } = useSession();
   const { chatId } = useOpenChat();
@@ -45,14 +41,20 @@ function LiveMessage({ message, isOwn }: { message: ChatMessage; isOwn: boolean 
     const theirs = chats.get(chatId)?.theirs;
     return isOwn && theirs ? statusOf(message, theirs) : undefined;
   });
+  const unsentEdit = useStore(outbox.items.rows, () => (isOwn ? chat.edits.unsent(message.key) : undefined));
   if (isDeleting) return <Tombstone isOwn text={t('deleting')} />;
   return (
     <>
-      <WithMenu isOwn={isOwn} subject={{ message }}>
-        {(onMenu) => (
-          <Bubble messageKey={message.key} content={message.content} at={message.at} status={status} onMenu={onMenu} />
-        )}
-      </WithMenu>
+      <BubbleWithMenu
+        subject={{ message }}
+        messageKey={message.key}
+        content={unsentEdit ? { ...message.content, text: unsentEdit.text, mentions: unsentEdit.mentions } : message.content}
+        at={message.at}
+        authorId={showsName ? message.senderId : undefined}
+        isEdited={message.editedAt !== undefined}
+        expiresAt={message.expiresAt}
+        status={unsentEdit ? 'sending' : status}
+      />
       <ReactionPills message={message} isOwn={isOwn} />
       {message.fromUnlistedDevice && (
         <Txt size="caption" color="error" style={styles.note}>
@@ -78,27 +80,37 @@ export function MessageRow({ message, startsRun, inGroup }: Props) {
   const t = useChatTexts();
   const isOwn = message.senderId === useSession().userId;
   const isHighlighted = useStore(useOpenChat().state, ({ highlightedKey }) => highlightedKey === message.key);
+  const isSelecting = useStore(useOpenChat().state, (open) => open.isSelecting === true);
+  if (message.type === 'message' && message.content.kind === 'timer')
+    return <TimerLine senderId={message.senderId} content={message.content} />;
+  const hasAvatar = inGroup && !isOwn;
   return (
-    <View style={[styles.row(startsRun), isHighlighted && styles.highlighted]}>
-      {inGroup && startsRun && !isOwn && <SenderLine senderId={message.senderId} />}
-      {message.type === 'deleted' ? (
-        <Tombstone isOwn={isOwn} text={t('deleted')} />
-      ) : (
-        <LiveMessage message={message} isOwn={isOwn} />
-      )}
+    <View style={[styles.row(startsRun, isSelecting), isHighlighted && styles.highlighted]}>
+      {hasAvatar && <View style={styles.avatar}>{startsRun && <SenderAvatar senderId={message.senderId} />}</View>}
+      <View style={styles.body}>
+        {message.type === 'deleted' ? (
+          <Tombstone isOwn={isOwn} text={t('deleted')} />
+        ) : (
+          <LiveMessage message={message} isOwn={isOwn} showsName={hasAvatar && startsRun} />
+        )}
+      </View>
+      {isSelecting && message.type === 'message' && <SelectionTick message={message} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create((theme) => ({
-  row: (startsRun: boolean) => ({
-    gap: theme.space.xs,
-    paddingHorizontal: theme.space.lg,
+  row: (startsRun: boolean, isSelecting: boolean) => ({
+    flexDirection: 'row',
+    gap: theme.space.sm,
+    paddingLeft: isSelecting ? theme.space.huge : theme.space.lg,
+    paddingRight: theme.space.lg,
     paddingVertical: 2,
     marginTop: startsRun ? theme.space.sm : 0,
   }),
   highlighted: { backgroundColor: theme.colors.notice },
-  sender: { flexDirection: 'row', alignItems: 'center', gap: theme.space.sm },
+  avatar: { width: AVATAR_SIZE },
+  body: { flex: 1, gap: theme.space.xs },
   note: { textAlign: 'right' },
   tombstone: (isOwn: boolean) => ({
     alignSelf: isOwn ? 'flex-end' : 'flex-start',

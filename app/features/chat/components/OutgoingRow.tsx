@@ -10,8 +10,7 @@ import { useErrorTexts } from '@/core/i18n/error-texts';
 import { useSession } from '@/core/session';
 import { useOpenChat } from '../hooks/use-open-chat';
 import { useChatTexts } from '../texts';
-import { Bubble } from './Bubble';
-import { WithMenu } from './WithMenu';
+import { BubbleWithMenu } from './BubbleWithMenu';
 
 interface Props {
   outgoing: OutgoingMessage;
@@ -30,11 +29,7 @@ export const OutgoingRow = memo(function OutgoingRow({ outgoing, isBehindFailed 
   const why = isBehindFailed ? t('behindFailed') : setback;
   return (
     <View style={styles.row}>
-      <WithMenu isOwn subject={{ outgoing }}>
-        {(onMenu) => (
-          <Bubble content={payload} at={queuedAt} status={isBehindFailed ? 'waiting' : state} onMenu={onMenu} />
-        )}
-      </WithMenu>
+      <BubbleWithMenu subject={{ outgoing }} content={payload} at={queuedAt} status={isBehindFailed ? 'waiting' : state} />
       {why && (
         <Txt size="caption" color={hasFailed ? 'error' : 'quiet'} style={styles.reason}>
           {hasFailed ? `${t('failed')}. ${why}` : why}

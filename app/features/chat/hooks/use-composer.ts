@@ -8,6 +8,7 @@ import { useFeatureParts } from '@/core/feature';
 import { useSession } from '@/core/session';
 import type { ComposerAttachments } from '../slots';
 import { useChatTexts } from '../texts';
+import { useEdit } from './use-edit';
 import { useOpenChat } from './use-open-chat';
 import { useTimelineItem } from './use-timeline-item';
 
@@ -61,18 +62,29 @@ export function useComposer() {
   function giveBack(problem: Problem, unsent: string) {
     setText((typedSince) => unsent + typedSince);
     state.setState({ replyKey });
+    explain(problem);
+  }
+
+  function explain(problem: Problem) {
     if (problem.fields?.text === 'too_long') showToast({ text: t('tooLong'), isError: true });
     else showProblem(problem);
+  }
+
+  async function editLast() {
+    const message = await chat.edits.lastEditable(chatId);
+    if (message) state.setState({ editKey: message.key });
   }
 
   async function send() {
     if (!canSend) return;
     setText('');
     cancelReply();
-    if (attachments.count > 0) return attachments.send({ text, replyTo });
-    const result = await outbound.send(chatId, { kind: 'text', text, replyTo });
+    const words = { text, replyTo, mentions: chat.mentionsIn(chatId, text) };
+    if (attachments.count > 0) return attachments.send(words);
+    const result = await outbound.send(chatId, { kind: 'text', ...words });
     return result.ok ? jumps.emit() : giveBack(result.problem, text);
   }
 
-  return { text, type, canSend, send, attachments, replyKey, cancelReply };
+  const edit = useEdit(explain);
+  return { text, type, canSend, send, attachments, replyKey, cancelReply, edit, editLast: () => lifetime.background(editLast()) };
 }

@@ -20,11 +20,12 @@ export function useTimelineItem(key: string | undefined): TimelineItem | null | 
       }),
     );
     return timelines.changed.listen((changedId, changes) => {
-      for (const [at, item] of changedId === chatId ? changes : []) {
-        if (at !== position && item?.key !== key) continue;
-        position = at;
-        setFound({ key, item });
-      }
+      if (changedId !== chatId) return;
+      // It may have moved, and another may then be at its old position.
+      const [at, item = null] = [...changes].find(([, each]) => each?.key === key) ?? [];
+      if (at === undefined && (position === undefined || !changes.has(position))) return;
+      position = at;
+      setFound({ key, item });
     });
   }, [lifetime, chat, chatId, key]);
 

@@ -14,7 +14,7 @@ export type TimelineRow =
   | { key: string; outgoing: OutgoingMessage; isBehindFailed: boolean };
 
 const senderOf = (item: TimelineItem | undefined) =>
-  item?.type === 'message' || item?.type === 'deleted' ? item.senderId : undefined;
+  (item?.type === 'message' && item.content.kind !== 'timer') || item?.type === 'deleted' ? item.senderId : undefined;
 
 export function useTimelineRows(timeline: TimelineWindow) {
   const { outbox, userId, chat } = useSession();

@@ -18,8 +18,11 @@ import { VerificationNotice } from '@/features/trust';
 import { ChatHeader } from '../components/ChatHeader';
 import { Composer, LockedComposer } from '../components/Composer';
 import { MessageMenu } from '../components/MessageMenu';
+import { MessageSheets } from '../components/MessageSheets';
+import { PinnedBar } from '../components/PinnedBar';
 import { ReactorsSheet } from '../components/reactions';
 import { RequestGate } from '../components/RequestGate';
+import { SelectionBar } from '../components/selection';
 import { Timeline } from '../components/Timeline';
 import { useChat, useChatTitle } from '../hooks/use-chats';
 import { createOpenChat, OpenChatContext } from '../hooks/use-open-chat';
@@ -65,7 +68,9 @@ const OpenChat = memo(function OpenChat({ chatId, title, peerId, isGroup, isMemb
       )}
       {peerId && <VerificationNotice userId={peerId} chatId={chatId} />}
       <Slot name="ChatBanner" chatId={chatId} peerId={peerId} />
+      <PinnedBar canWrite={canWrite} />
       <Timeline inGroup={isGroup} />
+      <SelectionBar />
       {canWrite && <Composer />}
       {!isMember && <LockedComposer reason={t('lockedOut')} />}
       {account === 'gone' && !isBlocked && <LockedComposer reason={listTexts('accountGone')} />}
@@ -78,6 +83,7 @@ const OpenChat = memo(function OpenChat({ chatId, title, peerId, isGroup, isMemb
         </LockedComposer>
       )}
       <MessageMenu canWrite={canWrite} />
+      <MessageSheets />
       <ReactorsSheet />
       <Slot name="ChatOverlay" />
     </OpenChatContext>

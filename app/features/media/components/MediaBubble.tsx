@@ -98,6 +98,6 @@ const styles = StyleSheet.create((theme) => ({
     paddingVertical: 2,
     pointerEvents: 'none',
     borderRadius: theme.radius.pill,
-    backgroundColor: isOwn ? theme.colors.gold : theme.colors.card,
+    backgroundColor: isOwn ? theme.colors.own : theme.colors.card,
   }),
 }));

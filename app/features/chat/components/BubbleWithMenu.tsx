@@ -1,29 +1,28 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import { useRef, useState, type ReactNode } from 'react';
+import { useRef, useState } from 'react';
 import { Platform, Pressable, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Icon } from '@/components/Icon';
 import { Touchable } from '@/components/Touchable';
 import { useOpenChat, type MenuSubject } from '../hooks/use-open-chat';
+import type { BubbleProps } from '../message-kinds';
 import { useChatTexts } from '../texts';
-
-interface Props {
-  isOwn: boolean;
-  subject: MenuSubject;
-  children: (openMenu: () => void) => ReactNode;
-}
+import { Bubble } from './Bubble';
 
 /** Sets a bubble on its side. Its menu opens by a long press, a right click, or a button that shows on hover and on keyboard focus. */
-export function WithMenu({ isOwn, subject, children }: Props) {
+export function BubbleWithMenu({ subject, ...shown }: BubbleProps & { subject: MenuSubject }) {
+  const isOwn = shown.status !== undefined;
   const t = useChatTexts();
   const { state } = useOpenChat();
   const bubble = useRef<View>(null);
   const [isPointedAt, setPointedAt] = useState(false);
-  const open = (y: number) => state.setState({ menu: { ...subject, y } });
-  const openBeside = () => bubble.current?.measureInWindow((_x, y, _width, height) => open(y + height));
+  const open = () =>
+    bubble.current?.measureInWindow((x, y, width, height) =>
+      state.setState({ menu: { subject, bubble: shown, place: { x, y, width, height } } }),
+    );
   const onContextMenu = (event: MouseEvent) => {
     event.preventDefault();
-    openBeside();
+    open();
   };
 
   return (
@@ -37,18 +36,18 @@ export function WithMenu({ isOwn, subject, children }: Props) {
         accessible={false}
         tabIndex={-1}
         delayLongPress={350}
-        onLongPress={({ nativeEvent }) => open(nativeEvent.pageY)}
+        onLongPress={open}
         {...{ onContextMenu }}
         style={styles.bubble}
       >
-        {children(openBeside)}
+        <Bubble {...shown} onMenu={open} />
       </Pressable>
       {Platform.OS === 'web' && (
         <Touchable
           aria-label={t('messageActions')}
           onFocus={() => setPointedAt(true)}
           onBlur={() => setPointedAt(false)}
-          onPress={openBeside}
+          onPress={open}
           style={styles.more}
         >
           {isPointedAt && <Icon of={Ellipsis} color="quiet" />}
