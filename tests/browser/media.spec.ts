@@ -46,8 +46,8 @@ test('a photo and a video arrive upright and with no location, and deleting clos
   expect([width, height, exif, red > 200, blue < 50]).toEqual([30, 60, undefined, true, true]);
 
   await sender.menuOf('the harbour');
-  await sender.confirm('Delete for everyone');
   await sender.confirm('Delete');
+  await sender.row('Delete for everyone').click();
   await expect(receiver.dialog).toBeHidden();
   await expect.poll(() => world.blobKeys('media')).toEqual([]);
 

@@ -13,23 +13,26 @@ test('a message that is an hour old is deleted for everyone', async ({ world, op
   const [a, b] = [await openPhone(ada), await openPhone(bo)];
   await b.button('Ada Lind').click();
   await b.menuOf('regretted');
-  await expect(b.button('Delete for me')).toBeVisible();
-  await expect(b.button('Delete for everyone')).toBeHidden();
+  await b.button('Delete').click();
+  await expect(b.row('Delete for me')).toBeVisible();
+  await expect(b.row('Delete for everyone')).toBeHidden();
+  await b.button('Close').click();
+  await b.menuOf('regretted');
   await b.button('Reply').click();
   await expect(b.button('Cancel reply')).toBeVisible();
 
   await a.button('Bo Berg').click();
   await a.timeline.getByText('regretted').click({ delay: 700 });
   expect(await a.accessibilityFaults()).toEqual([]);
-  await a.button('Delete for everyone').click();
-  await a.confirm('Delete');
+  await a.button('Delete').click();
+  await a.row('Delete for everyone').click();
   for (const phone of [a, b]) await expect(phone.timeline.getByText('Message deleted')).toBeVisible();
   // The reply that was being written loses it too.
   await expect(b.button('Cancel reply')).toBeHidden();
   expect(await b.page.content()).not.toContain('regretted');
 });
 
-test('after 25 hours, deleting for everyone is not offered', async ({ world, openPhone }) => {
+test('after 25 hours, neither editing nor deleting for everyone is offered', async ({ world, openPhone }) => {
   const { ada, chatId } = await friends(world);
   await ada.say(chatId, 'old');
   world.advance(25 * HOUR);
@@ -38,10 +41,12 @@ test('after 25 hours, deleting for everyone is not offered', async ({ world, ope
   await a.send('connected');
   await expect(a.timeline.getByRole('img', { name: 'Sending' })).toBeHidden();
   await a.menuOf('old');
-  await expect(a.button('Delete for me')).toBeVisible();
-  await expect(a.button('Delete for everyone')).toBeHidden();
-  await a.button('Delete for me').click();
-  await a.confirm('Delete');
+  await expect(a.button('Reply')).toBeVisible();
+  await expect(a.button('Edit')).toBeHidden();
+  await a.button('Delete').click();
+  await expect(a.row('Delete for me')).toBeVisible();
+  await expect(a.row('Delete for everyone')).toBeHidden();
+  await a.row('Delete for me').click();
   await expect(a.timeline.getByText('old', { exact: true })).toBeHidden();
 });
 

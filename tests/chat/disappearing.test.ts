@@ -26,6 +26,21 @@ test('a timer holds for what either side writes after it, until it is turned off
   }
 });
 
+test('what is written offline disappears if the other side has meanwhile turned the timer on, or off', async () => {
+  const { world, ada, bo, chatId } = await twoFriends();
+  await ada.say(chatId, 'hello');
+  for (const durationMs of [HOUR, null]) {
+    ada.setOnline(false);
+    await ada.queue(chatId, `before ${durationMs}`);
+    world.advance(MINUTE);
+    unwrap(await bo.session.chat.timers.set(chatId, durationMs));
+    await bo.drained();
+    ada.setOnline(true);
+    expect((await bo.message(chatId, `before ${durationMs}`)).expiresAt).toBeGreaterThan(world.now());
+    await ada.drained();
+  }
+});
+
 test('a message leaves an offline device by itself, with its snippet, pin, draft, notification and file', async () => {
   const { world, ada, bo, chatId } = await twoFriends();
   unwrap(await ada.session.chat.timers.set(chatId, HOUR));

@@ -33,7 +33,7 @@ export class Outbound {
   /** The tries that are under way, by message id. */
   readonly inFlight = new Map<string, Promise<void>>();
   /** When a message that is sent now must disappear. */
-  deadlineFor: (chatId: string, content: ReceivedContent) => number | undefined = () => undefined;
+  deadlineFor: (chatId: string, id: string, content: ReceivedContent) => number | undefined = () => undefined;
   private readonly enqueue;
 
   constructor(
@@ -45,6 +45,7 @@ export class Outbound {
       | 'store'
       | 'api'
       | 'connection'
+      | 'sync'
       | 'logs'
       | 'outbox'
       | 'deviceLists'
@@ -59,7 +60,7 @@ export class Outbound {
     private readonly inbound: Inbound,
   ) {
     this.enqueue = core.outbox.define<MessageContent>('message', ({ id, queue: chatId, payload }) => {
-      const trying = this.introduce(this.chatOf(chatId)).then(() => this.transmitMessage(chatId, id, payload));
+      const trying = this.sendQueued(chatId, id, payload);
       this.inFlight.set(id, trying);
       return trying.finally(() => this.inFlight.delete(id));
     });
@@ -130,9 +131,11 @@ export class Outbound {
     }
   }
 
-  /** For an entry that acts on a message. It is given up if the user is no longer in the chat. */
+  /** For an entry that acts on a message. It is given up if that is gone, or the user is no longer in the chat. */
   async transmitAbout(key: string, header: ChatHeader, content: unknown) {
-    const expiresAt = (await this.itemOf(header.scope, key))?.expiresAt;
+    const message = await this.itemOf(header.scope, key);
+    if (message?.type !== 'message') return;
+    const { expiresAt } = message;
     try {
       // Like a message, it makes a request to someone who is no longer a friend.
       await this.introduce(this.chatOf(header.scope));
@@ -147,7 +150,7 @@ export class Outbound {
     const { store, outbox, userId } = this.core;
     // A message that is sent again keeps its deadline.
     const earlier = await this.itemOf(chatId, messageKeyOf(userId, id));
-    const expiresAt = earlier ? earlier.expiresAt : this.deadlineFor(chatId, content);
+    const expiresAt = earlier ? earlier.expiresAt : this.deadlineFor(chatId, id, content);
     const transmit = (sent: ReceivedContent) => {
       const mediaIds = this.kinds.filesOf(this.kinds.read(sent)).map((file) => file.id);
       return this.transmit(
@@ -166,6 +169,14 @@ export class Outbound {
       await store.transact((tx) => outbox.items.patch(tx, id, { payload }));
       await transmit(payload);
     }
+  }
+
+  private async sendQueued(chatId: string, id: string, content: ReceivedContent) {
+    const { sync, logs } = this.core;
+    await this.introduce(this.chatOf(chatId));
+    // Just after connecting, the log may still hold a new timer, or this message itself with the deadline that it was given.
+    if (sync.phase.getState() !== 'synced') await logs.catchUp([chatId]);
+    await this.transmitMessage(chatId, id, content);
   }
 
   async itemOf(chatId: string, key: string) {

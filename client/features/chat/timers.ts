@@ -15,7 +15,9 @@ import type { Outbound } from './outbound';
  */
 export const timerKeyOf = defineSettingFamily(
   'timer/',
-  z.object({ durationMs: timerDurationSchema, seq: sequenceSchema, at: z.number() }),
+  z.object({ durationMs: timerDurationSchema, seq: sequenceSchema, at: z.number(),
+ /** The timer before it, if someone else changed that. */
+ formerMs: timerDurationSchema }),
   { narrower: 'set' },
 );
 
@@ -27,10 +29,7 @@ export class Timers {
     private readonly outbound: Outbound,
   ) {
     chats.kinds.register(['timer'], { schema: timerContentSchema, isLine: true });
-    outbound.deadlineFor = (chatId, { kind }) => {
-      const durationMs = this.durationIn(chatId);
-      return durationMs && kind !== 'timer' ? core.clock.now() + durationMs : undefined;
-    };
+    outbound.deadlineFor = (chatId, id, { kind }) => (kind === 'timer' ? undefined : this.deadlineFor(chatId, id));
     chats.timelines.onWrite((tx, chatId, before, after) => {
       if (after?.type === 'message' && before?.type !== 'message') this.adopt(tx, chatId, after);
       if (after?.type === 'notice' && !before) this.repeatForNewMembers(tx, chatId, after);
@@ -52,12 +51,23 @@ export class Timers {
     return this.outbound.send(chatId, { kind: 'timer', text: '', durationMs }, { keepDraft: true });
   }
 
-  private adopt(tx: Transaction, chatId: string, { content, seq: ownSeq, at }: ChatMessage) {
+  /** A message that waited while someone else changed the timer lasts no longer than its writer was shown. */
+  private deadlineFor(chatId: string, id: string) {
+    const { settings, outbox, clock } = this.core;
+    const timer = settings.get(timerKeyOf(chatId));
+    const isOlder = timer && (outbox.items.get(id)?.queuedAt ?? Infinity) < timer.at;
+    const durationMs = Math.min(timer?.durationMs ?? Infinity, (isOlder && timer.formerMs) || Infinity);
+    return durationMs === Infinity ? undefined : clock.now() + durationMs;
+  }
+
+  private adopt(tx: Transaction, chatId: string, { senderId, content, seq: ownSeq, at }: ChatMessage) {
     if (content.kind !== 'timer') return;
     const { settings } = this.core;
     const seq = Math.min(content.repeats ?? ownSeq, ownSeq);
-    if (seq > (settings.get(timerKeyOf(chatId), tx)?.seq ?? 0))
-      settings.edit(tx, timerKeyOf(chatId), { durationMs: content.durationMs, seq, at });
+    const former = settings.get(timerKeyOf(chatId), tx);
+    if (seq <= (former?.seq ?? 0)) return;
+    const formerMs = senderId === this.core.userId ? null : (former?.durationMs ?? null);
+    settings.edit(tx, timerKeyOf(chatId), { durationMs: content.durationMs, seq, at, formerMs });
   }
 
   /** New members cannot read what came before them, so whoever adds them tells them the timer. */
