@@ -25,6 +25,19 @@ describe('forwarding', () => {
     expect(ada.session.chat.edits.canEdit(await ada.message(withCy, 'two'))).toBe(false);
   });
 
+  test("a forwarded photo outlives the original's deletion", async () => {
+    const { world, ada, bo, cy, chatId } = await threeFriends();
+    const bytes = Buffer.from('the view from the cabin');
+    unwrap(await bo.attach(chatId, bytes, {}, { text: 'view' }));
+    const original = await ada.message(chatId, 'view');
+    unwrap(await ada.session.chat.forwarding.forward([original], [ada.chatIdWith(cy)]));
+    const copy = await cy.message(ada.chatIdWith(cy), 'view');
+    unwrap(await bo.session.chat.actions.deleteForEveryone(chatId, original));
+    await eventually(() => linesOf(ada, chatId)).toEqual(['deleted']);
+    await world.runJobs();
+    expect([copy.content.forwarded, await cy.fileOf(copy), await ada.fileOf(copy)]).toEqual([true, bytes, bytes]);
+  });
+
   test('to six chats, or to one that cannot be written in, nothing is sent', async () => {
     const { ada, cy, chatId } = await threeFriends();
     await ada.say(chatId, 'one');

@@ -9,17 +9,25 @@ export interface Intents {
   messages: { device: Device; chatId: string; text: string; id?: string; mayBeDeleted?: boolean }[];
   reactions: Map<string, { key: string; emoji: string | null }>;
   votes: Map<string, { key: string; value: number[] | null }>;
+  edits: Map<string, { target: string; text: string }>;
+}
+
+/** The messages that were sent, in any try, with a deadline that has passed. */
+function expiredIdsIn(world: World) {
+  const frames = world.devices.flatMap(({ traffic }) => traffic.filter((text) => text.includes('"type":"message.send"')));
+  const headers = frames.map((text) => JSON.parse(text).data.header);
+  return new Set<string>(headers.filter(({ expiresAt }) => expiresAt <= world.now()).map(({ id }) => id));
 }
 
 /** Everything that was accepted for sending is in the log once, and each device's messages are in the order written. */
-function checkLog(entries, { messages }: Intents) {
+function checkLog(entries, { messages }: Intents, expiredIds: Set<string>) {
   const seqOf = groupBy(entries, (entry) => entry.messageId);
   for (const own of groupBy(messages, ({ device, chatId }) => device.core.deviceId + chatId).values()) {
     let last = 0;
     for (const { id, text, mayBeDeleted } of own.filter(({ id }) => id)) {
       const [entry, ...repeats] = seqOf.get(id) ?? [];
       assert.equal(repeats.length, 0, `${text} was doubled`);
-      if (mayBeDeleted) continue;
+      if (mayBeDeleted || expiredIds.has(id)) continue;
       assert.equal(entry?.type, 'message.new', `${text} was lost`);
       assert.ok(entry.seq > last, `${text} overtook an earlier message`);
       last = entry.seq;
@@ -45,10 +53,9 @@ function checkReaders(log, founderIds: string[], devices: Device[], startOf: (de
   }
 }
 
-async function checkTimeline(device: Device, chatId: string, log, intents: Intents) {
+async function checkTimeline(device: Device, chatId: string, log, intents: Intents, expiredIds: Set<string>) {
   const texts = new Map(intents.messages.map(({ id, text }) => [id, text]));
   const given = log.filter(({ wraps }) => wraps?.some(({ deviceId }) => deviceId === device.core.deviceId));
-  const deleted = new Set(log.filter(({ data }) => data.inPlace).map(({ messageId }) => messageId));
   const items = (await device.timeline(chatId)).filter(({ type }) => type !== 'notice');
   assert.deepEqual(
     items.filter(({ type }) => type === 'set-aside'),
@@ -58,9 +65,8 @@ async function checkTimeline(device: Device, chatId: string, log, intents: Inten
 
   const expected = new Map();
   for (const { type, messageId: id, senderId, data } of given) {
-    if (type === 'message.new') expected.set(messageKeyOf(senderId, id), { id, reactions: {}, votes: {} });
-    if (type === 'message.deleted')
-      assert.ok(!items.some((item) => item.id === data.header.target), 'a deleted message is still shown');
+    if (type === 'message.new') expected.set(messageKeyOf(senderId, id), { id, expiresAt: data.header.expiresAt, reactions: {}, votes: {} });
+    if (type === 'message.edited') texts.set(data.header.target, intents.edits.get(id).text);
     const reaction = type === 'reaction' && intents.reactions.get(id);
     const reactions = expected.get(reaction?.key)?.reactions;
     if (reactions && reaction.emoji) reactions[senderId] = reaction.emoji;
@@ -70,11 +76,12 @@ async function checkTimeline(device: Device, chatId: string, log, intents: Inten
     if (votes && vote.value) votes[senderId] = vote.value;
     else if (votes) delete votes[senderId];
   }
-  // Someone who had left when a message was deleted is not told, and keeps it.
-  const shown = items.filter(({ type, id }) => type === 'message' && !deleted.has(id));
+  // A message whose acknowledgement was lost until after its deadline is stored anew, and is not shown twice.
+  const isSentAnew = ({ id }) => expiredIds.has(id) && log.some(({ messageId }) => messageId === id);
+  const shown = items.filter((item) => item.type === 'message' && !isSentAnew(item));
   assert.deepEqual(
-    shown.map(({ id, reactions = {}, annotations }) => ({ id, reactions, votes: annotations?.vote ?? {} })),
-    [...expected.values()],
+    shown.map(({ id, expiresAt, reactions = {}, annotations }) => ({ id, expiresAt, reactions, votes: annotations?.vote ?? {} })),
+    [...expected.values()].filter((message) => !isSentAnew(message)),
     `${device.handle} disagrees with the log`,
   );
   for (const { id, content } of shown) assert.equal(content.text, texts.get(id) ?? content.text);
@@ -96,7 +103,8 @@ export async function checkAgreement(world: World, intents: Intents, founders: M
   const entries = rows.map((row) => ({ ...row, data: JSON.parse(row.data), wraps: JSON.parse(row.wraps) }));
   const starts = await world.db.selectFrom('deviceStarts').selectAll().execute();
   const members = await world.db.selectFrom('members').selectAll().execute();
-  checkLog(entries, intents);
+  const expiredIds = expiredIdsIn(world);
+  checkLog(entries, intents, expiredIds);
 
   for (const [chatId, log] of groupBy(entries, (entry) => entry.logId)) {
     const memberIds = members.filter(({ conversationId }) => conversationId === chatId).map(({ userId }) => userId);
@@ -109,7 +117,7 @@ export async function checkAgreement(world: World, intents: Intents, founders: M
     for (const device of world.devices) {
       // A device that is waiting for approval takes no part in groups.
       if (founders.has(chatId) && device.core.settings.access !== 'approved') continue;
-      await checkTimeline(device, chatId, log, intents);
+      await checkTimeline(device, chatId, log, intents, expiredIds);
       if (memberIds.includes(device.id))
         assert.deepEqual([...device.chat(chatId).memberIds].sort(), [...memberIds].sort(), 'the members differ');
     }

@@ -1,4 +1,5 @@
-import { DAY, MINUTE } from '@eme/protocol/core/time';
+import { DAY, HOUR, MINUTE } from '@eme/protocol/core/time';
+import { sweepExpiredEntries } from '@eme/server/features/chat/deadlines';
 import fc from 'fast-check';
 import type { Device } from '../support/device';
 import { until } from '../support/until';
@@ -13,6 +14,9 @@ const WEIGHTS = {
   react: 10,
   poll: 4,
   vote: 8,
+  edit: 8,
+  forward: 4,
+  timer: 2,
   delete: 8,
   read: 8,
   membership: 5,
@@ -32,7 +36,7 @@ export async function simulate(seed: number, operations: number, sabotage?: (dev
   const oneOf = <Item>(items: Item[]) => items[roll(items.length || 1)];
 
   const world = await World.create();
-  const intents: Intents = { messages: [], reactions: new Map(), votes: new Map() };
+  const intents: Intents = { messages: [], reactions: new Map(), votes: new Map(), edits: new Map() };
   const restarts = new Map<Device, Promise<void>>();
   try {
     const firsts = await Promise.all(Array.from({ length: PEOPLE }, (_, n) => world.signUp(`Person${n}`)));
@@ -96,16 +100,25 @@ export async function simulate(seed: number, operations: number, sabotage?: (dev
         const poll = (await device.messages(chatId)).findLast(({ content }) => content.kind === 'poll');
         if (poll) await device.session.polls.toggle(chatId, poll.key, position);
       },
+      async edit(device, count) {
+        const { chatId, message } = await recentMessage(device, true);
+        if (message) await device.session.chat.edits.edit(chatId, message, { text: `edit ${count}` });
+      },
+      async forward(device) {
+        const chatIds = [chatOf(device).id, chatOf(device).id];
+        const { message } = await recentMessage(device, false);
+        if (message) await device.session.chat.forwarding.forward([message], chatIds);
+      },
+      timer: (device) => device.session.chat.timers.set(chatOf(device).id, oneOf([null, HOUR, 7 * DAY])),
       async delete(device) {
         const unsent = oneOf(
           intents.messages.filter((each) => each.device === device && device.core.outbox.items.get(each.id)),
         );
-        const { chatId, message } = await recentMessage(device, true);
-        const intent =
-          unsent ?? intents.messages.find(({ text, chatId: id }) => id === chatId && text === message?.content.text);
-        if (!intent) return;
+        const { message } = await recentMessage(device, true);
+        const intent = unsent ?? (message && intents.messages.find(({ id }) => id === message.id));
+        if (!intent || !device.core.deviceLists.isListed) return;
         intent.mayBeDeleted = true;
-        await device.session.chat.actions.takeBack(intent.chatId, unsent?.id ?? message.id);
+        await device.session.chat.actions.takeBack(intent.chatId, intent.id);
       },
       read: (device) => device.session.chat.receipts.markRead(chatOf(device).id),
       membership(device) {
@@ -142,17 +155,20 @@ export async function simulate(seed: number, operations: number, sabotage?: (dev
         // Just after a restart, a kept-alive connection to the old server fails once.
         await until(async () => (await added.client.signIn(world.url, credentials)).ok);
         await added.synced();
-        recordReactions(added);
+        recordIntents(added);
       },
       day: () => world.advance(DAY + MINUTE),
       server: () => world.restartServer(),
     };
 
-    /** Notes what each sealed reaction and vote says, which the server's log cannot. */
-    function recordReactions(device: Device) {
+    /** Notes what each sealed reaction, vote, edit and forwarded copy says, which the server's log cannot. */
+    function recordIntents(device: Device) {
       const watch = ({ core }) =>
         core.outbox.items.rows.subscribe((items) =>
-          items.forEach(({ id, kind, payload }) => {
+          items.forEach(({ id, kind, queue, payload }) => {
+            if (kind === 'edit') intents.edits.set(id, payload);
+            if (payload?.forwarded && !intents.messages.some((intent) => intent.id === id))
+              intents.messages.push({ device, chatId: queue, text: payload.text, id });
             if (kind === 'reaction') intents.reactions.set(id, payload);
             if (kind === 'annotation') intents.votes.set(id, payload);
           }),
@@ -160,7 +176,7 @@ export async function simulate(seed: number, operations: number, sabotage?: (dev
       watch(device);
       device.onStart = () => watch(device);
     }
-    firsts.forEach(recordReactions);
+    firsts.forEach(recordIntents);
 
     async function check() {
       for (const device of world.devices)
@@ -171,10 +187,10 @@ export async function simulate(seed: number, operations: number, sabotage?: (dev
         // What cannot be sent because its sender was removed is removed, as the user would.
         await until(async () => {
           const failed = core.outbox.items.all().filter(({ state }) => state === 'failed');
-          for (const { id, queue, payload, reason } of failed) {
+          for (const { id, queue, reason } of failed) {
             if (!['not_found', 'forbidden'].includes(reason)) await session.chat.outbound.retry(id);
             else {
-              intents.messages.find(({ text }) => text === payload.text).mayBeDeleted = true;
+              for (const intent of intents.messages) intent.mayBeDeleted ||= intent.id === id;
               await session.chat.actions.takeBack(queue, id);
             }
           }
@@ -182,6 +198,8 @@ export async function simulate(seed: number, operations: number, sabotage?: (dev
         });
       }
       await Promise.all(world.devices.map(({ core }) => core.sync.run()));
+      await sweepExpiredEntries(world.server.context);
+      await Promise.all(world.devices.map(({ session }) => session.chat.expiry.sweep()));
       await checkAgreement(world, intents, founders);
     }
 

@@ -1,6 +1,6 @@
 // What higher features may use.
 export { titleOf } from './chat-title';
-export { BubbleFrame, BubbleLines, BubbleQuote, BubbleStamp } from './components/Bubble';
+export { BubbleFrame, BubbleLines, BubbleQuote } from './components/Bubble';
 export { ChatAvatar } from './components/ChatAvatar';
 export { SystemLine } from './components/SystemLine';
 export { useUnreadChatCount } from './hooks/use-chats';

@@ -14,7 +14,6 @@ import { directionOf } from '@/core/i18n/direction';
 import { useDates } from '@/core/i18n/use-dates';
 import { Slot } from '@/core/Slot';
 import { personColorOf } from '@/core/theme/person-color';
-import type { ColorRole } from '@/core/theme/themes';
 import { useNameOf } from '@/features/people';
 import { useMessageKinds, type AnyContent, type BubbleProps, type BubbleStatus } from '../message-kinds';
 import { useMessageTexts } from '../message-texts';
@@ -35,12 +34,12 @@ const STATUS_ICONS = {
 const MessageContext = createContext<BubbleProps | undefined>(undefined);
 const FrameContext = createContext<{ isOwn: boolean; tight?: boolean } | undefined>(undefined);
 
-function StatusMark({ status, color }: { status: BubbleStatus; color: ColorRole }) {
+function StatusMark({ status }: { status: BubbleStatus }) {
   const t = useChatTexts();
   const isRead = status === 'read';
   return (
     <View role="img" accessible aria-label={t(status)} style={styles.mark(isRead)}>
-      <Icon of={STATUS_ICONS[status]} size={14} color={isRead ? 'goldBright' : color} />
+      <Icon of={STATUS_ICONS[status]} size={14} color={isRead ? 'goldBright' : 'onGoldQuiet'} />
     </View>
   );
 }
@@ -88,13 +87,13 @@ export function BubbleQuote({ replyTo }: Pick<AnyContent, 'replyTo'>) {
   );
 }
 
-/** The time, with the marks that go beside it. `overlaid` gives it a dark ground, to lie on a picture. */
-export function BubbleStamp({ at, status, isEdited, expiresAt, overlaid }: BubbleProps & { overlaid?: boolean }) {
+/** The time, with the marks that go beside it. */
+function Stamp({ at, status, isEdited, expiresAt }: BubbleProps) {
   const t = useMessageTexts();
   const time = useDates().time(at);
-  const color = overlaid ? 'onBar' : status ? 'onGoldQuiet' : 'quiet';
+  const color = status ? 'onGoldQuiet' : 'quiet';
   return (
-    <View style={[styles.marks, styles.stamp, overlaid && styles.overlaid]}>
+    <View style={[styles.marks, styles.stamp]}>
       {expiresAt !== undefined && (
         <View role="img" accessible aria-label={t('disappearing')}>
           <Icon of={Timer} size={12} color={color} />
@@ -103,7 +102,7 @@ export function BubbleStamp({ at, status, isEdited, expiresAt, overlaid }: Bubbl
       <Txt size="caption" color={color}>
         {isEdited ? `${t('edited')} ${time}` : time}
       </Txt>
-      {status && <StatusMark status={status} color={color} />}
+      {status && <StatusMark status={status} />}
     </View>
   );
 }
@@ -130,7 +129,7 @@ export function BubbleLines(props: BubbleProps) {
           <MessageText text={text} mentions={content.mentions} />
         </Txt>
       )}
-      <BubbleStamp {...props} />
+      <Stamp {...props} />
     </View>
   );
 }
@@ -186,7 +185,7 @@ const styles = StyleSheet.create((theme) => ({
   }),
   padded: { gap: theme.space.xs, paddingHorizontal: theme.space.md, paddingVertical: theme.space.sm },
   name: { textAlign: 'left' },
-  inset: { paddingHorizontal: theme.space.sm, paddingTop: theme.space.xs },
+  inset: { paddingHorizontal: theme.space.sm },
   italic: { fontStyle: 'italic' },
   // The time shares the last line when there is room, and takes its own when there is not.
   lines: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', columnGap: theme.space.sm },
@@ -194,12 +193,6 @@ const styles = StyleSheet.create((theme) => ({
   text: { flexShrink: 1, maxWidth: '100%' },
   marks: { flexDirection: 'row', alignItems: 'center', gap: theme.space.xs },
   stamp: { marginLeft: 'auto' },
-  overlaid: {
-    paddingHorizontal: theme.space.sm,
-    paddingVertical: 2,
-    borderRadius: theme.radius.pill,
-    backgroundColor: theme.colors.bar,
-  },
   mark: (isRead: boolean) => ({
     paddingHorizontal: 2,
     paddingVertical: 1,

@@ -43,9 +43,10 @@ function PictureBubble(props: Props) {
   const isSticker = content.kind === 'sticker';
   const width = isSticker ? STICKER_SIDE : bubbleWidth;
   const hasCaption = CAPTIONED_KINDS.includes(content.kind) && content.text !== '';
+  const hasHeading = Boolean(content.replyTo ?? content.forwarded ?? props.authorId);
   const parts = (
     <View style={styles.clip(width)}>
-      {content.replyTo && (
+      {hasHeading && (
         <View style={styles.quote}>
           <BubbleQuote replyTo={content.replyTo} />
         </View>
@@ -56,7 +57,7 @@ function PictureBubble(props: Props) {
       </View>
     </View>
   );
-  if (!hasCaption && !content.replyTo && status !== 'failed') return parts;
+  if (!hasCaption && !hasHeading && status !== 'failed') return parts;
   return (
     <BubbleFrame tight status={status}>
       {parts}
