@@ -39,7 +39,13 @@ function RowContent({ icon, label, hint, danger, trailing }: Content) {
 type Pressing = Pick<TouchableProps, 'role' | 'aria-checked' | 'disabled'> & { onPress: () => unknown };
 
 /** A row of a card, a sheet or the menu. A promise from `onPress` shows a spinner until it settles. */
-export function OptionRow({ onPress, role = 'button', 'aria-checked': checked, disabled, ...content }: Content & Pressing) {
+export function OptionRow({
+  onPress,
+  role = 'button',
+  'aria-checked': checked,
+  disabled,
+  ...content
+}: Content & Pressing) {
   const { busy, press } = useBusy(onPress);
   return (
     <Touchable role={role} aria-checked={checked} disabled={disabled} onPress={press} style={styles.row}>

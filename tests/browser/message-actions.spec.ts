@@ -13,18 +13,23 @@ async function trip(world) {
   return { ada, bo, cy, chatId, groupId };
 }
 
-test('on a laptop the keyboard alone mentions, edits and cancels, and the draft outlasts an edit', async ({ world, openPhone }) => {
+test('on a laptop the keyboard alone mentions, edits and cancels, and the draft outlasts an edit', async ({
+  world,
+  openPhone,
+}) => {
   const { ada, cy, groupId } = await trip(world);
   const a = await openPhone(ada, LAPTOP);
   const { keyboard } = a.page;
   await a.button('Trip').click();
   await expect(a.field('Message')).toBeFocused();
   await keyboard.type('tickets @lunde');
-  await expect(a.button('Cy Berg-Lunde')).toBeVisible();
+  await expect(a.button('Cy Berg-Lunde, @cy')).toBeVisible();
   await keyboard.press('Enter');
   await keyboard.type('at sevn');
   await keyboard.press('Enter');
-  expect((await cy.message(groupId, 'tickets @cy at sevn')).content.mentions).toEqual([{ userId: cy.id, handle: 'cy' }]);
+  expect((await cy.message(groupId, 'tickets @cy at sevn')).content.mentions).toEqual([
+    { userId: cy.id, handle: 'cy' },
+  ]);
   await expect(a.timeline).toContainText('Cy Berg-Lunde');
   await expect(a.timeline.getByRole('img', { name: 'Sending' })).toBeHidden();
 
@@ -98,7 +103,10 @@ test('on a phone messages are pinned, looked into, selected, forwarded and delet
   await expect(a.timeline.getByText('Forwarded')).toHaveCount(2);
 });
 
-test('a timer is set and announced, a slow double tap on Send records nothing, and the message goes on time', async ({ world, openPhone }) => {
+test('a timer is set and announced, a slow double tap on Send records nothing, and the message goes on time', async ({
+  world,
+  openPhone,
+}) => {
   const { ada, bo, chatId } = await friends(world);
   const a = await openPhone(ada, { permissions: ['microphone'] });
   await a.button('Bo Berg').click();

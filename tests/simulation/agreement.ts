@@ -14,7 +14,9 @@ export interface Intents {
 
 /** The messages that were sent, in any try, with a deadline that has passed. */
 function expiredIdsIn(world: World) {
-  const frames = world.devices.flatMap(({ traffic }) => traffic.filter((text) => text.includes('"type":"message.send"')));
+  const frames = world.devices.flatMap(({ traffic }) =>
+    traffic.filter((text) => text.includes('"type":"message.send"')),
+  );
   const headers = frames.map((text) => JSON.parse(text).data.header);
   return new Set<string>(headers.filter(({ expiresAt }) => expiresAt <= world.now()).map(({ id }) => id));
 }
@@ -65,7 +67,8 @@ async function checkTimeline(device: Device, chatId: string, log, intents: Inten
 
   const expected = new Map();
   for (const { type, messageId: id, senderId, data } of given) {
-    if (type === 'message.new') expected.set(messageKeyOf(senderId, id), { id, expiresAt: data.header.expiresAt, reactions: {}, votes: {} });
+    if (type === 'message.new')
+      expected.set(messageKeyOf(senderId, id), { id, expiresAt: data.header.expiresAt, reactions: {}, votes: {} });
     if (type === 'message.edited') texts.set(data.header.target, intents.edits.get(id).text);
     const reaction = type === 'reaction' && intents.reactions.get(id);
     const reactions = expected.get(reaction?.key)?.reactions;
@@ -80,7 +83,12 @@ async function checkTimeline(device: Device, chatId: string, log, intents: Inten
   const isSentAnew = ({ id }) => expiredIds.has(id) && log.some(({ messageId }) => messageId === id);
   const shown = items.filter((item) => item.type === 'message' && !isSentAnew(item));
   assert.deepEqual(
-    shown.map(({ id, expiresAt, reactions = {}, annotations }) => ({ id, expiresAt, reactions, votes: annotations?.vote ?? {} })),
+    shown.map(({ id, expiresAt, reactions = {}, annotations }) => ({
+      id,
+      expiresAt,
+      reactions,
+      votes: annotations?.vote ?? {},
+    })),
     [...expected.values()].filter((message) => !isSentAnew(message)),
     `${device.handle} disagrees with the log`,
   );

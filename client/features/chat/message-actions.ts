@@ -77,9 +77,10 @@ export class MessageActions {
   deleteForMe(chatId: string, ...keys: string[]) {
     return attempt(() =>
       this.core.store.transact(async (tx) => {
- for (const key of keys) {       const found = await this.chats.timelines.find(tx, chatId, key);
-        if (found) await this.chats.replace(tx, chatId, found, null);
-}
+        for (const key of keys) {
+          const found = await this.chats.timelines.find(tx, chatId, key);
+          if (found) await this.chats.replace(tx, chatId, found, null);
+        }
       }),
     );
   }

@@ -15,9 +15,13 @@ import type { Outbound } from './outbound';
  */
 export const timerKeyOf = defineSettingFamily(
   'timer/',
-  z.object({ durationMs: timerDurationSchema, seq: sequenceSchema, at: z.number(),
- /** The timer before it, if someone else changed that. */
- formerMs: timerDurationSchema }),
+  z.object({
+    durationMs: timerDurationSchema,
+    seq: sequenceSchema,
+    at: z.number(),
+    /** The timer before it, if someone else changed that. */
+    formerMs: timerDurationSchema,
+  }),
   { narrower: 'set' },
 );
 

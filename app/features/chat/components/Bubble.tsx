@@ -175,7 +175,11 @@ function UnknownBubble(props: BubbleProps) {
 /** Draws a message as the feature that owns its kind has registered. */
 export function Bubble(props: BubbleProps) {
   const KindBubble = useMessageKinds().viewOf(props.content)?.Bubble ?? UnknownBubble;
-  return <MessageContext value={props}><KindBubble {...props} /></MessageContext>;
+  return (
+    <MessageContext value={props}>
+      <KindBubble {...props} />
+    </MessageContext>
+  );
 }
 
 const styles = StyleSheet.create((theme) => ({

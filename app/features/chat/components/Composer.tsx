@@ -75,7 +75,8 @@ export function Composer() {
   const canSend = edit ? edit.canSave : draft.canSend;
 
   // On a phone the focus brings up the keyboard, so there it comes only with a reply or an edit.
-  const focusFor = isSelecting || isPickingEmoji ? undefined : (edit?.key ?? replyKey ?? (isLaptop ? chatId : undefined));
+  const focusFor =
+    isSelecting || isPickingEmoji ? undefined : (edit?.key ?? replyKey ?? (isLaptop ? chatId : undefined));
   useFocusEffect(
     useCallback(() => {
       // After the menu or the sheet that has just closed has given the focus back.
@@ -142,7 +143,9 @@ export function Composer() {
                 {...directionProps(direction)}
                 style={[styles.input, styles.directed(direction)]}
               />
-              {isLaptop && <IconButton icon={Smile} label={messageTexts('emoji')} onPress={() => setPickingEmoji(true)} />}
+              {isLaptop && (
+                <IconButton icon={Smile} label={messageTexts('emoji')} onPress={() => setPickingEmoji(true)} />
+              )}
             </>
           )}
           {attachments.idleAction && (attachments.takeover || (isEmpty && !sendStays)) ? (

@@ -34,11 +34,19 @@ function Receipts({ message }: { message: ChatMessage }) {
   const errorText = useErrorTexts();
   const { receipts } = useSession().chat;
   const { chatId } = useOpenChat();
-  const { value: members, problem, reload } = useLoaded(useCallback(() => receipts.listFor(chatId, message), [receipts, chatId, message]));
+  const {
+    value: members,
+    problem,
+    reload,
+  } = useLoaded(useCallback(() => receipts.listFor(chatId, message), [receipts, chatId, message]));
   if (!members) {
     return (
       <View style={styles.waiting}>
-        {problem && <Txt color="quiet" centered>{errorText(problem.code)}</Txt>}
+        {problem && (
+          <Txt color="quiet" centered>
+            {errorText(problem.code)}
+          </Txt>
+        )}
         {problem ? <Button look="text" label={common('retry')} onPress={reload} /> : <Spinner />}
       </View>
     );

@@ -89,7 +89,11 @@ export function ForwardSheet({ messages, onClose, onDone }: MessageSheetProps) {
         />
       </View>
       <View style={styles.padded}>
-        <Button label={count > 0 ? t('forwardNow', { count }) : t('forward')} disabled={count === 0} onPress={forward} />
+        <Button
+          label={count > 0 ? t('forwardNow', { count }) : t('forward')}
+          disabled={count === 0}
+          onPress={forward}
+        />
       </View>
     </Sheet>
   );

@@ -76,7 +76,11 @@ function PinAction({ messageKey }: { messageKey: string }) {
   const keys = pinned.keysIn(chatId);
   const isPinned = keys.includes(messageKey);
   async function toggle() {
-    const question = { title: t('replacePinTitle'), message: t('replacePinHint', { count: MAX_PINNED_MESSAGES }), action: t('pin') };
+    const question = {
+      title: t('replacePinTitle'),
+      message: t('replacePinHint', { count: MAX_PINNED_MESSAGES }),
+      action: t('pin'),
+    };
     if (!isPinned && keys.length === MAX_PINNED_MESSAGES && !(await askToConfirm(question))) return;
     await runAction(() => pinned.setPinned(chatId, messageKey, !isPinned));
   }
@@ -104,7 +108,8 @@ function SentMenu({ message, menu, canWrite }: { message: ChatMessage; menu: Ope
   const { key } = message;
   const chosen = [message];
 
-  const react = (emoji: string) => void runAction(() => chat.actions.react(chatId, key, emoji === reaction ? null : emoji), close);
+  const react = (emoji: string) =>
+    void runAction(() => chat.actions.react(chatId, key, emoji === reaction ? null : emoji), close);
 
   if (isChoosing) {
     const pick = (emoji: string) => {
@@ -114,15 +119,33 @@ function SentMenu({ message, menu, canWrite }: { message: ChatMessage; menu: Ope
     return <EmojiSheet onPick={pick} onClose={close} />;
   }
   return (
-    <MenuCard menu={menu} top={canWrite && <QuickEmoji count={5} chosen={reaction} onPick={react} onMore={() => setChoosing(true)} />}>
-      {canWrite && <MenuAction icon={Reply} label={chatTexts('reply')} run={() => state.setState({ replyKey: key, editKey: undefined })} />}
-      {canWrite && chat.edits.canEdit(message) && <MenuAction icon={Pencil} label={t('edit')} run={() => state.setState({ editKey: key })} />}
-      {chat.forwarding.canForward(message) && <MenuAction icon={Forward} label={t('forward')} run={() => state.setState({ chosen, sheet: 'forward' })} />}
+    <MenuCard
+      menu={menu}
+      top={canWrite && <QuickEmoji count={5} chosen={reaction} onPick={react} onMore={() => setChoosing(true)} />}
+    >
+      {canWrite && (
+        <MenuAction
+          icon={Reply}
+          label={chatTexts('reply')}
+          run={() => state.setState({ replyKey: key, editKey: undefined })}
+        />
+      )}
+      {canWrite && chat.edits.canEdit(message) && (
+        <MenuAction icon={Pencil} label={t('edit')} run={() => state.setState({ editKey: key })} />
+      )}
+      {chat.forwarding.canForward(message) && (
+        <MenuAction icon={Forward} label={t('forward')} run={() => state.setState({ chosen, sheet: 'forward' })} />
+      )}
       <CopyAction content={menu.bubble.content} />
       {canWrite && <PinAction messageKey={key} />}
       <MenuAction icon={CircleCheck} label={t('select')} run={() => state.setState({ chosen, isSelecting: true })} />
       <MenuAction icon={Info} label={t('details')} run={() => state.setState({ chosen, sheet: 'details' })} />
-      <MenuAction danger icon={Trash} label={chatTexts('delete')} run={() => state.setState({ chosen, sheet: 'delete' })} />
+      <MenuAction
+        danger
+        icon={Trash}
+        label={chatTexts('delete')}
+        run={() => state.setState({ chosen, sheet: 'delete' })}
+      />
     </MenuCard>
   );
 }
@@ -142,7 +165,12 @@ export function MessageMenu({ canWrite }: { canWrite: boolean }) {
   return (
     <MenuCard menu={menu}>
       <CopyAction content={menu.bubble.content} />
-      <MenuAction danger icon={Trash} label={t('delete')} run={() => runAction(() => actions.takeBack(chatId, subject.outgoing.id))} />
+      <MenuAction
+        danger
+        icon={Trash}
+        label={t('delete')}
+        run={() => runAction(() => actions.takeBack(chatId, subject.outgoing.id))}
+      />
     </MenuCard>
   );
 }

@@ -48,7 +48,9 @@ function LiveMessage({ message, isOwn, showsName }: { message: ChatMessage; isOw
       <BubbleWithMenu
         subject={{ message }}
         messageKey={message.key}
-        content={unsentEdit ? { ...message.content, text: unsentEdit.text, mentions: unsentEdit.mentions } : message.content}
+        content={
+          unsentEdit ? { ...message.content, text: unsentEdit.text, mentions: unsentEdit.mentions } : message.content
+        }
         at={message.at}
         authorId={showsName ? message.senderId : undefined}
         isEdited={message.editedAt !== undefined}

@@ -14,7 +14,6 @@ import { useMessageTexts } from '../message-texts';
 import { DetailsSheet } from './DetailsSheet';
 import { ForwardSheet } from './ForwardSheet';
 
-
 function DeleteSheet({ messages, onClose, onDone }: MessageSheetProps) {
   const t = useMessageTexts();
   const { actions } = useSession().chat;
@@ -58,7 +57,9 @@ function useFreshChoice() {
     };
     const stops = [
       timelines.dropped.listen(({ key }, id) => id === chatId && change(key, [])),
-      timelines.changed.listen((id, items) => items.forEach((item) => id === chatId && item?.type === 'message' && change(item.key, [item]))),
+      timelines.changed.listen((id, items) =>
+        items.forEach((item) => id === chatId && item?.type === 'message' && change(item.key, [item])),
+      ),
     ];
     return () => stops.forEach((stop) => stop());
   }, [timelines, chatId, state]);

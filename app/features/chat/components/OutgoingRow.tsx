@@ -29,7 +29,12 @@ export const OutgoingRow = memo(function OutgoingRow({ outgoing, isBehindFailed 
   const why = isBehindFailed ? t('behindFailed') : setback;
   return (
     <View style={styles.row}>
-      <BubbleWithMenu subject={{ outgoing }} content={payload} at={queuedAt} status={isBehindFailed ? 'waiting' : state} />
+      <BubbleWithMenu
+        subject={{ outgoing }}
+        content={payload}
+        at={queuedAt}
+        status={isBehindFailed ? 'waiting' : state}
+      />
       {why && (
         <Txt size="caption" color={hasFailed ? 'error' : 'quiet'} style={styles.reason}>
           {hasFailed ? `${t('failed')}. ${why}` : why}

@@ -26,7 +26,10 @@ export function PinnedBar({ canWrite }: { canWrite: boolean }) {
   const { pinned } = chat;
   const { chatId, jumps } = useOpenChat();
   useTableRow(pinned.table, chatId);
-  const keys = useStore(outbox.items.rows, useShallow(() => pinned.keysIn(chatId)));
+  const keys = useStore(
+    outbox.items.rows,
+    useShallow(() => pinned.keysIn(chatId)),
+  );
   // A new pin comes first, whichever was showing.
   const [turn, setTurn] = useState({ newest: keys[0], index: 0 });
   const index = turn.newest === keys[0] ? turn.index % keys.length : 0;

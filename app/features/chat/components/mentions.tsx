@@ -26,13 +26,16 @@ export function useMentionSuggestions({ textBefore, insert }: ReturnType<typeof 
   const members = otherMemberIds(group, userId)
     .flatMap((id) => people.profiles.get(id) ?? [])
     .filter((person) => matchesPerson(person, query))
-    .sort((a, b) => Number(b.handle === query) - Number(a.handle === query) || a.displayName.localeCompare(b.displayName))
+    .sort(
+      (a, b) => Number(b.handle === query) - Number(a.handle === query) || a.displayName.localeCompare(b.displayName),
+    )
     .slice(0, MAX_SUGGESTIONS);
   const active = members[index];
   if (!active) return undefined;
 
   const pick = ({ handle }: Person) => insert(`${handle} `, query.length);
-  const move = (step: number) => setChoice({ at: textBefore, index: (index + step + members.length) % members.length, isDismissed });
+  const move = (step: number) =>
+    setChoice({ at: textBefore, index: (index + step + members.length) % members.length, isDismissed });
   const keys: Partial<Record<string, () => void>> = {
     Enter: () => pick(active),
     Tab: () => pick(active),
@@ -43,7 +46,15 @@ export function useMentionSuggestions({ textBefore, insert }: ReturnType<typeof 
   return { members, active, pick, keys };
 }
 
-export function MentionSuggestions({ members, active, pick }: { members: Person[]; active: Person; pick: (person: Person) => void }) {
+export function MentionSuggestions({
+  members,
+  active,
+  pick,
+}: {
+  members: Person[];
+  active: Person;
+  pick: (person: Person) => void;
+}) {
   const t = useMessageTexts();
   return (
     <ScrollView role="group" aria-label={t('mention')} keyboardShouldPersistTaps="always" style={styles.list}>

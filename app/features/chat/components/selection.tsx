@@ -35,7 +35,13 @@ export function SelectionTick({ message }: { message: ChatMessage }) {
   }
 
   return (
-    <Touchable role="checkbox" aria-checked={isTicked} aria-label={snippetOf(message.content)} onPress={toggle} style={styles.tick}>
+    <Touchable
+      role="checkbox"
+      aria-checked={isTicked}
+      aria-label={snippetOf(message.content)}
+      onPress={toggle}
+      style={styles.tick}
+    >
       <Icon of={isTicked ? CircleCheck : Circle} size={24} color={isTicked ? 'goldText' : 'placeholder'} />
     </Touchable>
   );
@@ -73,7 +79,15 @@ export function SelectionBar() {
 }
 
 const styles = StyleSheet.create((theme, { insets }) => ({
-  tick: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, justifyContent: 'center', paddingLeft: theme.space.md },
+  tick: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    left: 0,
+    justifyContent: 'center',
+    paddingLeft: theme.space.md,
+  },
   bar: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -18,14 +18,19 @@ import { BubbleFrame, BubbleLines } from './Bubble';
 import { SystemLine } from './SystemLine';
 
 const snippetOf = ({ durationMs }: TimerContent) =>
-  durationMs ? useMessageTexts.now('timerIs', { duration: durationText(durationMs) }) : useMessageTexts.now('timerIsOff');
+  durationMs
+    ? useMessageTexts.now('timerIs', { duration: durationText(durationMs) })
+    : useMessageTexts.now('timerIsOff');
 
 /** The line that announces a timer. */
 export function TimerLine({ senderId, content }: { senderId: string; content: TimerContent }) {
   const t = useMessageTexts();
   const [you, other] = [useChatTexts()('you'), useNameOf(senderId)];
   const name = senderId === useSession().userId ? you : other;
-  const change = t(content.durationMs ? 'timerSet' : 'timerCleared', { name, duration: durationText(content.durationMs) });
+  const change = t(content.durationMs ? 'timerSet' : 'timerCleared', {
+    name,
+    duration: durationText(content.durationMs),
+  });
   return <SystemLine text={content.repeats === undefined ? change : snippetOf(content)} />;
 }
 
@@ -48,7 +53,10 @@ export const useTimerOf = (chatId: string) => useSetting(timerKeyOf(chatId))?.du
 
 export function TimerRow({ chat }: { chat: Chat }) {
   const t = useMessageTexts();
-  const { outbox, chat: { timers, outbound } } = useSession();
+  const {
+    outbox,
+    chat: { timers, outbound },
+  } = useSession();
   const [isOpen, setOpen] = useState(false);
   const current = useTimerOf(chat.id);
   const unsent = useStore(outbox.items.rows, () => timers.unsentIn(chat.id));
@@ -58,7 +66,12 @@ export function TimerRow({ chat }: { chat: Chat }) {
   if (chat.state !== 'active' || !outbound.isWritable(chat)) return null;
   return (
     <>
-      <OptionRow icon={Timer} label={t('timer')} hint={unsent ? t('timerChanging', { duration }) : duration} onPress={() => setOpen(true)} />
+      <OptionRow
+        icon={Timer}
+        label={t('timer')}
+        hint={unsent ? t('timerChanging', { duration }) : duration}
+        onPress={() => setOpen(true)}
+      />
       {isOpen && (
         <Sheet title={t('timer')} onClose={close}>
           <Txt size="small" color="quiet" style={styles.hint}>
@@ -69,7 +82,9 @@ export function TimerRow({ chat }: { chat: Chat }) {
               key={durationMs}
               label={durationText(durationMs)}
               chosen={durationMs === chosen}
-              onPress={() => (durationMs === chosen ? close() : runAction(() => timers.set(chat.id, durationMs), close))}
+              onPress={() =>
+                durationMs === chosen ? close() : runAction(() => timers.set(chat.id, durationMs), close)
+              }
             />
           ))}
         </Sheet>

@@ -86,5 +86,15 @@ export function useComposer() {
   }
 
   const edit = useEdit(explain);
-  return { text, type, canSend, send, attachments, replyKey, cancelReply, edit, editLast: () => lifetime.background(editLast()) };
+  return {
+    text,
+    type,
+    canSend,
+    send,
+    attachments,
+    replyKey,
+    cancelReply,
+    edit,
+    editLast: () => lifetime.background(editLast()),
+  };
 }
