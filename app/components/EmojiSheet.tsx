@@ -6,6 +6,8 @@ import { useCommonTexts } from '@/core/i18n/common-texts';
 import { Sheet } from './Sheet';
 
 const FLAT = { container: { borderRadius: 0, shadowOpacity: 0, elevation: 0 } };
+/** The keyboard counts its columns from the window's width, so they fit only a card that grows with the window. */
+const CARD_SHARE = 0.75;
 
 interface Props {
   onPick: (emoji: string) => void;
@@ -18,7 +20,7 @@ export function EmojiSheet({ onPick, ...leaving }: Props) {
   const t = useCommonTexts();
   const { colors } = useUnistyles().theme;
   const { language } = useTranslation().i18n;
-  const { height } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
   const theme = {
     container: colors.card,
     header: colors.quiet,
@@ -27,7 +29,7 @@ export function EmojiSheet({ onPick, ...leaving }: Props) {
     search: { background: colors.inset, text: colors.text, placeholder: colors.placeholder, icon: colors.quiet },
   };
   return (
-    <Sheet title={t('chooseEmoji')} {...leaving}>
+    <Sheet title={t('chooseEmoji')} cardWidth={width * CARD_SHARE} {...leaving}>
       <View style={{ height: height * 0.55 }}>
         <EmojiKeyboard
           onEmojiSelected={({ emoji }) => onPick(emoji)}

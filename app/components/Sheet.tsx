@@ -18,16 +18,18 @@ interface Props {
   onClose: () => void;
   /** For a step inside the sheet: shows a way back to the one before. */
   onBack?: () => void;
+  /** In a wide window, for content that does not fit the usual card. */
+  cardWidth?: number;
   children: ReactNode;
 }
 
 /** Slides up, as high as its content needs; in a wide window it is a centred card. It is open while it is mounted. */
-export function Sheet({ title, onClose, onBack, children }: Props) {
+export function Sheet({ title, onClose, onBack, cardWidth, children }: Props) {
   const t = useCommonTexts();
   const Frame = useIsWide() ? Card : SlidingPanel;
   return (
     <ModalLayer label={title} onClose={onBack ?? onClose}>
-      <Frame onClose={onClose}>
+      <Frame onClose={onClose} cardWidth={cardWidth}>
         <View style={styles.top}>
           {onBack && <IconButton icon={ArrowLeft} label={t('back')} color="text" onPress={onBack} />}
           <Txt role="heading" aria-level={2} size="title" weight="semibold" style={styles.title(onBack !== undefined)}>
@@ -41,11 +43,11 @@ export function Sheet({ title, onClose, onBack, children }: Props) {
   );
 }
 
-type FrameProps = Pick<Props, 'onClose' | 'children'>;
+type FrameProps = Pick<Props, 'onClose' | 'cardWidth' | 'children'>;
 
-function Card({ children }: FrameProps) {
+function Card({ cardWidth, children }: FrameProps) {
   return (
-    <View style={styles.card}>
+    <View style={[styles.card, cardWidth !== undefined && { width: cardWidth }]}>
       <ScrollView keyboardShouldPersistTaps="handled">{children}</ScrollView>
     </View>
   );

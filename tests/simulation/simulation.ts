@@ -116,7 +116,7 @@ export async function simulate(seed: number, operations: number, sabotage?: (dev
         );
         const { message } = await recentMessage(device, true);
         const intent = unsent ?? (message && intents.messages.find(({ id }) => id === message.id));
-        if (!intent || !device.core.deviceLists.isListed) return;
+        if (!intent) return;
         intent.mayBeDeleted = true;
         await device.session.chat.actions.takeBack(intent.chatId, intent.id);
       },
