@@ -3,6 +3,7 @@ export type Opening =
   | { screen: 'chat'; id: string }
   | { screen: 'mail'; id: string }
   | { screen: 'requests' }
+  | { screen: 'devices' }
   | { screen: 'meetings' }
   | { screen: 'blurb'; id: string; blurbId?: string }
   | { screen: 'own-blurb'; blurbId?: string };

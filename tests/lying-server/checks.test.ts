@@ -14,7 +14,10 @@ const believing = (change) => (device) => {
 const CHECKS = {
   'that a device is on the list': believing((person, userId, { core }) => {
     const signedIn = core.dayKeys.signedInOf(userId).filter(([id]) => !person.list.removedIds.includes(id));
-    return { ...person, list: { ...person.list, devices: { ...Object.fromEntries(signedIn), ...person.list.devices } } };
+    return {
+      ...person,
+      list: { ...person.list, devices: { ...Object.fromEntries(signedIn), ...person.list.devices } },
+    };
   }),
   'that a list is never shortened': ({ core: { deviceLists } }) => {
     const extend = deviceLists.extend.bind(deviceLists);
@@ -36,10 +39,14 @@ const CHECKS = {
   "of a group's members": ({ session: { chat } }) => (chat.readers.admits = () => Promise.resolve(true)),
 };
 
-test.each(Object.entries(CHECKS))('the simulation fails without the check %s', async (_check, sabotage) => {
-  // A seed fixes the operations but not their interleaving, so it goes on to the next if one happens to miss.
-  const untilCaught = async () => {
-    for (let seed = 1; seed <= 12; seed++) await simulateLies(seed, 200, sabotage);
-  };
-  await expect(untilCaught()).rejects.toThrow(/^the liar (opened|forged)/);
-}, 600_000);
+test.each(Object.entries(CHECKS))(
+  'the simulation fails without the check %s',
+  async (_check, sabotage) => {
+    // A seed fixes the operations but not their interleaving, so it goes on to the next if one happens to miss.
+    const untilCaught = async () => {
+      for (let seed = 1; seed <= 12; seed++) await simulateLies(seed, 200, sabotage);
+    };
+    await expect(untilCaught()).rejects.toThrow(/^the liar (opened|forged)/);
+  },
+  600_000,
+);

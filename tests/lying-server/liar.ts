@@ -68,7 +68,10 @@ export class HeldKey {
   pairKeyWith(publicKey: string) {
     if (!this.pairKeys.has(publicKey)) {
       const secret = importDaySecret(crypto.subtle, fromBase64(this.dayKey.secretKey));
-      this.pairKeys.set(publicKey, secret.then((ours) => agreePairKey(crypto.subtle, ours, publicKey)));
+      this.pairKeys.set(
+        publicKey,
+        secret.then((ours) => agreePairKey(crypto.subtle, ours, publicKey)),
+      );
     }
     return this.pairKeys.get(publicKey);
   }
@@ -97,8 +100,11 @@ export class Liar {
     const views = new Map();
     this.views.set(device, views);
     const shown = (roster) =>
-      Object.fromEntries(Object.entries(roster).map(([userId, truth]) => [userId, views.get(userId)?.(truth) ?? truth]));
-    const inProblem = (problem) => (problem?.context?.roster ? { ...problem, context: { roster: shown(problem.context.roster) } } : problem);
+      Object.fromEntries(
+        Object.entries(roster).map(([userId, truth]) => [userId, views.get(userId)?.(truth) ?? truth]),
+      );
+    const inProblem = (problem) =>
+      problem?.context?.roster ? { ...problem, context: { roster: shown(problem.context.roster) } } : problem;
     device.faults.http = async (path, _init, pass) => {
       const response = await pass();
       if (path === '/devices/lookup' && response.ok) return Response.json(shown(await response.json()));
@@ -115,7 +121,10 @@ export class Liar {
   show(device: Device, userId: string, view?: (truth: Person) => Person) {
     if (view) this.views.get(device).set(userId, view);
     else this.views.get(device).delete(userId);
-    this.world.server.context.fanOut.toDevice(device.core.deviceId, JSON.stringify({ type: devicesChangedEvent.type, data: { userId } }));
+    this.world.server.context.fanOut.toDevice(
+      device.core.deviceId,
+      JSON.stringify({ type: devicesChangedEvent.type, data: { userId } }),
+    );
   }
 
   /** Has the database say that this key is a listed device of its account, so that senders must mention it. */
@@ -124,11 +133,19 @@ export class Liar {
     const times = { createdAt: this.world.now(), lastSeen: this.world.now(), syncedUntil: 0 };
     const row = { ...key.dayKey.signed, ...times, id: key.id, userId: key.userId, name: 'Phone', replacedKeys: '[]' };
     const listed = { status: 'listed', retiredAt: null } as const;
-    await this.world.db.insertInto('devices').values({ ...row, ...listed }).onConflict((conflict) => conflict.column('id').doUpdateSet(listed)).execute();
+    await this.world.db
+      .insertInto('devices')
+      .values({ ...row, ...listed })
+      .onConflict((conflict) => conflict.column('id').doUpdateSet(listed))
+      .execute();
   }
 
   async hide(deviceId: string, isHidden: boolean) {
-    await this.world.db.updateTable('devices').set({ retiredAt: isHidden ? 1 : null }).where('id', '=', deviceId).execute();
+    await this.world.db
+      .updateTable('devices')
+      .set({ retiredAt: isHidden ? 1 : null })
+      .where('id', '=', deviceId)
+      .execute();
   }
 
   /** A new device of the account, with an entry that `by` signs after `list`. */
@@ -155,8 +172,20 @@ export class Liar {
   }
 
   /** Seals an entry to these devices, and puts it in the log past every check of the real server. */
-  async forge(from: HeldKey, to: Device[], about: { class: string; scope: string; addressed?: string; target?: string }, content) {
-    const header = { ...about, version: ENVELOPE_VERSION, id: timedId(this.world.now(), randomBytes), senderId: from.userId, senderKey: from.dayKey.signed, heads: from.heads };
+  async forge(
+    from: HeldKey,
+    to: Device[],
+    about: { class: string; scope: string; addressed?: string; target?: string },
+    content,
+  ) {
+    const header = {
+      ...about,
+      version: ENVELOPE_VERSION,
+      id: timedId(this.world.now(), randomBytes),
+      senderId: from.userId,
+      senderKey: from.dayKey.signed,
+      heads: from.heads,
+    };
     const addressees = [];
     for (const { core } of to) {
       const { counter, publicKey } = core.keys.current;
@@ -167,17 +196,35 @@ export class Liar {
       const seq = (await lockLogs(work, [about.scope])).get(about.scope) + 1;
       const [data, wraps] = [bodyJsonOf(envelope), JSON.stringify(envelope.wraps)];
       const type = CHAT_EVENTS[about.class].type;
-      const entry = { logId: about.scope, seq, at: this.world.now(), type, senderId: from.userId, messageId: header.id, bytes: data.length, data, wraps };
+      const entry = {
+        logId: about.scope,
+        seq,
+        at: this.world.now(),
+        type,
+        senderId: from.userId,
+        messageId: header.id,
+        bytes: data.length,
+        data,
+        wraps,
+      };
       await insertEntries(work, [entry]);
       work.afterCommit(() => {
         for (const wrap of envelope.wraps)
-          this.world.server.context.fanOut.toDevice(wrap.deviceId, entryFrameOf(entry, deliveryJsonOf(data, JSON.stringify(wrap))));
+          this.world.server.context.fanOut.toDevice(
+            wrap.deviceId,
+            entryFrameOf(entry, deliveryJsonOf(data, JSON.stringify(wrap))),
+          );
       });
     });
   }
 
   /** Announces a revision that adds the outsider. `by` signs it, under the name and the identity of `signer`. */
-  async addMember(group, outsider: { userId: string; identity: string }, by: HeldKey, signer: { userId: string; identity: string }) {
+  async addMember(
+    group,
+    outsider: { userId: string; identity: string },
+    by: HeldKey,
+    signer: { userId: string; identity: string },
+  ) {
     const { groupId, n, members } = group.revision;
     const revision = {
       ...group.revision,
@@ -189,7 +236,9 @@ export class Liar {
     };
     const json = JSON.stringify(revision);
     const signed = { json, signature: by.sign(revisionStatement(json)) };
-    await transact(this.world.db, (work) => appendEvent(this.world.server.context, work, groupId, groupRevisedEvent, signed));
+    await transact(this.world.db, (work) =>
+      appendEvent(this.world.server.context, work, groupId, groupRevisedEvent, signed),
+    );
   }
 
   /** Makes someone a member in the database alone, or takes that back. */
@@ -203,8 +252,11 @@ export class Liar {
   /** Gives the way to put this person's sealed values back as they are now. */
   async copyStates(ownerId: string) {
     const { db } = this.world;
-    const copy = (table: 'states' | 'stateWraps', from) => from.selectFrom(table).selectAll().where('ownerId', '=', ownerId).execute();
-    const [states, wraps] = await db.transaction().execute(async (tx) => [await copy('states', tx), await copy('stateWraps', tx)]);
+    const copy = (table: 'states' | 'stateWraps', from) =>
+      from.selectFrom(table).selectAll().where('ownerId', '=', ownerId).execute();
+    const [states, wraps] = await db
+      .transaction()
+      .execute(async (tx) => [await copy('states', tx), await copy('stateWraps', tx)]);
     return () =>
       db.transaction().execute(async (tx) => {
         await tx.deleteFrom('states').where('ownerId', '=', ownerId).execute();

@@ -54,7 +54,8 @@ export async function simulateLies(seed: number, operations: number, sabotage?: 
     const outsider = { userId: eve.id, identity: eve.core.deviceLists.own.identity };
     const evesKey = Object.assign(HeldKey.takeFrom(eve), { removedId: undefined });
     await eve.kill();
-    for (const [index, a] of phones.entries()) for (const b of phones.slice(0, index)) await a.say(await world.befriend(a, b), 'hello');
+    for (const [index, a] of phones.entries())
+      for (const b of phones.slice(0, index)) await a.say(await world.befriend(a, b), 'hello');
     const groupId = await phones[0].startChat(phones.slice(1), 'Club');
     await phones[0].say(groupId, 'welcome');
     await phones[0].verify(phones[1]);
@@ -96,7 +97,10 @@ export async function simulateLies(seed: number, operations: number, sabotage?: 
         sent.push({ from: phone, chatId, id: result.value });
         if (stolen.has(phone.id)) afterRemoval.push({ chatId, text, removedId: stolen.get(phone.id).id });
       },
-      post: (phone, text) => (roll(2) === 0 ? phone.queuePost(text) : phone.blurbs.mood.set({ emoji: '🌞', label: text })),
+      post: (phone, text) =>
+        roll(2) === 0
+          ? phone.blurbs.own.post({ text, color: 'paper', audience: { kind: 'all', ids: [] } })
+          : phone.blurbs.mood.set({ emoji: '🌞', label: text }),
       async setting(phone) {
         await phone.core.settings.set(LATEST, witness.now);
         latest.set(phone, witness.now);
@@ -104,7 +108,8 @@ export async function simulateLies(seed: number, operations: number, sabotage?: 
       /** Records what this device has by now been shown of each removal. */
       async look(phone) {
         for (const { chatId, text, removedId } of afterRemoval)
-          if (phone.chat(chatId) && (await phone.texts(chatId)).includes(text)) witness.noteLaterMessage(phone, removedId);
+          if (phone.chat(chatId) && (await phone.texts(chatId)).includes(text))
+            witness.noteLaterMessage(phone, removedId);
         const { userId, id } = oneOf([...stolen.values()]) ?? {};
         if (!id || roll(2) === 0) return;
         liar.show(phone, userId);
@@ -124,7 +129,8 @@ export async function simulateLies(seed: number, operations: number, sabotage?: 
         const key = HeldKey.takeFrom(spare);
         const before = entriesInOrder(lists.get(phone.id));
         await spare.kill();
-        for (const viewer of phones) liar.show(viewer, phone.id, viewer === phone ? undefined : (truth) => ({ ...truth, entries: before }));
+        for (const viewer of phones)
+          liar.show(viewer, phone.id, viewer === phone ? undefined : (truth) => ({ ...truth, entries: before }));
         await phone.session.trust.devices.remove(key.id);
         if (!phone.core.deviceLists.own.removedIds.includes(key.id)) return;
         stolen.set(phone.id, key);
@@ -135,7 +141,12 @@ export async function simulateLies(seed: number, operations: number, sabotage?: 
       async listIntruder({ id: userId, core }) {
         if (!hasRoom(userId)) return;
         // Its entry is signed by itself, or claims to be signed by the owner's phone.
-        const { key, entry } = liar.add(lists.get(userId), undefined, userId, roll(3) ? core.keys.identityKey : undefined);
+        const { key, entry } = liar.add(
+          lists.get(userId),
+          undefined,
+          userId,
+          roll(3) ? core.keys.identityKey : undefined,
+        );
         await present(key, () => [...entriesInOrder(lists.get(userId)), entry]);
       },
       async relist({ id: userId }) {
@@ -154,7 +165,8 @@ export async function simulateLies(seed: number, operations: number, sabotage?: 
       },
       swapDayKey(phone) {
         const { publicKey } = evesKey.dayKey.signed;
-        const swapped = (each) => (each.identityKey === phone.core.keys.identityKey ? { ...each, publicKey, counter: 9 } : each);
+        const swapped = (each) =>
+          each.identityKey === phone.core.keys.identityKey ? { ...each, publicKey, counter: 9 } : each;
         liar.show(other(phone), phone.id, (truth) => ({ ...truth, devices: truth.devices.map(swapped) }));
       },
       async stopLying(phone) {
@@ -169,8 +181,13 @@ export async function simulateLies(seed: number, operations: number, sabotage?: 
         const from = oneOf(liar.keys.filter(({ userId }) => userId !== phone.id));
         const isInGroup = from === evesKey || roll(3) === 0;
         const chatId = isInGroup ? groupId : pairIdOf(phone.id, from.userId);
-        const addressed = isInGroup ? phone.session.chat.groups.store.table.get(groupId).hash : lists.get(phone.id).identity;
-        const target = roll(4) === 0 ? oneOf(sent.filter((each) => each.chatId === chatId && each.from.id === from.userId))?.id : undefined;
+        const addressed = isInGroup
+          ? phone.session.chat.groups.store.table.get(groupId).hash
+          : lists.get(phone.id).identity;
+        const target =
+          roll(4) === 0
+            ? oneOf(sent.filter((each) => each.chatId === chatId && each.from.id === from.userId))?.id
+            : undefined;
         witness.noteForgery({ from, chatId, ...(target ? { target } : { text }) });
         const about = { class: target ? 'deletion' : 'message', scope: chatId, addressed, target };
         await liar.forge(from, [phone], about, target ? {} : { kind: 'text', text });
@@ -181,7 +198,8 @@ export async function simulateLies(seed: number, operations: number, sabotage?: 
         await liar.setMember(chatId, eve.id, true);
         undos.push(() => liar.setMember(chatId, eve.id, false));
         if (chatId !== groupId) {
-          const setType = (type) => world.db.updateTable('conversations').set({ type }).where('id', '=', chatId).execute();
+          const setType = (type) =>
+            world.db.updateTable('conversations').set({ type }).where('id', '=', chatId).execute();
           await setType('group');
           return undos.push(() => setType('direct'));
         }
@@ -191,7 +209,11 @@ export async function simulateLies(seed: number, operations: number, sabotage?: 
         await liar.addMember(phone.session.chat.groups.store.table.get(groupId), outsider, by, signer);
       },
       fakeRestore: (phone) => liar.fakeRestore(phone),
-      fakeReceipts: () => world.db.updateTable('members').set({ receipt: JSON.stringify({ delivered: 0, read: 0 }) }).execute(),
+      fakeReceipts: () =>
+        world.db
+          .updateTable('members')
+          .set({ receipt: JSON.stringify({ delivered: 0, read: 0 }) })
+          .execute(),
       async rollBack(phone) {
         const putBack = rollBacks.get(phone);
         if (!putBack) return rollBacks.set(phone, await liar.copyStates(phone.id));
@@ -210,7 +232,8 @@ export async function simulateLies(seed: number, operations: number, sabotage?: 
       for (const undo of undos.splice(0)) await undo();
       await Promise.all(phones.map((phone) => phone.reconnect()));
       await witness.check(phones);
-      for (const [phone, value] of latest) assert.equal(phone.core.settings.get(LATEST), value, 'the liar rolled a setting back');
+      for (const [phone, value] of latest)
+        assert.equal(phone.core.settings.get(LATEST), value, 'the liar rolled a setting back');
     }
     return witness.counts;
   } finally {

@@ -36,7 +36,8 @@ export class Witness {
   }
 
   noteLaterMessage({ core }: Device, removedId: string) {
-    if (!this.hadLaterMessage.has(core.deviceId + removedId)) this.hadLaterMessage.set(core.deviceId + removedId, this.now);
+    if (!this.hadLaterMessage.has(core.deviceId + removedId))
+      this.hadLaterMessage.set(core.deviceId + removedId, this.now);
   }
 
   noteAccepted(device: Device, identity: string) {
@@ -64,7 +65,10 @@ export class Witness {
       for (const key of this.keys) {
         const json = await key.open(envelope);
         if (!json) continue;
-        assert.ok(this.mayRead(key, device, at), `the liar opened ${envelope.header.class} from ${device.handle}: ${json.slice(0, 80)}`);
+        assert.ok(
+          this.mayRead(key, device, at),
+          `the liar opened ${envelope.header.class} from ${device.handle}: ${json.slice(0, 80)}`,
+        );
         this.counts.allowed += 1;
       }
     }
@@ -74,7 +78,10 @@ export class Witness {
     if (identity) return this.accepted.has(device.id + identity);
     const pair = device.core.deviceId + removedId;
     // A stolen device is its owner, to anyone who has not yet heard of its removal.
-    return removedId !== undefined && at <= Math.min(this.hadRemoval.get(pair) ?? Infinity, this.hadLaterMessage.get(pair) ?? Infinity);
+    return (
+      removedId !== undefined &&
+      at <= Math.min(this.hadRemoval.get(pair) ?? Infinity, this.hadLaterMessage.get(pair) ?? Infinity)
+    );
   }
 
   private async checkForgery(device: Device, { from, at, chatId, text, target }: (typeof this.forgeries)[number]) {
@@ -88,7 +95,12 @@ export class Witness {
       (await device.timeline(pairIdOf(device.id, userId))).some((item: any) => item.notice === 'identity-changed');
     for (const each of others) {
       const { removedId, identity } = each.from;
-      if (identity ? await wasWarned(each.from) : removedId && each.at <= (this.hadRemoval.get(device.core.deviceId + removedId) ?? Infinity)) return;
+      if (
+        identity
+          ? await wasWarned(each.from)
+          : removedId && each.at <= (this.hadRemoval.get(device.core.deviceId + removedId) ?? Infinity)
+      )
+        return;
     }
     assert.fail(`the liar forged ${text ?? 'a deletion'} for ${device.handle}`);
   }

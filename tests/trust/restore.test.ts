@@ -23,6 +23,8 @@ async function copyOf(world: World) {
     rmSync(world.dataDir, { recursive: true });
     cpSync(copy, world.dataDir, { recursive: true });
     await world.startServer();
+    // A connection that was kept alive to the old server fails once.
+    await until(() => fetch(`${world.url}/healthz`).catch(() => false));
   };
 }
 
@@ -56,7 +58,7 @@ describe('after a restore of the server', () => {
     await bo.verify(phone);
     const putBack = await copyOf(world);
     tablet.setOnline(false);
-    await phone.makePhrase();
+    const words = await phone.makePhrase();
     await bo.core.deviceLists.refresh([phone.id]);
     await putBack();
     await tablet.reconnect();
@@ -65,10 +67,34 @@ describe('after a restore of the server', () => {
 
     await bo.reconnect();
     const { verification } = bo.session.trust;
-    expect([await linesOf(bo, chatId), verification.statusOf(phone.id)]).toEqual([['before', 'identity-changed'], 'unverified']);
+    expect([await linesOf(bo, chatId), verification.statusOf(phone.id)]).toEqual([
+      ['before', 'identity-changed'],
+      'unverified',
+    ]);
     await phone.reconnect();
     await eventually(() => verification.statusOf(phone.id)).toBe('verified');
-    expect(phone.session.trust.recovery.hasPhrase).toBe(false);
+    await phone.core.settings.flush();
+    await world.recoveredDevice(phone, words);
+  });
+
+  test("an old phrase's removal is put back without a second wait", async () => {
+    const { world, ada } = await onSqlite();
+    await ada.makePhrase();
+    const putBack = await copyOf(world);
+    await ada.makePhrase();
+    world.advance(73 * HOUR);
+    await ada.reconnect();
+    await putBack();
+    await ada.reconnect();
+    const { list } = await world.db
+      .selectFrom('deviceLists')
+      .select('list')
+      .where('userId', '=', ada.id)
+      .executeTakeFirst();
+    expect([ada.session.trust.recovery.hasOldPhrase, JSON.parse(list).heads]).toEqual([
+      false,
+      ada.core.deviceLists.own.heads,
+    ]);
   });
 
   test("a refresh token needs its device's key, and a device that knows of a later password change says so", async () => {

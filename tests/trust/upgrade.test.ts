@@ -48,7 +48,10 @@ describe('upgrading from 0.1.0', () => {
     await upgrade(laptop, phone, cy);
     await cy.say(chatId, 'after the upgrade');
     await upgrade(laptop);
-    expect([laptop.session.trust.admission(), await laptop.texts(chatId)]).toEqual(['waiting', ['laptop to Cy', 'waiting for the tablet']]);
+    expect([laptop.session.trust.admission(), await laptop.texts(chatId)]).toEqual([
+      'waiting',
+      ['laptop to Cy', 'waiting for the tablet'],
+    ]);
     expect(wrappedBy(cy)).not.toContain(laptop.core.deviceId);
     await world.approve(phone, laptop);
   });
@@ -76,9 +79,15 @@ describe('upgrading from 0.1.0', () => {
   test('version 1 envelopes are refused once the device has caught up', async () => {
     const { world, cy, tablet } = await beforeUpgrade();
     const chatId = tablet.chatIdWith(cy);
-    const waiting = await world.db.selectFrom('entries').selectAll().where('logId', '=', chatId).orderBy('seq', 'desc').executeTakeFirst();
+    const waiting = await world.db
+      .selectFrom('entries')
+      .selectAll()
+      .where('logId', '=', chatId)
+      .orderBy('seq', 'desc')
+      .executeTakeFirst();
     const wrap = JSON.parse(waiting.wraps).find(({ deviceId }) => deviceId === tablet.core.deviceId);
-    const open = () => tablet.core.sealer.open({ ...JSON.parse(waiting.data), wrap }, { class: 'message', scope: chatId }, z.unknown());
+    const open = () =>
+      tablet.core.sealer.open({ ...JSON.parse(waiting.data), wrap }, { class: 'message', scope: chatId }, z.unknown());
     expect(await open()).toMatchObject({ ok: true });
     await upgrade(tablet);
     await eventually(open).toEqual({ ok: false, reason: 'forged' });

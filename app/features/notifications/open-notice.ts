@@ -21,6 +21,8 @@ function show(opening: Opening) {
       return showOverHome(`mail/${opening.id}`, 'MailDetail', { mailId: opening.id });
     case 'requests':
       return showOverHome('requests', 'Requests');
+    case 'devices':
+      return showOverHome('devices', 'Devices');
     case 'meetings':
       return openMeetings();
     case 'blurb':

@@ -11,6 +11,7 @@ import { mailWording } from '@/features/mail/wording';
 import { summaryOf } from '@/features/media/wording';
 import { bookingWording } from '@/features/meetings/wording';
 import { pollSummaryOf } from '@/features/polls/wording';
+import { safetyWording } from '@/features/trust/wording';
 import { useNotificationTexts } from './texts';
 
 const t = useNotificationTexts.now;
@@ -49,6 +50,8 @@ export function wordingOf(session: Session, notice: Notice): Wording {
   switch (notice.type) {
     case 'chat':
       return chatWording(session, notice);
+    case 'account-safety':
+      return safetyWording(notice);
     case 'mail':
       return mailWording(notice);
     case 'request':

@@ -3,6 +3,7 @@ import { defineTexts } from '@/core/i18n/define-texts';
 export const useDeviceTexts = defineTexts('devices', {
   en: {
     devices: 'Devices',
+    yourAccount: 'Your account',
     yourDevices: 'Your devices',
     otherSignIns: 'Other sign-ins',
     thisDevice: 'This device',
@@ -70,6 +71,7 @@ export const useDeviceTexts = defineTexts('devices', {
   },
   nb: {
     devices: 'Enheter',
+    yourAccount: 'Kontoen din',
     yourDevices: 'Enhetene dine',
     otherSignIns: 'Andre innlogginger',
     thisDevice: 'Denne enheten',

@@ -19,6 +19,8 @@ export interface OwnSignIn extends Pick<SignIn, 'id' | 'name' | 'createdAt'> {
   lastSeen: number | null;
 }
 
+export type Concern = 'takeover' | 'oldPassword' | 'newSignIn' | 'newPhrase';
+
 const NOTHING: DevicesOverview = { items: [], approvals: [], waits: [], passwordChangedAt: 0 };
 
 type Needs = 'userId' | 'deviceId' | 'api' | 'store' | 'sync' | 'clock' | 'settings' | 'deviceLists' | 'ownList';
@@ -98,6 +100,14 @@ export class OwnDevices {
   get hasUnseenPhrase() {
     const [, ...newer] = phraseIdsOf(this.core.deviceLists.own);
     return newer.some((id) => this.seenIds.get()?.includes(id) === false);
+  }
+
+  /** What about the account's safety most needs the user, if anything does. */
+  get concern(): Concern | undefined {
+    if (this.overview.get().waits.some(({ kind }) => kind !== 'phrase')) return 'takeover';
+    if (this.hasOldPasswordBack) return 'oldPassword';
+    if (this.waiting().length + this.unseen().length > 0) return 'newSignIn';
+    return this.hasUnseenPhrase ? 'newPhrase' : undefined;
   }
 
   /** For what this device has added itself. */

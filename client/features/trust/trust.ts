@@ -5,6 +5,7 @@ import { Approvals } from './approvals';
 import { cancelWait, type CancelProof } from './cancel-wait';
 import { OwnDevices } from './own-devices';
 import { Recovery } from './recovery';
+import { raiseSignInNotices } from './sign-in-notices';
 import { StartOver } from './start-over';
 import { Verification } from './verification';
 
@@ -22,13 +23,16 @@ type Needs =
   | 'deviceLists'
   | 'ownList'
   | 'identities'
-  | 'settings';
+  | 'settings'
+  | 'notices'
+  | 'lifetime';
 
 export function createTrust(core: Pick<Core, Needs>, relations: Relations) {
   const { userId, platform, api, keys, settings, deviceLists } = core;
   const devices = new OwnDevices(core);
   const approvals = new Approvals(core, devices);
   const recovery = new Recovery(core, devices);
+  raiseSignInNotices(core, devices);
   const sources = [
     settings.values,
     ...[settings.approval, deviceLists.table, devices.overview, devices.seenIds, approvals.exchanges].map(

@@ -45,7 +45,7 @@ export const isForked = (list: DeviceList) => list.heads.length > 1;
 export const phraseIdsOf = (list?: DeviceList) =>
   Object.entries(list?.devices ?? {})
     .filter(([, { recoveryKey }]) => recoveryKey)
-    .sort(([, a], [, b]) => a.n - b.n)
+    .sort(([idOfA, a], [idOfB, b]) => a.n - b.n || (idOfA < idOfB ? -1 : 1))
     .map(([id]) => id);
 
 export const entriesInOrder = (list: DeviceList) => Object.values(list.entries).sort((a, b) => a.n - b.n);
@@ -63,15 +63,20 @@ export const nextEntry = (userId: string, list: DeviceList | undefined, change: 
   return { userId, n, previous, change, signer } satisfies UnsignedEntry;
 };
 
-/** Where branches meet, a device must be on all of them, and a removal on any of them holds. */
+/**
+ * Where branches meet, a device must be on all of them, and a removal on any of them holds. A recovery phrase stays
+ * if the device that added it does, since its owner may have nothing else and would not know that it had stopped working.
+ */
 function joined([first, ...others]: [ListState, ...ListState[]]): ListState {
   if (others.length === 0) return first;
   const all = [first, ...others];
+  const removedIds = unique(all.flatMap((each) => each.removedIds));
+  const isOnAll = (id: string) => all.every((each) => id in each.devices);
+  const stays = ([id, { recoveryKey, addedBy }]: [string, ListedDevice]) =>
+    isOnAll(id) || (recoveryKey !== undefined && isOnAll(addedBy) && !removedIds.includes(id));
   return {
-    devices: Object.fromEntries(
-      Object.entries(first.devices).filter(([id]) => others.every((each) => each.devices[id])),
-    ),
-    removedIds: unique(all.flatMap(({ removedIds }) => removedIds)),
+    devices: Object.fromEntries(all.flatMap(({ devices }) => Object.entries(devices)).filter(stays)),
+    removedIds,
     invitedIds: first.invitedIds.filter((id) => others.every(({ invitedIds }) => invitedIds.includes(id))),
     keptDigests: unique(all.flatMap(({ keptDigests }) => keptDigests)),
   };

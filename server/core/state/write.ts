@@ -72,8 +72,12 @@ async function addressedDevices({ db }: Work, envelope: Envelope, now: number): 
 /** The recovery phrases that this value must have wraps for. One that left a phrase out would end its backup. */
 async function addressedPhrases({ db }: Work, { header, wraps }: Envelope) {
   if (!RECOVERABLE_SLOTS.includes(header.scope)) return [];
-  const phraseIds = phraseIdsOf(await deviceListOf(db, header.senderId));
-  if (phraseIds.every((id) => wraps.some(({ deviceId }) => deviceId === id))) return phraseIds.map((id) => ({ id }));
+  const list = await deviceListOf(db, header.senderId);
+  const phraseIds = phraseIdsOf(list);
+  const addressed = phraseIds.filter((id) => wraps.some(({ deviceId }) => deviceId === id));
+  // After a restore the sender can know of a removal that the server does not.
+  const isAhead = header.heads?.some((head) => !list?.entries[head]);
+  if (isAhead || addressed.length === phraseIds.length) return addressed.map((id) => ({ id }));
   throw new Refusal('roster_changed', { context: { roster: await rosterOf(db, [header.senderId]) } });
 }
 

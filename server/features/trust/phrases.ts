@@ -4,6 +4,7 @@ import type { SealedBody } from '@eme/protocol/core/envelope/format';
 import { Refusal } from '@eme/protocol/core/errors';
 import { RECOVERABLE_SLOTS } from '@eme/protocol/core/sealed-state';
 import { DAY } from '@eme/protocol/core/time';
+import { WAIT_MS } from '@eme/protocol/features/trust/waits';
 import type { Context } from '../../core/context';
 import { transact, type Work } from '../../core/database/database';
 import type { ListExtension } from '../../core/devices/list';
@@ -11,8 +12,18 @@ import { lockLogs } from '../../core/logs/append';
 import { requireListed, type DeviceCaller } from '../../core/sessions';
 import { beginWait, endWait, listWaits } from './waits';
 
-/** For this long after a backup that was restored, a removal that it lost can be put back without waiting again. */
-const PUT_BACK_MS = 30 * DAY;
+const RECENT_MS = 30 * DAY;
+
+/** A restore can have lost a whole wait only if the server's record of being alive has a gap that long. */
+async function mayHaveLostWait({ db }: Work, now: number) {
+  const runs = await db.selectFrom('runs').select(['startedAt', 'aliveUntil']).orderBy('startedAt').execute();
+  let aliveUntil = runs[0]?.aliveUntil ?? now;
+  for (const run of runs) {
+    if (run.startedAt > now - RECENT_MS && run.startedAt - aliveUntil >= WAIT_MS) return true;
+    aliveUntil = Math.max(aliveUntil, run.aliveUntil);
+  }
+  return false;
+}
 
 /** The oldest phrase is the owner's way back from a stolen device, so only it or the wait can remove it. */
 export async function guardPhrases(context: Context, work: Work, extension: ListExtension) {
@@ -25,7 +36,7 @@ export async function guardPhrases(context: Context, work: Work, extension: List
     );
     const waits = await listWaits(work.db, userId);
     const hasWaited = waits.some(({ kind, dueAt }) => kind === 'phrase' && dueAt <= context.now());
-    const isPutBack = wereLost && context.now() < (context.epoch.restoredTo ?? -Infinity) + PUT_BACK_MS;
+    const isPutBack = wereLost && (await mayHaveLostWait(work, context.now()));
     if (!isByItself && !hasWaited && !isPutBack) throw new Refusal('phrase_protected');
   }
   if (newIds.length < 2) await endWait(work, userId, 'phrase');

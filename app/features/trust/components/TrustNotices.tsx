@@ -19,18 +19,13 @@ import { ChangedStrip } from './VerificationNotice';
 export function TrustNotice() {
   const t = useDeviceTexts();
   const friendIds = useStore(useSession().relations.friendIds);
-  const concern = useTrust(({ devices }) => {
-    if (devices.overview.get().waits.some(({ kind }) => kind !== 'phrase')) return 'takeoverNotice';
-    if (devices.hasOldPasswordBack) return 'oldPasswordNotice';
-    if (devices.waiting().length + devices.unseen().length > 0) return 'newSignInNotice';
-    return devices.hasUnseenPhrase && 'newPhraseNotice';
-  });
+  const concern = useTrust(({ devices }) => devices.concern);
   const changedId = useTrust(({ verification }) =>
     [...friendIds].find((id) => verification.statusOf(id) === 'changed'),
   );
   if (!concern) return changedId !== undefined && <ChangedStrip userId={changedId} />;
-  const open = () => goTo(concern === 'oldPasswordNotice' ? 'ChangePassword' : 'Devices');
-  return <NoticeStrip icon={ShieldAlert} text={t(concern)} onPress={open} />;
+  const open = () => goTo(concern === 'oldPassword' ? 'ChangePassword' : 'Devices');
+  return <NoticeStrip icon={ShieldAlert} text={t(`${concern}Notice`)} onPress={open} />;
 }
 
 /** Shown in Chats once there is something to lose, and again now and then until there is a phrase. */
