@@ -1,4 +1,5 @@
-import type { ChatMessage, SentStatus } from '@eme/client/features/chat/model';
+import type { ChatMessage } from '@eme/client/features/chat/model';
+import type { DeliveryStatus } from '@eme/client/features/chat/repair/deliveries';
 import { useCallback } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
@@ -21,7 +22,9 @@ const HEADINGS = [
   ['read', 'readBy'],
   ['delivered', 'deliveredTo'],
   ['sent', 'notDeliveredTo'],
-] as const satisfies [SentStatus, string][];
+  ['waiting', 'waitingForUpdate'],
+  ['not-delivered', 'neverDeliveredTo'],
+] as const satisfies [DeliveryStatus, string][];
 
 function Member({ userId }: { userId: string }) {
   return <ListRow avatar={<PersonAvatar person={usePerson(userId)} size={32} />} title={useNameOf(userId)} />;
@@ -32,13 +35,13 @@ function Receipts({ message }: { message: ChatMessage }) {
   const t = useMessageTexts();
   const common = useCommonTexts();
   const errorText = useErrorTexts();
-  const { receipts } = useSession().chat;
+  const { deliveries } = useSession().chat;
   const { chatId } = useOpenChat();
   const {
     value: members,
     problem,
     reload,
-  } = useLoaded(useCallback(() => receipts.listFor(chatId, message), [receipts, chatId, message]));
+  } = useLoaded(useCallback(() => deliveries.listFor(chatId, message), [deliveries, chatId, message]));
   if (!members) {
     return (
       <View style={styles.waiting}>
