@@ -1,6 +1,6 @@
 // Modules that ship only as ES modules or as untranspiled source.
 const TRANSPILED =
-  '(jest-)?react-native|@react-native|expo|@expo|@react-navigation|@noble|@gorhom|@shopify|lucide|rn-emoji|standard-navigation';
+  '(jest-)?react-native|@react-native|expo|@expo|@react-navigation|@noble|@gorhom|@shopify|lucide|rn-emoji|standard-navigation|unicode-case-folding|@scure';
 /** Those that mail's HTML goes through. */
 const HTML_TOOLS =
   'hast-util|unist-util|property-information|\\w+-separated-tokens|stringify-entities|character-entities|html-void|ccount|zwitch|@ungap';

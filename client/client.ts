@@ -66,9 +66,11 @@ export class Client {
 
   /** Erasing needs the server: a device that vanished unannounced would go on being sent messages that nobody can read. */
   signOut({ erase }: { erase: boolean }): Promise<Result> {
-    return this.endSession(erase, async ({ core: { api }, trust }) => {
-      if (!erase) await api.call(signOutEndpoint, {}).catch(() => undefined);
-      else if (!(await trust.devices.leaveList())) await api.call(signOutEndpoint, { retireDevice: true });
+    return this.endSession(erase, async ({ core: { api }, trust, archive }) => {
+      if (!erase) return void (await api.call(signOutEndpoint, {}).catch(() => undefined));
+      // Messages may have come while the user read the warning.
+      await archive.copyAfterErasing();
+      if (!(await trust.devices.leaveList())) await api.call(signOutEndpoint, { retireDevice: true });
     });
   }
 

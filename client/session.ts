@@ -1,6 +1,7 @@
 import type { Core } from './core/core';
 import { createAccount } from './features/account/account';
 import { createProfile } from './features/account/profile';
+import { Archive } from './features/archive';
 import { createBlurbs } from './features/blurbs/blurbs';
 import { Calls } from './features/calls/calls';
 import { createChat } from './features/chat/chat';
@@ -25,6 +26,8 @@ export function createSession(core: Core) {
   const blurbs = createBlurbs(core, { people, relations, chat, media });
   const notifications = new Notifications(core, chat, blurbs);
   const calls = new Calls({ core, chat, relations });
+  const archive = new Archive(core, people, chat);
+  trust.recovery.addBackup(() => archive.bringUpToDate());
   return {
     /** For `Client` and for tests. Screens use what follows. */
     core,
@@ -56,6 +59,7 @@ export function createSession(core: Core) {
     calls,
     meetings: new Meetings(core),
     trust,
+    archive,
   };
 }
 

@@ -1,5 +1,6 @@
 import type { AppFeature } from '@/core/feature';
 import { accountFeature, settingsFeature } from './account/feature';
+import { archiveFeature } from './archive/feature';
 import { blurbsFeature } from './blurbs/feature';
 import { callsFeature } from './calls/feature';
 import { chatFeature } from './chat/feature';
@@ -21,6 +22,7 @@ export const appFeatures: AppFeature[] = [
   blurbsFeature,
   peopleFeature,
   trustFeature,
+  archiveFeature,
   mediaFeature,
   pollsFeature,
   callsFeature,

@@ -33,13 +33,20 @@ export const UPLOAD_PART_BYTES = 1024 * 1024;
 const uploadStateSchema = z.object({ id: idSchema, objectKey: z.string(), receivedBytes: z.number().int().positive() });
 export type UploadState = z.infer<typeof uploadStateSchema>;
 
+/** Decides which of the account's two limits an upload counts against, so that photos cannot crowd out the backup. */
+const uploadPurposeSchema = z.enum(['files', 'archive']);
+export type UploadPurpose = z.infer<typeof uploadPurposeSchema>;
+
 export const uploadMediaEndpoint = defineEndpoint({
   method: 'POST',
   path: '/media',
   summary: 'Upload an encrypted file, or its first part. A message or a sealed state then claims it by naming its id',
   access: 'user',
   raw: 'request',
-  input: z.object({ totalBytes: z.coerce.number<number>().int().positive().optional() }),
+  input: z.object({
+    totalBytes: z.coerce.number<number>().int().positive().optional(),
+    purpose: uploadPurposeSchema.optional(),
+  }),
   reply: uploadStateSchema,
   status: 201,
 });

@@ -22,6 +22,8 @@ export const ERRORS = {
 
   // Account
   storage_full: [413, 'The account has no room left'],
+  archive_full: [413, "The account's archive has no room left"],
+  archive_not_here: [409, 'This device has not been given the archive yet'],
   wrong_credentials: [401, 'Wrong email or password'],
   email_taken: [409, 'That email already has an account'],
   handle_taken: [409, 'That handle is taken'],

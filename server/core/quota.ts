@@ -1,27 +1,42 @@
+import type { UploadPurpose } from '@eme/protocol/core/encrypted-file';
 import { Refusal } from '@eme/protocol/core/errors';
 import type { Context } from './context';
 import type { Work } from './database/database';
 
-const quotaOf = ({ settings }: Context) => settings.STORAGE_QUOTA_MB * 1024 * 1024;
+const LIMITS = {
+  files: { column: 'storedBytes', setting: 'STORAGE_QUOTA_MB', refusal: 'storage_full' },
+  archive: { column: 'archiveBytes', setting: 'ARCHIVE_QUOTA_MB', refusal: 'archive_full' },
+} as const;
 
-export const hasRoom = (context: Context, { storedBytes }: { storedBytes: number }) => storedBytes < quotaOf(context);
+const quotaOf = ({ settings }: Context, purpose: UploadPurpose) => settings[LIMITS[purpose].setting] * 1024 * 1024;
 
-/** Counts stored media and mail against the account. The database decides a race for the last of the room. */
-export async function reserveStorage(context: Context, { db }: Work, userId: string, bytes: number) {
+export const hasRoom = (context: Context, { storedBytes }: { storedBytes: number }) =>
+  storedBytes < quotaOf(context, 'files');
+
+/** Counts stored media and mail, or the archive, against the account. The database decides a race for the last of the room. */
+export async function reserveStorage(
+  context: Context,
+  { db }: Work,
+  userId: string,
+  bytes: number,
+  purpose: UploadPurpose = 'files',
+) {
+  const { column, refusal } = LIMITS[purpose];
   const reserved = await db
     .updateTable('users')
-    .set((row) => ({ storedBytes: row('storedBytes', '+', bytes) }))
+    .set(column, (row) => row(column, '+', bytes))
     .where('id', '=', userId)
-    .where('storedBytes', '<=', quotaOf(context) - bytes)
+    .where(column, '<=', quotaOf(context, purpose) - bytes)
     .returning('id')
     .executeTakeFirst();
-  if (!reserved) throw new Refusal('storage_full');
+  if (!reserved) throw new Refusal(refusal);
 }
 
-export async function releaseStorage({ db }: Work, userId: string, bytes: number) {
+export async function releaseStorage({ db }: Work, userId: string, bytes: number, purpose: UploadPurpose = 'files') {
+  const { column } = LIMITS[purpose];
   await db
     .updateTable('users')
-    .set((row) => ({ storedBytes: row('storedBytes', '-', bytes) }))
+    .set(column, (row) => row(column, '-', bytes))
     .where('id', '=', userId)
     .execute();
 }

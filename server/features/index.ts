@@ -1,5 +1,6 @@
 import type { ServerFeature } from '../core/context';
 import { accountFeature } from './account/routes';
+import { archiveFeature } from './archive/routes';
 import { blurbsFeature } from './blurbs/routes';
 import { callsFeature } from './calls/routes';
 import { chatFeature } from './chat/routes';
@@ -21,4 +22,5 @@ export const serverFeatures: ServerFeature[] = [
   mediaFeature,
   callsFeature,
   notificationsFeature,
+  archiveFeature,
 ];

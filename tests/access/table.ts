@@ -109,6 +109,7 @@ export const triesIn = (scene: Scene): Record<string, Try | Try[]> => {
     'GET /conversations/{id}/receipts': asEve('not_found', { id: groupId }),
     'GET /receipts': asEve(200, {}, NONE),
     'GET /blurbs/coverage': asEve(200, { ownerId: ada.id, slot: 'blurb' }, { readerIds: [] }),
+    'GET /archive/kept': asEve(200),
     'POST /media': asEve(201),
     'PATCH /media/{id}': asEve('not_found', { id: scene.mediaId, offset: 1 }),
     'GET /media/{id}': asEve('not_found', { id: scene.mediaId }),

@@ -4,7 +4,11 @@ import { unwrap, type Device } from '../support/device';
 import { codeOf, eventually, threeFriends, twoFriends } from '../support/setup';
 import { holdsTraceOf } from '../support/traces';
 
-const DINNER = { text: 'Where do we eat?', choices: ['Pizzeria', 'Sushi', 'At home'], allowsSeveral: false };
+const DINNER = {
+  text: 'Where do we eat?',
+  choices: ['The pizzeria by the station', 'Sushi', 'At home'],
+  allowsSeveral: false,
+};
 
 async function ask(by: Device, chatId: string, poll = DINNER) {
   unwrap(await by.session.polls.send(chatId, poll));
@@ -32,7 +36,7 @@ test('in a poll with one choice, a new vote replaces the last, a second tap take
   for (const device of [ada, bo, cy])
     await eventually(() => votesAt(device, groupId)).toEqual({ [ada.id]: [1], [bo.id]: [2] });
   expect(bo.chat(groupId).unread).toBe(1);
-  expect(holdsTraceOf('Pizzeria', world.dataFiles())).toBe(false);
+  expect(holdsTraceOf('The pizzeria by the station', world.dataFiles())).toBe(false);
 });
 
 test("several quick choices made offline all count, at once here and later on everyone's devices", async () => {

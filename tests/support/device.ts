@@ -123,6 +123,15 @@ export class Device {
     await this.reconnect();
   }
 
+  /** Waits until it has read all of the archive. */
+  restored() {
+    return until(() => ['behind', 'current'].includes(this.client.session?.archive.status.getState().phase));
+  }
+
+  async backUp() {
+    unwrap(await this.session.archive.bringUpToDate());
+  }
+
   /** Gives the words of a new recovery phrase. */
   async makePhrase() {
     const { recovery } = this.session.trust;

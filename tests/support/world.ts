@@ -105,8 +105,13 @@ export class World {
     return device;
   }
 
-  /** Both users see the same code, and say so. */
   async approve(by: Device, device: Device) {
+    await this.admit(by, device);
+    await device.restored();
+  }
+
+  /** Both users see the same code, and say so. The history may still be on its way. */
+  async admit(by: Device, device: Device) {
     const [approver, newcomer] = [by, device].map(({ session }) => session.trust.approvals);
     const [approverId, newcomerId] = [by, device].map(({ core }) => core.deviceId);
     await until(() => by.session.trust.devices.waiting().some(({ id }) => id === newcomerId));
@@ -123,6 +128,7 @@ export class World {
     unwrap(await device.session.trust.recovery.restore(words.join(' ')));
     await device.admitted();
     unwrap(await device.session.trust.recovery.finishReview());
+    await device.restored();
     return device;
   }
 

@@ -23,6 +23,8 @@ export const useErrorTexts = defineTexts<Record<ErrorCode, string>>('errors', {
     store_too_new: 'The data on this device is from a newer version. Update the app.',
 
     // Account
+    archive_full: 'Your history is larger than this server keeps. Ask whoever runs it for more room.',
+    archive_not_here: 'This device has not been given your history yet. Open the app on another of your devices.',
     storage_full: 'Your storage on this server is full. Make room under Settings, or by deleting mail.',
     wrong_credentials: 'Wrong email or password.',
     email_taken: 'That email already has an account.',
@@ -120,6 +122,8 @@ export const useErrorTexts = defineTexts<Record<ErrorCode, string>>('errors', {
     store_too_new: 'Dataene på enheten er fra en nyere versjon. Oppdater appen.',
 
     // Account
+    archive_full: 'Historikken din er større enn denne serveren tar vare på. Be den som driver den, om mer plass.',
+    archive_not_here: 'Denne enheten har ikke fått historikken din ennå. Åpne appen på en annen av enhetene dine.',
     storage_full:
       'Lagringsplassen din på denne serveren er full. Frigjør plass under Innstillinger, eller ved å slette e-post.',
     wrong_credentials: 'Feil e-post eller passord.',

@@ -39,8 +39,13 @@ export const useAccountTexts = defineTexts('account', {
     eraseHistory: 'Erase my chats from this device',
     eraseHistoryHint: 'For a device that is shared, or that you are parting with.',
     eraseTitle: 'Erase and sign out?',
-    eraseLastCopy: 'This is your only device, so this is the last copy of your chats. They cannot be brought back.',
-    eraseOneCopy: 'Your chats are erased from this device. Your other devices keep what they have.',
+    eraseLastCopy:
+      'No other device and no recovery phrase can open your chats, so this is the last copy. They cannot be brought back.',
+    eraseOneCopy:
+      'Your chats are erased from this device. Your other devices have them, or get them when they are next opened.',
+    eraseBackedUp:
+      'Your chats are erased from this device. They are backed up, and your recovery phrase brings them back.',
+    eraseUncertain: 'Some of the chats on this device may not be saved anywhere else. Those cannot be brought back.',
     erase: 'Erase',
     choosePicture: 'Choose picture',
     removePicture: 'Remove picture',
@@ -83,8 +88,14 @@ export const useAccountTexts = defineTexts('account', {
     eraseHistory: 'Slett samtalene fra denne enheten',
     eraseHistoryHint: 'For en enhet som deles, eller som du skal gi fra deg.',
     eraseTitle: 'Slette og logge ut?',
-    eraseLastCopy: 'Dette er den eneste enheten din, så dette er siste kopi av samtalene. De kan ikke hentes tilbake.',
-    eraseOneCopy: 'Samtalene slettes fra denne enheten. De andre enhetene dine beholder det de har.',
+    eraseLastCopy:
+      'Ingen annen enhet og ingen gjenopprettingsfrase kan åpne samtalene dine, så dette er siste kopi. De kan ikke hentes tilbake.',
+    eraseOneCopy:
+      'Samtalene slettes fra denne enheten. De andre enhetene dine har dem, eller får dem neste gang de åpnes.',
+    eraseBackedUp:
+      'Samtalene slettes fra denne enheten. De er sikkerhetskopiert, og gjenopprettingsfrasen henter dem tilbake.',
+    eraseUncertain:
+      'Noen av samtalene på denne enheten er kanskje ikke lagret noe annet sted. De kan ikke hentes tilbake.',
     erase: 'Slett',
     choosePicture: 'Velg bilde',
     removePicture: 'Fjern bilde',

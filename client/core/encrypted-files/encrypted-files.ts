@@ -1,5 +1,5 @@
 import { toBase64, type Bytes } from '@eme/protocol/core/bytes';
-import { sealedSizeOf, type LocalEncryptedFile } from '@eme/protocol/core/encrypted-file';
+import { sealedSizeOf, type LocalEncryptedFile, type UploadPurpose } from '@eme/protocol/core/encrypted-file';
 import { isRefusal, Refusal } from '@eme/protocol/core/errors';
 import { hashedId } from '@eme/protocol/core/ids';
 import { createStore } from 'zustand/vanilla';
@@ -87,11 +87,11 @@ export class EncryptedFiles {
   }
 
   /** Gives the id that the server has for it. One that broke off goes on from where it was, after a restart too. */
-  async upload(file: LocalEncryptedFile) {
+  async upload(file: LocalEncryptedFile, purpose: UploadPurpose = 'files') {
     const sealed = await this.core.files.open(localNameOf(file));
     if (!sealed) throw new Refusal('file_gone');
     return this.transfer(file, ({ signal }, onProgress) =>
-      uploadInParts(this.core, sealed, { record: uploadRecordOf(file), signal, onProgress }),
+      uploadInParts(this.core, sealed, { record: uploadRecordOf(file), purpose, signal, onProgress }),
     );
   }
 

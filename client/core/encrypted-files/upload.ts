@@ -2,6 +2,7 @@ import {
   continueUploadEndpoint,
   UPLOAD_PART_BYTES,
   uploadMediaEndpoint,
+  type UploadPurpose,
   type UploadState,
 } from '@eme/protocol/core/encrypted-file';
 import { isRefusal, Refusal } from '@eme/protocol/core/errors';
@@ -15,6 +16,7 @@ import type { LocalStore } from '../store/local-store';
 interface Uploading {
   /** The name under which the store keeps how far it has come. */
   record: string;
+  purpose: UploadPurpose;
   signal: AbortSignal;
   onProgress: (bytesSent: number) => void;
 }
@@ -23,14 +25,14 @@ interface Uploading {
 export async function uploadInParts(
   { api, connection, platform, store }: { api: Api; connection: Connection; platform: Platform; store: LocalStore },
   sealed: ByteSource,
-  { record, signal, onProgress }: Uploading,
+  { record, purpose, signal, onProgress }: Uploading,
 ) {
   async function sendPartAfter(state?: UploadState) {
     const offset = state?.receivedBytes ?? 0;
     const part = await sealed.read(offset, Math.min(sealed.size, offset + UPLOAD_PART_BYTES));
     return api.authorized((accessToken) => {
       const access = { platform, serverUrl: api.serverUrl, accessToken };
-      if (!state) return postBytes(access, uploadMediaEndpoint, { totalBytes: sealed.size }, part);
+      if (!state) return postBytes(access, uploadMediaEndpoint, { totalBytes: sealed.size, purpose }, part);
       return postBytes(access, continueUploadEndpoint, { id: state.id, offset }, part).catch((error: unknown) => {
         // The server has swept what it had, so the upload starts again.
         if (!isRefusal(error, 'not_found')) throw error;

@@ -1,6 +1,6 @@
 import { toBase64, fromBase64 } from '@eme/protocol/core/bytes';
 import { chunk } from '@eme/protocol/core/collections';
-import { phraseIdsOf } from '@eme/protocol/core/device-list/list';
+import { phraseIdsOf, type DeviceList } from '@eme/protocol/core/device-list/list';
 import { deviceIdOf, type SignedDayKey } from '@eme/protocol/core/devices';
 import { digestOf } from '@eme/protocol/core/envelope/digest';
 import {
@@ -190,6 +190,21 @@ export class Sealer {
     bookingId: string,
   ) {
     const json = delivery.header.senderId === bookingId && (await this.unwrap(delivery, expected));
+    return typeof json === 'string' ? parseContent(schema, json)?.content : undefined;
+  }
+
+  /** The content, if a device on this list from before the user started over sealed it. */
+  async openFromOwnFormerList<Schema extends z.ZodType>(
+    delivery: Delivery,
+    expected: Place,
+    schema: Schema,
+    list: DeviceList,
+  ) {
+    const { senderId, senderKey } = delivery.header;
+    const verdict = verdictOn(deviceIdOf(senderKey.identityKey), { isSelf: true, list, former: [], isBehind: false });
+    const counts =
+      verdict === 'trusted' || (verdict === 'removed' && list.keptDigests.includes(digestTextOf(delivery)));
+    const json = counts && senderId === this.parts.userId && (await this.unwrap(delivery, expected));
     return typeof json === 'string' ? parseContent(schema, json)?.content : undefined;
   }
 

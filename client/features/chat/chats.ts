@@ -8,7 +8,6 @@ import {
 } from '@eme/protocol/features/chat/conversations';
 import { isShutOut } from '@eme/protocol/features/people/api';
 import type { Core } from '../../core/core';
-import type { StoredValue } from '../../core/store/stored-value';
 import type { Table } from '../../core/store/table';
 import type { Transaction } from '../../core/store/transaction';
 import type { People, Relations } from '../people';
@@ -41,7 +40,6 @@ export const emptyChat = (facts: ConversationFacts, onServer: boolean): Chat => 
 export class Chats {
   readonly table: Table<Chat>;
   readonly timelines: Timelines;
-  private readonly listedAs: StoredValue<string | null>;
 
   constructor(
     private readonly core: Pick<
@@ -57,7 +55,6 @@ export class Chats {
     );
     core.lifetime.onStart(() => this.readUnknownSnippetsAgain());
     this.table = core.store.table('chats', 32);
-    this.listedAs = core.store.value<string | null>('chats-listed-as', null);
     core.sync.onLogsListed((logs) =>
       this.meetOlderChats(logs.filter(({ earlier }) => earlier).map(({ logId }) => logId)),
     );
@@ -193,15 +190,6 @@ export class Chats {
 
   /** A new device lists the conversations that were there before it, each with one line that says why it is empty. */
   private async meetOlderChats(chatIds: string[]) {
-    const { store, deviceId } = this.core;
-    // A device that was removed and signed in again has a new identity, and a hole in its history.
-    if (this.listedAs.get() !== deviceId) {
-      await store.transact(async (tx) => {
-        const held = this.listedAs.get(tx) ? chatIds.filter((id) => this.table.get(id, tx)?.latest) : [];
-        for (const id of held) await this.addNotice(tx, id, { notice: 'missed' });
-        this.listedAs.set(tx, deviceId);
-      });
-    }
     await this.ensure(chatIds, async (tx, chat) => {
       // A chat with a former friend is no request, unless they are asking again.
       const peerId = peerIdOf(chat, this.core.userId);

@@ -17,7 +17,7 @@ export interface Positioned {
   item: TimelineItem;
 }
 
-/** An item that came from the conversation's log. */
+/** An item with its place in the conversation's log. A line that is in no log is given a place half way between two. */
 export type LoggedItem = StoredItem & { seq: number };
 
 /** Null for `before` is an addition, and for `after` a removal. */
@@ -44,6 +44,8 @@ const boundsName = (chatId: string) => `timeline/${chatId}`;
 const indexName = (chatId: string, key: string) => `timeline-keys/${chatId}/${key.slice(0, 8)}`;
 
 const toStored = (item: TimelineItem | StoredItem): StoredItem => ('received' in item ? storedFormOf(item) : item);
+
+const withoutHalfPlace = (item: StoredItem) => (item.seq && item.seq % 1 !== 0 ? { ...item, seq: 0 } : item);
 
 /** The log decides. Time places an item only among the lines that are in no log. */
 const comesBefore = (item: LoggedItem, other: StoredItem) => (other.seq ? item.seq < other.seq : item.at < other.at);
@@ -146,10 +148,11 @@ export class Timelines {
     const start = shiftsOlder ? first - added.length : from;
     tx.set(boundsName(chatId), shiftsOlder ? { first: start, next } : { first, next: next + added.length });
     for (const [offset, item] of [...older, ...merged, ...added.slice(taken), ...newer].entries()) {
-      await this.writeSlot(tx, chatId, start + offset, item);
+      await this.writeSlot(tx, chatId, start + offset, item && withoutHalfPlace(item));
       if (item) await this.setPosition(tx, chatId, item.key, start + offset);
     }
-    for (const item of added) for (const hook of this.writeHooks) await hook(tx, chatId, null, this.read(chatId, item));
+    for (const item of added)
+      for (const hook of this.writeHooks) await hook(tx, chatId, null, this.read(chatId, withoutHalfPlace(item)));
   }
 
   /** For an entry that leaves no item of its own. */
@@ -160,6 +163,10 @@ export class Timelines {
   /** One trip to storage for the pages that hold these positions. */
   prefetch(tx: Transaction, places: { chatId: string; position: number }[]) {
     return tx.prefetch(places.map(({ chatId, position }) => pageName(chatId, pageNumberOf(position))));
+  }
+
+  prefetchKeys(tx: Transaction, chatId: string, keys: string[]) {
+    return tx.prefetch(unique(keys.map((key) => indexName(chatId, key))));
   }
 
   prefetchBounds(tx: Transaction, chatIds: string[]) {

@@ -28,8 +28,8 @@ const knownHeaderSchema = z.object({
   id: idSchema,
   /** The message that a deletion removes. */
   target: idSchema.optional(),
-  /** The uploads that it claims. */
-  mediaIds: z.array(idSchema).max(256).optional(),
+  /** The uploads that it claims. The archive's index claims all of its segments. */
+  mediaIds: z.array(idSchema).max(4096).optional(),
   revision: sequenceSchema.optional(),
   expiresAt: instantSchema.optional(),
   /** In a group: the hash of the revision that the sender sealed by. In a direct chat: the identity that it is meant for. */

@@ -17,6 +17,7 @@ export interface Tables {
     passwordHash: string | null;
     passwordChangedAt: number | null;
     storedBytes: Generated<number>;
+    archiveBytes: Generated<number>;
     createdAt: number;
     updatedAt: number;
   };

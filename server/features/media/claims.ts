@@ -81,7 +81,7 @@ export async function removeMedia({ db, blobs }: Context, id: string) {
   for (let part = 0; part < parts; part++) await blobs.remove(blobKeyOf(id, part));
   await transact(db, async (work) => {
     const row = await work.db.deleteFrom('media').where('id', '=', id).returningAll().executeTakeFirst();
-    if (row) await releaseStorage(work, row.ownerId, row.bytes);
+    if (row) await releaseStorage(work, row.ownerId, row.bytes, row.purpose);
   });
 }
 

@@ -21,9 +21,7 @@ export const mediaFeature: ServerFeature = {
     let reading: ReturnType<typeof readGallery> | undefined;
     const gallery = () => (reading ??= readGallery(context));
 
-    router.on(uploadMediaEndpoint, ({ totalBytes }, { userId }, exchange) =>
-      receiveUpload(context, userId, totalBytes, exchange),
-    );
+    router.on(uploadMediaEndpoint, (upload, { userId }, exchange) => receiveUpload(context, userId, upload, exchange));
     router.on(continueUploadEndpoint, (part, { userId }, exchange) => receivePart(context, userId, part, exchange));
     router.on(downloadMediaEndpoint, ({ id }, { userId }, exchange) => sendDownload(context, userId, id, exchange));
     router.on(storageUseEndpoint, (_input, { userId }) => storageUseOf(context, userId));

@@ -1,3 +1,4 @@
+import type { UploadPurpose } from '@eme/protocol/core/encrypted-file';
 import type { Generated, Migration } from 'kysely';
 import { primary, required } from '../../core/database/columns';
 
@@ -13,6 +14,7 @@ declare module '../../core/database/tables' {
       missingBytes: Generated<number>;
       /** Each part is a blob of its own. */
       parts: Generated<number>;
+      purpose: Generated<UploadPurpose>;
       createdAt: number;
       conversationId: string | null;
       messageId: string | null;
@@ -45,6 +47,18 @@ export const mediaMigrations: Record<string, Migration> = {
     async up({ schema }) {
       await schema.alterTable('media').addColumn('slot', 'text').execute();
       await schema.createIndex('mediaBySlot').on('media').columns(['ownerId', 'slot']).execute();
+    },
+  },
+  'media-002-purpose': {
+    async up({ schema }) {
+      await schema
+        .alterTable('media')
+        .addColumn('purpose', 'text', (column) => column.notNull().defaultTo('files'))
+        .execute();
+      await schema
+        .alterTable('users')
+        .addColumn('archiveBytes', 'bigint', (column) => column.notNull().defaultTo(0))
+        .execute();
     },
   },
   'media-003': {

@@ -1,6 +1,11 @@
 import { Readable } from 'node:stream';
 import { Refusal } from '@eme/protocol/core/errors';
-import { MAX_UPLOAD_BYTES, UNCLAIMED_UPLOAD_MS, UPLOAD_PART_BYTES } from '@eme/protocol/core/encrypted-file';
+import {
+  MAX_UPLOAD_BYTES,
+  UNCLAIMED_UPLOAD_MS,
+  UPLOAD_PART_BYTES,
+  type UploadPurpose,
+} from '@eme/protocol/core/encrypted-file';
 import type { Selectable } from 'kysely';
 import type { Context } from '../../core/context';
 import { transact } from '../../core/database/database';
@@ -23,7 +28,7 @@ const stateOf = (id: string, receivedBytes: number) => ({ id, objectKey: blobKey
 export async function receiveUpload(
   context: Context,
   ownerId: string,
-  totalBytes: number | undefined,
+  { totalBytes, purpose }: { totalBytes?: number; purpose?: UploadPurpose },
   exchange: Exchange,
 ) {
   const bytes = lengthOf(exchange);
@@ -33,11 +38,14 @@ export async function receiveUpload(
   const id = newId();
   await transact(context.db, async (work) => {
     // A file that will not fit is refused at once, but one that is given up costs only what was sent.
-    await reserveStorage(context, work, ownerId, bytes + missingBytes);
-    if (missingBytes > 0) await releaseStorage(work, ownerId, missingBytes);
+    await reserveStorage(context, work, ownerId, bytes + missingBytes, purpose);
+    if (missingBytes > 0) await releaseStorage(work, ownerId, missingBytes, purpose);
     const createdAt = context.now();
     const sweepAt = createdAt + UNCLAIMED_UPLOAD_MS;
-    await work.db.insertInto('media').values({ id, ownerId, bytes, missingBytes, createdAt, sweepAt }).execute();
+    await work.db
+      .insertInto('media')
+      .values({ id, ownerId, bytes, missingBytes, purpose, createdAt, sweepAt })
+      .execute();
   });
   try {
     await context.blobs.put(blobKeyOf(id), exchange.request.raw, bytes);
@@ -79,7 +87,7 @@ export async function receivePart(
       .where('bytes', '=', offset)
       .where('sweepAt', '>', now())
       .executeTakeFirst();
-    if (counted.numUpdatedRows > 0) await reserveStorage(context, work, ownerId, length);
+    if (counted.numUpdatedRows > 0) await reserveStorage(context, work, ownerId, length, media.purpose);
   });
   const stored = await finding.executeTakeFirst();
   if (stored) return stateOf(id, stored.bytes);

@@ -8,6 +8,13 @@ import { client } from '@/core/client';
 import { useSession } from '@/core/session';
 import { useAccountTexts } from '../texts';
 
+const ERASE_WARNINGS = {
+  backup: 'eraseBackedUp',
+  'other-devices': 'eraseOneCopy',
+  uncertain: 'eraseUncertain',
+  none: 'eraseLastCopy',
+} as const;
+
 async function signOut(erase: boolean) {
   const result = await client.signOut({ erase });
   if (!result.ok) showProblem(result.problem, () => signOut(erase));
@@ -15,13 +22,11 @@ async function signOut(erase: boolean) {
 
 export function SignOutSheet({ onClose }: { onClose: () => void }) {
   const t = useAccountTexts();
-  const { devices } = useSession().trust;
+  const { archive } = useSession();
 
   async function confirmErasing() {
+    const message = t(ERASE_WARNINGS[await archive.copyAfterErasing()]);
     onClose();
-    const message = t(
-      devices.all().filter(({ kind }) => kind === 'listed').length > 1 ? 'eraseOneCopy' : 'eraseLastCopy',
-    );
     if (await askToConfirm({ title: t('eraseTitle'), message, action: t('erase'), danger: true })) await signOut(true);
   }
 

@@ -1,0 +1,1 @@
+export { Archive, type ArchiveStatus, type RemainingCopy } from './archive';
