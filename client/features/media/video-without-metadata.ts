@@ -41,8 +41,8 @@ async function findOtherTracks(source: ByteSource, all: Box[]) {
       samples.push(await fragmentSamples(source, fragment, part, defaultSize));
     }
   }
-  // These point from one track to another, and may name one that is gone.
-  return { boxes: [...boxes, ...ofType('tref'), ...ofType('tfra')], samples: samples.flat() };
+  // Links between tracks, and indexes, may name a track that is gone. A player does without them.
+  return { boxes: [...boxes, ...['tref', 'tfra', 'sidx'].flatMap(ofType)], samples: samples.flat() };
 }
 
 /**
