@@ -158,6 +158,7 @@ test('a voice note is held, slid away or tapped, and plays faster, out of sight 
   await played.getByRole('button', { name: 'Play' }).click();
   await expect(played.getByRole('slider')).not.toHaveAttribute('aria-valuenow', '10');
   expect(await receiver.accessibilityFaults()).toEqual([]);
+  await played.getByRole('slider').press('ArrowLeft');
   for (let line = 1; line <= 12; line++) await witness.say(chatId, `${'a long message\n'.repeat(12)}${line}`);
   await expect(receiver.timeline.getByText(/12$/).first()).toBeVisible();
   await expect(receiver.page.getByRole('group', { name: 'Now playing' })).toBeVisible();

@@ -11,7 +11,7 @@ const QUICK = [
   'core/bad-input',
   'hosting/{kills,old-copy,restore}',
   'mail/{sending,sorting}',
-  'media/files',
+  'media/{files,state-files}',
   'meetings/bookings',
 ].map((files) => `tests/${files}.test.ts`);
 

@@ -97,16 +97,16 @@ export function MediaViewer({ chatId, opened, onClose }: Props) {
               {plain && <Video key={plain.uri} uri={plain.uri} />}
             </Swipeable>
           )}
-          <View style={styles.arrows}>
-            <View>
-              {older && (
-                <IconButton icon={ChevronLeft} label={t('previous')} fill="bar" onPress={() => move('older')} />
-              )}
+          {older && (
+            <View style={styles.previous}>
+              <IconButton icon={ChevronLeft} label={t('previous')} fill="bar" onPress={() => move('older')} />
             </View>
-            <View>
-              {newer && <IconButton icon={ChevronRight} label={t('next')} fill="bar" onPress={() => move('newer')} />}
+          )}
+          {newer && (
+            <View style={styles.next}>
+              <IconButton icon={ChevronRight} label={t('next')} fill="bar" onPress={() => move('newer')} />
             </View>
-          </View>
+          )}
         </View>
         {CAPTIONED_KINDS.includes(content.kind) && content.text !== '' && (
           <ScrollView key={viewing.messageKey} tabIndex={0} style={styles.captionBox}>
@@ -125,14 +125,8 @@ const styles = StyleSheet.create((theme, { insets }) => ({
   bar: { flexDirection: 'row', alignItems: 'center', gap: theme.space.xs, padding: theme.space.xs },
   grow: { flex: 1 },
   stage: { flex: 1, justifyContent: 'center', overflow: 'hidden' },
-  arrows: {
-    position: 'absolute',
-    left: theme.space.sm,
-    right: theme.space.sm,
-    flexDirection: 'row',
-    justifyContent: 'space-between',
-    pointerEvents: 'box-none',
-  },
+  previous: { position: 'absolute', left: theme.space.sm },
+  next: { position: 'absolute', right: theme.space.sm },
   captionBox: { flexGrow: 0, maxHeight: '35%' },
   caption: { maxWidth: 720, alignSelf: 'center', padding: theme.space.lg },
 }));

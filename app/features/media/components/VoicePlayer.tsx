@@ -20,16 +20,15 @@ function Sound({ uri }: { uri: string }) {
 
   useEffect(() => {
     let hasStarted = false;
-    const listening = player.addListener(
-      'playbackStatusUpdate',
-      ({ currentTime, playing, isBuffering, didJustFinish }) => {
-        if (didJustFinish) return stopNote();
-        if (playing) usePlayback.setState({ seconds: currentTime });
-        // The system has paused it, as it does when headphones are pulled out.
-        if (hasStarted && !playing && !isBuffering) pauseNote();
-        hasStarted = playing;
-      },
-    );
+    const listening = player.addListener('playbackStatusUpdate', ({ currentTime, isBuffering, didJustFinish }) => {
+      if (didJustFinish) return stopNote();
+      // A browser's status says that it is not playing while it seeks, but the player itself knows better.
+      const { playing } = player;
+      if (playing) usePlayback.setState({ seconds: currentTime });
+      // The system has paused it, as it does when headphones are pulled out.
+      if (hasStarted && !playing && !isBuffering) pauseNote();
+      hasStarted = playing;
+    });
     return () => listening.remove();
   }, [player]);
   useEffect(() => void (seek && player.seekTo(seek.seconds)), [player, seek]);
