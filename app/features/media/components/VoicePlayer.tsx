@@ -4,6 +4,7 @@ import { useEffect } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { IconButton } from '@/components/IconButton';
+import { showToast } from '@/components/toasts';
 import { Txt } from '@/components/Txt';
 import { useOnCovered } from '@/core/cover';
 import { clockText } from '@/core/i18n/clock-text';
@@ -20,15 +21,19 @@ function Sound({ uri }: { uri: string }) {
 
   useEffect(() => {
     let hasStarted = false;
-    const listening = player.addListener('playbackStatusUpdate', ({ currentTime, isBuffering, didJustFinish }) => {
-      if (didJustFinish) return stopNote();
-      // A browser's status says that it is not playing while it seeks, but the player itself knows better.
-      const { playing } = player;
-      if (playing) usePlayback.setState({ seconds: currentTime });
-      // The system has paused it, as it does when headphones are pulled out.
-      if (hasStarted && !playing && !isBuffering) pauseNote();
-      hasStarted = playing;
-    });
+    const listening = player.addListener(
+      'playbackStatusUpdate',
+      ({ currentTime, isBuffering, didJustFinish, error }) => {
+        if (error) showToast({ text: useMediaTexts.now('cannotPlayNote'), isError: true });
+        if (didJustFinish || error) return stopNote();
+        // A browser's status says that it is not playing while it seeks, but the player itself knows better.
+        const { playing } = player;
+        if (playing) usePlayback.setState({ seconds: currentTime });
+        // The system has paused it, as it does when headphones are pulled out.
+        if (hasStarted && !playing && !isBuffering) pauseNote();
+        hasStarted = playing;
+      },
+    );
     return () => listening.remove();
   }, [player]);
   useEffect(() => void (seek && player.seekTo(seek.seconds)), [player, seek]);
