@@ -30,13 +30,13 @@ interface Props {
 /** A tap fetches the file, and hands it to the browser's downloads or the phone's share sheet. */
 export function DocumentRow({ file, note, onMenu }: Props) {
   const t = useMediaTexts();
-  const { media } = useSession();
+  const { media, lifetime } = useSession();
   const save = () =>
     attempt(async () => {
       const plain = await files.createPlain({ name: file.name, mime: ONLY_BYTES }, (append) =>
         media.files.read(file, append),
       );
-      await files.export(plain).finally(() => setTimeout(() => plain.dispose(), HANDOVER_MS));
+      await files.export(plain).finally(() => lifetime.after(HANDOVER_MS, () => plain.dispose()));
     });
   const { busy, press } = useBusy(() => runAction(save));
   // A long name is cut short on screen, so its ending is shown apart.
