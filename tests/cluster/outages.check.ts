@@ -73,7 +73,7 @@ describe('outages', () => {
     for (const socket of sockets) socket.destroy();
 
     let uploads = 0;
-    ada.faults.upload = () => (uploads += 1);
+    ada.faults.http = (path, _init, pass) => ((uploads += Number(path === '/media')), pass());
     const photo = randomBytes(500_000);
     await ada.attach(chatId, photo);
     await eventually(() => uploads).toBeGreaterThan(MAX_SEND_ATTEMPTS);

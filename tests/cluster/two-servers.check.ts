@@ -78,7 +78,8 @@ describe('two servers', () => {
     await ada.attach(chatId, photo);
     const message = await bo.nthMessage(chatId, 1);
     expect((await bo.fileOf(message)).equals(photo)).toBe(true);
-    expect([await keysIn(south), north.blobKeys('media')]).toEqual([[`media/${message.content.file.id}`], []]);
+    const parts = ['', '-1', '-2', '-3', '-4', '-5'].map((part) => `media/${message.content.file.id}${part}`);
+    expect([await keysIn(south), north.blobKeys('media')]).toEqual([parts, []]);
 
     const socket = connect(Number(new URL(north.url).port), '127.0.0.1');
     const headers = `authorization: Bearer ${ada.accessToken}\r\ncontent-type: application/octet-stream\r\ncontent-length: 999999`;
