@@ -14,7 +14,7 @@ export function EarlierChats() {
       <PhraseForm
         label={t('earlierPhrase')}
         action={t('bringBack')}
-        use={(typed) => kept.open(typed)}
+        onSubmit={(typed) => kept.open(typed)}
         onDone={goHome}
       />
     </StepScreen>

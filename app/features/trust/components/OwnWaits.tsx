@@ -27,7 +27,7 @@ export function TwoPhrases() {
   return (
     <CardSection padded title={t('twoPhrases')}>
       <Txt>{dueAt ? t('oldEnds', { when: when(dueAt) }) : t('oldStays')}</Txt>
-      <PhraseForm label={t('oldPhrase')} action={t('endOld')} use={(typed) => recovery.removeOld(typed)} />
+      <PhraseForm label={t('oldPhrase')} action={t('endOld')} onSubmit={(typed) => recovery.removeOld(typed)} />
       <Button look="neutral" label={t('keepOld')} onPress={keepOld} />
     </CardSection>
   );

@@ -17,19 +17,19 @@ export const SECRET_WORDS = {
 interface Props {
   label: string;
   action: string;
-  use: (typed: string) => Promise<Result<unknown>>;
+  onSubmit: (typed: string) => Promise<Result<unknown>>;
   onDone?: () => void;
   /** Gives true if it has dealt with the problem. */
   onProblem?: (problem: Problem, typed: string) => boolean;
 }
 
 /** A field for twelve words, and the button that uses them. What was typed stays through any refusal. */
-export function PhraseForm({ label, action, use, onDone, onProblem }: Props) {
+export function PhraseForm({ label, action, onSubmit, onDone, onProblem }: Props) {
   const [typed, setTyped] = useState('');
   const [error, setError] = useState<string>();
 
   async function submit() {
-    const result = await use(typed);
+    const result = await onSubmit(typed);
     if (result.ok) return onDone?.();
     const text = phraseProblemText(result.problem);
     setError(text);

@@ -41,7 +41,7 @@ export function WaitCard({ wait, cancel }: { wait: Wait; cancel: (proof: CancelP
         <PhraseForm
           label={t('phrase')}
           action={t('stopWithPhrase')}
-          use={(phrase) => cancel({ phrase })}
+          onSubmit={(phrase) => cancel({ phrase })}
           onDone={onDone}
         />
       )}

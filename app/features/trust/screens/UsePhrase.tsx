@@ -51,7 +51,7 @@ export function UsePhrase() {
       <PhraseForm
         label={t('phrase')}
         action={t('restore')}
-        use={(typed) => recovery.restore(typed)}
+        onSubmit={(typed) => recovery.restore(typed)}
         onDone={goHome}
         onProblem={({ code }, typed) => {
           if (code === 'too_many_devices') setTypedAtLimit(typed);
