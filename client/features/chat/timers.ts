@@ -64,8 +64,9 @@ export class Timers {
     return durationMs === Infinity ? undefined : clock.now() + durationMs;
   }
 
-  private adopt(tx: Transaction, chatId: string, { senderId, content, seq: ownSeq, at }: ChatMessage) {
-    if (content.kind !== 'timer') return;
+  private adopt(tx: Transaction, chatId: string, message: ChatMessage) {
+    const { senderId, content, seq: ownSeq, at } = message;
+    if (content.kind !== 'timer' || message.fromUnlistedDevice) return;
     const { settings } = this.core;
     const seq = Math.min(content.repeats ?? ownSeq, ownSeq);
     const former = settings.get(timerKeyOf(chatId), tx);

@@ -83,7 +83,7 @@ export function MessageRow({ message, startsRun, inGroup }: Props) {
   const isOwn = message.senderId === useSession().userId;
   const isHighlighted = useStore(useOpenChat().state, ({ highlightedKey }) => highlightedKey === message.key);
   const isSelecting = useStore(useOpenChat().state, (open) => open.isSelecting === true);
-  if (message.type === 'message' && message.content.kind === 'timer')
+  if (message.type === 'message' && message.content.kind === 'timer' && !message.fromUnlistedDevice)
     return <TimerLine senderId={message.senderId} content={message.content} />;
   const hasAvatar = inGroup && !isOwn;
   return (
