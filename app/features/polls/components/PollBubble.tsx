@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import { Touchable } from '@/components/Touchable';
 import { Txt } from '@/components/Txt';
 import { directionOf } from '@/core/i18n/direction';
-import { BubbleFrame, BubbleLines, type BubbleProps } from '@/features/chat';
+import { BubbleFrame, BubbleLines, BubbleQuote, type BubbleProps } from '@/features/chat';
 import { useNameOf } from '@/features/people';
 import { usePollTexts } from '../texts';
 import { useVotes } from '../use-votes';
@@ -49,6 +49,7 @@ export function PollBubble(props: BubbleProps<PollContent>) {
   const count = Object.keys(votes).length;
   return (
     <BubbleFrame status={props.status}>
+      <BubbleQuote replyTo={props.content.replyTo} />
       <View style={styles.poll}>
         <View>
           <Txt weight="semibold" color={color} direction={directionOf(text)}>
