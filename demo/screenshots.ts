@@ -44,19 +44,25 @@ for (let waiting = CAST.length; waiting > 0; waiting--) {
 }
 
 await press(/^Your blurb/);
-await type('Blurb text', 'First frost this morning ❄️');
+await type('Blurb text', 'Climbing after work? 🧗');
+await page.getByRole('checkbox', { name: 'Who’s in?' }).click();
+for (let places = 0; places < 4; places++) await press('More places');
+await press(/^When/);
+await page.getByRole('radio', { name: 'Tomorrow' }).click();
+await press('Done');
 await page.getByRole('radio', { name: 'Rose' }).click();
 await shoot('writing');
 await press('Share blurb');
-await page.getByRole('button', { name: /3 reactions$/ }).waitFor();
+await page.getByRole('button', { name: /3 in, 3 answers$/ }).waitFor();
 await page.getByRole('alert').waitFor({ state: 'hidden' });
 await shoot('chats');
 
 await page.emulateMedia({ colorScheme: 'dark' });
 await press(/^Otter \(demo\)’s blurb/);
-await page.getByRole('checkbox', { name: '❤️' }).click();
+await page.getByRole('checkbox', { name: 'I’m in' }).click();
+await page.getByText('You’re in.').waitFor();
 await shoot('reading');
-await type('Reply to Otter', 'Count me in');
+await type('Reply to Otter', 'See you at the jetty');
 await press('Send reply');
 await press('Close');
 await press(/^Otter \(demo\),/);

@@ -1,9 +1,13 @@
-// The smallest sister app: it signs someone in with their account on the messenger, and greets them.
+// The smallest sister app: it signs someone in with their account on the messenger, greets them,
+// and at /now-playing offers to put the song in a blurb.
 //   ISSUER=http://127.0.0.1:8080/oidc CLIENT_ID=music CLIENT_SECRET=... node examples/sister-app.mjs
 import { randomUUID } from 'node:crypto';
 import { createServer } from 'node:http';
 import { pathToFileURL } from 'node:url';
 import * as oidc from 'openid-client';
+
+/** Opens the messenger's writing sheet, filled in. The text is in the fragment, so no server gets it. On a phone, use `eme://blurb#TEXT`. */
+export const blurbLink = (messengerUrl, text) => new URL(`/#blurb=${encodeURIComponent(text)}`, messengerUrl).href;
 
 export function sisterApp({ issuer, clientId, secret, ownUrl }) {
   const callbackUrl = `${ownUrl}/callback`;
@@ -43,6 +47,8 @@ export function sisterApp({ issuer, clientId, secret, ownUrl }) {
   return async (request, response) => {
     response.setHeader('content-type', 'text/plain; charset=utf-8');
     const { pathname } = new URL(request.url, ownUrl);
+    if (pathname === '/now-playing')
+      return response.writeHead(303, { location: blurbLink(issuer, '🎷 Now playing: So What') }).end();
     if (pathname !== '/' && pathname !== '/callback') return response.writeHead(404).end();
     try {
       const config = await oidc.discovery(new URL(issuer), clientId, secret, undefined, { execute });

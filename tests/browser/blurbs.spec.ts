@@ -1,5 +1,7 @@
-import { SEEN_BY_KEY } from '@eme/client/features/blurbs/preferences';
+import { SEEN_BY_KEY } from '@eme/client/features/blurbs/index';
 import { DAY } from '@eme/protocol/core/time';
+import sharp from 'sharp';
+import { blurbLink } from '../../examples/sister-app.mjs';
 import type { Phone } from '../support/phone';
 import { expect, friends, test } from './fixtures';
 
@@ -9,26 +11,161 @@ const tile = (phone: Phone, name: string) =>
 const choose = (phone: Phone, role: 'radio' | 'checkbox' | 'switch', name: string) =>
   phone.page.getByRole(role, { name }).click();
 
-test('Write: two taps and the typing; a draft and its colour survive closing the sheet', async ({
+test('Write: two taps and the typing; a draft keeps its colour, audience and life through closing and a reload', async ({
   world,
   openPhone,
 }) => {
-  const { ada, bo } = await friends(world);
+  const { ada, bo, others } = await friends(world, 'Cy Dahl');
   const a = await openPhone(ada);
   await a.button('Your blurb').click();
   await expect(a.field('Blurb text')).toBeFocused();
   await a.page.keyboard.type('Baking all day');
   await choose(a, 'radio', 'Rose');
   expect(await a.accessibilityFaults()).toEqual([]);
+  await a.button('For how long').click();
+  await a.page.getByRole('radio', { name: '4 hours', exact: true }).click();
+  await a.row('Who sees it').click();
+  await choose(a, 'radio', 'Only…');
+  await choose(a, 'checkbox', 'Cy Dahl');
+  await a.button('Done · 1 person').click();
+  await expect(a.row('Who sees it')).toContainText('Only Cy · 1 person');
   await a.button('Close').click();
+  await a.page.reload();
 
   await a.openFromMenu('Profile');
   await a.row('Your blurb').click();
   await expect(a.field('Blurb text')).toHaveValue('Baking all day');
   await a.button('Share blurb').click();
+  const seenByCy = () => others[0].blurbs.feed.blurbOf(ada.id);
+  await expect.poll(seenByCy).toMatchObject({ content: { text: 'Baking all day', color: 'rose' } });
+  expect(seenByCy().expiresAt - seenByCy().content.postedAt).toBe(DAY / 6);
+  await bo.reconnect();
+  expect(bo.blurbText(ada)).toBeUndefined();
+});
+
+test('a plan: friends answer and see each other, the author sees it all in one place, and it becomes a group', async ({
+  world,
+  openPhone,
+}) => {
+  const { ada, bo, others } = await friends(world, 'Cy Dahl');
+  const [cy] = others;
+  const [a, b] = [
+    await openPhone(ada, { timezoneId: 'Europe/Oslo' }),
+    await openPhone(bo, { timezoneId: 'Europe/London' }),
+  ];
+  await a.button('Your blurb').click();
+  await a.field('Blurb text').fill('Climbing, who is in?');
+  await choose(a, 'checkbox', 'Who’s in?');
+  await a.button('More places').click();
+  await a.row('When').click();
+  await choose(a, 'radio', 'Tomorrow');
+  await a.field('Time').fill('25');
+  await expect(a.button('Done')).toBeDisabled();
+  await a.field('Time').fill('6.30 pm');
+  await a.button('Done').click();
+  await a.button('Share blurb').click();
+
+  await expect.poll(() => cy.blurbText(ada)).toBe('Climbing, who is in?');
+  await cy.blurbs.reading.answer(cy.blurbs.feed.blurbOf(ada.id), 'in');
+  await expect(tile(b, 'Ada Lind')).toHaveAccessibleName(/Who’s in\?, 1 in/);
+  await tile(b, 'Ada Lind').click();
+  await expect(b.dialog).toContainText(/at 17:30.*1 in · full.*Cy/);
+  await choose(b, 'checkbox', 'I’m in');
+  await expect(b.dialog).toContainText(/number .?1.? on the waiting list/);
+  await b.field('Reply to Ada').fill('I can drive');
+  expect(await b.accessibilityFaults()).toEqual([]);
+  await b.button('Close').click();
+  await tile(b, 'Ada Lind').click();
+  await expect(b.field('Reply to Ada')).toHaveValue('I can drive');
+  await b.button('Send reply').click();
+
+  await expect(a.button('Bo Berg').first()).toContainText(/Replied to your blurb/);
+  await a.button('Your blurb').click();
+  await expect(a.page.getByRole('group', { name: 'Answers' })).toContainText(
+    /1 in · 1 waiting.*Cy DahlIn.*Bo BergI can driveWaiting/,
+  );
+  expect(await a.accessibilityFaults()).toEqual([]);
+  await a.button('Start a group').click();
+  await expect(a.timeline).toContainText(/Climbing, who is in\?\s+\w+.* at 18:30/);
+  await expect(a.timeline).toContainText('plan.ics');
   await expect
-    .poll(() => bo.blurbs.feed.blurbOf(ada.id)?.content)
-    .toMatchObject({ text: 'Baking all day', color: 'rose' });
+    .poll(() => cy.session.chat.chats.table.all().map(({ title }) => title))
+    .toContain('Climbing, who is in?');
+});
+
+test('a poll with a photo for a new list, beside a blurb for all friends', async ({ world, openPhone }) => {
+  const { ada, bo, others } = await friends(world, 'Cy Dahl');
+  await ada.post('For everyone');
+  const [a, b] = [await openPhone(ada), await openPhone(bo)];
+  await a.button('Your blurb').click();
+  await a.button('New blurb').click();
+  await a.field('Blurb text').fill('Which one?');
+  await choose(a, 'checkbox', 'Poll');
+  await a.field('Choice 1').fill('Red');
+  await a.field('Choice 2').fill('red');
+  await expect(a.button('Share blurb')).toBeDisabled();
+  await a.field('Choice 2').fill('Blue');
+  await a.button('Picture').click();
+  const choosing = a.page.waitForEvent('filechooser');
+  await a.button('Photo').click();
+  const buffer = await sharp({ create: { width: 80, height: 60, channels: 3, background: 'red' } })
+    .jpeg()
+    .toBuffer();
+  await (await choosing).setFiles({ name: 'coat.jpg', mimeType: 'image/jpeg', buffer });
+  await a.row('Who sees it').click();
+  await a.button('New list').click();
+  await a.field('List name').fill('Family');
+  await choose(a, 'checkbox', 'Bo Berg');
+  await a.button('Save · 1 person').click();
+  await a.button('Done · 1 person').click();
+  await a.button('Share blurb').click();
+
+  await expect(tile(b, 'Ada Lind')).toHaveAccessibleName(/Which one\?, Photo, Poll/);
+  await tile(b, 'Ada Lind').click();
+  await expect(b.dialog.getByRole('img', { name: 'Photo' }).locator('img')).toHaveAttribute('src', /^blob:/);
+  await choose(b, 'radio', 'Blue');
+  await expect(b.dialog).toContainText(/Totals show from .?3.? votes/);
+  expect(others[0].blurbText(ada)).toBe('For everyone');
+  await a.button('Your blurb').click();
+  await expect(a.dialog.getByRole('button', { name: 'Bo Berg, Blue' })).toBeVisible();
+  await choose(a, 'radio', 'All friends');
+  await expect(a.dialog).toContainText('For everyone');
+});
+
+test("a sister app's link fills the sheet in, posts nothing, and keeps the draft that was there", async ({
+  world,
+  openPhone,
+}) => {
+  const { ada, bo } = await friends(world);
+  await ada.blurbs.drafts.save({ text: 'Half a thought', color: 'sky' });
+  const a = await openPhone(ada, { address: blurbLink(world.url, '🎷 So What & more') });
+  await expect(a.field('Blurb text')).toHaveValue('🎷 So What & more');
+  expect([a.page.url(), bo.blurbText(ada), world.serverLog.join().includes('What')]).toEqual([
+    `${world.url}/`,
+    undefined,
+    false,
+  ]);
+  await a.row('Earlier draft').click();
+  await expect(a.field('Blurb text')).toHaveValue('Half a thought');
+});
+
+test('a transparent profile picture gets a white ground', async ({ world, openPhone }) => {
+  const { ada, bo } = await friends(world);
+  const a = await openPhone(ada);
+  await a.openFromMenu('Profile');
+  const choosing = a.page.waitForEvent('filechooser');
+  await a.page
+    .getByRole('button', { name: /picture/ })
+    .first()
+    .click();
+  const buffer = await sharp({ create: { width: 50, height: 50, channels: 4, background: '#00000000' } })
+    .png()
+    .toBuffer();
+  await (await choosing).setFiles({ name: 'logo.png', mimeType: 'image/png', buffer });
+  const address = () => bo.session.people.profiles.get(ada.id).avatarUrl;
+  await expect.poll(address).toBeTruthy();
+  const jpeg = await (await fetch(world.url + address())).arrayBuffer();
+  expect((await sharp(jpeg).stats()).channels.map(({ min }) => min)).toEqual([255, 255, 255]);
 });
 
 test('120 characters: longer text is kept and marked, and cannot be shared', async ({ world, openPhone }) => {
@@ -84,7 +221,9 @@ test('Change: edit, narrow the audience, replace and clear', async ({ world, ope
   await a.button('Your blurb').click();
   await a.button('Edit').click();
   await a.field('Blurb text').fill('the typo');
-  await a.button('Share blurb').click();
+  await a.button('Close').click();
+  await a.confirm('Keep editing');
+  await a.button('Save changes').click();
   await expect
     .poll(seenByBo)
     .toMatchObject({ expiresAt: first.expiresAt, content: { text: 'the typo', edited: true } });
@@ -95,17 +234,16 @@ test('Change: edit, narrow the audience, replace and clear', async ({ world, ope
   await choose(a, 'radio', 'All friends except');
   await choose(a, 'checkbox', 'Cy Dahl');
   await a.button('Done · 1 person').click();
-  await a.button('Share blurb').click();
   await expect.poll(() => others[0].blurbText(ada)).toBeUndefined();
+  await expect(a.row('Who sees it')).toContainText('All except Cy · 1 person');
 
-  await a.button('Your blurb').click();
   await a.button('New blurb').click();
   await a.field('Blurb text').fill('something new');
   await a.button('Share blurb').click();
   await expect.poll(seenByBo).toMatchObject({ content: { text: 'something new', edited: false } });
   await a.button('Your blurb').click();
   await a.button('Clear now').click();
-  await a.confirm('Clear now');
+  await a.page.getByRole('dialog', { name: 'Clear your blurb?' }).getByRole('button', { name: 'Clear now' }).click();
   await expect.poll(seenByBo).toBeUndefined();
   await expect(a.button('Your blurb')).toContainText('Add a blurb');
 });
@@ -115,6 +253,7 @@ test('Read: unseen and close friends first; arrows and swipes; links are not fet
   openPhone,
 }) => {
   const { ada, bo, others } = await friends(world, 'Cy Dahl', 'Dina Moe');
+  await others[1].session.profile.rename('Dr. Dina Moe');
   await others[0].post('For my closest', { kind: 'close', ids: [ada.id] });
   await others[1].post('Older');
   world.advance(5000);
@@ -143,8 +282,8 @@ test('Read: unseen and close friends first; arrows and swipes; links are not fet
   await expect(tiles).toHaveText([/Your blurb/, /Dina$/, /Cy$/, /Bo$/]);
   expect(requests.filter((url) => url.includes('never-fetched'))).toEqual([]);
 
-  await a.button('Dina Moe').click();
-  await expect(a.button('Dina Moe’s blurb')).toHaveText('Older');
+  await a.button('Dr. Dina Moe').click();
+  await expect(a.button('Dr. Dina Moe’s blurb')).toHaveText('Older');
   await a.button('Chat settings').click();
   await a.button('View profile').click();
   await expect(a.text('Older')).toBeVisible();
@@ -168,9 +307,9 @@ test('React, and Seen by: the author is told, and sees a count and who', async (
   await b.dialog.locator('[tabindex="0"]').filter({ hasText: /^🥰$/ }).click();
   await expect(b.page.getByRole('checkbox', { checked: true })).toHaveText('🥰');
   await a.page.getByRole('button', { name: /Reacted 🥰/ }).click();
-  await expect(a.dialog).toContainText(/Bo Berg@bo🥰.*Cy Dahl@cySeen/);
+  await expect(a.dialog).toContainText(/Bo Berg🥰.*Cy DahlSeen/);
   await a.button('Close').click();
-  await expect(a.button('Your blurb')).toHaveAccessibleName(/1 reaction$/);
+  await expect(a.button('Your blurb')).toHaveAccessibleName(/1 answer$/);
 });
 
 test('a reply quotes the blurb while that lives; at 24 hours it leaves an open list, offline', async ({

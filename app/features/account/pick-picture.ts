@@ -1,6 +1,21 @@
+import { fromBase64, toBase64 } from '@eme/protocol/core/bytes';
 import { AVATAR_PIXELS } from '@eme/protocol/features/account/avatar';
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
+
+/** A JPEG has no transparency, and browsers and Android would make those parts black. */
+async function onWhite(picture: ImageRef) {
+  const { default: png } = await import('upng-js');
+  const { base64 = '' } = await picture.saveAsync({ format: SaveFormat.PNG, base64: true });
+  const decoded = png.decode(new Uint8Array(fromBase64(base64)).buffer);
+  const pixels = new Uint8Array(png.toRGBA8(decoded)[0] as ArrayBuffer);
+  const opaque = pixels.map((value, at) => {
+    const opacity = (pixels[at | 3] as number) / 255;
+    return at % 4 === 3 ? 255 : Math.round(value * opacity + 255 * (1 - opacity));
+  });
+  const flat = new Uint8Array(png.encode([opaque.buffer], decoded.width, decoded.height, 0));
+  return ImageManipulator.manipulate(`data:image/png;base64,${toBase64(flat)}`).renderAsync();
+}
 
 /** A square JPEG in base64, or undefined if the user backs out. Drawing it anew leaves its location and other metadata behind. */
 export async function pickSquarePicture(): Promise<string | undefined> {
@@ -18,5 +33,6 @@ export async function pickSquarePicture(): Promise<string | undefined> {
     })
     .resize({ width: AVATAR_PIXELS, height: AVATAR_PIXELS })
     .renderAsync();
-  return (await square.saveAsync({ format: SaveFormat.JPEG, compress: 0.85, base64: true })).base64;
+  const opaque = asset.mimeType === 'image/jpeg' ? square : await onWhite(square);
+  return (await opaque.saveAsync({ format: SaveFormat.JPEG, compress: 0.85, base64: true })).base64;
 }

@@ -39,24 +39,31 @@ import { CLOSE_FRIENDS_MARK, RingedAvatar } from './RingedAvatar';
 
 const SWIPE = 48;
 
-/** The blurb, with arrows to its neighbours beside the avatar. A swipe does the same. */
-function Pager({ blurb, authorId, authorIds }: { blurb?: Blurb; authorId: string; authorIds: string[] }) {
+/** The ways to the blurbs before and after this author's, where there are any. */
+function useNeighbours(authorId: string, authorIds: string[]) {
+  const liveIds = useBlurbs(({ feed }) => authorIds.filter((id) => id === authorId || feed.blurbOf(id)));
+  const [previous, next] = [-1, 1].map((step) => {
+    const id = liveIds[liveIds.indexOf(authorId) + step];
+    return id === undefined ? undefined : () => openSheet({ type: 'read', authorId: id, authorIds });
+  });
+  return { previous, next };
+}
+
+function Figure({
+  blurb,
+  authorId,
+  previous,
+  next,
+}: { blurb?: Blurb; authorId: string } & ReturnType<typeof useNeighbours>) {
   const t = useBlurbTexts();
   const mood = useMoodOf(authorId);
   const timesOf = useBlurbTimes();
   const now = useNow();
-  const liveIds = useBlurbs(({ feed }) => authorIds.filter((id) => id === authorId || feed.blurbOf(id)));
-  const [before, after] = [-1, 1].map((step) => liveIds[liveIds.indexOf(authorId) + step]);
-  const turnTo = (id?: string) => void (id && openSheet({ type: 'read', authorId: id, authorIds }));
   const swipe = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetX([-16, 16])
-    .onEnd(({ translationX }) => Math.abs(translationX) > SWIPE && turnTo(translationX < 0 ? after : before));
+    .onEnd(({ translationX }) => Math.abs(translationX) > SWIPE && (translationX < 0 ? next : previous)?.());
   const times = blurb && timesOf(blurb, now);
-  const arrow = (icon: LucideIcon, label: string, id?: string) =>
-    liveIds.length > 1 && (
-      <IconButton icon={icon} label={label} color="text" fill="inset" disabled={!id} onPress={() => turnTo(id)} />
-    );
   const isClose = blurb?.content.closeFriends;
 
   return (
@@ -64,13 +71,7 @@ function Pager({ blurb, authorId, authorIds }: { blurb?: Blurb; authorId: string
       <View collapsable={false} aria-live="polite">
         <Stage>
           {blurb && <LargeBubble hasLinks blurb={blurb.content} />}
-          <View style={styles.between}>
-            {arrow(ChevronLeft, t('previous'), before)}
-            <View style={styles.grow}>
-              <RingedAvatar userId={authorId} size={SHEET_AVATAR} mark={isClose ? CLOSE_FRIENDS_MARK : undefined} />
-            </View>
-            {arrow(ChevronRight, t('next'), after)}
-          </View>
+          <RingedAvatar userId={authorId} size={SHEET_AVATAR} mark={isClose ? CLOSE_FRIENDS_MARK : undefined} />
           <Facts of={[mood && moodLineOf(mood)]} />
           <Facts
             of={
@@ -168,6 +169,7 @@ export function ReadingSheet({
   const isFollowed = useBlurbs(({ feed }) => feed.isFollowed(authorId));
   const remember = useRememberEmoji();
   const mute = useConfirmMute(authorId);
+  const { previous, next } = useNeighbours(authorId, authorIds);
   const [isChoosing, setChoosing] = useState(false);
 
   useEffect(() => void (blurb && reading.markSeen(blurb)), [reading, blurb]);
@@ -179,10 +181,15 @@ export function ReadingSheet({
     setChoosing(false);
   }
 
+  const arrow = (icon: LucideIcon, label: string, turn?: () => void) =>
+    (previous ?? next) && (
+      <IconButton icon={icon} label={label} color="text" fill="inset" disabled={!turn} onPress={() => turn?.()} />
+    );
+
   if (isChoosing) return <EmojiSheet onPick={pick} onClose={closeSheet} onBack={() => setChoosing(false)} />;
   return (
     <Sheet title={fullName} onClose={closeSheet}>
-      <Pager blurb={blurb} authorId={authorId} authorIds={authorIds} />
+      <Figure blurb={blurb} authorId={authorId} previous={previous} next={next} />
       <Gutter>
         {blurb?.content.plan && <PlanCard blurb={blurb} plan={blurb.content.plan} name={name} />}
         {blurb?.content.poll && <PollCard blurb={blurb} choices={blurb.content.poll.choices} name={name} />}
@@ -195,38 +202,48 @@ export function ReadingSheet({
         )}
         <ReplyField key={authorId} authorId={authorId} blurbId={blurb?.id} name={name} />
       </Gutter>
+      {/* At the foot, which stays put as the sheet's height changes, so that a second tap cannot land on a vote. */}
       <View style={styles.footer}>
-        <QuietAction
-          role="checkbox"
-          aria-checked={isFollowed}
-          isOn={isFollowed}
-          icon={isFollowed ? BellRing : Bell}
-          label={t('follow')}
-          onPress={() => void runAction(() => reading.setFollowed(authorId, !isFollowed))}
-        />
-        <QuietAction
-          aria-label={t('mute', { name })}
-          icon={EyeOff}
-          label={t('muteAction')}
-          onPress={() => void mute()}
-        />
+        {arrow(ChevronLeft, t('previous'), previous)}
+        <View style={styles.quietActions}>
+          <QuietAction
+            role="checkbox"
+            aria-checked={isFollowed}
+            isOn={isFollowed}
+            icon={isFollowed ? BellRing : Bell}
+            label={t('follow')}
+            onPress={() => void runAction(() => reading.setFollowed(authorId, !isFollowed))}
+          />
+          <QuietAction
+            aria-label={t('mute', { name })}
+            icon={EyeOff}
+            label={t('muteAction')}
+            onPress={() => void mute()}
+          />
+        </View>
+        {arrow(ChevronRight, t('next'), next)}
       </View>
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create((theme) => ({
-  between: { flexDirection: 'row', alignItems: 'center' },
   reply: { flexDirection: 'row', alignItems: 'center', gap: theme.space.sm },
   grow: { flex: 1 },
   shrink: { flexShrink: 1 },
-  footer: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', paddingHorizontal: theme.space.sm },
+  footer: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    paddingHorizontal: theme.space.lg,
+    paddingTop: theme.space.xs,
+  },
+  quietActions: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
   quiet: {
     minHeight: theme.size.touch,
     maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
-    paddingHorizontal: theme.space.md,
+    paddingHorizontal: 6,
   },
 }));

@@ -61,6 +61,13 @@ function WritingForm({ writer, onStep }: { writer: BlurbWriter; onStep: (step: S
   const audienceLine = useAudienceLine(audience);
   const { plan, poll, life = 'day' } = draft;
   const promise = isEdit ? t('keepsDeadline') : t(`${life}Lasts`);
+
+  async function share() {
+    if (writer.needsConfirming()) return onStep('audience');
+    const question = { title: t('replaceTitle'), message: t('replaceHint'), action: t('replace') };
+    if (!writer.replacesAnswered || (await askToConfirm(question))) await writer.share();
+  }
+
   return (
     <>
       {hasEnded && <NoticeStrip icon={TriangleAlert} text={t('editEnded')} />}
@@ -99,12 +106,7 @@ function WritingForm({ writer, onStep }: { writer: BlurbWriter; onStep: (step: S
       )}
       {!writer.hasRoom && <NoticeStrip icon={TriangleAlert} text={errorText('blurb_limit')} />}
       <Gutter>
-        <Button
-          large
-          label={t(isEdit ? 'saveChanges' : 'share')}
-          disabled={!writer.canShare}
-          onPress={() => (writer.needsConfirming() ? onStep('audience') : writer.share())}
-        />
+        <Button large label={t(isEdit ? 'saveChanges' : 'share')} disabled={!writer.canShare} onPress={share} />
         <Txt size="caption" color="quiet" centered>
           {replaces ? `${t('replaces', { text: lineOf(replaces.writing) })} ${promise}` : promise}
         </Txt>

@@ -33,12 +33,13 @@ export function useBlurbWriter(blurbId?: string) {
   const audience = useBlurbs(
     () => circle?.audience ?? (draft.audience ? audiences.renewed(draft.audience) : audiences.remembered()),
   );
+  const replaces = useBlurbs(() => (circle ? undefined : own.replacedBy(audience)));
   const facts = useBlurbs(({ answers }) => ({
     readerIds: audiences.readersOf(audience),
     hasFriends: audiences.friendIds().length > 0,
     mentionCount: own.mentionsIn(draft.text, audience).length,
     isAnswered: circle?.live !== undefined && answers.isAnswered(circle.live),
-    replaces: circle ? undefined : own.replacedBy(audience),
+    replacesAnswered: replaces?.live !== undefined && answers.isAnswered(replaces.live),
     hasRoom: circle !== undefined || own.hasRoomFor(audience),
   }));
 
@@ -61,6 +62,7 @@ export function useBlurbWriter(blurbId?: string) {
     draft,
     change,
     audience,
+    replaces,
     isEdit: circle !== undefined,
     /** The blurb that was being edited has ended, so what was written can only be shared as a new one. */
     hasEnded: start !== undefined && !circle,
