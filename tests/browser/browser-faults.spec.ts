@@ -66,6 +66,27 @@ test('chat and photos work in a browser that closes its databases, stores no blo
   await bo.message(chatId, 'second');
 });
 
+test('a file that release 0.1.0 stored as one blob still opens, without the server', async ({ world, openPhone }) => {
+  const { ada, bo, chatId } = await friends(world);
+  const phone = await openPhone(ada, { serviceWorkers: 'block' });
+  await bo.attach(chatId, await noisyPhoto(), { width: 1200, height: 1200 });
+  await phone.button('Bo Berg').click();
+  await photoIsShown(phone);
+  await phone.page.evaluate(`(async () => {
+    const done = (request) => new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+    const { name } = (await indexedDB.databases()).find(({ name }) => name.startsWith('eme-files-'));
+    const tx = (await done(indexedDB.open(name))).transaction('files', 'readwrite');
+    const files = tx.objectStore('files');
+    const [[fileName], [, ...pieces]] = await Promise.all([done(files.getAllKeys()), done(files.getAll())]);
+    files.clear();
+    files.put(new Blob(pieces), fileName);
+    await new Promise((resolve) => (tx.oncomplete = resolve));
+  })()`);
+  await phone.page.route('**/media/*', (route) => route.abort());
+  await phone.page.reload();
+  await photoIsShown(phone);
+});
+
 test('full storage has its own notice, and messages arrive once space is freed', async ({ world, openPhone }) => {
   const { ada, bo, chatId } = await friends(world);
   // Chromium takes half a minute to notice a lowered quota, so the refusal is made here. Removing a file ends it.
@@ -138,7 +159,6 @@ test('an app that is too old reloads once, keeps its draft, and says so if that 
 
   await page.evaluate('delete sessionStorage.isOld');
   await expect(phone.text(/This app is too old/)).toBeHidden();
-  await phone.button('Bo Berg').click();
   await expect(phone.field('Message')).toHaveValue('half a thought');
   expect(loads).toBe(1);
 });

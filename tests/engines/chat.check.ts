@@ -98,6 +98,8 @@ test.for(Object.keys(ENGINES))('in %s, someone signs up, chats, and swaps photos
 
   await until(() => bo.session.relations.friendIds.getState().has(person.id));
   await bo.post('Out walking');
+  await ada.press('Back');
+  await ada.see('Your blurb');
   await driver.navigate().refresh();
   await ada.see('Out walking');
   await ada.press('Your blurb');

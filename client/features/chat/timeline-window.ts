@@ -27,7 +27,7 @@ export class TimelineWindow {
   private to = Infinity;
 
   constructor(
-    private readonly core: Core,
+    private readonly core: Pick<Core, 'store' | 'userId'>,
     private readonly chats: Chats,
     private readonly chatId: string,
   ) {}
