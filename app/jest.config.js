@@ -1,9 +1,17 @@
-// Modules that ship only as ES modules or as untranspiled source.
-const TRANSPILED =
-  '(jest-)?react-native|@react-native|expo|@expo|@react-navigation|@noble|@gorhom|@shopify|lucide|rn-emoji|standard-navigation|unicode-case-folding|@scure';
-/** Those that mail's HTML goes through. */
-const HTML_TOOLS =
-  'hast-util|unist-util|property-information|\\w+-separated-tokens|stringify-entities|character-entities|html-void|ccount|zwitch|@ungap';
+const { existsSync, readFileSync } = require('node:fs');
+const { join } = require('node:path');
+
+/** These ship untranspiled source. */
+const UNTRANSPILED =
+  '(jest-)?react-native|@react-native|expo|@expo|@react-navigation|@gorhom|@shopify|lucide|rn-emoji|standard-navigation';
+
+/** Jest cannot load an ES module as it is, so every package that says it is one is transpiled too. */
+const ES_MODULES = Object.entries(require('../package-lock.json').packages)
+  .filter(([path, { dev }]) => path.includes('node_modules/') && !dev)
+  .map(([path]) => join(__dirname, '..', path, 'package.json'))
+  .flatMap((file) => (existsSync(file) ? JSON.parse(readFileSync(file, 'utf8')) : []))
+  .flatMap(({ name, type }) => (type === 'module' ? `${name}/` : []))
+  .join('|');
 
 // Leaves Node's fetch in place of Expo's native one, so that the tests reach a real server.
 process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
@@ -27,7 +35,7 @@ const project = (platform) => {
         },
       ],
     },
-    transformIgnorePatterns: [`/node_modules/(?!${TRANSPILED}|${HTML_TOOLS})`],
+    transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED}|${ES_MODULES}|.*\\.mjs$)`],
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1', '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src' },
   };
 };
