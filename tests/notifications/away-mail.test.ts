@@ -105,6 +105,21 @@ test("one click in the mail stops it, and a mail filter's look at the link does 
   expect(await mailsAfter(2 * AWAY_MS)).toHaveLength(1);
 });
 
+test('a mute that has run out hides nothing, and a device that waits for approval neither counts nor chooses', async () => {
+  const { world, ada, bo, chatId, leave, mailsAfter, mutedOnServer } = await adaChoosesTheMail();
+  unwrap(await ada.session.chat.list.mute(chatId, AWAY_MS));
+  await eventually(mutedOnServer).toEqual([{ chatId, until: expect.any(Number) }]);
+  const waiting = await world.anotherDevice(ada);
+  expect(await waiting.session.notifications.awayMail.turnOff()).toMatchObject({
+    problem: { code: 'device_unapproved' },
+  });
+  await leave();
+  await bo.say(chatId, 'during the mute');
+  expect(await mailsAfter(2 * AWAY_MS)).toEqual([]);
+  await bo.say(chatId, 'after it');
+  expect(await mailsAfter(AWAY_MS)).toHaveLength(1);
+});
+
 test('a server with no relay refuses the choice', async () => {
   const ada = await (await createWorld()).signUp('Ada Lind');
   const { awayMail } = ada.session.notifications;

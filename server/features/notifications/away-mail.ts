@@ -40,7 +40,13 @@ async function mailIfDue(context: Context, publicUrl: string, choice: StoredAway
   const { db, fanOut } = context;
   const { userId, sentAt } = choice;
   const now = context.now();
-  const devices = await db.selectFrom('devices').select(['id', 'lastSeen']).where('userId', '=', userId).execute();
+  // A device that waits for approval is told of no message, so it does not count as being here.
+  const devices = await db
+    .selectFrom('devices')
+    .select(['id', 'lastSeen'])
+    .where('userId', '=', userId)
+    .where('status', '!=', 'waiting')
+    .execute();
   if ((await fanOut.connectedAmong(devices.map(({ id }) => id))).size > 0) {
     await db.updateTable('awayMails').set({ seenAt: now }).where('userId', '=', userId).execute();
     return;
