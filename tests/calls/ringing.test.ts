@@ -116,12 +116,10 @@ test('a stranger cannot ring, whatever their app does, and blocking someone ends
   expect(await dial(bo, chatId).ended()).toBe('cannot_ring');
 });
 
-test("a verified contact's unknown device does not ring, and is sent nothing", async () => {
+test('a verified contact who has started over does not ring, and is sent nothing', async () => {
   const { world, ada, bo, chatId } = await twoFriends();
-  const { verification } = ada.session.trust;
-  unwrap(await verification.refresh(bo.id));
-  unwrap(await verification.markVerified(bo.id, [bo.core.deviceId]));
-  const unknown = await world.approvedDevice(bo);
+  await ada.verify(bo);
+  const unknown = await world.startedOverDevice(bo);
   await unknown.startChat([ada]);
 
   const caller = dial(unknown, chatId);

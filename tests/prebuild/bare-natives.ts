@@ -127,7 +127,7 @@ export function nativesFor(app, disk: ReturnType<typeof newDisk>, isAlive: () =>
       'expo-media-library': {},
       'expo-sharing': {},
       'expo-localization': { getLocales: () => [{ languageCode: 'en' }], getCalendars: () => [{}] },
-      'react-native-unistyles': { UnistylesRuntime: { setAdaptiveThemes() {} } },
+      'react-native-unistyles': { UnistylesRuntime: new Proxy({}, { get: () => () => undefined }) },
       '@react-native-community/netinfo': { configure() {}, addEventListener: () => () => undefined },
     },
   };

@@ -8,7 +8,7 @@ import { createWorld, eventually } from '../support/setup';
 import { newDisk } from './bare-natives';
 import { startBarePhone } from './bare-phone';
 
-test("the release bundle's client signs up, chats, posts a blurb, sends and gets a file, and restarts", async () => {
+test("the release bundle's client signs up, chats, posts a blurb, sends and gets a file, restarts and recovers", async () => {
   const world = await createWorld();
   onTestFinished(() => rmSync(filesRoot, { recursive: true, force: true }));
   async function start(disk) {
@@ -57,4 +57,14 @@ test("the release bundle's client signs up, chats, posts a blurb, sends and gets
   await bo.say(chatId, 'while it was off');
   phone = await start(disk);
   await eventually(() => latest().text).toBe('while it was off');
+
+  const words = await device().makePhrase();
+  phone.kill();
+  phone = await start(newDisk());
+  unwrap(await phone.client.signIn(world.url, { email: account.email, password: PASSWORD }));
+  await eventually(() => ada().syncPhase.getState()).toBe('synced');
+  unwrap(await ada().trust.recovery.restore(words.join(' ')));
+  await eventually(() => ada().settings.access).toBe('approved');
+  await bo.say(chatId, 'to the new phone');
+  await eventually(() => latest()?.text).toBe('to the new phone');
 }, 120_000);

@@ -37,8 +37,8 @@ async function list(known: Set<string>, name: string) {
 
 /** Version 0.1.0 kept no list. One of its secrets belongs to this install if its account's store is still here. */
 async function hasStore(name: string, value: string) {
-  const accountKey = name.split('.')[1] ?? accountKeyOf(JSON.parse(value) as SavedSignIn);
-  return (await createAsyncStorage(`eme-${accountKey}`).getItem('format-version')) !== null;
+  const accountKey = name === 'sign-in' ? accountKeyOf(JSON.parse(value) as SavedSignIn) : name.split('.')[1];
+  return accountKey !== undefined && (await createAsyncStorage(`eme-${accountKey}`).getItem('format-version')) !== null;
 }
 
 export const secrets: SecretStore = {
