@@ -5,6 +5,7 @@ import { Archive } from './features/archive';
 import { createBlurbs } from './features/blurbs/blurbs';
 import { Calls } from './features/calls/calls';
 import { createChat } from './features/chat/chat';
+import { createInvitations } from './features/invitations';
 import { createMail } from './features/mail/mail';
 import { createDeviceFiles } from './features/media/device-files';
 import { Media } from './features/media/media';
@@ -52,6 +53,7 @@ export function createSession(core: Core) {
     chat,
     blurbs,
     media,
+    invitations: createInvitations(core, people, relations, chat),
     polls: new Polls(core.userId, chat),
     deviceFiles: createDeviceFiles(core, chat),
     mail: createMail(core),

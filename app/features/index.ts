@@ -4,6 +4,7 @@ import { archiveFeature } from './archive/feature';
 import { blurbsFeature } from './blurbs/feature';
 import { callsFeature } from './calls/feature';
 import { chatFeature } from './chat/feature';
+import { invitationsFeature } from './invitations/feature';
 import { mediaFeature } from './media/feature';
 import { meetingsFeature } from './meetings/feature';
 import { mailFeature } from './mail/feature';
@@ -25,6 +26,7 @@ export const appFeatures: AppFeature[] = [
   archiveFeature,
   mediaFeature,
   pollsFeature,
+  invitationsFeature,
   callsFeature,
   settingsFeature,
 ];

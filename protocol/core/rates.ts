@@ -21,6 +21,8 @@ export const RATES = {
   /** The rest are for each account. */
   request: { points: 50, seconds: 86_400 },
   send: { points: 200, seconds: 10 },
+  /** Uses of other people's invitation links, and refusals of uses of one's own. */
+  invitation: { points: 100, seconds: 3600 },
   group_change: { points: 600, seconds: 3600 },
   mail: { points: 200, seconds: 3600 },
   avatar: { points: 30, seconds: 3600 },

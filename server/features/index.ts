@@ -4,6 +4,7 @@ import { archiveFeature } from './archive/routes';
 import { blurbsFeature } from './blurbs/routes';
 import { callsFeature } from './calls/routes';
 import { chatFeature } from './chat/routes';
+import { invitationsFeature } from './invitations/routes';
 import { mailFeature } from './mail/routes';
 import { mediaFeature } from './media/routes';
 import { meetingsFeature } from './meetings/routes';
@@ -15,6 +16,7 @@ export const serverFeatures: ServerFeature[] = [
   accountFeature,
   peopleFeature,
   chatFeature,
+  invitationsFeature,
   blurbsFeature,
   mailFeature,
   trustFeature,

@@ -104,6 +104,7 @@ export const triesIn = (scene: Scene): Record<string, Try | Try[]> => {
     'POST /groups/{id}/revisions': asEve('invalid', { id: groupId, revision: UNSIGNED }),
     'POST /groups/lookup': asEve(200, { groups: [{ id: groupId, after: 0 }] }, NONE),
     'PUT /groups/{id}/leaving': asEve('not_found', { id: groupId, revision: UNSIGNED }),
+    'POST /invitations': asEve('invalid', { toId: ada.id }),
     'POST /repairs': asEve('invalid', { toId: ada.id }),
     'POST /conversations/earlier': asEve(200, { conversations: [{ id: chatId }], limit: 1 }, NONE),
     'GET /conversations/{id}/receipts': asEve('not_found', { id: groupId }),

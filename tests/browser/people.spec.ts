@@ -2,13 +2,16 @@ import { expect, friends, test } from './fixtures';
 
 test('a profile link leads a newcomer, through sign-up, to writing to its owner', async ({ world, openPhone }) => {
   const a = await openPhone(await world.signUp('Ada Lind'), { permissions: ['clipboard-read', 'clipboard-write'] });
-  await a.button('Share my link').click();
+  await a.openFromMenu('Friends');
+  await a.button('Share my profile link').click();
+  await a.button('Copy link').click();
   await expect(a.text('Copied')).toBeVisible();
   const newcomer = await openPhone();
   await newcomer.page.goto(await a.page.evaluate(() => navigator.clipboard.readText()));
+  await expect(newcomer.text('Ada Lind')).toBeVisible();
   await newcomer.fillSignUp('Bo Berg');
-  await newcomer.button('Message').click();
   await newcomer.send('found you');
+  await a.page.goto(world.url);
   await a.button('Requests, 1 new').click();
   await a.button('Accept').click();
   await a.button('Back').click();

@@ -28,6 +28,7 @@ const en = {
   invitation_used: 'This invitation has expired, or was already used.',
   password_short: `Use at least ${MIN_PASSWORD_LENGTH} characters.`,
   server_plain: 'Android does not allow http:// addresses. Use the server’s https:// address.',
+  link_format: 'This is not a whole link to a profile or an invitation.',
   server_format: 'Write an address like https://chat.example.org.',
 };
 
@@ -58,6 +59,7 @@ const useFieldTexts = defineTexts('fields', {
     invitation_used: 'Invitasjonen er utløpt eller allerede brukt.',
     password_short: `Bruk minst ${MIN_PASSWORD_LENGTH} tegn.`,
     server_plain: 'Android tillater ikke http://-adresser. Bruk serverens https://-adresse.',
+    link_format: 'Dette er ikke en hel lenke til en profil eller en invitasjon.',
     server_format: 'Skriv en adresse som https://chat.example.org.',
   },
 });

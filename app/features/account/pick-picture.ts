@@ -18,7 +18,7 @@ async function onWhite(picture: ImageRef) {
 }
 
 /** A square JPEG in base64, or undefined if the user backs out. Drawing it anew leaves its location and other metadata behind. */
-export async function pickSquarePicture(): Promise<string | undefined> {
+export async function pickSquarePicture(pixels = AVATAR_PIXELS): Promise<string | undefined> {
   const { assets } = await launchImageLibraryAsync({ mediaTypes: 'images', allowsEditing: true, aspect: [1, 1] });
   const [asset] = assets ?? [];
   if (!asset) return undefined;
@@ -31,7 +31,7 @@ export async function pickSquarePicture(): Promise<string | undefined> {
       width: side,
       height: side,
     })
-    .resize({ width: AVATAR_PIXELS, height: AVATAR_PIXELS })
+    .resize({ width: pixels, height: pixels })
     .renderAsync();
   const opaque = asset.mimeType === 'image/jpeg' ? square : await onWhite(square);
   return (await opaque.saveAsync({ format: SaveFormat.JPEG, compress: 0.85, base64: true })).base64;

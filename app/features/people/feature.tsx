@@ -5,7 +5,6 @@ import { OptionRow } from '@/components/OptionRow';
 import type { AppFeature } from '@/core/feature';
 import { goTo } from '@/core/navigation/navigator';
 import { Slot } from '@/core/Slot';
-import { LinkOpener } from './components/LinkOpener';
 import { BlockedPeople } from './screens/BlockedPeople';
 import { FriendList } from './screens/FriendList';
 import { PersonProfile } from './screens/PersonProfile';
@@ -41,5 +40,4 @@ export const peopleFeature: AppFeature = {
   screens: { Friends: FriendList, Person: PersonProfile, Blocked: BlockedPeople },
   MenuGroup: FriendsMenuGroup,
   SettingsSection: PrivacyCard,
-  Overlay: LinkOpener,
 };

@@ -1,6 +1,14 @@
 import type { Person } from '@eme/protocol/features/people/profile';
 import type { ComponentType, ReactNode } from 'react';
 
+/** The screens behind these two are a higher feature's. */
+declare module '@/core/navigation/routes' {
+  interface Routes {
+    ProfileLink: undefined;
+    InviteFriends: undefined;
+  }
+}
+
 declare module '@/core/feature' {
   interface AppFeature {
     /** Around the portrait on someone's profile. */

@@ -1,10 +1,12 @@
 export type { Annotation } from './annotations';
 export type { ChatFeature } from './chat';
 export type { Chats } from './chats';
+export type { Group } from './groups/group';
 export type { GroupChange } from './groups/groups';
 export type { MessageKind, MessageKinds } from './kinds';
 export { muteKeyOf } from './list-settings';
 export * from './model';
+export { wantedIdOf } from './repair/repair';
 export { storedMessageSchema } from './stored-items';
 export { ITEMS_PER_PAGE, type LoggedItem } from './timelines';
 export { timerKeyOf } from './timers';

@@ -145,6 +145,10 @@ export interface Chat extends ConversationFacts {
   deletedAt?: number;
 }
 
+/** It holds the place of a message that this device was not there for. That is nobody's fault, so a run of them shows as one line. */
+export const isGap = (item?: TimelineItem) =>
+  item?.type === 'set-aside' && ['earlier', 'dormant', 'unlisted'].includes(item.reason);
+
 export const otherMemberIds = (chat: Chat, userId: string) => chat.memberIds.filter((id) => id !== userId);
 
 export const isChatWithSelf = ({ type, memberIds }: Chat) => type === 'direct' && memberIds.length === 1;

@@ -13,7 +13,8 @@ import { useCommonTexts } from '@/core/i18n/common-texts';
 import { usePreferences } from '@/core/preferences';
 import { useAccountTexts } from '../texts';
 
-export function Welcome() {
+/** `isCompact` leaves out the logo, for a screen that has a picture of its own. */
+export function Welcome({ isCompact = false }) {
   const t = useAccountTexts();
   const common = useCommonTexts();
   const { isDark } = useUnistyles().theme;
@@ -38,7 +39,7 @@ export function Welcome() {
           onPress={() => usePreferences.setState({ theme: isDark ? 'light' : 'dark' })}
         />
       </View>
-      <Logo size={104} />
+      {!isCompact && <Logo size={104} />}
       <Txt role="heading" aria-level={1} size="heading" weight="bold" color="gold" centered>
         {common('appName')}
       </Txt>

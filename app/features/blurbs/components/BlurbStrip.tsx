@@ -12,7 +12,7 @@ import { goTo } from '@/core/navigation/navigator';
 import { useSession, useSetting } from '@/core/session';
 import { useTextScale } from '@/core/theme/use-text-scale';
 import { useChatIds } from '@/features/chat';
-import { addFriend, usePeopleTexts, useShareLink } from '@/features/people';
+import { addFriend, inviteFriends, usePeopleTexts } from '@/features/people';
 import { useBlurbs } from '../hooks/use-blurbs';
 import { useSteadyOrder } from '../hooks/use-steady-order';
 import { useWheel } from '../hooks/use-wheel';
@@ -32,7 +32,6 @@ function NoBlurbs() {
   const t = useBlurbTexts();
   const peopleTexts = usePeopleTexts();
   const hasFriends = useBlurbs(({ audiences }) => audiences.friendIds().length > 0);
-  const shareLink = useShareLink();
   const requests = useChatIds('request').length;
   return (
     <View style={styles.invitation(220 * useTextScale(), useTileHeight())}>
@@ -41,7 +40,7 @@ function NoBlurbs() {
       </Txt>
       {requests > 0 && <Button label={t('seeRequests', { count: requests })} onPress={() => goTo('Requests')} />}
       {!hasFriends && requests === 0 && <Button look="outline" label={peopleTexts('addFriend')} onPress={addFriend} />}
-      {!hasFriends && <Button look="text" label={t('shareLinkShort')} onPress={shareLink} />}
+      {!hasFriends && <Button look="text" label={peopleTexts('inviteFriends')} onPress={inviteFriends} />}
     </View>
   );
 }

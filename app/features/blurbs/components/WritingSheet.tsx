@@ -20,7 +20,7 @@ import { runAction } from '@/components/toasts';
 import { Txt } from '@/components/Txt';
 import { useErrorTexts } from '@/core/i18n/error-texts';
 import { useSession } from '@/core/session';
-import { AddFriendRow, ShareLinkRow } from '@/features/people';
+import { AddFriendRow, InviteFriendsRow } from '@/features/people';
 import { ChoiceBars, PollEditor } from '@/features/polls';
 import { AUDIENCE_ICONS, useAudienceLine } from '../hooks/use-audience-names';
 import { useBlurbWriter, type BlurbWriter } from '../hooks/use-blurb-writer';
@@ -116,7 +116,7 @@ function WritingForm({ writer, onStep }: { writer: BlurbWriter; onStep: (step: S
         <>
           <Paragraph text={t('noFriends')} />
           <AddFriendRow before={closeSheet} />
-          <ShareLinkRow />
+          <InviteFriendsRow before={closeSheet} />
         </>
       )}
     </>

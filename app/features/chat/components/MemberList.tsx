@@ -1,5 +1,4 @@
-import type { Chat } from '@eme/client/features/chat/model';
-import type { GroupChange } from '@eme/client/features/chat/groups/groups';
+import { isMemberOf, type Chat, type GroupChange } from '@eme/client/features/chat/index';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import User from 'lucide-react-native/icons/user';
 import UserMinus from 'lucide-react-native/icons/user-minus';
@@ -16,6 +15,7 @@ import { goTo } from '@/core/navigation/navigator';
 import { useSession } from '@/core/session';
 import { PersonRow, useNameOf, usePeopleTexts } from '@/features/people';
 import { useGroupTexts } from '../group-texts';
+import { useStartedOver } from '../hooks/use-group';
 import { useChatTexts } from '../texts';
 
 function MemberSheet({ chat, userId, close }: { chat: Chat; userId: string; close: () => void }) {
@@ -46,7 +46,10 @@ function MemberSheet({ chat, userId, close }: { chat: Chat; userId: string; clos
   return (
     <Sheet title={name} onClose={close}>
       {isOther && <OptionRow icon={User} label={peopleTexts('viewProfile')} onPress={viewProfile} />}
-      {chat.onServer && (
+      {!isMemberOf(chat, userId) && (
+        <OptionRow icon={UserPlus} label={t('letBackIn')} onPress={() => change({ type: 'add', userIds: [userId] })} />
+      )}
+      {isMemberOf(chat, userId) && (
         <OptionRow
           icon={ShieldCheck}
           label={t(isAdmin ? 'dismissAdmin' : 'makeAdmin')}
@@ -65,9 +68,10 @@ export function MemberList({ chat, canManage }: { chat: Chat; canManage: boolean
   const [managedId, setManagedId] = useState<string>();
   const open = (userId: string) =>
     canManage ? setManagedId(userId) : userId === ownId ? goTo('Profile') : goTo('Person', { userId });
-  const adminMark = (
+  const startedOver = useStartedOver(chat.id);
+  const mark = (text: string) => (
     <Txt size="caption" weight="semibold" color="goldText">
-      {t('admin')}
+      {text}
     </Txt>
   );
   return (
@@ -79,9 +83,12 @@ export function MemberList({ chat, canManage }: { chat: Chat; canManage: boolean
         <PersonRow
           key={userId}
           userId={userId}
-          trailing={chat.adminIds.includes(userId) && adminMark}
+          trailing={chat.adminIds.includes(userId) && mark(t('admin'))}
           onPress={() => open(userId)}
         />
+      ))}
+      {startedOver.userIds.map((userId) => (
+        <PersonRow key={userId} userId={userId} trailing={mark(t('startedOver'))} onPress={() => open(userId)} />
       ))}
       {managedId && <MemberSheet chat={chat} userId={managedId} close={() => setManagedId(undefined)} />}
     </CardSection>

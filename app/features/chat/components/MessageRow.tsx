@@ -11,6 +11,7 @@ import { PersonAvatar, usePerson } from '@/features/people';
 import { useOpenChat } from '../hooks/use-open-chat';
 import { useChatTexts } from '../texts';
 import { BubbleWithMenu } from './BubbleWithMenu';
+import { NotDelivered } from './NotDelivered';
 import { ReactionPills } from './reactions';
 import { SelectionTick } from './selection';
 import { TimerLine } from './timers';
@@ -63,6 +64,7 @@ function LiveMessage({ message, isOwn, showsName }: { message: ChatMessage; isOw
           {t('fromUnlistedDevice')}
         </Txt>
       )}
+      {status === 'sent' && <NotDelivered message={message} />}
       {message.skippedSome && (
         <Txt size="caption" color="quiet" style={styles.note}>
           {t('skippedSome')}

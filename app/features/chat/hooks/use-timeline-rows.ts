@@ -1,5 +1,6 @@
 import type { OutgoingMessage, TimelineItem } from '@eme/client/features/chat/model';
 import type { TimelineWindow } from '@eme/client/features/chat/timeline-window';
+import { isGap } from '@eme/client/features/chat/index';
 import { messageKeyOf } from '@eme/protocol/features/chat/content';
 import { isSameDay } from 'date-fns/isSameDay';
 import { useMemo } from 'react';
@@ -27,8 +28,9 @@ export function useTimelineRows(timeline: TimelineWindow) {
 
   return useMemo((): TimelineRow[] => {
     const failedQueues = outgoing.filter(({ state }) => state === 'failed').map(({ queue }) => queue);
-    const held = items.map((item, index) => {
-      const before = items[index - 1];
+    const shown = items.filter((item, index) => !isGap(item) || !isGap(items[index + 1]));
+    const held = shown.map((item, index) => {
+      const before = shown[index - 1];
       // The oldest loaded row must not change its height when an older page arrives above it.
       const startsDay = before ? !isSameDay(before.at, item.at) : !hasOlder;
       const startsRun = before ? senderOf(item) !== senderOf(before) || startsDay : !hasOlder;

@@ -17,6 +17,7 @@ import { usePeopleTexts } from '@/features/people';
 import { VerificationNotice } from '@/features/trust';
 import { ChatHeader } from '../components/ChatHeader';
 import { Composer, LockedComposer } from '../components/Composer';
+import { GroupNotices } from '../components/GroupNotices';
 import { MessageMenu } from '../components/MessageMenu';
 import { MessageSheets } from '../components/MessageSheets';
 import { PinnedBar } from '../components/PinnedBar';
@@ -25,6 +26,8 @@ import { RequestGate } from '../components/RequestGate';
 import { SelectionBar } from '../components/selection';
 import { Timeline } from '../components/Timeline';
 import { useChat, useChatTitle } from '../hooks/use-chats';
+import { useStartedOver } from '../hooks/use-group';
+import { useGroupTexts } from '../group-texts';
 import { createOpenChat, OpenChatContext } from '../hooks/use-open-chat';
 import { useListTexts } from '../list-texts';
 import { useChatTexts } from '../texts';
@@ -54,25 +57,30 @@ function useAccountOf(userId: string | undefined) {
 const OpenChat = memo(function OpenChat({ chatId, title, peerId, isGroup, isMember }: Props) {
   const t = useChatTexts();
   const peopleTexts = usePeopleTexts();
-  const { relations, chat } = useSession();
+  const { relations, chat, userId } = useSession();
+  const groupTexts = useGroupTexts();
   const [shared] = useState(() => createOpenChat(chatId, chat.drafts.get(chatId).replyKey));
   const relation = useTableRow(relations.table, peerId);
   const isBlocked = relation?.stance === 'blocked';
   const listTexts = useListTexts();
   const account = useAccountOf(relation?.theyAreOpen ? undefined : peerId);
+  // A former friend may have blocked the user, and that must not show.
+  const isNewRequest = relation?.contactUntil === undefined;
+  const isWaitingForAdmin = useStartedOver(chatId).userIds.includes(userId);
   const canWrite = isMember && !isBlocked && account !== 'gone';
   return (
     <OpenChatContext value={shared}>
-      {canWrite && account === 'exists' && (
+      {canWrite && account === 'exists' && isNewRequest && (
         <NoticeStrip icon={Hourglass} text={t('awaitingAcceptance', { name: title })} />
       )}
       {peerId && <VerificationNotice userId={peerId} chatId={chatId} />}
+      {isGroup && isMember && <GroupNotices chatId={chatId} />}
       <Slot name="ChatBanner" chatId={chatId} peerId={peerId} />
       <PinnedBar canWrite={canWrite} />
       <Timeline inGroup={isGroup} />
       <SelectionBar />
       {canWrite && <Composer />}
-      {!isMember && <LockedComposer reason={t('lockedOut')} />}
+      {!isMember && <LockedComposer reason={isWaitingForAdmin ? groupTexts('waitingForAdmin') : t('lockedOut')} />}
       {account === 'gone' && !isBlocked && <LockedComposer reason={listTexts('accountGone')} />}
       {isBlocked && (
         <LockedComposer reason={t('lockedBlocked', { name: title })}>

@@ -17,10 +17,11 @@ import { usePeopleTexts } from '@/features/people';
 import { SafetyNumberRow } from '@/features/trust';
 import { DeleteChatRow, MuteRow } from '../components/chat-actions';
 import { ChatAvatar } from '../components/ChatAvatar';
-import { GroupNameCard } from '../components/GroupNameCard';
+import { GroupDetailsCard } from '../components/GroupDetailsCard';
 import { MemberList } from '../components/MemberList';
 import { useGroupTexts } from '../group-texts';
 import { useChat, useChatTitle } from '../hooks/use-chats';
+import { useGroupProfile, useStartedOver } from '../hooks/use-group';
 
 function Cards({ chat }: { chat: Chat }) {
   const t = useGroupTexts();
@@ -33,6 +34,9 @@ function Cards({ chat }: { chat: Chat }) {
   const isInGroup = isLiveGroup(chat, userId);
   const canManage = isInGroup && chat.adminIds.includes(userId);
 
+  const description = useGroupProfile(chatId)?.description;
+  const isWaiting = useStartedOver(chatId).userIds.includes(userId);
+
   async function leave() {
     if (!(await askToConfirm({ title: t('leaveTitle'), message: t('leaveHint'), action: t('leave'), danger: true })))
       return;
@@ -41,10 +45,10 @@ function Cards({ chat }: { chat: Chat }) {
 
   return (
     <ScrollColumn>
-      <Portrait name={useChatTitle(chat)}>
+      <Portrait name={useChatTitle(chat)} detail={canManage || !description ? undefined : description}>
         <ChatAvatar chat={chat} size={PORTRAIT_SIZE} />
       </Portrait>
-      {canManage && <GroupNameCard chat={chat} />}
+      {canManage && <GroupDetailsCard chat={chat} />}
       <CardSection>
         {peerId && (
           <OptionRow
@@ -60,7 +64,7 @@ function Cards({ chat }: { chat: Chat }) {
       </CardSection>
       {isInGroup && <MemberList chat={chat} canManage={canManage} />}
       <CardSection>
-        {isInGroup && <OptionRow danger icon={LogOut} label={t('leave')} onPress={leave} />}
+        {(isInGroup || isWaiting) && <OptionRow danger icon={LogOut} label={t('leave')} onPress={leave} />}
         <DeleteChatRow chat={chat} />
       </CardSection>
     </ScrollColumn>

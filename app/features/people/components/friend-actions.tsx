@@ -1,29 +1,33 @@
 import Link from 'lucide-react-native/icons/link';
+import Send from 'lucide-react-native/icons/send';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { OptionRow } from '@/components/OptionRow';
 import { goTo } from '@/core/navigation/navigator';
-import { useSession } from '@/core/session';
-import { useMe } from '../hooks/use-person';
-import { shareProfileLink } from '../profile-link';
 import { usePeopleTexts } from '../texts';
 
 /** People become friends by an accepted message, so adding one is writing to them. */
 export const addFriend = () => goTo('NewChat');
 
-export function useShareLink() {
-  const { serverUrl } = useSession();
-  const { handle } = useMe();
-  return () => shareProfileLink(serverUrl, handle);
+export const inviteFriends = () => goTo('InviteFriends');
+
+/** `before` closes the sheet that the row is in. */
+type RowProps = { before?: () => void };
+
+const after = (before: RowProps['before'], open: () => void) => () => {
+  before?.();
+  open();
+};
+
+export function AddFriendRow({ before }: RowProps) {
+  return <OptionRow icon={UserPlus} label={usePeopleTexts()('addFriend')} onPress={after(before, addFriend)} />;
 }
 
-export function AddFriendRow({ before }: { before?: () => void }) {
-  const press = () => {
-    before?.();
-    addFriend();
-  };
-  return <OptionRow icon={UserPlus} label={usePeopleTexts()('addFriend')} onPress={press} />;
+export function InviteFriendsRow({ before }: RowProps) {
+  return <OptionRow icon={Send} label={usePeopleTexts()('inviteFriends')} onPress={after(before, inviteFriends)} />;
 }
 
-export function ShareLinkRow() {
-  return <OptionRow icon={Link} label={usePeopleTexts()('shareLink')} onPress={useShareLink()} />;
+export function ShareLinkRow({ before }: RowProps) {
+  return (
+    <OptionRow icon={Link} label={usePeopleTexts()('shareLink')} onPress={after(before, () => goTo('ProfileLink'))} />
+  );
 }

@@ -7,7 +7,7 @@ import { Paragraph } from '@/components/Paragraph';
 import { BottomInset, Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { goTo } from '@/core/navigation/navigator';
-import { AddFriendRow, ShareLinkRow } from '../components/friend-actions';
+import { AddFriendRow, InviteFriendsRow, ShareLinkRow } from '../components/friend-actions';
 import { PeopleFilter } from '../components/PeopleFilter';
 import { PersonRow } from '../components/PersonRow';
 import { useSortedFriends } from '../hooks/use-sorted-friends';
@@ -20,6 +20,7 @@ export function FriendList() {
   return (
     <Screen header={<ScreenHeader title={t('friends')} />}>
       <AddFriendRow />
+      <InviteFriendsRow />
       <ShareLinkRow />
       {friends.length === 0 ? (
         <EmptyState icon={Users} title={t('noFriends')} hint={t('noFriendsHint')} />

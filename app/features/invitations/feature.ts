@@ -1,0 +1,27 @@
+import type { Link } from '@eme/protocol/features/invitations/link';
+import type { AppFeature } from '@/core/feature';
+import { LinkOpener, VisitorLinkOpener } from './components/link-openers';
+import { ChatListNotices, ChatNotice, GroupLinkRow } from './components/notices';
+import { GroupLink } from './screens/GroupLink';
+import { Invitation } from './screens/Invitation';
+import { InvitationWelcome } from './screens/InvitationWelcome';
+import { InviteFriends } from './screens/InviteFriends';
+import { ProfileLink } from './screens/ProfileLink';
+
+declare module '@/core/navigation/routes' {
+  interface Routes {
+    InvitationWelcome: undefined;
+    Invitation: { link: Link; isAgreed: boolean };
+    GroupLink: { chatId: string };
+  }
+}
+
+export const invitationsFeature: AppFeature = {
+  signedOutScreens: { InvitationWelcome },
+  screens: { Invitation, ProfileLink, InviteFriends, GroupLink },
+  SignInNotice: VisitorLinkOpener,
+  Overlay: LinkOpener,
+  ChatListNotice: ChatListNotices,
+  ChatBanner: ChatNotice,
+  ChatSettingsRow: GroupLinkRow,
+};
