@@ -1,7 +1,7 @@
 import { DAY, MINUTE } from '@eme/protocol/core/time';
 import { expect, test } from 'vitest';
 import { unwrap, type Device } from '../support/device';
-import { ciphertextsIn, linesOf, noticeTextsOf } from '../support/messages';
+import { ciphertextsIn, linesOf, noticeTextsOf, searchOn } from '../support/messages';
 import { codeOf, eventually, twoFriends } from '../support/setup';
 import { holdsTraceOf, storedRecordsOf } from '../support/traces';
 
@@ -23,6 +23,7 @@ test('an edit changes the message, its snippet and its notification on every dev
   }
   await eventually(() => noticeTextsOf(bo)).toEqual(['meet at seven']);
   expect([alerts, bo.chat(chatId).unread]).toEqual([1, 1]);
+  expect([await searchOn(bo, 'seven'), await searchOn(bo, 'sevn')]).toEqual([['meet at seven'], []]);
   expect(await storedRecordsOf(bo)).not.toContain('sevn');
 });
 

@@ -1,4 +1,5 @@
 import { HIDES_READING, statusOf } from '@eme/client/features/chat/index';
+import { DAY } from '@eme/protocol/core/time';
 import { describe, expect, test } from 'vitest';
 import { unwrap, type Device } from '../support/device';
 import { groupOfThree, linesOf, noticeTextsOf } from '../support/messages';
@@ -128,6 +129,23 @@ describe('deleting for everyone', () => {
     await eventually(() => applied).toContain('message.deleted-signed');
     expect(await bo.texts(chatId)).toContain('kept');
   });
+});
+
+test('what I delete for me goes from all my devices, also when I do it offline, and others keep it', async () => {
+  const { world, ada, bo, chatId } = await twoFriends();
+  const laptop = await world.approvedDevice(ada);
+  await bo.say(chatId, 'kept');
+  await bo.say(chatId, 'lasting');
+  unwrap(await bo.session.chat.timers.set(chatId, DAY));
+  await bo.say(chatId, 'fleeting');
+  await laptop.message(chatId, 'fleeting');
+  const keys = [(await ada.message(chatId, 'lasting')).key, (await ada.message(chatId, 'fleeting')).key];
+  ada.setOnline(false);
+  unwrap(await ada.session.chat.actions.deleteForMe(chatId, ...keys));
+  await ada.restart();
+  ada.setOnline(true);
+  await eventually(() => linesOf(laptop, chatId)).toEqual(['kept', 'timer']);
+  expect(await linesOf(bo, chatId)).toEqual(['kept', 'lasting', 'timer', 'fleeting']);
 });
 
 test('a reaction to a former friend stays, and reaches them', async () => {

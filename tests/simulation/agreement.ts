@@ -55,9 +55,11 @@ function checkReaders(log, founderIds: string[], devices: Device[], startOf: (de
   }
 }
 
-async function checkTimeline(device: Device, chatId: string, log, intents: Intents, expiredIds: Set<string>) {
+/** A device holds all that was sealed to any device of its account, also what came before it was approved. */
+async function checkTimeline(device: Device, accountsIds: string[], chatId: string, log, intents: Intents, expiredIds: Set<string>) {
   const texts = new Map(intents.messages.map(({ id, text }) => [id, text]));
-  const given = log.filter(({ wraps }) => wraps?.some(({ deviceId }) => deviceId === device.core.deviceId));
+  const given = log.filter(({ wraps }) => wraps?.some(({ deviceId, box }) => box && accountsIds.includes(deviceId)));
+  const opened = given.filter(({ wraps }) => wraps.some(({ deviceId, box }) => box && deviceId === device.core.deviceId));
   const items = (await device.timeline(chatId)).filter(({ type }) => type !== 'notice');
   assert.deepEqual(
     items.filter(({ type }) => type === 'set-aside'),
@@ -82,14 +84,12 @@ async function checkTimeline(device: Device, chatId: string, log, intents: Inten
   // A message whose acknowledgement was lost until after its deadline is stored anew, and is not shown twice.
   const isSentAnew = ({ id }) => expiredIds.has(id) && log.some(({ messageId }) => messageId === id);
   const shown = items.filter((item) => item.type === 'message' && !isSentAnew(item));
+  // Only the message itself is promised to a device that could not open it. What others attached to it is not.
+  const openedIds = new Set(opened.map(({ messageId }) => messageId));
+  const promised = ({ id, expiresAt, reactions = {}, votes = {} }) => (openedIds.has(id) ? { id, expiresAt, reactions, votes } : { id, expiresAt });
   assert.deepEqual(
-    shown.map(({ id, expiresAt, reactions = {}, annotations }) => ({
-      id,
-      expiresAt,
-      reactions,
-      votes: annotations?.vote ?? {},
-    })),
-    [...expected.values()].filter((message) => !isSentAnew(message)),
+    shown.map((message) => promised({ ...message, votes: message.annotations?.vote })),
+    [...expected.values()].filter((message) => !isSentAnew(message)).map(promised),
     `${device.handle} disagrees with the log`,
   );
   for (const { id, content } of shown) assert.equal(content.text, texts.get(id) ?? content.text);
@@ -123,9 +123,8 @@ export async function checkAgreement(world: World, intents: Intents, founders: M
         Infinity) - 1;
     checkReaders(log, founders.get(chatId) ?? memberIds, world.devices, startOf);
     for (const device of world.devices) {
-      // A device that is waiting for approval takes no part in groups.
-      if (founders.has(chatId) && device.core.settings.access !== 'approved') continue;
-      await checkTimeline(device, chatId, log, intents, expiredIds);
+      const accountsIds = world.devices.filter(({ id }) => id === device.id).map(({ core }) => core.deviceId);
+      await checkTimeline(device, accountsIds, chatId, log, intents, expiredIds);
       if (memberIds.includes(device.id))
         assert.deepEqual([...device.chat(chatId).memberIds].sort(), [...memberIds].sort(), 'the members differ');
     }

@@ -1,4 +1,4 @@
-import type { Device } from './device';
+import { unwrap, type Device } from './device';
 import { threeFriends } from './setup';
 
 /** What each item of a timeline says: a message's text, or the name of its line. */
@@ -24,3 +24,9 @@ export const ciphertextsIn = async (world, chatId: string): Promise<string[]> =>
   (await world.db.selectFrom('entries').select('data').where('logId', '=', chatId).orderBy('seq').execute()).flatMap(
     ({ data }) => JSON.parse(data).ciphertext ?? [],
   );
+
+export async function searchOn(device: Device, query: string) {
+  let found = [];
+  unwrap(await device.session.chat.search(query, undefined, (hits) => Boolean((found = hits))));
+  return found.map(({ message }) => message.content.text);
+}
