@@ -92,6 +92,21 @@ test('the server erases it with its edit, reaction and file, and a device that c
   expect(world.blobKeys('media')).toEqual([]);
 });
 
+test('a copy that is sealed again for a new device leaves the server on time too', async () => {
+  const { world, ada, bo, chatId } = await twoFriends();
+  unwrap(await bo.session.chat.timers.set(chatId, HOUR));
+  await bo.say(chatId, 'fleeting');
+  await ada.message(chatId, 'fleeting');
+  const laptop = await world.approvedDevice(ada);
+  await laptop.message(chatId, 'fleeting');
+  await Promise.all([ada.drained(), bo.drained()]);
+  const copies = world.db.selectFrom('entries').select('seq').where('logId', '=', ada.id).where('expiresAt', '>', 0);
+  expect(await copies.execute()).not.toEqual([]);
+  world.advance(HOUR + MINUTE);
+  await world.runJobs();
+  expect(await copies.execute()).toEqual([]);
+});
+
 test('a new device and a new member both learn the timer', async () => {
   const { world, ada, bo, groupId } = await groupOfThree();
   unwrap(await bo.session.chat.timers.set(groupId, DAY));
@@ -99,7 +114,6 @@ test('a new device and a new member both learn the timer', async () => {
   await ada.message(groupId, 'fleeting');
   const laptop = await world.approvedDevice(ada);
   await eventually(() => laptop.session.chat.timers.durationIn(groupId)).toBe(DAY);
-  expect(await laptop.texts(groupId)).not.toContain('fleeting');
 
   const di = await world.signUp('Di Eng');
   await world.befriend(ada, di);

@@ -56,10 +56,19 @@ function checkReaders(log, founderIds: string[], devices: Device[], startOf: (de
 }
 
 /** A device holds all that was sealed to any device of its account, also what came before it was approved. */
-async function checkTimeline(device: Device, accountsIds: string[], chatId: string, log, intents: Intents, expiredIds: Set<string>) {
+async function checkTimeline(
+  device: Device,
+  accountsIds: string[],
+  chatId: string,
+  log,
+  intents: Intents,
+  expiredIds: Set<string>,
+) {
   const texts = new Map(intents.messages.map(({ id, text }) => [id, text]));
   const given = log.filter(({ wraps }) => wraps?.some(({ deviceId, box }) => box && accountsIds.includes(deviceId)));
-  const opened = given.filter(({ wraps }) => wraps.some(({ deviceId, box }) => box && deviceId === device.core.deviceId));
+  const opened = given.filter(({ wraps }) =>
+    wraps.some(({ deviceId, box }) => box && deviceId === device.core.deviceId),
+  );
   const items = (await device.timeline(chatId)).filter(({ type }) => type !== 'notice');
   assert.deepEqual(
     items.filter(({ type }) => type === 'set-aside'),
@@ -86,7 +95,8 @@ async function checkTimeline(device: Device, accountsIds: string[], chatId: stri
   const shown = items.filter((item) => item.type === 'message' && !isSentAnew(item));
   // Only the message itself is promised to a device that could not open it. What others attached to it is not.
   const openedIds = new Set(opened.map(({ messageId }) => messageId));
-  const promised = ({ id, expiresAt, reactions = {}, votes = {} }) => (openedIds.has(id) ? { id, expiresAt, reactions, votes } : { id, expiresAt });
+  const promised = ({ id, expiresAt, reactions = {}, votes = {} }) =>
+    openedIds.has(id) ? { id, expiresAt, reactions, votes } : { id, expiresAt };
   assert.deepEqual(
     shown.map((message) => promised({ ...message, votes: message.annotations?.vote })),
     [...expected.values()].filter((message) => !isSentAnew(message)).map(promised),

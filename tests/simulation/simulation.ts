@@ -185,7 +185,10 @@ export async function simulate(seed: number, operations: number, sabotage?: (dev
       await Promise.all(restarts.values());
       await Promise.all(world.devices.map((device) => device.reconnect()));
       for (const device of world.devices.filter(({ core }) => core.settings.access !== 'approved'))
-        await world.approve(firsts.find(({ id }) => id === device.id), device);
+        await world.approve(
+          firsts.find(({ id }) => id === device.id),
+          device,
+        );
       for (const { core, session } of world.devices) {
         // What cannot be sent because its sender was removed is removed, as the user would.
         await until(async () => {

@@ -29,6 +29,7 @@ import { Outbound } from './outbound';
 import { PinnedMessages } from './pinned-messages';
 import { Readers } from './readers';
 import { Receipts } from './receipts';
+import { Removals } from './removals';
 import { Deliveries } from './repair/deliveries';
 import { Repair } from './repair/repair';
 import { RepairAnswers } from './repair/repair-answers';
@@ -82,7 +83,7 @@ export function createChat(core: Core, people: People, relations: Relations) {
     drafts,
     typing,
     outbound,
-    actions: new MessageActions(core, chats, outbound),
+    actions: new MessageActions(core, chats, outbound, new Removals(core, chats, channel)),
     edits: new Edits(core, chats, arrivals, outbound),
     forwarding: new Forwarding(core, kinds, outbound),
     pinned: new PinnedMessages(core, chats, arrivals, outbound),

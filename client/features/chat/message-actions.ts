@@ -8,6 +8,7 @@ import type { Transaction } from '../../core/store/transaction';
 import type { Chats } from './chats';
 import type { ChatMessage } from './model';
 import type { Outbound } from './outbound';
+import type { Removals } from './removals';
 
 export type OutgoingReaction = ReactionContent & { chatId: string };
 
@@ -29,6 +30,7 @@ export class MessageActions {
     private readonly core: Pick<Core, 'userId' | 'keys' | 'clock' | 'store' | 'logs' | 'outbox'>,
     private readonly chats: Chats,
     private readonly outbound: Outbound,
+    private readonly removals: Removals,
   ) {
     const untiring = { untiring: true };
     this.enqueueReaction = core.outbox.define<OutgoingReaction>(
@@ -73,16 +75,8 @@ export class MessageActions {
     return attempt(() => this.core.store.transact((tx) => this.queueDeletion(tx, chatId, target)));
   }
 
-  /** From this device alone. */
   deleteForMe(chatId: string, ...keys: string[]) {
-    return attempt(() =>
-      this.core.store.transact(async (tx) => {
-        for (const key of keys) {
-          const found = await this.chats.timelines.find(tx, chatId, key);
-          if (found) await this.chats.replace(tx, chatId, found, null);
-        }
-      }),
-    );
+    return attempt(() => this.core.store.transact((tx) => this.removals.remove(tx, chatId, keys)));
   }
 
   private queueDeletion(tx: Transaction, chatId: string, target: string) {

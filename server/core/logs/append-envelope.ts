@@ -18,7 +18,7 @@ export async function appendEnvelope(
   envelope: Envelope,
 ) {
   const { db } = work;
-  const { id: messageId, senderId } = envelope.header;
+  const { id: messageId, senderId, expiresAt } = envelope.header;
   const seq = ((await lockLogs(work, [logId])).get(logId) ?? 0) + 1;
   const earlier = db.selectFrom('entries').select('seq').where('messageId', '=', messageId);
   if (await earlier.where('senderId', '=', senderId).where('logId', '=', logId).executeTakeFirst()) return;
@@ -34,7 +34,7 @@ export async function appendEnvelope(
   const data = bodyJsonOf(envelope);
   const wraps = `[${kept.map(({ json }) => json).join()}]`;
   const bytes = data.length + wraps.length;
-  const entry = { logId, seq, at: context.now(), type, senderId, messageId, bytes, data, wraps };
+  const entry = { logId, seq, at: context.now(), type, senderId, messageId, bytes, data, wraps, expiresAt };
   await insertEntries(work, [entry]);
   work.afterCommit(() => {
     for (const { to, json } of kept) context.fanOut.toDevice(to, entryFrameOf(entry, deliveryJsonOf(data, json)));

@@ -18,7 +18,9 @@ const answerSchema = z.object({
   deletedKeys: keysSchema,
   profile: groupProfileSchema.optional(),
 });
-const repairSchema = z.discriminatedUnion('type', [requestSchema, answerSchema]);
+/** From one of the user's own devices: they have deleted these for themselves. */
+const removalSchema = z.object({ type: z.literal('removal'), keys: keysSchema });
+const repairSchema = z.discriminatedUnion('type', [requestSchema, answerSchema, removalSchema]);
 export type RepairRequest = z.infer<typeof requestSchema>;
 export type RepairAnswer = z.infer<typeof answerSchema>;
 
@@ -41,6 +43,7 @@ type Listener<Content> = (tx: Transaction, chat: Chat, from: Correspondent, cont
 export class RepairChannel {
   onRequest?: Listener<RepairRequest>;
   onAnswer?: Listener<RepairAnswer>;
+  onRemoval?: Listener<z.infer<typeof removalSchema>>;
 
   constructor(
     private readonly core: Pick<Core, 'userId' | 'deviceId' | 'api' | 'logs' | 'sealer' | 'deviceLists'>,
@@ -60,15 +63,19 @@ export class RepairChannel {
         if (!opened.ok || !chat || !(userId === core.userId || chat.memberIds.includes(userId))) return;
         const from = { userId, identity: opened.senderIdentity, deviceId: opened.senderDeviceId };
         if (opened.content.type === 'request') await this.onRequest?.(tx, chat, from, opened.content);
+        else if (opened.content.type === 'removal') await this.onRemoval?.(tx, chat, from, opened.content);
         else await this.onAnswer?.(tx, chat, from, opened.content);
       },
     });
   }
 
   /** Refresh the recipient's device list first, because the server does not check these wraps. */
-  async send(chatId: string, { userId, identity, deviceId }: Correspondent, content: RepairRequest | RepairAnswer) {
+  async send(chatId: string, { userId, identity, deviceId }: Correspondent, content: z.infer<typeof repairSchema>) {
     const { api, sealer } = this.core;
-    const header = { class: REPAIR_CLASS, scope: chatId, id: this.chats.newId() };
+    // The server must not keep a disappearing message for longer because it was sealed again.
+    const deadlines = content.type === 'answer' ? content.messages.flatMap(({ expiresAt }) => expiresAt ?? []) : [];
+    const expiresAt = deadlines.length > 0 ? Math.min(...deadlines) : undefined;
+    const header = { class: REPAIR_CLASS, scope: chatId, id: this.chats.newId(), expiresAt };
     const { envelope } = await sealer.seal({ header, content, userIds: [userId], identities: { [userId]: identity } });
     const wraps = envelope.wraps.filter((wrap) =>
       deviceId ? wrap.deviceId === deviceId : wrap.deviceId !== this.core.deviceId,
