@@ -125,3 +125,17 @@ test('a note to self is written like any chat, and is found by its name', async 
   await a.field('Search chats').fill('note');
   await expect(a.button('Note to self')).toContainText('You: milk');
 });
+
+test('a double tap on Unblock frees one person', async ({ world, openPhone }) => {
+  const { ada, bo, others } = await friends(world, 'Cy Dahl');
+  for (const { id } of [bo, ...others]) await ada.session.relations.change(id, 'blocked');
+  const a = await openPhone(ada);
+  await a.openFromMenu('Settings');
+  await a.button('Blocked people').click();
+  const { x, y } = await a.button('Unblock').first().boundingBox();
+  await a.page.mouse.click(x + 20, y + 20);
+  await a.page.waitForFunction(() => document.querySelectorAll('[aria-label=Unblock]').length === 1);
+  await a.page.mouse.click(x + 20, y + 20);
+  await sleep(1000);
+  await expect(a.button('Unblock')).toHaveCount(1);
+});
