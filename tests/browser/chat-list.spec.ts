@@ -93,8 +93,8 @@ test('the list stays true at midnight, after a deletion offline, and when an acc
   await a.button('Bo Berg').click();
   await a.page.context().setOffline(true);
   await a.menuOf('regretted');
-  await a.button('Delete for everyone').click();
-  await a.confirm('Delete');
+  await a.button('Delete').click();
+  await a.row('Delete for everyone').click();
   await a.button('Back').click();
   await expect(a.button('Bo Berg')).toContainText('Deleting for everyone');
   await a.page.context().setOffline(false);

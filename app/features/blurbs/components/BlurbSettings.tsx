@@ -8,6 +8,7 @@ import { Button } from '@/components/Button';
 import { CardSection } from '@/components/CardSection';
 import { Icon } from '@/components/Icon';
 import { OptionRow, SwitchRow } from '@/components/OptionRow';
+import { TapShield } from '@/components/TapShield';
 import { runAction } from '@/components/toasts';
 import { useSession, useSetting } from '@/core/session';
 import { PersonRow } from '@/features/people';
@@ -71,6 +72,7 @@ export function BlurbSettings() {
           }
         />
       ))}
+      <TapShield ids={mutedIds} />
     </CardSection>
   );
 }
