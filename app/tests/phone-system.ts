@@ -1,7 +1,9 @@
 // A stand-in for how a phone treats an app that is not in front. Timers freeze, as React Native's do on Android and as
 // everything does on iOS, unless a headless task runs or iOS has granted time. The JavaScript of react-native-notify-kit
 // and react-native-background-actions is the real one: only their native halves are played here, after their source.
-import { AppRegistry, AppState, NativeModules, Platform } from 'react-native';
+
+// These are read once, since a timer may still fire when Jest no longer loads modules.
+const { AppRegistry, AppState, NativeModules, Platform } = require('react-native');
 
 const realSetTimeout = globalThis.setTimeout;
 const realClearTimeout = globalThis.clearTimeout;
