@@ -4,6 +4,7 @@ import { describe, expect, test } from 'vitest';
 import { loadSnapshot } from '../releases/snapshot';
 import { unwrap, type Device } from '../support/device';
 import { codeOf, createWorld, eventually, threeFriends, twoFriends } from '../support/setup';
+import { storedRecordsOf } from '../support/traces';
 import { ALL, blurbFrom, club, editList, named, queuePost, rewrite, statesOf, wrappedDevices } from './support';
 
 const textsOf = (device: Device) => device.blurbs.own.circles().map(({ writing }) => writing.text);
@@ -160,6 +161,59 @@ describe('the wrong people', () => {
       await blurbFrom(bo, ada, 'picked again');
     },
   );
+});
+
+describe('devices', () => {
+  test('a device that was recovered with the phrase uses a list only once the user has looked it over', async () => {
+    const { world, ada, bo } = await twoFriends();
+    await editList(ada, 'close', [], [bo]);
+    const recovered = await world.recoveredDevice(ada, await ada.makePhrase());
+    await eventually(() => recovered.blurbs.audiences.friendIds()).toEqual([bo.id]);
+    const audience = recovered.blurbs.audiences.named({ kind: 'close' });
+    expect(await recovered.blurbs.own.post({ text: 'back', color: 'sun', audience })).toMatchObject({
+      problem: { fields: { audience: 'unconfirmed' } },
+    });
+    await recovered.post('back', audience);
+    await blurbFrom(bo, ada, 'back');
+  });
+
+  test('a blurb that a removed device sealed is sealed again, so that a reader who was away still gets it', async () => {
+    const { world, ada, bo } = await twoFriends();
+    const tablet = await world.approvedDevice(ada);
+    bo.setOnline(false);
+    await tablet.post('from the tablet');
+    await blurbFrom(ada, ada);
+    unwrap(await ada.session.trust.devices.remove(tablet.core.deviceId));
+    await eventually(() => ada.blurbs.feed.blurbOf(ada.id).senderDeviceId).toBe(ada.core.deviceId);
+    bo.setOnline(true);
+    await blurbFrom(bo, ada, 'from the tablet');
+  });
+
+  test('after a server crash, a device that was away does not put back a blurb that another one cleared', async () => {
+    const { world, ada, bo } = await twoFriends();
+    const tablet = await world.approvedDevice(ada);
+    await ada.post('regret');
+    await blurbFrom(tablet, ada);
+    ada.setOnline(false);
+    await tablet.clearBlurb();
+    await tablet.drained();
+    await tablet.core.settings.flush();
+    for (const device of [tablet, bo]) device.setOnline(false);
+    await world.restartServer();
+    await world.db.updateTable('runs').set({ hasStopped: 0 }).execute();
+    await ada.reconnect();
+    expect([await statesOf(world, 'blurb'), textsOf(ada)]).toEqual([[], []]);
+  });
+
+  test('a change of audience that is still waiting at the deadline keeps nothing of the blurb', async () => {
+    const { world, ada, bo } = await twoFriends();
+    const { id } = await ada.post('marked-text-5c1e');
+    ada.setOnline(false);
+    unwrap(await ada.blurbs.own.edit(id, { audience: named('only', bo) }));
+    world.advance(DAY + MINUTE);
+    await ada.blurbs.tables.sweep();
+    await eventually(() => storedRecordsOf(ada)).not.toContain('marked-text-5c1e');
+  });
 });
 
 describe('alerts', () => {

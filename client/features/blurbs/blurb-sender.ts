@@ -25,7 +25,7 @@ interface Parts {
 
 export type BlurbSenderNeeds = Pick<
   Core,
-  'clock' | 'deviceId' | 'encryptedFiles' | 'logs' | 'outbox' | 'states' | 'store' | 'sync' | 'userId'
+  'clock' | 'deviceId' | 'encryptedFiles' | 'lifetime' | 'logs' | 'outbox' | 'states' | 'store' | 'sync' | 'userId'
 >;
 
 /** Takes a waiting change to the server. It is safe to run twice for one change. */
@@ -33,7 +33,17 @@ export class BlurbSender {
   constructor(
     private readonly core: BlurbSenderNeeds,
     private readonly parts: Parts,
-  ) {}
+  ) {
+    // A change of audience that is still waiting holds the blurb's text, which must go when the blurb does.
+    parts.tables.blurbs.changed.listen((before, after) => {
+      if (before?.ownerId !== core.userId || after) return;
+      const dropping = core.store.transact(async (tx) => {
+        const item = parts.queue.waitingIn(before.slot, tx);
+        if (item?.payload.type === 'edit' && item.payload.keepsWriting) await parts.queue.remove(tx, item);
+      });
+      core.lifetime.background(dropping);
+    });
+  }
 
   async send(item: QueuedChange) {
     const change = item.payload;

@@ -1,5 +1,4 @@
 import { Signal } from '../../core/concurrency';
-import type { Core } from '../../core/core';
 import type { ChatFeature } from '../chat';
 import type { Media } from '../media';
 import type { People, Relations } from '../people';
@@ -24,7 +23,7 @@ import { StateTables } from './state-tables';
 import { Upkeep } from './upkeep';
 import { Versions } from './versions';
 
-type Needs = DeviceTrustNeeds & OwnMoodNeeds & BlurbQueueNeeds & BlurbSenderNeeds & Pick<Core, 'lifetime'>;
+type Needs = DeviceTrustNeeds & OwnMoodNeeds & BlurbQueueNeeds & BlurbSenderNeeds;
 
 interface LowerFeatures {
   people: People;

@@ -1,9 +1,11 @@
 import { coverageEndpoint } from '@eme/protocol/features/blurbs/api';
 import { BLURB_PADDING_BYTES } from '@eme/protocol/features/blurbs/content';
+import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 import { createQueue } from '../../core/concurrency';
 import type { Core } from '../../core/core';
 import { retryOnConflict } from '../../core/sealed-state';
+import { defineSetting } from '../../core/setting-keys';
 import { ifStillAllowed } from '../../core/sync/restore';
 import type { DeviceTrust } from './device-trust';
 import type { StateTable, StateValue } from './state-table';
@@ -16,6 +18,13 @@ export type Version<Content> = Pick<StateValue<Content>, 'id' | 'content' | 'exp
 
 /** A value and its readers; `erase`; or nothing, when there turns out to be nothing to do. */
 export type Publication<Content> = Version<Content> | 'erase' | undefined;
+
+/**
+ * The slots that were last erased, each with its revision. To a device that was away, an erased value looks
+ * like one that the server has lost, and it would put that back.
+ */
+const ERASED_KEY = defineSetting('blurbs/erased', z.array(z.tuple([z.string(), z.number()])), { narrower: 'set' });
+const ERASURES_KEPT = 8;
 
 export type PublisherNeeds = Pick<Core, 'api' | 'deviceId' | 'logs' | 'settings' | 'states' | 'store' | 'userId'>;
 
@@ -61,7 +70,7 @@ export class Publisher<Content> {
    * wrote. Another device's value is left to that device, which knows better whether it still holds.
    */
   async reinstate(restoredTo: number, prepare: (live: StateValue<Content>) => Promise<Publication<Content>>) {
-    const { states, userId, deviceId } = this.core;
+    const { settings, states, userId, deviceId } = this.core;
     // Erasures go first, to make room.
     const rows = [...this.table.rowsOf(userId)].sort((a, b) => Number(Boolean(a.value)) - Number(Boolean(b.value)));
     if (rows.length === 0) return;
@@ -73,7 +82,8 @@ export class Publisher<Content> {
     for (const row of rows) {
       const [live, onServer] = [this.table.liveIn(row), revisions.get(row.slot) ?? 0];
       if (onServer >= row.revision) continue;
-      const isLost = live?.senderDeviceId === deviceId && row.revision > restoredTo;
+      const erasedAt = settings.get(ERASED_KEY)?.find(([slot]) => slot === row.slot)?.[1] ?? 0;
+      const isLost = live?.senderDeviceId === deviceId && row.revision > Math.max(restoredTo, erasedAt);
       const writeAgain = async () =>
         this.write(row.slot, isLost ? await prepare(live) : !live && onServer > 0 ? 'erase' : undefined, onServer);
       await ifStillAllowed(this.inTurn(writeAgain));
@@ -103,7 +113,11 @@ export class Publisher<Content> {
     if (publication === 'erase') {
       await states.erase(slot, replaces);
       const revision = Math.max(replaces, basis.after ?? 0) + 1;
-      return store.transact((tx) => this.table.markGone(tx, { ownerId: userId, slot, revision }));
+      return store.transact((tx) => {
+        const others = settings.get(ERASED_KEY, tx)?.filter(([other]) => other !== slot) ?? [];
+        settings.edit(tx, ERASED_KEY, [[slot, revision], ...others.slice(0, ERASURES_KEPT - 1)]);
+        return this.table.markGone(tx, { ownerId: userId, slot, revision });
+      });
     }
     this.trust.requireListed();
     const { readerIds, mediaIds, ...value } = publication;

@@ -36,9 +36,17 @@ const MARKS = {
 /** It depends on the text size alone, so that the strip's height never changes. */
 export const useTileHeight = () => Math.ceil(4 * 16 * useTextScale()) + AVATAR + 2 * RING + BUBBLE_EXTRAS;
 
+/** The strip asks about every blurb at each change. */
+const lengths = new WeakMap<ShownBlurb, number>();
+
+function lengthOf(blurb: ShownBlurb) {
+  if (!lengths.has(blurb)) lengths.set(blurb, countCharacters(piecesOf(blurb).join('')));
+  return lengths.get(blurb) as number;
+}
+
 /** A longer text gets a wider bubble, in steps, so that most blurbs can be read whole without a tap. */
 export function tileWidthOf(blurb: ShownBlurb | undefined, textScale: number) {
-  const characters = blurb ? countCharacters(piecesOf(blurb).join('')) : 0;
+  const characters = blurb ? lengthOf(blurb) : 0;
   const pictureWidth = blurb?.picture && characters > 0 ? THUMBNAIL + 6 : 0;
   const textWidth = pictureWidth && characters <= 18 ? 58 : characters <= 32 ? 80 : characters <= 50 ? 110 : 146;
   return Math.round(Math.min(280, 26 + pictureWidth + textWidth * (0.25 + 0.75 * textScale)));

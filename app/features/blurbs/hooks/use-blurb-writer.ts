@@ -25,7 +25,10 @@ export function useBlurbWriter(blurbId?: string) {
     const { kind, id, ids } = circle?.audience ?? { kind: 'only', ids: [] };
     return circle && { ...writingOf(circle.writing), audience: { kind, id, ids } };
   });
-  const [draft, setDraft] = useState(() => start ?? drafts.current.get());
+  const [written, setDraft] = useState(() => start ?? drafts.current.get());
+  const hasEnded = start !== undefined && !circle;
+  // A blurb's picture is erased with it.
+  const draft = hasEnded && written.picture === start.picture ? { ...written, picture: undefined } : written;
   const [added] = useState<LocalPicture[]>([]);
   useEffect(() => () => added.forEach(pictures.discard), [added, pictures]);
   useEffect(() => void own.prepare(), [own]);
@@ -65,8 +68,8 @@ export function useBlurbWriter(blurbId?: string) {
     replaces,
     isEdit: circle !== undefined,
     /** The blurb that was being edited has ended, so what was written can only be shared as a new one. */
-    hasEnded: start !== undefined && !circle,
-    isUnsaved: start !== undefined && !isEqual(writingOf(draft), writingOf(start)),
+    hasEnded,
+    isUnsaved: start !== undefined && !isEqual(writingOf(written), writingOf(start)),
     left: MAX_BLURB_CHARACTERS - countCharacters(toOneLine(draft.text)),
     /** Too long, or otherwise not text that can be shared. */
     isRefused: hasTooManyMentions || (!isBlank(draft.text) && !blurbTextSchema.safeParse(draft.text).success),
