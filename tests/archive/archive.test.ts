@@ -129,6 +129,7 @@ describe('getting history back', () => {
     await sayAll(bo, lost, chatId, 'saved');
     await sayAll(cy, lost, quietChatId, 'nothing since');
     const words = await lost.makePhrase();
+    const { savedAt } = statusOf(lost);
     await lost.kill();
     await bo.say(chatId, 'never saved');
     for (const days of [31, 31]) {
@@ -143,6 +144,8 @@ describe('getting history back', () => {
       ['saved', 'earlier', 'welcome back'],
       ['nothing since'],
     ]);
+    await found.backUp();
+    expect(statusOf(found).restoredFrom).toBe(savedAt);
   });
 
   test("a former friend's chat, and a blocked one's, come as chats and not as requests", async () => {

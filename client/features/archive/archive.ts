@@ -36,6 +36,8 @@ export interface ArchiveStatus {
   progress: number;
   /** 0 until there is an archive. */
   savedAt: number;
+  /** The date of the copy that this device was first given. Only the user can tell whether that is an old one. */
+  restoredFrom: number;
   bytes: number;
   /** A recovery phrase can open it, which is what makes it a backup. */
   isBackup: boolean;
@@ -56,6 +58,7 @@ export class Archive {
     phase: 'off',
     progress: 0,
     savedAt: 0,
+    restoredFrom: 0,
     bytes: 0,
     isBackup: false,
     wasIncomplete: false,
@@ -269,7 +272,7 @@ export class Archive {
   /** `merged` counts the entries so far of the segment that is being read. */
   private publishStatus(merged = 0) {
     const { known, core } = this;
-    const { index, needsScan } = known.stored.get();
+    const { index, needsScan, firstSavedAt } = known.stored.get();
     const [imports, restored] = [this.kept.pending.get(), this.restored.get()];
     const total = sum([...known.segments, ...imports], 'count');
     const isRestoring = imports.length > 0 || (restored.as !== core.deviceId && total > 0);
@@ -288,6 +291,7 @@ export class Archive {
             : 'current',
       progress: total > 0 ? 1 - (sum([...known.unread, ...imports], 'count') - merged) / total : 1,
       savedAt: index.savedAt,
+      restoredFrom: firstSavedAt || index.savedAt,
       bytes: sum(known.segments, 'bytes'),
       isBackup: recoveryDeviceId !== undefined && index.listedIds.includes(recoveryDeviceId),
       wasIncomplete: restored.wasIncomplete ?? false,

@@ -12,6 +12,8 @@ export interface Known {
   index: ArchiveIndex;
   /** The id under which this device got the index. A removed device comes back under another, and must get it again. */
   readerId?: string;
+  /** When the first index that it got under that id was saved. */
+  firstSavedAt?: number;
   /** The id under which it last asked for the index and was not given it. */
   askedAs?: string;
   /** The highest revision accepted. */
@@ -108,7 +110,9 @@ export class KnownIndex {
       if (!this.isAtHand) throw new Refusal('archive_not_here');
       // Forgetting the others' writes makes each of them offer its history again, which refills what was lost.
       const writes = { ...(lostIds.length === 0 && old.writes), [deviceId]: (old.writes[deviceId] ?? 0) + 1 };
-      const index = { ...old, ...change, writes, listedIds: this.listedIds(), savedAt: clock.now() };
+      // Sealing the same segments again does not make an old backup new.
+      const savedAt = (isEqual(change.segments, old.segments) && old.savedAt) || clock.now();
+      const index = { ...old, ...change, writes, listedIds: this.listedIds(), savedAt };
       const mediaIds = index.segments.map(({ id }) => id);
       try {
         const write = { slot: ARCHIVE_SLOT, replaces, after, content: index, mediaIds, userIds: [userId] };
@@ -168,6 +172,7 @@ export class KnownIndex {
     this.stored.set(tx, {
       index,
       readerId: this.core.deviceId,
+      firstSavedAt: known.readerId === this.core.deviceId ? known.firstSavedAt : index.savedAt,
       revision: Math.max(revision, known.revision),
       onServer: revision,
       readIds: amongIds(known.readIds, index.segments),

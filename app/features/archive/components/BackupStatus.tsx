@@ -9,6 +9,7 @@ import { useErrorTexts } from '@/core/i18n/error-texts';
 import { sizeText } from '@/core/i18n/size-text';
 import { useDates } from '@/core/i18n/use-dates';
 import { useSession } from '@/core/session';
+import { useTrust } from '@/features/trust';
 import { useArchiveTexts } from '../texts';
 
 /** When the last backup was made and its size, and whatever keeps it from being current. */
@@ -17,7 +18,9 @@ export function BackupStatus() {
   const errors = useErrorTexts();
   const dates = useDates();
   const { archive } = useSession();
-  const { phase, progress, savedAt, bytes, isBackup } = useStore(archive.status);
+  const { phase, progress, savedAt, restoredFrom, bytes, isBackup } = useStore(archive.status);
+  const isJustRecovered = useTrust(({ recovery }) => recovery.isReviewing.get());
+  const when = dates.dateAndTime(isJustRecovered ? restoredFrom : savedAt);
   const problem = useStore(archive.saving.problem);
   const hints = {
     off: undefined,
@@ -33,12 +36,12 @@ export function BackupStatus() {
         <DetailRow
           icon={isBackup && !isFailing ? CloudCheck : CloudAlert}
           label={
-            isBackup ? t('backedUp', { when: dates.dateAndTime(savedAt), size: sizeText(bytes) }) : t('notBackedUp')
+            isBackup ? t('backedUp', { when, size: sizeText(bytes) }) : t('notBackedUp')
           }
           hint={hints[phase]}
         />
       </View>
-      {phase === 'behind' && (
+      {phase === 'behind' && !isJustRecovered && (
         <OptionRow icon={CloudUpload} label={t('backUpNow')} onPress={() => runAction(() => archive.bringUpToDate())} />
       )}
     </>
