@@ -1,3 +1,4 @@
+import { DAY } from '@eme/protocol/core/time';
 import { bulkyTexts, seedMessages } from '../support/history';
 import { expect, friends, test } from './fixtures';
 
@@ -50,4 +51,29 @@ test('a phrase restores the history with its progress shown, and Settings and Er
   await a.button('Sign out').click();
   await a.text('Erase my chats from this device').click();
   await expect(a.text(/your recovery phrase brings them back/)).toBeVisible();
+});
+
+test('a phrase that is found after starting over brings back the earlier chats', async ({ world, openPhone }) => {
+  const { ada, bo, chatId } = await friends(world);
+  await bo.say(chatId, 'from before');
+  await ada.message(chatId, 'from before');
+  const words = await ada.makePhrase();
+  await ada.kill();
+  const fresh = await world.anotherDevice(ada);
+  await fresh.session.trust.startOver.begin(fresh.credentials.password, [bo.id]);
+  world.advance(4 * DAY);
+  await world.runJobs();
+  await fresh.reconnect();
+  await fresh.admitted();
+
+  const a = await openPhone(fresh, { viewport: { width: 1440, height: 900 }, colorScheme: 'dark' });
+  await a.button('Menu').click();
+  await a.button('Settings').click();
+  await a.text('Bring back earlier chats').click();
+  await a.field('Earlier recovery phrase').fill(words.slice(1).join(' '));
+  await a.button('Bring back').click();
+  await expect(a.page.getByRole('alert')).toContainText('11');
+  await a.field('Earlier recovery phrase').fill(words.join(' '));
+  await a.button('Bring back').click();
+  await expect(a.button('Bo Berg')).toContainText('from before');
 });

@@ -99,7 +99,7 @@ export class ArchiveReader {
     }
     if (missing.length === 0) return;
     const items = missing.map(({ item, after }) => (after === undefined ? item : { ...item, seq: after + 0.5 }));
-    await this.chat.mergeHistory(tx, chatId, items as unknown as LoggedItem[]);
+    await this.chat.mergeHistory(tx, chatId, items as unknown as LoggedItem[], { isFromArchive: true });
 
     // A reaction, a vote or an edit may have been waiting here for its message.
     for (const entry of missing.filter(({ item }) => item?.type === 'message')) {

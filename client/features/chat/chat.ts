@@ -91,8 +91,8 @@ export function createChat(core: Core, people: People, relations: Relations) {
     expiry: new Expiry(core, chats),
     mentionsIn: (chatId: string, text: string) => mentionsIn(people, chats.table.get(chatId), text),
     annotations: new Annotations(core, chats, arrivals, outbound),
-    mergeHistory: (tx: Transaction, chatId: string, items: LoggedItem[]) =>
-      mergeHistory(tx, { userId: core.userId, chats, receipts }, chatId, items),
+    mergeHistory: (tx: Transaction, chatId: string, items: LoggedItem[], options?: { isFromArchive: boolean }) =>
+      mergeHistory(tx, { userId: core.userId, chats, receipts }, chatId, items, options),
     groups,
     readers,
     repair,

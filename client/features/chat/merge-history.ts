@@ -8,7 +8,7 @@ import type { LoggedItem } from './timelines';
 interface Parts {
   userId: string;
   chats: Chats;
-  receipts: Pick<Receipts, 'noteDelivered'>;
+  receipts: Pick<Receipts, 'noteDelivered' | 'noteOpened'>;
 }
 
 /** A new device's first line in a chat says that its history is missing, which is no longer so. */
@@ -27,6 +27,7 @@ export async function mergeHistory(
   { userId, chats, receipts }: Parts,
   chatId: string,
   items: LoggedItem[],
+  { isFromArchive = false } = {},
 ) {
   const { table, timelines } = chats;
   const chat = table.get(chatId, tx);
@@ -46,7 +47,10 @@ export async function mergeHistory(
     const item = given.type === 'message' ? await withEarlyChanges(tx, chats, chatId, given) : given;
     if (place) await timelines.replace(tx, chatId, place.position, item);
     else missing.push(item);
-    if (item.type === 'message' && item.senderId !== userId) receipts.noteDelivered(tx, chatId, item.seq);
+    // The device that saved a message which has been read has also sent its receipts.
+    const needsReceipt = item.type === 'message' && !(isFromArchive && item.seq <= chat.mine.read);
+    if (needsReceipt && item.senderId === userId) receipts.noteOpened(tx, chatId, item.seq);
+    else if (needsReceipt) receipts.noteDelivered(tx, chatId, item.seq);
     lastActivityAt = Math.max(lastActivityAt ?? 0, item.at);
   }
 

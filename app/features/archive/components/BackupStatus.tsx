@@ -35,9 +35,7 @@ export function BackupStatus() {
       <View role="status">
         <DetailRow
           icon={isBackup && !isFailing ? CloudCheck : CloudAlert}
-          label={
-            isBackup ? t('backedUp', { when, size: sizeText(bytes) }) : t('notBackedUp')
-          }
+          label={isBackup ? t('backedUp', { when, size: sizeText(bytes) }) : t('notBackedUp')}
           hint={hints[phase]}
         />
       </View>
