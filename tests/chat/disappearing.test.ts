@@ -107,6 +107,18 @@ test('a copy that is sealed again for a new device leaves the server on time too
   expect(await copies.execute()).toEqual([]);
 });
 
+test('a member who comes back learns that the timer was turned off meanwhile', async () => {
+  const { ada, cy, groupId } = await groupOfThree();
+  const { timers, groups } = ada.session.chat;
+  unwrap(await timers.set(groupId, DAY));
+  await eventually(() => cy.session.chat.timers.durationIn(groupId)).toBe(DAY);
+  unwrap(await groups.change(groupId, { type: 'remove', userId: cy.id }));
+  unwrap(await timers.set(groupId, null));
+  await ada.drained();
+  unwrap(await groups.change(groupId, { type: 'add', userIds: [cy.id] }));
+  await eventually(() => cy.session.chat.timers.durationIn(groupId)).toBe(null);
+});
+
 test('a new device and a new member both learn the timer', async () => {
   const { world, ada, bo, groupId } = await groupOfThree();
   unwrap(await bo.session.chat.timers.set(groupId, DAY));

@@ -95,11 +95,13 @@ async function checkTimeline(
   const shown = items.filter((item) => item.type === 'message' && !isSentAnew(item));
   // Only the message itself is promised to a device that could not open it. What others attached to it is not.
   const openedIds = new Set(opened.map(({ messageId }) => messageId));
+  // The archive leaves out disappearing messages, so such a device need not have those.
+  const mayLack = ({ id, expiresAt }) => expiresAt && !openedIds.has(id) && !shown.some((message) => message.id === id);
   const promised = ({ id, expiresAt, reactions = {}, votes = {} }) =>
     openedIds.has(id) ? { id, expiresAt, reactions, votes } : { id, expiresAt };
   assert.deepEqual(
     shown.map((message) => promised({ ...message, votes: message.annotations?.vote })),
-    [...expected.values()].filter((message) => !isSentAnew(message)).map(promised),
+    [...expected.values()].filter((message) => !isSentAnew(message) && !mayLack(message)).map(promised),
     `${device.handle} disagrees with the log`,
   );
   for (const { id, content } of shown) assert.equal(content.text, texts.get(id) ?? content.text);

@@ -75,11 +75,10 @@ export class Timers {
     settings.edit(tx, timerKeyOf(chatId), { durationMs: content.durationMs, seq, at, formerMs });
   }
 
-  /** New members cannot read what came before them, so whoever adds them tells them the timer. */
+  /** New members cannot read what came before them, so whoever adds them tells them the timer, or that it is now off. */
   private repeatForNewMembers(tx: Transaction, chatId: string, { notice, byId, at }: ChatNotice) {
     const timer = this.core.settings.get(timerKeyOf(chatId), tx);
-    if (!['added', 'let-back-in'].includes(notice) || byId !== this.core.userId || !timer?.durationMs || at < timer.at)
-      return;
+    if (!['added', 'let-back-in'].includes(notice) || byId !== this.core.userId || !timer || at < timer.at) return;
     // All of the adder's devices come to the same id, so the server takes it once.
     const id = at.toString(16).padStart(12, '0') + hashedId('timer', chatId).slice(12);
     this.outbound.queue(tx, chatId, { kind: 'timer', text: '', durationMs: timer.durationMs, repeats: timer.seq }, id);
