@@ -1,3 +1,4 @@
+import { statusOf } from '@eme/client/features/chat/index';
 import { HOUR, MINUTE } from '@eme/protocol/core/time';
 import { unwrap } from '../support/device';
 import { expect, friends, test } from './fixtures';
@@ -129,4 +130,28 @@ test('a timer is set and announced, a slow double tap on Send records nothing, a
   await a.page.context().setOffline(true);
   await a.page.clock.setFixedTime(Date.now() + HOUR + MINUTE);
   await expect(a.page.getByText('the door code')).toHaveCount(0, { timeout: 20_000 });
+});
+
+test('with read receipts off, a chat that I open is not shown as read; an unknown kind asks for an update', async ({
+  world,
+  openPhone,
+}) => {
+  const { ada, bo, chatId } = await friends(world);
+  const a = await openPhone(ada);
+  await a.openFromMenu('Settings');
+  await a.page.getByRole('switch', { name: 'Read receipts and typing' }).click();
+  await expect(a.page.getByRole('switch', { name: 'Read receipts and typing' })).not.toBeChecked();
+  await a.button('Back').click();
+  await a.button('Bo Berg').click();
+  await bo.say(chatId, 'hello');
+  await bo.session.chat.outbound.transmitMessage(chatId, bo.session.chat.chats.newId(), { kind: 'hologram' });
+  await expect(a.timeline).toContainText('Update the app to see this');
+  await a.send('seen');
+  await bo.message(chatId, 'seen');
+  const hello = await bo.message(chatId, 'hello');
+  await expect.poll(() => statusOf(hello, bo.chat(chatId).theirs)).toBe('delivered');
+  await a.button('Back').click();
+  await expect(a.button('Bo Berg')).not.toHaveAccessibleName(/unread/);
+  await bo.reconnect();
+  expect(statusOf(hello, bo.chat(chatId).theirs)).toBe('delivered');
 });
