@@ -1,7 +1,7 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import BottomSheet, { BottomSheetScrollView, type BottomSheetScrollViewMethods } from '@gorhom/bottom-sheet';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StyleSheet } from 'react-native-unistyles';
@@ -29,7 +29,7 @@ export function Sheet({ title, onClose, onBack, cardWidth, children }: Props) {
   const Frame = useIsWide() ? Card : SlidingPanel;
   return (
     <ModalLayer label={title} onClose={onBack ?? onClose}>
-      <Frame onClose={onClose} cardWidth={cardWidth}>
+      <Frame title={title} onClose={onClose} cardWidth={cardWidth}>
         <View style={styles.top}>
           {onBack && <IconButton icon={ArrowLeft} label={t('back')} color="text" onPress={onBack} />}
           <Txt role="heading" aria-level={2} size="title" weight="semibold" style={styles.title(onBack !== undefined)}>
@@ -43,17 +43,28 @@ export function Sheet({ title, onClose, onBack, cardWidth, children }: Props) {
   );
 }
 
-type FrameProps = Pick<Props, 'onClose' | 'cardWidth' | 'children'>;
+type FrameProps = Pick<Props, 'title' | 'onClose' | 'cardWidth' | 'children'>;
 
-function Card({ cardWidth, children }: FrameProps) {
+/** A new title is a new page of the sheet, which is read from its top. */
+function useScrollToTop<Scroller extends Pick<ScrollView, 'scrollTo'>>(title: string) {
+  const scroller = useRef<Scroller>(null);
+  useEffect(() => void scroller.current?.scrollTo({ y: 0, animated: false }), [title]);
+  return scroller;
+}
+
+function Card({ title, cardWidth, children }: FrameProps) {
+  const scroller = useScrollToTop<ScrollView>(title);
   return (
     <View style={[styles.card, cardWidth !== undefined && { width: cardWidth }]}>
-      <ScrollView keyboardShouldPersistTaps="handled">{children}</ScrollView>
+      <ScrollView ref={scroller} keyboardShouldPersistTaps="handled">
+        {children}
+      </ScrollView>
     </View>
   );
 }
 
-function SlidingPanel({ onClose, children }: FrameProps) {
+function SlidingPanel({ title, onClose, children }: FrameProps) {
+  const scroller = useScrollToTop<BottomSheetScrollViewMethods>(title);
   const { width, height } = useWindowDimensions();
   const { bottom } = useSafeAreaInsets();
   return (
@@ -74,7 +85,7 @@ function SlidingPanel({ onClose, children }: FrameProps) {
         backgroundComponent={Surface}
         handleComponent={Grip}
       >
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <BottomSheetScrollView ref={scroller} keyboardShouldPersistTaps="handled">
           {children}
           <View style={{ height: bottom }} />
         </BottomSheetScrollView>

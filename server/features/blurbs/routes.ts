@@ -24,7 +24,7 @@ async function coverageOf(db: Database, ownerId: string, slot: string) {
     .leftJoin('stateWraps', (join) =>
       join.onRef('deviceId', '=', 'devices.id').on('ownerId', '=', ownerId).on('slot', '=', slot),
     )
-    .select(['userId', 'devices.id as deviceId', 'opens'])
+    .select(['userId', 'devices.id as deviceId', 'status', 'opens'])
     .where('userId', 'in', friendsAndSelf)
     .execute();
   const readerIds = unique(devices.filter(({ opens }) => opens !== null).map(({ userId }) => userId));
@@ -32,7 +32,9 @@ async function coverageOf(db: Database, ownerId: string, slot: string) {
   return {
     readerIds,
     unreachedIds: readerIds.filter((userId) => !reached.has(userId)),
-    without: devices.filter(({ opens }) => !opens).map(({ userId, deviceId }) => ({ userId, deviceId })),
+    without: devices
+      .filter(({ opens, status }) => !opens && status === 'listed')
+      .map(({ userId, deviceId }) => ({ userId, deviceId })),
   };
 }
 

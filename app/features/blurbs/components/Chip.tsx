@@ -57,7 +57,7 @@ const styles = StyleSheet.create((theme) => ({
     paddingHorizontal: theme.space.md,
     borderRadius: theme.size.touch / 2,
     borderWidth: 1.5,
-    borderColor: isChosen ? theme.colors.gold : theme.colors.neutral,
+    borderColor: isChosen ? theme.colors.gold : theme.colors.line,
     backgroundColor: isChosen ? theme.colors.goldWash : 'transparent',
   }),
   label: { flexShrink: 1 },

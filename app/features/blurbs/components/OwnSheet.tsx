@@ -139,7 +139,14 @@ export function OwnSheet({ blurbId }: { blurbId?: string }) {
         <LargeBubble hasLinks blurb={writing} tallestPicture={120} />
       </View>
       <View style={styles.facts}>
-        <Facts of={[times?.age, times?.left, live?.content.edited && t('edited')]} />
+        <Facts
+          of={[
+            times?.age,
+            times?.left,
+            live?.content.edited && t('edited'),
+            circles.length === 1 && circle.audience && nameOf(circle.audience),
+          ]}
+        />
       </View>
       <Status circle={circle} />
       {live && <AnswerList key={live.id} blurb={live} />}
