@@ -25,11 +25,11 @@ export function fromCondaForge(spec: string, program: string) {
   return join(prefix, 'bin');
 }
 
-/** PostgreSQL and Redis from Debian, and SeaweedFS as the S3 store. */
+/** PostgreSQL, PgBouncer and Redis from Debian, and SeaweedFS as the S3 store. */
 export function ensureClusterPrograms() {
-  if (!existsSync('/usr/lib/postgresql') || !isOnPath('redis-server')) {
-    if (!canUseApt()) giveUp('The cluster tests need the Debian or Ubuntu packages postgresql and redis-server.');
-    aptInstall('postgresql redis-server');
+  if (!['/usr/lib/postgresql', '/usr/sbin/pgbouncer'].every(existsSync) || !isOnPath('redis-server')) {
+    if (!canUseApt()) giveUp('The cluster tests need the Debian packages postgresql, pgbouncer and redis-server.');
+    aptInstall('postgresql pgbouncer redis-server');
   }
   if (!isOnPath('weed')) process.env.PATH += delimiter + fromCondaForge('seaweedfs>=4.18', 'weed');
 }

@@ -2,6 +2,7 @@ import type { EnvelopeHeader } from '@eme/protocol/core/envelope/format';
 import type { Migration } from 'kysely';
 import type { Logger } from 'pino';
 import type { BlobStore } from './blobs/store';
+import type { Check, Checkup } from './checkup/check';
 import type { Database, Work } from './database/database';
 import type { ListExtension } from './devices/list';
 import type { Hook } from './hooks';
@@ -58,4 +59,6 @@ export interface Registries {
 export interface ServerFeature {
   migrations: Record<string, Migration>;
   register: (context: Context, registries: Registries) => void | Promise<void>;
+  /** Its lines of `eme doctor`. */
+  checks?: (checkup: Checkup) => Check[];
 }

@@ -1,7 +1,7 @@
 import { pino, type DestinationStream } from 'pino';
 import { openBlobs } from './blobs/open';
 import { JobLocks } from './cluster/job-locks';
-import { connectRedis } from './cluster/redis';
+import { connectRedis, requireRedisRights } from './cluster/redis';
 import { Relay } from './cluster/relay';
 import type { Context } from './context';
 import { connectDatabase, migrate, type Migrations } from './database/database';
@@ -31,6 +31,7 @@ export async function openContext({ environment, now = Date.now, logTo }: Contex
   async function joinCluster(url: string, prefix: string) {
     const redis = await connectRedis(url, log);
     closers.push(() => redis.disconnect());
+    await requireRedisRights(redis, prefix);
     const subscriber = await connectRedis(url, log);
     const relay = new Relay(redis, subscriber, prefix);
     closers.push(() => relay.stop().finally(() => subscriber.disconnect()));

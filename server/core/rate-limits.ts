@@ -2,6 +2,9 @@ import { Refusal } from '@eme/protocol/core/errors';
 import type { Rate, RateName } from '@eme/protocol/core/rates';
 import type { Redis } from 'ioredis';
 import { RateLimiterMemory, RateLimiterRedis, RateLimiterRes } from 'rate-limiter-flexible';
+import { networkOf } from './network';
+
+const keyOf = (spender: string[]) => spender.map(networkOf).join(' ');
 
 /** With Redis the servers count together. While it is away, each counts for itself. */
 export class RateLimits {
@@ -17,15 +20,15 @@ export class RateLimits {
     this.limiters = Object.fromEntries(limiters) as typeof this.limiters;
   }
 
-  async spend(name: RateName, key: string): Promise<void> {
+  async spend(name: RateName, ...spender: string[]): Promise<void> {
     try {
-      await this.limiters[name].consume(key);
+      await this.limiters[name].consume(keyOf(spender));
     } catch (error) {
       throw error instanceof RateLimiterRes ? new Refusal('rate_limited', { retryAfterMs: error.msBeforeNext }) : error;
     }
   }
 
-  async refund(name: RateName, key: string): Promise<void> {
-    await this.limiters[name].reward(key);
+  async refund(name: RateName, ...spender: string[]): Promise<void> {
+    await this.limiters[name].reward(keyOf(spender));
   }
 }

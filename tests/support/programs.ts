@@ -51,6 +51,10 @@ export async function startProgram(
   return { pid: child.pid, port, start, interrupt, stop, output: () => output };
 }
 
+const NOBODY = 65_534;
+/** PostgreSQL and PgBouncer refuse to run as root. */
+export const UNPRIVILEGED = process.getuid?.() === 0 ? { uid: NOBODY, gid: NOBODY } : {};
+
 const POSTGRES_HOME = '/usr/lib/postgresql';
 export const hasPostgres = () => existsSync(POSTGRES_HOME);
 
@@ -59,9 +63,7 @@ export async function startPostgres(...settings: string[]) {
   const [version] = readdirSync(POSTGRES_HOME).sort((a, b) => Number(b) - Number(a));
   const program = (name: string) => join(POSTGRES_HOME, version, 'bin', name);
   const directory = scratchDirectory('postgres');
-  // PostgreSQL refuses to run as root.
-  const NOBODY = 65_534;
-  const asUser = { cwd: directory, ...(process.getuid() === 0 && { uid: NOBODY, gid: NOBODY }) };
+  const asUser = { cwd: directory, ...UNPRIVILEGED };
   if (asUser.uid) chownSync(directory, NOBODY, NOBODY);
   execFileSync(
     program('initdb'),

@@ -47,10 +47,10 @@ export async function copyBlobs(from: BlobStore, to: BlobStore, copied = new Set
   for await (const blob of from.list()) if (!copied.has(blob.key)) missing.push(blob);
   for (const some of chunk(missing, BLOBS_AT_A_TIME)) {
     await Promise.all(
-      some.map(async ({ key, bytes }) => {
+      some.map(async ({ key }) => {
         const content = await from.get(key);
         if (!content) return;
-        await to.put(key, content, bytes).finally(() => content.destroy());
+        await to.put(key, content).finally(() => content.destroy());
         copied.add(key);
       }),
     );

@@ -1,5 +1,6 @@
 import { Readable } from 'node:stream';
-import { NoSuchKey, paginateListObjectsV2, S3 } from '@aws-sdk/client-s3';
+import { NoSuchKey, paginateListObjectsV2, S3, type S3ServiceException } from '@aws-sdk/client-s3';
+import { Upload } from '@aws-sdk/lib-storage';
 import { SECOND } from '@eme/protocol/core/time';
 import { StartupError, type ServerSettings } from '../settings';
 import { Outage } from '../trouble';
@@ -11,6 +12,22 @@ process.env.AWS_SDK_JS_NODE_VERSION_SUPPORT_WARNING_DISABLED = 'true';
 const asOutage = (cause: unknown): never => {
   throw new Outage('The S3 store', cause);
 };
+
+const WRONG_REGION = "Set S3_REGION to the bucket's region.";
+/** By the store's name for the error. */
+const ADVICE: Record<string, string> = {
+  InvalidAccessKeyId: 'The store does not know S3_ACCESS_KEY_ID.',
+  SignatureDoesNotMatch: 'S3_SECRET_ACCESS_KEY is not the secret of that key, or S3_REGION is wrong.',
+  AuthorizationHeaderMalformed: WRONG_REGION,
+  PermanentRedirect: WRONG_REGION,
+  IllegalLocationConstraintException: WRONG_REGION,
+  InvalidRegion: WRONG_REGION,
+  NoSuchBucket: 'Create the bucket, or check its name.',
+  AccessDenied: 'Let the key get, put, delete and list objects in it.',
+  RequestTimeTooSkewed: "Set this machine's clock.",
+};
+
+type StoreError = Error & Partial<S3ServiceException> & { code?: string };
 
 export class S3Blobs implements BlobStore {
   private constructor(
@@ -40,28 +57,28 @@ export class S3Blobs implements BlobStore {
         httpsAgent: { maxSockets: Infinity },
       },
     });
-    await client.headBucket({ Bucket: bucket }).catch((error: Error & { code?: string }) => {
-      throw new StartupError(
-        `S3_BUCKET ${bucket} cannot be used (${error.code ?? error.name}). Check the S3 settings.`,
-      );
+    // The answer to HEAD has no body, so it would not say what is wrong.
+    await client.listObjectsV2({ Bucket: bucket, MaxKeys: 1 }).catch(({ code, name, $metadata }: StoreError) => {
+      const reason = [$metadata?.httpStatusCode, code ?? name].filter(Boolean).join(' ');
+      throw new StartupError(`S3_BUCKET ${bucket} cannot be used (${reason}). ${ADVICE[name] ?? 'Check S3_ENDPOINT.'}`);
     });
     return new S3Blobs(client, bucket);
   }
 
-  async put(Key: string, content: Uint8Array | Readable, ContentLength?: number) {
-    const abort = new AbortController();
+  /** A stream is sent in parts of 5 MB that are held in memory, since the SDK cannot send a stream a second time. */
+  async put(Key: string, content: Uint8Array | Readable) {
+    let sourceError: Error | undefined;
     const Body =
       content instanceof Readable
-        ? Readable.from(withoutClosing(content), { objectMode: false }).on('error', (error) => abort.abort(error))
+        ? Readable.from(withoutClosing(content), { objectMode: false }).on('error', (error) => (sourceError ??= error))
         : content;
-    await this.client
-      .putObject({ Bucket: this.Bucket, Key, Body, ContentLength }, { abortSignal: abort.signal })
-      .catch((error: unknown) => {
-        // The source broke off, which is no fault of the store.
-        abort.signal.throwIfAborted();
-        if (Body instanceof Readable) Body.destroy();
-        asOutage(error);
-      });
+    const upload = new Upload({ client: this.client, params: { Bucket: this.Bucket, Key, Body }, queueSize: 1 });
+    await upload.done().catch((error: unknown) => {
+      if (Body instanceof Readable) Body.destroy();
+      // The source broke off, which is no fault of the store.
+      if (error === sourceError) throw error;
+      asOutage(error);
+    });
   }
 
   get(Key: string) {
@@ -72,7 +89,10 @@ export class S3Blobs implements BlobStore {
   }
 
   async remove(Key: string) {
-    await this.client.deleteObject({ Bucket: this.Bucket, Key }).catch(asOutage);
+    await this.client.deleteObject({ Bucket: this.Bucket, Key }).catch((error: StoreError) => {
+      // Amazon answers 204 for an object that is gone already, and Google 404.
+      if (error.$metadata?.httpStatusCode !== 404 || error.name === 'NoSuchBucket') asOutage(error);
+    });
   }
 
   async *list() {

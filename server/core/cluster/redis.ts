@@ -28,3 +28,20 @@ export async function connectRedis(url: string, log: Logger): Promise<Redis> {
   });
   return redis;
 }
+
+/** Redis 7 gives a new user no channels, and nothing would then pass between servers. */
+export async function requireRedisRights(redis: Redis, prefix: string) {
+  const name = `${prefix}rights`;
+  try {
+    await redis.eval('return redis.call("pttl", KEYS[1])', 1, name);
+    await redis.publish(name, '');
+    await redis.pubsub('NUMSUB', name);
+    await redis.subscribe(name);
+    await redis.unsubscribe(name);
+  } catch (error) {
+    const rights = '"~eme:* &eme:* +@all -@admin"';
+    throw new StartupError(
+      `REDIS_URL cannot be used: ${(error as Error).message}. Give its user the rights ${rights}.`,
+    );
+  }
+}

@@ -9,6 +9,7 @@ import {
 import pg from 'pg';
 import Cursor from 'pg-cursor';
 import { Outage } from '../trouble';
+import { addressesFor, refusesThisWay } from './postgres-tls';
 
 /** Text sorts by its bytes, as in SQLite, whatever the database's locale. Paging and search rely on that. */
 const DATA_TYPES: Record<string, string> = { text: 'text collate "C"', blob: 'bytea' };
@@ -38,23 +39,43 @@ interface PostgresOptions {
   onCommitInDoubt?: () => void;
 }
 
-export function postgresDialect({ url, connections, onCommitInDoubt }: PostgresOptions): Dialect {
+function poolFor(connectionString: string, connections: number) {
   const pool = new pg.Pool({
-    connectionString: url,
+    connectionString,
     types,
     max: connections,
     idleTimeoutMillis: 0,
     connectionTimeoutMillis: 10 * SECOND,
     keepAlive: true,
     keepAliveInitialDelayMillis: 10 * SECOND,
-    // A server that vanished in mid-transaction must not hold its locks against the others.
-    idle_in_transaction_session_timeout: 60 * SECOND,
+    // A server that vanished in mid-transaction must not hold its locks against the others. PgBouncer refuses this
+    // as a startup parameter. The pool waits for the statement, though its types do not say so.
+    // eslint-disable-next-line @typescript-eslint/no-misused-promises
+    onConnect: (client) => client.query("set idle_in_transaction_session_timeout = '60s'"),
   });
   // The pool drops a broken connection by itself, and whoever was using it gets the error from their query.
-  pool.on('error', () => undefined).on('connect', (client) => client.on('error', () => undefined));
+  return pool.on('error', () => undefined).on('connect', (client) => client.on('error', () => undefined));
+}
+
+export function postgresDialect({ url, connections, onCommitInDoubt }: PostgresOptions): Dialect {
+  const pools = addressesFor(url).map((address) => poolFor(address, connections));
+  let inUse = pools[0] as pg.Pool;
+
+  async function takeClient() {
+    const tried = inUse;
+    try {
+      return await tried.connect();
+    } catch (error) {
+      const other = pools.find((pool) => pool !== tried);
+      if (!other || !refusesThisWay(error)) throw error;
+      const client = await other.connect();
+      inUse = other;
+      return client;
+    }
+  }
 
   async function connect() {
-    const client = await pool.connect().catch((error: unknown) => {
+    const client = await takeClient().catch((error: unknown) => {
       throw new Outage('The database', error);
     });
     const query = (text: string | Cursor, values: unknown[]) =>
@@ -68,7 +89,8 @@ export function postgresDialect({ url, connections, onCommitInDoubt }: PostgresO
     return { query, release: (discard?: boolean) => client.release(discard) } as unknown as PostgresPoolClient;
   }
 
-  return Object.assign(new PostgresDialect({ pool: { connect, end: () => pool.end() }, cursor: Cursor }), {
+  const end = async () => void (await Promise.all(pools.map((pool) => pool.end())));
+  return Object.assign(new PostgresDialect({ pool: { connect, end }, cursor: Cursor }), {
     createQueryCompiler: () => new PortableCompiler(),
   });
 }

@@ -19,6 +19,7 @@ import {
 import type { ServerFeature } from '../../core/context';
 import type { Router } from '../../core/http/router';
 import { sendAvatar, setAvatar } from './avatars';
+import { accountChecks } from './checks';
 import { accountContextOf, type AccountContext } from './context';
 import { askToReset, askToVerify, mailResetLinks, RESET_JOB, verifyEmail } from './mailed-links';
 import { changePassword, redeemResetLink } from './passwords';
@@ -49,6 +50,7 @@ function serveCredentials(context: AccountContext, router: Router) {
 
 export const accountFeature: ServerFeature = {
   migrations: accountMigrations,
+  checks: accountChecks,
   async register(shared, { router }) {
     const context = accountContextOf(shared, router.app.server);
     const { jobs, social, needsInvitation } = context;

@@ -13,6 +13,7 @@ import type { ServerFeature } from '../../core/context';
 import { Commands } from '../../core/socket/commands';
 import { serveCommands } from '../../core/socket/gateway';
 import { requireListed } from '../../core/sessions';
+import { callChecks } from './checks';
 import { guestGreeter } from './guest-socket';
 import { checkCalls, declineCall, joinCall, leaveCall, listCalls, peersOf, relaySignal, stayInCall } from './service';
 import { callsMigrations } from './tables';
@@ -22,6 +23,7 @@ const nothing = () => ({});
 
 export const callsFeature: ServerFeature = {
   migrations: callsMigrations,
+  checks: callChecks,
   register(context, { router, commands }) {
     const { db, jobs, limits } = context;
     const relayAccessFor = createRelayAccess(context);

@@ -7,7 +7,8 @@ import { readEnvironment, StartupError } from '../../core/settings';
 
 /** They only have to last until the relay is set up: coturn keeps it afterwards, and each new route asks again. */
 const CREDENTIALS_LIFETIME_MS = 5 * MINUTE;
-const TURN_URL = /^turns?:([\w.-]+|\[[\da-f:]+\])(:\d{1,5})?(\?transport=(udp|tcp))?$/i;
+export const TURN_URL =
+  /^turn(?<secure>s)?:(?<host>[\w.-]+|\[[\da-f:]+\])(:(?<port>\d{1,5}))?(\?transport=(?<transport>udp|tcp))?$/i;
 
 const turnSettingsSchema = z.object({
   TURN_URLS: z
@@ -20,7 +21,10 @@ const turnSettingsSchema = z.object({
 });
 
 /** Gives the maker of credentials for coturn's `use-auth-secret`. They name the call, and no person. */
-export function createRelayAccess({ environment, now }: Context): (callId: string) => RelayAccess {
+export function createRelayAccess({
+  environment,
+  now,
+}: Pick<Context, 'environment' | 'now'>): (callId: string) => RelayAccess {
   const { TURN_URLS: urls, TURN_SECRET: secret, TURN_ONLY } = readEnvironment(turnSettingsSchema, environment);
   if (urls.length === 0 && !secret && !TURN_ONLY) return () => ({ iceServers: [], iceTransportPolicy: 'all' });
   if (urls.length === 0 || !secret) throw new StartupError('A relay for calls needs both TURN_URLS and TURN_SECRET.');

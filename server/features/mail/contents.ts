@@ -60,12 +60,12 @@ export async function withStoredBytes<Value>(
   const { db, blobs, now } = context;
   const id = newId();
   try {
-    const bytes = await spool(context, source, maxBytes, async (spooled, size) => {
+    const bytes = await spool(context, source, maxBytes, async (spooled) => {
       await db
         .insertInto('mailContents')
         .values({ id, parts: 0, sweepAt: now() + GRACE_MS })
         .execute();
-      await blobs.put(blobKeyOf(id, ORIGINAL), spooled, size);
+      await blobs.put(blobKeyOf(id, ORIGINAL), spooled);
     });
     return await use(id, bytes);
   } catch (error) {

@@ -6,7 +6,7 @@ const SELECTOR = 'eme';
 const KEY_NAME = 'dkim-key';
 
 /** The key is made when it is first needed, and kept in the database so that every server signs alike. */
-async function privateKeyOf({ db }: Context): Promise<string> {
+async function privateKeyOf({ db }: Pick<Context, 'db'>): Promise<string> {
   const stored = db.selectFrom('meta').select('value').where('name', '=', KEY_NAME);
   const existing = await stored.executeTakeFirst();
   if (existing) return existing.value;
@@ -25,7 +25,7 @@ export const dkimOptionsOf = async (context: Context) => ({
   privateKey: await privateKeyOf(context),
 });
 
-export async function dkimRecordOf(context: Context) {
+export async function dkimRecordOf(context: Pick<Context, 'db' | 'settings'>) {
   const publicKey = createPublicKey(await privateKeyOf(context)).export({ type: 'spki', format: 'der' });
   return {
     name: `${SELECTOR}._domainkey.${context.settings.MAIL_DOMAIN}`,

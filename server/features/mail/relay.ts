@@ -1,11 +1,12 @@
 import { toOneLine } from '@eme/protocol/core/text';
-import { DAY, HOUR, MINUTE, SECOND } from '@eme/protocol/core/time';
+import { DAY, HOUR, MINUTE } from '@eme/protocol/core/time';
 import { createTransport, type NodemailerError } from 'nodemailer';
 import type { Context } from '../../core/context';
 import { transact, type Work } from '../../core/database/database';
 import type { Tables } from '../../core/database/tables';
 import { openPart, releaseContents, type StoredMail } from './contents';
 import { dkimOptionsOf } from './dkim';
+import { relayOptionsOf } from './relay-options';
 import { queueServiceMail } from './service-mail';
 import { mailSettingsOf } from './settings';
 
@@ -57,12 +58,7 @@ async function hand(context: Context, { contentId, sender, recipients }: Queued)
     const url = mailSettingsOf(context).SMTP_RELAY_URL;
     if (!url) throw new Error('SMTP_RELAY_URL is no longer set');
     const transport = createTransport({
-      url,
-      name: context.settings.MAIL_DOMAIN,
-      requireTLS: new URL(url).password !== '',
-      connectionTimeout: 15 * SECOND,
-      greetingTimeout: 30 * SECOND,
-      socketTimeout: 2 * MINUTE,
+      ...relayOptionsOf(url, context.settings.MAIL_DOMAIN),
       dkim: await dkimOptionsOf(context),
     });
     raw = await openPart(context, contentId);

@@ -18,6 +18,7 @@ import { discardUploadEndpoint, sendMailEndpoint, uploadAttachmentEndpoint } fro
 import type { ServerFeature } from '../../core/context';
 import { transact } from '../../core/database/database';
 import { changeCategory, createCategory, deleteCategory, overviewOf } from './categories';
+import { mailChecks } from './checks';
 import { SWEEP_JOB } from './contents';
 import { dkimRecordOf } from './dkim';
 import { changeMail, eraseMail, getMail, listMail, lookUpMail, sendAttachment } from './mailbox';
@@ -32,6 +33,7 @@ import { dropUploads, receiveAttachment } from './uploads';
 
 export const mailFeature: ServerFeature = {
   migrations: mailMigrations,
+  checks: mailChecks,
   async register(context, { router }) {
     const { db, jobs, hooks } = context;
     router.on(listMailEndpoint, ({ folder, categoryId, cursor }, { userId }) =>

@@ -17,4 +17,4 @@ const schema = z.object({
   MAIL_POSTMASTER: z.string().overwrite(normalizeHandle).optional(),
 });
 
-export const mailSettingsOf = ({ environment }: Context) => readEnvironment(schema, environment);
+export const mailSettingsOf = ({ environment }: Pick<Context, 'environment'>) => readEnvironment(schema, environment);

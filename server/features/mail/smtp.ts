@@ -1,7 +1,5 @@
-import { readFileSync } from 'node:fs';
 import type { AddressInfo } from 'node:net';
 import type { Readable } from 'node:stream';
-import { createSecureContext } from 'node:tls';
 import { isRefusal } from '@eme/protocol/core/errors';
 import { DAY, SECOND } from '@eme/protocol/core/time';
 import { MAX_MAIL_BYTES } from '@eme/protocol/features/mail/model';
@@ -10,6 +8,7 @@ import type { Context } from '../../core/context';
 import { transact } from '../../core/database/database';
 import { hasRoom } from '../../core/quota';
 import { StartupError } from '../../core/settings';
+import { readCertificate } from './certificate';
 import { withStoredMail } from './contents';
 import { deliver, isLocal, ownerOf } from './delivery';
 import { checkSender } from './sender-check';
@@ -59,19 +58,6 @@ function receive(context: Context, raw: Readable, { envelope, remoteAddress, hos
       );
     });
   });
-}
-
-function readCertificate(context: Context) {
-  const { SMTP_TLS_CERT, SMTP_TLS_KEY } = mailSettingsOf(context);
-  if (!SMTP_TLS_CERT && !SMTP_TLS_KEY) return undefined;
-  if (!SMTP_TLS_CERT || !SMTP_TLS_KEY) throw new StartupError('Set both SMTP_TLS_CERT and SMTP_TLS_KEY, or neither.');
-  try {
-    const certificate = { cert: readFileSync(SMTP_TLS_CERT), key: readFileSync(SMTP_TLS_KEY) };
-    createSecureContext(certificate);
-    return certificate;
-  } catch (error) {
-    throw new StartupError(`SMTP_TLS_CERT and SMTP_TLS_KEY cannot be used: ${(error as Error).message}.`);
-  }
 }
 
 export async function listenForMail(context: Context) {

@@ -48,7 +48,7 @@ export async function receiveUpload(
       .execute();
   });
   try {
-    await context.blobs.put(blobKeyOf(id), exchange.request.raw, bytes);
+    await context.blobs.put(blobKeyOf(id), exchange.request.raw);
   } catch (error) {
     await removeMedia(context, id);
     throw refusalIfReset(error);
@@ -73,7 +73,7 @@ export async function receivePart(
   if (offset !== media.bytes) return stateOf(id, media.bytes);
   if (length !== Math.min(UPLOAD_PART_BYTES, media.missingBytes))
     throw new Refusal('invalid', { detail: `Every part but the last is ${UPLOAD_PART_BYTES} bytes` });
-  await blobs.put(blobKeyOf(id, media.parts), Readable.from(part), length);
+  await blobs.put(blobKeyOf(id, media.parts), Readable.from(part));
   await transact(db, async (work) => {
     const counted = await work.db
       .updateTable('media')
