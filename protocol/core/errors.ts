@@ -35,7 +35,6 @@ export const ERRORS = {
   mail_not_set_up: [409, 'This server cannot send mail to that address'],
   use_password: [409, 'That email has an account with a password'],
   handle_needed: [422, 'A first login needs a handle'],
-  social_no_email: [422, 'The provider gave no email address'],
   bad_signature: [400, 'A signature does not match the identity key'],
   device_required: [403, 'Register a device first'],
   device_retired: [410, 'This device was removed from the account'],

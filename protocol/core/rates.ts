@@ -11,6 +11,8 @@ export const RATES = {
   signin: { points: 10, seconds: 900 },
   /** Failures on any account, for each network address. */
   guess: { points: 100, seconds: 900 },
+  /** Failures from all addresses that are past `guess`, for each account. Many people can share such an address. */
+  late_guess: { points: 3, seconds: 86_400 },
   /** Attempts to book or cancel as a guest, and views of booking pages and their slots, for each network address. */
   booking: { points: 30, seconds: 60 },
   visit: { points: 300, seconds: 60 },

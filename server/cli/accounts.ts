@@ -6,9 +6,9 @@ import { StartupError } from '../core/settings';
 import { accountContextOf, type AccountContext } from '../features/account/context';
 import { mailLink } from '../features/account/mailed-links';
 import { accountWith } from '../features/account/service';
+import { resetStateOf } from '../features/account/sign-in-email';
 import { liftSuspension, suspend } from '../features/account/suspension';
 import { ticketsOf } from '../features/account/tickets';
-import { canReach } from '../features/mail/service-mail';
 import { withContext } from './with-context';
 
 // A link goes to standard output alone, so that a script can take it. What explains it goes to standard error.
@@ -51,19 +51,19 @@ const suspendCommand = new Command('suspend')
   );
 
 const resetCommand = new Command('reset')
-  .description('mail an account a link that sets a new password, or print it where no mail relay is set')
+  .description(
+    'mail an account a link that sets a new password, or print it if its email is unverified or cannot be mailed',
+  )
   .argument(...WHO)
   .option('--print', 'print the link even where it could be mailed')
   .action((who: string, { print }: { print?: boolean }) =>
     withAccounts(async (context) => {
       const account = await findAccount(context, who);
-      // A mailbox on this server is of no use to someone who is locked out of it.
-      const isOurs = account.email.endsWith(`@${context.settings.MAIL_DOMAIN}`);
-      if (!print && !isOurs && (await canReach(context, account.email))) {
+      if (!print && resetStateOf(context, account) === 'ready') {
         await transact(context.db, (work) => mailLink(context, work, 'reset', account));
         return console.log(`The running server mails the link to ${account.email} within a minute.`);
       }
-      const code = await ticketsOf(context, context.db).issue('reset', { userId: account.id, mailed: false });
+      const code = await ticketsOf(context, context.db).issue('reset', { userId: account.id });
       console.log(linkTo(context.publicUrl(), 'reset', code));
       console.error(`It works once, within an hour. Whoever has it can take over @${account.handle}.`);
     }),

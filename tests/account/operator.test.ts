@@ -58,11 +58,15 @@ test('suspend signs an account out and keeps it out, until it is lifted', async 
   await ada.signIn();
 });
 
-test('reset prints the link where no relay is set, and mails it where one is', async () => {
+test('reset mails the link to a verified email, and prints it for any other', async () => {
   const relay = await startRelay();
   onTestFinished(relay.close);
-  const [plain, mailing] = [await createWorld(), await createWorld({ SMTP_RELAY_URL: relay.url })];
+  const [plain, mailing] = [
+    await createWorld({ SMTP_RELAY_URL: relay.url }),
+    await createWorld({ SMTP_RELAY_URL: relay.url }),
+  ];
   const [ada] = [await plain.signUp('Ada Lind'), await mailing.signUp('Ada Lind')];
+  await mailing.db.updateTable('users').set({ emailVerifiedAt: 1 }).execute();
   const [printed, mailed] = await Promise.all([eme(plain, 'reset', 'ada'), eme(mailing, 'reset', 'ada')]);
 
   const password = 'chosen by ada herself';

@@ -145,3 +145,22 @@ test('behind a proxy, every address in the discovery document is the public one'
     grant_types_supported: ['authorization_code'],
   });
 });
+
+test('prompt=login and max_age need a sign-in that is new enough, and auth_time is when it was made', async () => {
+  const { world, ada, browser, ask, consent, trade } = await scene();
+  const authTimeOf = async (code) =>
+    JSON.parse(Buffer.from((await trade(code)).id_token.split('.')[1], 'base64url').toString()).auth_time;
+  const tenMinutesAgo = world.now() - 10 * MINUTE;
+  await world.db.updateTable('sessions').set({ createdAt: tenMinutesAgo }).execute();
+  expect(await authTimeOf((await consent({ max_age: '3600' })).code)).toBe(Math.floor(tenMinutesAgo / 1000));
+
+  for (const limit of [{ prompt: 'login' }, { max_age: '0' }, { max_age: '300' }]) {
+    const id = await ask(limit);
+    expect(await ada.session.account.answerConsent(id, true)).toMatchObject({ problem: { code: 'sign_in_again' } });
+    const before = Math.floor(world.now() / 1000);
+    const visitor = unwrap(await ada.client.signedOut.visit(world.url, ada.credentials));
+    const back = new URL(await browser.follow(unwrap(await visitor.answer(id, true)), /./));
+    expect(await authTimeOf(back.searchParams.get('code'))).toBeGreaterThanOrEqual(before);
+  }
+  expect(await consent({ prompt: 'login' }, false)).toMatchObject({ error: 'access_denied' });
+});

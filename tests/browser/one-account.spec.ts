@@ -79,6 +79,15 @@ test('a sister app gets the signed-in account after one consent screen, or a ref
   await phone.page.goto(sites.music.url);
   await phone.button('Allow').click();
   await expect(phone.text('Hello, Ada Lind (@ada, ada@eme.test)')).toBeVisible();
+
+  await world.db.updateTable('sessions').set({ createdAt: 1 }).execute();
+  const start = await phone.page.request.get(sites.music.url, { maxRedirects: 0 });
+  await phone.page.goto(`${start.headers().location}&prompt=login`);
+  await phone.button('Allow').click();
+  await phone.field('Password').fill(PASSWORD);
+  await phone.button('Sign in').click();
+  await phone.button('Allow').click();
+  await expect(phone.text('Hello, Ada Lind (@ada, ada@eme.test)')).toBeVisible();
 });
 
 test('signing in only for a sister app, by password or social login, leaves no device and no session', async ({
@@ -110,25 +119,27 @@ test('a forgotten password is reset by a mailed link, which then says that it is
   openPhone,
 }) => {
   await world.signUp('Ada Lind');
+  await world.db.updateTable('users').set({ emailVerifiedAt: 1 }).execute();
   const phone = await openPhone();
   await phone.field('Email').fill('ada@example.org');
   await phone.button('Forgot password?').click();
   await phone.button('Send link').click();
   await expect(phone.text('Check your email')).toBeVisible();
   const { url } = await nextMailedLink(sites.relay);
-  for (const outcome of [/password is saved/, /expired, or was already used/]) {
-    await phone.page.goto(url);
-    await phone.field('New password').fill('one that I will remember');
-    await phone.button('Save password').click();
-    await expect(phone.text(outcome)).toBeVisible();
-  }
+  await phone.page.goto(url);
+  await expect(phone.text(/^Choose a new password for .?@ada/)).toBeVisible();
+  await phone.field('New password').fill('one that I will remember');
+  await phone.button('Save password').click();
+  await expect(phone.text(/password is saved/)).toBeVisible();
+  await phone.page.goto(url);
+  await expect(phone.text(/expired, or was already used/)).toBeVisible();
   expect(await phone.accessibilityFaults()).toEqual([]);
   await phone.button('Close').click();
   await phone.signIn('ada', 'one that I will remember');
   await expect(phone.button('Menu')).toBeVisible();
 });
 
-test('from Settings one verifies the email, changes the password and deletes the account', async ({
+test('from Settings one changes and verifies the email, changes the password and deletes the account', async ({
   world,
   sites,
   openPhone,
@@ -141,12 +152,17 @@ test('from Settings one verifies the email, changes the password and deletes the
   await phone.button('Back').click();
 
   const openAccount = () => phone.openFromMenu('Settings').then(() => phone.row('Account').click());
-  await openAccount();
+  await phone.button(/^Verify an email/).click();
+  await phone.row('Change email').click();
+  await phone.field('New email').fill('lind@example.org');
+  await phone.field('Password').fill(PASSWORD);
+  await phone.button('Change email').last().click();
+  await expect(phone.text('lind@example.org')).toBeVisible();
   await phone.row('Verify email').click();
   await phone.page.goto((await nextMailedLink(sites.relay)).url);
   await phone.button('Yes, it is mine').click();
   await openAccount();
-  await expect(phone.text('Verified')).toBeVisible();
+  await expect(phone.text(/^Verified/)).toBeVisible();
   expect(await phone.accessibilityFaults()).toEqual([]);
 
   await phone.row('Change password').click();

@@ -105,6 +105,7 @@ describe('connecting to services', () => {
     const redis = await startRedis();
     onTestFinished(() => redis.stop());
     const admin = new Redis(redis.url);
+    onTestFinished(() => admin.disconnect());
     await admin.call('acl', 'setuser', 'bare', 'on', '>word', '~*', '+@all');
     const urlOf = (user: string) => redis.url.replace('//', `//${user}:word@`);
     const { code, stderr } = await eme.run({ DATA_DIR: scratchFolder(), REDIS_URL: urlOf('bare') });
@@ -112,8 +113,8 @@ describe('connecting to services', () => {
 
     await admin.call('acl', 'setuser', 'eme', 'on', '>word', .../"(.+)"/.exec(stderr)[1].split(' '));
     const world = await createWorld({ REDIS_URL: urlOf('eme') });
-    await world.person('Ada');
-    const refusals = (await admin.call('acl', 'log').finally(() => admin.disconnect())) as string[][];
+    await world.signUp('Ada Lind');
+    const refusals = (await admin.call('acl', 'log')) as string[][];
     expect(refusals.filter((refusal) => refusal.includes('eme'))).toEqual([]);
   });
 

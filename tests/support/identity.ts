@@ -30,6 +30,8 @@ export async function startSocialProvider() {
     ...(sub !== 'shy' && { email: `${sub}@Example.org`, email_verified: !sub.startsWith('unproven') }),
   });
 
+  const secretsSentBy: string[] = [];
+
   function trust(serverUrl: string) {
     const provider = new Provider(url, {
       clients: [
@@ -45,6 +47,7 @@ export async function startSocialProvider() {
     });
     server.on('request', async (request, response) => {
       const { pathname, searchParams } = new URL(request.url, url);
+      if (pathname === '/token') secretsSentBy.push(request.headers.authorization ? 'basic' : 'post');
       if (!pathname.startsWith('/interaction/')) return provider.callback()(request, response);
       const accountId = searchParams.get('name');
       if (accountId === null)
@@ -67,7 +70,7 @@ export async function startSocialProvider() {
     SOCIAL_CLIENT_SECRET: CLIENT_SECRET,
     SOCIAL_NAME: 'Fjord ID',
   };
-  return { environment, trust, close };
+  return { environment, trust, close, secretsSentBy };
 }
 
 /** The example of docs/accounts.md, as "Music". */

@@ -2,6 +2,7 @@ import type { AppFeature } from '@/core/feature';
 import { FollowOpeningLink } from './opening-link';
 import { ProfileMenuGroup, SettingsMenuGroup } from './components/menu-groups';
 import { AccountScreen } from './screens/AccountScreen';
+import { ChangeEmail } from './screens/ChangeEmail';
 import { ChangePassword } from './screens/ChangePassword';
 import { OwnConsent, VisitorConsent } from './screens/ConsentScreen';
 import { DeleteAccount } from './screens/DeleteAccount';
@@ -22,10 +23,12 @@ declare module '@/core/navigation/routes' {
     ForgotPassword: { email: string };
     NewPassword: { code: string };
     VerifyEmail: { code: string };
-    Consent: { consentId: string };
+    /** `proof` is from a social login that was made again for this consent. */
+    Consent: { consentId: string; proof?: { code: string; verifier: string } };
     Profile: undefined;
     Settings: { signOut?: boolean };
     Account: undefined;
+    ChangeEmail: { hasPassword: boolean };
     ChangePassword: undefined;
     DeleteAccount: { hasPassword: boolean };
   }
@@ -46,6 +49,7 @@ export const accountFeature: AppFeature = {
   screens: {
     Profile: OwnProfile,
     Account: AccountScreen,
+    ChangeEmail,
     ChangePassword,
     DeleteAccount,
     Consent: OwnConsent,

@@ -1,4 +1,5 @@
 // What higher features may use.
+export { EmailNotice } from './components/EmailNotice';
 export { Welcome } from './components/Welcome';
 export { pickSquarePicture } from './pick-picture';
 export { useAccountTexts } from './texts';

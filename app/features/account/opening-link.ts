@@ -15,8 +15,11 @@ async function returnFromProvider({ kind, code }: AccountLink) {
   const started = await client.signedOut.takeStartedLogin();
   if (started.ok) {
     const { serverUrl, verifier, ...purpose } = started.value;
+    const { consentId } = purpose;
+    if (kind === 'social' && client.session && consentId)
+      return goTo('Consent', { consentId, proof: { code, verifier } });
     useSignInPurpose.setState(purpose);
-    if (kind === 'social') return goTo('SocialLogin', { serverUrl, code, verifier });
+    if (kind === 'social' && !client.session) return goTo('SocialLogin', { serverUrl, code, verifier });
   }
   showToast({ text: useCredentialTexts.now('socialFailed'), isError: true });
 }
@@ -28,8 +31,8 @@ export async function followLink(url: string | null) {
   if (kind === 'reset') return goTo('NewPassword', { code });
   if (kind === 'verify') return goTo('VerifyEmail', { code });
   if (kind === 'consent') return useSignInPurpose.setState({ consentId: code });
-  if (client.session) return;
   if (kind !== 'invite') return returnFromProvider(link);
+  if (client.session) return showToast({ text: useCredentialTexts.now('alreadyHere') });
   useSignInPurpose.setState({ invitation: code });
   goTo('SignUp');
 }

@@ -16,8 +16,10 @@ import {
 } from '@eme/protocol/features/account/social';
 import {
   askToResetEndpoint,
+  describeLinkEndpoint,
   resetPasswordEndpoint,
   verifyEmailEndpoint,
+  type MailedLink,
   type ResetRequest,
 } from '@eme/protocol/features/account/credentials';
 import type { Person } from '@eme/protocol/features/people/profile';
@@ -38,6 +40,8 @@ export const authenticate = (server: ServerAccess, proof: Proof) =>
 export interface SignInPurpose {
   invitation?: string;
   consentId?: string;
+  /** The sister app wants a new sign-in, so a social provider is told to ask again. */
+  limitsAge?: boolean;
 }
 
 export interface StartedLogin extends SignInPurpose {
@@ -66,15 +70,19 @@ export function createSignedOutActions(platform: Platform) {
     redeemResetLink: (serverUrl: string, code: string, newPassword: string) =>
       attempt(() => callEndpoint(at(serverUrl), resetPasswordEndpoint, { code, newPassword })),
 
-    verifyEmail: (serverUrl: string, code: string) =>
-      attempt(() => callEndpoint(at(serverUrl), verifyEmailEndpoint, { code })),
+    describeLink: (serverUrl: string, link: MailedLink) =>
+      attempt(() => callEndpoint(at(serverUrl), describeLinkEndpoint, link)),
+
+    verifyEmail: (serverUrl: string, code: string, password: string) =>
+      attempt(() => callEndpoint(at(serverUrl), verifyEmailEndpoint, { code, password })),
 
     /** Gives the address to open in a browser. */
     startSocialLogin: (serverUrl: string, app: SocialStart['app'], purpose: SignInPurpose = {}) =>
       attempt(async () => {
         const verifier = randomId(platform.random) + randomId(platform.random);
         await platform.secrets.set(SOCIAL_SECRET, JSON.stringify({ ...purpose, serverUrl, verifier }));
-        return `${serverUrl}${startSocialEndpoint.path}?app=${app}&challenge=${challengeOf(verifier)}`;
+        const prompt = purpose.limitsAge ? '&prompt=login' : '';
+        return `${serverUrl}${startSocialEndpoint.path}?app=${app}&challenge=${challengeOf(verifier)}${prompt}`;
       }),
 
     /** Gives the login that this device started, and forgets it. */

@@ -8,6 +8,8 @@ const consentRequestSchema = z.object({
   appName: z.string(),
   /** What it asks for beside the account's id. */
   scopes: z.array(z.enum(['profile', 'email'])),
+  /** It set `prompt=login` or `max_age`, so an answer from an older sign-in gets `sign_in_again`. */
+  limitsAge: z.boolean(),
 });
 
 export const getConsentEndpoint = defineEndpoint({

@@ -16,7 +16,12 @@ export const startSocialEndpoint = defineEndpoint({
   access: 'public',
   status: 303,
   raw: 'reply',
-  input: z.object({ challenge: z.string().regex(/^[0-9a-f]{64}$/), app: z.enum(['web', 'phone']) }),
+  input: z.object({
+    challenge: z.string().regex(/^[0-9a-f]{64}$/),
+    app: z.enum(['web', 'phone']),
+    /** Passed on to the provider, to make it ask again. */
+    prompt: z.literal('login').optional(),
+  }),
   reply: z.unknown(),
 });
 export type SocialStart = z.infer<typeof startSocialEndpoint.input>;
@@ -32,7 +37,10 @@ export const socialCallbackEndpoint = defineEndpoint({
   reply: z.unknown(),
 });
 
-export const newProfileSchema = signUpEndpoint.input.pick({ handle: true, displayName: true, invitation: true });
+/** The email counts only where the provider gave none. */
+export const newProfileSchema = signUpEndpoint.input
+  .pick({ handle: true, displayName: true, invitation: true, email: true })
+  .partial({ email: true });
 export type NewProfile = z.infer<typeof newProfileSchema>;
 
 export const finishSocialEndpoint = defineEndpoint({
@@ -47,5 +55,5 @@ export const finishSocialEndpoint = defineEndpoint({
 export type SocialFinish = z.infer<typeof finishSocialEndpoint.input>;
 
 /** The context of `handle_needed`: what the provider calls the person. */
-export const newcomerSchema = z.object({ email: z.string(), name: z.string() });
+export const newcomerSchema = z.object({ email: z.string().optional(), name: z.string() });
 export type Newcomer = z.infer<typeof newcomerSchema>;

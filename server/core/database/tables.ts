@@ -13,6 +13,8 @@ export interface Tables {
     displayName: string;
     avatarUrl: string | null;
     emailVerifiedAt: number | null;
+    /** While it is set, a search for the email does not find the account. */
+    emailHiddenAt: number | null;
     /** Null for someone who has only used social login. */
     passwordHash: string | null;
     passwordChangedAt: number | null;

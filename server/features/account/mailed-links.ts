@@ -1,9 +1,10 @@
 import { randomInt } from 'node:crypto';
 import { Refusal } from '@eme/protocol/core/errors';
 import { linkTo } from '@eme/protocol/features/account/links';
-import type { MailLanguage, ResetRequest } from '@eme/protocol/features/account/credentials';
+import type { MailedLink, MailLanguage, ResetRequest } from '@eme/protocol/features/account/credentials';
 import type { Context } from '../../core/context';
 import { transact, type Work } from '../../core/database/database';
+import { isLocal } from '../mail/delivery';
 import { canReach, queueServiceMail } from '../mail/service-mail';
 import type { AccountContext } from './context';
 import { linkMailOf, type MailedKind } from './mail-texts';
@@ -25,14 +26,17 @@ export async function mailLink(
   { id: userId, email, handle }: Addressee,
   language?: MailLanguage,
 ) {
-  const code = await ticketsOf(context, work.db).issue(kind, { userId, mailed: true });
+  const code = await ticketsOf(context, work.db).issue(kind, { userId, email });
   const mail = linkMailOf(kind, handle, linkTo(context.publicUrl(), kind, code), language);
   await queueServiceMail(context, work, { to: email, ...mail });
 }
 
-/** The answer depends on the address alone, never on whether it has an account. */
+/**
+ * The answer depends on the address alone, never on whether it has an account. A mailbox on this server gets no
+ * links, since it may be someone else's, and its owner cannot read it when locked out.
+ */
 async function admitMail(context: Context, email: string) {
-  if (!(await canReach(context, email))) throw new Refusal('mail_not_set_up');
+  if (isLocal(context, email) || !(await canReach(context, email))) throw new Refusal('mail_not_set_up');
   await context.limits.spend('link_mail', email);
 }
 
@@ -43,25 +47,13 @@ export async function askToVerify(context: AccountContext, userId: string, langu
   await transact(context.db, (work) => mailLink(context, work, 'verify', account, language));
 }
 
-/** Gives false if the address was verified already. */
-export async function markEmailVerified({ now }: Context, { db }: Work, userId: string) {
-  const marked = await db
-    .updateTable('users')
-    .set({ emailVerifiedAt: now() })
-    .where('id', '=', userId)
-    .where('emailVerifiedAt', 'is', null)
-    .returning('id')
-    .executeTakeFirst();
-  return marked !== undefined;
-}
-
-export async function verifyEmail(context: Context, address: string, code: string) {
+/** The account that a link is for. The link stays good. */
+export async function accountOfLink(context: Context, address: string, { kind, code }: MailedLink) {
   await context.limits.spend('link', address);
-  await transact(context.db, async (work) => {
-    const ticket = await ticketsOf(context, work.db).take('verify', code);
-    if (!ticket) throw new Refusal('link_expired');
-    await markEmailVerified(context, work, ticket.userId);
-  });
+  const ticket = await ticketsOf(context, context.db).peek(kind, code);
+  const account = ticket && (await accountWith(context.db, 'id', ticket.userId));
+  if (!account) throw new Refusal('link_expired');
+  return account;
 }
 
 /** Only notes the request. A job looks the account up, so that neither the answer nor its time tells whether there is one. */
@@ -77,7 +69,7 @@ export function mailResetLinks(context: AccountContext) {
   return transact(context.db, async (work) => {
     for (const { email, language } of await ticketsOf(context, work.db).takeAll('reset-request')) {
       const account = await accountWith(work.db, 'email', email);
-      if (account) await mailLink(context, work, 'reset', account, language);
+      if (account?.emailVerifiedAt) await mailLink(context, work, 'reset', account, language);
     }
   });
 }

@@ -5,7 +5,6 @@ import { hash, verify } from '@node-rs/argon2';
 import type { Context } from '../../core/context';
 import { transact, type Work } from '../../core/database/database';
 import { announceSignIns, endSessions, type Caller } from '../../core/sessions';
-import { markEmailVerified } from './mailed-links';
 import { accountWith } from './service';
 import { ticketsOf } from './tickets';
 
@@ -68,11 +67,8 @@ export async function redeemResetLink(context: Context, address: string, code: s
   await transact(context.db, async (work) => {
     const ticket = await ticketsOf(context, work.db).take('reset', code);
     if (!ticket) throw new Refusal('link_expired');
-    const { userId, mailed } = ticket;
+    const { userId } = ticket;
     await settingPassword(context, work, userId, passwordHash).execute();
     await shutOthersOut(context, work, userId);
-    // Whoever opened the account with this address never proved it, and may not be the one who just did.
-    if (mailed && (await markEmailVerified(context, work, userId)))
-      await work.db.deleteFrom('socialIdentities').where('userId', '=', userId).execute();
   });
 }

@@ -1,4 +1,3 @@
-import { Refusal } from '@eme/protocol/core/errors';
 import { HOUR, MINUTE, SECOND } from '@eme/protocol/core/time';
 import {
   editProfileEndpoint,
@@ -11,19 +10,24 @@ import { getAvatarEndpoint, setAvatarEndpoint } from '@eme/protocol/features/acc
 import {
   askToResetEndpoint,
   askToVerifyEndpoint,
+  changeEmailEndpoint,
   changePasswordEndpoint,
+  describeLinkEndpoint,
   getAccountEndpoint,
   resetPasswordEndpoint,
+  setFindableEndpoint,
   verifyEmailEndpoint,
+  verifyOwnEmailEndpoint,
 } from '@eme/protocol/features/account/credentials';
 import type { ServerFeature } from '../../core/context';
 import type { Router } from '../../core/http/router';
 import { sendAvatar, setAvatar } from './avatars';
 import { accountChecks } from './checks';
 import { accountContextOf, type AccountContext } from './context';
-import { askToReset, askToVerify, mailResetLinks, RESET_JOB, verifyEmail } from './mailed-links';
+import { accountOfLink, askToReset, askToVerify, mailResetLinks, RESET_JOB } from './mailed-links';
 import { changePassword, redeemResetLink } from './passwords';
-import { accountWith, editProfile, signIn, signOut, signUp } from './service';
+import { editProfile, signIn, signOut, signUp } from './service';
+import { changeEmail, detailsOf, setFindable, verifyEmail, verifyEmailByPassword } from './sign-in-email';
 import { serveSisterApps, sweepSisterAppRecords } from './sister-apps/routes';
 import { serveSocialLogin } from './social/routes';
 import { disconnectSuspended } from './suspension';
@@ -33,15 +37,21 @@ import { ticketsOf } from './tickets';
 const done = (work: Promise<unknown>) => work.then(() => ({}));
 
 function serveCredentials(context: AccountContext, router: Router) {
-  router.on(getAccountEndpoint, async (_input, { userId }) => {
-    const account = await accountWith(context.db, 'id', userId);
-    if (!account) throw new Refusal('unauthorized');
-    const { email, emailVerifiedAt, passwordHash } = account;
-    return { email, emailVerified: emailVerifiedAt !== null, hasPassword: passwordHash !== null };
-  });
+  router.on(getAccountEndpoint, (_input, { userId }) => detailsOf(context, userId));
+  router.on(changeEmailEndpoint, (change, caller) => done(changeEmail(context, caller, change)));
+  router.on(setFindableEndpoint, ({ findableByEmail }, { userId }) =>
+    done(setFindable(context, userId, findableByEmail)),
+  );
   router.on(changePasswordEndpoint, (change, caller) => done(changePassword(context, caller, change)));
   router.on(askToVerifyEndpoint, ({ language }, { userId }) => done(askToVerify(context, userId, language)));
-  router.on(verifyEmailEndpoint, ({ code }, _caller, { request }) => done(verifyEmail(context, request.ip, code)));
+  router.on(describeLinkEndpoint, async (link, _caller, { request }) => {
+    const { id, handle } = await accountOfLink(context, request.ip, link);
+    return { userId: id, handle };
+  });
+  router.on(verifyOwnEmailEndpoint, ({ code }, { userId }) => done(verifyEmail(context, userId, code)));
+  router.on(verifyEmailEndpoint, ({ code, password }, _caller, { request }) =>
+    done(verifyEmailByPassword(context, request.ip, code, password)),
+  );
   router.on(askToResetEndpoint, (input, _caller, { request }) => done(askToReset(context, request.ip, input)));
   router.on(resetPasswordEndpoint, ({ code, newPassword }, _caller, { request }) =>
     done(redeemResetLink(context, request.ip, code, newPassword)),

@@ -1,6 +1,7 @@
-import { Refusal } from '@eme/protocol/core/errors';
+import { isRefusal, Refusal } from '@eme/protocol/core/errors';
 import type { SignedIn, SignInInput, SignUpInput } from '@eme/protocol/features/account/api';
 import { hash, verify } from '@node-rs/argon2';
+import pLimit from 'p-limit';
 import type { Context } from '../../core/context';
 import { transact, type Database, type Work } from '../../core/database/database';
 import type { Tables } from '../../core/database/tables';
@@ -16,7 +17,7 @@ import { ticketsOf } from './tickets';
 export const accountWith = (db: Database, column: 'id' | 'email' | 'handle', value: string) =>
   db
     .selectFrom('users')
-    .select(['id', 'email', 'handle', 'emailVerifiedAt', 'passwordHash'])
+    .select(['id', 'email', 'handle', 'emailVerifiedAt', 'emailHiddenAt', 'passwordHash'])
     .where(column, '=', value)
     .executeTakeFirst();
 
@@ -35,7 +36,8 @@ export async function openSession(context: Context, userId: string, passwordHash
 
 type NewAccount = Omit<SignUpInput, 'password'> & { passwordHash?: string; emailVerifiedAt?: number };
 
-const taken = (field: 'email' | 'handle') => new Refusal(`${field}_taken`, { fields: { [field]: `${field}_taken` } });
+export const taken = (field: 'email' | 'handle') =>
+  new Refusal(`${field}_taken`, { fields: { [field]: `${field}_taken` } });
 
 export async function createAccount(context: AccountContext, work: Work, { invitation, ...fields }: NewAccount) {
   const { db } = work;
@@ -67,18 +69,35 @@ export async function signUp(context: AccountContext, address: string, { passwor
   return openSession(context, id);
 }
 
-export async function signIn(context: Context, address: string, { email, password }: SignInInput) {
-  const { limits, db } = context;
-  const attempt = `${address} ${email}`;
-  // An attempt is spent first and given back on success, so that guesses made side by side all count.
-  await limits.spend('signin', attempt);
-  await limits.spend('guess', address);
+/** An address that is past its guesses gets one hash at a time, however many accounts it tries. */
+const oneAtATime = pLimit(1);
+const MAX_LATE_GUESSES_WAITING = 100;
+
+async function accountMatching(db: Database, { email, password }: SignInInput) {
   const user = await accountWith(db, 'email', email);
   // An unknown email, or an account with no password, costs the same time as a wrong password.
   const matches = await (user?.passwordHash ? verify(user.passwordHash, password) : hash(password).then(() => false));
   if (!user || !matches) throw new Refusal('wrong_credentials');
-  await limits.refund('signin', attempt);
+  return user;
+}
+
+export async function signIn(context: Context, address: string, credentials: SignInInput) {
+  const { limits, db } = context;
+  const { email } = credentials;
+  // An attempt is spent first and given back on success, so that guesses made side by side all count.
+  await limits.spend('signin', address, email);
+  const isLate = await limits.spend('guess', address).then(
+    () => false,
+    async (error: unknown) => {
+      if (!isRefusal(error, 'rate_limited') || oneAtATime.pendingCount >= MAX_LATE_GUESSES_WAITING) throw error;
+      await limits.spend('late_guess', email);
+      return true;
+    },
+  );
+  const user = await (isLate ? oneAtATime(accountMatching, db, credentials) : accountMatching(db, credentials));
+  await limits.refund('signin', address, email);
   await limits.refund('guess', address);
+  if (isLate) await limits.refund('late_guess', email);
   return openSession(context, user.id, user.passwordHash);
 }
 

@@ -44,6 +44,11 @@ const environmentSchema = z.object({
     .optional(),
   SOCIAL_CLIENT_ID: z.string().optional(),
   SOCIAL_CLIENT_SECRET: z.string().optional(),
+  SOCIAL_CLIENT_AUTH: z
+    .string()
+    .toLowerCase()
+    .pipe(z.enum(['basic', 'post'], 'must be basic or post'))
+    .optional(),
   SOCIAL_NAME: z.string().optional(),
   SISTER_APPS: jsonSchema
     .pipe(
@@ -58,6 +63,8 @@ export interface SocialSettings {
   issuer: URL;
   clientId: string;
   secret?: string;
+  /** How the secret is sent: in the Authorization header, or in the body. */
+  secretIn?: 'basic' | 'post';
   name: string;
 }
 
@@ -67,7 +74,13 @@ export function readAccountSettings(environment: Environment) {
   let social: SocialSettings | undefined;
   if (address && clientId) {
     const issuer = new URL(address);
-    social = { issuer, clientId, secret: given.SOCIAL_CLIENT_SECRET, name: given.SOCIAL_NAME ?? issuer.hostname };
+    social = {
+      issuer,
+      clientId,
+      secret: given.SOCIAL_CLIENT_SECRET,
+      secretIn: given.SOCIAL_CLIENT_AUTH,
+      name: given.SOCIAL_NAME ?? issuer.hostname,
+    };
   } else if (address || clientId) throw new StartupError('Social login needs both SOCIAL_ISSUER and SOCIAL_CLIENT_ID.');
   return { needsInvitation: given.SIGN_UP === 'invite', social, sisterApps: given.SISTER_APPS };
 }

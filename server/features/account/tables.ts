@@ -58,4 +58,9 @@ export const accountMigrations: Record<string, Migration> = {
       await schema.createIndex('sisterAppRecordsByGrant').on('sisterAppRecords').column('grantId').execute();
     },
   },
+  'account-002': {
+    async up({ schema }) {
+      await schema.alterTable('users').addColumn('emailHiddenAt', 'bigint').execute();
+    },
+  },
 };

@@ -9,13 +9,12 @@ import type { ProviderChecks, SocialIdentity } from './social/provider';
 
 interface TicketData {
   invite: object;
-  verify: { userId: string };
-  /** If the code was `mailed`, using it also proves the email address. */
-  reset: { userId: string; mailed: boolean };
+  verify: { userId: string; email: string };
+  reset: { userId: string };
   /** Waits for the job that looks the address up. */
   'reset-request': ResetRequest;
   /** Its code is the `state` that goes to the provider and back. */
-  'social-start': SocialStart & Omit<ProviderChecks, 'state'>;
+  'social-start': Omit<SocialStart, 'prompt'> & Omit<ProviderChecks, 'state'>;
   social: SocialIdentity & { challenge: string };
 }
 type Kind = keyof TicketData;
@@ -44,6 +43,12 @@ export function ticketsOf({ now }: Pick<Context, 'now'>, db: Database) {
     /** In a transaction that then fails, the code stays good. */
     async take<Of extends Kind>(kind: Of, code: string) {
       const row = await taking(kind).where('hash', '=', hashOf(code)).executeTakeFirst();
+      return row && (JSON.parse(row.data) as TicketData[Of]);
+    },
+
+    async peek<Of extends Kind>(kind: Of, code: string) {
+      const live = db.selectFrom('tickets').select('data').where('kind', '=', kind).where('expiresAt', '>', now());
+      const row = await live.where('hash', '=', hashOf(code)).executeTakeFirst();
       return row && (JSON.parse(row.data) as TicketData[Of]);
     },
 

@@ -23,12 +23,12 @@ export async function openPart({ blobs }: Context, contentId: string, part = ORI
   return blob;
 }
 
-/** The blob store must be told the size, which a mail does not have until it ends. */
+/** A mail's size is known only at its end, and one that is too large must not reach the blob store. */
 async function spool(
   { settings }: Context,
   source: Readable,
   maxBytes: number,
-  use: (spooled: Readable, bytes: number) => Promise<void>,
+  use: (spooled: Readable) => Promise<void>,
 ) {
   // An error before the reading starts is met when it does.
   source.on('error', () => undefined);
@@ -43,7 +43,7 @@ async function spool(
     for await (const piece of source as AsyncIterable<Buffer>)
       if ((bytes += piece.length) <= maxBytes) await file.appendFile(piece);
     if (bytes > maxBytes) throw new Refusal('too_large');
-    await use(file.createReadStream({ start: 0, highWaterMark: 1024 * 1024 }), bytes);
+    await use(file.createReadStream({ start: 0, highWaterMark: 1024 * 1024 }));
     return bytes;
   } finally {
     await file.close();

@@ -45,7 +45,7 @@ async function matchOfAddress({ db, settings }: Context, address: string) {
   const isOurs = domain === settings.MAIL_DOMAIN;
   const users = db.selectFrom('users').select(['id', 'emailVerifiedAt']);
   const user = await (
-    isOurs ? users.where('handle', '=', handle) : users.where('email', '=', address)
+    isOurs ? users.where('handle', '=', handle) : users.where('email', '=', address).where('emailHiddenAt', 'is', null)
   ).executeTakeFirst();
   return user && { id: user.id, isProven: isOurs || user.emailVerifiedAt !== null };
 }

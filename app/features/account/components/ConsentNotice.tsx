@@ -16,5 +16,6 @@ export function ConsentNotice({ consentId }: { consentId: string }) {
     useSignInPurpose.setState({ consentId: undefined });
     showProblem(problem);
   }, [problem]);
+  useEffect(() => useSignInPurpose.setState({ limitsAge: value?.limitsAge }), [value]);
   return value && <NoticeStrip icon={Info} text={t('signInFor', { app: value.appName })} />;
 }

@@ -47,9 +47,9 @@ export function ServerField({ next }: Step) {
   );
 }
 
-export function EmailField({ next }: Step) {
+export function EmailField({ next, label }: Step & { label?: string }) {
   const t = useAccountTexts();
-  return <Field name="email" next={next} label={t('email')} inputMode="email" autoComplete="email" />;
+  return <Field name="email" next={next} label={label ?? t('email')} inputMode="email" autoComplete="email" />;
 }
 
 interface PasswordProps extends Step {

@@ -12,17 +12,20 @@ import { PasswordField } from '../components/fields';
 import { StepScreen } from '../components/StepScreen';
 import { UnfinishedStep } from '../components/UnfinishedStep';
 import { useActionForm } from '../hooks/use-action-form';
+import { useLinkAccount } from '../hooks/use-link-account';
 import { lastServerAddress } from '../server-address';
 import { useCredentialTexts } from '../credential-texts';
 
 /** Where a reset link leads. */
 export function NewPassword() {
   const t = useCredentialTexts();
+  const { code } = useRouteParams<'NewPassword'>();
+  const { value: account, problem, reload } = useLinkAccount('reset', code);
   const [expiry, setExpiry] = useState<Problem>();
   const { form, submit, isSubmitting } = useActionForm({
     schema: resetPasswordEndpoint.input,
-    defaultValues: { code: useRouteParams<'NewPassword'>().code, newPassword: '' },
-    action: ({ code, newPassword }) => client.signedOut.redeemResetLink(lastServerAddress(), code, newPassword),
+    defaultValues: { code, newPassword: '' },
+    action: ({ newPassword }) => client.signedOut.redeemResetLink(lastServerAddress(), code, newPassword),
     onDone() {
       showToast({ text: t('passwordReset') });
       goBack();
@@ -34,9 +37,15 @@ export function NewPassword() {
   });
   const title = t('resetTitle');
 
-  if (expiry) return <UnfinishedStep title={title} problem={expiry} retry={submit} advice={t('resetAgain')} />;
+  if (!account || expiry)
+    return <UnfinishedStep title={title} problem={expiry ?? problem} retry={reload} advice={t('resetAgain')} />;
   return (
-    <StepScreen title={title} icon={LockKeyhole} heading={t('chooseNewPassword')} text={t('newPasswordHint')}>
+    <StepScreen
+      title={title}
+      icon={LockKeyhole}
+      heading={t('chooseNewPassword', { handle: `@${account.handle}` })}
+      text={t('newPasswordHint')}
+    >
       <FormProvider {...form}>
         <PasswordField isNew name="newPassword" label={t('newPassword')} next={submit} />
       </FormProvider>

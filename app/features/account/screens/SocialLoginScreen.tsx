@@ -12,7 +12,7 @@ import { Button } from '@/components/Button';
 import { useLoaded } from '@/components/use-loaded';
 import { useRouteParams } from '@/core/navigation/routes';
 import { useSignInPurpose } from '../opening-link';
-import { NewProfileFields } from '../components/fields';
+import { EmailField, NewProfileFields } from '../components/fields';
 import { StepScreen } from '../components/StepScreen';
 import { UnfinishedStep } from '../components/UnfinishedStep';
 import { enter } from '../enter';
@@ -27,14 +27,20 @@ function FirstLogin({ email, name, finish }: Newcomer & { finish: (profile: NewP
   const invitation = useSignInPurpose((purpose) => purpose.invitation ?? '');
   const { form, submit, isSubmitting } = useActionForm({
     schema: newProfileSchema,
-    defaultValues: { invitation, displayName: name, handle: '' },
+    defaultValues: { invitation, displayName: name, handle: '', email: email ? undefined : '' },
     action: (profile) => finish(profile).then(noteInvitationNeeded),
   });
   const title = account('createAccount');
   return (
-    <StepScreen title={title} icon={AtSign} heading={t('chooseHandle')} text={t('firstLogin', { email })}>
+    <StepScreen
+      title={title}
+      icon={AtSign}
+      heading={t('chooseHandle')}
+      text={email ? t('firstLogin', { email }) : t('firstLoginNoEmail')}
+    >
       <FormProvider {...form}>
-        <NewProfileFields next={submit} />
+        <NewProfileFields next={email ? submit : 'email'} />
+        {!email && <EmailField next={submit} />}
       </FormProvider>
       <Button large label={title} busy={isSubmitting} onPress={submit} />
     </StepScreen>

@@ -1,13 +1,20 @@
 import { Refusal } from '@eme/protocol/core/errors';
+import { SECOND } from '@eme/protocol/core/time';
 import { answerConsentEndpoint, getConsentEndpoint } from '@eme/protocol/features/account/consent';
 import type { FastifyReply, FastifyRequest } from 'fastify';
-import type Provider from 'oidc-provider';
+import type { default as Provider, Interaction } from 'oidc-provider';
 import type { Context } from '../../../core/context';
 import type { Exchange, Router } from '../../../core/http/router';
 import type { AccountContext } from '../context';
 
 const MOUNT = '/oidc';
 const SCOPES = ['profile', 'email'] as const;
+
+/** How old a sign-in may be, if the request limits it. One that was made since the request always counts. */
+function maxAgeMsOf({ params: { prompt, max_age: maxAge }, iat }: Interaction) {
+  const seconds = String(prompt).split(' ').includes('login') ? 0 : maxAge;
+  return seconds === undefined ? undefined : Math.max(Number(seconds) * SECOND, Date.now() - iat * SECOND);
+}
 
 export async function sweepSisterAppRecords({ db, now }: Context) {
   await db.deleteFrom('sisterAppRecords').where('expiresAt', '<=', now()).execute();
@@ -43,20 +50,28 @@ export async function serveSisterApps(context: AccountContext, router: Router) {
     const app = context.sisterApps.find((each) => each.id === interaction?.params.client_id);
     if (interaction?.uid !== id || !app) throw new Refusal('link_expired');
     const asked = String(interaction.params.scope).split(' ');
-    return { provider, app, scopes: SCOPES.filter((scope) => asked.includes(scope)) };
+    const scopes = SCOPES.filter((scope) => asked.includes(scope));
+    return { provider, app, scopes, maxAgeMs: maxAgeMsOf(interaction) };
   }
 
   router.on(getConsentEndpoint, async ({ id }, _caller, exchange) => {
-    const { app, scopes } = await waitingRequest(id, exchange);
-    return { appName: app.name, scopes };
+    const { app, scopes, maxAgeMs } = await waitingRequest(id, exchange);
+    return { appName: app.name, scopes, limitsAge: maxAgeMs !== undefined };
   });
 
-  router.on(answerConsentEndpoint, async ({ id, allow }, { userId: accountId }, exchange) => {
-    const { provider, app, scopes } = await waitingRequest(id, exchange);
+  router.on(answerConsentEndpoint, async ({ id, allow }, { userId: accountId, sessionId }, exchange) => {
+    const { provider, app, scopes, maxAgeMs } = await waitingRequest(id, exchange);
+    const session = context.db.selectFrom('sessions').select('createdAt').where('id', '=', sessionId);
+    // A session from 0.1.0 has no date, so it counts as old. The token has `auth_time` only where the age is limited.
+    const signedInAt = (await session.executeTakeFirst())?.createdAt ?? 0;
+    if (allow && context.now() - signedInAt > (maxAgeMs ?? Infinity)) throw new Refusal('sign_in_again');
     const grant = new provider.Grant({ accountId, clientId: app.id });
     grant.addOIDCScope(['openid', ...scopes].join(' '));
     const result = allow
-      ? { login: { accountId, remember: false }, consent: { grantId: await grant.save() } }
+      ? {
+          login: { accountId, remember: false, ts: Math.floor(signedInAt / SECOND) },
+          consent: { grantId: await grant.save() },
+        }
       : { error: 'access_denied' };
     return { continueAt: await provider.interactionResult(exchange.request.raw, exchange.reply.raw, result) };
   });

@@ -23,12 +23,12 @@ export class SocialLogin {
     this.provider = social && new SocialProvider(social, () => publicUrl() + socialCallbackEndpoint.path);
   }
 
-  async start(address: string, start: SocialStart) {
+  async start(address: string, { prompt, ...start }: SocialStart) {
     const { context } = this;
     const provider = await this.admit(address);
     const checks = { nonce: newToken(), pkceVerifier: newToken() };
     const state = await ticketsOf(context, context.db).issue('social-start', { ...start, ...checks });
-    return provider.loginUrl({ ...checks, state }).catch((error: unknown) => this.failed(start.app, error));
+    return provider.loginUrl({ ...checks, state }, prompt).catch((error: unknown) => this.failed(start.app, error));
   }
 
   async answer(address: string, state: string, query: string) {
@@ -65,12 +65,13 @@ export class SocialLogin {
   }
 
   private async enrol(work: Work, identity: SocialIdentity, profile: NewProfile | undefined) {
-    const { issuer, subject, email, emailVerified, name } = identity;
-    if (!email) throw new Refusal('social_no_email');
+    const { issuer, subject, email: given, emailVerified, name } = identity;
     // An email proves nothing about who holds an account here, so it never joins the two.
-    if (await accountWith(work.db, 'email', email)) throw new Refusal('use_password');
-    if (!profile) throw new Refusal('handle_needed', { context: { email, name } });
-    const emailVerifiedAt = emailVerified ? this.context.now() : undefined;
+    if (given && (await accountWith(work.db, 'email', given))) throw new Refusal('use_password');
+    if (!profile) throw new Refusal('handle_needed', { context: { email: given, name } });
+    const email = given ?? profile.email;
+    if (!email) throw new Refusal('invalid', { fields: { email: 'required' } });
+    const emailVerifiedAt = given && emailVerified ? this.context.now() : undefined;
     const userId = await createAccount(this.context, work, { ...profile, email, emailVerifiedAt });
     await work.db.insertInto('socialIdentities').values({ issuer, subject, userId }).execute();
     return userId;

@@ -20,11 +20,13 @@ export interface SocialIdentity {
   name: string;
 }
 
-/** The secret goes in the body where the provider says that it may, and else in the header, which is the standard's default. */
-function authenticationWith(secret: string | undefined): oidc.ClientAuth {
+/** Unless the operator has chosen, the secret goes in the body where the provider says that it may, and else in the header. */
+function authenticationWith({ secret, secretIn }: SocialSettings): oidc.ClientAuth {
   if (!secret) return oidc.None();
   return (server, ...request) => {
-    const takesBody = server.token_endpoint_auth_methods_supported?.includes('client_secret_post');
+    const takesBody = secretIn
+      ? secretIn === 'post'
+      : server.token_endpoint_auth_methods_supported?.includes('client_secret_post');
     return (takesBody ? oidc.ClientSecretPost : oidc.ClientSecretBasic)(secret)(server, ...request);
   };
 }
@@ -38,7 +40,7 @@ export class SocialProvider {
     private readonly callbackUrl: () => string,
   ) {}
 
-  async loginUrl({ state, nonce, pkceVerifier }: ProviderChecks) {
+  async loginUrl({ state, nonce, pkceVerifier }: ProviderChecks, prompt?: 'login') {
     return oidc.buildAuthorizationUrl(await this.discover(), {
       redirect_uri: this.callbackUrl(),
       scope: 'openid email profile',
@@ -46,6 +48,7 @@ export class SocialProvider {
       nonce,
       code_challenge: await oidc.calculatePKCECodeChallenge(pkceVerifier),
       code_challenge_method: 'S256',
+      ...(prompt && { prompt }),
     }).href;
   }
 
@@ -71,11 +74,17 @@ export class SocialProvider {
   }
 
   private async discover() {
-    const { issuer, clientId, secret } = this.settings;
-    return (this.configuration ??= await oidc.discovery(issuer, clientId, undefined, authenticationWith(secret), {
-      timeout: REQUEST_TIMEOUT_MS / SECOND,
-      // The settings allow plain HTTP only on loopback.
-      execute: issuer.protocol === 'http:' ? [oidc.allowInsecureRequests] : [],
-    }));
+    const { issuer, clientId } = this.settings;
+    return (this.configuration ??= await oidc.discovery(
+      issuer,
+      clientId,
+      undefined,
+      authenticationWith(this.settings),
+      {
+        timeout: REQUEST_TIMEOUT_MS / SECOND,
+        // The settings allow plain HTTP only on loopback.
+        execute: issuer.protocol === 'http:' ? [oidc.allowInsecureRequests] : [],
+      },
+    ));
   }
 }
