@@ -1,4 +1,6 @@
 import { DAY } from '@eme/protocol/core/time';
+import { transact } from '@eme/server/core/database/database';
+import { lockLogs } from '@eme/server/core/logs/append';
 import { PASSWORD, unwrap, type Device } from '../support/device';
 import { startSocialProvider } from '../support/identity';
 import { sendBySmtp } from '../support/mail';
@@ -78,6 +80,8 @@ export async function createScene(onEnd: (cleanUp: () => Promise<unknown>) => vo
     ),
   );
   await world.runJobs();
+  // After a restart, the first lock on a log makes its head leap, which is no change to what it holds.
+  await transact(world.db, (work) => lockLogs(work, [ada.id, chatId, groupId]));
   return {
     world,
     tokens,

@@ -4,14 +4,15 @@ import { StartupError } from '../../core/settings';
 import { describeTrouble } from '../../core/trouble';
 import { TURN_URL } from './turn';
 
-const UNAUTHORIZED = 401;
+const CHECK_SECRET = 'Give coturn use-auth-secret, with TURN_SECRET as its static-auth-secret, and check both clocks.';
 
 function adviceFor(url: string, error: Error & { response?: Message }) {
   const [code, reason] = (error.response?.getAttributeValue('ERROR-CODE') ?? []) as [number?, string?];
-  if (code === UNAUTHORIZED)
-    return `${url} refused the credentials. Give coturn use-auth-secret, with TURN_SECRET as its static-auth-secret, and check both clocks.`;
   if (code) return `${url} gave no relay (${code} ${reason}). Check coturn's quotas, and its min-port and max-port.`;
-  return `${url} does not answer (${describeTrouble(error) || 'timed out'}). Check that coturn runs, and that its port is open.`;
+  if (error.message)
+    return `${url} does not answer (${describeTrouble(error)}). Check that coturn runs, and that its port is open.`;
+  // A refusal of the credentials cannot be authenticated, so the client ignores it, and it looks like silence.
+  return `${url} does not answer, or refuses the credentials. Check that its port is open. ${CHECK_SECRET}`;
 }
 
 /** Asks for a relay as a call would, and sends nothing through it. */

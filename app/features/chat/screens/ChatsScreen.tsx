@@ -16,6 +16,7 @@ import { TopBar } from '@/core/frame/TopBar';
 import { useCommonTexts } from '@/core/i18n/common-texts';
 import { goTo, useOpenKeys } from '@/core/navigation/navigator';
 import { Slot } from '@/core/Slot';
+import { EmailNotice } from '@/features/account';
 import { AdmissionGate, PhraseOffer, TrustNotice } from '@/features/trust';
 import { ChatRows } from '../components/ChatRows';
 import { UnreadFilter } from '../components/UnreadFilter';
@@ -77,6 +78,7 @@ function ChatsList() {
   return (
     <Screen header={<ChatsBar />}>
       <TrustNotice />
+      <EmailNotice />
       <Slot name="ChatListNotice" />
       <ChatRows
         chatIds={chatIds}
