@@ -1,3 +1,4 @@
+import { SECOND } from '@eme/protocol/core/time';
 import type { GuestBooking } from '@eme/protocol/features/meetings/guest-api';
 import { bookingPathOf, GUEST_PAGE_PATH } from '@eme/protocol/features/meetings/limits';
 import { button, card, element, heading, hint, showPage, warning, whileBusy } from './dom';
@@ -6,6 +7,8 @@ import { showRefusal } from './refusal';
 import { request } from './request';
 import { problemText, texts } from './texts';
 import { whenBox } from './when';
+
+const LOOK_EVERY_MS = 30 * SECOND;
 
 const readBooking = (secret: string) => request<GuestBooking>(`${GUEST_PAGE_PATH}/read`, { secret });
 
@@ -38,14 +41,27 @@ function cancelControls(secret: string) {
   return [failure, control];
 }
 
-/** A call also ends when its meeting is cancelled. */
 async function showIfCancelled(secret: string) {
   const result = await readBooking(secret);
   if (result.ok && result.value.state === 'cancelled') showMeeting(result.value, secret);
 }
 
+/** A guest has no socket outside a call, so an open page asks now and then, and when it is looked at again. */
+function watchForCancellation(secret: string) {
+  const look = () => document.visibilityState === 'visible' && void showIfCancelled(secret);
+  const timer = setInterval(look, LOOK_EVERY_MS);
+  document.addEventListener('visibilitychange', look);
+  return () => {
+    clearInterval(timer);
+    document.removeEventListener('visibilitychange', look);
+  };
+}
+
+let stopWatching: (() => void) | undefined;
+
 /** The confirmation, which is also what the private link opens. */
 export function showMeeting(booking: GuestBooking, secret: string) {
+  stopWatching?.();
   const title = texts.meetingWith(booking.ownerName);
   const isCancelled = booking.state === 'cancelled';
   if (isCancelled || booking.hasEnded) {
@@ -56,6 +72,7 @@ export function showMeeting(booking: GuestBooking, secret: string) {
       card(heading(isCancelled ? texts.cancelled : texts.over), whenBox(booking), again),
     );
   }
+  stopWatching = watchForCancellation(secret);
   const guest = element('p', { className: 'hint' }, element('bdi', {}, booking.guestName), ` · ${booking.guestEmail}`);
   showPage(
     title,

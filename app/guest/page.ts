@@ -8,6 +8,9 @@ import { locale } from './texts';
 document.documentElement.lang = locale;
 // Another private link differs only in its fragment, and so would not load a page.
 addEventListener('hashchange', () => location.reload());
+// The booking page becomes the confirmation without loading, so Back and Forward can cross from one to the other.
+const loadedPath = location.pathname;
+addEventListener('popstate', () => location.pathname !== loadedPath && location.reload());
 
 const view = JSON.parse(document.body.dataset.view as string) as GuestView;
 if (view.type === 'booking') showBookingPage(view.page, view.now);

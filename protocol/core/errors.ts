@@ -109,6 +109,7 @@ export const ERRORS = {
   // Meetings
   slug_taken: [409, 'That link name is taken'],
   slot_taken: [409, 'Slot taken'],
+  too_many_bookings: [409, 'This guest has the most upcoming bookings that a page allows'],
   slot_too_soon: [422, 'A slot must be booked at least 2 hours ahead'],
   slot_not_offered: [422, 'The page does not offer that slot'],
   meeting_over: [409, 'The meeting is over'],

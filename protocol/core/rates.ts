@@ -28,7 +28,7 @@ export const RATES = {
   group_change: { points: 600, seconds: 3600 },
   mail: { points: 200, seconds: 3600 },
   avatar: { points: 30, seconds: 3600 },
-  /** Mails to the guests of its booking page. Past it, bookings are made without one. */
+  /** Confirmations mailed to the guests of its booking page. Past it, bookings are refused. */
   invite: { points: 200, seconds: 86_400 },
   /** Joining a call. A guest's connecting counts for each network address too. */
   call: { points: 30, seconds: 60 },

@@ -145,6 +145,7 @@ export const triesIn = (scene: Scene): Record<string, Try | Try[]> => {
     // Meetings and calls
     'GET /booking-page': asEve('not_found', { ownerId: ada.id }),
     'PUT /booking-page': asEve('slug_taken', { ...scene.page, ownerId: ada.id }),
+    'GET /booking-page/mail': asEve(200, {}, { mailsGuests: false }),
     'GET /bookings': asEve(200, { ownerId: ada.id }, NONE),
     'POST /bookings/{id}/cancel': asEve('not_found', { id: bookingId }),
     'GET /time-zones': asEve(200, { q: 'oslo' }),

@@ -65,10 +65,16 @@ test('from setting up the page, through a race for 10:00, to cancelling', async 
   const [download] = await Promise.all([gus.page.waitForEvent('download'), gus.text('Add to calendar').click()]);
   expect(readFileSync(await download.path(), 'utf8')).toContain('DTSTART:20271004T100000Z');
   expect(await gus.accessibilityFaults()).toEqual([]);
+  await gus.page.goBack();
+  await expect(gus.button('10:30')).toBeVisible();
+  await gus.page.goForward();
+  await expect(gus.text('Booking confirmed')).toBeVisible();
+
   await ada.button('Cancel meeting').click();
+  await expect(ada.text(/They get no mail, so tell them yourself/)).toBeVisible();
   await ada.confirm('Cancel meeting');
   await expect(ada.page.getByRole('listitem')).toHaveCount(0);
-  await gus.page.reload();
+  await gus.page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
   await expect(gus.text('This meeting is cancelled')).toBeVisible();
 });
 

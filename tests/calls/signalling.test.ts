@@ -130,8 +130,10 @@ test("a booking's room admits its owner and the holder of its link, rings nobody
   const guest = watched(unwrap(await knock(booking.secret, rtc)).call, rtc);
   await guest.joined();
   expect(ada.traffic.join()).not.toContain('call.changed');
+  await until(() => ada.session.meetings.isGuestWaiting(booking.id));
   const owner = join(ada, room);
   await Promise.all([guest.connectedTo(1), owner.connectedTo(1)]);
+  await until(() => !ada.session.meetings.isGuestWaiting(booking.id));
   expect(ada.core.dayKeys.table.get(booking.id)).toBeUndefined();
   expect(await world.db.selectFrom('calls').selectAll().execute()).toMatchObject([
     { bookingId: booking.id, conversationId: null, roomId: booking.callRoomId },

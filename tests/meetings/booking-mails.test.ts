@@ -1,5 +1,6 @@
 import { listMailEndpoint } from '@eme/protocol/features/mail/api';
 import { transact } from '@eme/server/core/database/database';
+import ICAL from 'ical.js';
 import { expect, onTestFinished, test } from 'vitest';
 import { adaWithPage, book, onMonday, secretOf } from '../support/bookings';
 import { unwrap } from '../support/device';
@@ -20,6 +21,24 @@ const calendarOf = ({ attachments }) =>
     .toString()
     .replace(/\r?\n /g, '');
 
+/** As a second library reads it. */
+function itipOf(mail) {
+  const calendar = ICAL.Component.fromString(calendarOf(mail));
+  const event = calendar.getFirstSubcomponent('vevent');
+  const valueOf = (name) => [name, event.getFirstPropertyValue(name)];
+  const { organizer, attendee, ...rest } = Object.fromEntries(
+    ['uid', 'organizer', 'attendee', 'sequence', 'status'].map(valueOf),
+  );
+  const method = calendar.getFirstPropertyValue('method');
+  return {
+    ...rest,
+    organizer: organizer.toLowerCase(),
+    attendee: attendee.toLowerCase(),
+    method,
+    header: mail.attachments[0].method,
+  };
+}
+
 test('both get a confirmation, and whoever did not cancel is told of it', async () => {
   const { world, ada, received } = await withRelay();
   const booking = (await book(world, onMonday('10:00'), { guestTimezone: 'America/Los_Angeles' })).body;
@@ -34,11 +53,17 @@ test('both get a confirmation, and whoever did not cancel is told of it', async 
 
   unwrap(await ada.session.meetings.cancel(booking.id));
   await eventually(() => received[1]?.mail.subject).toBe('Cancelled: meeting with Ada Lind');
-  expect(calendarOf(received[1].mail)).toMatch(new RegExp(`UID:${booking.id}.*SEQUENCE:1.*STATUS:CANCELLED`, 's'));
+  const parties = { uid: booking.id, organizer: 'mailto:ada@eme.test', attendee: 'mailto:gus@example.org' };
+  expect(received.map(({ mail }) => itipOf(mail))).toEqual([
+    { ...parties, header: 'REQUEST', method: 'REQUEST', sequence: 0, status: 'CONFIRMED' },
+    { ...parties, header: 'CANCEL', method: 'CANCEL', sequence: 1, status: 'CANCELLED' },
+  ]);
+  expect(unwrap(await ada.session.meetings.mailsGuests())).toBe(true);
 
   // With no relay the booking stands, and the owner's mail, which is local, still arrives.
   const closed = await createWorld();
   const owner = await adaWithPage(closed);
+  expect(unwrap(await owner.session.meetings.mailsGuests())).toBe(false);
   const secret = secretOf((await book(closed, onMonday('10:00'))).body);
   for (let count = 0; count < 2; count++) await closed.request('POST', '/meeting/cancel', { body: { secret } });
   await closed.runJobs();
@@ -46,16 +71,13 @@ test('both get a confirmation, and whoever did not cancel is told of it', async 
   expect((await owner.core.api.call(listMailEndpoint, {})).items).toMatchObject([{ read: true }, { read: true }]);
 });
 
-test('guests are told when the account closes, and a page sends only so many mails', async () => {
-  const { world, ada, received } = await withRelay({ RATE_INVITE: '3/86400' });
+test('a page sends only so many confirmations, and each guest is still told when the account closes', async () => {
+  const { world, ada, received } = await withRelay({ RATE_INVITE: '2/86400' });
   for (const time of ['09:00', '10:00']) await book(world, onMonday(time));
+  expect((await book(world, onMonday('11:00'))).body.code).toBe('rate_limited');
   await transact(world.db, (work) => world.server.context.hooks.accountDeleted.run(work, ada.id));
-  expect((await book(world, onMonday('11:00'))).status).toBe(201);
   await world.runJobs();
   await world.runJobs();
-  expect(received.map(({ mail }) => mail.subject.split(':')[0]).sort()).toEqual([
-    'Cancelled',
-    'Confirmed',
-    'Confirmed',
-  ]);
+  const subjects = received.map(({ mail }) => mail.subject.split(':')[0]).sort();
+  expect(subjects).toEqual(['Cancelled', 'Cancelled', 'Confirmed', 'Confirmed']);
 });

@@ -9,9 +9,11 @@ import { Device, unwrap } from './device';
 import { releasePort, reservePort } from './ports';
 import { until } from './until';
 
-export const NO_RATE_LIMITS = Object.fromEntries(
-  Object.keys(RATES).map((name) => [`RATE_${name.toUpperCase()}`, '1000000/1']),
-);
+export const NO_RATE_LIMITS = {
+  ...Object.fromEntries(Object.keys(RATES).map((name) => [`RATE_${name.toUpperCase()}`, '1000000/1'])),
+  BOOKINGS_PER_EMAIL: '1000000',
+  BOOKINGS_PER_ADDRESS: '1000000',
+};
 
 /** The real server on loopback with a database of its own, and the devices that use it. */
 export class World {

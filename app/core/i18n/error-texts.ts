@@ -97,6 +97,7 @@ export const useErrorTexts = defineTexts<Record<ErrorCode, string>>('errors', {
     // Meetings
     slug_taken: 'That link name is taken.',
     slot_taken: 'Slot taken.',
+    too_many_bookings: 'That guest has too many upcoming bookings.',
     slot_too_soon: 'A meeting must be booked at least 2 hours ahead.',
     slot_not_offered: 'That time is no longer offered.',
     meeting_over: 'That meeting is over.',
@@ -196,6 +197,7 @@ export const useErrorTexts = defineTexts<Record<ErrorCode, string>>('errors', {
     // Meetings
     slug_taken: 'Det lenkenavnet er opptatt.',
     slot_taken: 'Tiden er tatt.',
+    too_many_bookings: 'Gjesten har for mange kommende bestillinger.',
     slot_too_soon: 'Et møte må bestilles minst 2 timer i forveien.',
     slot_not_offered: 'Den tiden tilbys ikke lenger.',
     meeting_over: 'Det møtet er over.',

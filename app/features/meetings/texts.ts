@@ -50,6 +50,10 @@ export const useMeetingTexts = defineTexts('meetings', {
     discardWarning: 'Your changes have not been saved.',
     guestBooked: 'New booking: {{name}}',
     guestCancelled: '{{name}} cancelled',
+    soon: 'Meeting soon: {{name}}',
+    waiting: '{{name}} is waiting for you',
+    noGuestMail: 'This server sends no mail, so guests get no confirmation, and no word if you cancel.',
+    tellThem: 'They get no mail, so tell them yourself.',
   },
   nb: {
     meetings: 'Møter',
@@ -96,5 +100,10 @@ export const useMeetingTexts = defineTexts('meetings', {
     discardWarning: 'Endringene er ikke lagret.',
     guestBooked: 'Ny bestilling: {{name}}',
     guestCancelled: '{{name}} har avlyst',
+    soon: 'Møte snart: {{name}}',
+    waiting: '{{name}} venter på deg',
+    noGuestMail:
+      'Denne serveren sender ikke e-post, så gjester får ingen bekreftelse, og ingen beskjed hvis du avlyser.',
+    tellThem: 'De får ingen e-post, så gi beskjed selv.',
   },
 });

@@ -62,7 +62,7 @@ export function wordingOf(session: Session, notice: Notice): Wording {
     case 'unsent-reply':
       return unsentReplyWording(session, notice);
     case 'booking':
-      return { ...bookingWording(notice.booking), opens: { screen: 'meetings' } };
+      return { ...bookingWording(notice.booking, notice.due), opens: { screen: 'meetings' } };
     case 'blurb':
       return blurbWording(session, notice.alert);
   }

@@ -2,8 +2,11 @@ import { isRefusal } from '@eme/protocol/core/errors';
 import {
   bookingChangedEvent,
   bookingPageChangedEvent,
+  bookingSoonEvent,
   cancelBookingEndpoint,
   getBookingPageEndpoint,
+  guestMailEndpoint,
+  guestWaitingEvent,
   hasEnded,
   listBookingsEndpoint,
   saveBookingPageEndpoint,
@@ -20,8 +23,8 @@ import type { Transaction } from '../../core/store/transaction';
 
 declare module '../../core/notices' {
   interface NoticeSubjects {
-    /** A guest booked or cancelled. The thread is the booking's id. */
-    booking: { booking: Booking };
+    /** Without `due`, a guest booked or cancelled. The thread is the booking's id. */
+    booking: { booking: Booking; due?: 'soon' | 'waiting' };
   }
 }
 
@@ -46,6 +49,8 @@ export class Meetings {
     this.sync = core.sync.addFeature('meetings', ({ since }) => (since > 0 ? this.forgetEnded() : this.fetchAll()));
     this.sync.on(bookingPageChangedEvent, { apply: (tx, { data }) => this.page.set(tx, data) });
     this.sync.on(bookingChangedEvent, { apply: (tx, { data }) => this.record(tx, data.booking, data.by === 'guest') });
+    this.sync.on(bookingSoonEvent, { apply: (tx, { data }) => this.remind(tx, data.bookingId) });
+    this.sync.on(guestWaitingEvent, { apply: (tx, { data }) => this.noteWaiting(tx, data.bookingId, data.isWaiting) });
   }
 
   linkTo({ slug }: BookingPage) {
@@ -60,14 +65,21 @@ export class Meetings {
     return this.change(() => this.core.api.call(cancelBookingEndpoint, { id }));
   }
 
+  readonly mailsGuests = () => attempt(async () => (await this.core.api.call(guestMailEndpoint, {})).mailsGuests);
+
+  isGuestWaiting(bookingId: string, tx?: Transaction) {
+    const notice = this.core.notices.table.get(bookingId, tx);
+    return notice?.type === 'booking' && notice.due === 'waiting';
+  }
+
   searchZones(q: string) {
     return attempt(async () => (await this.core.api.call(searchZonesEndpoint, { q })).items);
   }
 
-  /** The user has seen the list, so its notices can go. */
+  /** The user has seen the list, so its notices can go. One of a waiting guest stays while they wait. */
   markSeen() {
     const { notices, store, lifetime } = this.core;
-    const unseen = notices.table.all().filter(({ type }) => type === 'booking');
+    const unseen = notices.table.all().filter((notice) => notice.type === 'booking' && notice.due !== 'waiting');
     if (unseen.length === 0 || lifetime.ended) return;
     lifetime.background(store.transact((tx) => unseen.forEach(({ thread }) => notices.clear(tx, thread))));
   }
@@ -87,6 +99,21 @@ export class Meetings {
     this.bookings.put(tx, booking.id, booking);
     if (isByGuest) notices.show(tx, { thread: booking.id, kind: 'meetings', type: 'booking', booking });
     else notices.clear(tx, booking.id);
+  }
+
+  private remind(tx: Transaction, bookingId: string) {
+    const booking = this.bookings.get(bookingId, tx);
+    if (booking?.state !== 'confirmed' || Date.parse(booking.end) < this.core.clock.now()) return;
+    if (!this.isGuestWaiting(bookingId, tx))
+      this.core.notices.show(tx, { thread: bookingId, kind: 'meetings', type: 'booking', booking, due: 'soon' });
+  }
+
+  private noteWaiting(tx: Transaction, bookingId: string, isWaiting: boolean) {
+    const { notices } = this.core;
+    const booking = this.bookings.get(bookingId, tx);
+    if (booking?.state !== 'confirmed') return;
+    if (isWaiting) notices.show(tx, { thread: bookingId, kind: 'meetings', type: 'booking', booking, due: 'waiting' });
+    else notices.clear(tx, bookingId);
   }
 
   private async fetchAll() {

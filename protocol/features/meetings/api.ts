@@ -62,6 +62,15 @@ export const cancelBookingEndpoint = defineEndpoint({
   reply: bookingSchema,
 });
 
+export const guestMailEndpoint = defineEndpoint({
+  method: 'GET',
+  path: '/booking-page/mail',
+  summary: 'Get whether this server mails guests their confirmations and cancellations',
+  access: 'user',
+  input: z.object({}),
+  reply: z.object({ mailsGuests: z.boolean() }),
+});
+
 const zoneSchema = z.object({ name: z.string(), country: z.string() });
 export type Zone = z.infer<typeof zoneSchema>;
 
@@ -74,9 +83,14 @@ export const searchZonesEndpoint = defineEndpoint({
   reply: z.object({ items: z.array(zoneSchema) }),
 });
 
-// Both are entries of the owner's own log.
+// These are entries of the owner's own log.
 export const bookingPageChangedEvent = defineEvent('booking-page.changed', savedPageSchema);
 export const bookingChangedEvent = defineEvent(
   'booking.changed',
   z.object({ booking: bookingSchema, by: z.enum(['owner', 'guest']) }),
+);
+export const bookingSoonEvent = defineEvent('booking.soon', z.object({ bookingId: idSchema }));
+export const guestWaitingEvent = defineEvent(
+  'booking.waiting',
+  z.object({ bookingId: idSchema, isWaiting: z.boolean() }),
 );

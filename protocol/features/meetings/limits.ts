@@ -1,8 +1,9 @@
-import { DAY, HOUR } from '../../core/time';
+import { DAY, HOUR, MINUTE } from '../../core/time';
 
 // Apart from the schemas, so that the guest's page can use them and stay small.
 
 export const MIN_NOTICE_MS = 2 * HOUR;
+export const REMINDER_MS = 10 * MINUTE;
 export const BOOKING_HORIZON_MS = 366 * DAY;
 export const MAX_SLOT_RANGE_MS = 62 * DAY;
 export const MIN_DURATION_MIN = 5;

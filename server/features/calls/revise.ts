@@ -1,4 +1,5 @@
 import { callChangedEvent, callEndedEvent } from '@eme/protocol/features/calls/api';
+import { guestWaitingEvent } from '@eme/protocol/features/meetings/api';
 import type { Context } from '../../core/context';
 import { transact, type Work } from '../../core/database/database';
 import { appendEvent } from '../../core/logs/append';
@@ -48,6 +49,10 @@ async function finish(context: Context, work: Work, call: StoredCall, participan
   });
 }
 
+/** A booking's guest has its id as their own. */
+const isGuestWaiting = ({ bookingId, answeredAt }: StoredCall, participants: StoredParticipant[]) =>
+  answeredAt === null && inState(participants, 'joined').some(({ personId }) => personId === bookingId);
+
 /** Every change to a locked call comes through here: it is stored, the call ends if it is over, and everyone is told. */
 export async function reviseCall(context: Context, work: Work, locked: StoredCall, edit: Edit) {
   const now = context.now();
@@ -68,6 +73,10 @@ export async function reviseCall(context: Context, work: Work, locked: StoredCal
   const changed = participants.filter((participant) => !before.includes(participant));
   await work.db.updateTable('calls').set(changes).where('id', '=', call.id).execute();
   await (call.endedAt === null ? saveParticipants(work, changed) : finish(context, work, call, participants));
+  const [{ bookingId }, isWaiting] = [call, isGuestWaiting(call, participants)];
+  const ownerId = allowed.find((id) => id !== bookingId);
+  if (bookingId && ownerId && isWaiting !== isGuestWaiting(locked, before))
+    await appendEvent(context, work, ownerId, guestWaitingEvent, { bookingId, isWaiting });
 
   work.afterCommit(() => {
     const ringing = personIdsOf(inState(participants, 'ringing'));

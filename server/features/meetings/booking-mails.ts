@@ -1,9 +1,8 @@
-import { isRefusal } from '@eme/protocol/core/errors';
 import { bookingPathOf } from '@eme/protocol/features/meetings/limits';
 import type { Context } from '../../core/context';
 import type { Work } from '../../core/database/database';
-import { queueServiceMail } from '../mail/service-mail';
-import { calendarFileOf } from './calendar';
+import { canReach, queueServiceMail } from '../mail/service-mail';
+import { calendarFileOf, methodOf, ownerAddressOf } from './calendar';
 import type { OwnedPage } from './pages';
 import type { StoredBooking } from './tables';
 
@@ -17,7 +16,7 @@ function whenText({ startsAt, endsAt }: StoredBooking, timeZone: string) {
 export function mailsAbout(context: Context, work: Work, page: OwnedPage, booking: StoredBooking) {
   const { ownerName } = page;
   const { guestName, guestEmail } = booking;
-  const ownerAddress = `${page.ownerHandle}@${context.settings.MAIL_DOMAIN}`;
+  const ownerAddress = ownerAddressOf(context, page);
   const isCancelled = booking.state === 'cancelled';
 
   const compose = (withName: string, timeZone: string, last: string, link?: string) => ({
@@ -26,20 +25,14 @@ export function mailsAbout(context: Context, work: Work, page: OwnedPage, bookin
     attachments: [
       {
         filename: 'meeting.ics',
-        contentType: 'text/calendar; charset=utf-8',
-        content: calendarFileOf(booking, context.now(), withName, link),
+        contentType: `text/calendar; charset=utf-8; method=${methodOf(booking)}`,
+        content: calendarFileOf(context, page, booking, withName, link),
       },
     ],
   });
 
-  /** Anyone can type any address, so these hold none of the guest's words, and a page can send only so many. */
+  /** Anyone can type any address, so these hold none of the guest's words. */
   async function toGuest(last: string, link?: string) {
-    try {
-      await context.limits.spend('invite', page.ownerId);
-    } catch (error) {
-      if (isRefusal(error, 'rate_limited')) return;
-      throw error;
-    }
     const mail = compose(ownerName, booking.guestTimezone, last, link);
     await queueServiceMail(context, work, { ...mail, to: guestEmail, replyTo: ownerAddress });
   }
@@ -51,6 +44,8 @@ export function mailsAbout(context: Context, work: Work, page: OwnedPage, bookin
 
   return {
     async booked(link: string) {
+      // Only this is limited. A cancellation follows a confirmation, so it can always be sent.
+      if (await canReach(context, guestEmail, work.db)) await context.limits.spend('invite', page.ownerId);
       await toGuest(`Join the call or cancel with this private link:\n${link}`, link);
       await toOwner(`They gave the address ${guestEmail}. Join or cancel under Meetings in the app.`);
     },

@@ -8,10 +8,12 @@ import type { z } from 'zod';
 import type { Context } from '../../core/context';
 import { transact, type Work } from '../../core/database/database';
 import { appendEvent, lockLogs } from '../../core/logs/append';
+import { networkOf } from '../../core/network';
 import { newId } from '../../core/random';
 import { requireFreeSlot } from './availability';
 import { calendarFileOf } from './calendar';
 import { mailsAbout } from './booking-mails';
+import { createGuestLimit } from './guest-limits';
 import { pageAtSlug, pageOfOwner } from './pages';
 import { bookingFrom, bookingOfOwner, findBySecret, hashOfSecret } from './queries';
 import type { StoredBooking } from './tables';
@@ -22,12 +24,16 @@ const KEPT_MS = 30 * DAY;
 type BookingRequest = z.output<typeof bookSlotEndpoint.input>;
 
 export class Bookings {
+  private readonly requireRoomForGuest;
+
   constructor(
     private readonly context: Context,
     private readonly publicUrl: () => string,
-  ) {}
+  ) {
+    this.requireRoomForGuest = createGuestLimit(context);
+  }
 
-  async book({ slug, start, end, secret: chosen, ...guest }: BookingRequest): Promise<GuestBooking> {
+  async book(address: string, { slug, start, end, secret: chosen, ...guest }: BookingRequest): Promise<GuestBooking> {
     const { context } = this;
     const secret = chosen ?? randomBytes(GUEST_SECRET_BYTES).toString('hex');
     const { ownerId } = await pageAtSlug(context.db, slug);
@@ -50,7 +56,10 @@ export class Bookings {
         callRoomId: newId(),
         state: 'confirmed',
         secretHash: hashOfSecret(secret),
+        networkHash: hashOfSecret(`${ownerId} ${networkOf(address)}`),
+        remindedAt: null,
       };
+      await this.requireRoomForGuest(work, booking);
       await work.db.insertInto('bookings').values(booking).execute();
       await appendEvent(context, work, ownerId, bookingChangedEvent, { booking: bookingFrom(booking), by: 'guest' });
       await mailsAbout(context, work, page, booking).booked(this.linkOf(secret));
@@ -79,9 +88,10 @@ export class Bookings {
   async showToGuest(booking: StoredBooking, secret: string): Promise<GuestBooking> {
     const { db, now } = this.context;
     const { ownerId, ...shown } = bookingFrom(booking);
-    const { ownerName, slug } = await pageOfOwner(db, ownerId);
+    const page = await pageOfOwner(db, ownerId);
+    const { ownerName, slug } = page;
     const link = this.linkOf(secret);
-    const calendar = calendarFileOf(booking, now(), ownerName, link);
+    const calendar = calendarFileOf(this.context, page, booking, ownerName, link);
     return { ...shown, ownerName, slug, link, calendar, hasEnded: hasEnded(shown, now()) };
   }
 

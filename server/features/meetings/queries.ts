@@ -13,7 +13,15 @@ const BOOKINGS_PER_PAGE = 500;
 export const isoOf = (instant: number) => new Date(instant).toISOString();
 export const hashOfSecret = (secret: string) => createHash('sha256').update(secret).digest('base64url');
 
-export function bookingFrom({ startsAt, endsAt, guestTimezone, secretHash, ...shown }: StoredBooking): Booking {
+export function bookingFrom({
+  startsAt,
+  endsAt,
+  guestTimezone,
+  secretHash,
+  networkHash,
+  remindedAt,
+  ...shown
+}: StoredBooking): Booking {
   return { ...shown, start: isoOf(startsAt), end: isoOf(endsAt) };
 }
 

@@ -1,7 +1,8 @@
-import { HOUR } from '@eme/protocol/core/time';
+import { HOUR, SECOND } from '@eme/protocol/core/time';
 import {
   cancelBookingEndpoint,
   getBookingPageEndpoint,
+  guestMailEndpoint,
   listBookingsEndpoint,
   saveBookingPageEndpoint,
   searchZonesEndpoint,
@@ -15,11 +16,13 @@ import {
 import type { Context, ServerFeature } from '../../core/context';
 import type { Router } from '../../core/http/router';
 import { publicUrlOf } from '../../core/own-url';
+import { mailSettingsOf } from '../mail/settings';
 import { freeSlots } from './availability';
 import { Bookings } from './bookings';
 import { serveGuestPages } from './guest-pages';
 import { pageAtSlug, pageOfOwner, savePage } from './pages';
 import { bookingFrom, bookingOfGuest, isoOf, listBookings } from './queries';
+import { remindOwners } from './reminders';
 import { meetingsMigrations } from './tables';
 import { searchZones } from './zones';
 
@@ -29,6 +32,7 @@ function serveOwners(context: Context, router: Router, bookings: Bookings) {
     return page;
   });
   router.on(saveBookingPageEndpoint, (page, { userId }) => savePage(context, userId, page));
+  router.on(guestMailEndpoint, () => ({ mailsGuests: mailSettingsOf(context).SMTP_RELAY_URL !== undefined }));
   router.on(listBookingsEndpoint, ({ after }, { userId }) => listBookings(context, userId, after));
   router.on(cancelBookingEndpoint, async ({ id }, { userId }) =>
     bookingFrom(await bookings.cancel({ id, ownerId: userId }, 'owner')),
@@ -44,7 +48,7 @@ function serveGuests({ db, now, limits }: Context, router: Router, bookings: Boo
   });
   router.on(bookSlotEndpoint, async (input, _caller, { request }) => {
     await limits.spend('booking', request.ip);
-    return bookings.book(input);
+    return bookings.book(request.ip, input);
   });
   router.on(readAsGuestEndpoint, async ({ secret }, _caller, { request }) => {
     await limits.spend('visit', request.ip);
@@ -64,6 +68,7 @@ export const meetingsFeature: ServerFeature = {
     serveGuests(context, router, bookings);
     serveGuestPages(context, router.app);
     context.hooks.accountDeleted.add((work, userId) => bookings.warnGuestsOf(work, userId));
+    context.jobs.every(30 * SECOND, 'remind of bookings', () => remindOwners(context));
     context.jobs.every(HOUR, 'bookings', () => bookings.sweep());
   },
 };

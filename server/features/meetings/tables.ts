@@ -14,6 +14,9 @@ export interface StoredBooking {
   state: Booking['state'];
   /** The hash of the secret in the guest's private link. */
   secretHash: string;
+  /** The hash of the network that it was booked from, until the reminder. */
+  networkHash: string | null;
+  remindedAt: number | null;
 }
 
 declare module '../../core/database/tables' {
@@ -49,6 +52,13 @@ export const meetingsMigrations: Record<string, Migration> = {
         .addColumn('secretHash', 'text', distinct)
         .execute();
       await schema.createIndex('bookingsByOwner').on('bookings').columns(['ownerId', 'startsAt']).execute();
+    },
+  },
+  'meetings-002': {
+    async up({ schema }) {
+      await schema.alterTable('bookings').addColumn('networkHash', 'text').execute();
+      await schema.alterTable('bookings').addColumn('remindedAt', 'bigint').execute();
+      await schema.createIndex('bookingsByStart').on('bookings').column('startsAt').execute();
     },
   },
 };

@@ -1,8 +1,9 @@
-import { MINUTE } from '@eme/protocol/core/time';
 import type { Booking } from '@eme/protocol/features/meetings/api';
+import { REMINDER_MS } from '@eme/protocol/features/meetings/limits';
 import Video from 'lucide-react-native/icons/video';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
+import { useStore } from 'zustand';
 import { Button } from '@/components/Button';
 import { askToConfirm } from '@/components/confirm';
 import { runAction, showToast } from '@/components/toasts';
@@ -14,20 +15,20 @@ import { joinMeeting } from '@/features/calls';
 import { meetingDay } from '../days';
 import { useMeetingTexts } from '../texts';
 
-/** Join always works, and stands out from this long before the start. */
-const DUE_MS = 10 * MINUTE;
-
 /** Its times are in this device's zone, whatever the page's is. */
-export function BookingRow({ booking }: { booking: Booking }) {
+export function BookingRow({ booking, mailsGuests }: { booking: Booking; mailsGuests?: boolean }) {
   const t = useMeetingTexts();
   const { time } = useDates();
   const session = useSession();
   const { guestName: name, guestEmail, start, end } = booking;
-  const isDue = useNow() >= Date.parse(start) - DUE_MS;
+  const isWaiting = useStore(session.notices.table.rows, () => session.meetings.isGuestWaiting(booking.id));
+  // Join always works, and stands out once the meeting is near.
+  const isDue = useNow() >= Date.parse(start) - REMINDER_MS || isWaiting;
   const when = `${meetingDay(start)}, ${time(Date.parse(start))}–${time(Date.parse(end))}`;
 
   async function cancel() {
-    const question = { title: t('cancelQuestion'), message: t('cancelWarning', { name, when }), danger: true };
+    const message = t('cancelWarning', { name, when }) + (mailsGuests === false ? ` ${t('tellThem')}` : '');
+    const question = { title: t('cancelQuestion'), message, danger: true };
     if (!(await askToConfirm({ ...question, action: t('cancelMeeting'), refusal: t('keepMeeting') }))) return;
     await runAction(
       () => session.meetings.cancel(booking.id),
@@ -41,7 +42,7 @@ export function BookingRow({ booking }: { booking: Booking }) {
         {when}
       </Txt>
       <Txt weight="semibold" style={styles.line}>
-        {name}
+        {isWaiting ? t('waiting', { name }) : name}
       </Txt>
       <Txt selectable size="small" color="quiet" style={styles.line}>
         {guestEmail}

@@ -7,6 +7,7 @@ import { CatchUpStrip } from '@/components/CatchUpStrip';
 import { EmptyState } from '@/components/EmptyState';
 import { Paragraph } from '@/components/Paragraph';
 import { Screen, ScrollColumn } from '@/components/Screen';
+import { useLoaded } from '@/components/use-loaded';
 import { TopBar } from '@/core/frame/TopBar';
 import { useSession, useStoredValue } from '@/core/session';
 import { BookingRow } from '../components/BookingRow';
@@ -20,13 +21,15 @@ const FILL_HEIGHT = { flexGrow: 1 };
 function UpcomingCard() {
   const t = useMeetingTexts();
   const bookings = useUpcomingBookings();
+  const { value: mailsGuests } = useLoaded(useSession().meetings.mailsGuests);
   const [shown, setShown] = useState(ROWS_AT_A_TIME);
   return (
     <CardSection title={t('upcoming')}>
+      {mailsGuests === false && <Paragraph text={t('noGuestMail')} />}
       {bookings.length === 0 && <Paragraph text={t('noBookings')} />}
       <View role="list">
         {bookings.slice(0, shown).map((booking) => (
-          <BookingRow key={booking.id} booking={booking} />
+          <BookingRow key={booking.id} booking={booking} mailsGuests={mailsGuests} />
         ))}
       </View>
       {bookings.length > shown && (
