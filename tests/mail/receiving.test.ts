@@ -8,6 +8,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { MAX_MAIL_BYTES } from '@eme/protocol/features/mail/model';
 import { smtpPortOf } from '@eme/server/features/mail/smtp';
+import { changeMailEndpoint, eraseMailEndpoint } from '@eme/protocol/features/mail/api';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import which from 'which';
 import { sendBySmtp, sendRaw } from '../support/mail';
@@ -32,8 +33,8 @@ test('mail is accepted once stored, byte for byte, and only for accounts here', 
 
   expect(await codeOf(bo.session.mail.bodies.open(id))).toBe('not_found');
   expect(await codeOf(bytesOf(bo, id, 'original'))).toBe('not_found');
-  expect(await codeOf(bo.session.mail.mailbox.move(id, { folder: 'trash' }))).toBe('not_found');
-  expect(await codeOf(bo.session.mail.mailbox.erase(id))).toBe('not_found');
+  expect(await codeOf(bo.core.api.call(changeMailEndpoint, { id, folder: 'trash' }))).toBe('not_found');
+  expect(await codeOf(bo.core.api.call(eraseMailEndpoint, { id }))).toBe('not_found');
   const download = await ada.core.api.authorized((token) =>
     fetch(`${world.url}/mail/${id}/attachments/original`, { headers: { authorization: `Bearer ${token}` } }),
   );

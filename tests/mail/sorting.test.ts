@@ -42,7 +42,8 @@ test('rules sort old and new mail, the narrowest first, on every device; deletin
   await receive(world, 'news@mail.shop.example', 'Old news');
   await receive(world, 'till@shop.example', 'Archived');
   await receive(world, 'cy@workshop.example', 'Lookalike');
-  unwrap(await mailbox.move((await arrival(ada, 'Archived')).id, { folder: 'archive' }));
+  unwrap(await mailbox.move([(await arrival(ada, 'Archived')).id], { folder: 'archive' }));
+  await ada.drained();
   const tablet = await world.anotherDevice(ada);
   unwrap(await tablet.session.mail.mailbox.loadMore('other'));
 
@@ -86,7 +87,7 @@ test('new mail notifies and reads offline after a restart; reading it clears the
   ada.setOnline(false);
   await ada.restart();
   expect((await opened(ada, 'Tickets')).text).toBe('About Tickets');
-  expect(await codeOf(ada.session.mail.mailbox.markRead(id))).toBe('unreachable');
+  unwrap(await ada.session.mail.mailbox.markRead([id]));
   expect(ada.session.mail.mailbox.list('other')).toMatchObject([{ read: true }]);
   ada.setOnline(true);
   await eventually(() => tablet.core.notices.table.all()).toEqual([]);
@@ -120,7 +121,8 @@ test('a long box pages without gaps, and a restart keeps its newest part', async
 test('Trash empties after 30 days, and a mail’s bytes go with its last copy', async () => {
   const { world, ada, bo } = await twoFriends();
   unwrap(await write(ada, { to: 'bo@eme.test', subject: 'Shared', body: 'Keep this' }));
-  unwrap(await bo.session.mail.mailbox.move((await arrival(bo, 'Shared')).id, { folder: 'trash' }));
+  unwrap(await bo.session.mail.mailbox.move([(await arrival(bo, 'Shared')).id], { folder: 'trash' }));
+  await bo.drained();
   world.advance(29 * DAY);
   await world.runJobs();
   expect(await world.db.selectFrom('mails').select('id').execute()).toHaveLength(2);
@@ -130,7 +132,8 @@ test('Trash empties after 30 days, and a mail’s bytes go with its last copy', 
 
   const sent = await opened(ada, 'Shared');
   expect(sent.html).toContain('Keep this');
-  unwrap(await ada.session.mail.mailbox.erase(sent.id));
+  unwrap(await ada.session.mail.mailbox.erase([sent.id]));
+  await ada.drained();
   await world.runJobs();
   const blobs = [];
   for await (const blob of world.server.context.blobs.list()) blobs.push(blob);

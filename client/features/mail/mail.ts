@@ -26,7 +26,9 @@ function createCategories({ api }: Pick<Core, 'api'>, mailbox: Mailbox) {
   };
 }
 
-export function createMail(core: Pick<Core, 'api' | 'lifetime' | 'notices' | 'platform' | 'store' | 'sync'>) {
+export function createMail(
+  core: Pick<Core, 'api' | 'lifetime' | 'notices' | 'outbox' | 'platform' | 'store' | 'sync'>,
+) {
   const mailbox = new Mailbox(core);
   const bodies = new Bodies(core, mailbox);
   raiseMailNotices(core, mailbox);

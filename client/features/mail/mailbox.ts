@@ -19,12 +19,13 @@ import {
   type MailOverview,
   type MailSummary,
 } from '@eme/protocol/features/mail/model';
-import { coalesce, Signal } from '../../core/concurrency';
+import { Signal } from '../../core/concurrency';
 import type { Core } from '../../core/core';
 import { attempt } from '../../core/result';
 import type { StoredValue } from '../../core/store/stored-value';
 import type { Table } from '../../core/store/table';
 import type { Transaction } from '../../core/store/transaction';
+import { UnsentChanges, withChange, type UnsentChange } from './unsent-changes';
 
 /** Each box keeps this many mails from one start of the app to the next. */
 const KEPT_PER_BOX = 200;
@@ -47,7 +48,7 @@ export class Mailbox {
   readonly arrived = new Signal<[Transaction, MailSummary]>();
   /** It is emitted for each change. The mail is missing if it has left this device. */
   readonly changed = new Signal<[Transaction, id: string, mail?: MailSummary]>();
-  private readonly unsentReads: Table<true>;
+  private readonly unsent: UnsentChanges;
   /** What `lookUp` found, until it is stored. */
   private readonly found = new Map<string, MailSummary | undefined>();
   private foundOverview?: MailOverview;
@@ -56,12 +57,16 @@ export class Mailbox {
   private resorts = 0;
   private isTrimmed = false;
 
-  constructor(private readonly core: Pick<Core, 'api' | 'store' | 'sync'>) {
+  constructor(private readonly core: Pick<Core, 'api' | 'lifetime' | 'outbox' | 'platform' | 'store' | 'sync'>) {
     const { store } = core;
     this.mails = store.table('mails', 16);
     this.cursors = store.table('mail-cursors');
     this.overview = store.value('mail-overview', NO_CATEGORIES);
-    this.unsentReads = store.table('mail-reads');
+    this.unsent = new UnsentChanges(
+      core,
+      (change) => this.sendChange(change),
+      (tx, id, mail) => this.put(tx, id, mail),
+    );
 
     this.sync = core.sync.addFeature('mail', ({ since }) => this.catchUp(since));
     this.sync.on(mailArrivedEvent, {
@@ -111,39 +116,61 @@ export class Mailbox {
     });
   }
 
-  move(id: string, place: Pick<MailChange, 'folder' | 'categoryId'>) {
-    return attempt(async () => {
-      const mail = await this.core.api.call(changeMailEndpoint, { id, ...place });
-      await this.core.store.transact((tx) => this.put(tx, id, mail));
-    });
+  /** Like marking and erasing, it shows at once and works offline. The server is told when it can be. */
+  move(ids: string[], place: Pick<MailChange, 'folder' | 'categoryId'>) {
+    return this.change(ids.map((id) => ({ id, ...place })));
   }
 
-  erase(id: string) {
-    return attempt(async () => {
-      await this.core.api.call(eraseMailEndpoint, { id });
-      await this.core.store.transact((tx) => this.put(tx, id, undefined));
-    });
+  markRead(ids: string[], read = true) {
+    return this.change(ids.map((id) => ({ id, read })));
   }
 
-  /** Works offline: the server is told when it can be. */
-  async markRead(id: string) {
-    await this.core.store.transact((tx) => {
-      const mail = this.mails.get(id, tx);
-      if (!mail || mail.read) return;
-      this.unsentReads.put(tx, id, true);
-      this.put(tx, id, mail);
-      const { items, unread } = this.overview.get(tx);
-      const box = boxOf(mail);
-      if (unread[box]) this.overview.set(tx, { items, unread: { ...unread, [box]: unread[box] - 1 } });
-    });
-    await this.sendReads();
+  erase(ids: string[]) {
+    return this.change(ids.map((id) => ({ id, erased: true })));
+  }
+
+  /** Each mail may have a change of its own, as when a move of several is undone. */
+  change(changes: UnsentChange[]) {
+    return attempt(() =>
+      this.core.store.transact((tx) => {
+        for (const change of changes) {
+          const before = this.mails.get(change.id, tx);
+          const after = withChange(before, change);
+          if (before && JSON.stringify(after) === JSON.stringify(before)) continue;
+          this.unsent.add(tx, change);
+          this.put(tx, change.id, after);
+          this.countUnread(tx, before, -1);
+          this.countUnread(tx, after, 1);
+        }
+      }),
+    );
+  }
+
+  private countUnread(tx: Transaction, mail: MailSummary | undefined, step: number) {
+    if (!mail || mail.read || !isInInbox(mail)) return;
+    const overview = this.overview.get(tx);
+    const count = Math.max(0, (overview.unread[boxOf(mail)] ?? 0) + step);
+    this.overview.set(tx, { ...overview, unread: { ...overview.unread, [boxOf(mail)]: count } });
+  }
+
+  private async sendChange({ erased, ...change }: UnsentChange) {
+    const { api, store } = this.core;
+    try {
+      if (!erased) return await api.call(changeMailEndpoint, change);
+      await api.call(eraseMailEndpoint, { id: change.id });
+    } catch (error) {
+      if (!isRefusal(error, 'not_found') && !isRefusal(error, 'invalid')) throw error;
+      // The mail or its category has gone meanwhile, so what the server has stands.
+      const { items, overview } = await api.call(lookUpMailEndpoint, { ids: [change.id] });
+      await store.transact((tx) => this.overview.set(tx, overview));
+      return items[0];
+    }
   }
 
   private async catchUp(since: number) {
     const { store } = this.core;
     if (!this.isTrimmed) await store.transact((tx) => this.trim(tx));
     this.isTrimmed = true;
-    await this.sendReads();
     if (since > 0) return;
     // On a new device, or after the server was restored, the log does not say what is there.
     await this.lookUp([...this.mails.entries().keys()]);
@@ -153,17 +180,8 @@ export class Mailbox {
     });
   }
 
-  private readonly sendReads = coalesce(async () => {
-    for (const id of this.unsentReads.entries().keys()) {
-      await this.core.api.call(changeMailEndpoint, { id, read: true }).catch((error: unknown) => {
-        if (!isRefusal(error, 'not_found')) throw error;
-      });
-      await this.core.store.transact((tx) => this.unsentReads.remove(tx, id));
-    }
-  });
-
   private put(tx: Transaction, id: string, given: MailSummary | undefined) {
-    const mail = given && this.unsentReads.get(id, tx) ? { ...given, read: true } : given;
+    const mail = this.unsent.applyTo(tx, given);
     for (const overtaken of this.overtaking) overtaken.add(id);
     if (JSON.stringify(mail) === JSON.stringify(this.mails.get(id, tx))) return;
     if (mail) this.mails.put(tx, id, mail);

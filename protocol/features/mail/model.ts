@@ -53,6 +53,17 @@ export type MailSummary = z.infer<typeof mailSummarySchema>;
 export const boxOf = (mail: Pick<MailSummary, 'folder' | 'categoryId'>): string =>
   (isInInbox(mail) && mail.categoryId) || mail.folder;
 
+type Place = Pick<MailSummary, 'folder' | 'categoryId'>;
+
+/** Where a move leaves a mail. */
+export function placeAfter(mail: Place, move: Partial<Place>): Place {
+  const isMovedToInbox = move.folder !== undefined && isInInbox({ folder: move.folder });
+  const categoryId = move.categoryId === undefined ? (isMovedToInbox ? null : mail.categoryId) : move.categoryId;
+  // A category is part of the inbox, so moving to one brings a mail back from Archive or Trash.
+  const folder = move.folder ?? (move.categoryId && !isInInbox(mail) ? 'other' : mail.folder);
+  return { folder, categoryId };
+}
+
 /** Lists run from the highest position down, and a page's cursor is the position of its last mail. */
 export const positionOf = ({ receivedAt, id }: Pick<MailSummary, 'receivedAt' | 'id'>) =>
   `${String(receivedAt).padStart(15, '0')}-${id}`;

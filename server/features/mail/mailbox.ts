@@ -2,9 +2,9 @@ import { Refusal } from '@eme/protocol/core/errors';
 import { mailChangedEvent, type MailChange } from '@eme/protocol/features/mail/api';
 import {
   boxOf,
-  isInInbox,
   MAILS_PER_PAGE,
   ORIGINAL,
+  placeAfter,
   positionOf,
   type MailSummary,
 } from '@eme/protocol/features/mail/model';
@@ -83,23 +83,15 @@ export async function sendAttachment(context: Context, ownerId: string, id: stri
     .send(bytes);
 }
 
-function placeAfter(mail: Tables['mails'], change: MailChange) {
-  const isMovedToInbox = change.folder !== undefined && isInInbox({ folder: change.folder });
-  const categoryId = change.categoryId === undefined ? (isMovedToInbox ? null : mail.categoryId) : change.categoryId;
-  // A category is part of the inbox, so moving to one brings a mail back from Archive or Trash.
-  const folder = change.folder ?? (change.categoryId && !isInInbox(mail) ? 'other' : mail.folder);
-  if (folder === 'sent' && !mail.outgoing) throw new Refusal('invalid', { fields: { folder: 'not_sent' } });
-  return { folder, categoryId, box: boxOf({ folder, categoryId }) };
-}
-
 export function changeMail(context: Context, ownerId: string, change: MailChange) {
   return transact(context.db, async (work) => {
     await lockLogs(work, [ownerId]);
     const mail = await requireMail(work.db, ownerId, change.id);
     if (change.categoryId) await requireCategory(work.db, ownerId, change.categoryId);
     const place = placeAfter(mail, change);
+    if (place.folder === 'sent' && !mail.outgoing) throw new Refusal('invalid', { fields: { folder: 'not_sent' } });
     const trashedAt = place.folder === 'trash' ? (mail.trashedAt ?? context.now()) : null;
-    const changed = { ...place, trashedAt, read: Number(change.read ?? mail.read) };
+    const changed = { ...place, box: boxOf(place), trashedAt, read: Number(change.read ?? mail.read) };
     await work.db.updateTable('mails').set(changed).where('id', '=', mail.id).execute();
     await appendEvent(context, work, ownerId, mailChangedEvent, { ids: [mail.id] });
     return summaryOf({ ...mail, ...changed });

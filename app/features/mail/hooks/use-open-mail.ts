@@ -19,7 +19,7 @@ export function useMailBody(id: string) {
   const load = useCallback(async () => {
     const opened = await mail.bodies.open(id);
     setResult(opened);
-    if (opened.ok) lifetime.background(mail.mailbox.markRead(id));
+    if (opened.ok) lifetime.background(mail.mailbox.markRead([id]));
   }, [mail, lifetime, id]);
   useEffect(() => void load(), [load]);
   return {
@@ -37,9 +37,9 @@ export function useMailActions(summary: MailSummary) {
   const boxes = useBoxes();
 
   function moveTo(box: Pick<Box, 'id' | 'name' | 'folder'>) {
-    const undo = () => runAction(() => mailbox.move(id, { folder, categoryId }));
+    const undo = () => runAction(() => mailbox.move([id], { folder, categoryId }));
     return runAction(
-      () => mailbox.move(id, box.folder ? { folder: box.folder } : { categoryId: box.id }),
+      () => mailbox.move([id], box.folder ? { folder: box.folder } : { categoryId: box.id }),
       () => {
         goBack();
         showToast({ text: t('moved', { box: box.name }), actionLabel: t('undo'), onPress: undo });
@@ -49,7 +49,7 @@ export function useMailActions(summary: MailSummary) {
 
   async function erase() {
     const question = { title: t('eraseTitle'), message: t('eraseMessage'), action: t('delete'), danger: true };
-    if (await askToConfirm(question)) await runAction(() => mailbox.erase(id), goBack);
+    if (await askToConfirm(question)) await runAction(() => mailbox.erase([id]), goBack);
   }
 
   function answer(kind: Answer, body: OpenedMail) {
