@@ -49,7 +49,8 @@ function keepBlurbing({ core, blurbs }: Session, { blurb, mood, reaction, planAn
 
   const stopWaiting = core.sync.finished.listen(() => {
     stopWaiting();
-    void post();
+    // The plan is posted last, so that it comes first in the strip.
+    core.lifetime.after(blurb(0).plan ? PAUSE_MS : 0, () => void post());
     void blurbs.mood.set(mood);
   });
   blurbs.tables.blurbs.changed.listen((before, after) => {

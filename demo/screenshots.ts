@@ -1,6 +1,6 @@
 // Makes the README's pictures by using the demo as a newcomer would.
 import { startServer } from '@eme/server/server';
-import { chromium } from '@playwright/test';
+import { chromium, expect } from '@playwright/test';
 import { chromiumOptions, ensureChromium } from '../scripts/chromium';
 import { buildWebIfStale, WEB_ROOT } from '../scripts/web-build';
 import { CAST } from './cast';
@@ -31,17 +31,21 @@ async function shoot(name: string) {
   await page.screenshot({ path: `docs/pictures/${name}.png` });
 }
 
+// As in an installed app, which Chromium promises lasting storage.
+await page.addInitScript('StorageManager.prototype.persist = async () => true');
 await page.goto(server.url);
 await press('Create account');
 const fields = { 'Display name': 'Wren', Handle: 'wren', Email: 'wren@example.org', Password: 'only for the pictures' };
 for (const [name, text] of Object.entries(fields)) await type(name, text);
 await press('Create account');
+await press(`See ${CAST.length} requests`);
 for (let waiting = CAST.length; waiting > 0; waiting--) {
-  await press(`Requests, ${waiting} new`);
+  await expect(page.getByRole('button', { name: 'Accept' })).toHaveCount(waiting);
+  await page.waitForTimeout(SETTLE_MS);
   await press('Accept');
-  await page.getByRole('log').waitFor();
-  await press('Back');
 }
+await page.getByRole('log').waitFor();
+await press('Back');
 
 await press(/^Your blurb/);
 await type('Blurb text', 'Climbing after work? 🧗');

@@ -35,7 +35,7 @@ export function SpeechBubble({ color, large = false, isRefused = false, isTight 
         {children}
       </View>
       {/* Again over the bubble's shadow, so that the two read as one shape. */}
-      <View style={[root, styles.under]} />
+      {!isTight && <View style={root} />}
       <View style={[styles.dot(color, unit * 0.55, -unit * 1.15, -unit * 1.95), styles.lifted]} />
       {tag && <View style={styles.tag(large)}>{tag}</View>}
     </View>
@@ -106,8 +106,6 @@ const styles = StyleSheet.create((theme) => ({
     borderRadius: size,
     backgroundColor: theme.colors[color],
   }),
-  // Only its lower part, so that it covers nothing inside the bubble.
-  under: { borderTopLeftRadius: 0, borderTopRightRadius: 0, transform: [{ scaleY: 0.7 }], transformOrigin: 'bottom' },
   tag: (large: boolean) => ({ position: 'absolute', top: large ? -20 : -15, right: large ? 8 : -2 }),
   mention: { fontWeight: '700' },
 }));
