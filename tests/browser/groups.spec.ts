@@ -1,4 +1,4 @@
-import { unwrap } from '../support/device';
+import { PASSWORD, unwrap } from '../support/device';
 import type { Phone } from '../support/phone';
 import { expect, friends, test } from './fixtures';
 
@@ -120,4 +120,32 @@ test('after a friend starts over, one tap lets them back into a group and one se
   await a.page.waitForResponse(/\/users\//);
   await expect(a.text(/as a request/)).toHaveCount(0);
   await expect(a.field('Message')).toBeVisible();
+});
+
+test('a recovered phone shows one line for what is missing, and asks before it counts an unproven admin', async ({ world, openPhone }) => {
+  const { ada, bo, others } = await friends(world, 'Cy Dahl');
+  const [cy] = others;
+  const groupId = await ada.startChat([bo, cy], 'Climbers');
+  await ada.say(groupId, 'Thursday?');
+  await Promise.all([bo, cy].map((device) => device.message(groupId, 'Thursday?')));
+  const words = await cy.makePhrase();
+  await cy.kill();
+  for (const text of ['At seven', 'By the bridge']) await bo.say(groupId, text);
+  await world.request('POST', '/account/deletion', { token: ada.accessToken, body: { password: PASSWORD } });
+  await expect.poll(() => bo.chat(groupId).adminIds).toEqual([bo.id]);
+  bo.setOnline(false);
+
+  const c = await openPhone(await world.recoveredDevice(cy, words));
+  await c.button('Climbers').click();
+  await expect(c.timeline.getByText(/Messages are missing here/)).toHaveCount(1);
+  await check(c, 'gap');
+  bo.setOnline(true);
+  for (const text of ['At seven', 'By the bridge']) await expect(c.timeline).toContainText(text);
+  await expect(c.timeline.getByText(/Messages are missing here/)).toHaveCount(0);
+
+  await c.button('Check who is in this group').click();
+  await expect(c.dialog).toContainText(/Bo Berg.*As admin/);
+  await check(c, 'review');
+  await c.confirm('Confirm them');
+  await expect(c.button('Check who is in this group')).toBeHidden();
 });

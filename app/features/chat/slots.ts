@@ -47,6 +47,8 @@ declare module '@/core/feature' {
     ChatHeaderButton?: ComponentType<{ chat: Chat }>;
     /** Between an open chat's header and its messages. `peerId` is missing in a group. */
     ChatBanner?: ComponentType<{ chatId: string; peerId?: string }>;
+    /** Stands in for the notice that the first message to someone is a request. */
+    ChatRequestNotice?: ComponentType<{ chatId: string; children: ReactNode }>;
     /** Mounted for as long as a chat is open, for viewers and sheets. */
     ChatOverlay?: ComponentType;
     ChatSettingsRow?: ComponentType<{ chat: Chat }>;

@@ -1,7 +1,7 @@
 import type { Link } from '@eme/protocol/features/invitations/link';
 import type { AppFeature } from '@/core/feature';
 import { LinkOpener, VisitorLinkOpener } from './components/link-openers';
-import { ChatListNotices, ChatNotice, GroupLinkRow } from './components/notices';
+import { ChatListNotices, ChatNotice, GroupLinkRow, RequestNotice } from './components/notices';
 import { GroupLink } from './screens/GroupLink';
 import { Invitation } from './screens/Invitation';
 import { InvitationWelcome } from './screens/InvitationWelcome';
@@ -22,6 +22,7 @@ export const invitationsFeature: AppFeature = {
   SignInNotice: VisitorLinkOpener,
   Overlay: LinkOpener,
   ChatListNotice: ChatListNotices,
+  ChatRequestNotice: RequestNotice,
   ChatBanner: ChatNotice,
   ChatSettingsRow: GroupLinkRow,
 };

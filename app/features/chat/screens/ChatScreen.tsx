@@ -12,7 +12,7 @@ import { goHome } from '@/core/navigation/navigator';
 import { useRouteParams } from '@/core/navigation/routes';
 import { useWatchThread } from '@/core/navigation/use-is-watched';
 import { useSession, useTableRow } from '@/core/session';
-import { Slot } from '@/core/Slot';
+import { Slot, WrappingSlot } from '@/core/Slot';
 import { usePeopleTexts } from '@/features/people';
 import { VerificationNotice } from '@/features/trust';
 import { ChatHeader } from '../components/ChatHeader';
@@ -71,7 +71,9 @@ const OpenChat = memo(function OpenChat({ chatId, title, peerId, isGroup, isMemb
   return (
     <OpenChatContext value={shared}>
       {canWrite && account === 'exists' && isNewRequest && (
+        <WrappingSlot name="ChatRequestNotice" chatId={chatId}>
         <NoticeStrip icon={Hourglass} text={t('awaitingAcceptance', { name: title })} />
+        </WrappingSlot>
       )}
       {peerId && <VerificationNotice userId={peerId} chatId={chatId} />}
       {isGroup && isMember && <GroupNotices chatId={chatId} />}

@@ -3,6 +3,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Link from 'lucide-react-native/icons/link';
 import UserPlus from 'lucide-react-native/icons/user-plus';
+import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { askToConfirm } from '@/components/confirm';
 import { NoticeStrip } from '@/components/NoticeStrip';
@@ -56,12 +57,18 @@ export function ChatListNotices() {
   );
 }
 
+/** Someone who has followed a friend link is told of that, and not of a request. */
+export function RequestNotice({ chatId, children }: { chatId: string; children: ReactNode }) {
+  return useTableRow(useSession().invitations.joining.pending, chatId) ? null : children;
+}
+
 export function ChatNotice({ chatId, peerId }: { chatId: string; peerId?: string }) {
   return peerId ? <PendingStrip chatId={chatId} /> : <JoinRequestStrip chatId={chatId} />;
 }
 
 export function GroupLinkRow({ chat }: { chat: Chat }) {
   const t = useInvitationTexts();
-  if (!chat.adminIds.includes(useSession().userId)) return null;
+  const { userId } = useSession();
+  if (!chat.adminIds.includes(userId)) return null;
   return <OptionRow icon={Link} label={t('groupLink')} onPress={() => goTo('GroupLink', { chatId: chat.id })} />;
 }

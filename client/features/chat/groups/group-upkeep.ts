@@ -1,7 +1,7 @@
 import { deviceIdOf } from '@eme/protocol/core/devices';
 import { successorIn } from '@eme/protocol/features/chat/group-revision';
-import { coalesce } from '../../../core/concurrency';
 import type { Core } from '../../../core/core';
+import { CatchUp } from '../../../core/sync/catch-up';
 import { ifStillAllowed } from '../../../core/sync/restore';
 import type { Chats } from '../chats';
 import { isMemberOf, type Chat } from '../model';
@@ -19,6 +19,7 @@ const hasLeftUnsigned = (chat: Chat, userId: string) => chat.memberIds.length > 
 /** Signs what a group needs without anybody asking. Each duty follows from the group's state, so none can be lost. */
 export class GroupUpkeep {
   private readonly due = new Set<string>();
+  private readonly catchUp: CatchUp;
 
   constructor(
     private readonly core: Pick<Core, Needs>,
@@ -28,10 +29,21 @@ export class GroupUpkeep {
     private readonly signer: GroupSigner,
     private readonly groups: Groups,
   ) {
+    const isConnected = () => core.sync.phase.getState() !== 'idle' && !core.lifetime.ended;
+    this.catchUp = new CatchUp(core.lifetime, isConnected, async () => {
+      const ids = [...this.due];
+      this.due.clear();
+      try {
+        if (core.settings.access === 'approved') await this.tendAll(ids);
+      } catch (error) {
+        for (const id of ids) this.due.add(id);
+        throw error;
+      }
+    });
     const everyId = () => chats.table.all().flatMap(({ id, type }) => (type === 'group' ? id : []));
     core.sync.addFeature('groups', () => {
       for (const id of everyId()) this.due.add(id);
-      return this.tendDue();
+      return this.catchUp.run();
     });
     store.changed.listen((groupId) => this.schedule([groupId]));
     core.settings.approval.rows.subscribe(() => this.schedule(everyId()));
@@ -42,14 +54,11 @@ export class GroupUpkeep {
 
   schedule(groupIds: string[]) {
     for (const id of groupIds) this.due.add(id);
-    if (this.core.sync.phase.getState() !== 'idle') this.core.lifetime.background(this.tendDue());
+    void this.catchUp.run();
   }
 
-  private readonly tendDue = coalesce(async () => {
+  private async tendAll(ids: string[]) {
     const { logs, store } = this.core;
-    const ids = [...this.due];
-    this.due.clear();
-    if (this.core.settings.access !== 'approved') return;
     await this.chains.ensure(ids.filter((id) => this.chats.table.get(id)?.onServer));
     const ahead = ids.flatMap((id) => this.store.table.get(id) ?? []).filter(({ isAheadOfLog }) => isAheadOfLog);
     if (ahead.length > 0) {
@@ -60,15 +69,16 @@ export class GroupUpkeep {
             this.store.table.patch(tx, revision.groupId, { isAheadOfLog: undefined });
       });
     }
-    for (const id of ids) if (this.core.deviceLists.isListed) await ifStillAllowed(this.tend(id));
-  });
+    for (const id of ids) await ifStillAllowed(this.tend(id));
+  }
 
   private async tend(groupId: string) {
     const { userId } = this.core;
     const chat = this.chats.table.get(groupId);
     const group = this.store.table.get(groupId);
     if (!chat || chat.state === 'declined') return;
-    if (!group) return hasLeftUnsigned(chat, userId) ? undefined : this.signer.ensureSigned(groupId);
+    const wasDiscarded = !chat.onServer && chat.lastActivityAt === null;
+    if (!group) return wasDiscarded || hasLeftUnsigned(chat, userId) ? undefined : this.signer.ensureSigned(groupId);
     if (group.withheldHash) await this.chains.refresh(groupId);
     if (this.isSuccessorIn(group)) return this.takeOver(groupId);
     if (!chat.adminIds.includes(userId)) return;

@@ -1,0 +1,76 @@
+import { statusOf } from '@eme/client/features/chat/model';
+import { describe, expect, test } from 'vitest';
+import { loadSnapshot } from '../releases/snapshot';
+import { unwrap } from '../support/device';
+import { linesOf } from '../support/groups';
+import { codeOf, createWorld, eventually } from '../support/setup';
+import { until } from '../support/until';
+
+/**
+ * Saved by release 0.1.0. Ada started "Summer cabin" with Bo and Cy, and invited Eve. While Cy and Eve were offline, she
+ * renamed it "Winter cabin", added Dina, withdrew Eve's invitation and wrote a message.
+ */
+async function beforeUpgrade() {
+  const world = await createWorld({ DATABASE_URL: '' });
+  const [ada, bo, cy, dina, eve] = await loadSnapshot(world, 'tests/chat/group-of-0.1.0.json.gz');
+  const groupId = ada.session.chat.chats.table.all().find(({ type }) => type === 'group').id;
+  return { world, ada, bo, cy, dina, eve, groupId };
+}
+
+describe('a group that 0.1.0 stored', () => {
+  test('is signed by the first member who updates, goes on with no new line, and its titles leave the server', async () => {
+    const { world, ada, bo, dina, groupId } = await beforeUpgrade();
+    const before = await linesOf(ada, groupId);
+    for (const device of [bo, ada, dina, bo]) await device.reconnect();
+    await bo.say(groupId, 'after the update');
+    await dina.message(groupId, 'after the update');
+    await eventually(() => linesOf(ada, groupId)).toEqual([...before, 'after the update']);
+    expect(ada.chat(groupId)).toMatchObject({ title: 'Winter cabin', adminIds: [ada.id], memberIds: { length: 4 } });
+    expect(statusOf(await ada.message(groupId, 'hello'), ada.chat(groupId).theirs)).toBe('read');
+    expect(world.dataFiles().some((file) => file.includes('er cabin'))).toBe(false);
+
+    unwrap(await ada.session.chat.groups.change(groupId, { type: 'remove', userId: dina.id }));
+    await eventually(() => bo.chat(groupId).memberIds).toHaveLength(3);
+  });
+
+  test('keeps messages waiting for a member who has not updated, and repair delivers them afterwards', async () => {
+    const { ada, cy, groupId } = await beforeUpgrade();
+    await ada.reconnect();
+    await ada.say(groupId, 'before Cy has updated');
+    const message = await ada.message(groupId, 'before Cy has updated');
+    const statusForCy = async () =>
+      unwrap(await ada.session.chat.deliveries.listFor(groupId, message)).find(({ userId }) => userId === cy.id).status;
+    expect(await statusForCy()).toBe('waiting');
+
+    await cy.reconnect();
+    await eventually(async () => (await cy.texts(groupId)).slice(-2)).toEqual(['waiting for cy', 'before Cy has updated']);
+    await eventually(() => cy.chat(groupId).title).toBe('Winter cabin');
+    await eventually(statusForCy).toBe('delivered');
+  });
+
+  test('counts a member whom a device did not know only once its user confirms them', async () => {
+    const { cy, dina, groupId } = await beforeUpgrade();
+    for (const device of [dina, cy]) await device.reconnect();
+    await eventually(() => linesOf(cy, groupId)).toContain('unconfirmed');
+    expect(cy.chat(groupId).memberIds).not.toContain(dina.id);
+    await cy.say(groupId, 'who is that?');
+    expect(cy.traffic.filter((text) => text.startsWith('{"type":"message.send"')).flatMap((text) => JSON.parse(text).data.wraps)).not.toContainEqual(
+      expect.objectContaining({ deviceId: dina.core.deviceId }),
+    );
+    await dina.say(groupId, 'it is me');
+    await until(() => cy.session.chat.repair.wanted.all().length === 1);
+
+    const { groups } = cy.session.chat;
+    unwrap(await groups.confirm(groupId, groups.store.table.get(groupId)));
+    await cy.message(groupId, 'it is me');
+    await cy.say(groupId, 'welcome');
+    await dina.message(groupId, 'welcome');
+  });
+
+  test('is no longer a request for someone whose invitation was withdrawn', async () => {
+    const { ada, eve, groupId } = await beforeUpgrade();
+    for (const device of [ada, eve]) await device.reconnect();
+    expect(await codeOf(eve.session.chat.requests.accept(groupId))).toBe('invitation_withdrawn');
+    expect(eve.chat(groupId).state).toBe('declined');
+  });
+});
