@@ -122,7 +122,10 @@ test('after a friend starts over, one tap lets them back into a group and one se
   await expect(a.field('Message')).toBeVisible();
 });
 
-test('a recovered phone shows one line for what is missing, and asks before it counts an unproven admin', async ({ world, openPhone }) => {
+test('a recovered phone shows one line for what is missing, and asks before it counts an unproven admin', async ({
+  world,
+  openPhone,
+}) => {
   const { ada, bo, others } = await friends(world, 'Cy Dahl');
   const [cy] = others;
   const groupId = await ada.startChat([bo, cy], 'Climbers');

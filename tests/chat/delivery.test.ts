@@ -1,7 +1,6 @@
 import { statusOf } from '@eme/client/features/chat/model';
 import { DAY, MINUTE } from '@eme/protocol/core/time';
 import { describe, expect, test } from 'vitest';
-import { unwrap } from '../support/device';
 import { codeOf, createWorld, eventually, twoFriends } from '../support/setup';
 import { until } from '../support/until';
 
@@ -39,7 +38,8 @@ describe('delivery', () => {
     await world.befriend(ada, cy);
     const groupId = await ada.startChat([bo, cy], 'Trip');
     await until(
-      () => ada.core.logs.cursorOf(groupId) === 2 && !ada.session.chat.groups.store.table.get(groupId).isAheadOfLog,
+      () =>
+        ada.core.logs.cursorOf(groupId) === 2 && ada.session.chat.groups.store.table.get(groupId).logIsAt === undefined,
     );
     let lost = 0;
     // Catching up would tell the sender too, so that is held back until the retries are over.

@@ -43,7 +43,10 @@ describe('a group that 0.1.0 stored', () => {
     expect(await statusForCy()).toBe('waiting');
 
     await cy.reconnect();
-    await eventually(async () => (await cy.texts(groupId)).slice(-2)).toEqual(['waiting for cy', 'before Cy has updated']);
+    await eventually(async () => (await cy.texts(groupId)).slice(-2)).toEqual([
+      'waiting for cy',
+      'before Cy has updated',
+    ]);
     await eventually(() => cy.chat(groupId).title).toBe('Winter cabin');
     await eventually(statusForCy).toBe('delivered');
   });
@@ -54,9 +57,11 @@ describe('a group that 0.1.0 stored', () => {
     await eventually(() => linesOf(cy, groupId)).toContain('unconfirmed');
     expect(cy.chat(groupId).memberIds).not.toContain(dina.id);
     await cy.say(groupId, 'who is that?');
-    expect(cy.traffic.filter((text) => text.startsWith('{"type":"message.send"')).flatMap((text) => JSON.parse(text).data.wraps)).not.toContainEqual(
-      expect.objectContaining({ deviceId: dina.core.deviceId }),
-    );
+    expect(
+      cy.traffic
+        .filter((text) => text.startsWith('{"type":"message.send"'))
+        .flatMap((text) => JSON.parse(text).data.wraps),
+    ).not.toContainEqual(expect.objectContaining({ deviceId: dina.core.deviceId }));
     await dina.say(groupId, 'it is me');
     await until(() => cy.session.chat.repair.wanted.all().length === 1);
 

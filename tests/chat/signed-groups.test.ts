@@ -1,8 +1,10 @@
 import { pairIdOf } from '@eme/protocol/core/ids';
 import { membershipChangedEvent } from '@eme/protocol/features/chat/conversations';
 import { parseRevision, revisionStatement } from '@eme/protocol/features/chat/group-revision';
+import { messageNewEvent } from '@eme/protocol/features/chat/messages';
 import { transact } from '@eme/server/core/database/database';
 import { appendEvent, createLog } from '@eme/server/core/logs/append';
+import { appendEnvelope } from '@eme/server/core/logs/append-envelope';
 import { headOf, storeRevision } from '@eme/server/features/chat/group-revisions';
 import { describe, expect, test } from 'vitest';
 import { restoreFrom, takeBackup } from '../hosting/support';
@@ -175,6 +177,26 @@ describe('a group and a server that hides things', () => {
     await bo.reconnect();
     await ada.message(groupId, 'finally');
     expect(wrappedFor(bo)).not.toContain(cy.core.deviceId);
+  });
+
+  test('a removed member is not heard again, even while the server holds a later revision back from the log', async () => {
+    const { world, ada, bo, cy, groupId, change } = await trio();
+    const { userIds, identities, addressed } = await cy.session.chat.readers.of(groupId);
+    unwrap(await change(ada, { type: 'remove', userId: cy.id }));
+    await until(() => bo.chat(groupId).memberIds.length === 2);
+    const header = { class: 'message', scope: groupId, id: cy.session.chat.chats.newId(), addressed };
+    const content = { kind: 'text', text: 'still here' };
+    const { envelope } = await cy.core.sealer.seal({ header, content, userIds, identities });
+
+    bo.setOnline(false);
+    unwrap(await change(ada, { type: 'details', title: 'Renamed' }));
+    await transact(world.db, (work) => appendEnvelope(world.server.context, work, groupId, messageNewEvent, envelope));
+    // The revision's entry goes missing, and the next one makes the device fetch both ahead of the log.
+    await world.db.deleteFrom('entries').where('type', '=', 'group.revised').execute();
+    unwrap(await change(ada, { type: 'role', userId: bo.id, isAdmin: true }));
+    await bo.reconnect();
+    await until(() => bo.chat(groupId).adminIds.includes(bo.id));
+    expect(await bo.texts(groupId)).toEqual(['hello']);
   });
 
   test("a direct chat's id is never taken for a group's", async () => {

@@ -97,9 +97,11 @@ export class Readers {
       this.groups.put(tx, { ...group, withheldHash: addressed });
       await this.groups.write(tx, chat.id, [{ notice: 'withheld', userIds: [senderId] }]);
     }
-    if (isPresent || !group.isAheadOfLog) return isPresent;
-    const earlier = await this.groups.memberAt(tx, chat.id, addressed, senderId);
-    return earlier !== undefined && this.groups.isCurrent(earlier, tx);
+    if (isPresent || group.logIsAt === undefined) return isPresent;
+    const named = await this.groups.revisionAt(tx, chat.id, addressed);
+    if (!named || named.revision.n < group.logIsAt || named.unconfirmedIds.includes(senderId)) return false;
+    const member = memberIn(named.revision, senderId);
+    return member !== undefined && this.groups.isCurrent(member, tx);
   }
 
   /** Whether this person, as they are now, was among those whom a header addressed, and may still read. */

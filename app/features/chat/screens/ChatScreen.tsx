@@ -72,7 +72,7 @@ const OpenChat = memo(function OpenChat({ chatId, title, peerId, isGroup, isMemb
     <OpenChatContext value={shared}>
       {canWrite && account === 'exists' && isNewRequest && (
         <WrappingSlot name="ChatRequestNotice" chatId={chatId}>
-        <NoticeStrip icon={Hourglass} text={t('awaitingAcceptance', { name: title })} />
+          <NoticeStrip icon={Hourglass} text={t('awaitingAcceptance', { name: title })} />
         </WrappingSlot>
       )}
       {peerId && <VerificationNotice userId={peerId} chatId={chatId} />}

@@ -43,6 +43,13 @@ const NOTHING: Fetched = { revisions: [], goneIds: [] };
 const membersOf = ({ memberIds, adminIds }: Chat): Member[] =>
   memberIds.map((userId) => ({ userId, identity: null, isAdmin: adminIds.includes(userId) }));
 
+/** Leaves out whatever the server has put before the revision with this hash that does not lead to it. */
+function chainThrough(revisions: ParsedRevision[], hash?: string) {
+  let start = revisions.findIndex((each) => each.hash === hash);
+  while (start > 0 && revisions[start]?.revision.previousHash === revisions[start - 1]?.hash) start--;
+  return revisions.slice(Math.max(0, start));
+}
+
 /** Follows each group's chain of revisions: from its log, or by asking the server when that is not enough. */
 export class GroupChains {
   private readonly checks: RevisionChecks;
@@ -139,8 +146,8 @@ export class GroupChains {
     const group = this.groups.table.get(groupId, tx);
     if (!next || !group) return;
     const step = await this.checks.next(tx, group, next);
-    if (step) this.take(tx, next, { ...step.group, isAheadOfLog: undefined });
-    else if (next.hash === group.hash) this.groups.put(tx, { ...group, isAheadOfLog: undefined });
+    if (step) this.take(tx, next, { ...step.group, logIsAt: undefined });
+    else if (next.hash === group.hash) this.groups.put(tx, { ...group, logIsAt: undefined });
     const lines = step?.lines ?? (await this.groups.takeWaitingLines(tx, groupId, next.hash));
     await this.groups.write(tx, groupId, lines, { seq, at });
   }
@@ -150,28 +157,26 @@ export class GroupChains {
     this.groups.put(tx, group);
   }
 
-  private async meet(tx: Transaction, groupId: string, { revisions, goneIds }: Fetched) {
+  private async meet(tx: Transaction, groupId: string, { revisions: fetched, goneIds }: Fetched) {
     const { userId, settings } = this.core;
     const chat = this.chats.table.get(groupId, tx);
-    const last = revisions.at(-1);
+    const last = fetched.at(-1);
     if (!chat || !last || this.groups.table.get(groupId, tx)) return;
     const shared = settings.get(groupHeadKeyOf(groupId), tx);
     const known = !shared && chat.onServer && isMemberOf(chat, userId) ? membersOf(chat) : undefined;
-    const sharedIndex = revisions.findIndex(({ hash }) => hash === shared?.hash);
-    const start = known ? 0 : revisions.findIndex(({ revision }) => this.checks.namesMe(tx, revision));
+    const revisions = chainThrough(fetched, shared?.hash);
+    const start = revisions.findIndex(
+      ({ revision, hash }) => known !== undefined || hash === shared?.hash || this.checks.namesMe(tx, revision),
+    );
 
-    // Up to the head that the user's other devices have taken, the hashes are proof enough.
-    let group: Group | undefined;
-    for (const [index, next] of revisions.entries()) {
-      if (index < start && index !== sharedIndex) continue;
-      let step: Step | undefined = group
-        ? await this.checks.next(tx, group, next)
-        : await this.checks.first(
-            tx,
-            next,
-            shared && sharedIndex < 0 ? membersOf({ ...chat, memberIds: [userId] }) : known,
-          );
-      if (shared && index === sharedIndex) {
+    // Someone who has started over is in none of the revisions, and only follows the group from outside.
+    let group = start < 0 ? this.checks.taken(tx, last) : undefined;
+    for (const next of start < 0 ? [] : revisions.slice(start)) {
+      let step: Step | undefined = await (group
+        ? this.checks.next(tx, group, next)
+        : this.checks.first(tx, next, known));
+      // The user's other devices have checked this one already, perhaps while its signer could still be checked.
+      if (next.hash === shared?.hash) {
         const { unconfirmedIds, unconfirmedAdminIds } = shared;
         const lines = step?.lines.filter(({ notice }) => !notice.startsWith('unconfirmed')) ?? [];
         step = { group: { ...this.checks.taken(tx, next), unconfirmedIds, unconfirmedAdminIds }, lines };
@@ -181,18 +186,16 @@ export class GroupChains {
       this.groups.keep(tx, next, group.unconfirmedIds, known ? undefined : step.lines);
       if (known) await this.groups.write(tx, groupId, step.lines);
     }
-    if (start < 0) group ??= this.checks.taken(tx, last);
     if (!group) return;
-    // The server lacks the head that the user's other devices have, so it may be showing an old or a false branch.
-    const doubt =
-      shared &&
-      sharedIndex < 0 &&
-      unconfirmedBeyond(
-        group.revision.members.filter((member) => member.userId === userId),
-        group.revision,
-        this.checks.isCurrentIn(tx),
-      );
-    this.groups.put(tx, { ...group, ...doubt, forkHash: doubt ? shared.hash : undefined, goneIds, isAheadOfLog: true });
+    const lacksShared = shared && !revisions.some(({ hash }) => hash === shared.hash);
+    const met = lacksShared ? this.doubted(tx, group, shared.hash) : { ...group, logIsAt: shared?.n ?? 0 };
+    this.groups.put(tx, { ...met, goneIds });
+  }
+
+  /** The server lacks the head that the user's other devices have, so it may be showing an old or a false branch. */
+  private doubted(tx: Transaction, group: Group, forkHash: string): Group {
+    const user = group.revision.members.filter(({ userId }) => userId === this.core.userId);
+    return { ...group, ...unconfirmedBeyond(user, group.revision, this.checks.isCurrentIn(tx)), forkHash };
   }
 
   private async extend(tx: Transaction, groupId: string, { revisions, goneIds }: Fetched) {
@@ -200,7 +203,7 @@ export class GroupChains {
       const group = this.groups.table.get(groupId, tx);
       const step = group && (await this.checks.next(tx, group, next));
       if (!step) continue;
-      this.take(tx, next, { ...step.group, isAheadOfLog: true });
+      this.take(tx, next, { ...step.group, logIsAt: group.logIsAt ?? group.revision.n });
       await this.groups.write(tx, groupId, step.lines);
     }
     await this.noteGone(tx, groupId, goneIds);
@@ -229,7 +232,7 @@ export class GroupChains {
     }
     if (!group || !hasBranched) return;
     const doubted = { ...group, ...unconfirmedBeyond(confirmedIn(mine), group.revision, this.checks.isCurrentIn(tx)) };
-    const forked = { ...doubted, isAheadOfLog: true, forkHash: hasUnconfirmed(doubted) ? mine.hash : undefined };
+    const forked = { ...doubted, forkHash: hasUnconfirmed(doubted) ? mine.hash : undefined };
     this.groups.put(tx, forked);
     const lines = [...linesFor(confirmedIn(mine), forked, undefined), ...doubtLinesFor(mine, forked)];
     await this.groups.write(tx, groupId, [{ notice: 'forked' }, ...lines]);

@@ -147,12 +147,6 @@ export class GroupStore {
     return parsed && { ...parsed, unconfirmedIds: record.unconfirmedIds };
   }
 
-  /** A member as an earlier revision named them, if they counted there. */
-  async memberAt(tx: Transaction, groupId: string, hash: string, userId: string) {
-    const found = await this.revisionAt(tx, groupId, hash);
-    return found && !found.unconfirmedIds.includes(userId) ? memberIn(found.revision, userId) : undefined;
-  }
-
   async takeWaitingLines(tx: Transaction, groupId: string, hash: string) {
     const record = await tx.get<RevisionRecord>(recordName(groupId, hash));
     if (record?.lines) tx.set(recordName(groupId, hash), { ...record, lines: undefined });

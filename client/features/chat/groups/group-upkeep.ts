@@ -60,13 +60,13 @@ export class GroupUpkeep {
   private async tendAll(ids: string[]) {
     const { logs, store } = this.core;
     await this.chains.ensure(ids.filter((id) => this.chats.table.get(id)?.onServer));
-    const ahead = ids.flatMap((id) => this.store.table.get(id) ?? []).filter(({ isAheadOfLog }) => isAheadOfLog);
+    const ahead = ids.flatMap((id) => this.store.table.get(id) ?? []).filter(({ logIsAt }) => logIsAt !== undefined);
     if (ahead.length > 0) {
       await logs.catchUp(ahead.map(({ revision }) => revision.groupId));
       await store.transact((tx) => {
         for (const { revision, hash } of ahead)
           if (this.store.table.get(revision.groupId, tx)?.hash === hash)
-            this.store.table.patch(tx, revision.groupId, { isAheadOfLog: undefined });
+            this.store.table.patch(tx, revision.groupId, { logIsAt: undefined });
       });
     }
     for (const id of ids) await ifStillAllowed(this.tend(id));

@@ -24,8 +24,8 @@ export interface Group {
   forkHash?: string;
   /** A head that a member sealed by, and that the server has not shown. */
   withheldHash?: string;
-  /** The revisions were fetched ahead of the log, which may still hold messages from before them. */
-  isAheadOfLog?: boolean;
+  /** The revisions after this number were fetched ahead of the log, which may still hold messages from members since removed. */
+  logIsAt?: number;
   /** False for someone who has started over and has not been let back in. */
   hasBeenMember: boolean;
 }
