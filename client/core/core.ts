@@ -45,10 +45,16 @@ export function createCore({ platform, userId, api, keys, store, files }: CoreIn
 
   const dayKeys = new DayKeys({ platform, store, clock, syncedUntil });
   const deviceLists = new DeviceLists({ platform, api, store, dayKeys, userId, deviceId });
-  const identities: Identities = new Identities({ userId, deviceLists, upgrade, settings: () => settings });
+  const identities: Identities = new Identities({
+    userId,
+    deviceId: keys.deviceId,
+    deviceLists,
+    upgrade,
+    settings: () => settings,
+  });
   const sealer = new Sealer({ platform, userId, keys, dayKeys, deviceLists, identities, upgrade });
   const states = new SealedState(platform, api, connection, clock, deviceLists, sealer);
-  const ownList = new OwnList({ platform, api, keys, deviceLists, states, upgrade, userId });
+  const ownList = new OwnList({ platform, api, keys, deviceLists, upgrade, userId });
   // The settings add their own step after this one.
   sync.beforeLogs(() => ownList.catchUp());
   const settings: PrivateSettings = new PrivateSettings({

@@ -139,6 +139,6 @@ export class SealedState {
     if (!delivery) return null;
     const { header } = delivery;
     if (header.senderId !== ownerId || header.revision !== revision) return { ok: false, reason: 'forged' };
-    return this.sealer.open(delivery, { class: classOfSlot(slot), scope: slot }, schema, tx);
+    return this.sealer.open(delivery, { class: classOfSlot(slot), scope: slot, isState: true }, schema, tx);
   }
 }

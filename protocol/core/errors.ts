@@ -43,6 +43,7 @@ export const ERRORS = {
   phrase_length: [0, 'A recovery phrase has twelve words'],
   phrase_word: [0, 'A word is not one that a recovery phrase can have'],
   phrase_wrong: [0, "That is not this account's recovery phrase"],
+  no_backup: [0, 'The server gave no settings that the recovery phrase opens'],
   too_many_devices: [409, 'The account has the most devices it can have'],
 
   // Sealed state

@@ -1,6 +1,7 @@
 import { z } from 'zod';
+import { base64Of } from './bytes';
 import { defineEndpoint, defineEvent } from './contract';
-import { deliverySchema, envelopeSchema, headerSchema } from './envelope/format';
+import { deliverySchema, DIGEST_BYTES, envelopeSchema, headerSchema } from './envelope/format';
 import { idSchema, sequenceSchema } from './ids';
 import { MINUTE } from './time';
 
@@ -67,3 +68,12 @@ export const SETTINGS_SLOT = 'settings';
 export const RECOVERABLE_SLOTS = [SETTINGS_SLOT, 'archive'];
 export const MAX_SETTINGS_BYTES = MAX_STATE_BYTES;
 export const settingsUpdatedEvent = defineEvent('settings.updated', stateUpdateSchema);
+
+export const recoverableDigestsEndpoint = defineEndpoint({
+  method: 'GET',
+  path: '/state/digests',
+  summary: "Get the digests of the caller's settings and archive index, for a removal to name",
+  access: 'device',
+  input: z.object({}),
+  reply: z.object({ digests: z.array(base64Of(DIGEST_BYTES)).max(RECOVERABLE_SLOTS.length) }),
+});

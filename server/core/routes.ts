@@ -7,7 +7,13 @@ import {
 } from '@eme/protocol/core/devices';
 import { Refusal } from '@eme/protocol/core/errors';
 import { listLogsEndpoint, readLogsEndpoint, reportSyncedEndpoint } from '@eme/protocol/core/logs';
-import { classOfSlot, SETTINGS_SLOT, stateChangesEndpoint, writeStateEndpoint } from '@eme/protocol/core/sealed-state';
+import {
+  classOfSlot,
+  recoverableDigestsEndpoint,
+  SETTINGS_SLOT,
+  stateChangesEndpoint,
+  writeStateEndpoint,
+} from '@eme/protocol/core/sealed-state';
 import { HISTORY_COOKIE, refreshEndpoint } from '@eme/protocol/core/session';
 import { DAY, HOUR, SECOND } from '@eme/protocol/core/time';
 import { z } from 'zod';
@@ -21,7 +27,7 @@ import { openApiOf } from './http/openapi';
 import { pruneLogs } from './logs/prune';
 import { listLogs, readLogs } from './logs/read';
 import { refreshSession, requireListed, sweepSessions } from './sessions';
-import { stateChanges } from './state/changes';
+import { recoverableDigestsOf, stateChanges } from './state/changes';
 import { settingsRules } from './state/rules';
 import { sweepExpiredStates } from './state/sweep';
 import { writeState } from './state/write';
@@ -76,6 +82,9 @@ export function registerCore(context: Context, { router, stateRules }: Registrie
   router.on(stateChangesEndpoint, ({ classes, known }, { deviceId }) =>
     stateChanges(context, deviceId, classes, known),
   );
+  router.on(recoverableDigestsEndpoint, async (_input, { userId }) => ({
+    digests: await recoverableDigestsOf(context, userId),
+  }));
 
   jobs.every(20 * SECOND, 'erase expired state', () => sweepExpiredStates(context));
   jobs.every(HOUR, 'mark dormant devices', () => markDormantDevices(context));

@@ -87,6 +87,7 @@ export const triesIn = (scene: Scene): Record<string, Try | Try[]> => {
     ),
     'POST /logs/synced': asEve(200, { deviceId, until: 0 }),
     'PUT /state/{slot}': asEve(200, { ownerId: ada.id, slot: 'blurb', replaces: 0, envelope: null }),
+    'GET /state/digests': asEve(200, { ownerId: ada.id }),
     'POST /state/changes': asEve(
       200,
       { classes: ['blurb'], known: [{ ownerId: ada.id, slot: 'blurb', revision: 1 }] },

@@ -21,7 +21,9 @@ const previewOn = ({ core, session }, payload) =>
   previewOf({ core, chats: session.chat.chats, kinds: session.chat.kinds }, payload);
 
 test('a payload is opened with no write, and after a kill the message shows once and later ones open', async () => {
-  const { ada, bo, chatId } = await twoFriends();
+  const { world, ada, bo, chatId } = await twoFriends();
+  const eve = await world.signUp('Eve Falk');
+  await ada.core.deviceLists.refresh([eve.id]);
   await bo.say(chatId, 'first');
   await eventually(() => noticesOf(ada)).toEqual([[1, 'first']]);
   let payload;
@@ -39,6 +41,13 @@ test('a payload is opened with no write, and after a kill the message shows once
   for (const ciphertext of [tampered, 'junk'])
     expect(await previewOn(ada, { ...payload, ciphertext })).toEqual({ type: 'unopened' });
   expect(await previewOn(ada, { ...payload, conversationId: 'a'.repeat(32) })).toEqual({ type: 'request' });
+  const { envelope } = await eve.core.sealer.seal({
+    header: { class: 'message', scope: chatId, id: payload.messageId },
+    content: { kind: 'text', text: 'not from Bo' },
+    userIds: [ada.id],
+  });
+  const outsiders = JSON.stringify({ ...envelope, wrap: envelope.wraps[0] });
+  expect(await previewOn(ada, { ...payload, ciphertext: outsiders })).toEqual({ type: 'unopened' });
 
   await ada.kill();
   ada.faults.write = ada.faults.incoming = undefined;

@@ -98,7 +98,6 @@ describe('who gets a wrap, and whose envelope is accepted', async () => {
     isSelf: false,
     list: removed,
     former: [],
-    isBehind: false,
     accepted: { identity: same, isAnswer: false },
   };
   const startedOver = { ...known, list: other, former: [removed] };
@@ -113,7 +112,14 @@ describe('who gets a wrap, and whose envelope is accepted', async () => {
     ['a removed device', laptop, known, undefined, 'removed'],
     ['a removed device that a group names', laptop, known, same, 'removed'],
     ['a device of an earlier identity', phone, answered, undefined, 'removed'],
-    ['a listed device, while entries are withheld', phone, { ...known, isBehind: true }, undefined, 'behind'],
+    ['a listed device, while entries are withheld', phone, { ...known, missing: 'awaited' }, undefined, 'behind'],
+    [
+      'a listed device, while withheld entries are contested',
+      phone,
+      { ...known, missing: 'contested' },
+      undefined,
+      'changed',
+    ],
     ['someone whom the user has no record of', phone, { ...known, accepted: undefined }, undefined, 'changed'],
     ['a new identity', thief, startedOver, undefined, 'changed'],
     ['a new identity that the user accepted', thief, answered, undefined, 'trusted'],

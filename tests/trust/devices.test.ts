@@ -165,7 +165,7 @@ describe('approving a device', () => {
     await ada.reconnect();
     expect(await codeOf(ada.session.trust.approvals.begin(ninth.core.deviceId))).toBe('too_many_devices');
     expect(await codeOf(ninth.session.trust.recovery.restore(words.join(' ')))).toBe('too_many_devices');
-    unwrap(await ninth.session.trust.recovery.restore(words.join(' '), ada.core.deviceId));
+    unwrap(await ninth.session.trust.recovery.restore(words.join(' '), { replacedId: ada.core.deviceId }));
     await ninth.admitted();
     await until(() => isSignedOut(ada));
   });

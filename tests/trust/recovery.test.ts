@@ -123,3 +123,29 @@ describe('replacing the phrase', () => {
     expect([devices.overview.get().waits, await tryOn(newer), await tryOn(old)]).toEqual([[], 'phrase_wrong', 'works']);
   });
 });
+
+test('recovering in place of the device that sealed last keeps the settings and the archive', async () => {
+  const { world, ada, bo, chatId } = await twoFriends();
+  await ada.say(chatId, 'hello');
+  await ada.verify(bo);
+  const [words, replacedId] = [await ada.makePhrase(), ada.core.deviceId];
+  await ada.kill();
+  const fresh = await world.anotherDevice(ada);
+  unwrap(await fresh.session.trust.recovery.restore(words.join(' '), { replacedId }));
+  await fresh.message(chatId, 'hello');
+  expect(fresh.core.identities.trustIn(bo.id).verified).toBe(bo.core.deviceLists.own.identity);
+});
+
+test('when the server gives no settings, a recovered device starts afresh only if its user says so', async () => {
+  const { world, ada } = await twoFriends();
+  const words = (await ada.makePhrase()).join(' ');
+  await ada.kill();
+  await world.db.deleteFrom('states').where('ownerId', '=', ada.id).execute();
+  const { session, core } = await world.anotherDevice(ada);
+  expect([await codeOf(session.trust.recovery.restore(words)), core.settings.access]).toEqual([
+    'no_backup',
+    'unapproved',
+  ]);
+  unwrap(await session.trust.recovery.restore(words, { withoutBackup: true }));
+  expect(core.settings.access).toBe('approved');
+});

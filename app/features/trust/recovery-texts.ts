@@ -27,6 +27,10 @@ export const useRecoveryTexts = defineTexts('recovery', {
     readyHint:
       'Your chats are backed up by themselves. If you have lost the words, or someone has seen them, replace them.',
     replacePhrase: 'Replace phrase',
+    madeElsewhere:
+      'Your recovery phrase was made on another of your devices in the last three days. If that was you, all is well.',
+    undoPhrase: 'Remove the phrase',
+    undoPhraseHint: 'Its words stop working. If someone else made it, also remove the device that they have.',
     twoPhrases: 'A new phrase was made',
     oldEnds:
       'The old phrase works until {{when}}. Type it to end it now. If you did not make the new one, keep the old.',
@@ -36,6 +40,10 @@ export const useRecoveryTexts = defineTexts('recovery', {
     keepOld: 'Keep the old phrase',
     keepOldHint: 'The new phrase stops working. If you did not make it, also remove any device that you do not know.',
     usePhrase: 'Use recovery phrase',
+    noBackupTitle: 'No backup was found',
+    noBackupHint:
+      'Your words are right, but the server has no backup for them. You can ask whoever runs it, and try again later. If you go on, this device will not know your friends or whom you verified.',
+    goOnWithout: 'Go on without it',
     usePhraseHint: 'Type or paste your twelve words, in order.',
     restore: 'Restore',
     wrongWord: 'Word {{position}}, “{{word}}”, cannot be in a recovery phrase. Check its spelling.',
@@ -89,6 +97,10 @@ export const useRecoveryTexts = defineTexts('recovery', {
     readyHint:
       'Samtalene sikkerhetskopieres av seg selv. Har du mistet ordene, eller har noen sett dem, bør du bytte dem ut.',
     replacePhrase: 'Bytt frase',
+    madeElsewhere:
+      'Gjenopprettingsfrasen ble laget på en annen av enhetene dine de siste tre dagene. Var det deg, er alt i orden.',
+    undoPhrase: 'Fjern frasen',
+    undoPhraseHint: 'Ordene slutter å virke. Var det noen andre som laget den, fjerner du også enheten de har.',
     twoPhrases: 'En ny frase er laget',
     oldEnds:
       'Den gamle frasen virker til {{when}}. Skriv den inn for å avslutte den nå. Hvis du ikke laget den nye, bør du beholde den gamle.',
@@ -98,6 +110,10 @@ export const useRecoveryTexts = defineTexts('recovery', {
     keepOld: 'Behold den gamle frasen',
     keepOldHint: 'Den nye frasen slutter å virke. Hvis du ikke laget den, bør du også fjerne enheter du ikke kjenner.',
     usePhrase: 'Bruk gjenopprettingsfrase',
+    noBackupTitle: 'Fant ingen sikkerhetskopi',
+    noBackupHint:
+      'Ordene er riktige, men serveren har ingen sikkerhetskopi for dem. Du kan spørre den som driver den, og prøve igjen senere. Fortsetter du, kjenner ikke denne enheten vennene dine eller hvem du har bekreftet.',
+    goOnWithout: 'Fortsett uten',
     usePhraseHint: 'Skriv eller lim inn de tolv ordene, i riktig rekkefølge.',
     restore: 'Gjenopprett',
     wrongWord: 'Ord {{position}}, «{{word}}», finnes ikke i noen gjenopprettingsfrase. Sjekk stavemåten.',

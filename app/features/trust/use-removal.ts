@@ -40,7 +40,7 @@ export function useRemoval(signIn: OwnSignIn) {
     const addedIds = devices.addedBy(signIn.id);
     const names = addedIds.map((id) => {
       const added = devices.all().find((each) => each.id === id);
-      return added ? fullNameOf(added) : t('aNewerPhrase');
+      return added ? fullNameOf(added) : t('aNewPhrase');
     });
     const question = { title: t('alsoTitle'), message: t('alsoHint', { names: names.join('; ') }), danger: true };
     const isWanted =

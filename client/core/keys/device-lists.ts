@@ -1,5 +1,5 @@
 import { chunk, unique } from '@eme/protocol/core/collections';
-import { entryHashOf, type ListEntry } from '@eme/protocol/core/device-list/entry';
+import { entryHashOf, MAX_BRANCHES, type ListEntry } from '@eme/protocol/core/device-list/entry';
 import {
   entriesInOrder,
   extendList,
@@ -24,8 +24,8 @@ interface KnownLists {
   current?: DeviceList;
   /** Of their earlier identities. They are kept, so that a server that brings one back cannot undo its removals. */
   former: DeviceList[];
-  /** By device id: heads that an envelope of that device named, and that the server had not shown. */
-  awaited?: Record<string, string[]>;
+  /** Heads that the server had not shown, with the identity and the device that named them. */
+  awaited?: { identity?: string; deviceId?: string; head: string }[];
 }
 
 export type SignerStatus = 'listed' | 'removed' | 'unknown';
@@ -112,23 +112,32 @@ export class DeviceLists {
     return list?.removedIds.includes(deviceId) ? 'removed' : 'unknown';
   }
 
-  /** One of their listed devices has named entries that the server has not shown. Those may be removals. */
-  isBehind(userId: string) {
-    const { current, awaited } = this.table.get(userId) ?? {};
-    return (
-      awaited !== undefined &&
-      Object.entries(awaited).some(
-        ([id, heads]) => current?.devices[id] && heads.some((head) => !current.entries[head]),
-      )
-    );
+  /** Whether entries have been named that the server has not shown. Those may be removals. See `PersonTrust`. */
+  missingOf(userId: string, tx?: Transaction) {
+    const { current, awaited = [] } = this.table.get(userId, tx) ?? {};
+    const missing = awaited.filter(({ identity, head }) => identity === current?.identity && !current?.entries[head]);
+    const isListed = ({ deviceId = '' }: { deviceId?: string }) => current?.devices[deviceId] !== undefined;
+    // The user sees the removal of their own devices, and has no warning about themselves to answer.
+    if (userId !== this.parts.userId && !missing.every(isListed)) return 'contested';
+    return missing.some(isListed) ? 'awaited' : undefined;
   }
 
-  /** Call with the heads in each envelope that has opened. */
-  noteHeads(tx: Transaction, userId: string, deviceId: string, heads: string[]) {
-    const known = this.table.get(userId, tx);
-    const missing = heads.filter((head) => !known?.current?.entries[head]);
-    if (known && missing.length > 0)
-      this.table.patch(tx, userId, { awaited: { ...known.awaited, [deviceId]: missing } });
+  /** Call with the heads in each envelope that has opened. Without `deviceId`, the user's own settings name them. */
+  noteHeads(tx: Transaction, userId: string, deviceId: string | undefined, heads: string[]) {
+    const { current, awaited = [] } = this.table.get(userId, tx) ?? {};
+    const isNew = (head: string) => !current?.entries[head] && !awaited.some((each) => each.head === head);
+    const added = heads.filter(isNew).map((head) => ({ identity: current?.identity, deviceId, head }));
+    if (!current || added.length === 0) return;
+    // The oldest are kept, so that later ones cannot push them out.
+    const stillMissing = awaited.filter(({ head }) => !current.entries[head]);
+    const others = stillMissing.filter((each) => each.deviceId !== deviceId);
+    const own = [...stillMissing.filter((each) => each.deviceId === deviceId), ...added].slice(0, MAX_BRANCHES);
+    this.table.patch(tx, userId, { awaited: [...others, ...own] });
+  }
+
+  /** The user has answered for the list as it is. */
+  stopAwaiting(tx: Transaction, userId: string) {
+    this.table.patch(tx, userId, { awaited: [] });
   }
 
   /** Runs in the transaction that stores a list's first sight or a change to it. */
@@ -152,7 +161,7 @@ export class DeviceLists {
 
   /** Looks up only those who have never been seen, and those whose lists are known to have moved on. */
   ensure(userIds: string[]) {
-    return this.refresh(userIds.filter((userId) => !this.table.get(userId) || this.isBehind(userId)));
+    return this.refresh(userIds.filter((userId) => !this.table.get(userId) || this.missingOf(userId)));
   }
 
   async refresh(userIds: string[]) {

@@ -6,11 +6,13 @@ import { defineSettingFamily } from '../setting-keys';
 import type { Transaction } from '../store/transaction';
 import type { DeviceLists } from './device-lists';
 import { verifiedDevicesKeyOf, type Upgrade } from './upgrade';
-import { hasChanged, verdictOn, type PersonTrust } from './who-may-read';
+import { hasChanged, verdictOn, wasEverOn, type PersonTrust } from './who-may-read';
 
 // They are in the private settings, so that a new device does not take everyone on trust afresh.
 const acceptedKeyOf = defineSettingFamily('identity/', z.object({ identity: idSchema, isAnswer: z.boolean() }));
 const verifiedKeyOf = defineSettingFamily('verified-identity/', idSchema, { narrower: 'set' });
+/** Someone's heads at the last removal that was seen, so that a new device cannot be shown a list from before it. */
+const removalKeyOf = defineSettingFamily('removal/', z.object({ identity: idSchema, heads: z.array(idSchema) }));
 
 /** Stands for whoever someone was before device lists, when their first list does not come from that person. */
 const EARLIER_IDENTITY = '0'.repeat(32);
@@ -19,6 +21,7 @@ type ChangeListener = (tx: Transaction, userId: string, cause: 'new-identity' | 
 
 interface Parts {
   userId: string;
+  deviceId: string;
   deviceLists: DeviceLists;
   upgrade: Upgrade;
   /** The settings are sealed with the help of this class, so they are made after it. */
@@ -39,15 +42,18 @@ export class Identities {
   }
 
   trustIn(userId: string, tx?: Transaction): PersonTrust {
-    const { deviceLists } = this.parts;
+    const { deviceLists, deviceId } = this.parts;
     const settings = this.parts.settings();
     const known = deviceLists.table.get(userId, tx);
     const wasVerified = settings.get(verifiedDevicesKeyOf(userId), tx) && EARLIER_IDENTITY;
+    const isSelf = userId === this.parts.userId;
+    // The user is never asked about their own identity, so only one that this device has joined can be theirs.
+    const counts = (list: DeviceList) => !isSelf || deviceId in list.devices || wasEverOn(list, deviceId);
     return {
-      isSelf: userId === this.parts.userId,
-      list: known?.current,
-      former: known?.former ?? [],
-      isBehind: deviceLists.isBehind(userId),
+      isSelf,
+      list: known?.current && counts(known.current) ? known.current : undefined,
+      former: known?.former.filter(counts) ?? [],
+      missing: deviceLists.missingOf(userId, tx),
       accepted: settings.get(acceptedKeyOf(userId), tx),
       verified: settings.get(verifiedKeyOf(userId), tx) ?? wasVerified,
     };
@@ -70,6 +76,10 @@ export class Identities {
   /** The user's answer: this identity is that person. It ends the verification of any other. */
   accept(tx: Transaction, userId: string, identity: string, { isVerified }: { isVerified: boolean }) {
     this.parts.settings().edit(tx, acceptedKeyOf(userId), { identity, isAnswer: true });
+    if (this.parts.deviceLists.missingOf(userId, tx) === 'contested') {
+      this.parts.deviceLists.stopAwaiting(tx, userId);
+      this.parts.settings().edit(tx, removalKeyOf(userId), null);
+    }
     this.setVerified(tx, userId, isVerified ? identity : null);
   }
 
@@ -88,9 +98,22 @@ export class Identities {
   private async review(tx: Transaction, userId: string, before: DeviceList | undefined, after: DeviceList) {
     if (userId === this.parts.userId || this.parts.settings().accessIn(tx) !== 'approved') return;
     const isExpected = before ? before.identity === after.identity : this.takeOnTrust(tx, userId, after);
+    const { deviceLists } = this.parts;
+    this.compareRemovals(tx, userId, before, after);
     const hasJustForked = isForked(after) && !(before && isForked(before));
-    if (isExpected && !hasJustForked) return;
+    if (isExpected && !hasJustForked && deviceLists.missingOf(userId, tx) !== 'contested') return;
     for (const listener of this.listeners) await listener(tx, userId, isExpected ? 'fork' : 'new-identity');
+  }
+
+  private compareRemovals(tx: Transaction, userId: string, before: DeviceList | undefined, after: DeviceList) {
+    const settings = this.parts.settings();
+    const { identity, heads, entries, removedIds } = after;
+    const seen = settings.get(removalKeyOf(userId), tx);
+    const seenHeads = seen?.identity === identity ? seen.heads : [];
+    if (seenHeads.some((head) => !entries[head])) {
+      if (!before) this.parts.deviceLists.noteHeads(tx, userId, undefined, seenHeads);
+    } else if (removedIds.length > (before?.removedIds.length ?? 0) && !this.hasChanged(userId, tx))
+      settings.edit(tx, removalKeyOf(userId), { identity, heads });
   }
 
   /** For the first list that this device sees of someone. False if the user knew them as somebody else. */

@@ -2,16 +2,14 @@ import { entryStatement, type ListChange, type ListEntry } from '@eme/protocol/c
 import { isForked, nextEntry, type DeviceList } from '@eme/protocol/core/device-list/list';
 import { extendListEndpoint } from '@eme/protocol/core/devices';
 import { randomId } from '@eme/protocol/core/ids';
-import { RECOVERABLE_SLOTS } from '@eme/protocol/core/sealed-state';
-import { z } from 'zod';
+import { recoverableDigestsEndpoint } from '@eme/protocol/core/sealed-state';
 import { coalesce, createQueue } from '../concurrency';
 import type { Api } from '../net/api';
 import type { Platform } from '../platform';
-import { retryOnConflict, type SealedState } from '../sealed-state';
+import { retryOnConflict } from '../sealed-state';
 import { ifStillAllowed } from '../sync/restore';
 import type { DeviceLists } from './device-lists';
 import type { OwnKeys } from './own-keys';
-import { digestTextOf } from './sealer';
 import type { Upgrade } from './upgrade';
 
 /** This device, or a recovery phrase that has just been typed. */
@@ -25,7 +23,6 @@ interface Parts {
   api: Api;
   keys: OwnKeys;
   deviceLists: DeviceLists;
-  states: SealedState;
   upgrade: Upgrade;
   userId: string;
 }
@@ -45,18 +42,15 @@ export class OwnList {
     if (!deviceLists.own) await deviceLists.refresh([userId]);
   });
 
-  /** The settings and the archive's index stay valid, even if the removed device sealed them last. */
+  /**
+   * The settings and the archive's index stay valid, even if the removed device sealed them last. A device that is
+   * being recovered cannot open them yet, and a false digest would only let the removed device have written last.
+   */
   async remove(deviceId: string, signer?: Signer) {
-    const { states, deviceLists, userId } = this.parts;
+    const { api, deviceLists } = this.parts;
     if (deviceLists.own?.removedIds.includes(deviceId)) return;
-    const kept = new Map<string, string>();
-    await states.catchUp(RECOVERABLE_SLOTS, [], async (updates) => {
-      for (const update of updates) {
-        const isGood = update.ownerId === userId && (await states.open(update, z.unknown()))?.ok;
-        if (isGood && update.delivery) kept.set(update.slot, digestTextOf(update.delivery));
-      }
-    });
-    await this.append({ type: 'remove', deviceId, keptDigests: [...kept.values()] }, { signer });
+    const { digests: keptDigests } = await api.call(recoverableDigestsEndpoint, {});
+    await this.append({ type: 'remove', deviceId, keptDigests }, { signer });
   }
 
   firstEntry(invitedIds: string[] = []) {

@@ -1,15 +1,13 @@
-import { toBase64, fromBase64 } from '@eme/protocol/core/bytes';
 import { chunk } from '@eme/protocol/core/collections';
 import { phraseIdsOf, type DeviceList } from '@eme/protocol/core/device-list/list';
 import { deviceIdOf, type SignedDayKey } from '@eme/protocol/core/devices';
-import { digestOf } from '@eme/protocol/core/envelope/digest';
+import { digestTextOf } from '@eme/protocol/core/envelope/digest';
 import {
   ENVELOPE_VERSION,
   RECOVERY_COUNTER,
   type Delivery,
   type Envelope,
   type EnvelopeHeader,
-  type SealedBody,
   type Skip,
   type SkipReason,
 } from '@eme/protocol/core/envelope/format';
@@ -61,7 +59,8 @@ export type Opened<Content> =
   /** It is genuine, but its device no longer counts. A message may be shown marked as such, and nothing else. */
   | { ok: false; reason: 'removed_device'; content: Content; json?: undefined };
 
-type Place = Pick<EnvelopeHeader, 'class' | 'scope'>;
+/** Sealed state can rightly be far older than its sender's key, so `isState` lets a replaced key pass. */
+type Place = Pick<EnvelopeHeader, 'class' | 'scope'> & { isState?: boolean };
 type PublicKey = Pick<SignedDayKey, 'publicKey' | 'counter'>;
 /** A device with the key to seal to, or the reason to skip it. */
 type Reader = { userId: string; deviceId: string; key: PublicKey | SkipReason };
@@ -78,8 +77,11 @@ interface Parts {
 
 const FORGED = { ok: false, reason: 'forged' } as const;
 
-/** How a removal names the sealed values that stay valid. */
-export const digestTextOf = ({ header, ciphertext }: SealedBody) => toBase64(digestOf(header, fromBase64(ciphertext)));
+/** It comes from a removed device, and the removal named it as staying valid. */
+function isKeptBy(list: DeviceList | undefined, delivery: Delivery) {
+  const kept = list?.kept.filter(({ deviceId }) => deviceId === deviceIdOf(delivery.header.senderKey.identityKey));
+  return kept?.some(({ digest }) => digest === digestTextOf(delivery)) === true;
+}
 
 const namedIn = ({ identities }: Pick<Sealing, 'identities'>, userId: string) =>
   identities && (identities[userId] ?? null);
@@ -201,10 +203,10 @@ export class Sealer {
     list: DeviceList,
   ) {
     const { senderId, senderKey } = delivery.header;
-    const verdict = verdictOn(deviceIdOf(senderKey.identityKey), { isSelf: true, list, former: [], isBehind: false });
-    const counts =
-      verdict === 'trusted' || (verdict === 'removed' && list.keptDigests.includes(digestTextOf(delivery)));
-    const json = counts && senderId === this.parts.userId && (await this.unwrap(delivery, expected));
+    const verdict = verdictOn(deviceIdOf(senderKey.identityKey), { isSelf: true, list, former: [] });
+    const counts = verdict === 'trusted' || (verdict === 'removed' && isKeptBy(list, delivery));
+    const json =
+      counts && senderId === this.parts.userId && (await this.unwrap(delivery, { ...expected, isState: true }));
     return typeof json === 'string' ? parseContent(schema, json)?.content : undefined;
   }
 
@@ -214,10 +216,10 @@ export class Sealer {
     const person = identities.trustIn(header.senderId, tx);
     const verdict = verdictOn(deviceIdOf(header.senderKey.identityKey), person);
     if (header.version === 1) {
-      const before = upgrade.verdictOn(header, tx);
+      const before = upgrade.verdictOn(header, person.list, tx);
       return before === 'unknown' || verdict === 'unknown' ? before : verdict;
     }
-    const isKept = verdict === 'removed' && person.isSelf && person.list?.keptDigests.includes(digestTextOf(delivery));
+    const isKept = verdict === 'removed' && person.isSelf && isKeptBy(person.list, delivery);
     return isKept ? 'trusted' : verdict;
   }
 
@@ -229,8 +231,7 @@ export class Sealer {
     if (version < 1 || version > ENVELOPE_VERSION) return { ok: false, reason: 'unknown_format' } as const;
     if (header.class !== expected.class || header.scope !== expected.scope) return FORGED;
     if ('reason' in wrap) return { ok: false, reason: wrap.reason } as const;
-    // Sealed state can rightly be far older than its sender's key.
-    const isStale = header.revision === undefined && dayKeys.isLongReplaced(senderId, senderKey, tx);
+    const isStale = !expected.isState && dayKeys.isLongReplaced(senderId, senderKey, tx);
     if (isStale || !(await dayKeys.isGenuine(senderId, senderKey, tx))) return FORGED;
 
     if (keys.holds(wrap.counter)) await this.agreeWith([senderKey], wrap.counter);

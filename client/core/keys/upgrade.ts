@@ -42,13 +42,15 @@ export class Upgrade {
   }
 
   /** Version 1 envelopes are taken only until the first full catch-up. `removed` means that it was not trusted then. */
-  verdictOn({ senderId, senderKey, revision }: EnvelopeHeader, tx?: Transaction) {
+  verdictOn({ senderId, senderKey, revision }: EnvelopeHeader, list: DeviceList | undefined, tx?: Transaction) {
     if (!this.takesVersion1.get(tx)) return 'unknown';
     const deviceId = deviceIdOf(senderKey.identityKey);
     // An unapproved device of the user's own could chat, but could write no sealed state.
     const isOwnMessage = senderId === this.userId && revision === undefined;
     const trustedIds = isOwnMessage ? this.pins.get(senderId, tx) : this.trustedIdsOf(senderId, tx);
-    return (trustedIds?.includes(deviceId) ?? senderId !== this.userId) ? 'trusted' : 'removed';
+    const isStrangersOwn =
+      senderId !== this.userId && (!list || deviceId in list.devices || list.invitedIds.includes(deviceId));
+    return (trustedIds?.includes(deviceId) ?? isStrangersOwn) ? 'trusted' : 'removed';
   }
 
   /** A stranger's first envelope pins its device, as it would have then. */

@@ -7,8 +7,11 @@ export interface PersonTrust {
   list?: DeviceList;
   /** The lists of the other identities that this device has seen them with. */
   former: DeviceList[];
-  /** One of their devices has named entries that the server has not shown. */
-  isBehind: boolean;
+  /**
+   * Entries have been named that the server has not shown. They are `awaited` while whoever named them is listed, and
+   * `contested` otherwise: then either that device lied, or the one that removed it is a stolen one.
+   */
+  missing?: 'awaited' | 'contested';
   /** Who the user takes them to be: whoever was seen first, or whom the user accepted after a change. */
   accepted?: { identity: string; isAnswer: boolean };
   /** The identity whose safety number the user compared. */
@@ -27,14 +30,15 @@ export interface PersonTrust {
 export type Verdict = 'trusted' | 'behind' | 'changed' | 'removed' | 'unknown';
 
 /** They have an identity that the user has not answered for. */
-export function hasChanged({ isSelf, list, former, accepted, verified }: PersonTrust) {
+export function hasChanged({ isSelf, list, former, accepted, verified, missing }: PersonTrust) {
   if (isSelf || !list) return false;
+  if (missing === 'contested') return true;
   if (accepted?.identity !== list.identity || (verified ?? list.identity) !== list.identity) return true;
   // Another of the user's devices may have been shown the new identity as the first. Only an answer settles that.
   return former.length > 0 && !accepted.isAnswer;
 }
 
-const wasEverOn = ({ entries }: DeviceList, deviceId: string) =>
+export const wasEverOn = ({ entries }: DeviceList, deviceId: string) =>
   Object.values(entries).some(
     ({ change, signer }) => deviceIdOf(change.type === 'add' ? change.identityKey : signer) === deviceId,
   );
@@ -50,5 +54,5 @@ export function verdictOn(deviceId: string, person: PersonTrust, named?: string 
   if (named !== undefined && named !== list.identity) return 'changed';
   // An admin can let someone back into a group, but only the user can answer for someone that they verified.
   if (hasChanged(person) && (named === undefined || person.verified !== undefined)) return 'changed';
-  return person.isBehind ? 'behind' : 'trusted';
+  return person.missing ? 'behind' : 'trusted';
 }

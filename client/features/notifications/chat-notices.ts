@@ -18,7 +18,8 @@ declare module '../../core/notices' {
   }
 }
 
-export type ChatNoticeNeeds = 'userId' | 'logs' | 'deviceId' | 'notices' | 'lifetime' | 'store' | 'sealer';
+export type ChatNoticeNeeds =
+  'userId' | 'logs' | 'deviceId' | 'notices' | 'lifetime' | 'store' | 'sealer' | 'identities';
 
 type ChatNotice = Notice & { type: 'chat' };
 

@@ -25,13 +25,16 @@ export function openedPreviewOf(message: Pick<ChatMessage, 'key' | 'senderId' | 
 
 /** Turns a payload into what its notification says. It needs no screen, and writes nothing. */
 export async function previewOf(
-  { core, chats, kinds }: { core: Pick<Core, 'sealer'>; chats: Chats; kinds: MessageKinds },
+  { core, chats, kinds }: { core: Pick<Core, 'sealer' | 'identities'>; chats: Chats; kinds: MessageKinds },
   { conversationId, ciphertext }: PushPayload,
 ): Promise<Preview> {
-  if (chats.table.get(conversationId)?.state !== 'active') return { type: 'request' };
+  const chat = chats.table.get(conversationId);
+  if (chat?.state !== 'active') return { type: 'request' };
   try {
     const delivery = deliverySchema.parse(JSON.parse(ciphertext));
     const { senderId, id, expiresAt } = delivery.header;
+    // A notification has no room for the line that warns of a changed safety number.
+    if (!chat.memberIds.includes(senderId) || core.identities.hasChanged(senderId)) return { type: 'unopened' };
     const opened = await core.sealer.open(delivery, { class: 'message', scope: conversationId }, receivedContentSchema);
     if (!opened.ok) return { type: 'unopened' };
     const content = kinds.read(opened.content);

@@ -1,4 +1,4 @@
-import { phraseIdsOf } from '@eme/protocol/core/device-list/list';
+import { mayUndoPhrase, phraseIdsOf } from '@eme/protocol/core/device-list/list';
 import { devicesChangedEvent } from '@eme/protocol/core/devices';
 import { parseOrRefuse } from '@eme/protocol/core/errors';
 import {
@@ -21,7 +21,7 @@ export interface OwnSignIn extends Pick<SignIn, 'id' | 'name' | 'createdAt'> {
 
 export type Concern = 'takeover' | 'oldPassword' | 'newSignIn' | 'newPhrase';
 
-const NOTHING: DevicesOverview = { items: [], approvals: [], waits: [], passwordChangedAt: 0 };
+const NOTHING: DevicesOverview = { items: [], approvals: [], waits: [], isPhraseNew: false, passwordChangedAt: 0 };
 
 type Needs = 'userId' | 'deviceId' | 'api' | 'store' | 'sync' | 'clock' | 'settings' | 'deviceLists' | 'ownList';
 
@@ -96,10 +96,19 @@ export class OwnDevices {
     return seenIds ? this.all().filter(({ id }) => id !== this.core.deviceId && !seenIds.includes(id)) : [];
   }
 
-  /** A second phrase has appeared that the user has not been shown. Unless it is stopped, it replaces the first. */
+  /** A phrase has appeared that the user has not been shown. */
   get hasUnseenPhrase() {
-    const [, ...newer] = phraseIdsOf(this.core.deviceLists.own);
-    return newer.some((id) => this.seenIds.get()?.includes(id) === false);
+    return phraseIdsOf(this.core.deviceLists.own).some((id) => this.seenIds.get()?.includes(id) === false);
+  }
+
+  /** The account's first phrase, if another device has just made it and this one can still undo that. */
+  get undoablePhraseId() {
+    const { deviceLists, deviceId } = this.core;
+    const { own } = deviceLists;
+    const [oldest] = phraseIdsOf(own);
+    return own && oldest && this.overview.get().isPhraseNew && mayUndoPhrase(own, oldest, deviceId)
+      ? oldest
+      : undefined;
   }
 
   /** What about the account's safety most needs the user, if anything does. */
@@ -131,10 +140,11 @@ export class OwnDevices {
     const { own } = this.core.deviceLists;
     const found = new Set([deviceId]);
     const byAge = Object.entries(own?.devices ?? {}).sort(([, a], [, b]) => a.n - b.n);
-    // The oldest phrase cannot be removed in this way, and this device is known to be the user's.
-    const spared = [phraseIdsOf(own)[0], this.core.deviceId];
+    // The oldest phrase cannot be removed in this way once it has settled, and this device is known to be the user's.
+    const spared = [phraseIdsOf(own)[0], this.core.deviceId].filter((id) => id !== this.undoablePhraseId);
     for (const [id, { addedBy }] of byAge) if (found.has(addedBy) && !spared.includes(id)) found.add(id);
-    return [...found].slice(1);
+    // The newest go first, so that the oldest phrase is the same one throughout.
+    return [...found].slice(1).reverse();
   }
 
   rename(id: string, name: string) {

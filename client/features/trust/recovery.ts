@@ -93,13 +93,21 @@ export class Recovery {
     });
   }
 
+  /** Removes every phrase, which is allowed only while `undoablePhraseId` is set. */
+  undo() {
+    return this.devices.remove(...phraseIdsOf(this.core.deviceLists.own).reverse());
+  }
+
   /** Cancels a replacement: the oldest phrase stays, and the newer ones go. */
   keepOldest() {
     return this.devices.remove(...phraseIdsOf(this.core.deviceLists.own).slice(1));
   }
 
-  /** On a device that waits. With a full list it is refused with `too_many_devices`, unless one is given to remove. */
-  restore(typed: string, replacedId?: string) {
+  /**
+   * On a device that waits. With a full list it is refused with `too_many_devices`, unless one is given to remove.
+   * If the server gives no settings, every contact would be taken on trust afresh, so that needs `withoutBackup`.
+   */
+  restore(typed: string, { replacedId, withoutBackup }: { replacedId?: string; withoutBackup?: boolean } = {}) {
     return attempt(async () => {
       const { api, store, keys, ownList, deviceLists, settings, userId } = this.core;
       const phrase = phraseDevice(userId, typed);
@@ -114,7 +122,9 @@ export class Recovery {
       const { senderKeys } = await api.call(takeRecoveryWrapsEndpoint, { recoveryId: phrase.deviceId });
       await keys.keepRecoveryPairKeys(phrase.recoverySecret, senderKeys);
       await settings.catchUp();
-      if (settings.access !== 'approved') await settings.create();
+      if (settings.access === 'approved') return;
+      if (!withoutBackup) throw new Refusal('no_backup');
+      await settings.create();
     });
   }
 

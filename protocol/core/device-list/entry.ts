@@ -27,7 +27,7 @@ const changeSchema = z.discriminatedUnion('type', [
   z.object({
     type: z.literal('remove'),
     deviceId: idSchema,
-    /** The digests of the settings and the archive's index as they stand. They stay valid if that device sealed them. */
+    /** The digests of the settings and the archive's index as they stand. They stay valid if the removed device sealed them. */
     keptDigests: z.array(base64Of(32)).max(2),
   }),
   /** Joins the branches of a fork. */

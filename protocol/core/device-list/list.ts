@@ -27,7 +27,8 @@ interface ListState {
   devices: Record<string, ListedDevice>;
   removedIds: string[];
   invitedIds: string[];
-  keptDigests: string[];
+  /** Sealed values that stay valid if `deviceId` sealed them, on the word of the device that removed it. */
+  kept: { digest: string; deviceId: string; signerId: string }[];
 }
 
 /** An account's devices, from entries that have all been checked. */
@@ -47,6 +48,15 @@ export const phraseIdsOf = (list?: DeviceList) =>
     .filter(([, { recoveryKey }]) => recoveryKey)
     .sort(([idOfA, a], [idOfB, b]) => a.n - b.n || (idOfA < idOfB ? -1 : 1))
     .map(([id]) => id);
+
+/**
+ * A stolen device may make an account's first phrase. So while that phrase is new, another device that was
+ * there before it can remove it without the wait.
+ */
+export function mayUndoPhrase({ devices }: DeviceList, phraseId: string, deviceId: string) {
+  const [phrase, device] = [devices[phraseId], devices[deviceId]];
+  return phrase !== undefined && device !== undefined && device.n < phrase.n && phrase.addedBy !== deviceId;
+}
 
 export const entriesInOrder = (list: DeviceList) => Object.values(list.entries).sort((a, b) => a.n - b.n);
 
@@ -78,7 +88,10 @@ function joined([first, ...others]: [ListState, ...ListState[]]): ListState {
     devices: Object.fromEntries(all.flatMap(({ devices }) => Object.entries(devices)).filter(stays)),
     removedIds,
     invitedIds: first.invitedIds.filter((id) => others.every(({ invitedIds }) => invitedIds.includes(id))),
-    keptDigests: unique(all.flatMap(({ keptDigests }) => keptDigests)),
+    // A device that another branch has removed cannot vouch for anything.
+    kept: unique(all.flatMap(({ kept }) => kept)).filter((value) =>
+      all.every(({ kept, devices }) => kept.includes(value) || value.signerId in devices),
+    ),
   };
 }
 
@@ -89,7 +102,7 @@ function applied(before: ListState | undefined, { change, signer, n }: ListEntry
     if (change.type !== 'start') return undefined;
     const devices = { [signerId]: { identityKey: signer, addedBy: signerId, n } };
     const invitedIds = change.invitedIds.filter((id) => id !== signerId);
-    return { devices, removedIds: [], invitedIds, keptDigests: [] };
+    return { devices, removedIds: [], invitedIds, kept: [] };
   }
   const isListed = signerId in before.devices;
   if (change.type === 'merge') return isListed ? before : undefined;
@@ -100,8 +113,8 @@ function applied(before: ListState | undefined, { change, signer, n }: ListEntry
   if (change.type === 'remove') {
     if (!isListed || before.removedIds.includes(id)) return undefined;
     const { [id]: _removed, ...devices } = before.devices;
-    const keptDigests = unique([...before.keptDigests, ...change.keptDigests]);
-    return { devices, removedIds: [...before.removedIds, id], invitedIds, keptDigests };
+    const kept = [...before.kept, ...change.keptDigests.map((digest) => ({ digest, deviceId: id, signerId }))];
+    return { devices, removedIds: [...before.removedIds, id], invitedIds, kept };
   }
   const takesInvitation = id === signerId && before.invitedIds.includes(id) && !change.recoveryKey;
   if (!(isListed || takesInvitation) || id in before.devices || before.removedIds.includes(id)) return undefined;
@@ -146,8 +159,11 @@ export async function extendList(
     const state = isInPlace && applied(n > 0 ? joined(parents as [ListState]) : undefined, entry);
     if (!state || (fresh.has(hash) && !(await isProperlySigned(subtle, identity, entry)))) continue;
     states.set(hash, state);
-    const isByRemoved = fresh.has(hash) && known?.removedIds.includes(deviceIdOf(entry.signer));
-    if (isByRemoved || (n > 0 && previous.every((each) => disowned.has(each)))) disowned.add(hash);
+    const signerId = deviceIdOf(entry.signer);
+    const isByRemoved = fresh.has(hash) && known?.removedIds.includes(signerId);
+    const isTainted = (each: string) => disowned.has(each);
+    const bringsBack = known?.devices[signerId] && !previous.every(isTainted);
+    if (isByRemoved || (previous.some(isTainted) && !bringsBack)) disowned.add(hash);
   }
 
   // A merge by a device that is still listed brings in both of its branches.

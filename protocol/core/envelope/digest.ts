@@ -1,7 +1,7 @@
 import { sha256 } from '@noble/hashes/sha2.js';
 import stringify from 'safe-stable-stringify';
-import { toUtf8 } from '../bytes';
-import type { EnvelopeHeader } from './format';
+import { fromBase64, toBase64, toUtf8 } from '../bytes';
+import type { EnvelopeHeader, SealedBody } from './format';
 
 /** Version 1 covered a fixed list of fields. Any other field makes the digest differ, so it cannot be slipped in. */
 function textOfVersion1(header: EnvelopeHeader) {
@@ -32,3 +32,6 @@ export function digestOf(header: EnvelopeHeader, ciphertext: Uint8Array): Uint8A
   const text = header.version === 1 ? textOfVersion1(header) : stringify(['eme envelope', header]);
   return sha256.create().update(toUtf8(text)).update(ciphertext).digest();
 }
+
+/** How a removal names the sealed values that stay valid. */
+export const digestTextOf = ({ header, ciphertext }: SealedBody) => toBase64(digestOf(header, fromBase64(ciphertext)));

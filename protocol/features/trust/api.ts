@@ -22,6 +22,8 @@ const devicesOverviewSchema = z.object({
   items: z.array(signInSchema),
   approvals: z.array(approvalSchema),
   waits: z.array(waitSchema),
+  /** The account has had a recovery phrase for under 72 hours. */
+  isPhraseNew: z.boolean(),
   /** 0 if it never was. A device that knows of a later change can tell that a restore has undone it. */
   passwordChangedAt: instantSchema,
 });

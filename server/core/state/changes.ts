@@ -1,6 +1,7 @@
 import { unique } from '@eme/protocol/core/collections';
-import type { Delivery } from '@eme/protocol/core/envelope/format';
-import type { StateUpdate, StateVersion } from '@eme/protocol/core/sealed-state';
+import { digestTextOf } from '@eme/protocol/core/envelope/digest';
+import type { Delivery, SealedBody } from '@eme/protocol/core/envelope/format';
+import { RECOVERABLE_SLOTS, type StateUpdate, type StateVersion } from '@eme/protocol/core/sealed-state';
 import type { Context } from '../context';
 import { deliveryJsonOf } from '../envelopes';
 
@@ -47,4 +48,10 @@ export async function stateChanges({ db, now }: Context, deviceId: string, class
     }
   }
   return { updates, more: changed.length > page.length };
+}
+
+export async function recoverableDigestsOf({ db }: Context, ownerId: string) {
+  const own = db.selectFrom('states').select('body').where('ownerId', '=', ownerId);
+  const rows = await own.where('slot', 'in', RECOVERABLE_SLOTS).execute();
+  return rows.map(({ body }) => digestTextOf(JSON.parse(body) as SealedBody));
 }

@@ -1,4 +1,4 @@
-import { phraseIdsOf } from '@eme/protocol/core/device-list/list';
+import { mayUndoPhrase, phraseIdsOf } from '@eme/protocol/core/device-list/list';
 import { deviceIdOf } from '@eme/protocol/core/devices';
 import type { SealedBody } from '@eme/protocol/core/envelope/format';
 import { Refusal } from '@eme/protocol/core/errors';
@@ -6,7 +6,7 @@ import { RECOVERABLE_SLOTS } from '@eme/protocol/core/sealed-state';
 import { DAY } from '@eme/protocol/core/time';
 import { WAIT_MS } from '@eme/protocol/features/trust/waits';
 import type { Context } from '../../core/context';
-import { transact, type Work } from '../../core/database/database';
+import { transact, type Database, type Work } from '../../core/database/database';
 import type { ListExtension } from '../../core/devices/list';
 import { lockLogs } from '../../core/logs/append';
 import { requireListed, type DeviceCaller } from '../../core/sessions';
@@ -25,19 +25,35 @@ async function mayHaveLostWait({ db }: Work, now: number) {
   return false;
 }
 
+/** The account has had a phrase for less than the wait, so that can still be undone. */
+export async function isPhraseNew({ now }: Context, db: Database, userId: string) {
+  const first = db.selectFrom('firstPhrases').select('userId').where('userId', '=', userId);
+  return (await first.where('addedAt', '>', now() - WAIT_MS).executeTakeFirst()) !== undefined;
+}
+
 /** The oldest phrase is the owner's way back from a stolen device, so only it or the wait can remove it. */
 export async function guardPhrases(context: Context, work: Work, extension: ListExtension) {
   const { userId, before, after, entries, wereLost } = extension;
   const [oldIds, newIds] = [phraseIdsOf(before), phraseIdsOf(after)];
   const [oldest] = oldIds;
   if (oldest && !newIds.includes(oldest)) {
-    const isByItself = entries.some(
-      ({ change, signer }) => change.type === 'remove' && change.deviceId === oldest && deviceIdOf(signer) === oldest,
+    const isNew = await isPhraseNew(context, work.db, userId);
+    const mayRemove = (signerId: string) => signerId === oldest || (isNew && mayUndoPhrase(before, oldest, signerId));
+    const isAllowed = entries.some(
+      ({ change, signer }) => change.type === 'remove' && change.deviceId === oldest && mayRemove(deviceIdOf(signer)),
     );
     const waits = await listWaits(work.db, userId);
     const hasWaited = waits.some(({ kind, dueAt }) => kind === 'phrase' && dueAt <= context.now());
     const isPutBack = wereLost && (await mayHaveLostWait(work, context.now()));
-    if (!isByItself && !hasWaited && !isPutBack) throw new Refusal('phrase_protected');
+    if (!isAllowed && !hasWaited && !isPutBack) throw new Refusal('phrase_protected');
+  }
+  if (!oldest && newIds.length > 0) {
+    const first = { userId, addedAt: context.now() };
+    await work.db
+      .insertInto('firstPhrases')
+      .values(first)
+      .onConflict((conflict) => conflict.column('userId').doUpdateSet(first))
+      .execute();
   }
   if (newIds.length < 2) await endWait(work, userId, 'phrase');
   else if (newIds.some((id) => !oldIds.includes(id)))

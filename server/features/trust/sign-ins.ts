@@ -10,6 +10,7 @@ import { retireDevice } from '../../core/devices/service';
 import { lockLogs } from '../../core/logs/append';
 import { announceSignIns, endSessions, requireListed, type DeviceCaller } from '../../core/sessions';
 import { listApprovals } from './approvals';
+import { isPhraseNew } from './phrases';
 import { listWaits } from './waits';
 
 /** The newest ones. A password change ends them all, however many there are. */
@@ -44,6 +45,7 @@ export async function overviewOf(context: Context, userId: string): Promise<Devi
     items: await listSignIns(context, userId),
     approvals: await listApprovals(db, userId),
     waits: await listWaits(db, userId),
+    isPhraseNew: await isPhraseNew(context, db, userId),
     passwordChangedAt: user?.passwordChangedAt ?? 0,
   };
 }

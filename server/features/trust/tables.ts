@@ -8,6 +8,8 @@ declare module '../../core/database/tables' {
     approvals: { userId: string; deviceId: string; approverId: string; offer: string; answer: string | null };
     /** For starting over, `list` is JSON: the device list that takes the place of the old one. */
     waits: Wait & { userId: string; list: string | null };
+    /** When an account that had no recovery phrase got one. */
+    firstPhrases: { userId: string; addedAt: number };
   }
 }
 
@@ -31,6 +33,11 @@ const createTables: Migration = {
       .addColumn('deviceId', 'text')
       .addColumn('list', 'text')
       .addUniqueConstraint('waitsOnce', ['userId', 'kind'])
+      .execute();
+    await schema
+      .createTable('firstPhrases')
+      .addColumn('userId', 'text', (column) => belongsTo('users.id')(column).primaryKey())
+      .addColumn('addedAt', 'bigint', required)
       .execute();
   },
 };

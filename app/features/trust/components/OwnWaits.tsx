@@ -33,6 +33,23 @@ export function TwoPhrases() {
   );
 }
 
+/** Another device has just made the account's first phrase. If that one is stolen, the phrase must go too. */
+function NewPhrase() {
+  const t = useRecoveryTexts();
+  const { recovery } = useSession().trust;
+  if (!useTrust(({ devices }) => devices.undoablePhraseId)) return null;
+  const undo = async () => {
+    const question = { title: t('undoPhrase'), message: t('undoPhraseHint'), action: t('undoPhrase'), danger: true };
+    if (await askToConfirm(question)) await runAction(() => recovery.undo());
+  };
+  return (
+    <CardSection padded>
+      <Txt>{t('madeElsewhere')}</Txt>
+      <Button look="neutral" label={t('undoPhrase')} onPress={undo} />
+    </CardSection>
+  );
+}
+
 /** Whatever is about to change the account, unless the user stops it. */
 export function OwnWaits() {
   const { trust } = useSession();
@@ -42,6 +59,7 @@ export function OwnWaits() {
       {waits.map((wait) => (
         <WaitCard key={wait.id} wait={wait} cancel={(proof) => trust.cancelWait(wait.id, proof)} />
       ))}
+      <NewPhrase />
       <TwoPhrases />
     </>
   );

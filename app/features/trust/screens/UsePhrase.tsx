@@ -25,7 +25,7 @@ function MakeRoomSheet({ typed, onClose }: { typed: string; onClose: () => void 
   async function replace(signIn: OwnSignIn) {
     const title = t('removeTitle', { name: fullNameOf(signIn) });
     if (await askToConfirm({ title, message: t('removeHint'), action: common('remove'), danger: true }))
-      await runAction(() => recovery.restore(typed, signIn.id), goHome);
+      await runAction(() => recovery.restore(typed, { replacedId: signIn.id }), goHome);
   }
   return (
     <Sheet title={t('makeRoomTitle')} onClose={onClose}>
@@ -46,6 +46,10 @@ export function UsePhrase() {
   const t = useRecoveryTexts();
   const { recovery } = useSession().trust;
   const [typedAtLimit, setTypedAtLimit] = useState<string>();
+  async function offerToGoOn(typed: string) {
+    const question = { title: t('noBackupTitle'), message: t('noBackupHint'), action: t('goOnWithout'), danger: true };
+    if (await askToConfirm(question)) await runAction(() => recovery.restore(typed, { withoutBackup: true }), goHome);
+  }
   return (
     <StepScreen title={t('usePhrase')} icon={KeyRound} text={t('usePhraseHint')}>
       <PhraseForm
@@ -55,7 +59,8 @@ export function UsePhrase() {
         onDone={goHome}
         onProblem={({ code }, typed) => {
           if (code === 'too_many_devices') setTypedAtLimit(typed);
-          return code === 'too_many_devices';
+          if (code === 'no_backup') void offerToGoOn(typed);
+          return code === 'too_many_devices' || code === 'no_backup';
         }}
       />
       {typedAtLimit !== undefined && <MakeRoomSheet typed={typedAtLimit} onClose={() => setTypedAtLimit(undefined)} />}

@@ -1,0 +1,146 @@
+import { randomBytes } from 'node:crypto';
+import { consentStatement, entryHashOf, entryStatement } from '@eme/protocol/core/device-list/entry';
+import { extendListEndpoint } from '@eme/protocol/core/devices';
+import { digestTextOf } from '@eme/protocol/core/envelope/digest';
+import { padJson } from '@eme/protocol/core/envelope/padding';
+import { sealEnvelope } from '@eme/protocol/core/envelope/seal';
+import { randomId } from '@eme/protocol/core/ids';
+import { DAY } from '@eme/protocol/core/time';
+import { expect, test } from 'vitest';
+import { z } from 'zod';
+import { HeldKey, Liar } from '../lying-server/liar';
+import { unwrap } from '../support/device';
+import { codeOf, eventually, twoFriends } from '../support/setup';
+import { linesOf } from './support';
+
+async function withRemovedLaptop() {
+  const friends = await twoFriends();
+  const laptop = await friends.world.approvedDevice(friends.ada);
+  const [key, before] = [HeldKey.takeFrom(laptop), laptop.core.deviceLists.own];
+  await laptop.kill();
+  unwrap(await friends.ada.session.trust.devices.remove(key.id));
+  /** The removed laptop adds a phrase on the old head, and that phrase signs after both entries. */
+  function branch(change) {
+    const phrase = HeldKey.make(key.userId);
+    const recoveryKey = phrase.dayKey.signed.publicKey;
+    const consent = phrase.sign(consentStatement(key.userId, before.identity, recoveryKey));
+    const add = key.entry(before, { type: 'add', identityKey: phrase.identityKey, recoveryKey }, { consent });
+    const previous = [entryHashOf(add), ...before.heads];
+    const next = { userId: key.userId, n: add.n + 1, previous, change, signer: phrase.identityKey };
+    return [add, { ...next, signature: phrase.sign(entryStatement(next)) }];
+  }
+  return { ...friends, key, branch };
+}
+
+test('a removed device cannot remove the device that removed it', async () => {
+  const { world, ada, bo, branch } = await withRemovedLaptop();
+  const [userId, deviceId] = [ada.id, ada.core.deviceId];
+  const entries = branch({ type: 'remove', deviceId, keptDigests: [] });
+  await expect(bo.core.api.call(extendListEndpoint, { userId, entries, wereLost: true })).rejects.toThrow();
+  const row = await world.db.selectFrom('devices').selectAll().where('id', '=', deviceId).executeTakeFirst();
+  expect(row.retiredAt).toBeNull();
+});
+
+test('a removed device cannot write the settings', async () => {
+  const { ada, key, branch } = await withRemovedLaptop();
+  const revision = Date.now() + 1000;
+  const place = { class: 'settings', scope: 'settings', id: randomId(randomBytes), revision };
+  const header = { ...place, version: 2, senderId: ada.id, senderKey: key.dayKey.signed, heads: key.heads };
+  const { counter, publicKey } = ada.core.keys.current;
+  const addressees = [{ deviceId: ada.core.deviceId, counter, pairKey: await key.pairKeyWith(publicKey) }];
+  const { wraps, skips, ...body } = sealEnvelope(header, padJson({}), { addressees, skips: [] }, randomBytes);
+  const entries = branch({ type: 'remove', deviceId: key.id, keptDigests: [digestTextOf(body)] });
+  await ada.core.deviceLists.adoptOwn(entries);
+  const update = { ownerId: ada.id, slot: 'settings', revision, delivery: { ...body, wrap: wraps[0] } };
+  expect((await ada.core.states.open(update, z.unknown())).ok).toBe(false);
+});
+
+test('a server that shows a device another identity of its own account cannot write in its name', async () => {
+  const { world, ada, bo, chatId } = await twoFriends();
+  const liar = new Liar(world);
+  const { key, entry } = liar.startOver(ada.id);
+  liar.intercept(ada);
+  liar.show(ada, ada.id, (truth) => ({ ...truth, entries: [entry] }));
+  const place = { class: 'message', scope: chatId, addressed: bo.core.deviceLists.own.identity };
+  await liar.forge(key, [ada], place, { kind: 'text', text: 'forged while it is shown' });
+  await eventually(() => ada.core.deviceLists.own.identity).toBe(key.identity);
+  liar.show(ada, ada.id);
+  await ada.core.deviceLists.refresh([ada.id]);
+  await liar.forge(key, [ada], place, { kind: 'text', text: 'forged afterwards' });
+  await bo.say(chatId, 'true');
+  await ada.message(chatId, 'true');
+  expect((await linesOf(ada, chatId)).join()).not.toContain('forged ');
+});
+
+/** Ada removes her stolen laptop, and the server shows `viewer` a list on which the laptop removes her phone instead. */
+async function withHiddenRemoval() {
+  const friends = await twoFriends();
+  const { world, ada } = friends;
+  const laptop = await world.approvedDevice(ada);
+  const [key, before] = [HeldKey.takeFrom(laptop), laptop.core.deviceLists.own];
+  await laptop.kill();
+  const liar = new Liar(world);
+  async function show(viewer, ...more) {
+    liar.show(viewer, ada.id, () => ({
+      devices: [{ ...key.dayKey.signed, status: 'listed' }],
+      entries: [...Object.values(before.entries), ...more],
+    }));
+    await viewer.core.deviceLists.refresh([ada.id]);
+  }
+  const revenge = key.entry(before, { type: 'remove', deviceId: ada.core.deviceId, keptDigests: [] });
+  return {
+    ...friends,
+    liar,
+    key,
+    show,
+    revenge,
+    remove: async () => unwrap(await ada.session.trust.devices.remove(key.id)),
+  };
+}
+
+test('a removal that has been mentioned is not undone by removing the device that mentioned it', async () => {
+  const { ada, bo, chatId, liar, key, show, revenge, remove } = await withHiddenRemoval();
+  liar.intercept(bo);
+  await show(bo);
+  await remove();
+  await ada.say(chatId, 'my laptop was stolen');
+  await bo.message(chatId, 'my laptop was stolen');
+  await show(bo, revenge);
+  const { identities, store } = bo.core;
+  expect([identities.isTrusted(ada.id, key.id), identities.hasChanged(ada.id)]).toEqual([false, true]);
+  await store.transact((tx) => identities.accept(tx, ada.id, ada.core.deviceLists.own.identity, { isVerified: false }));
+  expect(identities.hasChanged(ada.id)).toBe(false);
+});
+
+test('a new device cannot be shown a list from before a removal that its owner has seen', async () => {
+  const { world, ada, bo, liar, key, show, remove } = await withHiddenRemoval();
+  await remove();
+  await bo.core.deviceLists.refresh([ada.id]);
+  const tablet = await world.anotherDevice(bo);
+  liar.intercept(tablet);
+  await show(tablet);
+  await world.admit(bo, tablet);
+  expect(tablet.core.identities.isTrusted(ada.id, key.id)).toBe(false);
+  liar.show(tablet, ada.id);
+  await tablet.core.deviceLists.ensure([ada.id]);
+  expect(tablet.core.identities.isTrusted(ada.id, ada.core.deviceId)).toBe(true);
+});
+
+test('the first phrase, when a stolen device made it, is announced and can go with that device for 72 hours', async () => {
+  const { world, ada } = await twoFriends();
+  const stolen = await world.approvedDevice(ada);
+  const { devices, recovery } = ada.session.trust;
+  await devices.markSeen();
+  await stolen.makePhrase();
+  await stolen.makePhrase();
+  unwrap(await devices.refresh());
+  expect(devices.concern).toBe('newPhrase');
+  unwrap(await devices.remove(stolen.core.deviceId, ...devices.addedBy(stolen.core.deviceId)));
+  expect(recovery.hasPhrase).toBe(false);
+
+  const tablet = await world.approvedDevice(ada);
+  await tablet.makePhrase();
+  expect(await codeOf(tablet.session.trust.recovery.undo())).toBe('phrase_protected');
+  world.advance(3 * DAY + 1);
+  expect(await codeOf(recovery.undo())).toBe('phrase_protected');
+});
