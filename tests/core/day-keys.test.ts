@@ -1,5 +1,6 @@
 import { DAY, HOUR } from '@eme/protocol/core/time';
 import { describe, expect, test } from 'vitest';
+import { z } from 'zod';
 import { eventually, twoFriends } from '../support/setup';
 import { until } from '../support/until';
 
@@ -60,8 +61,11 @@ describe('day keys', () => {
   });
 
   test('a sender key that has long been known to be replaced is refused', async () => {
-    const { world, ada, bo } = await twoFriends();
+    const { world, ada, bo, chatId } = await twoFriends();
     const stolen = bo.core.keys.current;
+    // The header's `revision` must not make it pass for sealed state, which may be older than its key.
+    const header = { class: 'message', scope: chatId, id: chatId, revision: 1 };
+    const { envelope } = await bo.core.sealer.seal({ header, content: 'late', userIds: [ada.id] });
     world.advance(DAY);
     await bo.reconnect();
     await ada.core.deviceLists.refresh([bo.id]);
@@ -69,6 +73,8 @@ describe('day keys', () => {
     world.advance(49 * HOUR);
     await ada.reconnect();
     expect(ada.core.dayKeys.isLongReplaced(bo.id, stolen)).toBe(true);
+    const opened = await ada.core.sealer.open({ ...envelope, wrap: envelope.wraps[0] }, header, z.string());
+    expect(opened).toEqual({ ok: false, reason: 'forged' });
   });
 
   test('a clock that is three days fast destroys no key that is still in use', async () => {

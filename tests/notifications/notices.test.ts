@@ -4,16 +4,22 @@ import { expect, test } from 'vitest';
 import { unwrap } from '../support/device';
 import { eventually, twoFriends } from '../support/setup';
 
+/** A second device's sign-in is announced too, if its approval takes a few seconds. */
+const isNoSignIn = ({ type }) => type !== 'account-safety';
+
 const noticesOf = (device) =>
   device.core.notices.table
     .all()
+    .filter(isNoSignIn)
     .map(({ type, lines, count, alert }) =>
       lines ? [count, ...lines.map(({ text }) => text)] : (alert?.type ?? type),
     );
 
 function alertsOf(device) {
   const alerts = [];
-  device.core.notices.raised.listen((notice) => alerts.push(notice.lines?.at(-1).text ?? notice.type));
+  device.core.notices.raised.listen(
+    (notice) => isNoSignIn(notice) && alerts.push(notice.lines?.at(-1).text ?? notice.type),
+  );
   return alerts;
 }
 

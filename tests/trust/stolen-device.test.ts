@@ -57,6 +57,7 @@ test('a removed device cannot write the settings', async () => {
 
 test('a server that shows a device another identity of its own account cannot write in its name', async () => {
   const { world, ada, bo, chatId } = await twoFriends();
+  await ada.say(chatId, 'hello');
   const liar = new Liar(world);
   const { key, entry } = liar.startOver(ada.id);
   liar.intercept(ada);

@@ -92,8 +92,10 @@ export class OwnDevices {
   }
 
   unseen() {
+    const { deviceId, deviceLists } = this.core;
     const seenIds = this.seenIds.get();
-    return seenIds ? this.all().filter(({ id }) => id !== this.core.deviceId && !seenIds.includes(id)) : [];
+    const isOwnDoing = (id: string) => id === deviceId || deviceLists.own?.devices[id]?.addedBy === deviceId;
+    return seenIds ? this.all().filter(({ id }) => !isOwnDoing(id) && !seenIds.includes(id)) : [];
   }
 
   /** A phrase has appeared that the user has not been shown. */
