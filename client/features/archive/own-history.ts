@@ -3,13 +3,15 @@ import type { ArchiveEntry, SegmentContent } from '@eme/protocol/features/archiv
 import type { Core } from '../../core/core';
 import type { StoredValue } from '../../core/store/stored-value';
 import type { Transaction } from '../../core/store/transaction';
-import { ITEMS_PER_PAGE, type Chat, type ChatFeature } from '../chat';
+import { type Chat, type ChatFeature } from '../chat';
 import { archivedFormOf, isArchived, type EntryPlace } from './entries';
 import { isProfile, profileItemOf, profilePlaceOf } from './group-profiles';
 import type { Journal } from './journal';
 
 /** Each step is one turn at the store, so arriving messages wait for at most one. */
 const ITEMS_PER_STEP = 500;
+/** How far back a line looks for the message that it follows. It is bounded, so that saving many lines stays linear. */
+const LOOK_BACK_ITEMS = 100;
 
 /** What lasts of a chat. The rest is worked out from its messages, or comes from the server. */
 function recordOf({ latest, unread, opened, seen, requestFrom, ...record }: Chat) {
@@ -94,11 +96,7 @@ export class OwnHistory {
   private async seqBefore(tx: Transaction, chatId: string, position: number) {
     const { timelines } = this.chat.chats;
     const { first } = await timelines.boundsOf(tx, chatId);
-    for (let to = position; to > first; to -= ITEMS_PER_PAGE) {
-      const items = await timelines.range(tx, chatId, Math.max(first, to - ITEMS_PER_PAGE), to);
-      const seq = items.reverse().find(({ item }) => item.seq)?.item.seq;
-      if (seq) return seq;
-    }
-    return 0;
+    const items = await timelines.range(tx, chatId, Math.max(first, position - LOOK_BACK_ITEMS), position);
+    return items.reverse().find(({ item }) => item.seq)?.item.seq ?? 0;
   }
 }
