@@ -25,6 +25,8 @@ export const RATES = {
   send: { points: 200, seconds: 10 },
   /** Uses of other people's invitation links, and refusals of uses of one's own. */
   invitation: { points: 100, seconds: 3600 },
+  /** Kilobytes of the envelopes that it has logs keep, with their wraps. */
+  sent_kb: { points: 262_144, seconds: 86_400 },
   group_change: { points: 600, seconds: 3600 },
   mail: { points: 200, seconds: 3600 },
   avatar: { points: 30, seconds: 3600 },

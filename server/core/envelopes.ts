@@ -1,5 +1,6 @@
 import { ENVELOPE_VERSION, type Envelope, type Skip, type Wrap } from '@eme/protocol/core/envelope/format';
 import { Refusal } from '@eme/protocol/core/errors';
+import type { Context } from './context';
 import type { DeviceCaller } from './sessions';
 
 export function checkSender({ header }: Envelope, caller: DeviceCaller) {
@@ -10,6 +11,16 @@ export function checkSender({ header }: Envelope, caller: DeviceCaller) {
 }
 
 export const bodyJsonOf = ({ header, nonce, ciphertext }: Envelope) => JSON.stringify({ header, nonce, ciphertext });
+
+/** About what a wrap takes as JSON. */
+const WRAP_BYTES = 180;
+
+/** Logs keep an entry for at least 30 days, so this allowance is what bounds an account's share of them. */
+export function spendOnEnvelope({ limits }: Context, envelope: Envelope) {
+  const { header, ciphertext, wraps, skips } = envelope;
+  const bytes = JSON.stringify(header).length + ciphertext.length + (wraps.length + skips.length) * WRAP_BYTES;
+  return limits.spendMany('sent_kb', Math.ceil(bytes / 1024), header.senderId);
+}
 
 export function wrapsByDevice({ wraps, skips }: Envelope): Map<string, Wrap | Skip> {
   const byDevice = new Map<string, Wrap | Skip>();

@@ -20,9 +20,13 @@ export class RateLimits {
     this.limiters = Object.fromEntries(limiters) as typeof this.limiters;
   }
 
-  async spend(name: RateName, ...spender: string[]): Promise<void> {
+  spend(name: RateName, ...spender: string[]) {
+    return this.spendMany(name, 1, ...spender);
+  }
+
+  async spendMany(name: RateName, points: number, ...spender: string[]): Promise<void> {
     try {
-      await this.limiters[name].consume(keyOf(spender));
+      await this.limiters[name].consume(keyOf(spender), points);
     } catch (error) {
       throw error instanceof RateLimiterRes ? new Refusal('rate_limited', { retryAfterMs: error.msBeforeNext }) : error;
     }

@@ -72,6 +72,26 @@ describe('requests', () => {
     await eventually(() => ada.texts(chatId)).toHaveLength(21);
   });
 
+  test("a stranger's group takes 20 messages too, until somebody accepts it", async () => {
+    const world = await createWorld();
+    const [ada, bo, cy] = await Promise.all(['Ada Lind', 'Bo Berg', 'Cy Dahl'].map((name) => world.signUp(name)));
+    const groupId = await cy.startChat([ada, bo], 'Offers');
+    for (let count = 1; count <= 20; count++) await cy.say(groupId, `${count}`);
+    const id = await cy.queue(groupId, '21');
+    await eventually(() => cy.core.outbox.items.get(id)).toMatchObject({ state: 'waiting', reason: 'request_limit' });
+    unwrap(await ada.session.chat.requests.accept(groupId));
+    await cy.reconnect();
+    await ada.message(groupId, '21');
+  });
+
+  test("past the day's allowance of bytes a message waits, and says why", async () => {
+    const { ada, bo, chatId } = await twoFriends({ RATE_SENT_KB: '10/86400' });
+    await ada.say(chatId, 'a'.repeat(3000));
+    const id = await ada.queue(chatId, 'b'.repeat(3000));
+    await eventually(() => ada.core.outbox.items.get(id)).toMatchObject({ state: 'waiting', reason: 'rate_limited' });
+    await bo.say(chatId, 'mine is my own');
+  });
+
   test('after 20 messages to someone who declined, Allow lets the next through, and the 20 never show as read', async () => {
     const { ada, cy, chatId } = await strangerWrites();
     unwrap(await ada.session.chat.requests.decline(chatId));

@@ -3,7 +3,7 @@ import type { Envelope } from '@eme/protocol/core/envelope/format';
 import type { Context } from '../context';
 import type { Work } from '../database/database';
 import { currentDevices } from '../devices/queries';
-import { bodyJsonOf, deliveryJsonOf, wrapsByDevice } from '../envelopes';
+import { bodyJsonOf, deliveryJsonOf, spendOnEnvelope, wrapsByDevice } from '../envelopes';
 import { entryFrameOf, insertEntries, lockLogs } from './append';
 
 /**
@@ -22,6 +22,7 @@ export async function appendEnvelope(
   const seq = ((await lockLogs(work, [logId])).get(logId) ?? 0) + 1;
   const earlier = db.selectFrom('entries').select('seq').where('messageId', '=', messageId);
   if (await earlier.where('senderId', '=', senderId).where('logId', '=', logId).executeTakeFirst()) return;
+  await spendOnEnvelope(context, envelope);
 
   const readerIds = db
     .selectFrom('logReaders')

@@ -7,12 +7,14 @@ import type { Database, Work } from '../../core/database/database';
 import { groupCommits } from '../../core/database/group-commit';
 import { isCovered, type DeviceKeys } from '../../core/devices/day-keys';
 import { rosterOf } from '../../core/devices/queries';
-import { bodyJsonOf, checkSender, deliveryJsonOf, wrapsByDevice } from '../../core/envelopes';
+import { bodyJsonOf, checkSender, deliveryJsonOf, spendOnEnvelope, wrapsByDevice } from '../../core/envelopes';
 import { entryFrameOf, insertEntries, lockLogs, type StoredEntry } from '../../core/logs/append';
 import { requireListed, type DeviceCaller } from '../../core/sessions';
 import { claimMedia } from '../media/claims';
 import { hasAccepted, hasDeclined, memberships } from './membership';
 import { eraseMessage, targetRefusalOf, type Deletion } from './targets';
+
+const CHAT_TYPES = Object.values(CHAT_EVENTS).map(({ type }) => type);
 
 interface Send {
   caller: DeviceCaller;
@@ -72,7 +74,18 @@ async function spendRequestAllowance(db: Database, pairId: string, userId: strin
   return spent !== undefined;
 }
 
-async function refusalOf(db: Database, { caller, envelope }: Send, seats: Seat[], covered: boolean) {
+/** A group that nobody else has accepted is a request too. `unstored` are the entries before it in this commit. */
+async function isGroupRequestFull(db: Database, { caller, envelope }: Send, seats: Seat[], unstored: StoredEntry[]) {
+  const others = seats.filter(({ userId }) => userId !== caller.userId);
+  if (others.length === 0 || others.some(hasAccepted)) return false;
+  const logId = envelope.header.scope;
+  const own = db.selectFrom('entries').select('seq').where('logId', '=', logId).where('senderId', '=', caller.userId);
+  const stored = await own.where('type', 'in', CHAT_TYPES).limit(MAX_MESSAGES_UNTIL_ACCEPTED).execute();
+  return stored.length + unstored.filter((entry) => entry.logId === logId).length >= MAX_MESSAGES_UNTIL_ACCEPTED;
+}
+
+async function refusalOf(db: Database, send: Send, seats: Seat[], covered: boolean, unstored: StoredEntry[]) {
+  const { caller, envelope } = send;
   const own = seats.find(({ deviceId }) => deviceId === caller.deviceId);
   if (!own) return new Refusal('not_found');
   // Taking a message back needs nobody's acceptance, and is no new request.
@@ -88,6 +101,8 @@ async function refusalOf(db: Database, { caller, envelope }: Send, seats: Seat[]
   if (isRequest && !(await spendRequestAllowance(db, envelope.header.scope, caller.userId))) {
     return new Refusal('request_limit');
   }
+  if (own.type === 'group' && !isDeletion && (await isGroupRequestFull(db, send, seats, unstored)))
+    return new Refusal('request_limit');
   return undefined;
 }
 
@@ -113,7 +128,7 @@ async function commitSends(context: Context, work: Work, sends: Send[]): Promise
     const target = targetId ? stored.get(repeatKey(logId, senderId, targetId)) : undefined;
     const refusal =
       targetRefusalOf(envelope.header, target, at) ??
-      (await refusalOf(work.db, send, seats, coversExactly(seats, given, at)));
+      (await refusalOf(work.db, send, seats, coversExactly(seats, given, at), entries));
     if (refusal) return refusal;
     if (envelope.header.mediaIds?.length && !(await claimMedia(work, envelope.header, at)))
       return new Refusal('media_missing');
@@ -161,6 +176,7 @@ export function createSendPath(context: Context) {
     if (hasTarget(name) !== (envelope.header.target !== undefined)) {
       throw new Refusal('invalid', { fields: { 'header.target': 'mismatch' } });
     }
+    await spendOnEnvelope(context, envelope);
     const { entry, fanOut } = await commit({ caller, envelope, type: CHAT_EVENTS[name].type });
     // After the acknowledgements of this commit, which are written as their promises settle.
     if (fanOut) process.nextTick(fanOut);
