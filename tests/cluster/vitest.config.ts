@@ -5,7 +5,7 @@ import base from '../../vitest.config.ts';
 const QUICK = [
   'access/*',
   'account/{accounts,deletion}',
-  'blurbs/limits',
+  'blurbs/{circles,limits}',
   'calls/signalling',
   'chat/{groups,repair,requests}',
   'invitations/links',

@@ -137,9 +137,11 @@ export class StateTables {
     return store.transact(async (tx) => {
       for (const update of updates.filter(({ ownerId }) => ownerId === userId)) {
         const { delivery, ...version } = update;
+        const opened = await states.open(update, copiesSchema, tx);
+        // A device that has only just been approved may not know its sender yet, so that one is read again.
+        if (opened?.ok === false && opened.reason === 'forged') continue;
         if (delivery) this.copiesRead.put(tx, version.slot, version);
         else this.copiesRead.remove(tx, version.slot);
-        const opened = await states.open(update, copiesSchema, tx);
         if (!opened?.ok) continue;
         for (const copy of opened.content) for (const table of this.all) await table.fill(tx, copy);
       }

@@ -24,9 +24,9 @@ function addressAlike({ db }: Work, deviceId: string, likeDeviceId: string) {
     .select((row) => [
       'states.ownerId',
       'states.slot',
-      row.cast(row.val(deviceId), 'text').as('deviceId'),
+      row.val(deviceId).as('deviceId'),
       row.lit(0).as('opens'),
-      row.cast(row.val(JSON.stringify(skip)), 'text').as('wrap'),
+      row.val(JSON.stringify(skip)).as('wrap'),
     ])
     .where('deviceId', '=', likeDeviceId)
     .where('class', 'in', [BLURB_CLASS, MOOD_SLOT, RESPONSE_CLASS, SEEN_CLASS]);
