@@ -139,13 +139,13 @@ describe('repair', () => {
     await eventually(() => statusOn(ada, chatId, 'skipped')).toBe('delivered');
   });
 
-  test('a device that was away for 60 days gets everything from its sibling while the sender is offline', async () => {
+  test('a device that was away for two months gets everything, also what the server has pruned, while the sender is offline', async () => {
     const { world, ada, bo, chatId } = await twoFriends();
     const tablet = await world.approvedDevice(bo);
     tablet.setOnline(false);
     for (const [days, text] of [
       [31, 'after a month'],
-      [29, 'after two'],
+      [31, 'after two'],
     ] as const) {
       world.advance(days * DAY);
       for (const device of [bo, ada]) await device.reconnect();
