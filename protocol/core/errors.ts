@@ -22,6 +22,8 @@ export const ERRORS = {
 
   // Account
   storage_full: [413, 'The account has no room left'],
+  mail_storage_full: [413, 'The account has no room left for mail'],
+  too_many_blocked: [409, 'The list of blocked senders is full'],
   archive_full: [413, "The account's archive has no room left"],
   archive_not_here: [409, 'This device has not been given the archive yet'],
   wrong_credentials: [401, 'Wrong email or password'],

@@ -1,4 +1,3 @@
-import type { UploadPurpose } from '@eme/protocol/core/encrypted-file';
 import { Refusal } from '@eme/protocol/core/errors';
 import type { Context } from './context';
 import type { Work } from './database/database';
@@ -6,20 +5,22 @@ import type { Work } from './database/database';
 const LIMITS = {
   files: { column: 'storedBytes', setting: 'STORAGE_QUOTA_MB', refusal: 'storage_full' },
   archive: { column: 'archiveBytes', setting: 'ARCHIVE_QUOTA_MB', refusal: 'archive_full' },
+  // Anyone can send mail, so it has room of its own, and cannot crowd out the files.
+  mail: { column: 'mailBytes', setting: 'STORAGE_QUOTA_MB', refusal: 'mail_storage_full' },
 } as const;
+type Purpose = keyof typeof LIMITS;
 
-const quotaOf = ({ settings }: Context, purpose: UploadPurpose) => settings[LIMITS[purpose].setting] * 1024 * 1024;
+const quotaOf = ({ settings }: Context, purpose: Purpose) => settings[LIMITS[purpose].setting] * 1024 * 1024;
 
-export const hasRoom = (context: Context, { storedBytes }: { storedBytes: number }) =>
-  storedBytes < quotaOf(context, 'files');
+export const hasRoom = (context: Context, { mailBytes }: { mailBytes: number }) => mailBytes < quotaOf(context, 'mail');
 
-/** Counts stored media and mail, or the archive, against the account. The database decides a race for the last of the room. */
+/** Counts stored media, mail or the archive, against the account. The database decides a race for the last of the room. */
 export async function reserveStorage(
   context: Context,
   { db }: Work,
   userId: string,
   bytes: number,
-  purpose: UploadPurpose = 'files',
+  purpose: Purpose = 'files',
 ) {
   const { column, refusal } = LIMITS[purpose];
   const reserved = await db
@@ -32,7 +33,7 @@ export async function reserveStorage(
   if (!reserved) throw new Refusal(refusal);
 }
 
-export async function releaseStorage({ db }: Work, userId: string, bytes: number, purpose: UploadPurpose = 'files') {
+export async function releaseStorage({ db }: Work, userId: string, bytes: number, purpose: Purpose = 'files') {
   const { column } = LIMITS[purpose];
   await db
     .updateTable('users')
@@ -41,5 +42,5 @@ export async function releaseStorage({ db }: Work, userId: string, bytes: number
     .execute();
 }
 
-/** For what has been accepted already, and so must be kept even past the quota. */
-export const chargeStorage = (work: Work, userId: string, bytes: number) => releaseStorage(work, userId, -bytes);
+/** For mail that has been accepted already, and so must be kept even past the quota. */
+export const chargeStorage = (work: Work, userId: string, bytes: number) => releaseStorage(work, userId, -bytes, 'mail');

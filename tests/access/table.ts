@@ -127,6 +127,10 @@ export const triesIn = (scene: Scene): Record<string, Try | Try[]> => {
     // Mail
     'GET /mail': [asEve(200, { folder: 'other' }, NONE), asEve(200, { categoryId }, NONE)],
     'POST /mail/lookup': asEve(200, { ids: [mailId] }, NONE),
+    'POST /mail/search': asEve(200, { query: 'a' }, NONE),
+    'DELETE /mail/trash': asEve(200),
+    'GET /mail/blocked': asEve(200),
+    'PUT /mail/blocked': asEve(200, { address: 'shop@sender.example', isBlocked: true }),
     'GET /mail/{id}': asEve('not_found', { id: mailId }),
     'PATCH /mail/{id}': asEve('not_found', { id: mailId, folder: 'trash' }),
     'DELETE /mail/{id}': asEve('not_found', { id: mailId }),

@@ -29,7 +29,7 @@ test('layout tables read in order, and pictures keep their links', () => {
     </tr><tr><td><p>Thanks</p></td><td><p>See www.example.org/a_b_c</p></td></tr></table>`);
   expect(body.hasRemotePictures).toBe(true);
   expect(readShown(body)).toMatchObject({
-    text: 'Home\nCoffee · 4 3\nTotal · 3\nThanks\nSee www.example.org/a_b_c',
+    text: 'Home\nCoffee |  | 4 3\nTotal | 3 | \nThanks | See www.example.org/a_b_c',
     links: ['https://shop.example', 'https://www.example.org/a_b_c'],
     pictures: [{ href: 'https://x.example/logo', title: '120 https://shop.example' }],
   });

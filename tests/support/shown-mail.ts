@@ -7,6 +7,8 @@ export function readShown({ blocks }: Pick<ShownBody, 'blocks'>) {
     if (token.type === 'link') found.links.push(token.href);
     if (token.type === 'image') found.pictures.push({ href: token.href, title: token.title });
     if (token.type === 'escape') return token.text;
+    if (token.type === 'table')
+      return token.rows.map((cells: any[]) => `${cells.map((cell) => textOf(cell).trim()).join(' | ')}\n`).join('');
     const inner = (token.items ?? token.tokens ?? []).map(textOf).join('');
     return ['paragraph', 'text', 'heading'].includes(token.type) && inner ? `${inner}\n` : inner;
   }

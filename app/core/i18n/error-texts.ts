@@ -25,7 +25,9 @@ export const useErrorTexts = defineTexts<Record<ErrorCode, string>>('errors', {
     // Account
     archive_full: 'Your history is larger than this server keeps. Ask whoever runs it for more room.',
     archive_not_here: 'This device has not been given your history yet. Open the app on another of your devices.',
-    storage_full: 'Your storage on this server is full. Make room under Settings, or by deleting mail.',
+    storage_full: 'Your storage on this server is full. Make room under Settings.',
+    mail_storage_full: 'Your mailbox is full. Delete some mail, and empty the trash.',
+    too_many_blocked: 'You cannot block more senders. Unblock one first.',
     wrong_credentials: 'Wrong email or password.',
     email_taken: 'That email already has an account.',
     handle_taken: 'That handle is taken.',
@@ -125,8 +127,10 @@ export const useErrorTexts = defineTexts<Record<ErrorCode, string>>('errors', {
     // Account
     archive_full: 'Historikken din er større enn denne serveren tar vare på. Be den som driver den, om mer plass.',
     archive_not_here: 'Denne enheten har ikke fått historikken din ennå. Åpne appen på en annen av enhetene dine.',
+    mail_storage_full: 'Postkassen din er full. Slett noe e-post, og tøm papirkurven.',
+    too_many_blocked: 'Du kan ikke blokkere flere avsendere. Opphev en blokkering først.',
     storage_full:
-      'Lagringsplassen din på denne serveren er full. Frigjør plass under Innstillinger, eller ved å slette e-post.',
+      'Lagringsplassen din på denne serveren er full. Frigjør plass under Innstillinger.',
     wrong_credentials: 'Feil e-post eller passord.',
     email_taken: 'Den e-postadressen har allerede en konto.',
     handle_taken: 'Det brukernavnet er opptatt.',

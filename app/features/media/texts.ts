@@ -64,7 +64,7 @@ export const useMediaTexts = defineTexts('media', {
     unsent: 'What you have attached or recorded has not been sent.',
     storage: 'Storage on the server',
     storageUse: '{{used}} of {{quota}} used',
-    storageHint: 'Your mail, and the files that you have sent in chats.',
+    storageHint: 'The files that you have sent in chats. Mail has room of its own.',
     clearOld: 'Clear files older than 30 days',
     clearAll: 'Clear all sent files',
     clearHint: 'Devices that have already fetched a file keep it. Nobody can fetch it after this. The messages stay.',
@@ -131,7 +131,7 @@ export const useMediaTexts = defineTexts('media', {
     unsent: 'Det du har lagt ved eller tatt opp, er ikke sendt.',
     storage: 'Lagring på serveren',
     storageUse: '{{used}} av {{quota}} brukt',
-    storageHint: 'E-posten din, og filene du har sendt i samtaler.',
+    storageHint: 'Filene du har sendt i samtaler. E-post har sin egen plass.',
     clearOld: 'Fjern filer eldre enn 30 dager',
     clearAll: 'Fjern alle sendte filer',
     clearHint:

@@ -6,7 +6,7 @@ import type { Fill } from '../../core/files';
 import { download } from '../../core/net/download';
 import { attempt } from '../../core/result';
 import type { Transaction } from '../../core/store/transaction';
-import type { ShownBody } from './shown-body';
+import { LAYOUT_VERSION, type ShownBody } from './shown-body';
 import { loadHtmlTools } from './load-html-tools';
 import type { Mailbox } from './mailbox';
 
@@ -42,7 +42,7 @@ export class Bodies {
   open(id: string) {
     return attempt(async (): Promise<OpenedMail> => {
       const body = await this.get(id);
-      if (body.shown) return { ...body, shown: body.shown };
+      if (body.shown?.version === LAYOUT_VERSION) return { ...body, shown: body.shown };
       const opened = { ...body, shown: (await loadHtmlTools()).shownBodyOf(body.html) };
       await this.keep(id, opened);
       return opened;

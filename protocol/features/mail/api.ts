@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { defineEndpoint, defineEvent } from '../../core/contract';
 import { idSchema } from '../../core/ids';
-import { attachmentIdSchema, folderSchema, mailBodySchema, mailSummarySchema, overviewSchema } from './model';
+import { attachmentIdSchema, folderSchema, mailBodySchema, mailSummarySchema, MAX_SEARCH_CHARACTERS, overviewSchema } from './model';
 
 export const MAILS_PER_LOOKUP = 200;
 
@@ -13,6 +13,9 @@ export const mailChangedEvent = defineEvent(
   z.object({ ids: z.array(idSchema), resorted: z.boolean().optional() }),
 );
 
+const cursorSchema = z.string().regex(/^\d{15}-[0-9a-f]{32}$/);
+const pageSchema = z.object({ items: z.array(mailSummarySchema), nextCursor: z.string().nullable() });
+
 export const listMailEndpoint = defineEndpoint({
   method: 'GET',
   path: '/mail',
@@ -21,13 +24,24 @@ export const listMailEndpoint = defineEndpoint({
   input: z.object({
     folder: folderSchema.default('focused'),
     categoryId: idSchema.optional(),
-    cursor: z
-      .string()
-      .regex(/^\d{15}-[0-9a-f]{32}$/)
-      .optional(),
+    cursor: cursorSchema.optional(),
   }),
-  reply: z.object({ items: z.array(mailSummarySchema), nextCursor: z.string().nullable() }),
+  reply: pageSchema,
 });
+
+export const searchMailEndpoint = defineEndpoint({
+  method: 'POST',
+  path: '/mail/search',
+  summary: 'List, from every folder and newest first, the mail with these words in its sender or subject, or in a thread',
+  access: 'user',
+  input: z.object({
+    query: z.string().max(MAX_SEARCH_CHARACTERS, 'too_long').optional(),
+    threadId: idSchema.optional(),
+    cursor: cursorSchema.optional(),
+  }),
+  reply: pageSchema,
+});
+export type MailSearch = z.infer<typeof searchMailEndpoint.input>;
 
 export const lookUpMailEndpoint = defineEndpoint({
   method: 'POST',
@@ -68,6 +82,15 @@ export const eraseMailEndpoint = defineEndpoint({
   summary: 'Erase a mail for good',
   access: 'user',
   input: z.object({ id: idSchema }),
+  reply: z.object({}),
+});
+
+export const emptyTrashEndpoint = defineEndpoint({
+  method: 'DELETE',
+  path: '/mail/trash',
+  summary: 'Erase all that is in Trash for good',
+  access: 'user',
+  input: z.object({}),
   reply: z.object({}),
 });
 

@@ -12,6 +12,10 @@ export const MAX_SUBJECT_CHARACTERS = 300;
 /** A longer body is cut, and the whole mail is offered as an attachment. */
 export const MAX_HTML_LENGTH = 2_000_000;
 export const MAX_HTML_TAGS = 20_000;
+/** A received mail shows this many attachments. The rest are in the whole mail, which is then attached. */
+export const MAX_KEPT_PARTS = 500;
+export const MAX_BLOCKED_SENDERS = 1000;
+export const MAX_SEARCH_CHARACTERS = 200;
 export const MAILS_PER_PAGE = 50;
 export const MAX_CATEGORIES = 30;
 export const MAX_CATEGORY_CHARACTERS = 30;
@@ -21,9 +25,18 @@ export const MAX_UNREAD_COUNTED = 100;
 export const TRASH_DAYS = 30;
 export const UNSENT_UPLOAD_MS = 30 * DAY;
 
+/** The names under which the service writes. No account can take them. */
+export const SERVICE_HANDLES = ['no-reply', 'mailer-daemon'];
+
 export const INBOX_FOLDERS = ['focused', 'other'] as const;
 export const folderSchema = z.enum([...INBOX_FOLDERS, 'archive', 'trash', 'sent']);
 export type Folder = z.infer<typeof folderSchema>;
+
+/** What the tabs that are not categories are called. No category may take one of these names. */
+export const FOLDER_NAMES = {
+  en: { focused: 'Focused', other: 'Other', drafts: 'Drafts', sent: 'Sent', archive: 'Archive', trash: 'Trash' },
+  nb: { focused: 'Prioritert', other: 'Annet', drafts: 'Utkast', sent: 'Sendt', archive: 'Arkiv', trash: 'Papirkurv' },
+};
 
 export const isInInbox = ({ folder }: { folder: Folder }) => folder === 'focused' || folder === 'other';
 
@@ -39,6 +52,8 @@ export const mailSummarySchema = z.object({
   subject: z.string(),
   snippet: z.string(),
   receivedAt: instantSchema,
+  /** The date that the mail gives itself. Lists go by `receivedAt`, which a sender cannot choose. */
+  sentAt: instantSchema.optional(),
   read: z.boolean(),
   threadId: idSchema,
   /** Nothing proves that it comes from `from`. */
@@ -63,6 +78,11 @@ export function placeAfter(mail: Place, move: Partial<Place>): Place {
   const folder = move.folder ?? (move.categoryId && !isInInbox(mail) ? 'other' : mail.folder);
   return { folder, categoryId };
 }
+type Searched = Pick<MailSummary, 'from' | 'fromName' | 'to' | 'subject' | 'outgoing'>;
+
+/** What a search looks in: the subject and the sender or, for the owner's own mail, whom it went to. */
+export const searchedTextOf = ({ from, fromName, to, subject, outgoing }: Searched) =>
+  [...(outgoing ? to : [fromName, from]), subject].join(' ');
 
 /** Lists run from the highest position down, and a page's cursor is the position of its last mail. */
 export const positionOf = ({ receivedAt, id }: Pick<MailSummary, 'receivedAt' | 'id'>) =>
@@ -90,11 +110,31 @@ export const attachmentShownAs = (address: string, attachments: MailAttachment[]
       [contentId, encodeURI(contentId), encodeURIComponent(contentId)].some((id) => address === `cid:${id}`),
   );
 
+/** ISO 8601: an instant if it ends in Z, a whole day if it has no time, and otherwise a time on the clock. */
+const momentSchema = z.union([z.iso.datetime({ local: true }), z.iso.date()]);
+
+export const invitationSchema = z.object({
+  title: z.string(),
+  start: momentSchema.optional(),
+  /** For whole days, the day after the last. */
+  end: momentSchema.optional(),
+  /** The name of the clock's zone, where that could not be turned into an instant. */
+  unknownZone: z.string().optional(),
+  repeats: z.boolean(),
+  place: z.string(),
+  description: z.string(),
+  organiser: z.string(),
+  organiserName: z.string(),
+  isCancelled: z.boolean(),
+});
+export type Invitation = z.infer<typeof invitationSchema>;
+
 export const mailBodySchema = z.object({
   /** As the sender wrote it. It is not safe to show. */
   html: z.string(),
   /** The body is cut short or could not be read. */
   clipped: z.boolean(),
+  invitation: invitationSchema.optional(),
   replyTo: z.array(z.string()),
   attachments: z.array(attachmentSchema),
 });

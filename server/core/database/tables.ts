@@ -19,6 +19,7 @@ export interface Tables {
     passwordHash: string | null;
     passwordChangedAt: number | null;
     storedBytes: Generated<number>;
+    mailBytes: Generated<number>;
     archiveBytes: Generated<number>;
     createdAt: number;
     updatedAt: number;

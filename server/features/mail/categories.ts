@@ -14,6 +14,7 @@ import type { Context } from '../../core/context';
 import { ROWS_PER_STATEMENT, transact, type Database, type Work } from '../../core/database/database';
 import { appendEvent, lockLogs } from '../../core/logs/append';
 import { newId } from '../../core/random';
+import { sortAgain } from './sorting';
 
 const rulesOf = (db: Database, ownerId: string) =>
   db.selectFrom('mailRules').selectAll().where('ownerId', '=', ownerId).orderBy('rule').execute();
@@ -107,7 +108,8 @@ export function createCategory(context: Context, ownerId: string, name: string, 
   });
 }
 
-export function changeCategory(context: Context, ownerId: string, { id, name, senderRules }: CategoryChange) {
+export function changeCategory(context: Context, ownerId: string, change: CategoryChange) {
+  const { id, name, senderRules } = change;
   return editCategories(context, ownerId, async (work) => {
     const category = await requireCategory(work.db, ownerId, id);
     if (name !== undefined) {
@@ -118,20 +120,25 @@ export function changeCategory(context: Context, ownerId: string, { id, name, se
       await work.db.updateTable('mailCategories').set({ name }).where('id', '=', id).execute();
     }
     const resorted = senderRules !== undefined && (await replaceRules(work, category, senderRules));
-    return [await requireCategory(work.db, ownerId, id), resorted];
+    const released = category.senderRules.filter((rule) => change.sortAgain && senderRules?.includes(rule) === false);
+    if (released.length > 0)
+      await sortAgain(context, work.db, category, (sender) => rulesMatching(sender).some((rule) => released.includes(rule)));
+    return [await requireCategory(work.db, ownerId, id), resorted || released.length > 0];
   });
 }
 
 export function deleteCategory(context: Context, ownerId: string, id: string) {
   return editCategories(context, ownerId, async ({ db }) => {
-    await requireCategory(db, ownerId, id);
+    const category = await requireCategory(db, ownerId, id);
+    // Its rules go with it.
+    await db.deleteFrom('mailCategories').where('id', '=', id).execute();
+    await sortAgain(context, db, category, () => true);
     await db
       .updateTable('mails')
       .set((row) => ({ categoryId: null, box: row.ref('folder') }))
       .where('ownerId', '=', ownerId)
       .where('categoryId', '=', id)
       .execute();
-    await db.deleteFrom('mailCategories').where('id', '=', id).execute();
     return [{}, true];
   });
 }

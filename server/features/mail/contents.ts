@@ -8,12 +8,15 @@ import type { Context } from '../../core/context';
 import type { Database, Work } from '../../core/database/database';
 import { newId } from '../../core/random';
 import { readMail, type ReadMail, type StoredBody } from './mime';
+import type { KeepFile } from './split';
 
 export const SWEEP_JOB = 'sweep mail';
 /** Whoever stores content has this long to put it to use. After a crash, the sweep finds it. */
 const GRACE_MS = HOUR;
+/** The lines that we add on receiving a mail do not count against its sender. */
+const ROOM_FOR_TRACE = 2048;
 
-export type StoredMail = Omit<ReadMail, 'parts'> & { contentId: string; bytes: number };
+export type StoredMail = ReadMail & { contentId: string; bytes: number };
 
 const blobKeyOf = (contentId: string, part: string) => `mail/${contentId}-${part}`;
 
@@ -76,15 +79,16 @@ export async function withStoredBytes<Value>(
 
 /** Stores a mail in the same way. It is also parsed, and has its attachments stored beside it. */
 export function withStoredMail<Value>(context: Context, raw: Readable, use: (mail: StoredMail) => Promise<Value>) {
-  return withStoredBytes(context, raw, MAX_MAIL_BYTES, async (contentId, bytes) => {
-    const load = async () => Buffer.concat((await (await openPart(context, contentId)).toArray()) as Buffer[]);
-    const { parts, ...mail } = await readMail(load);
-    await context.db
-      .updateTable('mailContents')
-      .set({ parts: parts.length, body: JSON.stringify(mail.body) })
-      .where('id', '=', contentId)
-      .execute();
-    for (const [index, part] of parts.entries()) await context.blobs.put(blobKeyOf(contentId, String(index)), part);
+  return withStoredBytes(context, raw, MAX_MAIL_BYTES + ROOM_FOR_TRACE, async (contentId, bytes) => {
+    const row = context.db.updateTable('mailContents').where('id', '=', contentId);
+    const keepFile: KeepFile = (index, content) =>
+      spool(context, content, Infinity, async (spooled, size) => {
+        // Counted first, so that the sweep finds it whatever happens next.
+        await row.set({ parts: index + 1 }).execute();
+        await context.blobs.put(blobKeyOf(contentId, String(index)), spooled, size);
+      });
+    const mail = await readMail(() => openPart(context, contentId), bytes, keepFile);
+    await row.set({ body: JSON.stringify(mail.body) }).execute();
     return use({ ...mail, contentId, bytes });
   });
 }

@@ -1,19 +1,24 @@
 import { hashedId, timedId } from '@eme/protocol/core/ids';
+import { foldForSearch } from '@eme/protocol/core/search';
 import { handleIn } from '@eme/protocol/features/mail/address';
 import { mailArrivedEvent } from '@eme/protocol/features/mail/api';
-import { boxOf, type Folder } from '@eme/protocol/features/mail/model';
+import { boxOf, searchedTextOf, SERVICE_HANDLES, type Folder } from '@eme/protocol/features/mail/model';
 import { randomBytes } from 'node:crypto';
 import { domainToASCII } from 'node:url';
 import type { Context } from '../../core/context';
 import type { Database, Work } from '../../core/database/database';
 import { appendEvent, lockLogs } from '../../core/logs/append';
 import { chargeStorage } from '../../core/quota';
-import type { StoredMail } from './contents';
+import { isBlockedSender } from './blocking';
+import { releaseContents, type StoredMail } from './contents';
 import { mailSettingsOf } from './settings';
-import { categoryFor, isKnownSender } from './sorting';
+import { placeFor } from './sorting';
 
 /** Nothing proves the sender of a `suspect` mail. We wrote a `service` mail ourselves, and a `record` is one that is filed as read. */
 export type Origin = 'proven' | 'suspect' | 'service' | 'record';
+
+/** Mail to these, bounces included, goes to the account that the operator names. */
+const ROLE_HANDLES = ['postmaster', 'abuse', ...SERVICE_HANDLES];
 
 const withAsciiDomain = (address: string) => address.replace(/[^@]*$/, (domain) => domainToASCII(domain));
 
@@ -23,9 +28,9 @@ export const isLocal = ({ settings }: Context, address: string) =>
 /** The account that a local address belongs to. */
 export async function ownerOf(context: Context, db: Database, address: string) {
   let handle = handleIn(context.settings.MAIL_DOMAIN, withAsciiDomain(address));
-  if (handle === 'postmaster' || handle === 'abuse') handle = mailSettingsOf(context).MAIL_POSTMASTER;
+  if (handle && ROLE_HANDLES.includes(handle)) handle = mailSettingsOf(context).MAIL_POSTMASTER;
   if (!handle) return undefined;
-  return db.selectFrom('users').select(['id', 'storedBytes']).where('handle', '=', handle).executeTakeFirst();
+  return db.selectFrom('users').select(['id', 'mailBytes']).where('handle', '=', handle).executeTakeFirst();
 }
 
 /** Finds the thread by the ids that mails give each other, and never by subject. */
@@ -68,6 +73,7 @@ export async function fileMail(context: Context, work: Work, mail: StoredMail, f
       outgoing,
       bytes: mail.bytes,
       heading: JSON.stringify(mail.heading),
+      searched: foldForSearch(searchedTextOf({ ...mail.heading, outgoing: outgoing === 1 })),
     })
     .execute();
   await appendEvent(context, work, filing.ownerId, mailArrivedEvent, { id: filing.id });
@@ -80,13 +86,16 @@ export async function deliver(context: Context, work: Work, mail: StoredMail, ow
   const suspect = origin === 'suspect';
   const isOurs = origin === 'service' || origin === 'record';
   for (const ownerId of (await lockLogs(work, ownerIds)).keys()) {
-    const isKnown = isOurs || (!suspect && (await isKnownSender(context, work.db, ownerId, sender)));
+    if (!isOurs && (await isBlockedSender(context, work.db, ownerId, sender))) {
+      // It is dropped without a word, so that the sender cannot tell.
+      await releaseContents(context, work, [mail.contentId]);
+      continue;
+    }
     await chargeStorage(work, ownerId, mail.bytes);
     await fileMail(context, work, mail, {
       id: timedId(context.now(), randomBytes),
       ownerId,
-      folder: isKnown ? 'focused' : 'other',
-      categoryId: await categoryFor(work.db, ownerId, sender),
+      ...(await placeFor(context, work.db, ownerId, sender, suspect)),
       suspect,
       read: origin === 'record',
     });

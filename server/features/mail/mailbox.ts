@@ -1,5 +1,6 @@
 import { Refusal } from '@eme/protocol/core/errors';
-import { mailChangedEvent, type MailChange } from '@eme/protocol/features/mail/api';
+import { searchWordsOf } from '@eme/protocol/core/search';
+import { mailChangedEvent, type MailChange, type MailSearch } from '@eme/protocol/features/mail/api';
 import {
   boxOf,
   MAILS_PER_PAGE,
@@ -9,6 +10,7 @@ import {
   type MailSummary,
 } from '@eme/protocol/features/mail/model';
 import contentDisposition from 'content-disposition';
+import { sql } from 'kysely';
 import type { Context } from '../../core/context';
 import { transact, type Database, type Work } from '../../core/database/database';
 import type { Tables } from '../../core/database/tables';
@@ -19,6 +21,8 @@ import { releaseStorage } from '../../core/quota';
 import { requireCategory } from './categories';
 import { bodyOf, openPart, releaseContents } from './contents';
 import { originalOf, type Heading } from './mime';
+
+export const MAILS_PER_STEP = 200;
 
 const mailsOf = (db: Database, ownerId: string) => db.selectFrom('mails').selectAll().where('ownerId', '=', ownerId);
 
@@ -36,8 +40,18 @@ async function requireMail(db: Database, ownerId: string, id: string) {
   return mail;
 }
 
-export async function listMail(db: Database, ownerId: string, box: string, cursor?: string) {
-  let query = mailsOf(db, ownerId).where('box', '=', box);
+export const listMail = (db: Database, ownerId: string, box: string, cursor?: string) =>
+  pageIn(mailsOf(db, ownerId).where('box', '=', box), cursor);
+
+export function searchMail(db: Database, ownerId: string, { query = '', threadId, cursor }: MailSearch) {
+  let mails = mailsOf(db, ownerId);
+  if (threadId) mails = mails.where('threadId', '=', threadId);
+  for (const word of searchWordsOf(query))
+    mails = mails.where(sql<boolean>`searched like ${`%${word.replace(/[!%_]/g, '!$&')}%`} escape '!'`);
+  return pageIn(mails, cursor);
+}
+
+async function pageIn(query: ReturnType<typeof mailsOf>, cursor?: string) {
   if (cursor) {
     const [receivedAt, id = ''] = cursor.split('-');
     query = query.where((row) => row(row.refTuple('receivedAt', 'id'), '<', row.tuple(Number(receivedAt), id)));
@@ -105,6 +119,7 @@ export async function eraseMails(context: Context, work: Work, ownerId: string, 
     work,
     ownerId,
     erased.reduce((sum, { bytes }) => sum + bytes, 0),
+    'mail',
   );
   await releaseContents(
     context,
@@ -121,4 +136,17 @@ export function eraseMail(context: Context, ownerId: string, id: string) {
     await eraseMails(context, work, ownerId, [id]);
     return {};
   });
+}
+
+/** In steps, so that a full Trash does not hold the database. */
+export async function emptyTrash(context: Context, ownerId: string) {
+  for (let erased = MAILS_PER_STEP; erased === MAILS_PER_STEP; await new Promise(setImmediate)) {
+    erased = await transact(context.db, async (work) => {
+      await lockLogs(work, [ownerId]);
+      const trash = await mailsOf(work.db, ownerId).where('box', '=', 'trash').limit(MAILS_PER_STEP).execute();
+      if (trash.length > 0) await eraseMails(context, work, ownerId, trash.map(({ id }) => id));
+      return trash.length;
+    });
+  }
+  return {};
 }

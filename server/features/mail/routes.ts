@@ -3,11 +3,14 @@ import {
   changeMailEndpoint,
   dkimRecordEndpoint,
   downloadAttachmentEndpoint,
+  emptyTrashEndpoint,
   eraseMailEndpoint,
   getMailEndpoint,
   listMailEndpoint,
   lookUpMailEndpoint,
+  searchMailEndpoint,
 } from '@eme/protocol/features/mail/api';
+import { blockSenderEndpoint, listBlockedSendersEndpoint } from '@eme/protocol/features/mail/blocking';
 import {
   changeCategoryEndpoint,
   createCategoryEndpoint,
@@ -17,11 +20,12 @@ import {
 import { discardUploadEndpoint, sendMailEndpoint, uploadAttachmentEndpoint } from '@eme/protocol/features/mail/send';
 import type { ServerFeature } from '../../core/context';
 import { transact } from '../../core/database/database';
+import { listBlockedSenders, setBlocked } from './blocking';
 import { changeCategory, createCategory, deleteCategory, overviewOf } from './categories';
 import { mailChecks } from './checks';
 import { SWEEP_JOB } from './contents';
 import { dkimRecordOf } from './dkim';
-import { changeMail, eraseMail, getMail, listMail, lookUpMail, sendAttachment } from './mailbox';
+import { changeMail, emptyTrash, eraseMail, getMail, listMail, lookUpMail, searchMail, sendAttachment } from './mailbox';
 import { RELAY_JOB, relayDueMail } from './relay';
 import { sendMail } from './send';
 import { SERVICE_MAIL_JOB } from './service-mail';
@@ -43,9 +47,11 @@ export const mailFeature: ServerFeature = {
       items: await lookUpMail(db, userId, ids),
       overview: await overviewOf(db, userId),
     }));
+    router.on(searchMailEndpoint, (search, { userId }) => searchMail(db, userId, search));
     router.on(getMailEndpoint, ({ id }, { userId }) => getMail(db, userId, id));
     router.on(changeMailEndpoint, (change, { userId }) => changeMail(context, userId, change));
     router.on(eraseMailEndpoint, ({ id }, { userId }) => eraseMail(context, userId, id));
+    router.on(emptyTrashEndpoint, (_input, { userId }) => emptyTrash(context, userId));
     router.on(downloadAttachmentEndpoint, ({ id, attachmentId }, { userId }, exchange) =>
       sendAttachment(context, userId, id, attachmentId, exchange),
     );
@@ -64,6 +70,9 @@ export const mailFeature: ServerFeature = {
     );
     router.on(changeCategoryEndpoint, (change, { userId }) => changeCategory(context, userId, change));
     router.on(deleteCategoryEndpoint, ({ id }, { userId }) => deleteCategory(context, userId, id));
+
+    router.on(listBlockedSendersEndpoint, (_input, { userId }) => listBlockedSenders(db, userId));
+    router.on(blockSenderEndpoint, ({ address, isBlocked }, { userId }) => setBlocked(context, userId, address, isBlocked));
 
     let isStopping = false;
     hooks.stopping.add(() => Promise.resolve(void (isStopping = true)));

@@ -132,7 +132,7 @@ export async function sendMail(context: Context, ownerId: string, input: SendMai
         .execute();
       const uploadIds = input.attachments.flatMap((source) => ('uploadId' in source ? source.uploadId : []));
       await dropUploads(context, work, ownerId, uploadIds);
-      await reserveStorage(context, work, ownerId, mail.bytes);
+      await reserveStorage(context, work, ownerId, mail.bytes, 'mail');
       await fileMail(context, work, mail, { id, ownerId, folder: 'sent', categoryId: null, suspect: false });
       if (parent) await rememberAnswered(work, ownerId, [parent.sender, ...to]);
       await deliver(context, work, mail, ownerIds, 'proven');

@@ -12,7 +12,9 @@ const CHECK_TIMEOUT_MS = 10 * SECOND;
 function proves({ dmarc, dkim, spf, dmarcSkipReason }: AuthenticateResult, domain: string) {
   const checked = dkim.headerFrom.map((address) => domainToASCII(domainOf(address)));
   if (dmarcSkipReason || checked.some((each) => each !== domain)) return false;
-  if (dmarc && dmarc.status.result !== 'none') return dmarc.status.result === 'pass';
+  // A signature with `l=` that stops short of the end says nothing of the text that follows, which anyone may have added.
+  if (dmarc && dmarc.status.result !== 'none')
+    return dmarc.status.result === 'pass' && Boolean(dmarc.alignment.spf.result || !dmarc.alignment.dkim.underSized);
   // The domain has no DMARC record, so SPF or DKIM must speak for it directly.
   const isAligned = (other = '') => domain === other.toLowerCase() || other.toLowerCase().endsWith(`.${domain}`);
   return (
@@ -21,12 +23,14 @@ function proves({ dmarc, dkim, spf, dmarcSkipReason }: AuthenticateResult, domai
   );
 }
 
-/** Whether a mail from outside is from whom it says. A check that does not end in time proves nothing. */
+const isRejected = ({ dmarc }: AuthenticateResult) => dmarc && dmarc.status.result === 'fail' && dmarc.policy === 'reject';
+
+/** Whether a mail from outside is from whom it says, or its domain asks us to refuse it. A check that does not end in time proves nothing. */
 export async function checkSender(
   context: Context,
   mail: StoredMail,
   connection: Pick<AuthenticateOptions, 'ip' | 'helo' | 'sender'>,
-): Promise<Origin> {
+): Promise<Origin | 'rejected'> {
   const { MAIL_DOMAIN } = context.settings;
   const domain = domainToASCII(domainOf(mail.heading.from)).replace(/\.$/, '');
   if (!mail.hasOneSender || !domain || domain === MAIL_DOMAIN) return 'suspect';
@@ -42,7 +46,9 @@ export async function checkSender(
   const options = { ...connection, mta: MAIL_DOMAIN, disableArc: true, disableBimi: true, resolver };
   const checking = openPart(context, mail.contentId).then((raw) => authenticate(raw, options as AuthenticateOptions));
   try {
-    return proves(await Promise.race([checking, outOfTime]), domain) ? 'proven' : 'suspect';
+    const result = await Promise.race([checking, outOfTime]);
+    if (isRejected(result)) return 'rejected';
+    return proves(result, domain) ? 'proven' : 'suspect';
   } catch {
     return 'suspect';
   } finally {

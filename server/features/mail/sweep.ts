@@ -5,10 +5,9 @@ import type { Context } from '../../core/context';
 import { transact, type Work } from '../../core/database/database';
 import { lockLogs } from '../../core/logs/append';
 import { SWEEP_JOB, sweepContent } from './contents';
-import { eraseMails } from './mailbox';
+import { eraseMails, MAILS_PER_STEP } from './mailbox';
 import { dropUploads } from './uploads';
 
-const MAILS_PER_STEP = 200;
 const REPEATS_REMEMBERED_MS = 30 * DAY;
 
 async function emptyOldTrash(context: Context) {

@@ -1,6 +1,9 @@
-import type { Folder } from '@eme/protocol/features/mail/model';
+import { foldForSearch } from '@eme/protocol/core/search';
+import { searchedTextOf, type Folder } from '@eme/protocol/features/mail/model';
 import type { Kysely, Migration } from 'kysely';
 import { belongsTo, primary, required } from '../../core/database/columns';
+import { ROWS_PER_STATEMENT, type Database } from '../../core/database/database';
+import type { Heading } from './mime';
 
 declare module '../../core/database/tables' {
   interface Tables {
@@ -33,7 +36,11 @@ declare module '../../core/database/tables' {
       bytes: number;
       /** JSON: what a row of the list shows. */
       heading: string;
+      /** What a search looks in, folded. */
+      searched: string;
     };
+    /** The From addresses whose mail is dropped; see `blockedFormOf`. */
+    mailBlocks: { ownerId: string; address: string };
     mailCategories: { id: string; ownerId: string; name: string; createdAt: number };
     mailRules: { ownerId: string; rule: string; categoryId: string };
     /** The addresses that the owner has replied to. */
@@ -157,7 +164,48 @@ async function createSending({ schema }: Kysely<unknown>) {
     .execute();
 }
 
+async function createBlocks({ schema }: Kysely<unknown>) {
+  await schema
+    .createTable('mailBlocks')
+    .addColumn('ownerId', 'text', belongsTo('users.id'))
+    .addColumn('address', 'text', required)
+    .addPrimaryKeyConstraint('mailBlocksKey', ['ownerId', 'address'])
+    .execute();
+}
+
+async function addSearch(db: Database) {
+  await db.schema.alterTable('mails').addColumn('searched', 'text', (column) => column.notNull().defaultTo('')).execute();
+  await db.schema.createIndex('mailsByThread').on('mails').columns(['ownerId', 'threadId', 'receivedAt', 'id']).execute();
+  const mails = db.selectFrom('mails').select(['id', 'heading', 'outgoing']).orderBy('id').limit(ROWS_PER_STATEMENT);
+  for (let after: string | undefined = ''; after !== undefined; ) {
+    const rows = await mails.where('id', '>', after).execute();
+    for (const { id, heading, outgoing } of rows) {
+      const searched = foldForSearch(searchedTextOf({ ...(JSON.parse(heading) as Heading), outgoing: outgoing === 1 }));
+      await db.updateTable('mails').set({ searched }).where('id', '=', id).execute();
+    }
+    after = rows.at(-1)?.id;
+  }
+}
+
+/** Mail was counted together with the files. */
+async function separateQuota(db: Database) {
+  await db.schema.alterTable('users').addColumn('mailBytes', 'bigint', (column) => column.notNull().defaultTo(0)).execute();
+  for (const table of ['mails', 'mailUploads'] as const) {
+    const sums = db.selectFrom(table).select((row) => ['ownerId', row.fn.sum('bytes').as('bytes')]).groupBy('ownerId');
+    for (const { ownerId, bytes } of await sums.execute()) {
+      await db
+        .updateTable('users')
+        .set((row) => ({ mailBytes: row('mailBytes', '+', Number(bytes)), storedBytes: row('storedBytes', '-', Number(bytes)) }))
+        .where('id', '=', ownerId)
+        .execute();
+    }
+  }
+}
+
 export const mailMigrations: Record<string, Migration> = {
   'mail-001': { up: createMailboxes },
   'mail-002': { up: createSending },
+  'mail-003-blocks': { up: createBlocks },
+  'mail-004-search': { up: addSearch },
+  'mail-005-quota': { up: separateQuota },
 };

@@ -16,7 +16,7 @@ export async function receiveAttachment(context: Context, ownerId: string, { req
   const facts = { ownerId, filename: tidyFilename(filename), mime: tidyMime(mime), createdAt: context.now() };
   return withStoredBytes(context, request.raw, MAX_ATTACHMENT_BYTES, (id, bytes) =>
     transact(context.db, async (work) => {
-      await reserveStorage(context, work, ownerId, bytes);
+      await reserveStorage(context, work, ownerId, bytes, 'mail');
       await work.db
         .insertInto('mailUploads')
         .values({ id, bytes, ...facts })
@@ -42,6 +42,7 @@ export async function dropUploads(context: Context, work: Work, ownerId: string,
     work,
     ownerId,
     dropped.reduce((sum, { bytes }) => sum + bytes, 0),
+    'mail',
   );
   await releaseContents(
     context,

@@ -4,6 +4,7 @@ import type { Inline } from '../shown-body';
 export interface Look {
   marks: ('strong' | 'em' | 'del')[];
   href?: string;
+  level?: 'sup' | 'sub';
 }
 
 /** A piece of text that looks the same throughout. */
@@ -15,6 +16,18 @@ export interface Run {
 /** This includes the invisible characters with which newsletters pad their preview line. */
 const VISIBLE = /[^\s\p{Default_Ignorable_Code_Point}]/u;
 export const isVisible = (text: string) => VISIBLE.test(text);
+
+const pairsOf = (plain: string, moved: string) => new Map([...moved].map((character, at) => [plain[at], character]));
+const AT_LEVEL = {
+  sup: pairsOf('0123456789+-−=()abcdefghijklmnoprstuvwxyz', '⁰¹²³⁴⁵⁶⁷⁸⁹⁺⁻⁻⁼⁽⁾ᵃᵇᶜᵈᵉᶠᵍʰⁱʲᵏˡᵐⁿᵒᵖʳˢᵗᵘᵛʷˣʸᶻ'),
+  sub: pairsOf('0123456789+-−=()', '₀₁₂₃₄₅₆₇₈₉₊₋₋₌₍₎'),
+};
+/** Some mail sets its small print in these tags. That is not a power or a price. */
+const MAX_MOVED_LENGTH = 8;
+
+/** A phone cannot raise a part of a text, so Unicode's raised and lowered characters are used. They also survive copying. */
+export const atLevel = (text: string, { level }: Look) =>
+  level && text.trim().length <= MAX_MOVED_LENGTH ? [...text].map((each) => AT_LEVEL[level].get(each) ?? each).join('') : text;
 
 const MAX_LINKS_FOUND = 300;
 

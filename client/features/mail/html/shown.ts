@@ -1,8 +1,9 @@
 import type { Element, ElementContent } from 'hast';
 import { isRemotePicture, pictureTitleOf } from '../links';
-import type { Block, ShownBody } from '../shown-body';
-import { isVisible, tokensOf, type Look, type Run } from './runs';
+import { LAYOUT_VERSION, type Block, type ShownBody } from '../shown-body';
+import { atLevel, tokensOf, type Look, type Run } from './runs';
 import { sanitised } from './sanitise';
+import { gridOf, sectionsOf } from './tables';
 
 const MARKS: Record<string, Look['marks'][number]> = {
   b: 'strong',
@@ -13,19 +14,13 @@ const MARKS: Record<string, Look['marks'][number]> = {
   strike: 'del',
   del: 'del',
 };
-const INLINE = new Set([...Object.keys(MARKS), 'a', 'code', 'u']);
+const INLINE = new Set([...Object.keys(MARKS), 'a', 'code', 'u', 'sub', 'sup']);
 /** More would leave no width for the text on a phone. */
 const MAX_INDENTS = 4;
 /** A paragraph is cut after this many runs, because a phone lays out a longer one slowly. */
 const MAX_RUNS = 300;
 
-const isInline = (node: ElementContent): boolean =>
-  node.type !== 'element' || (INLINE.has(node.tagName) && node.children.every(isInline));
-const hasText = (node: ElementContent): boolean =>
-  node.type === 'element' ? node.children.some(hasText) : isVisible(node.value);
-const elementsIn = ({ children }: Element) => children.filter((child) => child.type === 'element');
-
-/** Lays a page out as one column of blocks, in reading order. */
+/** Lays a page out as a column of blocks, in reading order. */
 class Column {
   private readonly blocks: Block[] = [];
   private runs: Run[] = [];
@@ -47,7 +42,7 @@ class Column {
 
   private addAll(nodes: ElementContent[], look: Look) {
     for (const node of nodes) {
-      if (node.type === 'text') this.write(node.value.replace(/[ \t\r\n\f]+/g, ' '), look);
+      if (node.type === 'text') this.write(atLevel(node.value.replace(/[ \t\r\n\f]+/g, ' '), look), look);
       else if (node.type === 'element' && INLINE.has(node.tagName)) this.addAll(node.children, lookInside(node, look));
       else if (node.type === 'element' && node.tagName === 'br') this.breakLine(look);
       else if (node.type === 'element') this.addBlock(node, look);
@@ -65,7 +60,7 @@ class Column {
 
     if (tagName === 'img') this.addPicture(node, look);
     else if (tagName === 'hr') this.blocks.push({ type: 'hr' });
-    else if (tagName === 'tr') this.addRow(node, look);
+    else if (tagName === 'table') this.addTable(node, look);
     else if (tagName === 'blockquote' && mayIndent)
       this.blocks.push({ type: 'blockquote', tokens: indented(children) });
     else if ((tagName === 'ul' || tagName === 'ol') && mayIndent) {
@@ -85,16 +80,16 @@ class Column {
     this.heading = outerHeading;
   }
 
-  /** A row of plain cells, such as an item and its price, stays one line. Any other reads cell by cell. */
-  private addRow(row: Element, look: Look) {
-    const cells = elementsIn(row);
-    const isPlain = cells.every((cell) => cell.children.every(isInline) && /^t[dh]$/.test(cell.tagName));
-    if (!isPlain || row.children.some((child) => child.type === 'text' && hasText(child)))
-      return this.addAll(row.children, look);
-    cells.filter(hasText).forEach((cell, index) => {
-      if (index > 0) this.write(' · ', look);
-      this.addAll(cell.children, look);
-    });
+  /** Rows of data keep their columns. A table that only lays out a page reads cell by cell. */
+  private addTable(table: Element, look: Look) {
+    const blocksIn = (cell: Element) =>
+      new Column(this.pictures, MAX_INDENTS - 1, 'text').fill(cell.children, lookInside(cell, look));
+    for (const section of sectionsOf(table)) {
+      const grid = Array.isArray(section) && gridOf(section, blocksIn);
+      if (grid) this.blocks.push(grid);
+      else this.addAll([section].flat(), look);
+      this.endParagraph();
+    }
   }
 
   /** A picture gets a paragraph of its own, since a phone cannot lay a picture out inside a text. */
@@ -135,7 +130,8 @@ class Column {
 }
 
 function lookInside({ tagName, properties }: Element, look: Look): Look {
-  const mark = MARKS[tagName];
+  const mark = tagName === 'th' ? 'strong' : MARKS[tagName];
+  if (tagName === 'sup' || tagName === 'sub') return { ...look, level: tagName };
   if (tagName === 'a') return { ...look, href: String(properties.href) };
   return mark && !look.marks.includes(mark) ? { ...look, marks: [...look.marks, mark] } : look;
 }
@@ -143,6 +139,7 @@ function lookInside({ tagName, properties }: Element, look: Look): Look {
 export function shownBodyOf(html: string): ShownBody {
   const pictures: string[] = [];
   return {
+    version: LAYOUT_VERSION,
     blocks: new Column(pictures).fill(sanitised(html), { marks: [] }),
     pictures: pictures.filter((address) => address.startsWith('cid:')),
     hasRemotePictures: pictures.some(isRemotePicture),
