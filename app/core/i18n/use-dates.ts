@@ -33,6 +33,8 @@ export function useDates() {
     return {
       time,
       day,
+      /** With the weekday and the year. */
+      fullDate: (at: number) => format(at, 'PPPP', options),
       dateAndTime: (at: number) => `${date(at)}, ${time(at)}`,
       /** For a list's row: the time today, and the day before that. */
       brief: (at: number) => (daysAgo(at) <= 0 ? time(at) : day(at, 'EEE')),

@@ -1,16 +1,11 @@
-import { TRASH_DAYS } from '@eme/protocol/features/mail/model';
+import { FOLDER_NAMES, TRASH_DAYS } from '@eme/protocol/features/mail/model';
 import { defineTexts } from '@/core/i18n/define-texts';
 
 export const useMailTexts = defineTexts('mail', {
   en: {
     mail: 'Mail',
     boxes: 'Mailboxes',
-    focused: 'Focused',
-    other: 'Other',
-    drafts: 'Drafts',
-    sent: 'Sent',
-    archive: 'Archive',
-    trash: 'Trash',
+    ...FOLDER_NAMES.en,
     noMail: 'No mail here',
     focusedHint:
       'Mail from your contacts, and from people you have replied to, comes here. Your address is {{address}}.',
@@ -85,17 +80,12 @@ export const useMailTexts = defineTexts('mail', {
     rename: 'Rename',
     deleteCategory: 'Delete category',
     deleteCategoryTitle: 'Delete {{name}}?',
-    deleteCategoryMessage: 'Its mail goes back to Focused and Other.',
+    deleteCategoryMessage: 'Its mail is sorted again, as new mail is.',
   },
   nb: {
     mail: 'E-post',
     boxes: 'Postkasser',
-    focused: 'Prioritert',
-    other: 'Annet',
-    drafts: 'Utkast',
-    sent: 'Sendt',
-    archive: 'Arkiv',
-    trash: 'Papirkurv',
+    ...FOLDER_NAMES.nb,
     noMail: 'Ingen e-post her',
     focusedHint: 'E-post fra kontaktene dine, og fra folk du har svart, kommer hit. Adressen din er {{address}}.',
     otherHint: 'E-post fra alle andre kommer hit.',
@@ -169,6 +159,6 @@ export const useMailTexts = defineTexts('mail', {
     rename: 'Gi nytt navn',
     deleteCategory: 'Slett kategori',
     deleteCategoryTitle: 'Slette {{name}}?',
-    deleteCategoryMessage: 'E-posten i den går tilbake til Prioritert og Annet.',
+    deleteCategoryMessage: 'E-posten i den sorteres på nytt, slik ny e-post blir.',
   },
 });

@@ -7,6 +7,7 @@ import type { Tables } from '../../core/database/tables';
 import { openPart, releaseContents, type StoredMail } from './contents';
 import { dkimOptionsOf } from './dkim';
 import { relayOptionsOf } from './relay-options';
+import { needsUtf8, offersUtf8 } from './relay-utf8';
 import { queueServiceMail } from './service-mail';
 import { mailSettingsOf } from './settings';
 
@@ -41,14 +42,27 @@ export async function queueForRelay(
   work.afterCommit(() => context.jobs.runSoon(RELAY_JOB));
 }
 
-const failureOf = (recipient: string, { code, response, responseCode = 0 }: NodemailerError): Failure => ({
-  recipient,
-  // Other errors name the relay and its settings, which are not the sender's to know.
-  reason:
-    response && code !== 'EAUTH' ? toOneLine(response).slice(0, 500) : 'The outgoing mail server could not be reached.',
-  // A refused password or handshake is the operator's to mend, and says nothing of this mail.
-  isFinal: responseCode >= 500 && (code === 'EENVELOPE' || code === 'EMESSAGE'),
-});
+const LOGIN_CODES = [530, 534, 535, 538];
+const RELAYING_DENIED = /relay(ing| access)? (is )?(denied|not (permitted|allowed))/i;
+
+/** The relay does not accept us. That is the operator's to mend, and says nothing of this mail. */
+const isOperatorsFault = ({ code, response = '', responseCode = 0 }: NodemailerError) =>
+  code === 'EAUTH' || LOGIN_CODES.includes(responseCode) || RELAYING_DENIED.test(response.slice(0, 500));
+
+function failureOf(recipient: string, error: NodemailerError): Failure {
+  const { code, response, responseCode = 0 } = error;
+  // Such errors name the relay and its settings, which are not the sender's to know.
+  if (!response || isOperatorsFault(error))
+    return { recipient, reason: 'The outgoing mail server could not be reached.', isFinal: false };
+  const isFinal = responseCode >= 500 && (code === 'EENVELOPE' || code === 'EMESSAGE');
+  return { recipient, reason: toOneLine(response).slice(0, 500), isFinal };
+}
+
+function logRefusedLogin({ log }: Context, errors: NodemailerError[] = []) {
+  const refusal = errors.find(isOperatorsFault);
+  if (refusal)
+    log.error({ reply: refusal.responseCode }, 'The relay does not accept this server, so mail is held. Check the user and password in SMTP_RELAY_URL');
+}
 
 async function hand(context: Context, { contentId, sender, recipients }: Queued): Promise<Failure[]> {
   const to = JSON.parse(recipients) as string[];
@@ -57,18 +71,25 @@ async function hand(context: Context, { contentId, sender, recipients }: Queued)
   try {
     const url = mailSettingsOf(context).SMTP_RELAY_URL;
     if (!url) throw new Error('SMTP_RELAY_URL is no longer set');
-    const transport = createTransport({
-      ...relayOptionsOf(url, context.settings.MAIL_DOMAIN),
-      dkim: await dkimOptionsOf(context),
-    });
+    const options = relayOptionsOf(url, context.settings.MAIL_DOMAIN);
+    // The address is in the header too, so the mail cannot go to the others either.
+    const unusual = to.find(needsUtf8);
+    if (unusual && !(await offersUtf8(options))) {
+      const reason = `The outgoing mail server cannot send mail with the address ${unusual}, which has letters beyond A to Z.`;
+      return to.map((recipient) => ({ recipient, reason, isFinal: true }));
+    }
+    const transport = createTransport({ ...options, dkim: await dkimOptionsOf(context) });
     raw = await openPart(context, contentId);
     const envelope = { from: sender, to: to.map((address) => ({ name: '', address })) };
-    return failuresOf((await transport.sendMail({ envelope, raw })).rejectedErrors);
+    const { rejectedErrors } = await transport.sendMail({ envelope, raw });
+    logRefusedLogin(context, rejectedErrors);
+    return failuresOf(rejectedErrors);
   } catch (caught) {
     const error = caught as NodemailerError;
     // The relay's own words may name a recipient, so they stay out of the log.
     const detail = error.response && error.code !== 'EAUTH' ? error.responseCode : error.message;
     context.log.warn({ code: error.code, detail }, 'The relay did not take a mail');
+    logRefusedLogin(context, [error, ...(error.rejectedErrors ?? [])]);
     const refused = failuresOf(error.rejectedErrors);
     const rest =
       refused.length === to.length ? [] : to.filter((each) => !refused.some(({ recipient }) => recipient === each));

@@ -6,6 +6,7 @@ import { MAX_MAIL_BYTES } from '@eme/protocol/features/mail/model';
 import { SMTPServer, type SMTPServerSession } from 'smtp-server';
 import type { Context } from '../../core/context';
 import { transact } from '../../core/database/database';
+import { networkOf } from '../../core/network';
 import { hasRoom } from '../../core/quota';
 import { StartupError } from '../../core/settings';
 import { readCertificate } from './certificate';
@@ -13,8 +14,11 @@ import { withStoredMail } from './contents';
 import { deliver, isLocal, ownerOf } from './delivery';
 import { checkSender } from './sender-check';
 import { mailSettingsOf } from './settings';
+import { withTrace } from './trace';
 
-const MAX_CONNECTIONS = 100;
+const MAX_CONNECTIONS = 500;
+/** As many as a busy Postfix opens to one destination. */
+const MAX_CONNECTIONS_PER_NETWORK = 20;
 /** The least that RFC 5321 allows. */
 const MAX_ENVELOPE_RECIPIENTS = 100;
 
@@ -30,6 +34,10 @@ class SmtpReply extends Error {
 const ports = new WeakMap<Context, number>();
 export const smtpPortOf = (context: Context) => ports.get(context);
 
+/** RFC 5321 lets "postmaster" go without a domain. */
+const withDomain = ({ settings }: Context, address: string) =>
+  address.includes('@') ? address : `${address}@${settings.MAIL_DOMAIN}`;
+
 async function checkRecipient(context: Context, address: string, { envelope }: SMTPServerSession) {
   if (envelope.rcptTo.length >= MAX_ENVELOPE_RECIPIENTS) throw new SmtpReply(452, 'Too many recipients');
   if (!isLocal(context, address)) throw new SmtpReply(550, 'Relaying is not allowed');
@@ -38,17 +46,19 @@ async function checkRecipient(context: Context, address: string, { envelope }: S
   if (!hasRoom(context, owner)) throw new SmtpReply(452, 'The mailbox is full');
 }
 
-function receive(context: Context, raw: Readable, { envelope, remoteAddress, hostNameAppearsAs }: SMTPServerSession) {
+function receive(context: Context, raw: Readable, session: SMTPServerSession) {
+  const { envelope, remoteAddress, hostNameAppearsAs } = session;
   const { mailFrom, rcptTo } = envelope;
-  return withStoredMail(context, raw, async (mail) => {
+  return withStoredMail(context, withTrace(context, raw, session), async (mail) => {
     const connection = {
       ip: remoteAddress,
       helo: hostNameAppearsAs || undefined,
       sender: mailFrom ? mailFrom.address : '',
     };
     const origin = await checkSender(context, mail, connection);
+    if (origin === 'rejected') throw new SmtpReply(550, "Rejected by the DMARC policy of the sender's domain");
     await transact(context.db, async (work) => {
-      const owners = await Promise.all(rcptTo.map(({ address }) => ownerOf(context, work.db, address)));
+      const owners = await Promise.all(rcptTo.map(({ address }) => ownerOf(context, work.db, withDomain(context, address))));
       await deliver(
         context,
         work,
@@ -64,6 +74,16 @@ export async function listenForMail(context: Context) {
   const { SMTP_HOST, SMTP_PORT } = mailSettingsOf(context);
   const certificate = readCertificate(context);
   const underWay = new Set<Promise<void>>();
+  /** The network of each open connection. */
+  const networks = new Map<string, string>();
+
+  function admit({ id, remoteAddress }: SMTPServerSession, reply: (error?: Error) => void) {
+    const network = networkOf(remoteAddress);
+    if ([...networks.values()].filter((each) => each === network).length >= MAX_CONNECTIONS_PER_NETWORK)
+      return reply(new SmtpReply(421, 'Too many connections from your address'));
+    networks.set(id, network);
+    reply();
+  }
 
   /** Success is answered only once `work` is done. Any fault of ours asks the sender to try again. */
   function answer(work: Promise<void>, reply: (error?: Error) => void) {
@@ -90,7 +110,9 @@ export async function listenForMail(context: Context) {
     maxClients: MAX_CONNECTIONS,
     socketTimeout: 300 * SECOND,
     closeTimeout: 2 * SECOND,
-    onRcptTo: ({ address }, session, reply) => answer(checkRecipient(context, address, session), reply),
+    onConnect: admit,
+    onClose: ({ id }) => void networks.delete(id),
+    onRcptTo: ({ address }, session, reply) => answer(checkRecipient(context, withDomain(context, address), session), reply),
     onData: (raw, session, reply) => answer(receive(context, raw, session), reply),
   });
 

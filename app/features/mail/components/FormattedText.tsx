@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import { Link } from '@/components/LinkedText';
 import { Txt } from '@/components/Txt';
 import { MailPicture } from './MailPicture';
+import { MailTable } from './MailTable';
 
 const HEADING_SIZES = ['heading', 'title'] as const;
 
@@ -36,6 +37,7 @@ function List({ ordered, start, items }: Extract<Block, { type: 'list' }>) {
 
 function drawBlock(block: Block, key: number): ReactNode {
   if (block.type === 'hr') return <View key={key} style={styles.rule} />;
+  if (block.type === 'table') return <MailTable key={key} {...block} draw={drawBlock} />;
   if (block.type === 'list') return <List key={key} {...block} />;
   if (block.type === 'blockquote') {
     return (

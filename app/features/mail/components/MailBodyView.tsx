@@ -1,5 +1,6 @@
 import { attempt } from '@eme/client/core/result';
 import type { OpenedMail } from '@eme/client/features/mail/bodies';
+import { firstPieces } from '@eme/client/features/mail/pieces';
 import { MINUTE } from '@eme/protocol/core/time';
 import { attachmentShownAs, type MailAttachment } from '@eme/protocol/features/mail/model';
 import FileIcon from 'lucide-react-native/icons/file';
@@ -8,6 +9,7 @@ import Scissors from 'lucide-react-native/icons/scissors';
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
+import { Button } from '@/components/Button';
 import { CardSection } from '@/components/CardSection';
 import { NoticeStrip } from '@/components/NoticeStrip';
 import { OptionRow } from '@/components/OptionRow';
@@ -15,8 +17,10 @@ import { runAction } from '@/components/toasts';
 import { files } from '@/core/platform/files';
 import { sizeText } from '@/core/i18n/size-text';
 import { useSession } from '@/core/session';
+import { useReadingTexts } from '../reading-texts';
 import { useMailTexts } from '../texts';
 import { FormattedText } from './FormattedText';
+import { InvitationCard } from './InvitationCard';
 import { PictureSources } from './MailPicture';
 
 /** The download, or the app that it was shared with, reads the file after we have handed it over. */
@@ -42,8 +46,11 @@ function AttachmentRow({
   );
 }
 
-export function MailBodyView({ mailId, body: { shown, attachments, clipped } }: { mailId: string; body: OpenedMail }) {
-  const t = useMailTexts();
+export function MailBodyView({ mailId, body }: { mailId: string; body: OpenedMail }) {
+  const [t, reading] = [useMailTexts(), useReadingTexts()];
+  const { shown, attachments, clipped, invitation } = body;
+  const [pieces, setPieces] = useState(1);
+  const { blocks, isWhole } = useMemo(() => firstPieces(shown.blocks, pieces), [shown, pieces]);
   const [allowsRemote, setAllowsRemote] = useState(false);
   const sources = useMemo(() => ({ mailId, attachments, allowsRemote }), [mailId, attachments, allowsRemote]);
   const inBody = new Set(shown.pictures.map((address) => attachmentShownAs(address, attachments)));
@@ -51,6 +58,7 @@ export function MailBodyView({ mailId, body: { shown, attachments, clipped } }: 
   const listed = [...attachments].sort((a, b) => Number(inBody.has(a)) - Number(inBody.has(b)));
   return (
     <>
+      {invitation && <InvitationCard invitation={invitation} hasBody={blocks.length > 0} />}
       {shown.hasRemotePictures && !allowsRemote && (
         <CardSection>
           <OptionRow
@@ -65,9 +73,10 @@ export function MailBodyView({ mailId, body: { shown, attachments, clipped } }: 
         <CardSection>
           <View role="article" style={styles.body}>
             <PictureSources value={sources}>
-              <FormattedText blocks={shown.blocks} />
+              <FormattedText blocks={blocks} />
             </PictureSources>
           </View>
+          {!isWhole && <Button look="text" label={reading('showMore')} onPress={() => setPieces(pieces + 1)} />}
         </CardSection>
       )}
       {clipped && <NoticeStrip icon={Scissors} text={t('clipped')} />}

@@ -1,4 +1,6 @@
 import type { MailSummary } from '@eme/protocol/features/mail/model';
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { View } from 'react-native';
@@ -8,7 +10,7 @@ import { Icon } from '@/components/Icon';
 import { Touchable } from '@/components/Touchable';
 import { Txt } from '@/components/Txt';
 import { useDates } from '@/core/i18n/use-dates';
-import { showOverHome, useIsOpen } from '@/core/navigation/navigator';
+import { showOverCurrent, showOverHome, useIsOpen } from '@/core/navigation/navigator';
 import { useMailTexts } from '../texts';
 import { senderOf, subjectOf } from '../wording';
 
@@ -16,21 +18,40 @@ export function SenderAvatar({ name, suspect }: { name: string; suspect: boolean
   return <Avatar name={name} size={44} icon={suspect ? TriangleAlert : undefined} />;
 }
 
-export function MailRow({ mail }: { mail: MailSummary }) {
+interface Props {
+  mail: MailSummary;
+  /** Opens the mail over the screen that it is listed on. */
+  keepsScreen?: boolean;
+  /** Given only while the user is selecting. */
+  isSelected?: boolean;
+  onSelect?: (id: string) => void;
+}
+
+export function MailRow({ mail, keepsScreen, isSelected, onSelect }: Props) {
   const t = useMailTexts();
   const { id, read, suspect, outgoing, to, snippet, hasAttachments } = mail;
   const name = outgoing ? t('toLine', { names: to.join(', ') }) : senderOf(mail);
   const time = useDates().brief(mail.receivedAt);
   const isOpen = useIsOpen(`mail/${id}`);
+  const open = () => (keepsScreen ? showOverCurrent : showOverHome)(`mail/${id}`, 'MailDetail', { mailId: id });
   const facts = [!read && t('unread'), suspect && t('unverified'), hasAttachments && t('hasAttachments')];
   return (
     <Touchable
       aria-label={[name, subjectOf(mail), ...facts, snippet, time].filter(Boolean).join(', ')}
-      onPress={() => showOverHome(`mail/${id}`, 'MailDetail', { mailId: id })}
+      role={isSelected === undefined ? 'button' : 'checkbox'}
+      aria-checked={isSelected}
+      onPress={isSelected === undefined ? open : () => onSelect?.(id)}
+      onLongPress={onSelect && (() => onSelect(id))}
       aria-current={isOpen || undefined}
-      style={[styles.row, isOpen && styles.open]}
+      style={[styles.row, (isSelected ?? isOpen) && styles.open]}
     >
-      <SenderAvatar name={outgoing ? (to[0] ?? '') : name} suspect={suspect} />
+      {isSelected === undefined ? (
+        <SenderAvatar name={outgoing ? (to[0] ?? '') : name} suspect={suspect} />
+      ) : (
+        <View style={styles.tick}>
+          <Icon of={isSelected ? CircleCheck : Circle} size={26} color={isSelected ? 'goldText' : 'quiet'} />
+        </View>
+      )}
       <View style={styles.texts}>
         <View style={styles.line}>
           <Txt weight={read ? 'regular' : 'bold'} numberOfLines={1} style={styles.fill}>
@@ -63,6 +84,7 @@ const styles = StyleSheet.create((theme) => ({
     paddingHorizontal: theme.space.lg,
     paddingVertical: theme.space.md,
   },
+  tick: { width: 44, height: 44, alignItems: 'center', justifyContent: 'center' },
   texts: { flex: 1 },
   line: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   fill: { flex: 1, textAlign: 'left' },

@@ -1,24 +1,27 @@
-import type { MailSummary } from '@eme/protocol/features/mail/model';
 import Copy from 'lucide-react-native/icons/copy';
 import MailOpen from 'lucide-react-native/icons/mail-open';
 import PenLine from 'lucide-react-native/icons/pen-line';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
 import { useStore } from 'zustand';
 import { Avatar } from '@/components/Avatar';
 import { Button } from '@/components/Button';
+import { askToConfirm } from '@/components/confirm';
 import { copyText } from '@/components/copy-text';
 import { EmptyState } from '@/components/EmptyState';
 import { List } from '@/components/List';
+import { runAction } from '@/components/toasts';
 import { ListRow } from '@/components/ListRow';
 import { showOverHome } from '@/core/navigation/navigator';
 import { useSession } from '@/core/session';
 import { useBoxMail, useMyAddress, type Box } from '../hooks/use-boxes';
+import type { Selection } from '../hooks/use-selection';
+import { useReadingTexts } from '../reading-texts';
 import { useMailTexts } from '../texts';
 import { subjectOf } from '../wording';
 import { LoadingMail } from './LoadingMail';
 import { MailRow } from './MailRow';
 
-const renderRow = ({ item }: { item: MailSummary }) => <MailRow mail={item} />;
 const FILL_HEIGHT = { flexGrow: 1 };
 
 function NoMail({ box: { folder } }: { box: Box }) {
@@ -31,7 +34,24 @@ function NoMail({ box: { folder } }: { box: Box }) {
   );
 }
 
-export function MailList({ box }: { box: Box }) {
+/** Above a box's mail. */
+function ListTools({ box, selection }: { box: Box; selection: Selection }) {
+  const t = useReadingTexts();
+  const { mailbox } = useSession().mail;
+  async function emptyTrash() {
+    const question = { title: t('emptyTrashTitle'), message: t('emptyTrashMessage'), action: t('emptyTrash'), danger: true };
+    if (await askToConfirm(question)) await runAction(() => mailbox.emptyTrash());
+  }
+  const disabled = selection.ids !== undefined;
+  return (
+    <View style={styles.tools}>
+      {box.folder === 'trash' && <Button look="text" label={t('emptyTrash')} disabled={disabled} onPress={emptyTrash} />}
+      <Button look="text" label={t('select')} disabled={disabled} onPress={selection.begin} />
+    </View>
+  );
+}
+
+export function MailList({ box, selection }: { box: Box; selection: Selection }) {
   const { mails, isComplete, problem, loadMore } = useBoxMail(box.id);
   const loading = isComplete ? null : <LoadingMail problem={problem} retry={loadMore} />;
   // Not the list's own empty state: a FlashList that is emptied behind another screen stays blank when it is filled again.
@@ -41,7 +61,8 @@ export function MailList({ box }: { box: Box }) {
     <List
       data={mails}
       keyExtractor={({ id }) => id}
-      renderItem={renderRow}
+      renderItem={({ item }) => <MailRow mail={item} isSelected={selection.ids?.has(item.id)} onSelect={selection.toggle} />}
+      ListHeaderComponent={<ListTools box={box} selection={selection} />}
       onEndReached={() => void loadMore()}
       ListFooterComponent={loading}
       // New mail should be seen at the top, not scrolled past.
@@ -67,3 +88,7 @@ export function DraftList() {
     </ScrollView>
   );
 }
+
+const styles = StyleSheet.create(({ space }) => ({
+  tools: { flexDirection: 'row', justifyContent: 'flex-end', paddingHorizontal: space.sm },
+}));

@@ -17,18 +17,26 @@ import { useRouteParams } from '@/core/navigation/routes';
 import { useSession } from '@/core/session';
 import { OneFieldForm } from '../components/OneFieldForm';
 import { useOverview } from '../hooks/use-boxes';
+import { useReadingTexts } from '../reading-texts';
 import { useMailTexts } from '../texts';
 
 export function CategoryEditor() {
-  const t = useMailTexts();
+  const [t, reading] = [useMailTexts(), useReadingTexts()];
   const { categories } = useSession().mail;
   const { categoryId: id } = useRouteParams<'MailCategory'>();
   const category = useOverview().items.find((each) => each.id === id);
   if (!category) return <Screen header={<ScreenHeader title={t('categories')} />}>{null}</Screen>;
   const { name, senderRules } = category;
 
-  const removeRule = (rule: string) =>
-    runAction(() => categories.change({ id, senderRules: senderRules.filter((each) => each !== rule) }));
+  async function removeRule(rule: string) {
+    const sortAgain = await askToConfirm({
+      title: reading('sortAgainTitle'),
+      message: reading('sortAgainMessage', { rule, name }),
+      action: reading('sortAgain'),
+      refusal: reading('leaveIt'),
+    });
+    await runAction(() => categories.change({ id, senderRules: senderRules.filter((each) => each !== rule), sortAgain }));
+  }
 
   async function remove() {
     const question = {

@@ -7,6 +7,7 @@ import { Screen, ScrollColumn } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { goTo } from '@/core/navigation/navigator';
 import { useSession } from '@/core/session';
+import { BlockedSenders } from '../components/BlockedSenders';
 import { OneFieldForm } from '../components/OneFieldForm';
 import { useOverview } from '../hooks/use-boxes';
 import { useMailTexts } from '../texts';
@@ -52,6 +53,7 @@ export function CategoryList() {
             ))}
           </CardSection>
         )}
+        <BlockedSenders />
       </ScrollColumn>
     </Screen>
   );

@@ -1,32 +1,28 @@
 import type { MailSummary } from '@eme/protocol/features/mail/model';
-import Archive from 'lucide-react-native/icons/archive';
-import FolderInput from 'lucide-react-native/icons/folder-input';
 import Forward from 'lucide-react-native/icons/forward';
 import MailX from 'lucide-react-native/icons/mail-x';
 import Reply from 'lucide-react-native/icons/reply';
 import ReplyAll from 'lucide-react-native/icons/reply-all';
-import Trash from 'lucide-react-native/icons/trash';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useState } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { EmptyState } from '@/components/EmptyState';
 import { Icon } from '@/components/Icon';
-import { IconButton } from '@/components/IconButton';
 import { NoticeStrip } from '@/components/NoticeStrip';
-import { OptionRow } from '@/components/OptionRow';
 import { Screen, ScrollColumn } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
-import { Sheet } from '@/components/Sheet';
 import { Touchable } from '@/components/Touchable';
 import { Txt } from '@/components/Txt';
 import { useDates } from '@/core/i18n/use-dates';
+import { goBack } from '@/core/navigation/navigator';
 import { useRouteParams } from '@/core/navigation/routes';
 import { useSession, useTableRow } from '@/core/session';
 import { LoadingMail } from '../components/LoadingMail';
+import { MailActions } from '../components/MailActions';
 import { MailBodyView } from '../components/MailBodyView';
 import { SenderAvatar } from '../components/MailRow';
 import { NotEncrypted } from '../components/NotEncrypted';
+import { Thread } from '../components/Thread';
 import { useMailActions, useMailBody } from '../hooks/use-open-mail';
 import { useMailTexts } from '../texts';
 import { senderOf, subjectOf } from '../wording';
@@ -39,14 +35,14 @@ const ANSWERS = [
 
 function Correspondents({ mail, replyTo = [] }: { mail: MailSummary; replyTo?: string[] }) {
   const t = useMailTexts();
-  const { day, time } = useDates();
+  const { dateAndTime } = useDates();
   const lists = { toLine: mail.to, ccLine: mail.cc, replyToLine: replyTo.join() === mail.from ? [] : replyTo };
   const lines = [
     mail.fromName && mail.from,
     ...Object.entries(lists).map(
       ([key, names]) => names.length > 0 && t(key as keyof typeof lists, { names: names.join(', ') }),
     ),
-    `${day(mail.receivedAt)}, ${time(mail.receivedAt)}`,
+    dateAndTime(mail.sentAt ?? mail.receivedAt),
   ];
   return (
     <View style={styles.people}>
@@ -69,12 +65,9 @@ function OpenMail({ mail }: { mail: MailSummary }) {
   const t = useMailTexts();
   const { body, problem, retry } = useMailBody(mail.id);
   const actions = useMailActions(mail);
-  const [isMoving, setMoving] = useState(false);
   const header = (
     <ScreenHeader title={t('mail')}>
-      <IconButton icon={FolderInput} label={t('move')} onPress={() => setMoving(true)} />
-      {mail.folder !== 'archive' && <IconButton icon={Archive} label={t('toArchive')} onPress={actions.archive} />}
-      <IconButton icon={Trash} label={t('delete')} onPress={actions.delete} />
+      <MailActions mails={[mail]} onDone={goBack} />
     </ScreenHeader>
   );
   return (
@@ -85,6 +78,7 @@ function OpenMail({ mail }: { mail: MailSummary }) {
         </Txt>
         <Correspondents mail={mail} replyTo={body?.replyTo} />
         {body ? <MailBodyView mailId={mail.id} body={body} /> : <LoadingMail problem={problem} retry={retry} />}
+        <Thread mail={mail} />
         <NotEncrypted />
       </ScrollColumn>
       <View style={styles.answers}>
@@ -102,20 +96,6 @@ function OpenMail({ mail }: { mail: MailSummary }) {
           </Touchable>
         ))}
       </View>
-      {isMoving && (
-        <Sheet title={t('moveTo')} onClose={() => setMoving(false)}>
-          {actions.destinations.map((box) => (
-            <OptionRow
-              key={box.id}
-              label={box.name}
-              onPress={() => {
-                setMoving(false);
-                void actions.moveTo(box);
-              }}
-            />
-          ))}
-        </Sheet>
-      )}
     </Screen>
   );
 }

@@ -1,3 +1,4 @@
+import Search from 'lucide-react-native/icons/search';
 import SquarePen from 'lucide-react-native/icons/square-pen';
 import Tags from 'lucide-react-native/icons/tags';
 import { useState } from 'react';
@@ -10,21 +11,36 @@ import { TopBar } from '@/core/frame/TopBar';
 import { goTo, showOverHome } from '@/core/navigation/navigator';
 import { useSession } from '@/core/session';
 import { DraftList, MailList } from '../components/box-lists';
-import { DRAFTS, useBoxes, type Box } from '../hooks/use-boxes';
+import { MailSearch } from '../components/MailSearch';
+import { SelectionBar } from '../components/SelectionBar';
+import { DRAFTS, useBoxes } from '../hooks/use-boxes';
+import { useChosenBox } from '../hooks/use-chosen-box';
+import { useSelection } from '../hooks/use-selection';
+import { useReadingTexts } from '../reading-texts';
 import { useMailTexts } from '../texts';
 
 export function MailHome() {
   const t = useMailTexts();
-  const [chosenId, choose] = useState('focused');
+  const reading = useReadingTexts();
+  const [isSearching, setSearching] = useState(false);
   const { mail } = useSession();
   const hasDrafts = useStore(mail.drafts.table.rows, (rows) => rows.size > 0);
   const boxes = useBoxes().flatMap((box) =>
     box.id === 'sent' && hasDrafts ? [{ id: DRAFTS, name: t('drafts'), unread: 0 }, box] : box,
   );
-  const [first] = boxes as [Box, ...Box[]];
-  const chosen = boxes.find(({ id }) => id === chosenId) ?? first;
-  const bar = (
+  const [chosen, choose] = useChosenBox(boxes);
+  const selection = useSelection(chosen.id);
+  if (isSearching) return <MailSearch close={() => setSearching(false)} />;
+
+  function showBox(id: string) {
+    selection.end();
+    choose(id);
+  }
+  const bar = selection.ids ? (
+    <SelectionBar mails={selection.mails} end={selection.end} />
+  ) : (
     <TopBar title={t('mail')}>
+      <IconButton icon={Search} label={reading('search')} onPress={() => setSearching(true)} />
       <IconButton icon={Tags} label={t('categories')} onPress={() => goTo('MailCategories')} />
       <IconButton
         icon={SquarePen}
@@ -36,8 +52,8 @@ export function MailHome() {
   return (
     <Screen header={bar}>
       <CatchUpStrip sync={mail.mailbox.sync} />
-      <Tabs label={t('boxes')} tabs={boxes} chosenId={chosen.id} onChoose={choose} />
-      {chosen.id === DRAFTS ? <DraftList /> : <MailList key={chosen.id} box={chosen} />}
+      <Tabs label={t('boxes')} tabs={boxes} chosenId={chosen.id} onChoose={showBox} />
+      {chosen.id === DRAFTS ? <DraftList /> : <MailList key={chosen.id} box={chosen} selection={selection} />}
     </Screen>
   );
 }

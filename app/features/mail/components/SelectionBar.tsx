@@ -1,0 +1,31 @@
+import type { MailSummary } from '@eme/protocol/features/mail/model';
+import X from 'lucide-react-native/icons/x';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
+import { BackHandler, Platform } from 'react-native';
+import { IconButton } from '@/components/IconButton';
+import { HeaderBar, HeaderTitle } from '@/components/ScreenHeader';
+import { useReadingTexts } from '../reading-texts';
+import { MailActions } from './MailActions';
+
+/** Takes the top bar's place while mails are being selected. */
+export function SelectionBar({ mails, end }: { mails: MailSummary[]; end: () => void }) {
+  const t = useReadingTexts();
+  useFocusEffect(
+    useCallback(() => {
+      if (Platform.OS !== 'android') return;
+      const back = BackHandler.addEventListener('hardwareBackPress', () => {
+        end();
+        return true;
+      });
+      return () => back.remove();
+    }, [end]),
+  );
+  return (
+    <HeaderBar>
+      <IconButton icon={X} label={t('endSelection')} onPress={end} />
+      <HeaderTitle title={t('selected', { number: mails.length })} />
+      <MailActions mails={mails} onDone={end} />
+    </HeaderBar>
+  );
+}
