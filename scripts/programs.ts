@@ -31,6 +31,12 @@ export function ensureClusterPrograms() {
     if (!canUseApt()) giveUp('The cluster tests need the Debian packages postgresql, pgbouncer and redis-server.');
     aptInstall('postgresql pgbouncer redis-server');
   }
+  if (!existsSync('/usr/sbin/exim4')) {
+    if (!canUseApt()) giveUp('The cluster tests need the Debian or Ubuntu package exim4-daemon-light.');
+    // It must not replace a mail server that the machine has. The tests start their own, so its service is turned off.
+    aptInstall('--no-remove --no-install-recommends exim4-daemon-light');
+    run('service exim4 stop && update-rc.d exim4 disable');
+  }
   if (!isOnPath('weed')) process.env.PATH += delimiter + fromCondaForge('seaweedfs>=4.18', 'weed');
 }
 

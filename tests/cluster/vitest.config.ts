@@ -11,7 +11,7 @@ const QUICK = [
   'invitations/links',
   'core/bad-input',
   'hosting/{kills,old-copy,restore}',
-  'mail/{sending,sorting}',
+  'mail/{finding,sending,sorting}',
   'media/{files,state-files}',
   'meetings/bookings',
 ].map((files) => `tests/${files}.test.ts`);

@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import { toOneLine } from '@eme/protocol/core/text';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { unwrap, type Device } from '../support/device';
-import { sendRaw } from '../support/mail';
+import { sendRaw, withoutTrace } from '../support/mail';
 import { readShown } from '../support/shown-mail';
 import { until } from '../support/until';
 import { World } from '../support/world';
@@ -19,7 +19,7 @@ const files = isWanted
 
 const wordsOf = (text: string) => text.normalize('NFC').match(/[\p{L}\p{N}]+/gu) ?? [];
 /** SMTP ends every line with CRLF. */
-const linesOf = (bytes: Buffer) => bytes.toString('latin1').replace(/\r\n?/g, '\n').trimEnd();
+const linesOf = (text: string) => text.replace(/\r\n?/g, '\n').trimEnd();
 
 function expectedOf(path: string) {
   const reference = JSON.parse(readFileSync(path, 'utf8'));
@@ -59,7 +59,7 @@ describe('real mail', () => {
     await until(() => mailbox.mails.all().length > before);
     const [mail] = mailbox.list('other');
     const body = unwrap(await bodies.open(mail.id));
-    expect(linesOf(await bytesOf(ada, mail.id, 'original'))).toBe(linesOf(raw));
+    expect(linesOf(withoutTrace(await bytesOf(ada, mail.id, 'original')))).toBe(linesOf(raw.toString('latin1')));
 
     let readable = readShown(body.shown).text;
     for (const { id, bytes, mime } of body.attachments) {

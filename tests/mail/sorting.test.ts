@@ -138,8 +138,8 @@ test('Trash empties after 30 days, and a mail’s bytes go with its last copy', 
   const blobs = [];
   for await (const blob of world.server.context.blobs.list()) blobs.push(blob);
   expect(blobs).toEqual([]);
-  expect(await world.db.selectFrom('users').select('storedBytes').execute()).toEqual([
-    { storedBytes: 0 },
-    { storedBytes: 0 },
+  expect(await world.db.selectFrom('users').select('mailBytes').execute()).toEqual([
+    { mailBytes: 0 },
+    { mailBytes: 0 },
   ]);
 });

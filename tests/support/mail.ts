@@ -17,7 +17,7 @@ export const sendRaw = (world: World, to: string, raw: string | Buffer) =>
   sendBySmtp(world, { envelope: { from: 'bounces@sender.example', to }, raw });
 
 /** An SMTP server on loopback that keeps what it is given. Give its `url` as `SMTP_RELAY_URL`. */
-export async function startRelay() {
+export async function startRelay(options: object = {}) {
   const received: { from: string; to: string[]; raw: Buffer; mail: Email }[] = [];
   /** The reply code with which each of these recipients is refused. */
   const refusing = new Map<string, number>();
@@ -25,6 +25,7 @@ export async function startRelay() {
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 100,
+    ...options,
     onRcptTo({ address }, _session, reply) {
       const responseCode = refusing.get(address);
       reply(responseCode ? Object.assign(new Error('Not here'), { responseCode }) : undefined);
@@ -45,3 +46,6 @@ export async function startRelay() {
   const url = `smtp://127.0.0.1:${(server.server.address() as AddressInfo).port}`;
   return { url, received, refusing, close: () => new Promise<void>((resolve) => server.close(resolve)) };
 }
+
+/** A stored mail without the lines that the server put first. */
+export const withoutTrace = (raw: Buffer) => raw.toString('latin1').replace(/^Return-Path: .*\r\nReceived: .*\r\n\t.*\r\n\t.*\r\n/, '');

@@ -1,7 +1,6 @@
 import type { MailSummary } from '@eme/protocol/features/mail/model';
 import X from 'lucide-react-native/icons/x';
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback } from 'react';
+import { useEffect } from 'react';
 import { BackHandler, Platform } from 'react-native';
 import { IconButton } from '@/components/IconButton';
 import { HeaderBar, HeaderTitle } from '@/components/ScreenHeader';
@@ -11,16 +10,14 @@ import { MailActions } from './MailActions';
 /** Takes the top bar's place while mails are being selected. */
 export function SelectionBar({ mails, end }: { mails: MailSummary[]; end: () => void }) {
   const t = useReadingTexts();
-  useFocusEffect(
-    useCallback(() => {
-      if (Platform.OS !== 'android') return;
-      const back = BackHandler.addEventListener('hardwareBackPress', () => {
-        end();
-        return true;
-      });
-      return () => back.remove();
-    }, [end]),
-  );
+  useEffect(() => {
+    if (Platform.OS !== 'android') return;
+    const back = BackHandler.addEventListener('hardwareBackPress', () => {
+      end();
+      return true;
+    });
+    return () => back.remove();
+  }, [end]);
   return (
     <HeaderBar>
       <IconButton icon={X} label={t('endSelection')} onPress={end} />
