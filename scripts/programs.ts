@@ -25,7 +25,7 @@ export function fromCondaForge(spec: string, program: string) {
   return join(prefix, 'bin');
 }
 
-/** PostgreSQL, PgBouncer and Redis from Debian, and SeaweedFS as the S3 store. */
+/** PostgreSQL, PgBouncer, Redis and Exim from Debian, and SeaweedFS as the S3 store. */
 export function ensureClusterPrograms() {
   if (!['/usr/lib/postgresql', '/usr/sbin/pgbouncer'].every(existsSync) || !isOnPath('redis-server')) {
     if (!canUseApt()) giveUp('The cluster tests need the Debian packages postgresql, pgbouncer and redis-server.');
@@ -36,6 +36,7 @@ export function ensureClusterPrograms() {
     // It must not replace a mail server that the machine has. The tests start their own, so its service is turned off.
     aptInstall('--no-remove --no-install-recommends exim4-daemon-light');
     run('service exim4 stop && update-rc.d exim4 disable');
+    if (existsSync('/run/systemd/system')) run('systemctl disable --now exim4-base.timer');
   }
   if (!isOnPath('weed')) process.env.PATH += delimiter + fromCondaForge('seaweedfs>=4.18', 'weed');
 }

@@ -60,7 +60,9 @@ export function Tabs<Id extends string>({ label, tabs, chosenId, onChoose }: Pro
               role="tab"
               aria-selected={id === chosenId}
               onPress={() => onChoose(id)}
-              onLayout={({ nativeEvent: { layout } }) => setMiddles((known) => ({ ...known, [id]: layout.x + layout.width / 2 }))}
+              onLayout={({ nativeEvent: { layout } }) =>
+                setMiddles((known) => ({ ...known, [id]: layout.x + layout.width / 2 }))
+              }
               style={styles.tab(id === chosenId)}
             >
               <Txt weight="semibold" color={id === chosenId ? 'text' : 'quiet'} numberOfLines={1}>

@@ -43,4 +43,5 @@ export async function releaseStorage({ db }: Work, userId: string, bytes: number
 }
 
 /** For mail that has been accepted already, and so must be kept even past the quota. */
-export const chargeStorage = (work: Work, userId: string, bytes: number) => releaseStorage(work, userId, -bytes, 'mail');
+export const chargeStorage = (work: Work, userId: string, bytes: number) =>
+  releaseStorage(work, userId, -bytes, 'mail');

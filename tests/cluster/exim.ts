@@ -16,7 +16,9 @@ export async function startExim(ourPort: number) {
   const [certificate, key, config] = ['cert.pem', 'key.pem', 'exim.conf'].map((name) => join(directory, name));
   // Exim will not deliver as root.
   const [uid, gid] = process.getuid() === 0 ? [NOBODY, NOBODY] : [process.getuid(), process.getgid()];
-  const request = 'req -x509 -nodes -newkey rsa:2048 -subj /CN=localhost -addext subjectAltName=IP:127.0.0.1'.split(' ');
+  const request = 'req -x509 -nodes -newkey rsa:2048 -subj /CN=localhost -addext subjectAltName=IP:127.0.0.1'.split(
+    ' ',
+  );
   execFileSync('openssl', [...request, '-out', certificate, '-keyout', key], { stdio: 'ignore' });
   writeFileSync(
     config,

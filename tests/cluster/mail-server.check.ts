@@ -17,7 +17,8 @@ async function besideExim(login: string) {
   const exim = await startExim(ourPort);
   onTestFinished(exim.stop);
   const ca = readFileSync(exim.certificate, 'utf8');
-  const urlWith = (credentials: string) => `smtp://${credentials}127.0.0.1:${exim.port}?tls.ca=${encodeURIComponent(ca)}`;
+  const urlWith = (credentials: string) =>
+    `smtp://${credentials}127.0.0.1:${exim.port}?tls.ca=${encodeURIComponent(ca)}`;
   const world = await createWorld({
     SMTP_PORT: String(ourPort),
     SMTP_TLS_CERT: exim.certificate,
@@ -40,7 +41,11 @@ test('mail comes in from Exim over STARTTLS, and its answer goes out with a pass
     attachments: [{ filename: 'bær.bin', content }],
   });
   const mail = await opened(ada, 'Blåbær');
-  expect(mail).toMatchObject({ fromName: 'Cy Ås', text: 'Hei!\n.\nA lone dot above.', attachments: [{ filename: 'bær.bin' }] });
+  expect(mail).toMatchObject({
+    fromName: 'Cy Ås',
+    text: 'Hei!\n.\nA lone dot above.',
+    attachments: [{ filename: 'bær.bin' }],
+  });
   expect((await bytesOf(ada, mail.id, '0')).equals(content)).toBe(true);
   expect(String(await bytesOf(ada, mail.id, 'original'))).toMatch(
     /^Return-Path: <cy@outside.example>\r\nReceived: from relay.example \(\[127.0.0.1\]\)\r\n\tby eme.test with ESMTPS /,
@@ -49,7 +54,10 @@ test('mail comes in from Exim over STARTTLS, and its answer goes out with a pass
   unwrap(await write(ada, { ...(await answering(ada, 'Blåbær', 'reply')), body: 'Takk, på gjensyn' }));
   await eventually(exim.delivered).toHaveLength(1);
   const [raw] = exim.delivered();
-  expect(await PostalMime.parse(raw)).toMatchObject({ subject: 'Re: Blåbær', text: expect.stringContaining('Takk, på gjensyn') });
+  expect(await PostalMime.parse(raw)).toMatchObject({
+    subject: 'Re: Blåbær',
+    text: expect.stringContaining('Takk, på gjensyn'),
+  });
   expect(exim.log()).toMatch(/<= ada@eme.test .*P=esmtpsa X=TLS.* A=password/);
   const record = await ada.core.api.call(dkimRecordEndpoint, {});
   const { results } = await dkimVerify(raw, { resolver: async () => [[record.value]] });

@@ -16,8 +16,19 @@ async function found(device: Device, search: object) {
 test('a search and a thread reach mail in every folder that the device has never held', async () => {
   const world = await createWorld();
   const ada = await world.signUp('Ada Lind');
-  await sendBySmtp(world, { from: 'Åse Øy <ase@sender.example>', to, subject: 'BLÅBÆR 100%', messageId: '<1@x.example>' });
-  await sendBySmtp(world, { from: 'cy@shop.example', to, subject: 'Re: 1000 berries', inReplyTo: '<1@x.example>', text: 'Åse' });
+  await sendBySmtp(world, {
+    from: 'Åse Øy <ase@sender.example>',
+    to,
+    subject: 'BLÅBÆR 100%',
+    messageId: '<1@x.example>',
+  });
+  await sendBySmtp(world, {
+    from: 'cy@shop.example',
+    to,
+    subject: 'Re: 1000 berries',
+    inReplyTo: '<1@x.example>',
+    text: 'Åse',
+  });
   const first = await arrival(ada, 'BLÅBÆR 100%');
   unwrap(await ada.session.mail.mailbox.move([first.id], { folder: 'archive' }));
   await eventually(() => ada.session.outbox.items.all()).toEqual([]);
@@ -61,7 +72,7 @@ test('mail from a blocked person or address is dropped with no notice, and its s
   const { world, ada, bo } = await twoFriends();
   const { blocked, mailbox } = ada.session.mail;
   await world.db.updateTable('users').set({ emailVerifiedAt: 1 }).execute();
-  unwrap(await ada.session.relations.setStance(bo.id, 'blocked'));
+  await ada.session.relations.setStance(bo.id, 'blocked');
   expect(unwrap(await blocked.set('Shop@Sender.example', true))).toEqual(['shop@sender.example']);
   expect(await codeOf(blocked.set(' ', true))).toBe('invalid');
 

@@ -55,13 +55,18 @@ ORGANIZER;CN="Dahl, Cy":MAILTO:cy@sender.example`,
       isCancelled: false,
     },
   });
-  expect(await invitationIn('DTSTART;TZID=America/New_York:20270112T090000\nDURATION:PT45M\nRRULE:FREQ=WEEKLY')).toMatchObject({
+  expect(
+    await invitationIn('DTSTART;TZID=America/New_York:20270112T090000\nDURATION:PT45M\nRRULE:FREQ=WEEKLY'),
+  ).toMatchObject({
     start: '2027-01-12T14:00:00.000Z',
     end: '2027-01-12T14:45:00.000Z',
     repeats: true,
   });
   expect(await invitationIn('DTSTART;VALUE=DATE:20270517')).toMatchObject({ start: '2027-05-17', end: '2027-05-18' });
-  expect(await invitationIn('DTSTART;TZID=Moon:20270112T090000')).toMatchObject({ start: '2027-01-12T09:00:00', unknownZone: 'Moon' });
+  expect(await invitationIn('DTSTART;TZID=Moon:20270112T090000')).toMatchObject({
+    start: '2027-01-12T09:00:00',
+    unknownZone: 'Moon',
+  });
   expect(await invitationIn('SUMMARY:Off\nDTSTART:20270112T090000Z', 'METHOD:CANCEL')).toMatchObject({
     start: '2027-01-12T09:00:00.000Z',
     isCancelled: true,

@@ -24,33 +24,52 @@ test('a table keeps its empty cells, and the paragraphs that Outlook puts in eac
 });
 
 test('cells that span rows or columns leave the others under their headings', () => {
-  const html = table('<th>Day<th>From<th>To', '<td rowspan=2>Mon<td>9<td>10', '<td>11<td>12', '<td colspan=2>Hours<td>2');
+  const html = table(
+    '<th>Day<th>From<th>To',
+    '<td rowspan=2>Mon<td>9<td>10',
+    '<td>11<td>12',
+    '<td colspan=2>Hours<td>2',
+  );
   expect(textOf(html)).toBe('Day | From | To\nMon | 9 | 10\n | 11 | 12\nHours | 2');
   expect(shownBodyOf(html).blocks[0]).toHaveProperty('rows.3.0.span', 2);
 });
 
 test('a table that only lays out a page reads as one column', () => {
   const article = 'Long text. '.repeat(30).trim();
-  expect(shownBodyOf(table('<td width=20>&nbsp;<td>One<td>', '<td><td>Two<td>')).blocks).toMatchObject([{ type: 'paragraph' }, { type: 'paragraph' }]);
+  expect(shownBodyOf(table('<td width=20>&nbsp;<td>One<td>', '<td><td>Two<td>')).blocks).toMatchObject([
+    { type: 'paragraph' },
+    { type: 'paragraph' },
+  ]);
   expect(textOf(table(`<td>${article}<td>Aside`))).toBe(`${article}\nAside`);
 });
 
 test('raised and lowered figures stay apart from the number before them', () => {
-  expect(textOf('$19<sup>99</sup>, H<sub>2</sub>O, 5<span style="vertical-align: super">50</span>')).toBe('$19⁹⁹, H₂O, 5⁵⁰');
+  expect(textOf('$19<sup>99</sup>, H<sub>2</sub>O, 5<span style="vertical-align: super">50</span>')).toBe(
+    '$19⁹⁹, H₂O, 5⁵⁰',
+  );
 });
 
 test('a price that a style strikes out is struck out', () => {
-  expect(struckOutIn('<span style="color:red; text-decoration: line-through">$40 &amp; up</span> $30')).toEqual(['$40 & up']);
+  expect(struckOutIn('<span style="color:red; text-decoration: line-through">$40 &amp; up</span> $30')).toEqual([
+    '$40 & up',
+  ]);
   expect(struckOutIn(table('<td style="text-decoration-line:line-through"><p>40</p><td>30'))).toEqual(['40']);
   const sheet = '<style>/* .now { */ p { margin: 0 } span.was, .old .sum { text-decoration: line-through }</style>';
-  expect(struckOutIn(`${sheet}<span class="a was">1</span><b class=was>2</b><p class=old><i class=sum>3</i></p><i class=sum>4</i>`)).toEqual(['1', '3']);
+  expect(
+    struckOutIn(
+      `${sheet}<span class="a was">1</span><b class=was>2</b><p class=old><i class=sum>3</i></p><i class=sum>4</i>`,
+    ),
+  ).toEqual(['1', '3']);
 });
 
 test('quoted lines of plain text become quotes, one inside another', () => {
   const paragraph = (text: string) => ({ type: 'paragraph', tokens: [{ text }] });
   expect(shownBodyOf(htmlOfText('Yes\n\n> Coming?\n> Say so\n> > At <8>\n>> sharp\nAda, 2 > 1')).blocks).toMatchObject([
     paragraph('Yes'),
-    { type: 'blockquote', tokens: [paragraph('Coming?\nSay so'), { type: 'blockquote', tokens: [paragraph('At <8>\nsharp')] }] },
+    {
+      type: 'blockquote',
+      tokens: [paragraph('Coming?\nSay so'), { type: 'blockquote', tokens: [paragraph('At <8>\nsharp')] }],
+    },
     paragraph('Ada, 2 > 1'),
   ]);
 });

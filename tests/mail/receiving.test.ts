@@ -46,7 +46,7 @@ test('mail is accepted once stored, byte for byte, and only for accounts here', 
 test('an oversized mail, a full box, a failed disk and a broken connection each leave nothing behind', async () => {
   const world = await createWorld({ STORAGE_QUOTA_MB: '0.001' });
   await world.signUp('Ada Lind');
-  const huge = `Subject: Huge\r\n\r\n${`${'x'.repeat(998)}\r\n`.repeat(MAX_MAIL_BYTES / 1000 + 1)}`;
+  const huge = `Subject: Huge\r\n\r\n${`${'x'.repeat(998)}\r\n`.repeat(MAX_MAIL_BYTES / 1000 + 4)}`;
   expect(await replyCodeOf(sendRaw(world, 'ada@eme.test', huge))).toBe(552);
 
   vi.spyOn(world.server.context.blobs, 'put').mockRejectedValueOnce(new Error('The disk is full'));
@@ -133,7 +133,9 @@ test('only a sender whom SPF, DKIM or DMARC proves counts as known; the rest are
 
   async function signedInPart(subject: string, added: string) {
     const text = `From: di@signed.example\r\nSubject: ${subject}\r\n\r\nHi\r\n`;
-    const signatureData = [{ signingDomain: 'signed.example', selector: 's', privateKey: dkim.privateKey, maxBodyLength: 4 }];
+    const signatureData = [
+      { signingDomain: 'signed.example', selector: 's', privateKey: dkim.privateKey, maxBodyLength: 4 },
+    ];
     const { signatures } = await dkimSign(text, { signatureData } as any);
     expect(signatures).toMatch(/\bl=4;/);
     return verdictOn(subject, { raw: signatures + text + added, envelope: { from: 'di@signed.example', to } });

@@ -42,7 +42,10 @@ test('idle connections from one address leave room for the others, and for it on
   const idle = Array.from({ length: 110 }, () => connect({ port, host: '127.0.0.1', localAddress: '127.0.0.2' }));
   onTestFinished(() => idle.forEach((socket) => socket.destroy()));
   const greetings = await Promise.all(idle.map(async (socket) => String(await once(socket, 'data')).slice(0, 3)));
-  expect([greetings.filter((code) => code === '220').length, new Set(greetings)]).toEqual([20, new Set(['220', '421'])]);
+  expect([greetings.filter((code) => code === '220').length, new Set(greetings)]).toEqual([
+    20,
+    new Set(['220', '421']),
+  ]);
   expect((await sendBySmtp(world, { from, to })).accepted).toEqual([to]);
   for (const socket of idle) socket.destroy();
   await until(() => sendBySmtp(world, { from, to }, { localAddress: '127.0.0.2' }).catch(() => false));
@@ -72,7 +75,9 @@ test('an address beyond ASCII goes only to a relay that offers SMTPUTF8, and a d
   unwrap(await write(ada, { to: 'åse@outside.example', subject: 'Letters' }));
   expect((await opened(ada, 'Not delivered: Letters')).text).toContain('beyond A to Z');
   unwrap(await write(ada, { to: 'cy@blåbær.example', subject: 'Domain' }));
-  await eventually(() => relay.received.map(({ raw }) => /^To: (.*)/m.exec(String(raw))[1])).toEqual(['cy@xn--blbr-roah.example']);
+  await eventually(() => relay.received.map(({ raw }) => /^To: (.*)/m.exec(String(raw))[1])).toEqual([
+    'cy@xn--blbr-roah.example',
+  ]);
 });
 
 test('a mailbox that strangers have filled leaves all the room for photos', async () => {
@@ -88,7 +93,11 @@ test('with too many attachments the text is kept, also where it comes last', asy
   const world = await createWorld();
   const ada = await world.signUp('Ada Lind');
   const files = '--b\r\nContent-Type: image/png\r\n\r\nfile\r\n'.repeat(520);
-  await sendRaw(world, to, `Subject: Many\r\nContent-Type: multipart/mixed; boundary=b\r\n\r\n${files}--b\r\n\r\nThe text\r\n--b--`);
+  await sendRaw(
+    world,
+    to,
+    `Subject: Many\r\nContent-Type: multipart/mixed; boundary=b\r\n\r\n${files}--b\r\n\r\nThe text\r\n--b--`,
+  );
   const { text, clipped, attachments } = await opened(ada, 'Many');
   expect([text, clipped, attachments.length, attachments.at(-1).id]).toEqual(['The text', true, 501, 'original']);
 });
@@ -96,7 +105,8 @@ test('with too many attachments the text is kept, also where it comes last', asy
 test('a snippet does not run a raised figure into its price, or show a price that is struck out', async () => {
   const world = await createWorld();
   const ada = await world.signUp('Ada Lind');
-  const html = 'Now <span style="text-decoration:line-through">$40</span> <span style="color:red">$19<sup>99</sup></span>';
+  const html =
+    'Now <span style="text-decoration:line-through">$40</span> <span style="color:red">$19<sup>99</sup></span>';
   await sendBySmtp(world, { from, to, subject: 'Sale', html });
   expect((await arrival(ada, 'Sale')).snippet).toBe('Now $19^99');
 });

@@ -69,7 +69,7 @@ test('rules sort old and new mail, the narrowest first, on every device; deletin
   expect(await codeOf(bo.session.mail.categories.delete(receipts.id))).toBe('not_found');
 
   unwrap(await categories.delete(receipts.id));
-  await eventually(() => subjectsIn(tablet, 'other')).toEqual(['New receipt', 'Lookalike', 'Old receipt']);
+  await eventually(() => subjectsIn(tablet, shop.id)).toEqual(['New receipt', 'Old news', 'Old receipt']);
   expect(subjectsIn(ada, 'archive')).toEqual(['Archived']);
 });
 

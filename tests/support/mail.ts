@@ -48,4 +48,5 @@ export async function startRelay(options: object = {}) {
 }
 
 /** A stored mail without the lines that the server put first. */
-export const withoutTrace = (raw: Buffer) => raw.toString('latin1').replace(/^Return-Path: .*\r\nReceived: .*\r\n\t.*\r\n\t.*\r\n/, '');
+export const withoutTrace = (raw: Buffer) =>
+  raw.toString('latin1').replace(/^Return-Path: .*\r\nReceived: .*\r\n\t.*\r\n\t.*\r\n/, '');

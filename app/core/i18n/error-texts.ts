@@ -129,8 +129,7 @@ export const useErrorTexts = defineTexts<Record<ErrorCode, string>>('errors', {
     archive_not_here: 'Denne enheten har ikke fått historikken din ennå. Åpne appen på en annen av enhetene dine.',
     mail_storage_full: 'Postkassen din er full. Slett noe e-post, og tøm papirkurven.',
     too_many_blocked: 'Du kan ikke blokkere flere avsendere. Opphev en blokkering først.',
-    storage_full:
-      'Lagringsplassen din på denne serveren er full. Frigjør plass under Innstillinger.',
+    storage_full: 'Lagringsplassen din på denne serveren er full. Frigjør plass under Innstillinger.',
     wrong_credentials: 'Feil e-post eller passord.',
     email_taken: 'Den e-postadressen har allerede en konto.',
     handle_taken: 'Det brukernavnet er opptatt.',

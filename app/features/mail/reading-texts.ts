@@ -26,7 +26,8 @@ export const useReadingTexts = defineTexts('mailReading', {
     emptyTrashMessage: 'All the mail in it is deleted for good.',
     blockSender: 'Block sender',
     blockTitle: 'Block {{address}}?',
-    blockMessage: 'New mail from this address is thrown away, and the sender is not told. You can undo this under Categories.',
+    blockMessage:
+      'New mail from this address is thrown away, and the sender is not told. You can undo this under Categories.',
     block: 'Block',
     wasBlocked: '{{address}} is blocked',
     blockedSenders: 'Blocked senders',
@@ -63,7 +64,8 @@ export const useReadingTexts = defineTexts('mailReading', {
     emptyTrashMessage: 'All e-posten i den slettes for godt.',
     blockSender: 'Blokker avsender',
     blockTitle: 'Blokkere {{address}}?',
-    blockMessage: 'Ny e-post fra denne adressen kastes, og avsenderen får ikke vite det. Du kan angre under Kategorier.',
+    blockMessage:
+      'Ny e-post fra denne adressen kastes, og avsenderen får ikke vite det. Du kan angre under Kategorier.',
     block: 'Blokker',
     wasBlocked: '{{address}} er blokkert',
     blockedSenders: 'Blokkerte avsendere',

@@ -1,3 +1,4 @@
+import { blockSenderEndpoint, listBlockedSendersEndpoint } from '@eme/protocol/features/mail/blocking';
 import {
   changeCategoryEndpoint,
   createCategoryEndpoint,
@@ -26,11 +27,23 @@ function createCategories({ api }: Pick<Core, 'api'>, mailbox: Mailbox) {
   };
 }
 
+const createBlockedSenders = ({ api }: Pick<Core, 'api'>) => ({
+  list: () => attempt(async () => (await api.call(listBlockedSendersEndpoint, {})).addresses),
+  set: (address: string, isBlocked: boolean) =>
+    attempt(async () => (await api.call(blockSenderEndpoint, { address, isBlocked })).addresses),
+});
+
 export function createMail(
   core: Pick<Core, 'api' | 'lifetime' | 'notices' | 'outbox' | 'platform' | 'store' | 'sync'>,
 ) {
   const mailbox = new Mailbox(core);
   const bodies = new Bodies(core, mailbox);
   raiseMailNotices(core, mailbox);
-  return { mailbox, bodies, drafts: new MailDrafts(core, bodies), categories: createCategories(core, mailbox) };
+  return {
+    mailbox,
+    bodies,
+    drafts: new MailDrafts(core, bodies),
+    categories: createCategories(core, mailbox),
+    blocked: createBlockedSenders(core),
+  };
 }

@@ -1,21 +1,27 @@
 import { chunk, groupBy, unique } from '@eme/protocol/core/collections';
-import { isRefusal } from '@eme/protocol/core/errors';
+import { isRefusal, Refusal } from '@eme/protocol/core/errors';
 import type { LogEntry } from '@eme/protocol/core/logs';
+import { hasAllWords, searchWordsOf } from '@eme/protocol/core/search';
+import { SECOND } from '@eme/protocol/core/time';
 import {
   changeMailEndpoint,
+  emptyTrashEndpoint,
   eraseMailEndpoint,
   listMailEndpoint,
   lookUpMailEndpoint,
   mailArrivedEvent,
   mailChangedEvent,
   MAILS_PER_LOOKUP,
+  searchMailEndpoint,
   type MailChange,
+  type MailSearch,
 } from '@eme/protocol/features/mail/api';
 import {
   boxOf,
   folderSchema,
   isInInbox,
   positionOf,
+  searchedTextOf,
   type MailOverview,
   type MailSummary,
 } from '@eme/protocol/features/mail/model';
@@ -29,13 +35,31 @@ import { UnsentChanges, withChange, type UnsentChange } from './unsent-changes';
 
 /** Each box keeps this many mails from one start of the app to the next. */
 const KEPT_PER_BOX = 200;
+const UNSENT_WAIT_MS = 10 * SECOND;
 const NO_CATEGORIES: MailOverview = { items: [], unread: {} };
 
 /** Newest first. Mail from below the cursor is left out, since there may be a gap above it. */
-export function listOf(mails: Iterable<MailSummary>, box: string, cursor?: string | null) {
+function inOrder(
+  mails: Iterable<MailSummary>,
+  cursor: string | null | undefined,
+  isWanted: (mail: MailSummary) => boolean,
+) {
   return [...mails]
-    .filter((mail) => boxOf(mail) === box && positionOf(mail) >= (cursor ?? ''))
+    .filter((mail) => isWanted(mail) && positionOf(mail) >= (cursor ?? ''))
     .sort((a, b) => b.receivedAt - a.receivedAt || (a.id < b.id ? 1 : -1));
+}
+
+export const listOf = (mails: Iterable<MailSummary>, box: string, cursor?: string | null) =>
+  inOrder(mails, cursor, (mail) => boxOf(mail) === box);
+
+/** The same choice as the server's search makes. */
+export function foundAmong(mails: Iterable<MailSummary>, { query = '', threadId, cursor }: MailSearch) {
+  const words = searchWordsOf(query);
+  return inOrder(
+    mails,
+    cursor,
+    (mail) => (!threadId || mail.threadId === threadId) && hasAllWords(searchedTextOf(mail), words),
+  );
 }
 
 /** The part of the mailbox that this device holds. Pages are fetched when asked for, and the log keeps them true. */
@@ -94,26 +118,53 @@ export class Mailbox {
   loadMore(box: string) {
     return attempt(async () => {
       const folder = folderSchema.safeParse(box).data;
-      for (let isStored = false; !isStored;) {
-        const [cursor, resorts, overtaken] = [this.cursors.get(box), this.resorts, new Set<string>()];
-        if (cursor === null) return;
-        this.overtaking.add(overtaken);
-        try {
-          const page = await this.core.api.call(listMailEndpoint, {
-            ...(folder ? { folder } : { categoryId: box }),
-            cursor,
-          });
-          isStored = await this.core.store.transact((tx) => {
-            if (resorts !== this.resorts) return false;
-            for (const mail of page.items) if (!overtaken.has(mail.id)) this.put(tx, mail.id, mail);
-            if (this.cursors.get(box, tx) === cursor) this.cursors.put(tx, box, page.nextCursor);
-            return true;
-          });
-        } finally {
-          this.overtaking.delete(overtaken);
-        }
-      }
+      if (this.cursors.get(box) === null) return;
+      let cursor: string | undefined;
+      await this.storePage(
+        () => {
+          cursor = this.cursors.get(box) ?? undefined;
+          return this.core.api.call(listMailEndpoint, { ...(folder ? { folder } : { categoryId: box }), cursor });
+        },
+        (tx, next) => this.cursors.get(box, tx) === cursor && this.cursors.put(tx, box, next),
+      );
     });
+  }
+
+  /** Stores a page of the server's hits, for `foundAmong` to find. It gives the cursor of the next page. */
+  search(search: MailSearch) {
+    return attempt(() => this.storePage(() => this.core.api.call(searchMailEndpoint, search)));
+  }
+
+  /** It needs the server, which must first learn what this device has put in Trash or taken out of it. */
+  emptyTrash() {
+    return attempt(async () => {
+      if (!(await this.unsent.areSentWithin(UNSENT_WAIT_MS))) throw new Refusal('unreachable');
+      await this.core.api.call(emptyTrashEndpoint, {});
+      await this.sync.refresh();
+    });
+  }
+
+  /** A page is asked for again if the mail was sorted anew while it was on its way. */
+  private async storePage(
+    fetch: () => Promise<{ items: MailSummary[]; nextCursor: string | null }>,
+    alsoStore?: (tx: Transaction, nextCursor: string | null) => unknown,
+  ) {
+    for (;;) {
+      const [resorts, overtaken] = [this.resorts, new Set<string>()];
+      this.overtaking.add(overtaken);
+      try {
+        const { items, nextCursor } = await fetch();
+        const isStored = await this.core.store.transact((tx) => {
+          if (resorts !== this.resorts) return false;
+          for (const mail of items) if (!overtaken.has(mail.id)) this.put(tx, mail.id, mail);
+          alsoStore?.(tx, nextCursor);
+          return true;
+        });
+        if (isStored) return nextCursor;
+      } finally {
+        this.overtaking.delete(overtaken);
+      }
+    }
   }
 
   /** Like marking and erasing, it shows at once and works offline. The server is told when it can be. */

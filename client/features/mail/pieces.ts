@@ -24,7 +24,10 @@ export function firstPieces(blocks: Block[], pieces: number) {
     isWhole &&= taken.length === items.length;
     return taken;
   }
-  const cutInside = <Holder extends { tokens: Block[] }>(holder: Holder) => ({ ...holder, tokens: take(holder.tokens, cut) });
+  const cutInside = <Holder extends { tokens: Block[] }>(holder: Holder) => ({
+    ...holder,
+    tokens: take(holder.tokens, cut),
+  });
   /** A row is drawn whole, so that no cell seems empty. */
   function wholeRow(cells: TableCell[]) {
     const before = room;

@@ -53,6 +53,20 @@ export class UnsentChanges {
     this.enqueue(tx, { id: randomId(this.core.platform.random), queue: KIND, payload: change });
   }
 
+  areSentWithin(ms: number) {
+    const { outbox, lifetime } = this.core;
+    return new Promise<boolean>((resolve) => {
+      const end = (areSent: boolean) => {
+        unsubscribe();
+        resolve(areSent);
+      };
+      const check = () => outbox.queued(KIND).length === 0 && end(true);
+      const unsubscribe = outbox.items.rows.subscribe(check);
+      lifetime.after(ms, () => end(false));
+      check();
+    });
+  }
+
   /** The server's version of a mail, as it will be once the changes are sent. */
   applyTo(tx: Transaction, mail: MailSummary | undefined) {
     const changes = this.core.outbox.queued<UnsentChange>(KIND, tx).map(({ payload }) => payload);

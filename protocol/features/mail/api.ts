@@ -1,7 +1,14 @@
 import { z } from 'zod';
 import { defineEndpoint, defineEvent } from '../../core/contract';
 import { idSchema } from '../../core/ids';
-import { attachmentIdSchema, folderSchema, mailBodySchema, mailSummarySchema, MAX_SEARCH_CHARACTERS, overviewSchema } from './model';
+import {
+  attachmentIdSchema,
+  folderSchema,
+  mailBodySchema,
+  mailSummarySchema,
+  MAX_SEARCH_CHARACTERS,
+  overviewSchema,
+} from './model';
 
 export const MAILS_PER_LOOKUP = 200;
 
@@ -32,7 +39,8 @@ export const listMailEndpoint = defineEndpoint({
 export const searchMailEndpoint = defineEndpoint({
   method: 'POST',
   path: '/mail/search',
-  summary: 'List, from every folder and newest first, the mail with these words in its sender or subject, or in a thread',
+  summary:
+    'List, from every folder and newest first, the mail with these words in its sender or subject, or in a thread',
   access: 'user',
   input: z.object({
     query: z.string().max(MAX_SEARCH_CHARACTERS, 'too_long').optional(),

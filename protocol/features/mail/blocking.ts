@@ -18,6 +18,14 @@ export const blockSenderEndpoint = defineEndpoint({
   summary: 'Block or unblock a From address. Its sender is not told',
   access: 'user',
   // Any From can be blocked, also one that is no proper address.
-  input: z.object({ address: z.string().trim().min(1, 'required').max(1000, 'too_long').regex(/^\P{Cc}*$/u), isBlocked: z.boolean() }),
+  input: z.object({
+    address: z
+      .string()
+      .trim()
+      .min(1, 'required')
+      .max(1000, 'too_long')
+      .regex(/^\P{Cc}*$/u),
+    isBlocked: z.boolean(),
+  }),
   reply: blockedSchema,
 });

@@ -38,9 +38,13 @@ export const changeCategoryEndpoint = defineEndpoint({
   path: '/mail/categories/:id',
   summary: 'Rename a category, or replace its rules. New rules also sort the mail that is in the inbox',
   access: 'user',
-  input: z.object({ id: idSchema, name: categoryNameSchema.optional(), senderRules: senderRulesSchema.optional(),
- /** Sorts again the mail that the removed rules put here. */
- sortAgain: z.boolean().optional() }),
+  input: z.object({
+    id: idSchema,
+    name: categoryNameSchema.optional(),
+    senderRules: senderRulesSchema.optional(),
+    /** Sorts again the mail that the removed rules put here. */
+    sortAgain: z.boolean().optional(),
+  }),
   reply: categorySchema,
 });
 export type CategoryChange = z.infer<typeof changeCategoryEndpoint.input>;

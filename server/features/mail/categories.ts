@@ -122,7 +122,9 @@ export function changeCategory(context: Context, ownerId: string, change: Catego
     const resorted = senderRules !== undefined && (await replaceRules(work, category, senderRules));
     const released = category.senderRules.filter((rule) => change.sortAgain && senderRules?.includes(rule) === false);
     if (released.length > 0)
-      await sortAgain(context, work.db, category, (sender) => rulesMatching(sender).some((rule) => released.includes(rule)));
+      await sortAgain(context, work.db, category, (sender) =>
+        rulesMatching(sender).some((rule) => released.includes(rule)),
+      );
     return [await requireCategory(work.db, ownerId, id), resorted || released.length > 0];
   });
 }

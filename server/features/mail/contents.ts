@@ -81,12 +81,11 @@ export async function withStoredBytes<Value>(
 export function withStoredMail<Value>(context: Context, raw: Readable, use: (mail: StoredMail) => Promise<Value>) {
   return withStoredBytes(context, raw, MAX_MAIL_BYTES + ROOM_FOR_TRACE, async (contentId, bytes) => {
     const row = context.db.updateTable('mailContents').where('id', '=', contentId);
-    const keepFile: KeepFile = (index, content) =>
-      spool(context, content, Infinity, async (spooled, size) => {
-        // Counted first, so that the sweep finds it whatever happens next.
-        await row.set({ parts: index + 1 }).execute();
-        await context.blobs.put(blobKeyOf(contentId, String(index)), spooled, size);
-      });
+    const keepFile: KeepFile = async (index, content) => {
+      // Counted first, so that the sweep finds it whatever happens next.
+      await row.set({ parts: index + 1 }).execute();
+      await context.blobs.put(blobKeyOf(contentId, String(index)), content);
+    };
     const mail = await readMail(() => openPart(context, contentId), bytes, keepFile);
     await row.set({ body: JSON.stringify(mail.body) }).execute();
     return use({ ...mail, contentId, bytes });

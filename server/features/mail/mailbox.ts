@@ -144,7 +144,13 @@ export async function emptyTrash(context: Context, ownerId: string) {
     erased = await transact(context.db, async (work) => {
       await lockLogs(work, [ownerId]);
       const trash = await mailsOf(work.db, ownerId).where('box', '=', 'trash').limit(MAILS_PER_STEP).execute();
-      if (trash.length > 0) await eraseMails(context, work, ownerId, trash.map(({ id }) => id));
+      if (trash.length > 0)
+        await eraseMails(
+          context,
+          work,
+          ownerId,
+          trash.map(({ id }) => id),
+        );
       return trash.length;
     });
   }

@@ -49,7 +49,8 @@ export const textOf = (html) => toText(html);
 export const openingOf = (html) => toSnippet(html).trimStart().slice(0, SNIPPET_LENGTH);
 
 export async function readHeader(bytes) {
-  const { headers, from, to, cc, replyTo, subject, date, messageId, inReplyTo, references } = await PostalMime.parse(bytes);
+  const { headers, from, to, cc, replyTo, subject, date, messageId, inReplyTo, references } =
+    await PostalMime.parse(bytes);
   const fromHeaders = headers.filter(({ key }) => key === 'from').length;
   return { from, to, cc, replyTo, subject, date, messageId, inReplyTo, references, fromHeaders };
 }

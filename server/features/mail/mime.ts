@@ -29,7 +29,10 @@ const READ_TIMEOUT_MS = 60 * SECOND;
 /** A time zone's rules can be written so that working them out never ends. */
 const CALENDAR_TIMEOUT_MS = 5 * SECOND;
 
-export type Heading = Pick<MailSummary, 'from' | 'fromName' | 'to' | 'cc' | 'subject' | 'snippet' | 'hasAttachments' | 'sentAt'>;
+export type Heading = Pick<
+  MailSummary,
+  'from' | 'fromName' | 'to' | 'cc' | 'subject' | 'snippet' | 'hasAttachments' | 'sentAt'
+>;
 export type StoredBody = MailBody & { references: string[] };
 
 export interface ReadMail {
@@ -112,7 +115,11 @@ const shownAmong = (texts: TextPart[]) =>
   texts.filter(
     ({ kind, alternative }) =>
       kind !== 'calendar' &&
-      !(kind === 'plain' && alternative && texts.some((each) => each.kind === 'html' && each.alternative === alternative)),
+      !(
+        kind === 'plain' &&
+        alternative &&
+        texts.some((each) => each.kind === 'html' && each.alternative === alternative)
+      ),
   );
 
 async function htmlOf({ kind, raw }: TextPart) {
@@ -122,7 +129,9 @@ async function htmlOf({ kind, raw }: TextPart) {
   }
   const { from, to, cc, date, subject } = await run<Header>('readHeader', Buffer.concat(raw));
   const named = (addresses?: (Address | undefined)[]) =>
-    mailboxesOf(addresses).map(({ name, address }) => (name ? `${name} <${address}>` : address)).join(', ');
+    mailboxesOf(addresses)
+      .map(({ name, address }) => (name ? `${name} <${address}>` : address))
+      .join(', ');
   const fields = Object.entries({ From: named([from]), Date: date, Subject: subject, To: named(to), Cc: named(cc) });
   return `<hr>${htmlOfText(fields.flatMap(([name, value]) => (value ? `${name}: ${value}` : [])).join('\n'))}`;
 }
@@ -195,7 +204,14 @@ async function describe({ header: headerBytes, texts, files, isWhole }: SplitMai
       hasAttachments: attachments.some(({ contentId }) => !contentId || !html.includes(`cid:${contentId}`)),
       sentAt: instantSchema.safeParse(sentAt).data,
     },
-    body: { html, clipped, invitation, replyTo: addressesOf(header.replyTo), attachments, references: referencesIn(header) },
+    body: {
+      html,
+      clipped,
+      invitation,
+      replyTo: addressesOf(header.replyTo),
+      attachments,
+      references: referencesIn(header),
+    },
     messageId: messageIdsIn(header.messageId)[0] ?? null,
     hasOneSender: header.fromHeaders === 1 && senders.length === 1,
   };

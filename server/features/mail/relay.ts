@@ -61,7 +61,10 @@ function failureOf(recipient: string, error: NodemailerError): Failure {
 function logRefusedLogin({ log }: Context, errors: NodemailerError[] = []) {
   const refusal = errors.find(isOperatorsFault);
   if (refusal)
-    log.error({ reply: refusal.responseCode }, 'The relay does not accept this server, so mail is held. Check the user and password in SMTP_RELAY_URL');
+    log.error(
+      { reply: refusal.responseCode },
+      'The relay does not accept this server, so mail is held. Check the user and password in SMTP_RELAY_URL',
+    );
 }
 
 async function hand(context: Context, { contentId, sender, recipients }: Queued): Promise<Failure[]> {

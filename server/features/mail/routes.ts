@@ -25,7 +25,16 @@ import { changeCategory, createCategory, deleteCategory, overviewOf } from './ca
 import { mailChecks } from './checks';
 import { SWEEP_JOB } from './contents';
 import { dkimRecordOf } from './dkim';
-import { changeMail, emptyTrash, eraseMail, getMail, listMail, lookUpMail, searchMail, sendAttachment } from './mailbox';
+import {
+  changeMail,
+  emptyTrash,
+  eraseMail,
+  getMail,
+  listMail,
+  lookUpMail,
+  searchMail,
+  sendAttachment,
+} from './mailbox';
 import { RELAY_JOB, relayDueMail } from './relay';
 import { sendMail } from './send';
 import { SERVICE_MAIL_JOB } from './service-mail';
@@ -72,7 +81,9 @@ export const mailFeature: ServerFeature = {
     router.on(deleteCategoryEndpoint, ({ id }, { userId }) => deleteCategory(context, userId, id));
 
     router.on(listBlockedSendersEndpoint, (_input, { userId }) => listBlockedSenders(db, userId));
-    router.on(blockSenderEndpoint, ({ address, isBlocked }, { userId }) => setBlocked(context, userId, address, isBlocked));
+    router.on(blockSenderEndpoint, ({ address, isBlocked }, { userId }) =>
+      setBlocked(context, userId, address, isBlocked),
+    );
 
     let isStopping = false;
     hooks.stopping.add(() => Promise.resolve(void (isStopping = true)));

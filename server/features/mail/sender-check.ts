@@ -14,7 +14,7 @@ function proves({ dmarc, dkim, spf, dmarcSkipReason }: AuthenticateResult, domai
   if (dmarcSkipReason || checked.some((each) => each !== domain)) return false;
   // A signature with `l=` that stops short of the end says nothing of the text that follows, which anyone may have added.
   if (dmarc && dmarc.status.result !== 'none')
-    return dmarc.status.result === 'pass' && Boolean(dmarc.alignment.spf.result || !dmarc.alignment.dkim.underSized);
+    return dmarc.status.result === 'pass' && Boolean(dmarc.alignment?.spf.result || !dmarc.alignment?.dkim.underSized);
   // The domain has no DMARC record, so SPF or DKIM must speak for it directly.
   const isAligned = (other = '') => domain === other.toLowerCase() || other.toLowerCase().endsWith(`.${domain}`);
   return (
@@ -23,7 +23,8 @@ function proves({ dmarc, dkim, spf, dmarcSkipReason }: AuthenticateResult, domai
   );
 }
 
-const isRejected = ({ dmarc }: AuthenticateResult) => dmarc && dmarc.status.result === 'fail' && dmarc.policy === 'reject';
+const isRejected = ({ dmarc }: AuthenticateResult) =>
+  dmarc && dmarc.status.result === 'fail' && dmarc.policy === 'reject';
 
 /** Whether a mail from outside is from whom it says, or its domain asks us to refuse it. A check that does not end in time proves nothing. */
 export async function checkSender(

@@ -58,7 +58,9 @@ function receive(context: Context, raw: Readable, session: SMTPServerSession) {
     const origin = await checkSender(context, mail, connection);
     if (origin === 'rejected') throw new SmtpReply(550, "Rejected by the DMARC policy of the sender's domain");
     await transact(context.db, async (work) => {
-      const owners = await Promise.all(rcptTo.map(({ address }) => ownerOf(context, work.db, withDomain(context, address))));
+      const owners = await Promise.all(
+        rcptTo.map(({ address }) => ownerOf(context, work.db, withDomain(context, address))),
+      );
       await deliver(
         context,
         work,
@@ -112,7 +114,8 @@ export async function listenForMail(context: Context) {
     closeTimeout: 2 * SECOND,
     onConnect: admit,
     onClose: ({ id }) => void networks.delete(id),
-    onRcptTo: ({ address }, session, reply) => answer(checkRecipient(context, withDomain(context, address), session), reply),
+    onRcptTo: ({ address }, session, reply) =>
+      answer(checkRecipient(context, withDomain(context, address), session), reply),
     onData: (raw, session, reply) => answer(receive(context, raw, session), reply),
   });
 

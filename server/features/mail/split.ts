@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { pipeline, type Readable, type Transform } from 'node:stream';
+import { pipeline, Readable, type Transform } from 'node:stream';
 import { Splitter, type MimeNode, type SplitterChunk } from '@zone-eu/mailsplit';
 import { MAX_KEPT_PARTS } from '@eme/protocol/features/mail/model';
 
@@ -31,8 +31,8 @@ export interface SplitMail {
   isWhole: boolean;
 }
 
-/** Reads a file's content to its end, and gives its size. */
-export type KeepFile = (index: number, content: Readable) => Promise<number>;
+/** Reads a file's content to its end. */
+export type KeepFile = (index: number, content: Readable) => Promise<void>;
 
 function kindOf({ contentType, disposition }: MimeNode) {
   if (contentType === 'text/calendar' || contentType === 'application/ics') return 'calendar';
@@ -50,7 +50,12 @@ function alternativeAround(node: MimeNode) {
 /** Takes the parts in turn. Each file is passed on while it is decoded, so that none is held in memory. */
 class Collector {
   readonly mail: SplitMail = { header: Buffer.alloc(0), texts: [], files: [], isWhole: true };
-  private readonly room = { html: MAX_TEXT_BYTES, plain: MAX_TEXT_BYTES, calendar: MAX_TEXT_BYTES, heading: MAX_HEADER_BYTES };
+  private readonly room = {
+    html: MAX_TEXT_BYTES,
+    plain: MAX_TEXT_BYTES,
+    calendar: MAX_TEXT_BYTES,
+    heading: MAX_HEADER_BYTES,
+  };
   private text?: TextPart;
   private file?: { decoder: Transform; kept: Promise<unknown> };
 
@@ -101,7 +106,13 @@ class Collector {
     const contentId = node.headers ? node.headers.getFirst('content-id') : '';
     const file = { filename: node.filename || undefined, mime: node.contentType || '', contentId, bytes: 0 };
     const decoder = node.getDecoder();
-    const kept = this.keep(this.mail.files.push(file) - 1, decoder).then((bytes) => (file.bytes = bytes));
+    async function* counted() {
+      for await (const piece of decoder as AsyncIterable<Buffer>) {
+        file.bytes += piece.length;
+        yield piece;
+      }
+    }
+    const kept = this.keep(this.mail.files.push(file) - 1, Readable.from(counted(), { objectMode: false }));
     // A failure is met at the next write, or at the part's end.
     kept.catch(() => undefined);
     this.file = { decoder, kept };

@@ -174,10 +174,17 @@ async function createBlocks({ schema }: Kysely<unknown>) {
 }
 
 async function addSearch(db: Database) {
-  await db.schema.alterTable('mails').addColumn('searched', 'text', (column) => column.notNull().defaultTo('')).execute();
-  await db.schema.createIndex('mailsByThread').on('mails').columns(['ownerId', 'threadId', 'receivedAt', 'id']).execute();
+  await db.schema
+    .alterTable('mails')
+    .addColumn('searched', 'text', (column) => column.notNull().defaultTo(''))
+    .execute();
+  await db.schema
+    .createIndex('mailsByThread')
+    .on('mails')
+    .columns(['ownerId', 'threadId', 'receivedAt', 'id'])
+    .execute();
   const mails = db.selectFrom('mails').select(['id', 'heading', 'outgoing']).orderBy('id').limit(ROWS_PER_STATEMENT);
-  for (let after: string | undefined = ''; after !== undefined; ) {
+  for (let after: string | undefined = ''; after !== undefined;) {
     const rows = await mails.where('id', '>', after).execute();
     for (const { id, heading, outgoing } of rows) {
       const searched = foldForSearch(searchedTextOf({ ...(JSON.parse(heading) as Heading), outgoing: outgoing === 1 }));
@@ -189,13 +196,22 @@ async function addSearch(db: Database) {
 
 /** Mail was counted together with the files. */
 async function separateQuota(db: Database) {
-  await db.schema.alterTable('users').addColumn('mailBytes', 'bigint', (column) => column.notNull().defaultTo(0)).execute();
+  await db.schema
+    .alterTable('users')
+    .addColumn('mailBytes', 'bigint', (column) => column.notNull().defaultTo(0))
+    .execute();
   for (const table of ['mails', 'mailUploads'] as const) {
-    const sums = db.selectFrom(table).select((row) => ['ownerId', row.fn.sum('bytes').as('bytes')]).groupBy('ownerId');
+    const sums = db
+      .selectFrom(table)
+      .select((row) => ['ownerId', row.fn.sum('bytes').as('bytes')])
+      .groupBy('ownerId');
     for (const { ownerId, bytes } of await sums.execute()) {
       await db
         .updateTable('users')
-        .set((row) => ({ mailBytes: row('mailBytes', '+', Number(bytes)), storedBytes: row('storedBytes', '-', Number(bytes)) }))
+        .set((row) => ({
+          mailBytes: row('mailBytes', '+', Number(bytes)),
+          storedBytes: row('storedBytes', '-', Number(bytes)),
+        }))
         .where('id', '=', ownerId)
         .execute();
     }

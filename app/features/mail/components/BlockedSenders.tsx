@@ -32,7 +32,12 @@ export function BlockedSenders() {
           icon={Ban}
           label={address}
           trailing={
-            <IconButton icon={X} label={t('unblock', { address })} color="quiet" onPress={() => runAction(() => set(address, false))} />
+            <IconButton
+              icon={X}
+              label={t('unblock', { address })}
+              color="quiet"
+              onPress={() => runAction(() => set(address, false))}
+            />
           }
         />
       ))}

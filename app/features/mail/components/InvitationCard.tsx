@@ -38,7 +38,11 @@ export function InvitationCard({ invitation, hasBody }: { invitation: Invitation
       {when !== undefined && <DetailRow icon={Clock} label={when} hint={repeats ? t('repeats') : undefined} />}
       {place !== '' && <DetailRow icon={MapPin} label={place} />}
       {organiser !== '' && (
-        <DetailRow icon={User} label={organiserName ? `${organiserName} <${organiser}>` : organiser} hint={t('organiser')} />
+        <DetailRow
+          icon={User}
+          label={organiserName ? `${organiserName} <${organiser}>` : organiser}
+          hint={t('organiser')}
+        />
       )}
       {!hasBody && description !== '' && <Paragraph text={description} />}
     </CardSection>

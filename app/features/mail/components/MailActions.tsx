@@ -32,7 +32,12 @@ export function MailActions({ mails, onDone }: { mails: MailSummary[]; onDone: (
         <IconButton icon={Archive} label={t('toArchive')} disabled={disabled} onPress={filing.archive} />
       )}
       <IconButton icon={Trash} label={t('delete')} disabled={disabled} onPress={filing.delete} />
-      <IconButton icon={EllipsisVertical} label={reading('more')} disabled={disabled} onPress={() => setSheet('more')} />
+      <IconButton
+        icon={EllipsisVertical}
+        label={reading('more')}
+        disabled={disabled}
+        onPress={() => setSheet('more')}
+      />
       {sheet === 'move' && (
         <Sheet title={t('moveTo')} onClose={close}>
           {filing.destinations.map((box) => (
@@ -48,7 +53,9 @@ export function MailActions({ mails, onDone }: { mails: MailSummary[]; onDone: (
           {mails.some(({ read }) => read) && (
             <OptionRow icon={Mail} label={reading('markUnread')} onPress={closeAnd(() => filing.markRead(false))} />
           )}
-          {filing.block && <OptionRow danger icon={Ban} label={reading('blockSender')} onPress={closeAnd(filing.block)} />}
+          {filing.block && (
+            <OptionRow danger icon={Ban} label={reading('blockSender')} onPress={closeAnd(filing.block)} />
+          )}
         </Sheet>
       )}
     </>

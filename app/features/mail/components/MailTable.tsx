@@ -18,7 +18,9 @@ export function MailTable({ rows, columns, draw }: Props) {
   const narrowest = columns.map((column) => column.narrowest * CHARACTER_WIDTH * fontScale + CELL_MARGIN);
   const spare = room - sum(narrowest);
   const totalWeight = sum(columns.map(({ weight }) => weight));
-  const widths = columns.map(({ weight }, index) => (narrowest[index] ?? 0) + (Math.max(0, spare) * weight) / totalWeight);
+  const widths = columns.map(
+    ({ weight }, index) => (narrowest[index] ?? 0) + (Math.max(0, spare) * weight) / totalWeight,
+  );
 
   function drawRow(cells: TableCell[], key: number) {
     const left = [...widths];

@@ -39,13 +39,20 @@ function ListTools({ box, selection }: { box: Box; selection: Selection }) {
   const t = useReadingTexts();
   const { mailbox } = useSession().mail;
   async function emptyTrash() {
-    const question = { title: t('emptyTrashTitle'), message: t('emptyTrashMessage'), action: t('emptyTrash'), danger: true };
+    const question = {
+      title: t('emptyTrashTitle'),
+      message: t('emptyTrashMessage'),
+      action: t('emptyTrash'),
+      danger: true,
+    };
     if (await askToConfirm(question)) await runAction(() => mailbox.emptyTrash());
   }
   const disabled = selection.ids !== undefined;
   return (
     <View style={styles.tools}>
-      {box.folder === 'trash' && <Button look="text" label={t('emptyTrash')} disabled={disabled} onPress={emptyTrash} />}
+      {box.folder === 'trash' && (
+        <Button look="text" label={t('emptyTrash')} disabled={disabled} onPress={emptyTrash} />
+      )}
       <Button look="text" label={t('select')} disabled={disabled} onPress={selection.begin} />
     </View>
   );
@@ -61,7 +68,9 @@ export function MailList({ box, selection }: { box: Box; selection: Selection })
     <List
       data={mails}
       keyExtractor={({ id }) => id}
-      renderItem={({ item }) => <MailRow mail={item} isSelected={selection.ids?.has(item.id)} onSelect={selection.toggle} />}
+      renderItem={({ item }) => (
+        <MailRow mail={item} isSelected={selection.ids?.has(item.id)} onSelect={selection.toggle} />
+      )}
       ListHeaderComponent={<ListTools box={box} selection={selection} />}
       onEndReached={() => void loadMore()}
       ListFooterComponent={loading}

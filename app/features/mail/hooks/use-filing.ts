@@ -24,7 +24,8 @@ export function useFiling(mails: MailSummary[], onDone: () => void) {
   const sender = blockableIn(mails, useMyAddress());
 
   function moveTo(box: Pick<Box, 'id' | 'name' | 'folder'>) {
-    const undo = () => runAction(() => mailbox.change(mails.map(({ id, folder, categoryId }) => ({ id, folder, categoryId }))));
+    const undo = () =>
+      runAction(() => mailbox.change(mails.map(({ id, folder, categoryId }) => ({ id, folder, categoryId }))));
     return runAction(
       () => mailbox.move(ids, box.folder ? { folder: box.folder } : { categoryId: box.id }),
       () => {
@@ -41,14 +42,23 @@ export function useFiling(mails: MailSummary[], onDone: () => void) {
   }
 
   async function block(address: string) {
-    const question = { title: reading('blockTitle', { address }), message: reading('blockMessage'), action: reading('block') };
+    const question = {
+      title: reading('blockTitle', { address }),
+      message: reading('blockMessage'),
+      action: reading('block'),
+    };
     if (await askToConfirm({ ...question, danger: true }))
-      await runAction(() => blocked.set(address, true), () => showToast({ text: reading('wasBlocked', { address }) }));
+      await runAction(
+        () => blocked.set(address, true),
+        () => showToast({ text: reading('wasBlocked', { address }) }),
+      );
   }
 
   const moveToFolder = (to: 'archive' | 'trash') => moveTo({ id: to, folder: to, name: t(to) });
   return {
-    destinations: boxes.filter(({ id }) => mails.every((mail) => id !== boxOf(mail) && (id !== 'sent' || mail.outgoing))),
+    destinations: boxes.filter(({ id }) =>
+      mails.every((mail) => id !== boxOf(mail) && (id !== 'sent' || mail.outgoing)),
+    ),
     moveTo,
     archive: () => moveToFolder('archive'),
     delete: () => (mails.every(({ folder }) => folder === 'trash') ? erase() : moveToFolder('trash')),

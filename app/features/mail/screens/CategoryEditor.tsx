@@ -35,7 +35,9 @@ export function CategoryEditor() {
       action: reading('sortAgain'),
       refusal: reading('leaveIt'),
     });
-    await runAction(() => categories.change({ id, senderRules: senderRules.filter((each) => each !== rule), sortAgain }));
+    await runAction(() =>
+      categories.change({ id, senderRules: senderRules.filter((each) => each !== rule), sortAgain }),
+    );
   }
 
   async function remove() {

@@ -27,7 +27,9 @@ const MAX_MOVED_LENGTH = 8;
 
 /** A phone cannot raise a part of a text, so Unicode's raised and lowered characters are used. They also survive copying. */
 export const atLevel = (text: string, { level }: Look) =>
-  level && text.trim().length <= MAX_MOVED_LENGTH ? [...text].map((each) => AT_LEVEL[level].get(each) ?? each).join('') : text;
+  level && text.trim().length <= MAX_MOVED_LENGTH
+    ? [...text].map((each) => AT_LEVEL[level].get(each) ?? each).join('')
+    : text;
 
 const MAX_LINKS_FOUND = 300;
 

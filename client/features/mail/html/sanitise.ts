@@ -12,7 +12,13 @@ const words = (text: string) => text.trim().split(/\s+/);
 const ALLOWED: Schema = {
   tagNames: words(`a b blockquote br code dd del div dl dt em h1 h2 h3 h4 h5 h6 hr i img li ol p s strike strong
     sub sup table tbody td tfoot th thead tr u ul`),
-  attributes: { a: ['href'], img: ['src', 'alt', 'width', 'height'], ol: ['start'], td: ['colSpan', 'rowSpan'], th: ['colSpan', 'rowSpan'] },
+  attributes: {
+    a: ['href'],
+    img: ['src', 'alt', 'width', 'height'],
+    ol: ['start'],
+    td: ['colSpan', 'rowSpan'],
+    th: ['colSpan', 'rowSpan'],
+  },
   protocols: { href: ['http', 'https', 'mailto', 'tel'], src: ['http', 'https', 'cid', 'data'] },
   // These go with all that is inside them.
   strip: words(`applet audio canvas datalist frameset iframe math noembed noframes object script select style
@@ -59,7 +65,8 @@ function nodeOf(
 ): ElementContent {
   if (tagName === 'a')
     return isSafeLink(tidyAddress(href)) ? element('a', { href: tidyAddress(href) }) : element('span');
-  if (tagName !== 'img') return element(BLOCKS.has(tagName) ? 'div' : tagName, { start, colSpan: colspan, rowSpan: rowspan });
+  if (tagName !== 'img')
+    return element(BLOCKS.has(tagName) ? 'div' : tagName, { start, colSpan: colspan, rowSpan: rowspan });
   if ([width, height].some((size) => Number(size?.replace('px', '') || NaN) <= 2)) return element('span');
   const address = tidyAddress(src);
   const isSafe = isRemotePicture(address) || isEmbeddedPicture(address);
@@ -98,9 +105,15 @@ function treeOf(html: string): Root {
       if (!isHidden) parent.into.children.push(node);
       const into = node.type === 'element' && (isHidden || !isTooDeep) ? node : parent.into;
       const names = namesOf(tagName, attributes.class, attributes.id);
-      const isStruckOut = STRUCK_OUT.test(style.slice(0, MAX_STYLE_LENGTH)) || (!isTooDeep && rules.strikes(names, open));
+      const isStruckOut =
+        STRUCK_OUT.test(style.slice(0, MAX_STYLE_LENGTH)) || (!isTooDeep && rules.strikes(names, open));
       const marks = [...new Set([...parent.marks, ...marksOf(tagName, style, isStruckOut)])];
-      open.push({ into, marks, names, keepsSpaces: parent.keepsSpaces || tagName === 'pre' || KEEPS_SPACES.test(style) });
+      open.push({
+        into,
+        marks,
+        names,
+        keepsSpaces: parent.keepsSpaces || tagName === 'pre' || KEEPS_SPACES.test(style),
+      });
     },
     ontext(value) {
       const { into: parent, keepsSpaces, marks, names } = innermost();
