@@ -37,4 +37,11 @@ test.each(releases)('what release %s stored on its server and its devices opens 
   const headers = { authorization: `Bearer ${token}` };
   const attachment = await fetch(`${world.url}/mail/${id}/attachments/${attachments[0].id}`, { headers });
   expect([html, await attachment.text()]).toEqual([expect.stringContaining('<b>Paid</b>'), 'an attachment']);
+  expect((await world.request('POST', '/mail/search', { token, body: { query: 'RECEIPT' } })).body.items).toMatchObject(
+    [{ id }],
+  );
+  const { bytes } = await world.db.selectFrom('mails').select('bytes').where('id', '=', id).executeTakeFirstOrThrow();
+  const used = await world.db.selectFrom('users').selectAll().where('id', '=', ada.id).executeTakeFirstOrThrow();
+  expect(used.mailBytes).toBeGreaterThanOrEqual(bytes);
+  expect(used.storedBytes).toBeLessThan(bytes);
 });
