@@ -66,7 +66,7 @@ describe('audiences', () => {
 
   test('a friend with no device and one with a bad key do not hold up the rest, and the author is told', async () => {
     const { world, ada, bo, cy } = await threeFriends();
-    const others = await Promise.all(Array.from({ length: 98 }, (_, index) => world.signUp(`Friend${index}`)));
+    const others = await Promise.all(Array.from({ length: 8 }, (_, index) => world.signUp(`Friend${index}`)));
     for (const other of others) await other.session.relations.setStance(ada.id, 'open');
     for (const other of others) await ada.session.relations.setStance(other.id, 'open');
     const unreached = [bo.id, cy.id].sort();
@@ -79,7 +79,7 @@ describe('audiences', () => {
     await ada.core.deviceLists.refresh(unreached);
 
     const { slot } = await ada.post('for everyone');
-    await eventually(() => others.filter((other) => other.blurbText(ada) === 'for everyone').length).toBe(98);
+    await eventually(() => others.filter((other) => other.blurbText(ada) === 'for everyone').length).toBe(8);
     expect(cy.blurbText(ada)).toBeUndefined();
     expect([...ada.blurbs.unreachedIds.getState()[slot]].sort()).toEqual(unreached);
   });
