@@ -92,6 +92,7 @@ describe('limits', () => {
   test('a reader checks the limits again, since the server cannot', async () => {
     const { world, ada, bo } = await twoFriends();
     await ada.post('honest');
+    await until(() => bo.blurbText(ada));
     const { id, slot, content, expiresAt } = ada.blurbs.feed.blurbOf(ada.id);
     const forge = (change) =>
       ada.core.sealer.seal({
