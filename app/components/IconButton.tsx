@@ -19,14 +19,17 @@ interface Props {
   fill?: ColorRole;
   badge?: number;
   disabled?: boolean;
+  /** For a button that switches something on and off. */
+  isOn?: boolean;
 }
 
-export function IconButton({ icon, label, onPress, color = 'gold', fill, badge = 0, disabled }: Props) {
+export function IconButton({ icon, label, onPress, color = 'gold', fill, badge = 0, disabled, isOn }: Props) {
   const t = useCommonTexts();
   const { busy, press } = useBusy(onPress);
   return (
     <Touchable
       aria-label={badge > 0 ? `${label}, ${t('waitingCount', { count: badge })}` : label}
+      {...(isOn !== undefined && { 'aria-pressed': isOn, accessibilityState: { selected: isOn } })}
       disabled={disabled}
       onPress={press}
       style={[styles.button(fill), disabled && styles.disabled]}

@@ -1,13 +1,26 @@
 import { findLinks } from '@eme/client/core/links';
 import type { ReactNode } from 'react';
-import { Linking, Platform, Text } from 'react-native';
+import { Linking, Platform, Text, type GestureResponderEvent } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
+import { useFeatureParts } from '@/core/feature';
+
+/** How the app itself opens this link, if it does. */
+export const useOwnOpener = (href: string) =>
+  useFeatureParts('openerOf')
+    .map((openerOf) => openerOf(href))
+    .find(Boolean);
 
 export function Link({ href, label }: { href: string; label: ReactNode }) {
+  const openHere = useOwnOpener(href);
+  function open(event?: GestureResponderEvent) {
+    event?.preventDefault();
+    if (openHere) openHere();
+    else void Linking.openURL(href);
+  }
   const opening =
     Platform.OS === 'web'
-      ? { href, hrefAttrs: { target: '_blank', rel: 'noopener noreferrer' } }
-      : { onPress: () => void Linking.openURL(href) };
+      ? { href, hrefAttrs: { target: '_blank', rel: 'noopener noreferrer' }, onPress: openHere && open }
+      : { onPress: open };
   return (
     <Text role="link" {...opening} style={styles.link}>
       {label}

@@ -22,6 +22,8 @@ export interface AppFeature {
   signedOutScreens?: Screens;
   tab?: HomeTab;
   address?: ScreenAddress;
+  /** Gives the way to open a link inside the app, if it is one that this feature opens. */
+  openerOf?: (href: string) => (() => void) | undefined;
   /** A ruled group in the menu. */
   MenuGroup?: ComponentType<{ close: () => void }>;
   /** Cards on the Profile and Settings screens. */

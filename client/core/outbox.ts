@@ -28,6 +28,8 @@ const WAITING_CODES: ErrorCode[] = [
 const FINAL_CODES: ErrorCode[] = ['invalid', 'too_large', 'group_full', 'storage_full', 'file_gone'];
 const WAITING_RETRY_MS = MINUTE;
 
+export const isTemporary = (code: ErrorCode) => PASSING_CODES.includes(code) || WAITING_CODES.includes(code);
+
 export interface OutboxItem<Payload = unknown> {
   id: string;
   kind: string;

@@ -1,3 +1,4 @@
+import { htmlOfText } from '@eme/client/core/html-of-text';
 import { draftAnswering, EMPTY_DRAFT, type Answer, type MailDraft } from '@eme/client/features/mail/draft';
 import { onTestFinished } from 'vitest';
 import { unwrap, type Device } from '../support/device';
@@ -29,8 +30,19 @@ export async function bytesOf(device: Device, mailId: string, attachmentId: stri
 }
 
 let drafts = 0;
-export const write = (device: Device, draft: Partial<MailDraft>) =>
-  device.session.mail.drafts.send(`draft-${drafts++}`, { ...EMPTY_DRAFT, ...draft });
+/** Sends a draft, and waits until the server has taken or refused it. */
+export async function sendDraft(device: Device, key: string, start: MailDraft = EMPTY_DRAFT) {
+  const { drafts } = device.session.mail;
+  const queued = await drafts.send(key, start);
+  if (!queued.ok) return queued;
+  await until(() => !device.core.outbox.items.get(queued.value));
+  const problem = drafts.get(queued.value)?.problem;
+  return problem ? { ok: false as const, problem } : queued;
+}
+
+/** `body` is plain text. */
+export const write = (device: Device, { body = '', ...draft }: Partial<MailDraft> & { body?: string }) =>
+  sendDraft(device, `draft-${drafts++}`, { ...EMPTY_DRAFT, ...draft, html: draft.html || htmlOfText(body) });
 
 export const answering = async (device: Device, subject: string, answer: Answer) =>
   draftAnswering(await opened(device, subject), answer, device.person.mailAddress, 'They wrote:');

@@ -1,6 +1,7 @@
+import { htmlOfText } from '@eme/client/core/html-of-text';
 import { findLinks } from '@eme/client/core/links';
 import { tokensOf } from '@eme/client/features/mail/html/runs';
-import { htmlOfFormatted } from '@eme/client/features/mail/html/written';
+import { writtenHtmlOf } from '@eme/client/features/mail/html/written';
 import { expect, test } from 'vitest';
 
 test.each([
@@ -19,7 +20,7 @@ test.each([
   expect(findLinks(text).map(({ start, end, href }) => [text.slice(start, end), href])).toEqual([[address, address]]);
   const links = tokensOf([{ text, look: { marks: [] } }]).filter(({ type }) => type === 'link');
   expect(links).toMatchObject([{ href: address }]);
-  expect(decodeURI(/href="([^"]*)"/.exec(htmlOfFormatted(text))[1])).toBe(address);
+  expect(decodeURI(/href="([^"]*)"/.exec(writtenHtmlOf(htmlOfText(text)))[1])).toBe(address);
 });
 
 test.each(['https://bank.example@evil.example/x', 'javascript:alert(1)', 'file:///etc/hosts'])(

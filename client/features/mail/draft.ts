@@ -1,26 +1,44 @@
-import { handleIn, domainOf, withoutRepeats } from '@eme/protocol/features/mail/address';
+import type { LocalEncryptedFile } from '@eme/protocol/core/encrypted-file';
+import type { Problem } from '@eme/protocol/core/errors';
+import { handleIn, domainOf, splitAddresses, withoutRepeats } from '@eme/protocol/features/mail/address';
 import type { MailBody, MailSummary } from '@eme/protocol/features/mail/model';
 import type { AttachmentSource } from '@eme/protocol/features/mail/send';
 
+/** It has a `file` on this device, a `source` on the server, or both while it is being sent. */
 export interface DraftAttachment {
-  source: AttachmentSource;
+  file?: LocalEncryptedFile;
+  source?: AttachmentSource;
   filename: string;
+  mime?: string;
   bytes: number;
 }
 
-/** A mail as it was typed. `body` is text with the marks of `formatting.ts`. */
+/** A mail as it was typed. */
 export interface MailDraft {
   to: string;
   cc: string;
   subject: string;
-  body: string;
+  /** As the editor holds it. */
+  html: string;
   attachments: DraftAttachment[];
   replyToId?: string;
   /** The mail that goes under the body, after `intro`. */
   quote?: { mailId: string; intro: string };
 }
 
-export const EMPTY_DRAFT: MailDraft = { to: '', cc: '', subject: '', body: '', attachments: [] };
+export const EMPTY_DRAFT: MailDraft = { to: '', cc: '', subject: '', html: '', attachments: [] };
+
+export interface SavedDraft extends MailDraft {
+  /** Tells two mails with the same content apart. */
+  nonce: string;
+  /** Why it came back from the outbox. It stays until the next change. */
+  problem?: Problem;
+}
+
+export const isEmpty = ({ to, cc, subject, html, attachments, quote }: MailDraft) =>
+  !(to || cc || subject || html.replace(/<[^>]*>/g, '').trim() || attachments.length > 0 || quote);
+
+export const headingOf = ({ to, cc, subject }: MailDraft) => ({ to: splitAddresses(to), cc: splitAddresses(cc), subject });
 
 export type Answer = 'reply' | 'replyAll' | 'forward';
 type Original = MailSummary & MailBody;

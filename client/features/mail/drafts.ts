@@ -1,20 +1,16 @@
 import { parseOrRefuse, Refusal } from '@eme/protocol/core/errors';
-import { hashedId, randomId } from '@eme/protocol/core/ids';
-import { splitAddresses } from '@eme/protocol/features/mail/address';
+import { randomId } from '@eme/protocol/core/ids';
 import { MAX_ATTACHMENT_BYTES, MAX_ATTACHMENTS } from '@eme/protocol/features/mail/model';
-import { discardUploadEndpoint, sendMailEndpoint, uploadAttachmentEndpoint } from '@eme/protocol/features/mail/send';
+import { sendMailEndpoint } from '@eme/protocol/features/mail/send';
 import { createStore } from 'zustand/vanilla';
 import { coalesce } from '../../core/concurrency';
 import type { Core } from '../../core/core';
 import type { ByteSource } from '../../core/files';
-import { postBytes } from '../../core/net/http';
-import { attempt } from '../../core/result';
+import { attempt, type Result } from '../../core/result';
 import type { Table } from '../../core/store/table';
-import type { Bodies } from './bodies';
-import type { DraftAttachment, MailDraft } from './draft';
-import { loadHtmlTools } from './load-html-tools';
-
-export type SavedDraft = MailDraft & { nonce: string };
+import { headingOf, isEmpty, type DraftAttachment, type MailDraft, type SavedDraft } from './draft';
+import { holdAttachment, releaseAttachments } from './draft-files';
+import type { Sending } from './sending';
 
 export interface ChosenFile {
   filename: string;
@@ -22,17 +18,21 @@ export interface ChosenFile {
   content: ByteSource;
 }
 
-/** Mail that is being written. A draft is stored from its first change until it is sent or discarded. */
+/** Mail that is being written. A draft is stored from its first change until it goes to the outbox or is discarded. */
 export class MailDrafts {
   readonly table: Table<SavedDraft>;
   /** What has been typed this run, which may be ahead of the table. Null once it is sent or discarded. */
   readonly edited = createStore<ReadonlyMap<string, SavedDraft | null>>(() => new Map());
+  /** The drafts that are taking in files, which goes on when their screen has closed. */
+  readonly attaching = createStore<Record<string, Promise<Result>>>(() => ({}));
 
   constructor(
-    private readonly core: Pick<Core, 'api' | 'lifetime' | 'platform' | 'store'>,
-    private readonly bodies: Bodies,
+    private readonly core: Pick<Core, 'api' | 'encryptedFiles' | 'lifetime' | 'platform' | 'store'>,
+    private readonly sending: Sending,
   ) {
     this.table = core.store.table('mail-drafts', 8);
+    // It gets a key of its own, since another reply to the same mail may have been begun.
+    sending.refused.listen((tx, id, draft) => this.table.put(tx, id, draft));
   }
 
   get(key: string): SavedDraft | undefined {
@@ -42,76 +42,75 @@ export class MailDrafts {
 
   /** `start` is what the draft held before its first change. Resolves once the change is stored. */
   edit(key: string, start: MailDraft, change: Partial<MailDraft>) {
-    const draft = { ...(this.get(key) ?? { ...start, nonce: randomId(this.core.platform.random) }), ...change };
-    const { to, cc, subject, body, attachments, quote } = draft;
-    return attempt(() => this.set(key, to || cc || subject || body || attachments.length > 0 || quote ? draft : null));
+    const draft = { ...this.getOrStart(key, start), ...change, problem: undefined };
+    return attempt(() => this.set(key, isEmpty(draft) ? null : draft));
   }
 
-  /** Files go to the server at once, so that the draft keeps them through a restart. */
-  attach(key: string, start: MailDraft, files: ChosenFile[]) {
+  /** Files are kept on the device, and uploaded when the mail is sent. */
+  attach(key: string, start: MailDraft, choose: () => Promise<ChosenFile[]>) {
     const attached = () => (this.get(key) ?? start).attachments;
-    return attempt(async () => {
+    const earlier = this.attaching.getState()[key];
+    const attaching = attempt(async () => {
+      await earlier;
+      const files = await choose();
       const sizes = [...attached().map(({ bytes }) => bytes), ...files.map(({ content }) => content.size)];
       if (sizes.length > MAX_ATTACHMENTS) throw new Refusal('too_large');
       if (sizes.reduce((sum, size) => sum + size, 0) > MAX_ATTACHMENT_BYTES) throw new Refusal('attachments_too_large');
       for (const { filename, mime, content } of files) {
-        const { api, platform } = this.core;
-        const bytes = await content.read(0, content.size);
-        const { id } = await api.authorized((accessToken) =>
-          postBytes(
-            { platform, serverUrl: api.serverUrl, accessToken },
-            uploadAttachmentEndpoint,
-            { filename, mime },
-            bytes,
-          ),
-        );
-        const attachment = { source: { uploadId: id }, filename, bytes: content.size };
-        await this.edit(key, start, { attachments: [...attached(), attachment] });
+        const attachment = { file: await holdAttachment(this.core, content), filename, mime, bytes: content.size };
+        await this.set(key, { ...this.getOrStart(key, start), attachments: [...attached(), attachment] });
       }
-    });
+    }).finally(() =>
+      this.attaching.setState(({ [key]: last, ...rest }) => (last && last !== attaching ? { ...rest, [key]: last } : rest), true),
+    );
+    this.attaching.setState({ [key]: attaching });
+    return attaching;
   }
 
-  detach(key: string, start: MailDraft, attachment: DraftAttachment) {
-    this.discardUploads([attachment]);
-    return this.edit(key, start, {
-      attachments: (this.get(key) ?? start).attachments.filter((each) => each !== attachment),
-    });
+  async detach(key: string, start: MailDraft, attachment: DraftAttachment) {
+    const attachments = (this.get(key) ?? start).attachments.filter((each) => each !== attachment);
+    const result = await this.edit(key, start, { attachments });
+    return result.ok ? attempt(() => this.release([attachment])) : result;
   }
 
   discard(key: string) {
-    this.discardUploads(this.get(key)?.attachments ?? []);
-    return attempt(() => this.set(key, null));
-  }
-
-  /** The draft goes only when the server has the mail. Sending the same draft again sends it once. */
-  send(key: string, start: MailDraft) {
     return attempt(async () => {
-      const stored = this.edit(key, start, {});
-      const draft = this.get(key) ?? start;
-      const input = parseOrRefuse(sendMailEndpoint.input, {
-        requestId: hashedId('draft', JSON.stringify(draft)),
-        to: splitAddresses(draft.to),
-        cc: splitAddresses(draft.cc),
-        subject: draft.subject,
-        html: await this.htmlOf(draft),
-        replyToId: draft.replyToId,
-        attachments: draft.attachments.map(({ source }) => source),
-      });
-      await stored;
-      await this.core.api.call(sendMailEndpoint, input);
+      await this.attaching.getState()[key];
+      const attachments = this.get(key)?.attachments ?? [];
       await this.set(key, null);
+      await this.release(attachments);
     });
   }
 
-  private async htmlOf({ body, quote, replyToId }: MailDraft) {
-    const { htmlOfFormatted, quotedHtmlOf } = await loadHtmlTools();
-    if (!quote) return htmlOfFormatted(body);
-    const { html } = await this.bodies.get(quote.mailId);
-    return htmlOfFormatted(body) + quotedHtmlOf(html, quote.intro, { keepAttachedPictures: !replyToId });
+  /** Moves the draft to the outbox, with the files that it is still taking in. Gives its id there. */
+  send(key: string, start: MailDraft) {
+    return attempt(async () => {
+      const attached = await this.attaching.getState()[key];
+      if (attached && !attached.ok) throw new Refusal(attached.problem.code);
+      const draft = { ...this.getOrStart(key, start), problem: undefined };
+      parseOrRefuse(sendMailEndpoint.input, { ...headingOf(draft), html: draft.html });
+      return this.core.store.transact((tx) => {
+        this.table.remove(tx, key);
+        tx.afterCommit(() => this.remember(key, null));
+        return this.sending.queue(tx, draft);
+      });
+    });
+  }
+
+  private getOrStart(key: string, start: MailDraft): SavedDraft {
+    return this.get(key) ?? { ...start, nonce: randomId(this.core.platform.random) };
+  }
+
+  private release(attachments: DraftAttachment[]) {
+    return this.core.store.transact((tx) => releaseAttachments(this.core, tx, attachments));
+  }
+
+  private remember(key: string, draft: SavedDraft | null) {
+    this.edited.setState(new Map(this.edited.getState()).set(key, draft), true);
   }
 
   private set(key: string, draft: SavedDraft | null) {
-    this.edited.setState(new Map(this.edited.getState()).set(key, draft), true);
+    this.remember(key, draft);
     return this.save();
   }
 
@@ -123,11 +122,4 @@ export class MailDrafts {
       }
     }),
   );
-
-  /** If this fails, the server removes them in time. */
-  private discardUploads(attachments: DraftAttachment[]) {
-    const { api, lifetime } = this.core;
-    for (const { source } of attachments)
-      if ('uploadId' in source) lifetime.background(api.call(discardUploadEndpoint, { id: source.uploadId }));
-  }
 }

@@ -11,6 +11,7 @@ import { Bodies } from './bodies';
 import { MailDrafts } from './drafts';
 import { Mailbox } from './mailbox';
 import { raiseMailNotices } from './notices';
+import { Sending } from './sending';
 
 function createCategories({ api }: Pick<Core, 'api'>, mailbox: Mailbox) {
   /** The change comes back through the log, so it is on the screen when the action ends. */
@@ -34,15 +35,17 @@ const createBlockedSenders = ({ api }: Pick<Core, 'api'>) => ({
 });
 
 export function createMail(
-  core: Pick<Core, 'api' | 'lifetime' | 'notices' | 'outbox' | 'platform' | 'store' | 'sync'>,
+  core: Pick<Core, 'api' | 'encryptedFiles' | 'lifetime' | 'notices' | 'outbox' | 'platform' | 'store' | 'sync'>,
 ) {
   const mailbox = new Mailbox(core);
   const bodies = new Bodies(core, mailbox);
   raiseMailNotices(core, mailbox);
+  const sending = new Sending(core, bodies);
   return {
     mailbox,
     bodies,
-    drafts: new MailDrafts(core, bodies),
+    sending,
+    drafts: new MailDrafts(core, sending),
     categories: createCategories(core, mailbox),
     blocked: createBlockedSenders(core),
   };

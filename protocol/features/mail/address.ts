@@ -18,11 +18,14 @@ export function withoutRepeats(addresses: string[]): string[] {
   return addresses.filter((address) => !seen.has(address.toLowerCase()) && seen.add(address.toLowerCase()));
 }
 
-/** What was typed or pasted into To or Cc: addresses between commas, semicolons or spaces, with or without names. */
+/**
+ * What was typed or pasted into To or Cc: addresses between commas, semicolons or spaces, with or without names.
+ * A name holds a comma only inside quotes, so that a recipient with no address is never taken for part of the next name.
+ */
 export const splitAddresses = (text: string) =>
   text
     .replace(/"[^"]*"\s*(?=<)/g, ' ')
-    .replace(/(^|[\s,;])[^@<>;]*<([^<>]*)>/g, ' $2 ')
+    .replace(/(^|[\s,;])[^@<>,;\n]*<\s*([^<>\s,;][^<>]*)>/g, ' $2 ')
     .split(/[\s,;]+/)
     .filter(Boolean)
     .map((address) => address.replace(/^mailto:/i, ''));

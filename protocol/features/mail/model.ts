@@ -60,6 +60,8 @@ export const mailSummarySchema = z.object({
   suspect: z.boolean(),
   /** The owner's copy of what they sent. */
   outgoing: z.boolean(),
+  /** The relay has yet to take it for some recipient. */
+  waitsForRelay: z.boolean().optional(),
   hasAttachments: z.boolean(),
 });
 export type MailSummary = z.infer<typeof mailSummarySchema>;
@@ -102,12 +104,14 @@ const attachmentSchema = z.object({
 });
 export type MailAttachment = z.infer<typeof attachmentSchema>;
 
-/** The attachment that a picture's `cid:` address names. Such an address may be percent-encoded. */
+/** The `cid:` addresses that name an attachment. They may be percent-encoded. */
+export const addressesOfPicture = (contentId: string) =>
+  [contentId, encodeURI(contentId), encodeURIComponent(contentId)].map((id) => `cid:${id}`);
+
 export const attachmentShownAs = (address: string, attachments: MailAttachment[]) =>
   attachments.find(
     ({ contentId }) =>
-      contentId &&
-      [contentId, encodeURI(contentId), encodeURIComponent(contentId)].some((id) => address === `cid:${id}`),
+      contentId && addressesOfPicture(contentId).includes(address),
   );
 
 /** ISO 8601: an instant if it ends in Z, a whole day if it has no time, and otherwise a time on the clock. */

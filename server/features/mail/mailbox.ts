@@ -24,10 +24,19 @@ import { originalOf, type Heading } from './mime';
 
 export const MAILS_PER_STEP = 200;
 
-const mailsOf = (db: Database, ownerId: string) => db.selectFrom('mails').selectAll().where('ownerId', '=', ownerId);
+const allMails = (db: Database) =>
+  db
+    .selectFrom('mails')
+    .selectAll()
+    .select((row) =>
+      row.selectFrom('mailQueue').select('senderId').whereRef('mailQueue.contentId', '=', 'mails.contentId').as('queuedBy'),
+    );
 
-function summaryOf({ id, ownerId, folder, categoryId, receivedAt, threadId, ...row }: Tables['mails']): MailSummary {
-  const flags = { read: row.read === 1, suspect: row.suspect === 1, outgoing: row.outgoing === 1 };
+const mailsOf = (db: Database, ownerId: string) => allMails(db).where('ownerId', '=', ownerId);
+
+function summaryOf({ id, ownerId, folder, categoryId, receivedAt, threadId, ...row }: Tables['mails'] & { queuedBy: string | null }): MailSummary {
+  const waitsForRelay = row.outgoing === 1 && row.queuedBy === ownerId;
+  const flags = { read: row.read === 1, suspect: row.suspect === 1, outgoing: row.outgoing === 1, waitsForRelay };
   return { id, ownerId, folder, categoryId, receivedAt, threadId, ...flags, ...(JSON.parse(row.heading) as Heading) };
 }
 
@@ -63,7 +72,7 @@ async function pageIn(query: ReturnType<typeof mailsOf>, cursor?: string) {
 export async function lookUpMail(db: Database, ownerId: string, ids: string[]) {
   if (ids.length === 0) return [];
   // The rows are selected by id alone, so that the database cannot choose to walk the owner's whole mailbox.
-  const rows = await db.selectFrom('mails').selectAll().where('id', 'in', ids).execute();
+  const rows = await allMails(db).where('id', 'in', ids).execute();
   return rows.filter((row) => row.ownerId === ownerId).map(summaryOf);
 }
 

@@ -1,9 +1,11 @@
 import { toOneLine } from '@eme/protocol/core/text';
 import { DAY, HOUR, MINUTE } from '@eme/protocol/core/time';
+import { mailChangedEvent } from '@eme/protocol/features/mail/api';
 import { createTransport, type NodemailerError } from 'nodemailer';
 import type { Context } from '../../core/context';
 import { transact, type Work } from '../../core/database/database';
 import type { Tables } from '../../core/database/tables';
+import { appendEvent, lockLogs } from '../../core/logs/append';
 import { openPart, releaseContents, type StoredMail } from './contents';
 import { dkimOptionsOf } from './dkim';
 import { relayOptionsOf } from './relay-options';
@@ -127,12 +129,21 @@ async function returnToSender(
   });
 }
 
+/** The sender's devices look the mail up again, and see that it no longer waits. */
+async function announceRelayed(context: Context, work: Work, senderId: string, contentId: string) {
+  await lockLogs(work, [senderId]);
+  const copies = work.db.selectFrom('mails').select('id').where('contentId', '=', contentId);
+  const ids = (await copies.where('ownerId', '=', senderId).execute()).map(({ id }) => id);
+  if (ids.length > 0) await appendEvent(context, work, senderId, mailChangedEvent, { ids });
+}
+
 function settle(context: Context, queued: Queued, failures: Failure[]) {
   const { contentId, attempts, createdAt, senderId } = queued;
   const isTooOld = context.now() - createdAt >= GIVE_UP_DAYS * DAY;
   const lost = failures.filter(({ isFinal }) => isFinal || isTooOld);
   const waiting = failures.filter((failure) => !lost.includes(failure)).map(({ recipient }) => recipient);
   return transact(context.db, async (work) => {
+    if (waiting.length === 0 && senderId) await announceRelayed(context, work, senderId, contentId);
     if (lost.length > 0 && senderId) await returnToSender(context, work, queued, lost);
     if (waiting.length > 0) {
       const next = { recipients: JSON.stringify(waiting), dueAt: context.now() + delayAfter(attempts) };

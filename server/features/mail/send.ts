@@ -3,7 +3,7 @@ import { isRefusal, Refusal } from '@eme/protocol/core/errors';
 import { hashedId } from '@eme/protocol/core/ids';
 import { DAY } from '@eme/protocol/core/time';
 import { withoutRepeats } from '@eme/protocol/features/mail/address';
-import { MAX_ATTACHMENT_BYTES, MAX_RECIPIENTS, ORIGINAL } from '@eme/protocol/features/mail/model';
+import { addressesOfPicture, MAX_ATTACHMENT_BYTES, MAX_RECIPIENTS, ORIGINAL } from '@eme/protocol/features/mail/model';
 import type { AttachmentSource, SendMailInput } from '@eme/protocol/features/mail/send';
 import type { Context } from '../../core/context';
 import { transact, type Database, type Work } from '../../core/database/database';
@@ -68,7 +68,7 @@ async function attachmentsOf(context: Context, ownerId: string, { attachments, h
     yield* await openPart(context, storedIn, part);
   }
   return found.map(({ storedIn, attachment: { id, filename, mime, contentId } }) => {
-    const cid = contentId && html.includes(`cid:${contentId}`) ? contentId : undefined;
+    const cid = contentId && addressesOfPicture(contentId).some((address) => html.includes(address)) ? contentId : undefined;
     return {
       filename,
       cid,

@@ -1,93 +1,87 @@
-import { applyFormat, type Format, type Selection } from '@eme/client/features/mail/formatting';
-import { loadHtmlTools } from '@eme/client/features/mail/load-html-tools';
-import type { Block } from '@eme/client/features/mail/shown-body';
+import { findLinks } from '@eme/client/core/links';
 import Bold from 'lucide-react-native/icons/bold';
-import Eye from 'lucide-react-native/icons/eye';
 import Italic from 'lucide-react-native/icons/italic';
 import LinkIcon from 'lucide-react-native/icons/link';
 import List from 'lucide-react-native/icons/list';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
-import { useEffect, useRef, useState } from 'react';
-import { type TextInput, View } from 'react-native';
-import { StyleSheet, useUnistyles } from 'react-native-unistyles';
+import { lazy, Suspense, useRef, useState } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
+import { afterModals } from '@/components/modal-host';
 import { Gutter } from '@/components/Paragraph';
-import { PrivateInput } from '@/components/PrivateInput';
 import { Sheet } from '@/components/Sheet';
-import { useMailTexts } from '../texts';
-import { FormattedText } from './FormattedText';
+import { Spinner } from '@/components/Spinner';
+import { TextField } from '@/components/TextField';
+import { useWritingTexts } from '../writing-texts';
+import { EDITOR_HEIGHT, type Format, type RichTextHandle, type RichTextProps } from './rich-text-types';
+
+/** The editor is large, so it is left out of start-up. */
+const RichText = lazy(() => import('./RichText'));
 
 const ICONS = { bold: Bold, italic: Italic, bullets: List, numbers: ListOrdered, link: LinkIcon };
 
-interface Props {
-  text: string;
-  onChange: (text: string) => void;
-  autoFocus: boolean;
-  editable: boolean;
+function LinkSheet({ onAdd, onClose }: { onAdd: RichTextHandle['addLink']; onClose: () => void }) {
+  const t = useWritingTexts();
+  const [typed, setTyped] = useState('');
+  const [isRefused, setRefused] = useState(false);
+  function add() {
+    const link = findLinks(typed).find(({ value }) => value === typed.trim());
+    if (!link) return setRefused(true);
+    onClose();
+    afterModals(() => onAdd(link.href, link.value));
+  }
+  return (
+    <Sheet title={t('link')} onClose={onClose}>
+      <Gutter>
+        <TextField
+          label={t('linkAddress')}
+          inputMode="url"
+          autoCapitalize="none"
+          autoCorrect={false}
+          autoFocus
+          value={typed}
+          onChangeText={setTyped}
+          onSubmitEditing={add}
+          error={isRefused ? t('linkFormat') : undefined}
+        />
+        <Button label={t('addLink')} onPress={add} />
+      </Gutter>
+    </Sheet>
+  );
 }
 
-/** The buttons write marks into the text, and Preview shows it as it will be read. */
-export function BodyEditor({ text, onChange, ...props }: Props) {
-  const t = useMailTexts();
-  const { theme } = useUnistyles();
-  const input = useRef<TextInput>(null);
-  const selection = useRef<Selection>({ start: text.length, end: text.length });
-  /** Given for one drawing only, so that the caret is otherwise the keyboard's to move. */
-  const [moved, setMoved] = useState<Selection>();
-  const [preview, setPreview] = useState<Block[]>();
+export function BodyEditor(props: Pick<RichTextProps, 'initialHtml' | 'autoFocus' | 'onChange'>) {
+  const t = useWritingTexts();
+  const editor = useRef<RichTextHandle>(null);
+  const [formats, setFormats] = useState<Partial<Record<Format, boolean>>>({});
   const [isFocused, setFocused] = useState(false);
-  useEffect(() => setMoved(undefined), [moved]);
-
-  function format(kind: Format) {
-    const edit = applyFormat(kind, text, selection.current);
-    input.current?.focus();
-    onChange(edit.text);
-    setMoved((selection.current = edit.selection));
-  }
-
-  async function showPreview() {
-    const { shownBodyOf, htmlOfFormatted } = await loadHtmlTools();
-    setPreview(shownBodyOf(htmlOfFormatted(text)).blocks);
-  }
-
+  const [isLinking, setLinking] = useState(false);
+  const loading = (
+    <View style={styles.loading}>
+      <Spinner />
+    </View>
+  );
   return (
     <View style={styles.box(isFocused)}>
-      <View role="toolbar" style={styles.bar}>
-        {(Object.keys(ICONS) as Format[]).map((kind) => (
+      <View role="toolbar" aria-label={t('formatting')} style={styles.bar}>
+        {(Object.keys(ICONS) as Format[]).map((format) => (
           <IconButton
-            key={kind}
-            icon={ICONS[kind]}
-            label={t(kind)}
+            key={format}
+            icon={ICONS[format]}
+            label={t(format)}
             color="text"
-            disabled={!props.editable}
-            onPress={() => format(kind)}
+            fill={formats[format] ? 'goldWash' : undefined}
+            isOn={formats[format] ?? false}
+            onPress={() => (format === 'link' && !formats.link ? setLinking(true) : editor.current?.toggle(format))}
           />
         ))}
-        <View style={styles.gap} />
-        <IconButton icon={Eye} label={t('preview')} color="goldText" disabled={!text.trim()} onPress={showPreview} />
       </View>
-      <PrivateInput
-        {...props}
-        ref={input}
-        multiline
-        aria-label={t('body')}
-        placeholder={t('body')}
-        placeholderTextColor={theme.colors.placeholder}
-        value={text}
-        onChangeText={onChange}
-        selection={moved}
-        onSelectionChange={({ nativeEvent }) => (selection.current = nativeEvent.selection)}
-        onFocus={() => setFocused(true)}
-        onBlur={() => setFocused(false)}
-        style={styles.input}
-      />
-      {preview !== undefined && (
-        <Sheet title={t('preview')} onClose={() => setPreview(undefined)}>
-          <Gutter>
-            <FormattedText blocks={preview} />
-          </Gutter>
-        </Sheet>
-      )}
+      <Suspense fallback={loading}>
+        <RichText {...props} ref={editor} label={t('body')} onFormats={setFormats} onFocusChange={setFocused} />
+      </Suspense>
+      {isLinking && <LinkSheet onAdd={(href, text) => editor.current?.addLink(href, text)} onClose={() => setLinking(false)} />}
     </View>
   );
 }
@@ -101,13 +95,5 @@ const styles = StyleSheet.create((theme) => ({
     boxShadow: isFocused ? `0 0 0 1px ${theme.colors.gold}` : undefined,
   }),
   bar: { flexDirection: 'row', borderBottomWidth: 1, borderColor: theme.colors.line },
-  gap: { flex: 1 },
-  input: {
-    ...theme.type.body,
-    height: 240,
-    padding: theme.space.md,
-    color: theme.colors.text,
-    textAlignVertical: 'top',
-    _web: { outlineStyle: 'none' },
-  },
+  loading: { height: EDITOR_HEIGHT, alignItems: 'center', justifyContent: 'center' },
 }));

@@ -13,6 +13,7 @@ import { useDates } from '@/core/i18n/use-dates';
 import { showOverCurrent, showOverHome, useIsOpen } from '@/core/navigation/navigator';
 import { useMailTexts } from '../texts';
 import { senderOf, subjectOf } from '../wording';
+import { useWritingTexts } from '../writing-texts';
 
 export function SenderAvatar({ name, suspect }: { name: string; suspect: boolean }) {
   return <Avatar name={name} size={44} icon={suspect ? TriangleAlert : undefined} />;
@@ -34,7 +35,8 @@ export function MailRow({ mail, keepsScreen, isSelected, onSelect }: Props) {
   const time = useDates().brief(mail.receivedAt);
   const isOpen = useIsOpen(`mail/${id}`);
   const open = () => (keepsScreen ? showOverCurrent : showOverHome)(`mail/${id}`, 'MailDetail', { mailId: id });
-  const facts = [!read && t('unread'), suspect && t('unverified'), hasAttachments && t('hasAttachments')];
+  const waiting = useWritingTexts()('notDeliveredYet');
+  const facts = [mail.waitsForRelay && waiting, !read && t('unread'), suspect && t('unverified'), hasAttachments && t('hasAttachments')];
   return (
     <Touchable
       aria-label={[name, subjectOf(mail), ...facts, snippet, time].filter(Boolean).join(', ')}
@@ -68,8 +70,8 @@ export function MailRow({ mail, keepsScreen, isSelected, onSelect }: Props) {
           </Txt>
           {!read && <View style={styles.dot} />}
         </View>
-        <Txt size="small" color="quiet" numberOfLines={1} style={styles.left}>
-          {snippet}
+        <Txt size="small" color={mail.waitsForRelay ? 'goldText' : 'quiet'} numberOfLines={1} style={styles.left}>
+          {mail.waitsForRelay ? waiting : snippet}
         </Txt>
       </View>
     </Touchable>

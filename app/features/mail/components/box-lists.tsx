@@ -1,24 +1,18 @@
 import Copy from 'lucide-react-native/icons/copy';
 import MailOpen from 'lucide-react-native/icons/mail-open';
-import PenLine from 'lucide-react-native/icons/pen-line';
 import { ScrollView, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import { useStore } from 'zustand';
-import { Avatar } from '@/components/Avatar';
 import { Button } from '@/components/Button';
 import { askToConfirm } from '@/components/confirm';
 import { copyText } from '@/components/copy-text';
 import { EmptyState } from '@/components/EmptyState';
 import { List } from '@/components/List';
 import { runAction } from '@/components/toasts';
-import { ListRow } from '@/components/ListRow';
-import { showOverHome } from '@/core/navigation/navigator';
 import { useSession } from '@/core/session';
 import { useBoxMail, useMyAddress, type Box } from '../hooks/use-boxes';
 import type { Selection } from '../hooks/use-selection';
 import { useReadingTexts } from '../reading-texts';
 import { useMailTexts } from '../texts';
-import { subjectOf } from '../wording';
 import { LoadingMail } from './LoadingMail';
 import { MailRow } from './MailRow';
 
@@ -77,24 +71,6 @@ export function MailList({ box, selection }: { box: Box; selection: Selection })
       // New mail should be seen at the top, not scrolled past.
       maintainVisibleContentPosition={{ disabled: true }}
     />
-  );
-}
-
-export function DraftList() {
-  const t = useMailTexts();
-  const drafts = useStore(useSession().mail.drafts.table.rows);
-  return (
-    <ScrollView>
-      {[...drafts].map(([draftKey, draft]) => (
-        <ListRow
-          key={draftKey}
-          avatar={<Avatar name="" size={44} icon={PenLine} />}
-          title={subjectOf(draft)}
-          subtitle={draft.to ? t('toLine', { names: draft.to }) : draft.body}
-          onPress={() => showOverHome(`compose/${draftKey}`, 'ComposeMail', { draftKey })}
-        />
-      ))}
-    </ScrollView>
   );
 }
 

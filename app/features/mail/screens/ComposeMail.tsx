@@ -1,3 +1,4 @@
+import type { DraftAttachment } from '@eme/client/features/mail/draft';
 import type { Problem } from '@eme/protocol/core/errors';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import FileIcon from 'lucide-react-native/icons/file';
@@ -15,43 +16,43 @@ import { ScreenHeader } from '@/components/ScreenHeader';
 import { Spinner } from '@/components/Spinner';
 import { TapShield } from '@/components/TapShield';
 import { TextField } from '@/components/TextField';
-import { useErrorTexts } from '@/core/i18n/error-texts';
 import { sizeText } from '@/core/i18n/size-text';
-import { useRouteParams } from '@/core/navigation/routes';
+import { useRouteParams, type Routes } from '@/core/navigation/routes';
 import { BodyEditor } from '../components/BodyEditor';
 import { NotEncrypted } from '../components/NotEncrypted';
+import { useRefusalText } from '../components/unsent-mail';
 import { useMyAddress } from '../hooks/use-boxes';
 import { useMailDraft } from '../hooks/use-mail-draft';
 import { useMailTexts } from '../texts';
+import { useWritingTexts } from '../writing-texts';
 
 const ADDRESS_INPUT = { inputMode: 'email', autoCapitalize: 'none', autoCorrect: false } as const;
-/** The refusals whose `detail` is the address at fault. */
-const ABOUT_AN_ADDRESS: Problem['code'][] = ['no_relay', 'no_such_mailbox', 'mailbox_full'];
 
 /** It stays until the next change, since the sender has to act on it. */
-function NotSent({ problem: { code, detail } }: { problem: Problem }) {
-  const reason = useErrorTexts()(code);
-  return <NoticeStrip icon={CircleAlert} text={ABOUT_AN_ADDRESS.includes(code) ? `${detail}: ${reason}` : reason} />;
+function NotSent({ problem }: { problem: Problem }) {
+  return <NoticeStrip icon={CircleAlert} text={useRefusalText()(problem)} />;
 }
 
-export function ComposeMail() {
-  const t = useMailTexts();
-  const { draftKey, start } = useRouteParams<'ComposeMail'>();
-  const { draft, activity, problem, reasonFor, edit, attach, detach, send, discard } = useMailDraft(draftKey, start);
+const keyOf = ({ file, source }: DraftAttachment) => file?.hash ?? JSON.stringify(source);
+
+function DraftForm({ draftKey, start }: Routes['ComposeMail']) {
+  const t = useWritingTexts();
+  const mailText = useMailTexts();
+  const { draft, activity, problem, faultIn, edit, attach, detach, send, discard } = useMailDraft(draftKey, start);
   const editable = activity !== 'sending';
   const isBusy = activity !== undefined;
   const field = (name: 'to' | 'cc' | 'subject') => ({
     label: t(name),
     value: draft[name],
     onChangeText: (text: string) => edit({ [name]: text }),
-    reason: reasonFor(name),
+    ...faultIn(name),
     editable,
   });
   const remover = (label: string, onPress: () => unknown) => (
     <IconButton icon={X} label={label} color="quiet" disabled={!editable} onPress={onPress} />
   );
   const header = (
-    <ScreenHeader title={t('compose')} subtitle={t('fromLine', { address: useMyAddress() })}>
+    <ScreenHeader title={mailText('compose')} subtitle={t('fromLine', { address: useMyAddress() })}>
       <IconButton icon={Trash} label={t('discardDraft')} disabled={isBusy} onPress={discard} />
       <IconButton icon={Paperclip} label={t('attach')} disabled={isBusy} onPress={attach} />
       <IconButton
@@ -59,7 +60,6 @@ export function ComposeMail() {
         label={t('send')}
         color="onGold"
         fill="gold"
-        disabled={activity === 'attaching'}
         onPress={send}
       />
     </ScreenHeader>
@@ -82,30 +82,34 @@ export function ComposeMail() {
             )}
             {draft.attachments.map((attachment) => (
               <DetailRow
-                key={JSON.stringify(attachment.source)}
+                key={keyOf(attachment)}
                 icon={FileIcon}
                 label={attachment.filename}
                 hint={sizeText(attachment.bytes)}
-                trailing={remover(t('removeNamed', { name: attachment.filename }), () => detach(attachment))}
+                trailing={remover(mailText('removeNamed', { name: attachment.filename }), () => detach(attachment))}
               />
             ))}
             {activity === 'attaching' && <DetailRow icon={Paperclip} label={t('attaching')} trailing={<Spinner />} />}
             <TapShield
               ids={[
                 ...(draft.quote ? ['quote'] : []),
-                ...draft.attachments.map(({ source }) => JSON.stringify(source)),
+                ...draft.attachments.map(keyOf),
               ]}
             />
           </CardSection>
         )}
         <BodyEditor
-          text={draft.body}
-          onChange={(body) => edit({ body })}
+          initialHtml={draft.html}
+          onChange={(html) => edit({ html })}
           autoFocus={draft.to !== ''}
-          editable={editable}
         />
         <NotEncrypted />
       </ScrollColumn>
     </Screen>
   );
+}
+
+export function ComposeMail() {
+  const params = useRouteParams<'ComposeMail'>();
+  return <DraftForm key={params.draftKey} {...params} />;
 }

@@ -23,7 +23,10 @@ import { MailBodyView } from '../components/MailBodyView';
 import { SenderAvatar } from '../components/MailRow';
 import { NotEncrypted } from '../components/NotEncrypted';
 import { Thread } from '../components/Thread';
-import { useMailActions, useMailBody } from '../hooks/use-open-mail';
+import { WaitsForRelay } from '../components/unsent-mail';
+import { useMyAddress } from '../hooks/use-boxes';
+import { useMailBody } from '../hooks/use-open-mail';
+import { composeAnswer } from '../open-compose';
 import { useMailTexts } from '../texts';
 import { senderOf, subjectOf } from '../wording';
 
@@ -64,7 +67,7 @@ function Correspondents({ mail, replyTo = [] }: { mail: MailSummary; replyTo?: s
 function OpenMail({ mail }: { mail: MailSummary }) {
   const t = useMailTexts();
   const { body, problem, retry } = useMailBody(mail.id);
-  const actions = useMailActions(mail);
+  const myAddress = useMyAddress();
   const header = (
     <ScreenHeader title={t('mail')}>
       <MailActions mails={[mail]} onDone={goBack} />
@@ -72,6 +75,7 @@ function OpenMail({ mail }: { mail: MailSummary }) {
   );
   return (
     <Screen header={header}>
+      {mail.waitsForRelay && <WaitsForRelay />}
       <ScrollColumn top={mail.suspect && <NoticeStrip icon={TriangleAlert} text={t('suspect')} />}>
         <Txt role="heading" aria-level={2} size="heading" weight="semibold" selectable>
           {subjectOf(mail)}
@@ -86,7 +90,7 @@ function OpenMail({ mail }: { mail: MailSummary }) {
           <Touchable
             key={kind}
             disabled={!body}
-            onPress={() => body && actions.answer(kind, body)}
+            onPress={() => body && composeAnswer(kind, { ...mail, ...body }, myAddress)}
             style={styles.answer}
           >
             <Icon of={icon} size={24} color={body ? 'gold' : 'onBarQuiet'} />

@@ -2,20 +2,21 @@ import Search from 'lucide-react-native/icons/search';
 import SquarePen from 'lucide-react-native/icons/square-pen';
 import Tags from 'lucide-react-native/icons/tags';
 import { useState } from 'react';
-import { useStore } from 'zustand';
 import { CatchUpStrip } from '@/components/CatchUpStrip';
 import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/Screen';
 import { Tabs } from '@/components/Tabs';
 import { TopBar } from '@/core/frame/TopBar';
-import { goTo, showOverHome } from '@/core/navigation/navigator';
+import { goTo } from '@/core/navigation/navigator';
 import { useSession } from '@/core/session';
-import { DraftList, MailList } from '../components/box-lists';
+import { MailList } from '../components/box-lists';
 import { MailSearch } from '../components/MailSearch';
 import { SelectionBar } from '../components/SelectionBar';
+import { DraftList, NotSentStrip, OUTBOX, OutboxList, useUnsentBoxes } from '../components/unsent-mail';
 import { DRAFTS, useBoxes } from '../hooks/use-boxes';
 import { useChosenBox } from '../hooks/use-chosen-box';
 import { useSelection } from '../hooks/use-selection';
+import { composeNew } from '../open-compose';
 import { useReadingTexts } from '../reading-texts';
 import { useMailTexts } from '../texts';
 
@@ -24,9 +25,9 @@ export function MailHome() {
   const reading = useReadingTexts();
   const [isSearching, setSearching] = useState(false);
   const { mail } = useSession();
-  const hasDrafts = useStore(mail.drafts.table.rows, (rows) => rows.size > 0);
+  const unsentBoxes = useUnsentBoxes();
   const boxes = useBoxes().flatMap((box) =>
-    box.id === 'sent' && hasDrafts ? [{ id: DRAFTS, name: t('drafts'), unread: 0 }, box] : box,
+    box.id === 'sent' ? [...unsentBoxes, box] : box,
   );
   const [chosen, choose] = useChosenBox(boxes);
   const selection = useSelection(chosen.id);
@@ -45,15 +46,16 @@ export function MailHome() {
       <IconButton
         icon={SquarePen}
         label={t('compose')}
-        onPress={() => showOverHome('compose/new', 'ComposeMail', { draftKey: 'new' })}
+        onPress={composeNew}
       />
     </TopBar>
   );
   return (
     <Screen header={bar}>
       <CatchUpStrip sync={mail.mailbox.sync} />
+      <NotSentStrip />
       <Tabs label={t('boxes')} tabs={boxes} chosenId={chosen.id} onChoose={showBox} />
-      {chosen.id === DRAFTS ? <DraftList /> : <MailList key={chosen.id} box={chosen} selection={selection} />}
+      {chosen.id === DRAFTS ? <DraftList /> : chosen.id === OUTBOX ? <OutboxList /> : <MailList key={chosen.id} box={chosen} selection={selection} />}
     </Screen>
   );
 }

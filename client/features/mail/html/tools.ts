@@ -1,2 +1,2 @@
 export { shownBodyOf } from './shown';
-export { htmlOfFormatted, quotedHtmlOf } from './written';
+export { forwardHtmlOf, replyHtmlOf, writtenHtmlOf } from './written';

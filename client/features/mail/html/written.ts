@@ -1,45 +1,72 @@
 import { toOneLine } from '@eme/protocol/core/text';
-import type { ElementContent } from 'hast';
+import { MAX_HTML_LENGTH, type MailBody } from '@eme/protocol/features/mail/model';
+import type { Element, ElementContent } from 'hast';
 import { toHtml } from 'hast-util-to-html';
-import MarkdownIt from 'markdown-it';
-import { findLinks, isSafeLink } from '../../../core/links';
+import { findLinks } from '../../../core/links';
 import { sanitised } from './sanitise';
 
-// Only the marks of the formatting bar mean anything. The rest, HTML included, stays text.
-const formatter = new MarkdownIt('zero', { breaks: true, linkify: true }).enable([
-  'emphasis',
-  'list',
-  'link',
-  'linkify',
-  'newline',
-]);
-formatter.validateLink = isSafeLink;
-
-// Addresses are found as they are in a chat, so that one ends at the same place wherever it is written.
-const addressesIn = (text: string) =>
-  findLinks(text)
-    .filter(({ value }) => /@|\/\//.test(value))
-    .map(({ start, end, href, value }) => {
-      return { schema: href.slice(0, href.indexOf(':') + 1), index: start, lastIndex: end, text: value, url: href };
-    });
-Object.assign(formatter.linkify, {
-  test: (text: string) => addressesIn(text).length > 0,
-  match: addressesIn,
-  matchAtStart: (text: string) => addressesIn(text.split(/\s/, 1)[0] ?? '').find(({ index }) => index === 0),
-});
-
-/** Underscores are never marks, and nor is a star between two digits, as in 2*3*4. */
-formatter.inline.ruler.before('emphasis', 'plain', (state, isSilent) => {
-  const around = state.src.charAt(state.pos - 1) + state.src.slice(state.pos, state.pos + 2);
-  if (state.src[state.pos] !== '_' && !/^\d\*\d$/.test(around)) return false;
-  if (!isSilent) state.pending += state.src.charAt(state.pos);
-  state.pos += 1;
-  return true;
-});
-
-export const htmlOfFormatted = (text: string) => formatter.render(text);
-
 const QUOTE_STYLE = 'margin:0 0 0 0.8ex;border-left:1px solid #ccc;padding-left:1ex';
+
+const text = (value: string): ElementContent => ({ type: 'text', value });
+const element = (tagName: string, children: ElementContent[] = [], properties = {}): Element => ({
+  type: 'element',
+  tagName,
+  properties,
+  children,
+});
+const is = (node: ElementContent | undefined, tagName: string): node is Element =>
+  node?.type === 'element' && node.tagName === tagName;
+const htmlOf = (nodes: ElementContent[]) => toHtml(nodes, { characterReferences: { useNamedReferences: true } });
+
+/** Addresses are found as they are in a chat, so that one ends at the same place wherever it is written. */
+function withLinks(typed: string) {
+  const nodes: ElementContent[] = [];
+  let at = 0;
+  for (const { start, end, href, value } of findLinks(typed).filter(({ value }) => /@|\/\//.test(value))) {
+    nodes.push(text(typed.slice(at, start)), element('a', [text(value)], { href }));
+    at = end;
+  }
+  return [...nodes, text(typed.slice(at))];
+}
+
+/** HTML would drop the spaces that start a line, and make one of several. */
+function asTyped(nodes: ElementContent[], { startsLine = true, isLink = false } = {}): ElementContent[] {
+  return nodes.flatMap((node, index) => {
+    const isFirst = index === 0 ? startsLine : is(nodes[index - 1], 'br');
+    if (node.type === 'element')
+      return { ...node, children: asTyped(node.children, { startsLine: isFirst, isLink: isLink || is(node, 'a') }) };
+    const spaced = node.value.replace(/\t/g, '    ').replace(isFirst ? /^ +| +(?= )/g : / +(?= )/g, (spaces) => '\u00a0'.repeat(spaces.length));
+    return isLink ? text(spaced) : withLinks(spaced);
+  });
+}
+
+/** To an editor each line is a paragraph, which mail programs would draw with gaps. So lines are joined with breaks. */
+function joinLines(nodes: ElementContent[]): ElementContent[] {
+  const blocks: ElementContent[] = [];
+  let lines: Element | undefined;
+  for (const node of nodes) {
+    if (node.type !== 'element') {
+      if (node.value.trim()) blocks.push(node);
+    } else if (node.tagName === 'p' || node.tagName === 'br') {
+      if (lines) lines.children.push(element('br'));
+      else blocks.push((lines = element('div')));
+      lines.children.push(...asTyped(node.children));
+    } else {
+      lines = undefined;
+      const holdsLines = ['ul', 'ol'].includes(node.tagName) || node.children.some((child) => is(child, 'p'));
+      blocks.push({ ...node, children: holdsLines ? joinLines(node.children) : asTyped(node.children) });
+    }
+  }
+  return blocks;
+}
+
+/** What the editor holds, as it goes into a mail. No character of the text has a meaning of its own. */
+export const writtenHtmlOf = (edited: string) => htmlOf(joinLines(sanitised(edited)));
+
+function introOf(intro: string) {
+  const lines = intro.split('\n').map((line) => text(toOneLine(line)));
+  return element('p', lines.flatMap((line) => [element('br'), line]).slice(1));
+}
 
 function withoutAttachedPictures(node: ElementContent): ElementContent[] {
   if (node.type !== 'element') return [node];
@@ -48,9 +75,13 @@ function withoutAttachedPictures(node: ElementContent): ElementContent[] {
 }
 
 /** The quoted mail is sanitised, so that its styles cannot hide or change what is written above it. */
-export function quotedHtmlOf(html: string, intro: string, { keepAttachedPictures }: { keepAttachedPictures: boolean }) {
-  const lines = intro.split('\n').map((line) => formatter.utils.escapeHtml(toOneLine(line)));
-  const nodes = sanitised(html);
-  const quoted = toHtml(keepAttachedPictures ? nodes : nodes.flatMap(withoutAttachedPictures));
-  return `<p>${lines.join('<br>')}</p><blockquote type="cite" style="${QUOTE_STYLE}">${quoted}</blockquote>`;
+export function replyHtmlOf(written: string, intro: string, { html }: MailBody) {
+  const quoted = sanitised(html).flatMap(withoutAttachedPictures);
+  return written + htmlOf([introOf(intro), element('blockquote', quoted, { type: 'cite', style: QUOTE_STYLE })]);
+}
+
+/** The original comes last, as its sender wrote it. One that was cut short is attached whole, so it can be left out. */
+export function forwardHtmlOf(written: string, intro: string, { html, clipped }: MailBody) {
+  const above = written + htmlOf([introOf(intro)]);
+  return clipped && above.length + html.length > MAX_HTML_LENGTH ? above : above + html;
 }

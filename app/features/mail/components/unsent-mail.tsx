@@ -1,0 +1,104 @@
+import type { Problem } from '@eme/protocol/core/errors';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Clock from 'lucide-react-native/icons/clock';
+import PenLine from 'lucide-react-native/icons/pen-line';
+import { useEffect } from 'react';
+import { ScrollView } from 'react-native';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/shallow';
+import { Avatar } from '@/components/Avatar';
+import { ListRow } from '@/components/ListRow';
+import { NoticeStrip } from '@/components/NoticeStrip';
+import { showToast } from '@/components/toasts';
+import { useErrorTexts } from '@/core/i18n/error-texts';
+import { useSession } from '@/core/session';
+import { DRAFTS, type Box } from '../hooks/use-boxes';
+import { openDraft } from '../open-compose';
+import { useMailTexts } from '../texts';
+import { subjectOf } from '../wording';
+import { useWritingTexts } from '../writing-texts';
+
+export const OUTBOX = 'outbox';
+
+/** The refusals whose `detail` is the address at fault. */
+const ABOUT_AN_ADDRESS: Problem['code'][] = ['no_relay', 'no_such_mailbox', 'mailbox_full'];
+
+export function useRefusalText() {
+  const [t, errorText] = [useWritingTexts(), useErrorTexts()];
+  return ({ code, detail }: Problem) => {
+    if (code === 'not_found') return t('originalGone');
+    return ABOUT_AN_ADDRESS.includes(code) ? `${detail}: ${errorText(code)}` : errorText(code);
+  };
+}
+
+const useDrafts = () => useStore(useSession().mail.drafts.table.rows);
+
+function useOutgoing() {
+  const { mail, outbox } = useSession();
+  return useStore(outbox.items.rows, useShallow(() => mail.sending.unsent()));
+}
+
+/** Drafts and Outbox are tabs only while they hold something. */
+export function useUnsentBoxes(): Box[] {
+  const boxes = [
+    { id: DRAFTS, name: useMailTexts()('drafts'), size: useDrafts().size },
+    { id: OUTBOX, name: useWritingTexts()('outbox'), size: useOutgoing().length },
+  ];
+  return boxes.filter(({ size }) => size > 0).map(({ id, name }) => ({ id, name, unread: 0 }));
+}
+
+export function DraftList() {
+  const [t, mailText, refusalText] = [useWritingTexts(), useMailTexts(), useRefusalText()];
+  return (
+    <ScrollView>
+      {[...useDrafts()].map(([key, { problem, ...draft }]) => (
+        <ListRow
+          key={key}
+          avatar={<Avatar name="" size={44} icon={problem ? CircleAlert : PenLine} />}
+          title={subjectOf(draft)}
+          subtitle={problem ? t('notSentLine', { reason: refusalText(problem) }) : draft.to ? mailText('toLine', { names: draft.to }) : undefined}
+          onPress={() => openDraft(key)}
+        />
+      ))}
+    </ScrollView>
+  );
+}
+
+export function OutboxList() {
+  const [t, errorText] = [useWritingTexts(), useErrorTexts()];
+  const isOnline = useStore(useSession().connectionStatus) === 'online';
+  return (
+    <ScrollView>
+      {useOutgoing().map(({ id, payload, reason }) => (
+        <ListRow
+          key={id}
+          avatar={<Avatar name="" size={44} icon={Clock} />}
+          title={subjectOf(payload)}
+          subtitle={!isOnline ? t('sentWhenOnline') : reason ? errorText(reason) : t('sending')}
+        />
+      ))}
+    </ScrollView>
+  );
+}
+
+/** A refusal can come long after the mail was written, so it shows until its draft is changed or discarded. */
+export function NotSentStrip() {
+  const t = useWritingTexts();
+  const [key] = [...useDrafts()].find(([, { problem }]) => problem) ?? [];
+  return key !== undefined && <NoticeStrip icon={CircleAlert} text={t('notSent')} onPress={() => openDraft(key)} />;
+}
+
+export function WaitsForRelay() {
+  return <NoticeStrip icon={Clock} text={useWritingTexts()('waitsForRelay')} />;
+}
+
+export function SendingToasts() {
+  const { sending } = useSession().mail;
+  useEffect(() => {
+    const t = useWritingTexts.now;
+    return sending.settled.listen((id, problem) =>
+      showToast(problem ? { text: t('notSent'), actionLabel: t('open'), onPress: () => openDraft(id) } : { text: t('wasSent') }),
+    );
+  }, [sending]);
+  return null;
+}
