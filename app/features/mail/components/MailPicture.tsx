@@ -3,7 +3,7 @@ import { attachmentShownAs, type MailAttachment } from '@eme/protocol/features/m
 import { createContext, use, useEffect, useState } from 'react';
 import { Image, Linking } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import { Link } from '@/components/LinkedText';
+import { Link, useOwnOpener } from '@/components/LinkedText';
 import { Touchable } from '@/components/Touchable';
 import { Txt } from '@/components/Txt';
 import { usePlainFile } from '@/core/platform/use-plain-file';
@@ -37,6 +37,7 @@ function Loaded({ uri, ...props }: Props & { uri: string }) {
       () => undefined,
     );
   }, [uri]);
+  const openHere = useOwnOpener(href ?? '');
   if (!size?.width || !size.height) return <Description {...props} />;
   const picture = (
     <Image
@@ -48,7 +49,7 @@ function Loaded({ uri, ...props }: Props & { uri: string }) {
   );
   if (!href) return picture;
   return (
-    <Touchable role="link" aria-label={alt || href} onPress={() => void Linking.openURL(href)}>
+    <Touchable role="link" aria-label={alt || href} onPress={openHere ?? (() => void Linking.openURL(href))}>
       {picture}
     </Touchable>
   );
