@@ -48,11 +48,9 @@ test('a mail is formatted only by the bar, survives a refusal and a reload, and 
   await phone.button('Send').click();
   await expect(phone.text(/^“.?cyd.?” is not an address/)).toBeVisible();
   expect(await phone.accessibilityFaults()).toEqual([]);
-  await page.screenshot({ path: '/tmp/compose-1.png' }); //SHOT
   await phone.field('To').fill('cy@outside.example');
   await phone.button('Send').click();
   await expect(phone.button('A mail was not sent').first()).toBeVisible();
-  await page.screenshot({ path: '/tmp/compose-2.png' }); //SHOT
 
   await page.evaluate('navigator.serviceWorker.ready');
   await page.context().setOffline(true);
@@ -66,11 +64,9 @@ test('a mail is formatted only by the bar, survives a refusal and a reload, and 
   await phone.field('To').fill('bo@eme.test');
   await body.locator('p').first().click();
   await page.keyboard.type('!');
-  await page.setViewportSize({ width: 1440, height: 900 }); await page.emulateMedia({ colorScheme: 'dark' }); await page.waitForTimeout(500); await page.screenshot({ path: '/tmp/compose-3.png' }); await page.setViewportSize({ width: 390, height: 844 }); await page.waitForTimeout(500); //SHOT
   await phone.button('Send').dblclick();
   await tab(phone, 'Outbox').click();
   await expect(page.getByRole('main').getByText('It will be sent when you are online')).toHaveCount(1);
-  await page.screenshot({ path: '/tmp/compose-4.png' }); //SHOT
   await page.context().setOffline(false);
   await expect(phone.text('Mail sent')).toBeVisible();
 
@@ -79,20 +75,20 @@ test('a mail is formatted only by the bar, survives a refusal and a reload, and 
   const received = unwrap(await bodies.open(mailbox.list('focused')[0].id));
   expect(received.attachments).toMatchObject([{ filename: 'list.txt' }]);
   expect(received.html.trim()).toBe(
-    '<div>12. mai!<br>19. mai<br><br>- 500 kr&nbsp; a*b*c **d** and <strong>boots</strong></div>' +
+    '<div>12. mai!<br>19. mai<br><br>- 500 kr\u00a0 a*b*c **d** and <strong>boots</strong></div>' +
       '<ol><li><a href="https://map.example.org">map.example.org</a></li></ol>',
   );
 });
 
 test('an address in a chat and a link in a mail open Compose, and a reply quotes', async ({ world, openPhone }) => {
   const { ada, bo, chatId } = await friends(world);
-  await bo.queue(chatId, 'Write to cy@one.example');
+  await bo.queue(chatId, 'Write to cy@example.org');
   const html = '<a href="mailto:di@two.example?subject=Hi&body=One%0D%0ATwo">Di</a> on Friday?';
   await sendBySmtp(world, { from: 'bo@eme.test', to: 'ada@eme.test', subject: 'When?', html });
   const phone = await openPhone(ada);
   await phone.button('Bo Berg').click();
-  await phone.page.getByRole('link', { name: 'cy@one.example' }).click();
-  await expect(phone.field('To')).toHaveValue('cy@one.example');
+  await phone.page.getByRole('link', { name: 'cy@example.org' }).click();
+  await expect(phone.field('To')).toHaveValue('cy@example.org');
   await phone.button('Back').click();
   await expect(phone.timeline).toBeVisible();
   await phone.page.goto(world.url);

@@ -194,7 +194,10 @@ test('a sent mail says that it waits for the relay until the relay has it, and o
   relay.refusing.set('busy@one.example', 450);
   unwrap(await write(ada, { to: 'busy@one.example bo@eme.test', subject: 'Held' }));
   await world.runJobs();
-  expect([await arrival(ada, 'Held'), await arrival(bo, 'Held')].map((mail) => mail.waitsForRelay)).toEqual([true, false]);
+  expect([await arrival(ada, 'Held'), await arrival(bo, 'Held')].map((mail) => mail.waitsForRelay)).toEqual([
+    true,
+    false,
+  ]);
   relay.refusing.clear();
   world.advance(HOUR);
   await world.runJobs();

@@ -16,7 +16,7 @@ test('what was typed is what is sent, as HTML and as text', async () => {
   await eventually(() => relay.received).toHaveLength(1);
   const { text, html } = relay.received[0].mail;
   expect(text.replaceAll('\u00a0', ' ').trimEnd()).toBe(body);
-  expect(html).toContain('<div>12. mai<br>19. mai<br>26. mai<br><br>- 500 kr<br>&nbsp;&nbsp;a*b*c **d**&nbsp; [e](f)');
+  expect(html).toContain('<div>12. mai<br>19. mai<br>26. mai<br><br>- 500 kr<br>\u00a0\u00a0a*b*c **d**\u00a0 [e](f)');
 });
 
 test('the web’s editor and the phones’ give the same mail, and nothing unsafe gets through', () => {
@@ -58,7 +58,9 @@ test('a recipient with no address stops the mail, and is named by its place', as
 });
 
 test('a mailto link fills a draft, with its text kept as text', () => {
-  expect(draftOfMailto('MAILTO:a+b@x.no,c@x.no?to=d@x.no&CC=e@x.no&subject=1+1%3D2&body=%3Cb%3E%0D%0A100%25&x')).toEqual({
+  expect(
+    draftOfMailto('MAILTO:a+b@x.no,c@x.no?to=d@x.no&CC=e@x.no&subject=1+1%3D2&body=%3Cb%3E%0D%0A100%25&x'),
+  ).toEqual({
     to: 'a+b@x.no,c@x.no, d@x.no',
     cc: 'e@x.no',
     subject: '1+1=2',

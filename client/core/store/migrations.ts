@@ -8,7 +8,13 @@ import type { Transaction } from './transaction';
 const VERSION_RECORD = 'format-version';
 
 /** Step `n` takes a store from version `n` to the next. A new store is at 0, and has nothing to change. */
-const STEPS: ((tx: Transaction) => void | Promise<void>)[] = [() => undefined, countSettings, freezePins, spreadBlurbs, enrichMailDrafts];
+const STEPS: ((tx: Transaction) => void | Promise<void>)[] = [
+  () => undefined,
+  countSettings,
+  freezePins,
+  spreadBlurbs,
+  enrichMailDrafts,
+];
 
 export async function migrateStore(tx: Transaction) {
   const version = (await tx.get<number>(VERSION_RECORD)) ?? 0;

@@ -38,7 +38,11 @@ export interface SavedDraft extends MailDraft {
 export const isEmpty = ({ to, cc, subject, html, attachments, quote }: MailDraft) =>
   !(to || cc || subject || html.replace(/<[^>]*>/g, '').trim() || attachments.length > 0 || quote);
 
-export const headingOf = ({ to, cc, subject }: MailDraft) => ({ to: splitAddresses(to), cc: splitAddresses(cc), subject });
+export const headingOf = ({ to, cc, subject }: MailDraft) => ({
+  to: splitAddresses(to),
+  cc: splitAddresses(cc),
+  subject,
+});
 
 export type Answer = 'reply' | 'replyAll' | 'forward';
 type Original = MailSummary & MailBody;

@@ -61,7 +61,10 @@ export class MailDrafts {
         await this.set(key, { ...this.getOrStart(key, start), attachments: [...attached(), attachment] });
       }
     }).finally(() =>
-      this.attaching.setState(({ [key]: last, ...rest }) => (last && last !== attaching ? { ...rest, [key]: last } : rest), true),
+      this.attaching.setState(
+        ({ [key]: last, ...rest }) => (last && last !== attaching ? { ...rest, [key]: last } : rest),
+        true,
+      ),
     );
     this.attaching.setState({ [key]: attaching });
     return attaching;

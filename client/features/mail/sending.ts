@@ -48,14 +48,19 @@ export class Sending {
     for (const [index, attachment] of attachments.entries()) {
       if (attachment.source || !attachment.file) continue;
       attachments[index] = { ...attachment, source: await uploadAttachment(this.core, attachment.file, attachment) };
-      await store.transact((tx) => outbox.items.patch(tx, id, { payload: { ...draft, attachments: [...attachments] } }));
+      await store.transact((tx) =>
+        outbox.items.patch(tx, id, { payload: { ...draft, attachments: [...attachments] } }),
+      );
     }
     const content = { ...headingOf(draft), html, replyToId: draft.replyToId };
     // The same draft is sent once, however often it is tried and whichever uploads it then has.
     const files = attachments.map(({ file, source }) => file?.hash ?? source);
     const requestId = hashedId('draft', draft.nonce, JSON.stringify([content, files]));
     const sources = attachments.map(({ source }) => source);
-    await api.call(sendMailEndpoint, parseOrRefuse(sendMailEndpoint.input, { ...content, requestId, attachments: sources }));
+    await api.call(
+      sendMailEndpoint,
+      parseOrRefuse(sendMailEndpoint.input, { ...content, requestId, attachments: sources }),
+    );
     await store.transact(async (tx) => {
       outbox.items.remove(tx, id);
       await releaseFiles(this.core, tx, attachments);
@@ -84,7 +89,10 @@ export class Sending {
       outbox.items.remove(tx, id);
       this.refused.emit(tx, id, { ...draft, attachments, problem });
       tx.afterCommit(() => {
-        discardUploads(this.core, draft.attachments.filter(({ file }) => file));
+        discardUploads(
+          this.core,
+          draft.attachments.filter(({ file }) => file),
+        );
         this.settled.emit(id, problem);
       });
     });

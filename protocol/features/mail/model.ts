@@ -109,10 +109,7 @@ export const addressesOfPicture = (contentId: string) =>
   [contentId, encodeURI(contentId), encodeURIComponent(contentId)].map((id) => `cid:${id}`);
 
 export const attachmentShownAs = (address: string, attachments: MailAttachment[]) =>
-  attachments.find(
-    ({ contentId }) =>
-      contentId && addressesOfPicture(contentId).includes(address),
-  );
+  attachments.find(({ contentId }) => contentId && addressesOfPicture(contentId).includes(address));
 
 /** ISO 8601: an instant if it ends in Z, a whole day if it has no time, and otherwise a time on the clock. */
 const momentSchema = z.union([z.iso.datetime({ local: true }), z.iso.date()]);

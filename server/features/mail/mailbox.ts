@@ -29,12 +29,24 @@ const allMails = (db: Database) =>
     .selectFrom('mails')
     .selectAll()
     .select((row) =>
-      row.selectFrom('mailQueue').select('senderId').whereRef('mailQueue.contentId', '=', 'mails.contentId').as('queuedBy'),
+      row
+        .selectFrom('mailQueue')
+        .select('senderId')
+        .whereRef('mailQueue.contentId', '=', 'mails.contentId')
+        .as('queuedBy'),
     );
 
 const mailsOf = (db: Database, ownerId: string) => allMails(db).where('ownerId', '=', ownerId);
 
-function summaryOf({ id, ownerId, folder, categoryId, receivedAt, threadId, ...row }: Tables['mails'] & { queuedBy: string | null }): MailSummary {
+function summaryOf({
+  id,
+  ownerId,
+  folder,
+  categoryId,
+  receivedAt,
+  threadId,
+  ...row
+}: Tables['mails'] & { queuedBy: string | null }): MailSummary {
   const waitsForRelay = row.outgoing === 1 && row.queuedBy === ownerId;
   const flags = { read: row.read === 1, suspect: row.suspect === 1, outgoing: row.outgoing === 1, waitsForRelay };
   return { id, ownerId, folder, categoryId, receivedAt, threadId, ...flags, ...(JSON.parse(row.heading) as Heading) };

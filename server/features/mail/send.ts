@@ -68,7 +68,8 @@ async function attachmentsOf(context: Context, ownerId: string, { attachments, h
     yield* await openPart(context, storedIn, part);
   }
   return found.map(({ storedIn, attachment: { id, filename, mime, contentId } }) => {
-    const cid = contentId && addressesOfPicture(contentId).some((address) => html.includes(address)) ? contentId : undefined;
+    const cid =
+      contentId && addressesOfPicture(contentId).some((address) => html.includes(address)) ? contentId : undefined;
     return {
       filename,
       cid,

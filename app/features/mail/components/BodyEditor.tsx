@@ -81,7 +81,9 @@ export function BodyEditor(props: Pick<RichTextProps, 'initialHtml' | 'autoFocus
       <Suspense fallback={loading}>
         <RichText {...props} ref={editor} label={t('body')} onFormats={setFormats} onFocusChange={setFocused} />
       </Suspense>
-      {isLinking && <LinkSheet onAdd={(href, text) => editor.current?.addLink(href, text)} onClose={() => setLinking(false)} />}
+      {isLinking && (
+        <LinkSheet onAdd={(href, text) => editor.current?.addLink(href, text)} onClose={() => setLinking(false)} />
+      )}
     </View>
   );
 }

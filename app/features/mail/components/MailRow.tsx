@@ -36,7 +36,12 @@ export function MailRow({ mail, keepsScreen, isSelected, onSelect }: Props) {
   const isOpen = useIsOpen(`mail/${id}`);
   const open = () => (keepsScreen ? showOverCurrent : showOverHome)(`mail/${id}`, 'MailDetail', { mailId: id });
   const waiting = useWritingTexts()('notDeliveredYet');
-  const facts = [mail.waitsForRelay && waiting, !read && t('unread'), suspect && t('unverified'), hasAttachments && t('hasAttachments')];
+  const facts = [
+    mail.waitsForRelay && waiting,
+    !read && t('unread'),
+    suspect && t('unverified'),
+    hasAttachments && t('hasAttachments'),
+  ];
   return (
     <Touchable
       aria-label={[name, subjectOf(mail), ...facts, snippet, time].filter(Boolean).join(', ')}

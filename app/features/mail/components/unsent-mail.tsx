@@ -35,7 +35,10 @@ const useDrafts = () => useStore(useSession().mail.drafts.table.rows);
 
 function useOutgoing() {
   const { mail, outbox } = useSession();
-  return useStore(outbox.items.rows, useShallow(() => mail.sending.unsent()));
+  return useStore(
+    outbox.items.rows,
+    useShallow(() => mail.sending.unsent()),
+  );
 }
 
 /** Drafts and Outbox are tabs only while they hold something. */
@@ -56,7 +59,13 @@ export function DraftList() {
           key={key}
           avatar={<Avatar name="" size={44} icon={problem ? CircleAlert : PenLine} />}
           title={subjectOf(draft)}
-          subtitle={problem ? t('notSentLine', { reason: refusalText(problem) }) : draft.to ? mailText('toLine', { names: draft.to }) : undefined}
+          subtitle={
+            problem
+              ? t('notSentLine', { reason: refusalText(problem) })
+              : draft.to
+                ? mailText('toLine', { names: draft.to })
+                : undefined
+          }
           onPress={() => openDraft(key)}
         />
       ))}
@@ -97,7 +106,9 @@ export function SendingToasts() {
   useEffect(() => {
     const t = useWritingTexts.now;
     return sending.settled.listen((id, problem) =>
-      showToast(problem ? { text: t('notSent'), actionLabel: t('open'), onPress: () => openDraft(id) } : { text: t('wasSent') }),
+      showToast(
+        problem ? { text: t('notSent'), actionLabel: t('open'), onPress: () => openDraft(id) } : { text: t('wasSent') },
+      ),
     );
   }, [sending]);
   return null;

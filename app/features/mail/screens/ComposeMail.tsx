@@ -55,13 +55,7 @@ function DraftForm({ draftKey, start }: Routes['ComposeMail']) {
     <ScreenHeader title={mailText('compose')} subtitle={t('fromLine', { address: useMyAddress() })}>
       <IconButton icon={Trash} label={t('discardDraft')} disabled={isBusy} onPress={discard} />
       <IconButton icon={Paperclip} label={t('attach')} disabled={isBusy} onPress={attach} />
-      <IconButton
-        icon={SendHorizontal}
-        label={t('send')}
-        color="onGold"
-        fill="gold"
-        onPress={send}
-      />
+      <IconButton icon={SendHorizontal} label={t('send')} color="onGold" fill="gold" onPress={send} />
     </ScreenHeader>
   );
   return (
@@ -90,19 +84,10 @@ function DraftForm({ draftKey, start }: Routes['ComposeMail']) {
               />
             ))}
             {activity === 'attaching' && <DetailRow icon={Paperclip} label={t('attaching')} trailing={<Spinner />} />}
-            <TapShield
-              ids={[
-                ...(draft.quote ? ['quote'] : []),
-                ...draft.attachments.map(keyOf),
-              ]}
-            />
+            <TapShield ids={[...(draft.quote ? ['quote'] : []), ...draft.attachments.map(keyOf)]} />
           </CardSection>
         )}
-        <BodyEditor
-          initialHtml={draft.html}
-          onChange={(html) => edit({ html })}
-          autoFocus={draft.to !== ''}
-        />
+        <BodyEditor initialHtml={draft.html} onChange={(html) => edit({ html })} autoFocus={draft.to !== ''} />
         <NotEncrypted />
       </ScrollColumn>
     </Screen>

@@ -26,9 +26,7 @@ export function MailHome() {
   const [isSearching, setSearching] = useState(false);
   const { mail } = useSession();
   const unsentBoxes = useUnsentBoxes();
-  const boxes = useBoxes().flatMap((box) =>
-    box.id === 'sent' ? [...unsentBoxes, box] : box,
-  );
+  const boxes = useBoxes().flatMap((box) => (box.id === 'sent' ? [...unsentBoxes, box] : box));
   const [chosen, choose] = useChosenBox(boxes);
   const selection = useSelection(chosen.id);
   if (isSearching) return <MailSearch close={() => setSearching(false)} />;
@@ -43,11 +41,7 @@ export function MailHome() {
     <TopBar title={t('mail')}>
       <IconButton icon={Search} label={reading('search')} onPress={() => setSearching(true)} />
       <IconButton icon={Tags} label={t('categories')} onPress={() => goTo('MailCategories')} />
-      <IconButton
-        icon={SquarePen}
-        label={t('compose')}
-        onPress={composeNew}
-      />
+      <IconButton icon={SquarePen} label={t('compose')} onPress={composeNew} />
     </TopBar>
   );
   return (
@@ -55,7 +49,13 @@ export function MailHome() {
       <CatchUpStrip sync={mail.mailbox.sync} />
       <NotSentStrip />
       <Tabs label={t('boxes')} tabs={boxes} chosenId={chosen.id} onChoose={showBox} />
-      {chosen.id === DRAFTS ? <DraftList /> : chosen.id === OUTBOX ? <OutboxList /> : <MailList key={chosen.id} box={chosen} selection={selection} />}
+      {chosen.id === DRAFTS ? (
+        <DraftList />
+      ) : chosen.id === OUTBOX ? (
+        <OutboxList />
+      ) : (
+        <MailList key={chosen.id} box={chosen} selection={selection} />
+      )}
     </Screen>
   );
 }

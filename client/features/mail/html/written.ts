@@ -35,7 +35,9 @@ function asTyped(nodes: ElementContent[], { startsLine = true, isLink = false } 
     const isFirst = index === 0 ? startsLine : is(nodes[index - 1], 'br');
     if (node.type === 'element')
       return { ...node, children: asTyped(node.children, { startsLine: isFirst, isLink: isLink || is(node, 'a') }) };
-    const spaced = node.value.replace(/\t/g, '    ').replace(isFirst ? /^ +| +(?= )/g : / +(?= )/g, (spaces) => '\u00a0'.repeat(spaces.length));
+    const spaced = node.value
+      .replace(/\t/g, '    ')
+      .replace(isFirst ? /^ +| +(?= )/g : / +(?= )/g, (spaces) => '\u00a0'.repeat(spaces.length));
     return isLink ? text(spaced) : withLinks(spaced);
   });
 }
@@ -54,7 +56,11 @@ function joinLines(nodes: ElementContent[]): ElementContent[] {
     } else {
       lines = undefined;
       const holdsLines = ['ul', 'ol'].includes(node.tagName) || node.children.some((child) => is(child, 'p'));
-      blocks.push({ ...node, children: holdsLines ? joinLines(node.children) : asTyped(node.children) });
+      const children = holdsLines ? joinLines(node.children) : asTyped(node.children);
+      blocks.push({
+        ...node,
+        children: children.length === 1 && is(children[0], 'div') ? children[0].children : children,
+      });
     }
   }
   return blocks;
