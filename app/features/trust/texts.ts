@@ -10,7 +10,8 @@ export const useTrustTexts = defineTexts('trust', {
       'If the number ever changes, {{name}} gets nothing from you, in groups either, until you have answered.',
     changedHint:
       '{{name}} may have started over on a new phone, or someone else may have got into the account. If you are not sure, ask them in another way first.',
-    changedNotice: 'Your safety number with {{name}} has changed. They get nothing from you until you have answered.',
+    changedNotice:
+      'Your safety number with {{name}} has changed. Your direct messages to them wait until you have answered.',
     unverified: 'Not verified',
     verified: 'Verified',
     changed: 'Safety number changed',
@@ -28,7 +29,7 @@ export const useTrustTexts = defineTexts('trust', {
     verifiedHint: 'Hvis nummeret endres, får {{name}} ingenting fra deg, heller ikke i grupper, før du har svart.',
     changedHint:
       '{{name}} kan ha startet på nytt på en ny telefon, eller noen andre kan ha kommet seg inn på kontoen. Er du usikker, så spør på en annen måte først.',
-    changedNotice: 'Sikkerhetsnummeret ditt med {{name}} er endret. Ingenting sendes dit før du har svart.',
+    changedNotice: 'Sikkerhetsnummeret ditt med {{name}} er endret. Direktemeldingene dine venter til du har svart.',
     unverified: 'Ikke verifisert',
     verified: 'Verifisert',
     changed: 'Sikkerhetsnummeret er endret',
