@@ -72,7 +72,7 @@ export function TextField({
             onBlur?.(event);
           }}
           {...props}
-          style={styles.input}
+          style={[styles.input, props.multiline && styles.lines]}
         />
         {secureTextEntry && (
           <IconButton
@@ -104,6 +104,7 @@ const styles = StyleSheet.create((theme) => ({
     boxShadow: isFocused ? `0 0 0 1px ${theme.colors[border]}` : undefined,
   }),
   icon: { paddingLeft: theme.space.md },
+  lines: { paddingVertical: theme.space.md, textAlignVertical: 'top' },
   input: {
     flex: 1,
     minWidth: 0,

@@ -106,6 +106,14 @@ const styles = StyleSheet.create((theme) => ({
     borderRadius: size,
     backgroundColor: theme.colors[color],
   }),
-  tag: (large: boolean) => ({ position: 'absolute', top: large ? -20 : -15, right: large ? 8 : -2 }),
+  // It has a width of its own, or a tag would wrap over a bubble that is narrower than it.
+  tag: (large: boolean) => ({
+    position: 'absolute',
+    top: large ? -20 : -15,
+    right: large ? 8 : -2,
+    width: 160,
+    alignItems: 'flex-end',
+    pointerEvents: 'none',
+  }),
   mention: { fontWeight: '700' },
 }));

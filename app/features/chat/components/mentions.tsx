@@ -69,7 +69,7 @@ export function MentionSuggestions({
           <Txt weight="medium" numberOfLines={1} style={styles.text}>
             {person.displayName}
           </Txt>
-          <Txt size="small" color="quiet" numberOfLines={1} style={styles.text}>
+          <Txt size="small" color="quiet" numberOfLines={1} style={styles.handle}>
             @{person.handle}
           </Txt>
         </Touchable>
@@ -89,4 +89,5 @@ const styles = StyleSheet.create((theme) => ({
   },
   active: { backgroundColor: theme.colors.goldWash },
   text: { flexShrink: 1 },
+  handle: { flexShrink: 0, maxWidth: '40%' },
 }));

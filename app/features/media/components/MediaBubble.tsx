@@ -14,7 +14,8 @@ const STICKER_SIDE = 140;
 
 type Props = BubbleProps<PendingMedia>;
 
-const useBubbleWidth = () => 2 * Math.floor(Math.min(280, useWindowDimensions().width * 0.7) / 2);
+/** It must also fit beside the sender's avatar in a group, on the narrowest phone. */
+const useBubbleWidth = () => 2 * Math.floor(Math.min(280, useWindowDimensions().width * 0.64) / 2);
 
 /** Sized from the message alone, so that nothing moves when a file arrives. Extreme shapes are cropped. */
 function Pictures({ content, messageKey, onMenu, width }: Props & { width: number }) {
