@@ -74,6 +74,7 @@ export async function startExim(ourPort: number) {
       directory = ${directory}/mail
       maildir_format
       user = ${uid}
+      group = ${gid}
 
     begin authenticators
     password:
