@@ -298,7 +298,8 @@ describe('someone who starts over', () => {
     expect(await codeOf(change(newCy, { type: 'add', userIds: [cy.id] }))).toBe('admins_only');
 
     await until(() => !ada.chat(groupId).memberIds.includes(cy.id));
-    unwrap(await change(ada, { type: 'add', userIds: [cy.id] }));
+    expect(await codeOf(change(ada, { type: 'add', userIds: [cy.id] }))).toBe('identity_changed');
+    unwrap(await ada.session.chat.groups.letBackIn(groupId, cy.id));
     await bo.say(groupId, 'welcome back');
     await newCy.message(groupId, 'welcome back');
     await newCy.say(groupId, 'thanks');
@@ -310,6 +311,27 @@ describe('someone who starts over', () => {
     expect(await newCy.texts(groupId)).toEqual(['welcome back', 'thanks']);
     expect(newCy.chat(groupId)).toMatchObject({ title: 'Trip', adminIds: [ada.id] });
   });
+
+  test.each(['made', 'added to'])(
+    'unseen gets nothing in a group that they are then %s, and a line says so',
+    async (how) => {
+      const { world, ada, bo, cy, groupId: tripId, change } = await trio();
+      const dina = await addFriend(world, ada, 'Dina Moe');
+      await ada.say(await ada.startChat([dina]), 'hi');
+      await dina.kill();
+      const newDina = await world.startedOverDevice(dina);
+      const groupId = how === 'made' ? await ada.startChat([bo, cy, dina], 'New') : tripId;
+      if (how !== 'made') unwrap(await change(ada, { type: 'add', userIds: [dina.id] }));
+      await expectNothingFor(newDina, ada, groupId);
+      await bo.message(groupId, 'plans');
+      await expectNothingFor(newDina, bo, groupId);
+      expect((await linesOf(ada, groupId)).filter((line) => line === 'started-over')).toHaveLength(1);
+
+      unwrap(await ada.session.chat.groups.letBackIn(groupId, dina.id));
+      await ada.say(groupId, 'welcome');
+      await newDina.message(groupId, 'welcome');
+    },
+  );
 
   test('as the only admin is followed by the longest-standing member, and a line says why', async () => {
     const { world, ada, bo, cy, groupId } = await trio();

@@ -15,7 +15,7 @@ const verifiedKeyOf = defineSettingFamily('verified-identity/', idSchema, { narr
 const removalKeyOf = defineSettingFamily('removal/', z.object({ identity: idSchema, heads: z.array(idSchema) }));
 
 /** Stands for whoever someone was before device lists, when their first list does not come from that person. */
-const EARLIER_IDENTITY = '0'.repeat(32);
+export const EARLIER_IDENTITY = '0'.repeat(32);
 
 type ChangeListener = (tx: Transaction, userId: string, cause: 'new-identity' | 'fork') => void | Promise<void>;
 

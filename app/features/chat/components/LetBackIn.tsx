@@ -10,6 +10,6 @@ export function LetBackIn({ chatId, userId }: { chatId: string; userId: string }
   const { groups } = useSession().chat;
   const { userIds, canLetIn } = useStartedOver(chatId);
   if (!canLetIn || !userIds.includes(userId)) return null;
-  const letIn = () => runAction(() => groups.change(chatId, { type: 'add', userIds: [userId] }));
+  const letIn = () => runAction(() => groups.letBackIn(chatId, userId));
   return <Button look="text" label={t('letBackIn')} onPress={letIn} />;
 }

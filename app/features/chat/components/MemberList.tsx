@@ -27,6 +27,7 @@ function MemberSheet({ chat, userId, close }: { chat: Chat; userId: string; clos
   const isAdmin = chat.adminIds.includes(userId);
   const isOther = userId !== session.userId;
   const change = (asked: GroupChange) => runAction(() => session.chat.groups.change(chat.id, asked), close);
+  const letBackIn = () => runAction(() => session.chat.groups.letBackIn(chat.id, userId), close);
 
   async function remove() {
     close();
@@ -46,9 +47,7 @@ function MemberSheet({ chat, userId, close }: { chat: Chat; userId: string; clos
   return (
     <Sheet title={name} onClose={close}>
       {isOther && <OptionRow icon={User} label={peopleTexts('viewProfile')} onPress={viewProfile} />}
-      {!isMemberOf(chat, userId) && (
-        <OptionRow icon={UserPlus} label={t('letBackIn')} onPress={() => change({ type: 'add', userIds: [userId] })} />
-      )}
+      {!isMemberOf(chat, userId) && <OptionRow icon={UserPlus} label={t('letBackIn')} onPress={letBackIn} />}
       {isMemberOf(chat, userId) && (
         <OptionRow
           icon={ShieldCheck}

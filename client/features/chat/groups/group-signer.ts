@@ -16,6 +16,7 @@ import {
 } from '@eme/protocol/features/chat/groups';
 import { createQueue } from '../../../core/concurrency';
 import type { Core } from '../../../core/core';
+import { EARLIER_IDENTITY } from '../../../core/keys/identities';
 import type { Chats } from '../chats';
 import { isMemberOf, otherMemberIds, type Chat } from '../model';
 import type { Group } from './group';
@@ -32,7 +33,7 @@ export interface Proposal extends RevisionBody {
   profile?: GroupProfile;
 }
 
-type Needs = 'userId' | 'platform' | 'store' | 'api' | 'logs' | 'keys' | 'sealer' | 'deviceLists';
+type Needs = 'userId' | 'platform' | 'store' | 'api' | 'logs' | 'keys' | 'sealer' | 'deviceLists' | 'identities';
 
 /** Signs revisions and hands them to the server. They take effect here as anyone's do, by coming back in the log. */
 export class GroupSigner {
@@ -74,15 +75,22 @@ export class GroupSigner {
     return { profile, profileHash: profileHashOf(profile) };
   }
 
-  /** These people as a revision names them now. */
+  /** These people as the user knows them. A signature must not vouch for a change that the user has not answered. */
   async membersFor(userIds: string[], adminIds: string[] = []): Promise<Member[]> {
-    const { deviceLists } = this.core;
-    await deviceLists.refresh(userIds);
+    await this.core.deviceLists.refresh(userIds);
     return userIds.map((userId) => ({
       userId,
-      identity: deviceLists.identityOf(userId) ?? null,
+      identity: this.identityFor(userId),
       isAdmin: adminIds.includes(userId),
     }));
+  }
+
+  private identityFor(userId: string) {
+    const { identities } = this.core;
+    const { list, accepted, verified } = identities.trustIn(userId);
+    if (!identities.hasChanged(userId)) return (list ?? accepted)?.identity ?? null;
+    // No list has the earlier identity, so whoever is named by it waits to be let back in.
+    return [verified, accepted?.identity].find((known) => known && known !== list?.identity) ?? EARLIER_IDENTITY;
   }
 
   private async retrying(groupId: string, attempt: () => Promise<void>) {
@@ -102,7 +110,10 @@ export class GroupSigner {
     if (!chat || this.groups.table.get(groupId)) return;
     const facts = chat.onServer ? await this.lookUp(chat) : chat;
     if (!facts) return;
-    const members = await this.membersFor(facts.memberIds, facts.adminIds);
+    // The members of an old group knew each other by no identity, so each judges a changed one for themselves.
+    const members = (await this.membersFor(facts.memberIds, facts.adminIds)).map((member) =>
+      chat.onServer && member.identity === EARLIER_IDENTITY ? { ...member, identity: null } : member,
+    );
     const body = { members, links: [], ...this.withSalt({ title: facts.title, description: '', picture: null }) };
     const { profile, ...named } = body;
     const signed = this.sign({

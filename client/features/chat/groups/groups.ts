@@ -13,7 +13,7 @@ import type { GroupStore } from './group-store';
 
 export type GroupChange =
   | ({ type: 'details' } & Partial<GroupDetails>)
-  /** Adding someone who has started over lets them back in. With `identities`, nobody else can take their place. */
+  /** They are added as the user knows them, or else as `identities` says: a link's user, or someone let back in. */
   | { type: 'add'; userIds: string[]; identities?: Record<string, string> }
   /** Removing oneself is leaving, which needs no admin. */
   | { type: 'remove'; userId: string }
@@ -49,6 +49,12 @@ export class Groups {
   make(groupId: string, change: GroupChange) {
     const isLeaving = change.type === 'remove' && change.userId === this.core.userId;
     return this.signer.revise(groupId, (group) => (isLeaving ? this.leavingOf(group) : this.proposalOf(group, change)));
+  }
+
+  /** Admits the identity that this device holds at the tap, and none that the server shows afterwards. */
+  letBackIn(groupId: string, userId: string) {
+    const identity = this.core.deviceLists.identityOf(userId);
+    return this.change(groupId, { type: 'add', userIds: [userId], identities: identity ? { [userId]: identity } : {} });
   }
 
   /** The user accepts the group as the server shows it, with whoever no admin has signed in. */
@@ -135,12 +141,15 @@ export class Groups {
         return isSame ? undefined : this.signer.withSalt({ ...before, ...details });
       }
       case 'add': {
-        const asked = await this.signer.membersFor(unique(change.userIds));
-        const expected = change.identities;
-        if (expected && asked.some((member) => member.identity !== expected[member.userId]))
-          throw new Refusal('forbidden');
+        const asked = (await this.signer.membersFor(unique(change.userIds))).map((member) => {
+          const identity = change.identities?.[member.userId];
+          if (identity && identity !== this.core.deviceLists.identityOf(member.userId)) throw new Refusal('forbidden');
+          return identity ? { ...member, identity } : member;
+        });
         const added = asked.filter((member) => {
           const known = memberIn(base, member.userId);
+          if (known && !this.store.isCurrent(known) && !this.store.isCurrent(member))
+            throw new Refusal('identity_changed');
           return !known || !this.store.isCurrent(known);
         });
         const others = members.filter((member) => !memberIn({ members: added }, member.userId));

@@ -68,7 +68,7 @@ export class RevisionChecks {
       ? { notice: 'created', byId: signer.userId }
       : { notice: 'added', userIds: [userId], byId: signer.userId };
     const lines = known ? linesFor(known, group, undefined) : isInvitation ? [opening] : [];
-    return { group, lines: [...lines, ...doubtLinesFor(undefined, group)] };
+    return { group, lines: [...lines, ...this.startedOverLines(tx, [], group), ...doubtLinesFor(undefined, group)] };
   }
 
   /** A group as a revision has it, with no questions asked. */
@@ -96,11 +96,20 @@ export class RevisionChecks {
     const known = confirmedIn(before).filter(
       ({ userId }) => !before.goneIds.includes(userId) || memberIn(revision, userId),
     );
-    return { group, lines: [...linesFor(known, group, provenAs), ...doubtLinesFor(before, group)] };
+    const lines = [...linesFor(known, group, provenAs), ...this.startedOverLines(tx, known, group)];
+    return { group, lines: [...lines, ...doubtLinesFor(before, group)] };
   }
 
   isCurrentIn(tx: Transaction): IsCurrent {
     return (member) => this.groups.isCurrent(member, tx);
+  }
+
+  /** Newcomers who are named by an identity that they no longer have. Each line offers to let one back in. */
+  private startedOverLines(tx: Transaction, before: Member[], after: Group): Line[] {
+    return confirmedIn(after)
+      .filter(({ userId }) => userId !== this.core.userId && !memberIn({ members: before }, userId))
+      .filter((member) => !this.groups.isCurrent(member, tx))
+      .map(({ userId }) => ({ notice: 'started-over', userIds: [userId] }));
   }
 
   private counts(tx: Transaction, before: Group, next: Revision, authority: Authority) {
