@@ -1,10 +1,13 @@
 import { statusOf } from '@eme/client/features/chat/model';
+import { revisionStatement } from '@eme/protocol/features/chat/group-revision';
 import { describe, expect, test } from 'vitest';
+import { Liar } from '../lying-server/liar';
 import { loadSnapshot } from '../releases/snapshot';
 import { unwrap } from '../support/device';
-import { linesOf } from '../support/groups';
+import { linesOf, plant } from '../support/groups';
 import { codeOf, createWorld, eventually } from '../support/setup';
 import { until } from '../support/until';
+import { wrappedBy } from '../trust/support';
 
 /**
  * Saved by release 0.1.0. Ada started "Summer cabin" with Bo and Cy, and invited Eve. While Cy and Eve were offline, she
@@ -70,6 +73,32 @@ describe('a group that 0.1.0 stored', () => {
     await cy.message(groupId, 'it is me');
     await cy.say(groupId, 'welcome');
     await dina.message(groupId, 'welcome');
+  });
+
+  test("does not give a member's place to an identity that the server has made up", async () => {
+    const { world, ada, bo, cy, dina, groupId } = await beforeUpgrade();
+    const liar = new Liar(world);
+    const { key, entry } = liar.startOver(cy.id);
+    const signer = { userId: cy.id, identity: key.identity, identityKey: key.identityKey };
+    const members = [ada, bo, cy, dina].map(({ id }) => ({
+      userId: id,
+      identity: id === cy.id ? key.identity : null,
+      isAdmin: id === ada.id,
+    }));
+    const json = JSON.stringify({ groupId, n: 1, previousHash: null, members, profileHash: null, links: [], signer });
+    await plant(world, groupId, { json, signature: key.sign(revisionStatement(json)) });
+    await ada.reconnect();
+    await until(() => ada.session.chat.groups.store.table.get(groupId));
+
+    await liar.list(key);
+    await world.db.updateTable('devices').set({ retiredAt: 1 }).where('id', '=', cy.core.deviceId).execute();
+    liar.intercept(ada);
+    liar.show(ada, cy.id, (truth) => ({ ...truth, entries: [entry] }));
+    await ada.core.deviceLists.refresh([cy.id]);
+    expect(ada.core.deviceLists.identityOf(cy.id)).toBe(key.identity);
+    await ada.say(groupId, 'plans');
+    expect(wrappedBy(ada)).not.toContain(key.id);
+    expect(await linesOf(ada, groupId)).toContain('unconfirmed');
   });
 
   test('is no longer a request for someone whose invitation was withdrawn', async () => {

@@ -1,15 +1,15 @@
 import { pairIdOf } from '@eme/protocol/core/ids';
 import { membershipChangedEvent } from '@eme/protocol/features/chat/conversations';
-import { parseRevision, revisionStatement } from '@eme/protocol/features/chat/group-revision';
+import { revisionStatement } from '@eme/protocol/features/chat/group-revision';
 import { messageNewEvent } from '@eme/protocol/features/chat/messages';
 import { transact } from '@eme/server/core/database/database';
 import { appendEvent, createLog } from '@eme/server/core/logs/append';
 import { appendEnvelope } from '@eme/server/core/logs/append-envelope';
-import { headOf, storeRevision } from '@eme/server/features/chat/group-revisions';
+import { headOf } from '@eme/server/features/chat/group-revisions';
 import { describe, expect, test } from 'vitest';
 import { restoreFrom, takeBackup } from '../hosting/support';
 import { unwrap, type Device } from '../support/device';
-import { addFriend, linesOf, trio } from '../support/groups';
+import { addFriend, linesOf, plant, trio } from '../support/groups';
 import { codeOf, eventually, threeFriends } from '../support/setup';
 import { until } from '../support/until';
 import type { World } from '../support/world';
@@ -32,17 +32,6 @@ async function withMember(world: World, groupId: string, added: Device) {
   const members = [...revision.members, memberOf(added)];
   return { ...revision, seed: undefined, n: revision.n + 1, previousHash: hash, members };
 }
-
-/** The server stores a revision that an honest one would have refused. */
-const plant = (world: World, groupId: string, signed) =>
-  transact(world.db, async (work) =>
-    storeRevision(
-      world.server.context,
-      work,
-      parseRevision(groupId, signed),
-      (await headOf(work.db, groupId))?.revision,
-    ),
-  );
 
 /** The devices that have been given a key to any chat entry that this one sent. */
 const wrappedFor = ({ traffic }: Device) =>

@@ -1,3 +1,6 @@
+import { parseRevision } from '@eme/protocol/features/chat/group-revision';
+import { transact } from '@eme/server/core/database/database';
+import { headOf, storeRevision } from '@eme/server/features/chat/group-revisions';
 import type { Device } from './device';
 import { threeFriends } from './setup';
 import type { World } from './world';
@@ -5,6 +8,17 @@ import type { World } from './world';
 /** A chat as a short story: each message's text, and each line's name. */
 export const linesOf = async (device: Device, chatId: string) =>
   (await device.timeline(chatId)).map((item: any) => item.content?.text ?? item.notice ?? item.type);
+
+/** The server stores a revision that an honest one would have refused. */
+export const plant = (world: World, groupId: string, signed) =>
+  transact(world.db, async (work) =>
+    storeRevision(
+      world.server.context,
+      work,
+      parseRevision(groupId, signed),
+      (await headOf(work.db, groupId))?.revision,
+    ),
+  );
 
 export async function addFriend(world: World, of: Device, name: string) {
   const friend = await world.signUp(name);

@@ -2,6 +2,7 @@ import { chunk, groupBy, unique } from '@eme/protocol/core/collections';
 import type { LogEntry } from '@eme/protocol/core/logs';
 import {
   follows,
+  isUpgrade,
   memberIn,
   parseRevision,
   type Member,
@@ -30,7 +31,7 @@ import { confirmedIn, doubtLinesFor, hasUnconfirmed, linesFor, unconfirmedBeyond
 import { groupHeadKeyOf, type GroupStore } from './group-store';
 import { RevisionChecks, type Step } from './revision-checks';
 
-type Needs = 'userId' | 'platform' | 'store' | 'api' | 'logs' | 'sealer' | 'settings' | 'deviceLists';
+type Needs = 'userId' | 'platform' | 'store' | 'api' | 'logs' | 'sealer' | 'settings' | 'deviceLists' | 'identities';
 
 interface Fetched {
   revisions: ParsedRevision[];
@@ -195,7 +196,7 @@ export class GroupChains {
   /** The server lacks the head that the user's other devices have, so it may be showing an old or a false branch. */
   private doubted(tx: Transaction, group: Group, forkHash: string): Group {
     const user = group.revision.members.filter(({ userId }) => userId === this.core.userId);
-    return { ...group, ...unconfirmedBeyond(user, group.revision, this.checks.isCurrentIn(tx)), forkHash };
+    return { ...group, ...unconfirmedBeyond(user, group.revision, this.checks.isAcceptedIn(tx)), forkHash };
   }
 
   private async extend(tx: Transaction, groupId: string, { revisions, goneIds }: Fetched) {
@@ -227,11 +228,11 @@ export class GroupChains {
         this.groups.keep(
           tx,
           next,
-          unconfirmedBeyond(confirmedIn(mine), next.revision, this.checks.isCurrentIn(tx)).unconfirmedIds,
+          unconfirmedBeyond(confirmedIn(mine), next.revision, this.checks.isAcceptedIn(tx)).unconfirmedIds,
         );
     }
     if (!group || !hasBranched) return;
-    const doubted = { ...group, ...unconfirmedBeyond(confirmedIn(mine), group.revision, this.checks.isCurrentIn(tx)) };
+    const doubted = { ...group, ...unconfirmedBeyond(confirmedIn(mine), group.revision, this.checks.isAcceptedIn(tx)) };
     const forked = { ...doubted, forkHash: hasUnconfirmed(doubted) ? mine.hash : undefined };
     this.groups.put(tx, forked);
     const lines = [...linesFor(confirmedIn(mine), forked, undefined), ...doubtLinesFor(mine, forked)];
@@ -279,12 +280,15 @@ export class GroupChains {
     return fetched;
   }
 
-  /** A signature is judged by its signer's newest device list, and a takeover by the admins' lists. */
+  /** A signature is judged by its signer's newest device list, a takeover by the admins', and a first identity by its owner's. */
   private async learnPeopleIn(parsed: ParsedRevision[]) {
     const revisions = parsed.map(({ revision }) => revision);
     const heads = revisions.flatMap(({ groupId }) => this.groups.table.get(groupId)?.revision ?? []);
     const members = [...revisions, ...unique(heads)].flatMap((revision) => revision.members);
-    const inQuestion = members.filter((member) => member.isAdmin || !this.groups.isCurrent(member));
+    const inQuestion = [
+      ...members.filter((member) => member.isAdmin || member.identity === null || !this.groups.isCurrent(member)),
+      ...revisions.filter(isUpgrade).flatMap((revision) => revision.members),
+    ];
     await Promise.all([
       this.people.ensure(unique(members.map(({ userId }) => userId))),
       this.core.deviceLists.refresh(

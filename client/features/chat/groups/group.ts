@@ -33,6 +33,9 @@ export interface Group {
 /** Whether this is still the person whom a revision named, and not someone who has started over. */
 export type IsCurrent = (member: Member) => boolean;
 
+/** Whether the user has this identity for that person: by its device list, with no change left unanswered. */
+export type IsAccepted = (member: Pick<Member, 'userId' | 'identity'>) => boolean;
+
 export type Line = Pick<ChatNotice, 'notice' | 'userIds' | 'byId'>;
 
 const idsOf = (members: Member[]) => members.map(({ userId }) => userId);
@@ -48,11 +51,11 @@ export const presentIn = (group: Group, isCurrent: IsCurrent) =>
 
 export const hasUnconfirmed = (group: Group) => group.unconfirmedIds.length + group.unconfirmedAdminIds.length > 0;
 
-/** Whoever `revision` names beyond the members and admins in `known`. */
-export function unconfirmedBeyond(known: Member[], revision: Revision, isCurrent: IsCurrent) {
+/** Whoever `revision` names beyond the members and admins in `known`. A missing identity is no blank for the signer to fill. */
+export function unconfirmedBeyond(known: Member[], revision: Revision, isAccepted: IsAccepted) {
   const knownAs = ({ userId, identity }: Member) => {
     const member = memberIn({ members: known }, userId);
-    return member && (member.identity === identity || (member.identity === null && isCurrent(member)))
+    return member && (member.identity === identity || (member.identity === null && isAccepted({ userId, identity })))
       ? member
       : undefined;
   };
@@ -67,7 +70,7 @@ export function advanced(
   group: Group,
   { revision, hash }: ParsedRevision,
   provenAs: Authority | undefined,
-  isCurrent: IsCurrent,
+  isAccepted: IsAccepted,
 ): Group {
   const goneIds = group.goneIds.filter((userId) => memberIn(revision, userId));
   const isSettled = (other?: string) =>
@@ -88,7 +91,7 @@ export function advanced(
   const known = confirmedIn(group).map((member) =>
     isSuccessor(member.userId) ? { ...member, isAdmin: true } : member,
   );
-  const doubted = { ...next, ...vouched, ...unconfirmedBeyond(known, revision, isCurrent) };
+  const doubted = { ...next, ...vouched, ...unconfirmedBeyond(known, revision, isAccepted) };
   return hasUnconfirmed(doubted) ? doubted : { ...doubted, forkHash: undefined };
 }
 

@@ -21,7 +21,7 @@ import {
   linesFor,
   unconfirmedBeyond,
   type Group,
-  type IsCurrent,
+  type IsAccepted,
   type Line,
 } from './group';
 import type { GroupStore } from './group-store';
@@ -37,7 +37,7 @@ export interface Step {
  */
 export class RevisionChecks {
   constructor(
-    private readonly core: Pick<Core, 'userId' | 'platform' | 'deviceLists'>,
+    private readonly core: Pick<Core, 'userId' | 'platform' | 'deviceLists' | 'identities'>,
     private readonly groups: GroupStore,
   ) {}
 
@@ -54,12 +54,13 @@ export class RevisionChecks {
     if (signature === 'forged') return undefined;
     const { signer, profileHash, members } = revision;
     const isInvitation = !known && !isUpgrade(revision) && signature === 'listed';
-    const trusted = isInvitation
-      ? members
-      : (known ?? members.filter((member) => member.userId === userId || member.userId === signer.userId));
+    const isAccepted = this.isAcceptedIn(tx);
+    const isEvident = (member: Member) =>
+      member.userId === userId || (member.userId === signer.userId && isAccepted(member));
+    const trusted = isInvitation ? members : (known ?? members.filter(isEvident));
     const group: Group = {
       ...this.taken(tx, next),
-      ...unconfirmedBeyond(trusted, revision, this.isCurrentIn(tx)),
+      ...unconfirmedBeyond(trusted, revision, isAccepted),
       voucher: isInvitation ? signer : undefined,
       profileHash,
       hash,
@@ -91,7 +92,7 @@ export class RevisionChecks {
     if (!authority || signature === 'forged' || (signature === 'doubtful' && !isNamedIdentity)) return undefined;
 
     const provenAs = signature === 'listed' && this.counts(tx, before, revision, authority) ? authority : undefined;
-    const group = advanced(before, next, provenAs, this.isCurrentIn(tx));
+    const group = advanced(before, next, provenAs, this.isAcceptedIn(tx));
     if (!isNamed && !this.namesMe(tx, before.revision)) return { group, lines: [] };
     const known = confirmedIn(before).filter(
       ({ userId }) => !before.goneIds.includes(userId) || memberIn(revision, userId),
@@ -100,8 +101,10 @@ export class RevisionChecks {
     return { group, lines: [...lines, ...doubtLinesFor(before, group)] };
   }
 
-  isCurrentIn(tx: Transaction): IsCurrent {
-    return (member) => this.groups.isCurrent(member, tx);
+  isAcceptedIn(tx: Transaction): IsAccepted {
+    const { deviceLists, identities } = this.core;
+    return ({ userId, identity }) =>
+      identity === deviceLists.identityOf(userId, tx) && !identities.hasChanged(userId, tx);
   }
 
   /** Newcomers who are named by an identity that they no longer have. Each line offers to let one back in. */
