@@ -111,6 +111,34 @@ describe("only an admin's signature adds someone to a group", () => {
     await eventually(() => bo.session.chat.groups.store.table.get(groupId).unconfirmedIds).toEqual([]);
   });
 
+  test.each(['a removed device', 'a key in the name of an admin who has started over'])(
+    'an accomplice whom %s puts first in line takes over only once the user confirms it',
+    async (by) => {
+      const { world, ada, bo, cy, groupId } = await trio();
+      const spy = await world.signUp('Spy');
+      const stolen = by === 'a removed device' ? await world.approvedDevice(ada) : undefined;
+      const after = async (members) => ({ ...(await withMember(world, groupId, spy)), members });
+      const coup = signedBy(stolen ?? spy, await after([cy, bo, ada].map((each) => memberOf(each))), ada);
+      for (const device of [stolen, bo, cy]) device?.setOnline(false);
+      if (stolen) unwrap(await ada.session.trust.devices.remove(stolen.core.deviceId));
+      await ada.kill();
+      if (!stolen) await world.startedOverDevice(ada);
+      await plant(world, groupId, coup);
+      const taken = [memberOf(cy, true), ...JSON.parse(coup.json).members.slice(1)];
+      await plant(world, groupId, signedBy(cy, await after(taken)));
+      await plant(world, groupId, signedBy(cy, await withMember(world, groupId, spy)));
+      await bo.reconnect();
+      const { groups } = bo.session.chat;
+      await until(() => groups.store.table.get(groupId).revision.n === 4);
+      await expectNothingFor(spy, bo, groupId);
+      expect(bo.chat(groupId).adminIds).toEqual([]);
+      expect(await linesOf(bo, groupId)).toContain('unconfirmed-admin');
+
+      unwrap(await groups.confirm(groupId, groups.store.table.get(groupId)));
+      expect(bo.chat(groupId).adminIds).toEqual([cy.id]);
+    },
+  );
+
   test('after a device is removed, its owner signs the head again for the members who had not seen it', async () => {
     const { world, ada, bo, groupId, change } = await trio();
     const [tablet, dina] = [await world.approvedDevice(ada), await addFriend(world, ada, 'Dina Moe')];

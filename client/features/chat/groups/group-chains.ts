@@ -178,9 +178,9 @@ export class GroupChains {
         : this.checks.first(tx, next, known));
       // The user's other devices have checked this one already, perhaps while its signer could still be checked.
       if (next.hash === shared?.hash) {
-        const { unconfirmedIds, unconfirmedAdminIds } = shared;
+        const { n: _n, hash: _hash, ...doubts } = shared;
         const lines = step?.lines.filter(({ notice }) => !notice.startsWith('unconfirmed')) ?? [];
-        step = { group: { ...this.checks.taken(tx, next), unconfirmedIds, unconfirmedAdminIds }, lines };
+        step = { group: { ...this.checks.taken(tx, next), ...doubts }, lines };
       }
       if (!step) continue;
       group = step.group;
@@ -196,7 +196,12 @@ export class GroupChains {
   /** The server lacks the head that the user's other devices have, so it may be showing an old or a false branch. */
   private doubted(tx: Transaction, group: Group, forkHash: string): Group {
     const user = group.revision.members.filter(({ userId }) => userId === this.core.userId);
-    return { ...group, ...unconfirmedBeyond(user, group.revision, this.checks.isAcceptedIn(tx)), forkHash };
+    return {
+      ...group,
+      ...unconfirmedBeyond(user, group.revision, this.checks.isAcceptedIn(tx)),
+      forkHash,
+      hasUnprovenOrder: true,
+    };
   }
 
   private async extend(tx: Transaction, groupId: string, { revisions, goneIds }: Fetched) {
@@ -221,7 +226,7 @@ export class GroupChains {
       const step = isShared
         ? undefined
         : await (group ? this.checks.next(tx, group, next) : this.checks.first(tx, next));
-      if (isShared) group = this.checks.taken(tx, next);
+      if (isShared) group = { ...this.checks.taken(tx, next), hasUnprovenOrder: true };
       else if (step) group = step.group;
       hasBranched ||= step !== undefined;
       if (step)

@@ -25,6 +25,7 @@ export const groupHeadKeyOf = defineSettingFamily(
     hash: hashSchema,
     unconfirmedIds: z.array(idSchema),
     unconfirmedAdminIds: z.array(idSchema),
+    hasUnprovenOrder: z.boolean().optional(),
   }),
   { narrower: 'set' },
 );
@@ -91,7 +92,7 @@ export class GroupStore {
   put(tx: Transaction, group: Group) {
     const { settings, userId } = this.core;
     const { groupId, n } = group.revision;
-    const { hash, unconfirmedIds, unconfirmedAdminIds, forkHash } = group;
+    const { hash, unconfirmedIds, unconfirmedAdminIds, hasUnprovenOrder, forkHash } = group;
     const before = this.table.get(groupId, tx);
     this.table.put(tx, groupId, group);
     const present = this.presentIn(group, tx);
@@ -104,7 +105,7 @@ export class GroupStore {
     const shared = settings.get(groupHeadKeyOf(groupId), tx);
     const isSharedHead = shared?.hash === before?.hash || shared?.hash === forkHash;
     if (group.hasBeenMember && (!shared || n > shared.n || isSharedHead))
-      settings.edit(tx, groupHeadKeyOf(groupId), { n, hash, unconfirmedIds, unconfirmedAdminIds });
+      settings.edit(tx, groupHeadKeyOf(groupId), { n, hash, unconfirmedIds, unconfirmedAdminIds, hasUnprovenOrder });
     tx.afterCommit(() => this.changed.emit(groupId));
   }
 

@@ -15,6 +15,8 @@ export interface Group {
   /** Members and admins that the head names without proof. They count once the user or a later admin confirms them. */
   unconfirmedIds: string[];
   unconfirmedAdminIds: string[];
+  /** No admin has vouched for the members' order and roles since an unproven revision, so they entitle nobody to take over. */
+  hasUnprovenOrder?: boolean;
   /** Members whose accounts are deleted, by the server's word. */
   goneIds: string[];
   /** The last admin who vouched for the whole group, and the profile that they named. */
@@ -80,6 +82,7 @@ export function advanced(
     revision,
     hash,
     goneIds,
+    hasUnprovenOrder: provenAs === undefined || (provenAs !== 'admin' && group.hasUnprovenOrder),
     withheldHash: isSettled(group.withheldHash) ? undefined : group.withheldHash,
   };
   const vouched = provenAs === 'admin' && { voucher: revision.signer, profileHash: revision.profileHash };

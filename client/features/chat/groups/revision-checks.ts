@@ -33,7 +33,8 @@ export interface Step {
 
 /**
  * Decides what a revision is worth. A forged one is ignored. One whose signer can no longer be checked, or whose
- * device has since been removed, is followed so that the group does not get stuck, but it adds nobody by itself.
+ * device has since been removed, is followed so that the group does not get stuck, but it adds nobody by itself,
+ * and nobody takes over on the strength of it.
  */
 export class RevisionChecks {
   constructor(
@@ -58,9 +59,11 @@ export class RevisionChecks {
     const isEvident = (member: Member) =>
       member.userId === userId || (member.userId === signer.userId && isAccepted(member));
     const trusted = isInvitation ? members : (known ?? members.filter(isEvident));
+    const keepsAdmins = known?.every((member) => !member.isAdmin || memberIn(revision, member.userId)?.isAdmin);
     const group: Group = {
       ...this.taken(tx, next),
       ...unconfirmedBeyond(trusted, revision, isAccepted),
+      hasUnprovenOrder: !isInvitation && !(signature === 'listed' && keepsAdmins),
       voucher: isInvitation ? signer : undefined,
       profileHash,
       hash,
@@ -119,7 +122,7 @@ export class RevisionChecks {
     const { userId } = next.signer;
     // That an admin's account is deleted is only the server's word, so it makes nobody else an admin here.
     const members = this.groups.presentIn(userId === this.core.userId ? before : { ...before, goneIds: [] }, tx);
-    if (authority === 'succession') return successorIn(members)?.userId === userId;
+    if (authority === 'succession') return !before.hasUnprovenOrder && successorIn(members)?.userId === userId;
     const isAdmin = memberIn({ members }, userId)?.isAdmin === true;
     const namesSuccessor = next.members.some(
       (member) => member.isAdmin && !memberIn(before.revision, member.userId)?.isAdmin,
