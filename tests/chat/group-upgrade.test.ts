@@ -101,6 +101,18 @@ describe('a group that 0.1.0 stored', () => {
     expect(await linesOf(ada, groupId)).toContain('unconfirmed');
   });
 
+  test('shows a waiting message from someone whom a device did not know under a warning, and takes nothing else', async () => {
+    const { ada, cy, dina, groupId } = await beforeUpgrade();
+    const admits = ({ id: senderId }, name: string) =>
+      cy.core.store.transact((tx) =>
+        cy.session.chat.readers.admits(tx, cy.chat(groupId), { version: 1, class: name, senderId }),
+      );
+    const before = await linesOf(cy, groupId);
+    expect([await admits(ada, 'message'), await admits(ada, 'reaction')]).toEqual([true, true]);
+    expect([await admits(dina, 'message'), await admits(dina, 'reaction')]).toEqual([true, false]);
+    expect(await linesOf(cy, groupId)).toEqual([...before, 'unconfirmed-sender']);
+  });
+
   test('is no longer a request for someone whose invitation was withdrawn', async () => {
     const { ada, eve, groupId } = await beforeUpgrade();
     for (const device of [ada, eve]) await device.reconnect();

@@ -159,6 +159,20 @@ describe('repair', () => {
     expect(tablet.traffic.join()).toContain('"reason":"dormant"');
   });
 
+  test('an edit arrives although its device was removed before the reader came online', async () => {
+    const { world, ada, bo, chatId } = await twoFriends();
+    const tablet = await world.approvedDevice(ada);
+    await ada.say(chatId, 'at 6');
+    await bo.message(chatId, 'at 6');
+    bo.setOnline(false);
+    unwrap(await tablet.session.chat.edits.edit(chatId, await tablet.message(chatId, 'at 6'), { text: 'at 7' }));
+    await ada.message(chatId, 'at 7');
+    tablet.setOnline(false);
+    unwrap(await ada.session.trust.devices.remove(tablet.core.deviceId));
+    await bo.reconnect();
+    await eventually(() => bo.texts(chatId)).toEqual(['at 7']);
+  });
+
   test('after 30 days the sender no longer answers, and the gap stays', async () => {
     const { world, ada, bo, chatId } = await twoFriends();
     ada.faults.incoming = (frame) => (frame.type === 'repair' ? [] : [frame]);

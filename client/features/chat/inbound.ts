@@ -71,7 +71,9 @@ export class Inbound {
 
     const opened = await core.sealer.open(delivery, { class: name, scope: chatId }, this.arrivals.schemaOf(name), tx);
     // Of what a removed device sends, only a message is shown, since its date is only the server's word.
-    if (!opened.ok && opened.reason === 'removed_device' && name !== 'message') return;
+    // An edit or a deletion may be from before the removal, and then the sender's other devices can tell.
+    if (!opened.ok && opened.reason === 'removed_device' && name !== 'message')
+      return this.repair.noteMissed(tx, chatId, delivery.header, entry);
     if (!opened.ok && opened.reason !== 'removed_device') {
       const why = { senderId, reason: opened.reason, json: opened.json, expiresAt };
       const canBeRepaired = 'reason' in delivery.wrap || opened.reason === 'key_destroyed';

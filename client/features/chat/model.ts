@@ -89,6 +89,7 @@ export interface ChatNotice extends ItemBase {
     | 'let-back-in'
     | 'unconfirmed'
     | 'unconfirmed-admin'
+    | 'unconfirmed-sender'
     | 'forked'
     | 'withheld'
     | 'described'

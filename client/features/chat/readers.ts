@@ -2,6 +2,7 @@ import type { EnvelopeHeader } from '@eme/protocol/core/envelope/format';
 import { Refusal } from '@eme/protocol/core/errors';
 import { pairIdOf } from '@eme/protocol/core/ids';
 import { memberIn } from '@eme/protocol/features/chat/group-revision';
+import { hasTarget, type ChatClass } from '@eme/protocol/features/chat/messages';
 import type { Core } from '../../core/core';
 import type { Transaction } from '../../core/store/transaction';
 import type { Chats } from './chats';
@@ -86,8 +87,9 @@ export class Readers {
     const namesRevision = addressed?.length === 64;
     if (chat.type === 'direct') return chat.memberIds.includes(senderId) && !namesRevision;
     if (pairIdOf(this.core.userId, senderId) === chat.id) return false;
-    // A deletion reaches only its sender's own message, and version 0.1.0 knew no revisions.
-    if (header.class === 'deletion' || (header.version === 1 && addressed === undefined)) return true;
+    // A deletion reaches only its sender's own message.
+    if (header.class === 'deletion') return true;
+    if (header.version === 1 && addressed === undefined) return this.admitsVersion1(tx, chat, header);
     const group = this.groups.table.get(chat.id, tx);
     if (!group || !namesRevision) return false;
 
@@ -102,6 +104,18 @@ export class Readers {
     if (!named || named.revision.n < group.logIsAt || named.unconfirmedIds.includes(senderId)) return false;
     const member = memberIn(named.revision, senderId);
     return member !== undefined && this.groups.isCurrent(member, tx);
+  }
+
+  /**
+   * Version 0.1.0 knew no revisions. A stranger may have joined while this device was away, and nothing could repair
+   * their message, so it is shown under a warning. Their reactions and pins are left out.
+   */
+  private async admitsVersion1(tx: Transaction, chat: Chat, { senderId, class: name }: EnvelopeHeader) {
+    const earlierIds = this.groups.table.get(chat.id, tx)?.earlierIds ?? [];
+    if (chat.memberIds.includes(senderId) || earlierIds.includes(senderId)) return true;
+    if (name !== 'message') return hasTarget(name as ChatClass);
+    await this.groups.write(tx, chat.id, [{ notice: 'unconfirmed-sender', userIds: [senderId] }]);
+    return true;
   }
 
   /** Whether this person, as they are now, was among those whom a header addressed, and may still read. */

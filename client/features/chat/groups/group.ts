@@ -28,6 +28,8 @@ export interface Group {
   withheldHash?: string;
   /** The revisions after this number were fetched ahead of the log, which may still hold messages from members since removed. */
   logIsAt?: number;
+  /** The members that this device knew in version 0.1.0, whose messages from then may still be waiting. */
+  earlierIds?: string[];
   /** False for someone who has started over and has not been let back in. */
   hasBeenMember: boolean;
 }

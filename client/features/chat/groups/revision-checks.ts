@@ -64,6 +64,7 @@ export class RevisionChecks {
       ...this.taken(tx, next),
       ...unconfirmedBeyond(trusted, revision, isAccepted),
       hasUnprovenOrder: !isInvitation && !(signature === 'listed' && keepsAdmins),
+      earlierIds: known?.map((member) => member.userId),
       voucher: isInvitation ? signer : undefined,
       profileHash,
       hash,
