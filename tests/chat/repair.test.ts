@@ -96,7 +96,8 @@ describe('repair', () => {
     await ada.say(groupId, 'for the old Cy');
     const newCy = await world.startedOverDevice(cy);
     const dina = await addFriend(world, ada, 'Dina Moe');
-    unwrap(await change(ada, { type: 'add', userIds: [dina.id, cy.id] }));
+    unwrap(await change(ada, { type: 'add', userIds: [dina.id] }));
+    unwrap(await ada.session.chat.groups.letBackIn(groupId, cy.id));
     await bo.say(groupId, 'from Bo');
     const keys = [await ada.message(groupId, 'for the old Cy'), await ada.message(groupId, 'from Bo')].map(
       ({ key }) => key,
