@@ -1,7 +1,7 @@
 import { storedFormOf } from '@eme/client/features/chat/index';
 import { contentBaseSchema } from '@eme/protocol/features/chat/content';
 import fc from 'fast-check';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 import { z } from 'zod';
 import { unwrap, type Device } from '../support/device';
 import { codeOf, eventually, twoFriends } from '../support/setup';
@@ -113,6 +113,31 @@ describe('merging history', () => {
       }),
       { seed: 7, numRuns: 60 },
     );
+  });
+
+  test('removing the last message of a chat in which only I write reads none of its older pages', async () => {
+    const { ada, chatId } = await twoFriends();
+    const { chats, mergeHistory, actions } = ada.session.chat;
+    const messages = Array.from({ length: 200 }, (_, index) => {
+      const [id, content] = [chats.newId(), { kind: 'text', text: `${index}` }];
+      return {
+        type: 'message',
+        key: `${id}:${ada.id}`,
+        id,
+        senderId: ada.id,
+        seq: index + 1,
+        at: index,
+        content,
+      } as const;
+    });
+    await ada.core.store.transact((tx) => mergeHistory(tx, chatId, messages));
+    ada.setOnline(false);
+    const range = vi.spyOn(chats.timelines, 'range');
+    unwrap(await actions.deleteForMe(chatId, messages.at(-1).key));
+    expect(Math.min(...range.mock.calls.map(([, , from]) => from))).toBeGreaterThan(
+      (await ada.core.store.transact((tx) => chats.timelines.boundsOf(tx, chatId))).first,
+    );
+    expect(ada.chat(chatId).latest).toMatchObject({ content: { text: '198' } });
   });
 
   test('a message that was deleted here does not come back', async () => {

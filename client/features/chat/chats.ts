@@ -108,7 +108,8 @@ export class Chats {
     await this.timelines.walkBack(tx, chatId, (item) => {
       if (!latest || (latest.type === 'notice' && item.type !== 'notice')) latest = item;
       unread += this.unreadCountOf(item, chat);
-      return item.type !== 'message' || item.seq > chat.mine.read;
+      // With nothing unread it stops at once, or a chat in which only the user writes would be read to its start.
+      return item.type !== 'message' || (item.seq > chat.mine.read && chat.mine.delivered > chat.mine.read);
     });
     this.table.patch(tx, chatId, { latest: latest && this.kinds.snippetOf(latest), unread });
   }
