@@ -34,7 +34,7 @@ const linksOfAdmins = (links: Revision['links'], members: Member[]) =>
 /** What the user can do to a group. Each action needs the server, and resolves once the change shows here. */
 export class Groups {
   constructor(
-    private readonly core: Pick<Core, 'userId' | 'store' | 'api' | 'outbox' | 'deviceLists'>,
+    private readonly core: Pick<Core, 'userId' | 'store' | 'api' | 'outbox' | 'deviceLists' | 'identities'>,
     private readonly relations: Relations,
     private readonly chats: Chats,
     readonly store: GroupStore,
@@ -53,8 +53,17 @@ export class Groups {
 
   /** Admits the identity that this device holds at the tap, and none that the server shows afterwards. */
   letBackIn(groupId: string, userId: string) {
-    const identity = this.core.deviceLists.identityOf(userId);
-    return this.change(groupId, { type: 'add', userIds: [userId], identities: identity ? { [userId]: identity } : {} });
+    const { store, deviceLists, identities } = this.core;
+    const identity = deviceLists.identityOf(userId);
+    return attempt(async () => {
+      if (!identity) throw new Refusal('not_found');
+      await this.make(groupId, { type: 'add', userIds: [userId], identities: { [userId]: identity } });
+      // The tap answers the changed safety number too, but it does not end a verification.
+      await store.transact((tx) => {
+        if (identities.trustIn(userId, tx).verified === undefined && deviceLists.identityOf(userId, tx) === identity)
+          identities.accept(tx, userId, identity, { isVerified: false });
+      });
+    });
   }
 
   /** The user accepts the group as the server shows it, with whoever no admin has signed in. */
