@@ -78,6 +78,7 @@ export const triesIn = (scene: Scene): Record<string, Try | Try[]> => {
     'PUT /devices/{approverId}/answer': asEve('not_found', { approverId: deviceId, commitment: ada.id, nonce: ada.id }),
     'POST /devices/sign-out-reason': asAnyone('bad_signature', { ...scene.dayKey, userId: ada.id }),
     'POST /account/waits/{id}/cancellation': asAnyone('bad_signature', { ...scene.dayKey, userId: ada.id, id: ada.id }),
+    'DELETE /account/waits/{id}': asEve('not_found', { id: ada.id }),
     'POST /account/start-over': asEve('wrong_password', { entry: scene.forgedEntry, password: PASSWORD }),
     'GET /logs': asEve(200, {}, { items: [{ logId: eve.id }] }),
     'POST /logs/read': asEve(

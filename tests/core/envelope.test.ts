@@ -155,6 +155,7 @@ describe('the envelope', () => {
       userIds: [reader.id],
     });
     const delivery = { ...envelope, wrap: envelope.wraps[0] };
+    await reader.core.sealer.prepareToOpen([envelope.header]);
     const open = (given, expected) => reader.core.sealer.open(given, expected, z.number());
 
     expect(await open(delivery, place)).toMatchObject({ ok: true, content: 1 });

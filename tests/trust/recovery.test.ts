@@ -149,3 +149,22 @@ test('when the server gives no settings, a recovered device starts afresh only i
   unwrap(await session.trust.recovery.restore(words, { withoutBackup: true }));
   expect(core.settings.access).toBe('approved');
 });
+
+test('a friend who starts over before the first message is still shown as changed', async () => {
+  const { world, ada, bo } = await twoFriends();
+  await eventually(() => ada.core.identities.trustIn(bo.id).accepted).toBeDefined();
+  await world.startedOverDevice(bo);
+  await eventually(() => ada.session.trust.verification.statusOf(bo.id)).toBe('changed');
+});
+
+test('the device that asked to start over can take that back, and no other waiting device can', async () => {
+  const { world, ada } = await twoFriends();
+  await ada.makePhrase();
+  const [asker, other] = [await world.anotherDevice(ada), await world.anotherDevice(ada)];
+  const { startOver, devices } = asker.session.trust;
+  unwrap(await startOver.begin(asker.credentials.password, []));
+  const [{ id }] = devices.overview.get().waits;
+  expect(await codeOf(other.session.trust.startOver.withdraw(id))).toBe('not_found');
+  unwrap(await startOver.withdraw(id));
+  expect(devices.overview.get().waits).toEqual([]);
+});

@@ -1,4 +1,4 @@
-import { startOverEndpoint } from '@eme/protocol/features/trust/waits';
+import { startOverEndpoint, withdrawWaitEndpoint } from '@eme/protocol/features/trust/waits';
 import type { Core } from '../../core/core';
 import { attempt } from '../../core/result';
 import type { StoredValue } from '../../core/store/stored-value';
@@ -35,6 +35,11 @@ export class StartOver {
       await this.devices.fetch();
       return dueAt;
     });
+  }
+
+  /** Takes back what this device asked for, while it still waits. */
+  withdraw(waitId: string) {
+    return attempt(() => this.core.api.call(withdrawWaitEndpoint, { id: waitId }).finally(this.devices.fetch));
   }
 
   private async keepFriends() {

@@ -3,6 +3,7 @@ import { attempt } from '../../core/result';
 import type { Relations } from '../people';
 import { Approvals } from './approvals';
 import { cancelWait, type CancelProof } from './cancel-wait';
+import { meetFriends } from './meet-friends';
 import { OwnDevices } from './own-devices';
 import { Recovery } from './recovery';
 import { raiseSignInNotices } from './sign-in-notices';
@@ -33,6 +34,7 @@ export function createTrust(core: Pick<Core, Needs>, relations: Relations) {
   const approvals = new Approvals(core, devices);
   const recovery = new Recovery(core, devices);
   raiseSignInNotices(core, devices);
+  meetFriends(core, relations);
   const sources = [
     settings.values,
     ...[settings.approval, deviceLists.table, devices.overview, devices.seenIds, approvals.exchanges].map(

@@ -63,3 +63,12 @@ export const signOutReasonEndpoint = defineEndpoint({
   input: signedSchema,
   reply: signOutReasonSchema,
 });
+
+export const withdrawWaitEndpoint = defineEndpoint({
+  method: 'DELETE',
+  path: '/account/waits/:id',
+  summary: 'Take back a waiting change that the calling device asked for',
+  access: 'device',
+  input: z.object({ id: idSchema }),
+  reply: z.object({}),
+});

@@ -7,14 +7,19 @@ import {
   takeRecoveryWrapsEndpoint,
 } from '@eme/protocol/features/trust/api';
 import { answerApprovalEndpoint, offerApprovalEndpoint } from '@eme/protocol/features/trust/approvals';
-import { cancelWaitEndpoint, signOutReasonEndpoint, startOverEndpoint } from '@eme/protocol/features/trust/waits';
+import {
+  cancelWaitEndpoint,
+  signOutReasonEndpoint,
+  startOverEndpoint,
+  withdrawWaitEndpoint,
+} from '@eme/protocol/features/trust/waits';
 import type { ServerFeature } from '../../core/context';
 import { answerApproval, dropFinishedApprovals, offerApproval } from './approvals';
 import { guardPhrases, takeRecoveryWraps } from './phrases';
 import { endSignIn, overviewOf, renameDevice, signOutReasonOf } from './sign-ins';
 import { trustMigrations } from './tables';
 import { askToDelete, askToStartOver, makeDueChanges } from './start-over';
-import { cancelWait } from './waits';
+import { cancelWait, withdrawWait } from './waits';
 
 const done = (work: Promise<unknown>) => work.then(() => ({}));
 
@@ -31,6 +36,7 @@ export const trustFeature: ServerFeature = {
     router.on(startOverEndpoint, (request, caller) => askToStartOver(context, caller, request));
     router.on(deleteAccountEndpoint, ({ password }, caller) => askToDelete(context, caller, password));
     router.on(cancelWaitEndpoint, (signed, _caller, { request }) => done(cancelWait(context, request.ip, signed)));
+    router.on(withdrawWaitEndpoint, ({ id }, caller) => done(withdrawWait(context, caller, id)));
 
     context.hooks.listExtending.add((work, extension) => guardPhrases(context, work, extension));
     context.hooks.devicesChanged.add(dropFinishedApprovals);

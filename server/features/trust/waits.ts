@@ -7,7 +7,7 @@ import { transact, type Database, type Work } from '../../core/database/database
 import { deviceListOf } from '../../core/devices/queries';
 import { lockLogs } from '../../core/logs/append';
 import { newId } from '../../core/random';
-import { announceSignIns } from '../../core/sessions';
+import { announceSignIns, type DeviceCaller } from '../../core/sessions';
 import { confirmOwner } from '../account/passwords';
 
 export const listWaits = (db: Database, userId: string): Promise<Wait[]> =>
@@ -58,4 +58,10 @@ export async function cancelWait(context: Context, address: string, request: z.i
     await work.db.updateTable('devices').set({ cancelledAt: context.now() }).where('id', '=', signerId).execute();
     work.afterCommit(() => announceSignIns(context, userId));
   });
+}
+
+export async function withdrawWait(context: Context, { userId, deviceId }: DeviceCaller, id: string) {
+  const own = context.db.deleteFrom('waits').where('id', '=', id).where('deviceId', '=', deviceId);
+  if (!(await own.returning('id').executeTakeFirst())) throw new Refusal('not_found');
+  announceSignIns(context, userId);
 }

@@ -45,10 +45,17 @@ function ThreeWaysOn({ isFinishing }: { isFinishing: boolean }) {
     <>
       <StepIntro icon={MonitorSmartphone} heading={t('waitingTitle')} text={t('waitingHint')} />
       {asked && (
-        <NoticeStrip
-          icon={History}
-          text={t(asked.kind === 'deletion' ? 'deletionDue' : 'startOverDue', { when: when(asked.dueAt) })}
-        />
+        <>
+          <NoticeStrip
+            icon={History}
+            text={t(asked.kind === 'deletion' ? 'deletionDue' : 'startOverDue', { when: when(asked.dueAt) })}
+          />
+          <Button
+            look="neutral"
+            label={t('withdraw')}
+            onPress={() => runAction(() => trust.startOver.withdraw(asked.id))}
+          />
+        </>
       )}
       <CardSection padded title={t('withOtherDevice')}>
         {approverIds.length === 0 && <Txt aria-live="polite">{t(hint)}</Txt>}
@@ -66,7 +73,7 @@ function ThreeWaysOn({ isFinishing }: { isFinishing: boolean }) {
           label={recoveryTexts('usePhrase')}
           onPress={() => goTo('UsePhrase')}
         />
-        <Button look="text" label={recoveryTexts('startOver')} onPress={() => goTo('StartOver')} />
+        {!asked && <Button look="text" label={recoveryTexts('startOver')} onPress={() => goTo('StartOver')} />}
       </CardSection>
     </>
   );

@@ -9,6 +9,7 @@ import { copyText } from '@/components/copy-text';
 import { NoticeStrip } from '@/components/NoticeStrip';
 import { TextField } from '@/components/TextField';
 import { runAction } from '@/components/toasts';
+import { useConfirmLeave } from '@/components/use-confirm-leave';
 import { useSession } from '@/core/session';
 import { Slot } from '@/core/Slot';
 import { StepScreen } from '@/features/account';
@@ -83,6 +84,7 @@ export function RecoveryPhrase() {
   const { recovery } = useSession().trust;
   const [phrase, setPhrase] = useState<NewPhrase>();
   const [isChecking, setChecking] = useState(false);
+  useConfirmLeave(phrase !== undefined, t('notFinished'));
 
   function create() {
     setChecking(false);
