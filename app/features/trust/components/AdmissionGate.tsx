@@ -68,11 +68,7 @@ function ThreeWaysOn({ isFinishing }: { isFinishing: boolean }) {
       </CardSection>
       <CardSection padded title={t('withoutOtherDevice')}>
         <Txt>{t(hasPhrase ? 'phraseWay' : 'noPhraseWay')}</Txt>
-        <Button
-          look={hasPhrase ? 'outline' : 'neutral'}
-          label={recoveryTexts('usePhrase')}
-          onPress={() => goTo('UsePhrase')}
-        />
+        {hasPhrase && <Button look="outline" label={recoveryTexts('usePhrase')} onPress={() => goTo('UsePhrase')} />}
         {!asked && <Button look="text" label={recoveryTexts('startOver')} onPress={() => goTo('StartOver')} />}
       </CardSection>
     </>
