@@ -170,8 +170,10 @@ describe('repair', () => {
     await ada.message(chatId, 'at 7');
     tablet.setOnline(false);
     unwrap(await ada.session.trust.devices.remove(tablet.core.deviceId));
+    // This makes Bo fetch the list with the removal before he opens the edit.
+    await ada.say(chatId, 'see you');
     await bo.reconnect();
-    await eventually(() => bo.texts(chatId)).toEqual(['at 7']);
+    await eventually(() => bo.texts(chatId)).toEqual(['at 7', 'see you']);
   });
 
   test('after 30 days the sender no longer answers, and the gap stays', async () => {
