@@ -37,6 +37,25 @@ test('pins, archives, marks and mutes made offline on two devices end the same o
   }
 });
 
+test('a chat is marked while a message or an edit of its last one is unsent, or a message is held', async () => {
+  const { world, ada, bo, chatId } = await twoFriends();
+  const { outbound, edits } = ada.session.chat;
+  const mark = () => listOf(ada).marksOf(chatId).unsent;
+  async function offline(write: () => Promise<unknown>) {
+    ada.setOnline(false);
+    unwrap(await write());
+    expect(mark()).toBe('sending');
+    ada.setOnline(true);
+    await eventually(mark).toBeUndefined();
+  }
+  await offline(() => outbound.send(chatId, { kind: 'text', text: 'one' }));
+  await offline(async () => edits.edit(chatId, await ada.message(chatId, 'one'), { text: 'two' }));
+
+  await world.startedOverDevice(bo);
+  unwrap(await outbound.send(chatId, { kind: 'text', text: 'is that you?' }));
+  await eventually(mark).toBe('waiting');
+});
+
 test('a new message brings an archived chat back, unless it is muted', async () => {
   const { world, ada, bo, cy, withBo, withCy } = await twoChats();
   for (const chatId of [withBo, withCy]) unwrap(await listOf(ada).setArchived(chatId, true));

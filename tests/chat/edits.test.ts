@@ -2,7 +2,7 @@ import { DAY, MINUTE } from '@eme/protocol/core/time';
 import { expect, test } from 'vitest';
 import { unwrap, type Device } from '../support/device';
 import { ciphertextsIn, linesOf, noticeTextsOf, searchOn } from '../support/messages';
-import { codeOf, eventually, twoFriends } from '../support/setup';
+import { codeOf, eventually, threeFriends, twoFriends } from '../support/setup';
 import { holdsTraceOf, storedRecordsOf } from '../support/traces';
 
 const edit = async (device: Device, chatId, from: string, text: string) =>
@@ -39,6 +39,18 @@ test('of edits made offline the last is sent, and someone who was away is told o
   bo.setOnline(true);
   await eventually(() => noticeTextsOf(bo)).toEqual(['three']);
   expect(await bo.texts(chatId)).toEqual(['three']);
+});
+
+test('a message that is forwarded while its edit waits goes with the new words', async () => {
+  const { ada, bo, cy, chatId } = await threeFriends();
+  await ada.say(chatId, 'Storgata 1');
+  ada.setOnline(false);
+  unwrap(await edit(ada, chatId, 'Storgata 1', 'Storgata 2'));
+  const withCy = ada.chatIdWith(cy);
+  unwrap(await ada.session.chat.forwarding.forward([await ada.message(chatId, 'Storgata 1')], [withCy]));
+  ada.setOnline(true);
+  await bo.message(chatId, 'Storgata 2');
+  await eventually(async () => (await cy.texts(withCy)).at(-1)).toBe('Storgata 2');
 });
 
 test('deleting erases every version from the server', async () => {

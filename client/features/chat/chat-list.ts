@@ -5,6 +5,7 @@ import type { Core } from '../../core/core';
 import { attempt } from '../../core/result';
 import type { Transaction } from '../../core/store/transaction';
 import type { Chats } from './chats';
+import type { Edits } from './edits';
 import { archivedChatKeyOf, markedUnreadKeyOf, muteKeyOf, pinnedChatKeyOf } from './list-settings';
 import { chatIdOfQueue, type Chat } from './model';
 import type { Receipts } from './receipts';
@@ -18,6 +19,7 @@ export class ChatList {
     private readonly core: Pick<Core, 'clock' | 'lifetime' | 'store' | 'settings' | 'outbox'>,
     private readonly chats: Chats,
     private readonly receipts: Receipts,
+    private readonly edits: Edits,
   ) {
     core.settings.values.subscribe(() => this.tickWhenAMuteEnds());
   }
@@ -67,6 +69,8 @@ export class ChatList {
       isUnread: this.isUnread(chatId),
       isMuted,
       mutedUntil: isMuted && typeof mute === 'number' ? mute : undefined,
+      /** How it stands with the user's words that the server does not have yet. */
+      unsent: chat && this.unsentStateOf(chat),
     };
   }
 
@@ -119,6 +123,12 @@ export class ChatList {
   private isArchivedAt(chatId: string, activeAt = 0) {
     const archivedAt = this.core.settings.get(archivedChatKeyOf(chatId));
     return archivedAt !== undefined && (activeAt <= archivedAt || this.chats.isMuted(chatId));
+  }
+
+  private unsentStateOf({ id, latest }: Chat) {
+    const states = this.chats.unsentIn(id).map(({ state }) => state);
+    if (latest && this.edits.unsent(latest.key)) states.push('sending');
+    return (['failed', 'waiting', 'sending'] as const).find((state) => states.includes(state));
   }
 
   /** By chat, when its last unsent message was written. */

@@ -70,13 +70,14 @@ export function createChat(core: Core, people: People, relations: Relations) {
   new RepairAnswers(core, chats, groupStore, resealing, channel);
   new ChatRestore(core, { relations, chats, chains, requests, outbound, resealing });
   const searchIndex = new SearchIndex(core, chats, kinds);
+  const edits = new Edits(core, chats, arrivals, outbound);
   takeSignedDeletions(core, arrivals);
   writeIdentityLines(core, chats);
   releaseHeldArrivals(core, arrivals);
   return {
     kinds,
     chats,
-    list: new ChatList(core, chats, receipts),
+    list: new ChatList(core, chats, receipts, edits),
     deletion: new ChatDeletion(core, chats, drafts),
     requests,
     receipts,
@@ -84,8 +85,8 @@ export function createChat(core: Core, people: People, relations: Relations) {
     typing,
     outbound,
     actions: new MessageActions(core, chats, outbound, new Removals(core, chats, channel)),
-    edits: new Edits(core, chats, arrivals, outbound),
-    forwarding: new Forwarding(core, kinds, outbound),
+    edits,
+    forwarding: new Forwarding(core, kinds, outbound, edits),
     pinned: new PinnedMessages(core, chats, arrivals, outbound),
     timers: new Timers(core, chats, outbound),
     expiry: new Expiry(core, chats),

@@ -59,7 +59,7 @@ export class Edits {
       const content = parseOrRefuse(editContentSchema, words);
       this.chats.kinds.check({ ...message.content, ...content });
       this.outbound.checkWritable(chatId);
-      if (content.text === (this.unsent(message.key) ?? message.content).text) return;
+      if (content.text === this.contentOf(message).text) return;
       await store.transact(async (tx) => {
         if ((await this.chats.timelines.find(tx, chatId, message.key))?.item.type !== 'message')
           throw new Refusal('not_found');
@@ -68,6 +68,12 @@ export class Edits {
         this.enqueue(tx, { id: this.chats.newId(), queue: queueOf(message.key), payload });
       });
     });
+  }
+
+  /** What the user sees of a message, and so what they quote and forward. */
+  contentOf({ key, senderId, content }: ChatMessage): ChatMessage['content'] {
+    const edit = senderId === this.core.userId && this.unsent(key);
+    return edit ? { ...content, text: edit.text, mentions: edit.mentions } : content;
   }
 
   /** The edit of this message that the server does not have yet. */

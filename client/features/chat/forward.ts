@@ -3,6 +3,7 @@ import { Refusal } from '@eme/protocol/core/errors';
 import { MAX_FORWARD_CHATS, MAX_SELECTED_MESSAGES } from '@eme/protocol/features/chat/messages';
 import type { Core } from '../../core/core';
 import { attempt } from '../../core/result';
+import type { Edits } from './edits';
 import type { MessageKinds } from './kinds';
 import type { ChatMessage } from './model';
 import type { Outbound } from './outbound';
@@ -13,6 +14,7 @@ export class Forwarding {
     private readonly core: Pick<Core, 'store'>,
     private readonly kinds: MessageKinds,
     private readonly outbound: Outbound,
+    private readonly edits: Edits,
   ) {}
 
   canForward({ content }: ChatMessage) {
@@ -26,7 +28,8 @@ export class Forwarding {
       if (chatIds.length > MAX_FORWARD_CHATS || messages.length > MAX_SELECTED_MESSAGES) throw new Refusal('too_large');
       if (!messages.every((message) => this.canForward(message))) throw new Refusal('invalid');
       for (const chatId of chatIds) this.outbound.checkWritable(chatId);
-      for (const { content } of [...messages].sort((a, b) => a.seq - b.seq)) {
+      const contents = [...messages].sort((a, b) => a.seq - b.seq).map((message) => this.edits.contentOf(message));
+      for (const content of contents) {
         const copy = { ...content, replyTo: undefined, mentions: undefined, forwarded: true as const };
         const kind = this.kinds.of(content);
         for (const chatId of unique(chatIds)) {

@@ -3,6 +3,7 @@ import { SNIPPET_CHARACTERS, type Chat } from '@eme/client/features/chat/model';
 import { firstCharacters, toOneLine } from '@eme/protocol/core/text';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Clock from 'lucide-react-native/icons/clock';
 import Pin from 'lucide-react-native/icons/pin';
 import { memo } from 'react';
 import { View } from 'react-native';
@@ -63,20 +64,15 @@ function LoadedRow({ chat, onOpen, onMenu }: Actions & { chat: Chat }) {
   const listTexts = useListTexts();
   const dates = useDates();
   const t = useChatTexts();
-  const {
-    outbox,
-    chat: { chats },
-  } = useSession();
-  const hasFailed = useStore(outbox.items.rows, () => chats.unsentIn(chat.id).some(({ state }) => state === 'failed'));
   const title = useChatTitle(chat);
   const snippet = useSnippet(chat);
-  const { activeAt, isMuted, isPinned, isUnread } = useChatMarks(chat.id);
+  const { activeAt, isMuted, isPinned, isUnread, unsent } = useChatMarks(chat.id);
   const time = activeAt === undefined ? '' : dates.brief(activeAt);
   const openMenu = onMenu && (() => onMenu(chat.id));
   const spoken = [
     title,
     isUnread && (chat.unread > 0 ? t('unread', { count: chat.unread }) : listTexts('unread')),
-    hasFailed && t('failed'),
+    unsent && t(unsent),
     snippet,
     time,
     isPinned && listTexts('pinned'),
@@ -102,7 +98,8 @@ function LoadedRow({ chat, onOpen, onMenu }: Actions & { chat: Chat }) {
           <View style={styles.marks}>
             {isPinned && <Icon of={Pin} size={16} color="quiet" />}
             {isMuted && <Icon of={BellOff} size={16} color="quiet" />}
-            {hasFailed ? <Icon of={CircleAlert} color="error" /> : <CountBadge count={chat.unread} />}
+            {unsent && unsent !== 'failed' && <Icon of={Clock} size={16} color="quiet" />}
+            {unsent === 'failed' ? <Icon of={CircleAlert} color="error" /> : <CountBadge count={chat.unread} />}
             {isUnread && chat.unread === 0 && <View style={styles.dot} />}
           </View>
         </View>

@@ -4,6 +4,7 @@ import { QuoteBox } from '@/components/QuoteBox';
 import { useSession } from '@/core/session';
 import { useNameOf } from '@/features/people';
 import { useOpenChat } from '../hooks/use-open-chat';
+import { useShownContent } from '../hooks/use-shown-content';
 import { useTimelineItem } from '../hooks/use-timeline-item';
 import { useMessageKinds } from '../message-kinds';
 import { useChatTexts } from '../texts';
@@ -20,13 +21,13 @@ export function MessageQuote({ messageKey, heading, canJump = false }: Props) {
   const { snippetOf } = useMessageKinds();
   const { jumps } = useOpenChat();
   const item = useTimelineItem(messageKey);
+  const content = useShownContent(item);
   const senderId = messageKey.split(':')[1];
   const name = useNameOf(senderId);
   const isOwn = senderId === useSession().userId;
   const title = heading ?? (isOwn ? t('you') : name);
   if (item === undefined) return <QuoteBox title={title} text=" " />;
-  if (item?.type !== 'message')
-    return <QuoteBox title={title} text={t(item?.type === 'deleted' ? 'deleted' : 'notHere')} isGone />;
-  const text = toOneLine(firstCharacters(snippetOf(item.content), 2 * SNIPPET_CHARACTERS));
+  if (!content) return <QuoteBox title={title} text={t(item?.type === 'deleted' ? 'deleted' : 'notHere')} isGone />;
+  const text = toOneLine(firstCharacters(snippetOf(content), 2 * SNIPPET_CHARACTERS));
   return <QuoteBox title={title} text={text} onPress={canJump ? () => jumps.emit(messageKey) : undefined} />;
 }

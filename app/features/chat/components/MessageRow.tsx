@@ -9,6 +9,7 @@ import { Txt } from '@/components/Txt';
 import { useSession } from '@/core/session';
 import { PersonAvatar, usePerson } from '@/features/people';
 import { useOpenChat } from '../hooks/use-open-chat';
+import { useShownContent } from '../hooks/use-shown-content';
 import { useChatTexts } from '../texts';
 import { BubbleWithMenu } from './BubbleWithMenu';
 import { NotDelivered } from './NotDelivered';
@@ -43,15 +44,14 @@ function LiveMessage({ message, isOwn, showsName }: { message: ChatMessage; isOw
     return isOwn && theirs ? statusOf(message, theirs) : undefined;
   });
   const unsentEdit = useStore(outbox.items.rows, () => (isOwn ? chat.edits.unsent(message.key) : undefined));
+  const content = useShownContent(message);
   if (isDeleting) return <Tombstone isOwn text={t('deleting')} />;
   return (
     <>
       <BubbleWithMenu
         subject={{ message }}
         messageKey={message.key}
-        content={
-          unsentEdit ? { ...message.content, text: unsentEdit.text, mentions: unsentEdit.mentions } : message.content
-        }
+        content={content}
         at={message.at}
         authorId={showsName ? message.senderId : undefined}
         isEdited={message.editedAt !== undefined}

@@ -14,6 +14,7 @@ import { Touchable } from '@/components/Touchable';
 import { Txt } from '@/components/Txt';
 import { useSession, useTableRow } from '@/core/session';
 import { useOpenChat } from '../hooks/use-open-chat';
+import { useShownContent } from '../hooks/use-shown-content';
 import { useTimelineItem } from '../hooks/use-timeline-item';
 import { useMessageKinds } from '../message-kinds';
 import { useMessageTexts } from '../message-texts';
@@ -35,7 +36,7 @@ export function PinnedBar({ canWrite }: { canWrite: boolean }) {
   const index = turn.newest === keys[0] ? turn.index % keys.length : 0;
   const key = keys[index];
   const isUnsent = useStore(outbox.items.rows, () => key !== undefined && pinned.isUnsent(chatId, key));
-  const item = useTimelineItem(key);
+  const content = useShownContent(useTimelineItem(key));
   if (key === undefined) return null;
 
   const title = keys.length > 1 ? t('pinnedOf', { number: index + 1, count: keys.length }) : t('pinned');
@@ -56,7 +57,7 @@ export function PinnedBar({ canWrite }: { canWrite: boolean }) {
             {isUnsent ? t('pinning') : title}
           </Txt>
           <Txt size="small" numberOfLines={1} style={styles.line}>
-            {item?.type === 'message' ? toOneLine(snippetOf(item.content)) : ' '}
+            {content ? toOneLine(snippetOf(content)) : ' '}
           </Txt>
         </View>
       </Touchable>

@@ -16,6 +16,7 @@ import { Touchable } from '@/components/Touchable';
 import { Txt } from '@/components/Txt';
 import { useSession } from '@/core/session';
 import { NOTHING_CHOSEN, useOpenChat } from '../hooks/use-open-chat';
+import { useShownContent } from '../hooks/use-shown-content';
 import { useMessageKinds } from '../message-kinds';
 import { useMessageTexts } from '../message-texts';
 import { useChatTexts } from '../texts';
@@ -25,6 +26,7 @@ export function SelectionTick({ message }: { message: ChatMessage }) {
   const t = useMessageTexts();
   const { snippetOf } = useMessageKinds();
   const { state } = useOpenChat();
+  const content = useShownContent(message);
   const isTicked = useStore(state, ({ chosen }) => chosen.some(({ key }) => key === message.key));
 
   function toggle() {
@@ -38,7 +40,7 @@ export function SelectionTick({ message }: { message: ChatMessage }) {
     <Touchable
       role="checkbox"
       aria-checked={isTicked}
-      aria-label={snippetOf(message.content)}
+      aria-label={snippetOf(content)}
       onPress={toggle}
       style={styles.tick}
     >

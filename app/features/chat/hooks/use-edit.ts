@@ -20,7 +20,7 @@ export function useEdit(onRefused: (problem: Problem) => void) {
   }, [item, state]);
 
   if (item?.type !== 'message') return undefined;
-  const text = typed.text ?? (chat.edits.unsent(item.key) ?? item.content).text;
+  const text = typed.text ?? chat.edits.contentOf(item).text;
   const cancel = () => state.setState({ editKey: undefined });
   return {
     key: item.key,

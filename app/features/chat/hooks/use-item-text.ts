@@ -6,6 +6,7 @@ import { useSession } from '@/core/session';
 import { usePeopleTexts } from '@/features/people';
 import { useMessageKinds } from '../message-kinds';
 import { useChatTexts } from '../texts';
+import { useShownContent } from './use-shown-content';
 
 const NAMES_IN_NOTICE = 4;
 
@@ -16,9 +17,10 @@ export function useItemText(item: TimelineItem | undefined): string {
   const [callLineOf] = useFeatureParts('callLineOf');
   const peopleTexts = usePeopleTexts();
   const { userId, people } = useSession();
+  const content = useShownContent(item);
   return useStore(people.profiles.rows, (profiles) => {
     if (!item) return t('noMessages');
-    if (item.type === 'message') return snippetOf(item.content);
+    if (item.type === 'message') return snippetOf(content ?? item.content);
     if (item.type === 'call') return callLineOf?.(item) ?? t('unknownKind');
     if (item.type !== 'notice') return t(item.type === 'deleted' ? 'deleted' : item.reason);
 
