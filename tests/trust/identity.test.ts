@@ -81,6 +81,28 @@ describe('starting over', () => {
     expect(await linesOf(bo, chatId)).toEqual(['before', 'identity-changed', 'identity-changed']);
     expect(bo.session.trust.verification.statusOf(ada.id)).toBe('changed');
   });
+
+  test("a blurb and a mood by another identity stay hidden once the old one is accepted, on the reader's new device too", async () => {
+    const { world, ada, bo } = await twoFriends();
+    await bo.post('so that Bo knows who Ada is');
+    const old = await world.db.selectFrom('deviceLists').selectAll().where('userId', '=', ada.id).executeTakeFirst();
+    const other = await world.startedOverDevice(ada);
+    await other.post('not by Ada');
+    unwrap(await other.blurbs.mood.set({ emoji: '🌞', label: 'nor this' }));
+    const { blurbs, moods } = bo.blurbs.tables;
+    await until(() => blurbs.allOf(ada.id).length > 0 && moods.allOf(ada.id).length > 0);
+    await other.kill();
+    await world.db.updateTable('deviceLists').set(old).where('userId', '=', ada.id).execute();
+    await bo.acceptChange(ada);
+    const shownOn = (device) => [device.blurbText(ada), device.blurbs.feed.moodOf(ada.id)];
+    expect(bo.session.trust.verification.statusOf(ada.id)).toBe('unverified');
+    expect(shownOn(bo)).toEqual([undefined, undefined]);
+
+    const laptop = await world.approvedDevice(bo);
+    await bo.blurbs.reconcile();
+    await laptop.blurbs.tables.catchUp();
+    expect(shownOn(laptop)).toEqual([undefined, undefined]);
+  });
 });
 
 describe('with a recovery phrase', () => {

@@ -39,7 +39,8 @@ export class Copies {
     const rows = [responses, seen, blurbs, moods].flatMap(({ table }): StateRow<unknown>[] => table.all());
     let bytes = 1;
     const content: StateCopy[] = rows
-      .flatMap(({ value, revision }) => (value ? { ...value, revision } : []))
+      // The new device may never meet the identity that sealed a hidden value, so it could not tell.
+      .flatMap(({ value, revision }) => (value && this.trust.mayShow(value) ? { ...value, revision } : []))
       .filter(({ expiresAt = Infinity }) => expiresAt > now + SHORTEST_LIFE_MS)
       .filter((copy) => (bytes += toUtf8(JSON.stringify(copy)).length + 1) <= MAX_COPIES_BYTES);
     if (content.length === 0) return;

@@ -2,7 +2,9 @@ import { DAY_KEY_GRACE_MS, devicesChangedEvent } from '@eme/protocol/core/device
 import { Refusal } from '@eme/protocol/core/errors';
 import { createQueue, Signal } from '../../core/concurrency';
 import type { Core } from '../../core/core';
+import { hasChanged, wasEverOn } from '../../core/keys/who-may-read';
 import type { StoredValue } from '../../core/store/stored-value';
+import type { StateValue } from './state-table';
 
 /** The server takes a replaced key for a while, so keys that were fetched this lately get a post through at the first try. */
 const KEYS_FRESH_FOR_MS = DAY_KEY_GRACE_MS / 2;
@@ -51,9 +53,15 @@ export class DeviceTrust {
     return this.core.deviceLists.own?.removedIds.includes(ownDeviceId) ?? false;
   }
 
-  /** Nothing shows from someone whose safety number has changed, until the user has answered that. */
-  mayShow(userId: string) {
-    return !this.core.identities.hasChanged(userId);
+  /**
+   * Nothing shows from someone whose safety number has changed, until the user has answered that. The answer is about one
+   * identity, so what was sealed under another stays hidden.
+   */
+  mayShow({ ownerId, senderDeviceId }: Pick<StateValue<unknown>, 'ownerId' | 'senderDeviceId'>) {
+    if (ownerId === this.core.userId) return true;
+    const person = this.core.identities.trustIn(ownerId);
+    if (hasChanged(person)) return false;
+    return person.former.length === 0 || (person.list !== undefined && wasEverOn(person.list, senderDeviceId));
   }
 
   /** Does ahead of time the work that sealing to these people needs. */

@@ -70,6 +70,6 @@ export class Feed {
 
   mayShow(value: StateValue<unknown>) {
     if (value.ownerId === this.core.userId) return true;
-    return isContact(this.relations.table.get(value.ownerId)) && this.trust.mayShow(value.ownerId);
+    return isContact(this.relations.table.get(value.ownerId)) && this.trust.mayShow(value);
   }
 }
