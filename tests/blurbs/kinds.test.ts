@@ -18,6 +18,14 @@ async function respond(world, author: Device, reader: Device, action: 'answer' |
 }
 
 describe('plans', () => {
+  test('the author is told when a new blurb would hide a live plan from some of its readers', async () => {
+    const { ada, bo, cy } = await threeFriends();
+    await ada.post('Climbing', named('only', bo), { plan: {} });
+    await ada.post('Only a note', named('only', cy));
+    const hiddenBy = (audience) => ada.blurbs.own.hiddenBy(audience)?.writing.text;
+    expect([ALL, named('except', bo), named('only', bo)].map(hiddenBy)).toEqual(['Climbing', undefined, undefined]);
+  });
+
   test('readers see who is in but not who said maybe; past the last place people wait, and move up in order', async () => {
     const { world, ada, friends } = await club('Bo Berg', 'Cy Dahl', 'Dina Moe', 'Eli Ost');
     const [bo, cy, dina, eli] = friends;

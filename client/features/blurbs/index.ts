@@ -5,7 +5,7 @@ export { createBlurbs, type BlurbsFeature } from './blurbs';
 export { isEmptyDraft, type BlurbDraft } from './drafts';
 export { postedAtOf } from './feed';
 export { MAX_NAMED_LISTS } from './lists';
-export { BLURB_LIVES, deadlineOf, MOOD_LIVES, type BlurbLife, type Life } from './lives';
+export { BLURB_LIVES, deadlineOf, endsBeforePlan, MOOD_LIVES, type BlurbLife, type Life } from './lives';
 export { writingOf, type Circle } from './own-blurbs';
 export type { TimedMood } from './own-mood';
 export type { LocalPicture } from './pictures';

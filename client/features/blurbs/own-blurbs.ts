@@ -75,6 +75,21 @@ export class OwnBlurbs {
     return this.circles().find((circle) => circle.audience && circleOf(circle.audience) === circleOf(audience));
   }
 
+  /** A plan or a poll that stays live, but that some of its readers would no longer see, since a tile shows only the newest. */
+  hiddenBy(audience: Audience) {
+    const { audiences } = this.parts;
+    const readerIds = new Set(audiences.readersOf(audience));
+    const replacedId = this.replacedBy(audience)?.blurbId;
+    return this.circles().find(
+      ({ blurbId, writing, audience: its, pending }) =>
+        blurbId !== replacedId &&
+        pending?.type !== 'clear' &&
+        (writing.plan ?? writing.poll) &&
+        its &&
+        audiences.readersOf(its).some((id) => readerIds.has(id)),
+    );
+  }
+
   hasRoomFor(audience: Audience) {
     return this.slotFor(audience) !== undefined;
   }

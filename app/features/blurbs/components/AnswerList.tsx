@@ -127,7 +127,13 @@ export function AnswerList({ blurb }: { blurb: Blurb }) {
           )}
         </View>
         {plan && (
-          <PlanSummary plan={plan} goingIds={goingIds} goingCount={goingIds.length} maybeCount={idsAt('maybe').length}>
+          <PlanSummary
+            blurb={blurb}
+            plan={plan}
+            goingIds={goingIds}
+            goingCount={goingIds.length}
+            maybeCount={idsAt('maybe').length}
+          >
             {idsAt('in').length > 0 && <StartGroupButton blurb={blurb} />}
           </PlanSummary>
         )}

@@ -1,4 +1,4 @@
-import type { Blurb } from '@eme/client/features/blurbs/index';
+import { endsBeforePlan, type Blurb } from '@eme/client/features/blurbs/index';
 import { PLAN_ANSWERS, type Plan, type PlanAnswer } from '@eme/protocol/features/blurbs/content';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Check from 'lucide-react-native/icons/check';
@@ -24,6 +24,7 @@ const MAX_FACES = 4;
 const MAX_NAMES = 30;
 
 interface SummaryProps {
+  blurb: Blurb;
   plan: Plan;
   goingIds: string[];
   goingCount: number;
@@ -34,8 +35,11 @@ interface SummaryProps {
 }
 
 /** A plan's time and totals, the same for its author and its readers. */
-export function PlanSummary({ plan, goingIds, goingCount, maybeCount, names, children }: SummaryProps) {
+export function PlanSummary({ blurb, plan, goingIds, goingCount, maybeCount, names, children }: SummaryProps) {
+  const t = useBlurbTexts();
   const words = usePlanWords();
+  const { ownerId, expiresAt = Infinity } = blurb;
+  const isOwn = ownerId === useSession().userId;
   const faceIds = goingIds.slice(0, Math.min(MAX_FACES, plan.places ?? Infinity));
   return (
     <View style={styles.card}>
@@ -64,6 +68,11 @@ export function PlanSummary({ plan, goingIds, goingCount, maybeCount, names, chi
           ) : null}
         </View>
       </View>
+      {endsBeforePlan(expiresAt, plan) && (
+        <Txt size="small" color="quiet">
+          {t(isOwn ? 'endsBeforePlan' : 'answerBy', { when: words.when(expiresAt) })}
+        </Txt>
+      )}
       {children}
     </View>
   );
@@ -112,7 +121,7 @@ export function PlanCard({ blurb, plan, name }: { blurb: Blurb; plan: Plan; name
   }
 
   return (
-    <PlanSummary {...{ plan, goingIds, goingCount, maybeCount, names }}>
+    <PlanSummary {...{ blurb, plan, goingIds, goingCount, maybeCount, names }}>
       <View style={styles.answers}>
         {PLAN_ANSWERS.map((each) => (
           <AnswerButton

@@ -2,6 +2,7 @@ import { BLURB_LIVES, type BlurbDraft } from '@eme/client/features/blurbs/index'
 import { BLURB_POLL_LIMITS } from '@eme/protocol/features/blurbs/content';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import FilePen from 'lucide-react-native/icons/file-pen';
+import Timer from 'lucide-react-native/icons/timer';
 import Trash from 'lucide-react-native/icons/trash';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState } from 'react';
@@ -24,6 +25,7 @@ import { AddFriendRow, InviteFriendsRow } from '@/features/people';
 import { ChoiceBars, PollEditor } from '@/features/polls';
 import { AUDIENCE_ICONS, useAudienceLine } from '../hooks/use-audience-names';
 import { useBlurbWriter, type BlurbWriter } from '../hooks/use-blurb-writer';
+import { usePlanWords } from '../hooks/use-plan-words';
 import { closeSheet } from '../open-sheet';
 import { lineOf } from '../shown-words';
 import { useBlurbTexts } from '../texts';
@@ -57,7 +59,8 @@ function SetAsideDrafts({ writer }: { writer: BlurbWriter }) {
 function WritingForm({ writer, onStep }: { writer: BlurbWriter; onStep: (step: Step) => void }) {
   const t = useBlurbTexts();
   const errorText = useErrorTexts();
-  const { draft, change, audience, isEdit, hasEnded, hasFriends, replaces } = writer;
+  const { draft, change, audience, isEdit, hasEnded, hasFriends, replaces, hides, earlyEnd } = writer;
+  const words = usePlanWords();
   const audienceLine = useAudienceLine(audience);
   const { plan, poll, life = 'day' } = draft;
   const promise = isEdit ? t('keepsDeadline') : t(`${life}Lasts`);
@@ -81,6 +84,7 @@ function WritingForm({ writer, onStep }: { writer: BlurbWriter; onStep: (step: S
           onChooseTime={() => onStep('when')}
         />
       )}
+      {earlyEnd && <NoticeStrip icon={Timer} text={t('endsBeforePlan', { when: words.when(earlyEnd) })} />}
       {poll && (
         <Gutter>
           {writer.isAnswered ? (
@@ -104,6 +108,7 @@ function WritingForm({ writer, onStep }: { writer: BlurbWriter; onStep: (step: S
           onPress={() => onStep('audience')}
         />
       )}
+      {hides && <NoticeStrip icon={TriangleAlert} text={t('hides', { text: lineOf(hides.writing) })} />}
       {!writer.hasRoom && <NoticeStrip icon={TriangleAlert} text={errorText('blurb_limit')} />}
       <Gutter>
         <Button large label={t(isEdit ? 'saveChanges' : 'share')} disabled={!writer.canShare} onPress={share} />

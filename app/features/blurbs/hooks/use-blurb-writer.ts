@@ -1,4 +1,10 @@
-import { writingOf, type BlurbDraft, type LocalPicture } from '@eme/client/features/blurbs/index';
+import {
+  deadlineOf,
+  endsBeforePlan,
+  writingOf,
+  type BlurbDraft,
+  type LocalPicture,
+} from '@eme/client/features/blurbs/index';
 import { countCharacters, isBlank, toOneLine } from '@eme/protocol/core/text';
 import {
   blurbTextSchema,
@@ -37,6 +43,7 @@ export function useBlurbWriter(blurbId?: string) {
     () => circle?.audience ?? (draft.audience ? audiences.renewed(draft.audience) : audiences.remembered()),
   );
   const replaces = useBlurbs(() => (circle ? undefined : own.replacedBy(audience)));
+  const hides = useBlurbs(() => (circle ? undefined : own.hiddenBy(audience)));
   const facts = useBlurbs(({ answers }) => ({
     readerIds: audiences.readersOf(audience),
     hasFriends: audiences.friendIds().length > 0,
@@ -56,6 +63,7 @@ export function useBlurbWriter(blurbId?: string) {
   const request = { ...draft, audience, poll: draft.poll && { choices: writtenChoices(draft.poll.choices) } };
   const startsAt = draft.plan?.startsAt;
   const hasTimePassed = startsAt !== undefined && startsAt < now && startsAt !== circle?.writing.plan?.startsAt;
+  const deadline = circle?.live?.expiresAt ?? deadlineOf(draft.life ?? 'day', now);
   const hasTooManyMentions = facts.mentionCount > MAX_MENTIONS;
   const isValid = blurbWritingSchema.safeParse(request).success && !lacksText(request);
   const hasReaders = circle !== undefined || facts.readerIds.length > 0 || audience.kind === 'all';
@@ -66,6 +74,9 @@ export function useBlurbWriter(blurbId?: string) {
     change,
     audience,
     replaces,
+    hides,
+    /** When the blurb ends, if that is before its plan starts. */
+    earlyEnd: endsBeforePlan(deadline, draft.plan) ? deadline : undefined,
     isEdit: circle !== undefined,
     /** The blurb that was being edited has ended, so what was written can only be shared as a new one. */
     hasEnded,
