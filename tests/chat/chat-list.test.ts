@@ -56,6 +56,21 @@ test('a chat is marked while a message or an edit of its last one is unsent, or 
   await eventually(mark).toBe('waiting');
 });
 
+test('a pinned chat with no messages is listed on the other devices, and goes on to take messages there', async () => {
+  const { world, ada, bo, chatId } = await twoFriends();
+  const laptop = await world.approvedDevice(ada);
+  const selfId = await ada.startChat([ada]);
+  await ada.startChat([bo]);
+  for (const id of [chatId, selfId]) unwrap(await listOf(ada).setPinned(id, true));
+  await eventually(() => listOf(laptop).idsIn('main').sort()).toEqual([chatId, selfId].sort());
+  const tablet = await world.approvedDevice(ada);
+  await eventually(() => listOf(tablet).idsIn('main').sort()).toEqual([chatId, selfId].sort());
+  await bo.say(chatId, 'hello');
+  await laptop.message(chatId, 'hello');
+  await tablet.say(chatId, 'hello back');
+  await bo.message(chatId, 'hello back');
+});
+
 test('a new message brings an archived chat back, unless it is muted', async () => {
   const { world, ada, bo, cy, withBo, withCy } = await twoChats();
   for (const chatId of [withBo, withCy]) unwrap(await listOf(ada).setArchived(chatId, true));

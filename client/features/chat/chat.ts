@@ -26,6 +26,7 @@ import { mergeHistory } from './merge-history';
 import { MessageActions } from './message-actions';
 import { HIDES_READING } from './model';
 import { Outbound } from './outbound';
+import { listPinnedChats } from './pinned-chats';
 import { PinnedMessages } from './pinned-messages';
 import { Readers } from './readers';
 import { Receipts } from './receipts';
@@ -74,6 +75,7 @@ export function createChat(core: Core, people: People, relations: Relations) {
   takeSignedDeletions(core, arrivals);
   writeIdentityLines(core, chats);
   releaseHeldArrivals(core, arrivals);
+  listPinnedChats(core, { people, relations, chats, starter });
   return {
     kinds,
     chats,
