@@ -93,6 +93,35 @@ test('a plan: friends answer and see each other, the author sees it all in one p
     .toContain('Climbing, who is in?');
 });
 
+test('a plan that starts after its blurb has gone says so to both, and an offline reply is not called sent', async ({
+  world,
+  openPhone,
+}) => {
+  const { ada, bo } = await friends(world);
+  const [a, b] = [await openPhone(ada), await openPhone(bo)];
+  await a.button('Your blurb').click();
+  await a.field('Blurb text').fill('Climbing, who is in?');
+  await choose(a, 'checkbox', 'Who’s in?');
+  await expect(a.dialog).not.toContainText('before the plan starts');
+  await a.row('When').click();
+  await a.page.getByRole('radio').nth(4).click();
+  await a.button('Done').click();
+  await expect(a.dialog).toContainText(/its answers end .*, before the plan starts. Start a group by then/);
+  await a.button('Share blurb').click();
+
+  await tile(b, 'Ada Lind').click();
+  await expect(b.dialog).toContainText(/blurb ends .*, before the plan starts. Answer by then/);
+  await b.page.waitForTimeout(600);
+  await b.page.context().setOffline(true);
+  await expect(b.text('Offline')).toBeVisible();
+  await b.field('Reply to Ada').fill('I can drive');
+  await b.button('Send reply').click();
+  await expect(b.page.getByText(/Added to your chat with/)).toBeVisible();
+  await b.button('Close').click();
+  await expect(b.page.getByRole('button', { name: /Ada Lind.*Sending.*I can drive/ })).toBeVisible();
+  await b.page.waitForTimeout(600);
+});
+
 test('a poll with a photo for a new list, beside a blurb for all friends', async ({ world, openPhone }) => {
   const { ada, bo, others } = await friends(world, 'Cy Dahl');
   await ada.post('For everyone');

@@ -167,6 +167,13 @@ const relayed = test.extend({
   },
 });
 
+test('a server that sends no mail does not offer to email those who are away', async ({ world, openPhone }) => {
+  const phone = await openPhone(await world.signUp('Ada Lind'), NOTIFIED);
+  await phone.openFromMenu('Settings');
+  await expect(phone.text('While the app is open in a tab or a window.')).toBeVisible();
+  await expect(phone.page.getByRole('switch', { name: 'Email me when I am away' })).toBeHidden();
+});
+
 relayed(
   'Settings says how this device is reached, and one click on the link stops the mail',
   async ({ world, openPhone }) => {

@@ -14,6 +14,8 @@ export function blurbWording(session: Session, { type, userId, blurbId, text }: 
     ? ({ screen: 'own-blurb', blurbId } as const)
     : ({ screen: 'blurb', id: userId, blurbId } as const);
   if (type === 'reaction') return { title: name, body: t('reacted', { emoji: text }), opens, personId: userId };
-  const title = t(({ mention: 'mentionedYou', post: 'posted', answer: 'isIn' } as const)[type], { name });
+  // A title is cut at one line, so what they did goes in the body.
+  if (type === 'answer') return { title: name, body: t('isIn', { text: line }), opens, personId: userId };
+  const title = t(type === 'mention' ? 'mentionedYou' : 'posted', { name });
   return { title, body: line, opens, personId: userId };
 }

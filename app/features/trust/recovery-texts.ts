@@ -66,7 +66,7 @@ export const useRecoveryTexts = defineTexts('recovery', {
       'Someone with your password has asked to start your account over. On {{when}} your devices are signed out, and your friends’ new messages can go to that person.',
     deletionWaits: 'Someone with your password has asked to delete your account. That happens on {{when}}.',
     phraseWaits: 'A new recovery phrase was made. Your old one stops working on {{when}}.',
-    stopIt: 'Stop it',
+    stopIt: 'Stop this change',
     stopWithPhrase: 'Stop it with the phrase',
     cancelAgain:
       'This device has stopped such a change before, so this time it needs your password or your recovery phrase.',
@@ -137,7 +137,7 @@ export const useRecoveryTexts = defineTexts('recovery', {
       'Noen med passordet ditt har bedt om å starte kontoen på nytt. {{when}} logges enhetene dine ut, og vennenes nye meldinger kan gå til den personen.',
     deletionWaits: 'Noen med passordet ditt har bedt om å slette kontoen din. Det skjer {{when}}.',
     phraseWaits: 'En ny gjenopprettingsfrase er laget. Den gamle slutter å virke {{when}}.',
-    stopIt: 'Stopp det',
+    stopIt: 'Stopp denne endringen',
     stopWithPhrase: 'Stopp det med frasen',
     cancelAgain:
       'Denne enheten har stoppet en slik endring før, så nå trenger den passordet eller gjenopprettingsfrasen.',

@@ -70,7 +70,7 @@ export function PlanSummary({ blurb, plan, goingIds, goingCount, maybeCount, nam
       </View>
       {endsBeforePlan(expiresAt, plan) && (
         <Txt size="small" color="quiet">
-          {t(isOwn ? 'endsBeforePlan' : 'answerBy', { when: words.when(expiresAt) })}
+          {t(isOwn ? 'endsBeforePlan' : 'answerBy', { when: words.endsWhen(expiresAt) })}
         </Txt>
       )}
       {children}

@@ -84,7 +84,7 @@ function WritingForm({ writer, onStep }: { writer: BlurbWriter; onStep: (step: S
           onChooseTime={() => onStep('when')}
         />
       )}
-      {earlyEnd && <NoticeStrip icon={Timer} text={t('endsBeforePlan', { when: words.when(earlyEnd) })} />}
+      {earlyEnd && <NoticeStrip icon={Timer} text={t('endsBeforePlan', { when: words.endsWhen(earlyEnd) })} />}
       {poll && (
         <Gutter>
           {writer.isAnswered ? (

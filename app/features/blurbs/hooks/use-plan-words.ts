@@ -22,6 +22,8 @@ export function usePlanWords() {
   return {
     day,
     when: (at: number) => t('dayAndTime', { day: day(at), time: dates.time(at) }),
+    /** For a blurb's deadline, in the middle of a sentence. */
+    endsWhen: (at: number) => t('dayAndTime', { day: day(at).toLowerCase(), time: dates.time(at) }),
     /** For a message that is read on other days and in other zones. */
     lastingWhen: (at: number) =>
       new Date(at).toLocaleString(locale, {

@@ -22,6 +22,7 @@ declare module '@/core/navigation/routes' {
 export const useFreeSpaceTexts = defineTexts('free-space', {
   en: {
     title: 'Free space',
+    row: 'Free space on this device',
     thisDevice: 'On this device',
     used: 'Photos and files take {{size}}',
     removeAll: 'Remove photos and files',
@@ -31,6 +32,7 @@ export const useFreeSpaceTexts = defineTexts('free-space', {
   },
   nb: {
     title: 'Frigjør plass',
+    row: 'Frigjør plass på denne enheten',
     thisDevice: 'På denne enheten',
     used: 'Bilder og filer tar {{size}}',
     removeAll: 'Fjern bilder og filer',

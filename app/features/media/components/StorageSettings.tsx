@@ -41,7 +41,7 @@ export function StorageSettings() {
       {CLEARINGS.map((clearing) => (
         <OptionRow key={clearing.name} icon={Eraser} label={t(clearing.name)} onPress={() => clear(clearing)} />
       ))}
-      <OptionRow icon={HardDrive} label={freeSpaceText('title')} onPress={() => goTo('FreeSpace')} />
+      <OptionRow icon={HardDrive} label={freeSpaceText('row')} onPress={() => goTo('FreeSpace')} />
     </CardSection>
   );
 }

@@ -10,7 +10,7 @@ import { DetailRow, OptionRow, SwitchRow } from '@/components/OptionRow';
 import { runAction } from '@/components/toasts';
 import { usePreferences } from '@/core/preferences';
 import { useSession, useStoredValue } from '@/core/session';
-import { mailLanguage } from '@/features/account';
+import { mailLanguage, useAccountDetails } from '@/features/account';
 import { stayConnected } from '../background';
 import { explainBatterySaving, setStayingConnected } from '../offer-service';
 import { useNotificationTexts } from '../texts';
@@ -54,13 +54,16 @@ export function ReachRows() {
 export function AwayMailRow() {
   const t = useNotificationTexts();
   const { awayMail } = useSession().notifications;
+  const isOn = useStoredValue(awayMail.isOn);
+  const hasNoRelay = useAccountDetails().details?.reset === 'no-relay';
+  if (hasNoRelay && !isOn) return null;
   return (
     <SwitchRow
       icon={MailWarning}
       label={t('awayMail')}
       hint={t('awayMailHint', { minutes: AWAY_MS / MINUTE })}
-      value={useStoredValue(awayMail.isOn)}
-      onChange={(isOn) => void runAction(() => (isOn ? awayMail.turnOn(mailLanguage()) : awayMail.turnOff()))}
+      value={isOn}
+      onChange={(isWanted) => void runAction(() => (isWanted ? awayMail.turnOn(mailLanguage()) : awayMail.turnOff()))}
     />
   );
 }
