@@ -6,3 +6,4 @@ const options = 'tests/hosting --reporter verbose --no-file-parallelism';
 run(`npm run --silent test:unit -- ${options}`, long);
 run(`npm run --silent test:cluster -- ${options}`, long);
 run('npm run --silent test:install', long);
+run('npm run --silent test:unit -- tests/simulation tests/lying-server', { env: { SIMULATED_OPERATIONS: '20000' } });
