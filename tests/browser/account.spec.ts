@@ -30,7 +30,7 @@ test('a slow server shows a spinner, times out after 15 s, and offers a retry', 
   await expect(phone.page.getByRole('progressbar')).toBeVisible();
   await phone.page.clock.fastForward(15_000);
   await phone.page.getByRole('button', { name: /did not answer in time.*Retry/ }).click();
-  await expect(phone.text('No chats yet')).toBeVisible();
+  await expect(phone.text('Bring your chats to this device')).toBeVisible();
 });
 
 test('signing out keeps or erases the history, and another account sees none of it', async ({ world, openPhone }) => {
@@ -43,7 +43,7 @@ test('signing out keeps or erases the history, and another account sees none of 
   };
   await signOut(/^Keep my chats/);
   await phone.signIn('cy');
-  await expect(phone.text('No chats yet')).toBeVisible();
+  await expect(phone.text('Bring your chats to this device')).toBeVisible();
   await signOut(/^Keep my chats/);
   await phone.signIn('ada');
   await expect(phone.button('Bo Berg')).toContainText('remember this');
