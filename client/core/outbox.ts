@@ -21,11 +21,19 @@ const WAITING_CODES: ErrorCode[] = [
   'group_withheld',
   'identity_changed',
   'device_unapproved',
+  'archive_not_here',
   'request_limit',
   'server_full',
 ];
 /** Trying again unchanged cannot help. */
-const FINAL_CODES: ErrorCode[] = ['invalid', 'too_large', 'group_full', 'storage_full', 'file_gone'];
+const FINAL_CODES: ErrorCode[] = [
+  'invalid',
+  'too_large',
+  'group_full',
+  'storage_full',
+  'mail_storage_full',
+  'file_gone',
+];
 const WAITING_RETRY_MS = MINUTE;
 
 export const isTemporary = (code: ErrorCode) => PASSING_CODES.includes(code) || WAITING_CODES.includes(code);

@@ -68,7 +68,7 @@ export function createChat(core: Core, people: People, relations: Relations) {
   const inbound = new Inbound(core, people, chats, readers, requests, arrivals, repair);
   const outbound = new Outbound(core, relations, chats, readers, kinds, drafts, inbound);
   const resealing = new Resealing(core, relations, readers);
-  new RepairAnswers(core, chats, groupStore, resealing, channel);
+  new RepairAnswers(core, chats, groupStore, readers, resealing, channel, repair);
   new ChatRestore(core, { relations, chats, chains, requests, outbound, resealing });
   const searchIndex = new SearchIndex(core, chats, kinds);
   const edits = new Edits(core, chats, arrivals, outbound);

@@ -1,10 +1,13 @@
 import { toUtf8 } from '@eme/protocol/core/bytes';
+import { Refusal } from '@eme/protocol/core/errors';
 import { MAX_REPAIR_BYTES } from '@eme/protocol/features/chat/repair';
 import type { Core } from '../../../core/core';
 import type { Transaction } from '../../../core/store/transaction';
 import type { Chats } from '../chats';
 import type { GroupStore } from '../groups/group-store';
 import { storedFormOf, type StoredMessage } from '../model';
+import type { Readers } from '../readers';
+import type { Repair } from './repair';
 import {
   sendersPartOf,
   type Correspondent,
@@ -39,18 +42,24 @@ export class RepairAnswers {
     private readonly core: Pick<Core, 'userId' | 'store' | 'logs' | 'outbox' | 'deviceLists'>,
     private readonly chats: Chats,
     private readonly groups: GroupStore,
+    private readonly readers: Readers,
     private readonly resealing: Resealing,
     private readonly channel: RepairChannel,
+    private readonly repair: Pick<Repair, 'isHistoryArriving'>,
   ) {
     const enqueue = core.outbox.define<Asked>('repair-answer', ({ payload }) => this.answer(payload), {
       untiring: true,
     });
-    channel.onRequest = (tx, { id: chatId }, from, request) =>
+    channel.onRequest = (tx, chatId, from, request) =>
       enqueue(tx, { id: chats.newId(), queue: `repair/${from.userId}`, payload: { ...request, chatId, from } });
   }
 
   private async answer(asked: Asked) {
     const { chatId, from } = asked;
+    // What is asked for may be in the part of the archive that this device has not read yet.
+    if (this.repair.isHistoryArriving()) throw new Refusal('archive_not_here');
+    if (!this.chats.table.get(chatId)) return;
+    await this.readers.ensure([chatId]);
     // The log may hold the asker's removal, or the deletion of what they ask for.
     await Promise.all([this.core.logs.catchUp([chatId]), this.core.deviceLists.refresh([from.userId])]);
     const { messages, deletedKeys, profile } = await this.core.store.transact((tx) => this.gather(tx, asked));

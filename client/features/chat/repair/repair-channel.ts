@@ -41,7 +41,8 @@ type Listener<Content> = (tx: Transaction, chat: Chat, from: Correspondent, cont
 
 /** Carries requests and answers between the devices of a conversation's members, through their accounts' own logs. */
 export class RepairChannel {
-  onRequest?: Listener<RepairRequest>;
+  /** A device that is being restored may not have the chat yet, so who may ask is decided when it answers. */
+  onRequest?: (tx: Transaction, chatId: string, from: Correspondent, request: RepairRequest) => void;
   onAnswer?: Listener<RepairAnswer>;
   onRemoval?: Listener<z.infer<typeof removalSchema>>;
 
@@ -60,10 +61,11 @@ export class RepairChannel {
         const { scope, senderId: userId } = data.header;
         const chat = chats.table.get(scope, tx);
         const opened = await core.sealer.open(data, { class: REPAIR_CLASS, scope }, repairSchema, tx);
-        if (!opened.ok || !chat || !(userId === core.userId || chat.memberIds.includes(userId))) return;
+        if (!opened.ok) return;
         const from = { userId, identity: opened.senderIdentity, deviceId: opened.senderDeviceId };
-        if (opened.content.type === 'request') await this.onRequest?.(tx, chat, from, opened.content);
-        else if (opened.content.type === 'removal') await this.onRemoval?.(tx, chat, from, opened.content);
+        if (opened.content.type === 'request') return this.onRequest?.(tx, scope, from, opened.content);
+        if (!chat || !(userId === core.userId || chat.memberIds.includes(userId))) return;
+        if (opened.content.type === 'removal') await this.onRemoval?.(tx, chat, from, opened.content);
         else await this.onAnswer?.(tx, chat, from, opened.content);
       },
     });

@@ -19,7 +19,7 @@ import type { Receipts } from '../receipts';
 import { findEarlierMessages } from './earlier-messages';
 import { sendersPartOf, type Correspondent, type RepairAnswer, type RepairChannel } from './repair-channel';
 
-/** A request waits in the other's log, but their devices may have changed since. */
+/** A request waits in the other's log, and is repeated in case their devices have changed unnoticed. */
 const ASK_AGAIN_MS = DAY;
 /** Any member can pass on a group's profile, so a few are enough to ask. */
 const MEMBERS_ASKED_FOR_PROFILE = 3;
@@ -44,7 +44,17 @@ interface Parts {
 }
 
 type Needs =
-  'userId' | 'deviceId' | 'lifetime' | 'clock' | 'store' | 'api' | 'logs' | 'sync' | 'settings' | 'deviceLists';
+  | 'userId'
+  | 'deviceId'
+  | 'lifetime'
+  | 'clock'
+  | 'store'
+  | 'api'
+  | 'logs'
+  | 'outbox'
+  | 'sync'
+  | 'settings'
+  | 'deviceLists';
 
 /** Asks the user's other devices, and the sender's, for what this device could not open. */
 export class Repair {
@@ -73,6 +83,7 @@ export class Repair {
     });
     sync.finished.listen(this.resume);
     settings.approval.rows.subscribe(this.resume);
+    core.deviceLists.onDeviceAdded((tx, userId) => this.askAgain(tx, userId));
     parts.groups.changed.listen(this.resume);
     parts.channel.onAnswer = (tx, chat, from, answer) => this.take(tx, chat, from, answer);
     parts.chats.timelines.onWrite((tx, chatId, before, after) => {
@@ -81,7 +92,11 @@ export class Repair {
     });
   }
 
-  readonly resume = () => void this.catchUp.run();
+  readonly resume = () => {
+    const { outbox } = this.core;
+    void this.catchUp.run();
+    if (outbox.items.all().some(({ reason }) => reason === 'archive_not_here')) outbox.wake();
+  };
 
   /** For an entry of a conversation's log that this device could not take. */
   async noteMissed(tx: Transaction, chatId: string, header: EnvelopeHeader, { seq, at }: { seq: number; at: number }) {
@@ -97,6 +112,13 @@ export class Repair {
     const wanted = { chatId, id, senderId, seq, at, addressed, notedAt: this.core.clock.now() };
     this.wanted.put(tx, wantedIdOf(chatId, keyOf(wanted)), wanted);
     tx.afterCommit(this.resume);
+  }
+
+  /** Their new device cannot open the earlier request, and the one that could may be lost. */
+  private askAgain(tx: Transaction, senderId: string) {
+    const asked = this.wanted.all(tx).filter((wanted) => wanted.senderId === senderId);
+    for (const wanted of asked) this.wanted.patch(tx, wantedIdOf(wanted.chatId, keyOf(wanted)), { askedAt: undefined });
+    if (asked.length > 0) tx.afterCommit(this.resume);
   }
 
   private get hasOtherDevices() {
