@@ -32,10 +32,10 @@ const TOURS = {
       'Blocked people',
       '.',
     ],
-    ...['Account', 'Change password', '.', 'Delete account', '.', '.', '.', 'Menu', 'Sign out'],
+    ...['Account', 'Change email', '.', 'Change password', '.', 'Delete account', '.', '.', '.', 'Menu', 'Sign out'],
   ],
   tabs: [
-    ...['Mail', 'Compose', '.', 'Categories', 'Receipts', '.', '.', 'Other', 'Corner Shop', 'Move', ',', '.'],
+    ...['Mail', 'Compose', '.', 'Categories', 'Receipts', '.', '.', 'Corner Shop', 'Move', ',', '.'],
     ...['Meetings', 'Edit availability', 'Time zone'],
   ],
 };

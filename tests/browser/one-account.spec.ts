@@ -56,6 +56,7 @@ test('social login asks a newcomer for a handle, knows them next time, and sends
   expect(await phone.accessibilityFaults()).toEqual([]);
   await phone.field('Handle').fill('ada');
   await phone.button('Create account').click();
+  await expect(phone.text('No chats yet')).toBeVisible();
 
   await phone.openFromMenu('Sign out');
   await phone.row('Keep my chats on this device').click();
@@ -152,7 +153,7 @@ test('from Settings one changes and verifies the email, changes the password and
   await phone.button('Back').click();
 
   const openAccount = () => phone.openFromMenu('Settings').then(() => phone.row('Account').click());
-  await phone.button(/^Verify an email/).click();
+  await phone.button('Verify an email').click();
   await phone.row('Change email').click();
   await phone.field('New email').fill('lind@example.org');
   await phone.field('Password').fill(PASSWORD);

@@ -10,8 +10,10 @@ export function browserList(registration: () => Promise<ServiceWorkerRegistratio
   const listed = async () => (await (await registration())?.getNotifications()) ?? [];
   // Safari ignores tags, so the thread is read from the data, and the earlier notification is closed by hand.
   const threadOf = ({ data }: Notification) => (data as CardData).thread;
-  async function dismiss(thread: string) {
-    for (const notification of await listed()) if (threadOf(notification) === thread) notification.close();
+  async function dismiss(thread: string, keptStamp?: string) {
+    for (const notification of await listed())
+      if (threadOf(notification) === thread && (notification.data as CardData).stamp !== keptStamp)
+        notification.close();
   }
   return {
     async show({ title, body, canReply, data }, isQuiet) {
@@ -20,8 +22,9 @@ export function browserList(registration: () => Promise<ServiceWorkerRegistratio
         { action: 'read', title: t('markRead') },
       ];
       const options = { body, data, tag: data.thread, icon: '/icon.svg', silent: isQuiet, renotify: !isQuiet };
-      await dismiss(data.thread);
       await (await registration())?.showNotification(title, { ...options, ...(canReply && { actions }) });
+      // Closing cannot be awaited, so done beforehand it could land on the new one, which has the same tag.
+      await dismiss(data.thread, data.stamp);
     },
     threads: async () => (await listed()).map(threadOf),
     dismiss,
