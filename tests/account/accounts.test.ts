@@ -1,6 +1,6 @@
 import { registerDeviceEndpoint } from '@eme/protocol/core/devices';
 import { problemOf } from '@eme/protocol/core/errors';
-import { DAY, MINUTE } from '@eme/protocol/core/time';
+import { MINUTE } from '@eme/protocol/core/time';
 import { describe, expect, test } from 'vitest';
 import { PASSWORD, unwrap } from '../support/device';
 import { codeOf, createWorld, eventually, twoFriends } from '../support/setup';

@@ -40,7 +40,7 @@ export async function restoreFrom(world: World, folder: string, storage?: Record
   await world.server.stop();
   rmSync(world.dataDir, { recursive: true, force: true });
   Object.assign(world.environment, storage ?? (await clusterStorage({})));
-  await restore(readSettings(environmentOf(world)), allMigrations, folder, world.now);
+  await restore(readSettings(environmentOf(world)), allMigrations, folder);
   await world.startServer();
 }
 

@@ -66,7 +66,7 @@ export async function backUp(settings: ServerSettings, known: Migrations, folder
 }
 
 /** It never writes over a server's data. Cut short, it leaves the database empty, and can be run again. */
-export async function restore(settings: ServerSettings, known: Migrations, folder: string, now = Date.now) {
+export async function restore(settings: ServerSettings, known: Migrations, folder: string) {
   const { takenAt } = await readFile(join(folder, MANIFEST), 'utf8')
     .then((text) => manifestSchema.parse(JSON.parse(text)))
     .catch(() => {
