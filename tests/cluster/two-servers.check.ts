@@ -2,7 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { connect } from 'node:net';
 import { DAY, HOUR } from '@eme/protocol/core/time';
 import { typingCommand } from '@eme/protocol/features/chat/typing';
-import { listDevicesEndpoint, removeDeviceEndpoint } from '@eme/protocol/features/trust/api';
+import { listDevicesEndpoint } from '@eme/protocol/features/trust/api';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { answer, callLines, dial } from '../calls/support';
 import { restoreFrom, takeBackup } from '../hosting/support';
@@ -49,7 +49,7 @@ describe('two servers', () => {
     await eventually(() => bo.blurbText(ada)).toBe('Swim at six?');
     unwrap(await bo.blurbs.reading.react(bo.blurbs.feed.blurbOf(ada.id), '👍'));
     await eventually(() => ada.blurbs.tables.responses.table.all()).toMatchObject([
-      { note: { content: { emoji: '👍' } } },
+      { value: { content: { emoji: '👍' } } },
     ]);
     await ada.clearBlurb();
     await eventually(() => bo.blurbText(ada)).toBeUndefined();
@@ -61,7 +61,7 @@ describe('two servers', () => {
     const id = tablet.core.deviceId;
     expect(await north.server.context.fanOut.connectedAmong([id, '0'.repeat(32)])).toEqual(new Set([id]));
     expect((await ada.core.api.call(listDevicesEndpoint, {})).items).toHaveLength(2);
-    await ada.core.api.call(removeDeviceEndpoint, { id });
+    unwrap(await ada.session.trust.devices.remove(id));
     await eventually(() => tablet.client.state.getState().status).toBe('signed-out');
 
     const statuses = [];

@@ -1,5 +1,6 @@
 import { xsalsa20poly1305 } from '@noble/ciphers/salsa.js';
 import { concatBytes } from '@noble/ciphers/utils.js';
+import nacl from 'tweetnacl';
 import { toBase64, type RandomBytes } from '../bytes';
 import { digestOf } from './digest';
 import { KEY_BYTES, NONCE_BYTES, type Envelope, type EnvelopeHeader, type Skip } from './format';
@@ -30,7 +31,8 @@ export function sealEnvelope(
     wraps: to.addressees.map(({ deviceId, counter, pairKey }) => ({
       deviceId,
       counter,
-      box: toBase64(xsalsa20poly1305(pairKey, nonce).encrypt(wrapped)),
+      // It is the same cipher, and for so few bytes tweetnacl takes half the time.
+      box: toBase64(nacl.secretbox(wrapped, nonce, pairKey)),
     })),
     skips: to.skips,
   };
