@@ -54,7 +54,8 @@ type Needs =
   | 'outbox'
   | 'sync'
   | 'settings'
-  | 'deviceLists';
+  | 'deviceLists'
+  | 'identities';
 
 /** Asks the user's other devices, and the sender's, for what this device could not open. */
 export class Repair {
@@ -211,10 +212,11 @@ export class Repair {
   }
 
   private async ask(chatId: string, userId: string, keys: string[], wantsProfile = false) {
-    const { deviceLists } = this.core;
+    const { deviceLists, identities } = this.core;
     const batches = wantsProfile ? [keys] : chunk(keys, KEYS_PER_REQUEST);
     if (batches.length > 0) await deviceLists.refresh([userId]);
-    const to = { userId, identity: deviceLists.identityOf(userId) };
+    // Naming an identity overrides an unanswered change, so only an accepted one is asked.
+    const to = { userId, identity: identities.acceptedOf(userId) };
     for (const some of batches)
       await this.parts.channel.send(chatId, to, { type: 'request', keys: some, wantsProfile });
   }
