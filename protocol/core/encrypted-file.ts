@@ -16,16 +16,16 @@ export const MAX_UPLOAD_BYTES = sealedSizeOf(MAX_FILE_BYTES);
 export const UNCLAIMED_UPLOAD_MS = DAY;
 
 /** All that it takes to fetch and open a file. It holds the key, so it travels only inside an envelope. */
-export const encryptedFileSchema = z.object({
+export const fileReferenceSchema = z.object({
   id: idSchema,
   key: base64Of(32),
   /** SHA-256 of the sealed chunks' SHA-256s. Every reader has the key, so the tags alone would not show a swap. */
   hash: base64Of(32),
   bytes: z.number().int().positive().max(MAX_FILE_BYTES, 'too_large'),
 });
-export type EncryptedFile = z.infer<typeof encryptedFileSchema>;
+export type FileReference = z.infer<typeof fileReferenceSchema>;
 /** A file has no id until it is uploaded. */
-export type LocalEncryptedFile = Omit<EncryptedFile, 'id'> & { id?: string };
+export type LocalFileReference = Omit<FileReference, 'id'> & { id?: string };
 
 /** A broken upload loses at most one part. This size passes a proxy's usual limit on a request. */
 export const UPLOAD_PART_BYTES = 1024 * 1024;

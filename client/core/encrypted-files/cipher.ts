@@ -1,6 +1,6 @@
 import { fromBase64, toBase64, type Bytes } from '@eme/protocol/core/bytes';
 import { Refusal } from '@eme/protocol/core/errors';
-import { CHUNK_BYTES, CHUNK_TAG_BYTES, sealedSizeOf, type LocalEncryptedFile } from '@eme/protocol/core/encrypted-file';
+import { CHUNK_BYTES, CHUNK_TAG_BYTES, sealedSizeOf, type LocalFileReference } from '@eme/protocol/core/encrypted-file';
 import type { Append, ByteSource } from '../files';
 
 /** Chunks being read and ciphered while an earlier one is written. */
@@ -60,7 +60,7 @@ export async function sealFile(subtle: SubtleCrypto, key: string, source: ByteSo
 }
 
 /** What was appended must be thrown away if this rejects: the hash is known only at the end. */
-export async function openFile(subtle: SubtleCrypto, file: LocalEncryptedFile, source: ByteSource, append: Append) {
+export async function openFile(subtle: SubtleCrypto, file: LocalFileReference, source: ByteSource, append: Append) {
   if (source.size !== sealedSizeOf(file.bytes)) throw new Refusal('file_damaged');
   const secret = await importKey(subtle, file.key);
   const count = Math.ceil(file.bytes / CHUNK_BYTES);
@@ -77,7 +77,7 @@ export async function openFile(subtle: SubtleCrypto, file: LocalEncryptedFile, s
 /** Seals a file's content under another key, a chunk at a time. Gives the new hash. */
 export async function resealFile(
   subtle: SubtleCrypto,
-  file: LocalEncryptedFile,
+  file: LocalFileReference,
   source: ByteSource,
   key: string,
   append: Append,

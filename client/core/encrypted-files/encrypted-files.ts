@@ -1,5 +1,5 @@
 import { toBase64, type Bytes } from '@eme/protocol/core/bytes';
-import { sealedSizeOf, type LocalEncryptedFile, type UploadPurpose } from '@eme/protocol/core/encrypted-file';
+import { sealedSizeOf, type LocalFileReference, type UploadPurpose } from '@eme/protocol/core/encrypted-file';
 import { isRefusal, Refusal } from '@eme/protocol/core/errors';
 import { hashedId } from '@eme/protocol/core/ids';
 import { createStore } from 'zustand/vanilla';
@@ -17,10 +17,10 @@ import { uploadInParts } from './upload';
 const PROGRESS_STEPS = 50;
 
 /** Known before the server has named the file, and says nothing of its key. */
-export const localNameOf = ({ key }: Pick<LocalEncryptedFile, 'key'>) => hashedId('file', key);
+export const localNameOf = ({ key }: Pick<LocalFileReference, 'key'>) => hashedId('file', key);
 
-const holdersRecordOf = (file: LocalEncryptedFile) => `file-holders/${localNameOf(file)}`;
-const uploadRecordOf = (file: LocalEncryptedFile) => `file-upload/${localNameOf(file)}`;
+const holdersRecordOf = (file: LocalFileReference) => `file-holders/${localNameOf(file)}`;
+const uploadRecordOf = (file: LocalFileReference) => `file-upload/${localNameOf(file)}`;
 
 interface Needs {
   platform: Platform;
@@ -43,7 +43,7 @@ export class EncryptedFiles {
   }
 
   /** Encrypts under a new key, into this device's storage. */
-  async add(source: ByteSource): Promise<LocalEncryptedFile> {
+  async add(source: ByteSource): Promise<LocalFileReference> {
     const { files, platform } = this.core;
     const file = { key: toBase64(platform.random(32)), bytes: source.size, hash: '' };
     await files.write(localNameOf(file), async (append) => {
@@ -52,17 +52,17 @@ export class EncryptedFiles {
     return file;
   }
 
-  async has(file: LocalEncryptedFile) {
+  async has(file: LocalFileReference) {
     return (await this.core.files.open(localNameOf(file))) !== undefined;
   }
 
   /** Decrypts a file, fetching it first if it is not here. */
-  read(file: LocalEncryptedFile, append: Append) {
+  read(file: LocalFileReference, append: Append) {
     return this.withSealed(file, (sealed) => openFile(this.core.platform.subtle, file, sealed, append));
   }
 
   /** For a file that is small enough to hold in memory. */
-  async readBytes(file: LocalEncryptedFile): Promise<Bytes> {
+  async readBytes(file: LocalFileReference): Promise<Bytes> {
     const whole = new Uint8Array(file.bytes);
     let at = 0;
     await this.read(file, (bytes) => {
@@ -74,7 +74,7 @@ export class EncryptedFiles {
   }
 
   /** The same content under a new key and with no id, so that neither file depends on the other. */
-  async copy<File extends LocalEncryptedFile>(file: File): Promise<Omit<File, 'id'>> {
+  async copy<File extends LocalFileReference>(file: File): Promise<Omit<File, 'id'>> {
     const { files, platform } = this.core;
     const { id: _id, ...rest } = file;
     const copy = { ...rest, key: toBase64(platform.random(32)), hash: '' };
@@ -87,7 +87,7 @@ export class EncryptedFiles {
   }
 
   /** Gives the id that the server has for it. One that broke off goes on from where it was, after a restart too. */
-  async upload(file: LocalEncryptedFile, purpose: UploadPurpose = 'files') {
+  async upload(file: LocalFileReference, purpose: UploadPurpose = 'files') {
     const sealed = await this.core.files.open(localNameOf(file));
     if (!sealed) throw new Refusal('file_gone');
     return this.transfer(file, ({ signal }, onProgress) =>
@@ -96,19 +96,19 @@ export class EncryptedFiles {
   }
 
   /** Notes that `holder`, such as a message, points at a file. The file stays until its last holder lets go. */
-  async hold(tx: Transaction, holder: string, file: LocalEncryptedFile) {
+  async hold(tx: Transaction, holder: string, file: LocalFileReference) {
     const holders = (await tx.get<string[]>(holdersRecordOf(file))) ?? [];
     if (!holders.includes(holder)) tx.set(holdersRecordOf(file), [...holders, holder]);
   }
 
-  async release(tx: Transaction, holder: string, file: LocalEncryptedFile) {
+  async release(tx: Transaction, holder: string, file: LocalFileReference) {
     const others = ((await tx.get<string[]>(holdersRecordOf(file))) ?? []).filter((each) => each !== holder);
     tx.set(holdersRecordOf(file), others.length > 0 ? others : undefined);
     tx.afterCommit(() => this.discard(file));
   }
 
   /** Stops a file's transfer and removes it from this device, unless something holds it. */
-  discard(file: LocalEncryptedFile) {
+  discard(file: LocalFileReference) {
     const { store, files, lifetime } = this.core;
     const removing = store.transact(async (tx) => {
       if (await tx.get(holdersRecordOf(file))) return;
@@ -120,7 +120,7 @@ export class EncryptedFiles {
   }
 
   /** A damaged copy is dropped, so that the next try fetches it. */
-  private async withSealed(file: LocalEncryptedFile, use: (sealed: ByteSource) => Promise<void>) {
+  private async withSealed(file: LocalFileReference, use: (sealed: ByteSource) => Promise<void>) {
     const { files } = this.core;
     if (file.id && !(await this.has(file))) await this.fetch(file);
     const sealed = await files.open(localNameOf(file));
@@ -133,7 +133,7 @@ export class EncryptedFiles {
     }
   }
 
-  private fetch(file: LocalEncryptedFile) {
+  private fetch(file: LocalFileReference) {
     const name = localNameOf(file);
     const fetching =
       this.downloads.get(name) ??
@@ -155,7 +155,7 @@ export class EncryptedFiles {
   }
 
   private async transfer<Value>(
-    file: LocalEncryptedFile,
+    file: LocalFileReference,
     run: (transfer: AbortController, onProgress: (bytes: number) => void) => Promise<Value>,
   ) {
     const name = localNameOf(file);

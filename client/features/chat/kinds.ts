@@ -1,4 +1,4 @@
-import type { EncryptedFile } from '@eme/protocol/core/encrypted-file';
+import type { FileReference } from '@eme/protocol/core/encrypted-file';
 import { parseOrRefuse, Refusal } from '@eme/protocol/core/errors';
 import { firstCharacters } from '@eme/protocol/core/text';
 import { textContentSchema, type MessageContent, type ReceivedContent } from '@eme/protocol/features/chat/content';
@@ -13,7 +13,7 @@ export interface MessageKind<Content extends MessageContent = MessageContent> {
   /** What search looks in, if that is not the text. */
   searchText?(content: Content): string;
   /** The files that the server must keep for the message. */
-  files?(content: Content): EncryptedFile[];
+  files?(content: Content): FileReference[];
   /** Gives the content with new ids for its files, after the server has lost them. */
   uploadAgain?(content: Content): Promise<Content>;
   /** Whether its sender may change the text. */

@@ -1,4 +1,4 @@
-import type { LocalEncryptedFile } from '@eme/protocol/core/encrypted-file';
+import type { LocalFileReference } from '@eme/protocol/core/encrypted-file';
 import { discardUploadEndpoint, uploadAttachmentEndpoint } from '@eme/protocol/features/mail/send';
 import type { Core } from '../../core/core';
 import type { ByteSource } from '../../core/files';
@@ -19,7 +19,7 @@ export async function holdAttachment({ encryptedFiles, store }: Needs, content: 
 
 export async function uploadAttachment(
   { api, encryptedFiles, platform }: Needs,
-  file: LocalEncryptedFile,
+  file: LocalFileReference,
   { filename, mime = '' }: DraftAttachment,
 ) {
   const bytes = await encryptedFiles.readBytes(file);

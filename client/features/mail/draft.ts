@@ -1,4 +1,4 @@
-import type { LocalEncryptedFile } from '@eme/protocol/core/encrypted-file';
+import type { LocalFileReference } from '@eme/protocol/core/encrypted-file';
 import type { Problem } from '@eme/protocol/core/errors';
 import { handleIn, domainOf, splitAddresses, withoutRepeats } from '@eme/protocol/features/mail/address';
 import type { MailBody, MailSummary } from '@eme/protocol/features/mail/model';
@@ -6,7 +6,7 @@ import type { AttachmentSource } from '@eme/protocol/features/mail/send';
 
 /** It has a `file` on this device, a `source` on the server, or both while it is being sent. */
 export interface DraftAttachment {
-  file?: LocalEncryptedFile;
+  file?: LocalFileReference;
   source?: AttachmentSource;
   filename: string;
   mime?: string;

@@ -1,4 +1,4 @@
-import type { LocalEncryptedFile } from '@eme/protocol/core/encrypted-file';
+import type { LocalFileReference } from '@eme/protocol/core/encrypted-file';
 import type { ContentBase, MessageContent } from '@eme/protocol/features/chat/content';
 import { MEDIA_CONTENT_KINDS } from '@eme/protocol/features/media/content';
 import type { LocalDocument, LocalFile, MediaKind } from '@eme/protocol/features/media/file';
@@ -13,11 +13,11 @@ export type PendingContent = MessageContent | PendingMedia;
 export const isMedia = (content: PendingContent): content is PendingMedia =>
   MEDIA_CONTENT_KINDS.some((kind) => kind === content.kind);
 
-export const filesOf = (content: PendingMedia): LocalEncryptedFile[] =>
+export const filesOf = (content: PendingMedia): LocalFileReference[] =>
   content.kind === 'album' ? content.files : [content.file];
 
 /** The same content, with its files replaced in order. */
-export const withFiles = <Content extends PendingMedia>(content: Content, files: LocalEncryptedFile[]): Content =>
+export const withFiles = <Content extends PendingMedia>(content: Content, files: LocalFileReference[]): Content =>
   content.kind === 'album' ? { ...content, files } : { ...content, file: files[0] };
 
 /** The photos and videos, which is what a chat's viewer pages through. */

@@ -1,4 +1,4 @@
-import type { LocalEncryptedFile } from '@eme/protocol/core/encrypted-file';
+import type { LocalFileReference } from '@eme/protocol/core/encrypted-file';
 import type { Core } from '../../core/core';
 import { localNameOf } from '../../core/encrypted-files/encrypted-files';
 import { attempt } from '../../core/result';
@@ -8,7 +8,7 @@ import type { ChatFeature } from '../chat';
 export function createDeviceFiles({ store, files }: Pick<Core, 'store' | 'files'>, { chats, kinds }: ChatFeature) {
   /** A file that is still to be sent is in no timeline, and so is never among these. */
   async function sizesByName() {
-    const found: LocalEncryptedFile[] = [];
+    const found: LocalFileReference[] = [];
     for (const { id } of chats.table.all()) {
       await store.transact((tx) =>
         chats.timelines.walkBack(tx, id, (item) => {

@@ -1,4 +1,4 @@
-import type { LocalEncryptedFile } from '@eme/protocol/core/encrypted-file';
+import type { LocalFileReference } from '@eme/protocol/core/encrypted-file';
 import { parseOrRefuse, Refusal } from '@eme/protocol/core/errors';
 import { contentBaseSchema, type ContentBase } from '@eme/protocol/features/chat/content';
 import { clearMediaEndpoint, storageUseEndpoint } from '@eme/protocol/features/media/api';
@@ -102,7 +102,7 @@ export class Media {
     chatId: string,
     attachments: Attachment[],
     caption: Partial<ContentBase>,
-    contentOf: (base: ContentBase, files: LocalEncryptedFile[]) => PendingMedia,
+    contentOf: (base: ContentBase, files: LocalFileReference[]) => PendingMedia,
   ) {
     return attempt(async () => {
       const base = parseOrRefuse(contentBaseSchema, { text: '', ...caption });
@@ -121,11 +121,11 @@ export class Media {
   private async queue<Source>(
     chatId: string,
     sources: Source[],
-    fileOf: (source: Source) => Promise<LocalEncryptedFile>,
-    contentOf: (files: LocalEncryptedFile[]) => PendingMedia,
+    fileOf: (source: Source) => Promise<LocalFileReference>,
+    contentOf: (files: LocalFileReference[]) => PendingMedia,
   ) {
     this.chat.outbound.checkWritable(chatId);
-    const files: LocalEncryptedFile[] = [];
+    const files: LocalFileReference[] = [];
     try {
       for (const source of sources) files.push(await fileOf(source));
       await this.core.store.transact((tx) => this.uploads.queue(tx, chatId, contentOf(files)));
@@ -141,7 +141,7 @@ export class Media {
     return withFiles(content, files);
   }
 
-  private discard(files: LocalEncryptedFile[]) {
+  private discard(files: LocalFileReference[]) {
     for (const file of files) this.files.discard(file);
   }
 }

@@ -1,11 +1,11 @@
 import { z } from 'zod';
-import { encryptedFileSchema } from '../../core/encrypted-file';
+import { fileReferenceSchema } from '../../core/encrypted-file';
 import { idSchema, instantSchema, sequenceSchema } from '../../core/ids';
 
 // Every object here keeps fields that it does not know, so that rewriting loses nothing that a later version wrote.
 
 /** `from` and `to` are the times of its oldest and newest entries. No two segments' times overlap. */
-const segmentSchema = encryptedFileSchema
+const segmentSchema = fileReferenceSchema
   .extend({ from: instantSchema, to: instantSchema, count: sequenceSchema })
   .loose();
 export type Segment = z.infer<typeof segmentSchema>;

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { base64Of, base64UpTo } from '../../core/bytes';
-import { encryptedFileSchema, MAX_FILE_BYTES } from '../../core/encrypted-file';
+import { fileReferenceSchema, MAX_FILE_BYTES } from '../../core/encrypted-file';
 import { lineSchema } from '../../core/text';
 import { MINUTE } from '../../core/time';
 
@@ -46,7 +46,7 @@ export const fileLookSchema = z.object({
 export type FileLook = z.infer<typeof fileLookSchema>;
 
 export const mediaFileSchema = fileLookSchema
-  .extend(encryptedFileSchema.shape)
+  .extend(fileReferenceSchema.shape)
   .refine(({ mime, bytes }) => bytes <= maxBytesOf(mime), 'too_large');
 export type MediaFile = z.infer<typeof mediaFileSchema>;
 /** Before the server has given it an id. */
@@ -56,5 +56,5 @@ export type LocalFile = Omit<MediaFile, 'id'> & { id?: string };
 export const fileNameSchema = lineSchema(255);
 
 /** Any other file. It has no type, since it is only ever saved or shared. */
-export const documentSchema = encryptedFileSchema.extend({ name: fileNameSchema });
+export const documentSchema = fileReferenceSchema.extend({ name: fileNameSchema });
 export type LocalDocument = Omit<z.infer<typeof documentSchema>, 'id'> & { id?: string };

@@ -16,6 +16,9 @@ export interface Exchange {
   reply: FastifyReply;
 }
 
+/** The empty reply, once `work` has finished. */
+export const done = (work: Promise<unknown>) => work.then(() => ({}));
+
 export function bearerTokenOf(request: FastifyRequest): string {
   const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
   if (!token) throw new Refusal('unauthorized');

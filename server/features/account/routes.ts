@@ -20,7 +20,7 @@ import {
   verifyOwnEmailEndpoint,
 } from '@eme/protocol/features/account/credentials';
 import type { ServerFeature } from '../../core/context';
-import type { Router } from '../../core/http/router';
+import { done, type Router } from '../../core/http/router';
 import { sendAvatar, setAvatar } from './avatars';
 import { accountChecks } from './checks';
 import { accountContextOf, type AccountContext } from './context';
@@ -33,8 +33,6 @@ import { serveSocialLogin } from './social/routes';
 import { disconnectSuspended } from './suspension';
 import { accountMigrations } from './tables';
 import { ticketsOf } from './tickets';
-
-const done = (work: Promise<unknown>) => work.then(() => ({}));
 
 function serveCredentials(context: AccountContext, router: Router) {
   router.on(getAccountEndpoint, (_input, { userId }) => detailsOf(context, userId));

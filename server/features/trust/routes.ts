@@ -14,14 +14,13 @@ import {
   withdrawWaitEndpoint,
 } from '@eme/protocol/features/trust/waits';
 import type { ServerFeature } from '../../core/context';
+import { done } from '../../core/http/router';
 import { answerApproval, dropFinishedApprovals, offerApproval } from './approvals';
 import { guardPhrases, takeRecoveryWraps } from './phrases';
 import { endSignIn, overviewOf, renameDevice, signOutReasonOf } from './sign-ins';
 import { trustMigrations } from './tables';
 import { askToDelete, askToStartOver, makeDueChanges } from './start-over';
 import { cancelWait, withdrawWait } from './waits';
-
-const done = (work: Promise<unknown>) => work.then(() => ({}));
 
 export const trustFeature: ServerFeature = {
   migrations: trustMigrations,

@@ -1,13 +1,9 @@
-import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
-import { View } from 'react-native';
-import { StyleSheet } from 'react-native-unistyles';
 import { useStore } from 'zustand';
 import { Button } from '@/components/Button';
-import { IconButton } from '@/components/IconButton';
+import { OfferStrip } from '@/components/OfferStrip';
 import { Gutter, Paragraph } from '@/components/Paragraph';
 import { Sheet } from '@/components/Sheet';
-import { Txt } from '@/components/Txt';
 import { isStorageKept } from '@/core/client';
 import { useObstacleTexts } from '@/core/i18n/obstacle-texts';
 import { goTo } from '@/core/navigation/navigator';
@@ -40,24 +36,15 @@ export function StorageWarning() {
   if (isKept || isDismissed) return null;
   const dismiss = () => usePreferences.setState({ dismissedStorageWarning: true });
   return (
-    <View style={styles.strip}>
-      <Txt size="small" style={styles.text}>
-        {t('mayErase')}
-      </Txt>
-      <Button look="text" label={t('protect')} onPress={() => setOpen(true)} />
-      <IconButton icon={X} label={t('notNow')} color="quiet" onPress={dismiss} />
+    <>
+      <OfferStrip
+        text={t('mayErase')}
+        action={t('protect')}
+        refusal={t('notNow')}
+        onAccept={() => setOpen(true)}
+        onDecline={dismiss}
+      />
       {isOpen && <ProtectionSheet onClose={() => setOpen(false)} />}
-    </View>
+    </>
   );
 }
-
-const styles = StyleSheet.create((theme) => ({
-  strip: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingVertical: theme.space.xs,
-    paddingLeft: theme.space.lg,
-    backgroundColor: theme.colors.goldWash,
-  },
-  text: { flex: 1 },
-}));

@@ -1,4 +1,4 @@
-import type { LocalEncryptedFile } from '@eme/protocol/core/encrypted-file';
+import type { LocalFileReference } from '@eme/protocol/core/encrypted-file';
 import type { Problem } from '@eme/protocol/core/errors';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
@@ -9,7 +9,7 @@ import { useProgress } from '../hooks/use-media-file';
 import { useMediaTexts } from '../texts';
 
 /** Lies along the bottom of its parent while the file is on its way. */
-export function ProgressLine({ file }: { file: LocalEncryptedFile }) {
+export function ProgressLine({ file }: { file: LocalFileReference }) {
   const t = useMediaTexts();
   const share = useProgress(file);
   if (share === undefined) return null;

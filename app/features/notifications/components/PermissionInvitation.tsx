@@ -1,10 +1,5 @@
-import X from 'lucide-react-native/icons/x';
-import { View } from 'react-native';
-import { StyleSheet } from 'react-native-unistyles';
 import { useStore } from 'zustand';
-import { Button } from '@/components/Button';
-import { IconButton } from '@/components/IconButton';
-import { Txt } from '@/components/Txt';
+import { OfferStrip } from '@/components/OfferStrip';
 import { usePreferences } from '@/core/preferences';
 import { useSession } from '@/core/session';
 import { stayConnected } from '../background';
@@ -29,23 +24,12 @@ export function PermissionInvitation() {
     usePreferences.setState(offersService ? { staysConnected: false } : { declinedNotifications: true });
   const accept = () => (offersService ? offerToStayConnected() : askForPermission().then(decline));
   return (
-    <View style={styles.strip}>
-      <Txt size="small" style={styles.text}>
-        {t(offersService ? 'serviceInvitation' : 'invitation')}
-      </Txt>
-      <Button look="text" label={t('turnOn')} onPress={accept} />
-      <IconButton icon={X} label={t('notNow')} color="quiet" onPress={decline} />
-    </View>
+    <OfferStrip
+      text={t(offersService ? 'serviceInvitation' : 'invitation')}
+      action={t('turnOn')}
+      refusal={t('notNow')}
+      onAccept={accept}
+      onDecline={decline}
+    />
   );
 }
-
-const styles = StyleSheet.create((theme) => ({
-  strip: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingVertical: theme.space.xs,
-    paddingLeft: theme.space.lg,
-    backgroundColor: theme.colors.goldWash,
-  },
-  text: { flex: 1 },
-}));
