@@ -112,7 +112,7 @@ export const triesIn = (scene: Scene): Record<string, Try | Try[]> => {
     'PUT /groups/{id}/leaving': asEve('not_found', { id: groupId, revision: UNSIGNED }),
     'POST /invitations': asEve('invalid', { toId: ada.id }),
     'POST /repairs': asEve('invalid', { toId: ada.id }),
-    'POST /conversations/earlier': asEve(200, { conversations: [{ id: chatId }], limit: 1 }, NONE),
+    'POST /conversations/earlier': asEve(200, { conversations: [{ id: chatId }] }, NONE),
     'GET /conversations/{id}/receipts': asEve('not_found', { id: groupId }),
     'GET /receipts': asEve(200, {}, NONE),
     'GET /blurbs/coverage': asEve(200, { ownerId: ada.id, slot: 'blurb' }, { readerIds: [] }),

@@ -1,4 +1,5 @@
 import { statusOf } from '@eme/client/features/chat/model';
+import { lookUpDevicesEndpoint } from '@eme/protocol/core/devices';
 import { DAY } from '@eme/protocol/core/time';
 import { describe, expect, test } from 'vitest';
 import { unwrap, type Device } from '../support/device';
@@ -50,6 +51,155 @@ describe('repair', () => {
     expect(newBo.session.chat.repair.wanted.all()).toEqual([]);
   });
 
+  test('a recovered phone that is lost again before its gaps are filled loses nothing', async () => {
+    const { world, ada, bo, chatId } = await twoFriends();
+    const words = await bo.makePhrase();
+    await bo.kill();
+    await ada.say(chatId, 'meet at 7 instead');
+    ada.setOnline(false);
+
+    const second = await world.recoveredDevice(bo, words);
+    await second.say(chatId, 'new phone');
+    await second.backUp();
+    await second.kill();
+    const third = await world.recoveredDevice(bo, words);
+    await eventually(() => linesOf(third, chatId)).toEqual(['set-aside', 'new phone']);
+    await ada.reconnect();
+    await eventually(() => linesOf(third, chatId)).toEqual(['meet at 7 instead', 'new phone']);
+  });
+
+  test('a recovered phone gets the edits, deletions, reactions, votes and pins that came after its backup', async () => {
+    const { world, ada, bo, cy, groupId } = await trio();
+    for (const text of ['to edit', 'to delete']) await ada.say(groupId, text);
+    unwrap(await ada.session.polls.send(groupId, { text: 'When?', choices: ['6', '7'], allowsSeveral: false }));
+    const [hello, poll] = [await cy.message(groupId, 'hello'), await cy.message(groupId, 'When?')];
+    unwrap(await ada.session.chat.actions.react(groupId, hello.key, '👎'));
+    await until(async () => (await bo.message(groupId, 'hello')).reactions);
+    const words = await bo.makePhrase();
+    await bo.kill();
+
+    unwrap(await ada.session.chat.edits.edit(groupId, await ada.message(groupId, 'to edit'), { text: 'edited' }));
+    unwrap(await ada.session.chat.actions.deleteForEveryone(groupId, await ada.message(groupId, 'to delete')));
+    unwrap(await ada.session.chat.actions.react(groupId, hello.key, null));
+    unwrap(await cy.session.chat.actions.react(groupId, hello.key, '👍'));
+    unwrap(await cy.session.polls.toggle(groupId, poll.key, 1));
+    unwrap(await cy.session.chat.pinned.setPinned(groupId, poll.key, true));
+    await Promise.all([ada.drained(), cy.drained()]);
+
+    const newBo = await world.recoveredDevice(bo, words);
+    await eventually(() => newBo.texts(groupId)).toEqual(['hello', 'edited', 'When?']);
+    await eventually(async () => (await newBo.message(groupId, 'hello')).reactions).toEqual({ [cy.id]: '👍' });
+    await eventually(async () => newBo.session.polls.votesOn(await newBo.message(groupId, 'When?'))).toEqual({
+      [cy.id]: [1],
+    });
+    await eventually(() => newBo.session.chat.pinned.keysIn(groupId)).toEqual([poll.key]);
+  });
+
+  test('a reaction that is repaired late does not undo a later one', async () => {
+    const { ada, bo, chatId } = await twoFriends();
+    await ada.say(chatId, 'hello');
+    const { key } = await bo.message(chatId, 'hello');
+    ada.faults.incoming = (frame) => (frame.type === 'repair' ? [] : [frame]);
+    const stop = skipEntries(bo);
+    unwrap(await ada.session.chat.actions.react(chatId, key, '👎'));
+    await until(() => bo.session.chat.repair.wanted.all()[0]?.askedAt);
+    stop();
+    bo.faults.incoming = (frame) => (frame.type === 'repair' ? [] : [frame]);
+    await ada.reconnect();
+    await ada.drained();
+    unwrap(await ada.session.chat.actions.react(chatId, key, '👍'));
+    await until(async () => (await bo.message(chatId, 'hello')).reactions);
+
+    await bo.reconnect();
+    expect(bo.session.chat.repair.wanted.all()).toEqual([]);
+    expect((await bo.message(chatId, 'hello')).reactions).toEqual({ [ada.id]: '👍' });
+  });
+
+  test('two devices that each missed a different reaction end up with both, from the archive', async () => {
+    const { world, ada, bo, cy, groupId } = await trio();
+    const tablet = await world.approvedDevice(bo);
+    const { key } = await tablet.message(groupId, 'hello');
+    for (const device of [bo, tablet])
+      device.faults.http = (path, _init, pass) => (path === '/repairs' ? Promise.resolve(Response.json({})) : pass());
+    for (const [reactor, missing, having] of [
+      [ada, bo, tablet],
+      [cy, tablet, bo],
+    ]) {
+      const stop = skipEntries(missing);
+      unwrap(await reactor.session.chat.actions.react(groupId, key, '👍'));
+      await until(() => missing.session.chat.repair.wanted.all().length > 0);
+      await until(async () => (await having.message(groupId, 'hello')).reactions?.[reactor.id]);
+      stop();
+    }
+    for (const device of [bo, tablet]) await device.backUp();
+    for (const device of [bo, tablet]) {
+      const reactions = async () => (await device.message(groupId, 'hello')).reactions;
+      await eventually(reactions).toEqual({ [ada.id]: '👍', [cy.id]: '👍' });
+      expect(device.session.chat.repair.wanted.all()).toEqual([]);
+    }
+  });
+
+  test('someone whose safety number has changed unanswered is told nothing, not even what was deleted', async () => {
+    const { world, ada, bo, chatId } = await twoFriends();
+    await ada.say(chatId, 'to delete');
+    const message = await ada.message(chatId, 'to delete');
+    unwrap(await ada.session.chat.actions.deleteForEveryone(chatId, message));
+    await ada.drained();
+    await bo.kill();
+    const newBo = await world.startedOverDevice(bo);
+    await newBo.core.deviceLists.refresh([ada.id]);
+    ada.traffic.length = 0;
+    const to = { userId: ada.id, identity: ada.core.deviceLists.identityOf(ada.id) };
+    const request = { type: 'request', keys: [message.key], markSeqs: [], wantsProfile: false };
+    await (newBo.session.chat.repair as any).parts.channel.send(chatId, to, request);
+    await until(() => ada.traffic.some((text) => text.startsWith('{"type":"repair"')));
+    await answered(newBo, ada);
+    expect(ada.traffic.filter((text) => text.endsWith('/repairs'))).toEqual([]);
+  });
+
+  test.each(['a repair', 'the archive'])(
+    "a device that gets a message by %s from its owner's other device seals nothing to a device removed before it",
+    async (way) => {
+      const { world, ada, bo, chatId } = await twoFriends();
+      const [stolen, tablet] = [await world.approvedDevice(ada), await world.approvedDevice(bo)];
+      await bo.core.deviceLists.refresh([ada.id]);
+      const before = await bo.core.api.call(lookUpDevicesEndpoint, { userIds: [ada.id] });
+      bo.faults.http = async (path, _init, pass) => {
+        if (path === '/repairs' && way === 'the archive') return Response.json({});
+        const response = await pass();
+        return path === '/devices/lookup' ? Response.json({ ...(await response.json()), ...before }) : response;
+      };
+      ada.faults.incoming = (frame) => (frame.type === 'repair' ? [] : [frame]);
+      const stolenId = stolen.core.deviceId;
+      await stolen.kill();
+      unwrap(await ada.session.trust.devices.remove(stolenId));
+      skipEntries(bo);
+      await ada.say(chatId, 'my tablet was stolen');
+      await tablet.message(chatId, 'my tablet was stolen');
+      if (way === 'the archive') await tablet.backUp();
+
+      await bo.message(chatId, 'my tablet was stolen');
+      expect(bo.core.sealer.reachableDevicesOf(ada.id)).toEqual([]);
+      expect(bo.core.identities.hasChanged(ada.id)).toBe(false);
+      bo.faults.http = undefined;
+      await bo.say(chatId, 'oh no');
+      await ada.message(chatId, 'oh no');
+    },
+  );
+
+  test('a second device of someone who started over shows no gaps for what their old identity was sent', async () => {
+    const { world, ada, bo, chatId } = await twoFriends();
+    await ada.say(chatId, 'for the old Bo');
+    await bo.kill();
+    const newBo = await world.startedOverDevice(bo);
+    await ada.acceptChange(newBo);
+    await ada.say(chatId, 'later');
+    await newBo.message(chatId, 'later');
+    const tablet = await world.approvedDevice(newBo);
+    await until(() => (tablet.session.chat.repair as any).searchedAs.get());
+    expect([await tablet.texts(chatId), await gapsOn(tablet, chatId)]).toEqual([['later'], []]);
+  });
+
   test("a group's message to someone who had no device arrives when they are back with their phrase", async () => {
     const { world, ada, bo, groupId } = await trio();
     const words = await bo.makePhrase();
@@ -94,6 +244,11 @@ describe('repair', () => {
     const { world, ada, bo, cy, groupId, change } = await trio();
     await cy.kill();
     await ada.say(groupId, 'for the old Cy');
+    const react = async (device: Device, text: string) => {
+      unwrap(await device.session.chat.actions.react(groupId, (await device.message(groupId, text)).key, '👍'));
+      await device.drained();
+    };
+    await react(ada, 'hello');
     const newCy = await world.startedOverDevice(cy);
     const dina = await addFriend(world, ada, 'Dina Moe');
     unwrap(await change(ada, { type: 'add', userIds: [dina.id] }));
@@ -102,6 +257,10 @@ describe('repair', () => {
     const keys = [await ada.message(groupId, 'for the old Cy'), await ada.message(groupId, 'from Bo')].map(
       ({ key }) => key,
     );
+    await react(bo, 'from Bo');
+    const stampsOnAda = async () => (await ada.messages(groupId)).flatMap(({ stamps = {} }) => Object.values(stamps));
+    await eventually(stampsOnAda).toHaveLength(2);
+    const markSeqs = (await stampsOnAda()).map(({ seq }) => seq);
     ada.traffic.length = 0;
     for (const asker of [dina, newCy]) {
       await asker.message(groupId, 'from Bo');
@@ -109,6 +268,7 @@ describe('repair', () => {
       await (asker.session.chat.repair as any).parts.channel.send(groupId, to, {
         type: 'request',
         keys,
+        markSeqs,
         wantsProfile: false,
       });
     }

@@ -93,12 +93,10 @@ async function checkTimeline(
   // A message whose acknowledgement was lost until after its deadline is stored anew, and is not shown twice.
   const isSentAnew = ({ id }) => expiredIds.has(id) && log.some(({ messageId }) => messageId === id);
   const shown = items.filter((item) => item.type === 'message' && !isSentAnew(item));
-  // Only the message itself is promised to a device that could not open it. What others attached to it is not.
   const openedIds = new Set(opened.map(({ messageId }) => messageId));
   // The archive leaves out disappearing messages, so such a device need not have those.
   const mayLack = ({ id, expiresAt }) => expiresAt && !openedIds.has(id) && !shown.some((message) => message.id === id);
-  const promised = ({ id, expiresAt, reactions = {}, votes = {} }) =>
-    openedIds.has(id) ? { id, expiresAt, reactions, votes } : { id, expiresAt };
+  const promised = ({ id, expiresAt, reactions = {}, votes = {} }) => ({ id, expiresAt, reactions, votes });
   assert.deepEqual(
     shown.map((message) => promised({ ...message, votes: message.annotations?.vote })),
     [...expected.values()].filter((message) => !isSentAnew(message) && !mayLack(message)).map(promised),

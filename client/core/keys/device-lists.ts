@@ -116,7 +116,9 @@ export class DeviceLists {
   missingOf(userId: string, tx?: Transaction) {
     const { current, awaited = [] } = this.table.get(userId, tx) ?? {};
     const missing = awaited.filter(({ identity, head }) => identity === current?.identity && !current?.entries[head]);
-    const isListed = ({ deviceId = '' }: { deviceId?: string }) => current?.devices[deviceId] !== undefined;
+    // One of their own devices named it, or one of the user's passed it on.
+    const isListed = ({ deviceId = '' }: { deviceId?: string }) =>
+      (current?.devices[deviceId] ?? this.listOf(this.parts.userId, tx)?.devices[deviceId]) !== undefined;
     // The user sees the removal of their own devices, and has no warning about themselves to answer.
     if (userId !== this.parts.userId && !missing.every(isListed)) return 'contested';
     return missing.some(isListed) ? 'awaited' : undefined;

@@ -1,7 +1,7 @@
 import { DAY } from '@eme/protocol/core/time';
 import type { ArchiveEntry } from '@eme/protocol/features/archive/format';
 import isEqual from 'fast-deep-equal';
-import { storedFormOf, type StoredItem, type TimelineItem } from '../chat';
+import { marksOn, storedFormOf, withMark, type StoredItem, type StoredMessage, type TimelineItem } from '../chat';
 
 /** Names one entry. Its time decides which segment holds it. */
 export type EntryPlace = Pick<ArchiveEntry, 'chatId' | 'key' | 'at'>;
@@ -28,10 +28,21 @@ export function stageOf(item: ArchiveEntry['item']): number {
   return typeof item.editSeq === 'number' ? item.editSeq : 0;
 }
 
-/** Reactions and votes can come and go, so for them the device that had read further is believed. */
-export function supersedes(entry: ArchiveEntry, old: ArchiveEntry) {
-  if (stageOf(entry.item) !== stageOf(old.item)) return stageOf(entry.item) > stageOf(old.item);
-  return entry.asOf > old.asOf && !isEqual(entry.item, old.item);
+type ArchivedItem = ArchiveEntry['item'];
+
+/** Either device may have missed a reaction, a vote or a pin that the other has, so the later of each is kept. */
+export function withMarksOf(item: ArchivedItem, other: ArchivedItem): ArchivedItem {
+  if (item?.type !== 'message' || other?.type !== 'message') return item;
+  const marks = marksOn(other as unknown as StoredMessage);
+  return JSON.parse(JSON.stringify(marks.reduce(withMark, item as unknown as StoredMessage))) as ArchivedItem;
+}
+
+/** Undefined if `entry` adds nothing. Within one stage, the device that had read further is believed. */
+export function joined(entry: ArchiveEntry, old: ArchiveEntry): ArchiveEntry | undefined {
+  const [stage, oldStage] = [stageOf(entry.item), stageOf(old.item)];
+  const [newer, older] = (stage === oldStage ? entry.asOf > old.asOf : stage > oldStage) ? [entry, old] : [old, entry];
+  const item = withMarksOf(newer.item, older.item);
+  return isEqual(item, old.item) ? undefined : { ...newer, item };
 }
 
 /** A device that was away writes its line when it comes back. */

@@ -1,6 +1,7 @@
 import { chunk, unique } from '@eme/protocol/core/collections';
 import type { ArchiveEntry, SegmentContent } from '@eme/protocol/features/archive/format';
 import type { Core } from '../../core/core';
+import { headsToPass } from '../../core/keys/passed-heads';
 import type { StoredValue } from '../../core/store/stored-value';
 import type { Transaction } from '../../core/store/transaction';
 import { type Chat, type ChatFeature } from '../chat';
@@ -24,7 +25,7 @@ export class OwnHistory {
   readonly linesFrom: StoredValue<number | null>;
 
   constructor(
-    private readonly core: Pick<Core, 'deviceId' | 'clock' | 'store' | 'logs'>,
+    private readonly core: Pick<Core, 'deviceId' | 'clock' | 'store' | 'logs' | 'deviceLists'>,
     private readonly chat: Pick<ChatFeature, 'chats' | 'groups'>,
     private readonly journal: Journal,
   ) {
@@ -42,7 +43,9 @@ export class OwnHistory {
       });
     }
     const chats = unique(entries.map(({ chatId }) => chatId)).flatMap((id) => this.chat.chats.table.get(id) ?? []);
-    return { entries, chats: Object.fromEntries(chats.map((chat) => [chat.id, recordOf(chat)])) };
+    const senderIds = entries.flatMap(({ item }) => (item?.type === 'message' ? (item.senderId as string) : []));
+    const heads = headsToPass(this.core, senderIds);
+    return { entries, chats: Object.fromEntries(chats.map((chat) => [chat.id, recordOf(chat)])), heads };
   }
 
   /** Undefined if this device has nothing to say of it. */

@@ -2,10 +2,11 @@ import { chunk, groupBy } from '@eme/protocol/core/collections';
 import type { ArchiveEntry, SegmentContent } from '@eme/protocol/features/archive/format';
 import isEqual from 'fast-deep-equal';
 import type { Core } from '../../core/core';
+import { notePassedHeads } from '../../core/keys/passed-heads';
 import type { Transaction } from '../../core/store/transaction';
 import { storedMessageSchema, type Chat, type ChatFeature, type LoggedItem, type StoredItem } from '../chat';
 import type { People } from '../people';
-import { archivedFormOf, isArchived, stageOf } from './entries';
+import { archivedFormOf, isArchived, stageOf, withMarksOf } from './entries';
 import { isProfile, restoreProfile, restoreTitle } from './group-profiles';
 import type { Journal } from './journal';
 import type { OwnHistory } from './own-history';
@@ -37,7 +38,7 @@ export class ArchiveReader {
   private readonly merging = new WeakSet<Transaction>();
 
   constructor(
-    private readonly core: Pick<Core, 'store'>,
+    private readonly core: Pick<Core, 'store' | 'deviceLists' | 'lifetime'>,
     private readonly people: People,
     private readonly chat: ChatFeature,
     private readonly journal: Journal,
@@ -50,7 +51,12 @@ export class ArchiveReader {
   }
 
   /** `isForeign` is for a segment of another archive, whose entries must also be saved to this one. */
-  async merge({ entries, chats: records }: SegmentContent, onProgress: (share: number) => void, isForeign = false) {
+  async merge(
+    { entries, chats: records, heads }: SegmentContent,
+    onProgress: (share: number) => void,
+    isForeign = false,
+  ) {
+    if (!isForeign) await this.core.store.transact((tx) => notePassedHeads(this.core, tx, heads));
     const steps = chunk(newestChatFirst(entries), ENTRIES_PER_STEP).entries();
     for (const [number, unchecked] of steps) {
       const some = unchecked.filter(isKnown);
@@ -112,17 +118,22 @@ export class ArchiveReader {
 
   /** Both have it. Where they differ, the archive is right, unless this device has a change that is not saved yet. */
   private async reconcile(tx: Transaction, entry: ArchiveEntry, own: ArchiveEntry) {
+    if (isEqual(own.item, entry.item)) return;
     const [archived, here] = [stageOf(entry.item), stageOf(own.item)];
-    if (here > archived) return this.journal.add(tx, entry);
-    if (!own.item || isEqual(own.item, entry.item)) return;
+    const isUnsaved = here === archived && (await this.journal.has(tx, entry));
+    if (here > archived || !isEqual(withMarksOf(entry.item, own.item), entry.item)) await this.journal.add(tx, entry);
+    if (!own.item) return;
     if (!entry.item) return this.remove(tx, entry);
-    if (here === archived && (entry.item.type !== 'message' || (await this.journal.has(tx, entry)))) return;
 
     const { chats } = this.chat;
     const found = await chats.timelines.find(tx, entry.chatId, entry.key);
     const kept = Object.entries(own.item).filter(([field]) => OWN_FIELDS.includes(field));
-    const updated = { ...entry.item, ...Object.fromEntries(kept) };
-    if (found && !isEqual(updated, own.item)) await chats.replace(tx, entry.chatId, found, updated as StoredItem);
+    const updated =
+      here > archived || isUnsaved || (here === archived && entry.item.type !== 'message')
+        ? withMarksOf(own.item, entry.item)
+        : withMarksOf({ ...entry.item, ...Object.fromEntries(kept) }, own.item);
+    if (found && !isEqual(updated, own.item))
+      await chats.replace(tx, entry.chatId, found, updated as unknown as StoredItem);
   }
 
   private async remove(tx: Transaction, { chatId, key }: ArchiveEntry) {

@@ -1,7 +1,7 @@
 import { chunk, groupBy } from '@eme/protocol/core/collections';
 import type { ArchiveEntry, Segment, SegmentContent } from '@eme/protocol/features/archive/format';
 import { retryOnConflict } from '../../core/sealed-state';
-import { idOf, isSameLine, supersedes, type EntryPlace } from './entries';
+import { idOf, isSameLine, joined, type EntryPlace } from './entries';
 import type { Journal } from './journal';
 import type { KnownIndex } from './known-index';
 import type { OwnHistory } from './own-history';
@@ -33,22 +33,30 @@ function planRewrites(segments: Segment[], places: EntryPlace[]): Rewrite[] {
   const isJoinable = run.length === SEGMENTS_PER_JOIN && run.every(({ bytes }) => bytes < SMALL_SEGMENT_BYTES);
   if (!byPosition.has(segments.length) || !isJoinable) return rewrites;
   const isInRun = ({ replaced }: Rewrite) => replaced.some((segment) => run.includes(segment));
-  const joined = { replaced: run, places: rewrites.filter(isInRun).flatMap((rewrite) => rewrite.places) };
-  return [joined, ...rewrites.filter((rewrite) => !isInRun(rewrite))];
+  const joint = { replaced: run, places: rewrites.filter(isInRun).flatMap((rewrite) => rewrite.places) };
+  return [joint, ...rewrites.filter((rewrite) => !isInRun(rewrite))];
 }
 
 /** Adds to what a segment held, and never drops an entry. Undefined when there is nothing new. */
 function withEntries(held: ArchiveEntry[], offered: ArchiveEntry[]) {
   const byId = new Map(held.map((entry) => [idOf(entry), entry]));
   const lines = held.filter(({ item }) => item?.type === 'notice');
-  const news = offered.filter((entry) => {
+  const news = offered.flatMap((entry) => {
     const old = byId.get(idOf(entry));
-    if (old) return supersedes(entry, old);
-    return entry.item?.type !== 'notice' || !lines.some((line) => isSameLine(entry, line));
+    if (old) return joined(entry, old) ?? [];
+    return entry.item?.type === 'notice' && lines.some((line) => isSameLine(entry, line)) ? [] : entry;
   });
   for (const entry of news) byId.set(idOf(entry), entry);
   return news.length > 0 ? [...byId.values()].sort((a, b) => a.at - b.at) : undefined;
 }
+
+const overlaid = (older: SegmentContent, newer: SegmentContent, entries: ArchiveEntry[]): SegmentContent => ({
+  ...older,
+  ...newer,
+  entries,
+  chats: { ...older.chats, ...newer.chats },
+  heads: { ...older.heads, ...newer.heads },
+});
 
 /** Saves what the journal names, by rewriting only the segments that it falls in. */
 export class ArchiveWriter {
@@ -95,11 +103,11 @@ export class ArchiveWriter {
   private async rewrite({ replaced, places }: Rewrite) {
     let held: SegmentContent = { entries: [], chats: {} };
     for (const segment of replaced) {
-      const { entries, chats, ...rest } = await this.files.download(segment);
-      held = { ...held, ...rest, entries: [...held.entries, ...entries], chats: { ...held.chats, ...chats } };
+      const content = await this.files.download(segment);
+      held = overlaid(held, content, [...held.entries, ...content.entries]);
     }
     const own = await this.history.read(places);
     const entries = withEntries(held.entries, own.entries) ?? (replaced.length > 1 ? held.entries : undefined);
-    return entries && this.files.upload({ ...held, entries, chats: { ...held.chats, ...own.chats } });
+    return entries && this.files.upload(overlaid(held, own, entries));
   }
 }

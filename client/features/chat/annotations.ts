@@ -5,7 +5,6 @@ import type { Core } from '../../core/core';
 import { attempt, type Result } from '../../core/result';
 import type { Arrivals } from './arrivals';
 import type { Chats } from './chats';
-import { changeMessage } from './message-changes';
 import type { ChatMessage } from './model';
 import type { Outbound } from './outbound';
 
@@ -39,9 +38,13 @@ export class Annotations {
         outbound.transmitAbout(content.key, { class: 'annotation', scope: chatId, id }, content),
       { untiring: true },
     );
-    arrivals.on('annotation', annotationContentSchema, (tx, { chatId, senderId, content: { key, type, value } }) =>
-      changeMessage(tx, chats, chatId, key, { type: 'annotation', name: type, userId: senderId, value }),
-    );
+    arrivals.onMark('annotation', annotationContentSchema, ({ type, value }, stamp, userId) => ({
+      ...stamp,
+      type: 'annotation',
+      name: type,
+      userId,
+      value,
+    }));
   }
 
   /** Changes whenever `unsent` may give something else. */

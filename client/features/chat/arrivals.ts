@@ -10,6 +10,7 @@ import { z } from 'zod';
 import type { Core } from '../../core/core';
 import type { Transaction } from '../../core/store/transaction';
 import type { Chats } from './chats';
+import type { Mark, Stamp } from './marks';
 import { changeMessage, takeEarlyChanges, withEarlyChanges } from './message-changes';
 import type { DeletedMessage, StoredMessage } from './model';
 import type { Receipts } from './receipts';
@@ -51,13 +52,28 @@ export class Arrivals {
   ) {
     this.on('message', receivedContentSchema, (tx, arrival) => this.addMessage(tx, arrival));
     this.on('deletion', deletionContentSchema, (tx, arrival) => this.delete(tx, arrival));
-    this.on('reaction', reactionContentSchema, (tx, { chatId, senderId, content: { key, emoji } }) =>
-      changeMessage(tx, chats, chatId, key, { type: 'reactions', reactions: { [senderId]: emoji } }),
-    );
+    this.onMark('reaction', reactionContentSchema, ({ emoji }, stamp, userId) => ({
+      ...stamp,
+      type: 'reaction',
+      userId,
+      value: emoji,
+    }));
   }
 
   on<Content>(name: ChatClass, schema: z.ZodType<Content>, handle: Handler<Content>) {
     this.classes.set(name, { schema, handle });
+  }
+
+  /** For a class whose content names a message, and puts a mark on it. */
+  onMark<Content extends { key: string }>(
+    name: ChatClass,
+    schema: z.ZodType<Content>,
+    markOf: (content: Content, stamp: Stamp, senderId: string) => Mark,
+  ) {
+    this.on(name, schema, (tx, { chatId, senderId, seq, at, addressed, content }) => {
+      const stamp = { seq, sent: senderId === this.core.userId ? { at, addressed } : undefined };
+      return changeMessage(tx, this.chats, chatId, content.key, markOf(content, stamp, senderId));
+    });
   }
 
   schemaOf(name: ChatClass): z.ZodType {

@@ -32,6 +32,7 @@ import { Readers } from './readers';
 import { Receipts } from './receipts';
 import { Removals } from './removals';
 import { Deliveries } from './repair/deliveries';
+import { MarkIndex } from './repair/mark-index';
 import { Repair } from './repair/repair';
 import { RepairAnswers } from './repair/repair-answers';
 import { RepairChannel } from './repair/repair-channel';
@@ -47,7 +48,25 @@ import { TimelineWindow } from './timeline-window';
 import { Timers } from './timers';
 import { Typing } from './typing';
 
-export function createChat(core: Core, people: People, relations: Relations) {
+type Needs =
+  | 'userId'
+  | 'deviceId'
+  | 'keys'
+  | 'platform'
+  | 'lifetime'
+  | 'clock'
+  | 'store'
+  | 'api'
+  | 'connection'
+  | 'logs'
+  | 'sync'
+  | 'outbox'
+  | 'deviceLists'
+  | 'identities'
+  | 'sealer'
+  | 'settings';
+
+export function createChat(core: Pick<Core, Needs>, people: People, relations: Relations) {
   const kinds = new MessageKinds();
   const chats = new Chats(core, people, relations, kinds);
   const receipts = new Receipts(core, chats);
@@ -64,11 +83,12 @@ export function createChat(core: Core, people: People, relations: Relations) {
   const typing = new Typing(core);
   const arrivals = new Arrivals(core, chats, receipts, typing);
   const channel = new RepairChannel(core, chats, readers);
-  const repair = new Repair(core, { chats, groups: groupStore, readers, receipts, arrivals, channel });
+  const marks = new MarkIndex(chats.timelines);
+  const repair = new Repair(core, { chats, groups: groupStore, readers, receipts, arrivals, channel, marks });
   const inbound = new Inbound(core, people, chats, readers, requests, arrivals, repair);
   const outbound = new Outbound(core, relations, chats, readers, kinds, drafts, inbound);
   const resealing = new Resealing(core, relations, readers);
-  new RepairAnswers(core, chats, groupStore, readers, resealing, channel, repair);
+  new RepairAnswers(core, chats, groupStore, readers, resealing, channel, marks, repair);
   new ChatRestore(core, { relations, chats, chains, requests, outbound, resealing });
   const searchIndex = new SearchIndex(core, chats, kinds);
   const edits = new Edits(core, chats, arrivals, outbound);

@@ -72,8 +72,7 @@ export class Inbound {
     const opened = await core.sealer.open(delivery, { class: name, scope: chatId }, this.arrivals.schemaOf(name), tx);
     // Of what a removed device sends, only a message is shown, since its date is only the server's word.
     // An edit or a deletion may be from before the removal, and then the sender's other devices can tell.
-    if (!opened.ok && opened.reason === 'removed_device' && name !== 'message')
-      return this.repair.noteMissed(tx, chatId, delivery.header, entry);
+    if (!opened.ok && opened.reason === 'removed_device' && name !== 'message') return this.noteMissed(tx, name, entry);
     if (!opened.ok && opened.reason !== 'removed_device') {
       const why = { senderId, reason: opened.reason, json: opened.json, expiresAt };
       const canBeRepaired = 'reason' in delivery.wrap || opened.reason === 'key_destroyed';
@@ -115,7 +114,12 @@ export class Inbound {
   private async leaveToRepair(tx: Transaction, name: ChatClass, entry: Entry, why: Unshown) {
     const { header } = entry.data;
     if (name === 'message') await this.setAside(tx, entry, why, messageKeyOf(header.senderId, header.id));
-    await this.repair.noteMissed(tx, entry.logId, header, entry);
+    await this.noteMissed(tx, name, entry);
+  }
+
+  private noteMissed(tx: Transaction, name: ChatClass, { logId, seq, at, data: { header } }: Entry) {
+    const addressed = header.firstAddressed ?? header.addressed;
+    return this.repair.noteMissed(tx, logId, { ...header, class: name, addressed, seq, at });
   }
 
   /** Leaves a line for an entry that cannot be shown. It gets a new key by default, so that a forgery cannot take a real message's place. */

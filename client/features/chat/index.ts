@@ -5,6 +5,7 @@ export type { Group } from './groups/group';
 export type { GroupChange } from './groups/groups';
 export type { MessageKind, MessageKinds } from './kinds';
 export { muteKeyOf } from './list-settings';
+export { marksOn, withMark } from './marks';
 export * from './model';
 export { wantedIdOf } from './repair/repair';
 export { storedMessageSchema } from './stored-items';

@@ -79,6 +79,7 @@ export class MessageKinds {
     const replyTo = item.content.replyTo?.type === 'blurb' ? item.content.replyTo : undefined;
     const short = { ...item.content, text: firstCharacters(item.content.text, SNIPPET_CHARACTERS), replyTo };
     const content = this.of(short).snippet?.(short) ?? short;
-    return { ...item, content, received: { kind: item.received.kind }, reactions: undefined, annotations: undefined };
+    const marks = { reactions: undefined, annotations: undefined, stamps: undefined };
+    return { ...item, ...marks, content, received: { kind: item.received.kind } };
   }
 }

@@ -3,32 +3,13 @@ import { canEdit } from '@eme/protocol/features/chat/messages';
 import type { Transaction } from '../../core/store/transaction';
 import type { Chats } from './chats';
 import type { MessageKinds } from './kinds';
+import { withMark, withReactions, type Mark, type Reactions } from './marks';
 import { storedFormOf, type StoredMessage } from './model';
-
-/** Emoji by user id. Null takes a reaction back. */
-export type Reactions = Record<string, string | null>;
 
 type Edit = { type: 'edit'; seq: number; at: number; content: EditContent };
 
 /** What a later entry does to a message. It is plain data, so that it can wait for a message that is not here yet. */
-export type MessageChange =
-  | { type: 'reactions'; reactions: Reactions }
-  | { type: 'annotation'; name: string; userId: string; value: unknown }
-  | { type: 'pin'; seq?: number }
-  | Edit;
-
-function withoutNulls<Value>(record: Record<string, Value | null | undefined>) {
-  const kept = Object.entries(record).filter((entry): entry is [string, Value] => (entry[1] ?? null) !== null);
-  return kept.length > 0 ? Object.fromEntries(kept) : undefined;
-}
-
-export const withReactions = <Message extends Pick<StoredMessage, 'reactions'>>(
-  message: Message,
-  changes: Reactions,
-): Message => ({
-  ...message,
-  reactions: withoutNulls({ ...message.reactions, ...changes }),
-});
+export type MessageChange = Mark | Edit;
 
 /** The receiver checks an edit as its sender should have. Of a kind that it does not know, it can only take the sender's word. */
 function withEdit(kinds: MessageKinds, message: StoredMessage, { seq, at, content: { text, mentions } }: Edit) {
@@ -38,13 +19,8 @@ function withEdit(kinds: MessageKinds, message: StoredMessage, { seq, at, conten
   return isAllowed && isInTime ? { ...message, content, editedAt: at, editSeq: seq } : message;
 }
 
-function withChange(kinds: MessageKinds, message: StoredMessage, change: MessageChange): StoredMessage {
-  if (change.type === 'edit') return withEdit(kinds, message, change);
-  if (change.type === 'pin') return { ...message, pinSeq: change.seq };
-  if (change.type === 'reactions') return withReactions(message, change.reactions);
-  const values = withoutNulls({ ...message.annotations?.[change.name], [change.userId]: change.value });
-  return { ...message, annotations: withoutNulls({ ...message.annotations, [change.name]: values }) };
-}
+const withChange = (kinds: MessageKinds, message: StoredMessage, change: MessageChange) =>
+  change.type === 'edit' ? withEdit(kinds, message, change) : withMark(message, change);
 
 const earlyChangesName = (chatId: string, key: string) => `early-changes/${chatId}/${key}`;
 /** Where version 0.1.0 kept reactions that were waiting. */
@@ -74,15 +50,16 @@ export const prefetchEarlyChanges = (tx: Transaction, chatId: string, keys: stri
   tx.prefetch(keys.flatMap((key) => [earlyReactionsName(chatId, key), earlyChangesName(chatId, key)]));
 
 /** Removes the changes that wait for a message, and gives them. */
-export async function takeEarlyChanges(tx: Transaction, chatId: string, key: string): Promise<MessageChange[]> {
+export async function takeEarlyChanges(tx: Transaction, chatId: string, key: string) {
   const reactions = await tx.get<Reactions>(earlyReactionsName(chatId, key));
   const changes = await tx.get<MessageChange[]>(earlyChangesName(chatId, key));
   if (reactions) tx.remove(earlyReactionsName(chatId, key));
   if (changes) tx.remove(earlyChangesName(chatId, key));
-  return [...(reactions ? [{ type: 'reactions', reactions } as const] : []), ...(changes ?? [])];
+  return { reactions, changes: changes ?? [] };
 }
 
 export async function withEarlyChanges(tx: Transaction, { kinds }: Chats, chatId: string, message: StoredMessage) {
-  const changes = await takeEarlyChanges(tx, chatId, message.key);
-  return changes.reduce((changed, change) => withChange(kinds, changed, change), message);
+  const { reactions, changes } = await takeEarlyChanges(tx, chatId, message.key);
+  const start = reactions ? withReactions(message, reactions) : message;
+  return changes.reduce((changed, change) => withChange(kinds, changed, change), start);
 }

@@ -7,6 +7,7 @@ import type { UnopenedReason } from '../../core/keys/sealer';
 import { z } from 'zod';
 import type { OutboxItem } from '../../core/outbox';
 import { defineSetting } from '../../core/setting-keys';
+import type { Stamp } from './marks';
 
 interface ItemBase {
   /** Unique in its conversation, and starts with a timed id. */
@@ -45,6 +46,8 @@ export interface ChatMessage extends ItemBase {
   reactions?: Record<string, string>;
   /** Values by type and then by user id, as they arrived. */
   annotations?: Record<string, Record<string, unknown>>;
+  /** Where in the log each reaction, annotation and pin was last set. See `Mark`. */
+  stamps?: Record<string, Stamp>;
 }
 
 export type StoredMessage = Omit<ChatMessage, 'content' | 'received'> & { content: ReceivedContent };

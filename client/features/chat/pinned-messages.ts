@@ -35,9 +35,7 @@ export class PinnedMessages {
         outbound.transmitAbout(content.key, { class: 'pin', scope: chatId, id }, content),
       { untiring: true },
     );
-    arrivals.on('pin', pinContentSchema, (tx, { chatId, seq, content: { key, isPinned } }) =>
-      changeMessage(tx, chats, chatId, key, { type: 'pin', seq: isPinned ? seq : undefined }),
-    );
+    arrivals.onMark('pin', pinContentSchema, ({ isPinned }, stamp) => ({ ...stamp, type: 'pin', value: isPinned }));
     chats.timelines.onWrite((tx, chatId, before, after) => this.follow(tx, chatId, before, after));
   }
 
@@ -80,7 +78,7 @@ export class PinnedMessages {
     // Not at once, since the timeline is in the middle of a write.
     tx.beforeCommit(async () => {
       if (!this.table.get(chatId, tx)?.some((pin) => pin.key === pushedOut.key))
-        await changeMessage(tx, this.chats, chatId, pushedOut.key, { type: 'pin' });
+        await changeMessage(tx, this.chats, chatId, pushedOut.key, { type: 'pin', seq: pushedOut.seq, value: false });
     });
   }
 }

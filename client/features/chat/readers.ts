@@ -73,6 +73,15 @@ export class Readers {
     return (chat.memberIds.includes(userId) && this.core.deviceLists.identityOf(userId)) || null;
   }
 
+  /** Who someone must be to be sealed to in this conversation: whom its revision names, or whom the user has accepted. */
+  readerIdentityIn(chatId: string, userId: string) {
+    const { deviceLists, identities } = this.core;
+    if (userId === this.core.userId) return deviceLists.identityOf(userId);
+    const chat = this.chats.table.get(chatId);
+    if (!chat?.memberIds.includes(userId)) return undefined;
+    return chat.type === 'direct' ? identities.acceptedOf(userId) : deviceLists.identityOf(userId);
+  }
+
   /** After the server has refused an envelope for its readers. The server's own list of them is never taken. */
   async catchUp(chatId: string, { addressed, userIds }: ChatReaders, serverIds?: string[]) {
     const isSame = serverIds?.length === userIds.length && serverIds.every((id) => userIds.includes(id));

@@ -4,6 +4,7 @@ import { emojiSchema } from '@eme/protocol/core/text';
 import { messageKeyOf, receivedContentSchema } from '@eme/protocol/features/chat/content';
 import { z } from 'zod';
 import type { MessageKinds } from './kinds';
+import { stampSchema } from './marks';
 import type { SetAside, StoredItem, StoredMessage, TimelineItem } from './model';
 
 /** A message as one of a user's devices passes it to another. */
@@ -23,6 +24,7 @@ export const storedMessageSchema = z
     resentSeq: sequenceSchema.optional(),
     reactions: z.record(idSchema, emojiSchema).optional(),
     annotations: z.record(z.string(), z.record(idSchema, z.unknown())).optional(),
+    stamps: z.record(z.string(), stampSchema).optional(),
   })
   .transform((message): StoredMessage => ({
     ...message,

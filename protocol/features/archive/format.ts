@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { passedHeadsSchema } from '../../core/device-list/passed-heads';
 import { fileReferenceSchema } from '../../core/encrypted-file';
 import { idSchema, instantSchema, sequenceSchema } from '../../core/ids';
 
@@ -43,5 +44,7 @@ export const segmentContentSchema = z.looseObject({
   entries: z.array(entrySchema),
   /** The record of each chat that has entries here, for when the server no longer lists that chat. */
   chats: z.record(idSchema, z.looseObject({ type: z.string(), state: z.string() })),
+  /** What its writers knew of the device lists of those who sent its messages. */
+  heads: passedHeadsSchema.optional(),
 });
 export type SegmentContent = z.infer<typeof segmentContentSchema>;

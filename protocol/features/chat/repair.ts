@@ -13,7 +13,7 @@ export const REPAIR_CLASS = 'repair';
 /** A sender's device seals a message again only this long. The user's own devices do it at any age. */
 export const REPAIR_WINDOW_MS = 30 * DAY;
 export const KEYS_PER_REQUEST = 200;
-export const EARLIER_MESSAGES_PER_PAGE = 100;
+export const EARLIER_ENTRIES_PER_REPLY = 1000;
 /** Room for the longest message with all that is stored beside it. */
 export const MAX_REPAIR_BYTES = 2 * MAX_CONTENT_BYTES;
 
@@ -32,24 +32,21 @@ export const sendRepairEndpoint = defineEndpoint({
 /** In an account's log. The header's scope is the conversation. */
 export const repairEvent = defineEvent('repair', deliverySchema);
 
-const earlierMessageSchema = headerSchema
-  .pick({ id: true, senderId: true, expiresAt: true, addressed: true })
+const earlierEntrySchema = headerSchema
+  .pick({ class: true, id: true, senderId: true, target: true, expiresAt: true, addressed: true })
   .extend({ seq: sequenceSchema, at: instantSchema });
-export type EarlierMessage = z.infer<typeof earlierMessageSchema>;
+export type EarlierEntry = z.infer<typeof earlierEntrySchema>;
 
-export const listEarlierMessagesEndpoint = defineEndpoint({
+export const listEarlierEntriesEndpoint = defineEndpoint({
   method: 'POST',
   path: '/conversations/earlier',
-  summary: 'List, newest first, the messages that were sent to the account before this device was added',
+  summary: 'List, newest first, the entries that were sent to the account before this device was added',
   access: 'device',
-  input: z
-    .object({
-      conversations: z
-        .array(z.object({ id: idSchema, before: sequenceSchema.optional() }))
-        .max(CONVERSATIONS_PER_LOOKUP),
-      /** For each conversation. */
-      limit: z.number().int().min(1).max(EARLIER_MESSAGES_PER_PAGE),
-    })
-    .refine(({ conversations, limit }) => conversations.length * limit <= EARLIER_MESSAGES_PER_PAGE, 'too_large'),
-  reply: z.object({ items: z.array(z.object({ id: idSchema, messages: z.array(earlierMessageSchema) })) }),
+  input: z.object({
+    conversations: z.array(z.object({ id: idSchema, before: sequenceSchema.optional() })).max(CONVERSATIONS_PER_LOOKUP),
+  }),
+  /** With `more`, the reply had no room for the rest of that conversation. */
+  reply: z.object({
+    items: z.array(z.object({ id: idSchema, entries: z.array(earlierEntrySchema), more: z.boolean() })),
+  }),
 });

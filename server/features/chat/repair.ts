@@ -1,15 +1,17 @@
 import type { Envelope, SealedBody } from '@eme/protocol/core/envelope/format';
 import { Refusal } from '@eme/protocol/core/errors';
-import { messageNewEvent } from '@eme/protocol/features/chat/messages';
+import { CHAT_EVENTS } from '@eme/protocol/features/chat/messages';
 import {
+  EARLIER_ENTRIES_PER_REPLY,
   REPAIR_CLASS,
   repairEvent,
-  type EarlierMessage,
-  type listEarlierMessagesEndpoint,
+  type EarlierEntry,
+  type listEarlierEntriesEndpoint,
 } from '@eme/protocol/features/chat/repair';
 import type { z } from 'zod';
 import type { Context } from '../../core/context';
 import { transact, type Database } from '../../core/database/database';
+import { deviceListOf } from '../../core/devices/queries';
 import { checkSender } from '../../core/envelopes';
 import { appendEnvelope } from '../../core/logs/append-envelope';
 import type { DeviceCaller } from '../../core/sessions';
@@ -34,14 +36,24 @@ export async function sendRepair(context: Context, caller: DeviceCaller, toId: s
   return {};
 }
 
-/** Messages whose wraps were dropped for a decline or a block, or that were sent while the user was out, are not listed. */
-export async function listEarlierMessages(
+const CHAT_TYPES = Object.values(CHAT_EVENTS).map(({ type }) => type);
+
+/**
+ * Entries whose wraps were dropped for a decline or a block are not listed, nor those that were sent while the user
+ * was out, or before they started over.
+ */
+export async function listEarlierEntries(
   db: Database,
   { userId, deviceId }: DeviceCaller,
-  { conversations, limit }: z.infer<typeof listEarlierMessagesEndpoint.input>,
+  { conversations }: z.infer<typeof listEarlierEntriesEndpoint.input>,
 ) {
-  const devices = await db.selectFrom('devices').select('id').where('userId', '=', userId).execute();
-  const items: { id: string; messages: EarlierMessage[] }[] = [];
+  const devices = await db.selectFrom('devices').select(['id', 'createdAt']).where('userId', '=', userId).execute();
+  const list = await deviceListOf(db, userId);
+  const everListed = devices.filter(({ id }) => list?.devices[id] !== undefined || list?.removedIds.includes(id));
+  const items: { id: string; entries: EarlierEntry[]; more: boolean }[] = [];
+  if (everListed.length === 0) return { items };
+  const since = Math.min(...everListed.map(({ createdAt }) => createdAt));
+  let room = EARLIER_ENTRIES_PER_REPLY;
   for (const { id, before = Number.MAX_SAFE_INTEGER } of conversations) {
     const reader = await db
       .selectFrom('logReaders')
@@ -56,7 +68,8 @@ export async function listEarlierMessages(
       .selectFrom('entries')
       .select(['seq', 'at', 'data'])
       .where('logId', '=', id)
-      .where('type', '=', messageNewEvent.type)
+      .where('type', 'in', CHAT_TYPES)
+      .where('at', '>=', since)
       .where('seq', '>', reader.afterSeq)
       .where('seq', '<=', Math.min(before - 1, reader.startSeq, reader.untilSeq ?? Infinity))
       .where((entry) => {
@@ -74,14 +87,16 @@ export async function listEarlierMessages(
         ]);
       })
       .orderBy('seq', 'desc')
-      .limit(limit)
+      .limit(room + 1)
       .execute();
-    const messages = rows.map(({ seq, at, data }) => {
+    const entries = rows.slice(0, room).map(({ seq, at, data }) => {
       const { header } = JSON.parse(data) as SealedBody;
       const addressed = header.firstAddressed ?? header.addressed;
-      return { seq, at, id: header.id, senderId: header.senderId, expiresAt: header.expiresAt, addressed };
+      const { class: name, senderId, target, expiresAt } = header;
+      return { seq, at, class: name, id: header.id, senderId, target, expiresAt, addressed };
     });
-    items.push({ id, messages });
+    items.push({ id, entries, more: rows.length > room });
+    room -= entries.length;
   }
   return { items };
 }

@@ -11,7 +11,7 @@ import {
   listReceiptsEndpoint,
   reportReceiptsCommand,
 } from '@eme/protocol/features/chat/receipts';
-import { listEarlierMessagesEndpoint, sendRepairEndpoint } from '@eme/protocol/features/chat/repair';
+import { listEarlierEntriesEndpoint, sendRepairEndpoint } from '@eme/protocol/features/chat/repair';
 import { typingCommand } from '@eme/protocol/features/chat/typing';
 import type { ServerFeature } from '../../core/context';
 import { transact } from '../../core/database/database';
@@ -22,7 +22,7 @@ import { acceptInvitation } from './group-members';
 import { addRevision, holdLeaving, lookUpRevisions } from './group-revisions';
 import { createReceiptPath, listMemberReceipts, listReceipts } from './receipts';
 import { entryMigrations, sweepExpiredEntries } from './deadlines';
-import { listEarlierMessages, sendRepair } from './repair';
+import { listEarlierEntries, sendRepair } from './repair';
 import { createSendPath } from './send';
 import { chatMigrations } from './tables';
 import { relayTyping } from './typing';
@@ -49,7 +49,7 @@ export const chatFeature: ServerFeature = {
     );
     router.on(holdLeavingEndpoint, ({ id, revision }, caller) => holdLeaving(db, caller, id, revision));
     router.on(sendRepairEndpoint, ({ toId, envelope }, caller) => sendRepair(context, caller, toId, envelope));
-    router.on(listEarlierMessagesEndpoint, (request, caller) => listEarlierMessages(db, caller, request));
+    router.on(listEarlierEntriesEndpoint, (request, caller) => listEarlierEntries(db, caller, request));
     router.on(listReceiptsEndpoint, ({ after }, { userId }) => listReceipts(db, userId, after));
     router.on(listMemberReceiptsEndpoint, ({ id }, { userId }) => listMemberReceipts(db, userId, id));
 

@@ -1,5 +1,5 @@
 import { reactionQueueOf, type OutgoingReaction } from '@eme/client/features/chat/message-actions';
-import { withReactions } from '@eme/client/features/chat/message-changes';
+import { withReactions } from '@eme/client/features/chat/marks';
 import type { ChatMessage } from '@eme/client/features/chat/model';
 import { groupBy } from '@eme/protocol/core/collections';
 import { View } from 'react-native';

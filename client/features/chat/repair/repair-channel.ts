@@ -1,3 +1,5 @@
+import { passedHeadsSchema } from '@eme/protocol/core/device-list/passed-heads';
+import { instantSchema, sequenceSchema } from '@eme/protocol/core/ids';
 import { messageKeySchema } from '@eme/protocol/features/chat/content';
 import { groupProfileSchema } from '@eme/protocol/features/chat/groups';
 import { KEYS_PER_REQUEST, REPAIR_CLASS, repairEvent, sendRepairEndpoint } from '@eme/protocol/features/chat/repair';
@@ -6,16 +8,28 @@ import { z } from 'zod';
 import type { Core } from '../../../core/core';
 import type { Transaction } from '../../../core/store/transaction';
 import type { Chats } from '../chats';
+import { markSchema } from '../marks';
 import type { Chat, StoredMessage } from '../model';
 import type { Readers } from '../readers';
 import { storedMessageSchema } from '../stored-items';
 
 const keysSchema = z.array(messageKeySchema).max(KEYS_PER_REQUEST);
-const requestSchema = z.object({ type: z.literal('request'), keys: keysSchema, wantsProfile: z.boolean() });
+const requestSchema = z.object({
+  type: z.literal('request'),
+  keys: keysSchema,
+  /** The places in the log of the reactions, votes and pins that are asked for. */
+  markSeqs: z.array(sequenceSchema).max(KEYS_PER_REQUEST),
+  wantsProfile: z.boolean(),
+});
 const answerSchema = z.object({
   type: z.literal('answer'),
   messages: z.array(storedMessageSchema).max(KEYS_PER_REQUEST),
+  marks: z
+    .array(z.object({ key: messageKeySchema, mark: markSchema, expiresAt: instantSchema.optional() }))
+    .max(KEYS_PER_REQUEST),
   deletedKeys: keysSchema,
+  /** Between the user's own devices: what is known of the device lists of those who wrote `messages`. */
+  heads: passedHeadsSchema.optional(),
   profile: groupProfileSchema.optional(),
 });
 /** From one of the user's own devices: they have deleted these for themselves. */
@@ -49,7 +63,7 @@ export class RepairChannel {
   constructor(
     private readonly core: Pick<Core, 'userId' | 'deviceId' | 'api' | 'logs' | 'sealer' | 'deviceLists'>,
     private readonly chats: Chats,
-    readers: Readers,
+    private readonly readers: Readers,
   ) {
     core.logs.on(repairEvent, {
       prepare: async (entries) => {
@@ -64,18 +78,27 @@ export class RepairChannel {
         if (!opened.ok) return;
         const from = { userId, identity: opened.senderIdentity, deviceId: opened.senderDeviceId };
         if (opened.content.type === 'request') return this.onRequest?.(tx, scope, from, opened.content);
-        if (!chat || !(userId === core.userId || chat.memberIds.includes(userId))) return;
+        if (!chat || !this.isReader(scope, from)) return;
         if (opened.content.type === 'removal') await this.onRemoval?.(tx, chat, from, opened.content);
         else await this.onAnswer?.(tx, chat, from, opened.content);
       },
     });
   }
 
+  /** Someone whose safety number has changed unanswered is not asked, is not answered, and is not believed. */
+  isReader(chatId: string, { userId, identity }: Correspondent) {
+    return identity !== undefined && identity === this.readers.readerIdentityIn(chatId, userId);
+  }
+
   /** Refresh the recipient's device list first, because the server does not check these wraps. */
-  async send(chatId: string, { userId, identity, deviceId }: Correspondent, content: z.infer<typeof repairSchema>) {
+  async send(chatId: string, to: Correspondent, content: z.infer<typeof repairSchema>) {
     const { api, sealer } = this.core;
+    const { userId, identity, deviceId } = to;
+    // The sealer takes the caller's word for an identity that is named to it.
+    if (!this.isReader(chatId, to)) return;
     // The server must not keep a disappearing message for longer because it was sealed again.
-    const deadlines = content.type === 'answer' ? content.messages.flatMap(({ expiresAt }) => expiresAt ?? []) : [];
+    const carried = content.type === 'answer' ? [...content.messages, ...content.marks] : [];
+    const deadlines = carried.flatMap(({ expiresAt }) => expiresAt ?? []);
     const expiresAt = deadlines.length > 0 ? Math.min(...deadlines) : undefined;
     const header = { class: REPAIR_CLASS, scope: chatId, id: this.chats.newId(), expiresAt };
     const { envelope } = await sealer.seal({ header, content, userIds: [userId], identities: { [userId]: identity } });

@@ -1,9 +1,10 @@
 import { chunk, groupBy, unique } from '@eme/protocol/core/collections';
-import type { EnvelopeHeader } from '@eme/protocol/core/envelope/format';
 import { DAY } from '@eme/protocol/core/time';
 import { editContentSchema, messageKeyOf } from '@eme/protocol/features/chat/content';
-import { KEYS_PER_REQUEST, REPAIR_WINDOW_MS, type EarlierMessage } from '@eme/protocol/features/chat/repair';
+import { hasTarget, isChatClass } from '@eme/protocol/features/chat/messages';
+import { KEYS_PER_REQUEST, REPAIR_WINDOW_MS, type EarlierEntry } from '@eme/protocol/features/chat/repair';
 import type { Core } from '../../../core/core';
+import { notePassedHeads } from '../../../core/keys/passed-heads';
 import type { StoredValue } from '../../../core/store/stored-value';
 import type { Table } from '../../../core/store/table';
 import type { Transaction } from '../../../core/store/transaction';
@@ -16,23 +17,46 @@ import { changeMessage } from '../message-changes';
 import { isMemberOf, otherMemberIds, type Chat, type SetAside, type StoredMessage } from '../model';
 import type { Readers } from '../readers';
 import type { Receipts } from '../receipts';
-import { findEarlierMessages } from './earlier-messages';
-import { sendersPartOf, type Correspondent, type RepairAnswer, type RepairChannel } from './repair-channel';
+import { earlierEntriesOf } from './earlier-entries';
+import type { MarkIndex } from './mark-index';
+import {
+  sendersPartOf,
+  type Correspondent,
+  type RepairAnswer,
+  type RepairChannel,
+  type RepairRequest,
+} from './repair-channel';
 
 /** A request waits in the other's log, and is repeated in case their devices have changed unnoticed. */
 const ASK_AGAIN_MS = DAY;
+/** Nobody answers for a mark that a later one has replaced, so silence is usual. */
+const ASK_AGAIN_FOR_MARK_MS = 7 * DAY;
 /** Any member can pass on a group's profile, so a few are enough to ask. */
 const MEMBERS_ASKED_FOR_PROFILE = 3;
 
-/** A message that this device could not open, or whose edit or deletion it could not. */
-interface Wanted extends Omit<EarlierMessage, 'expiresAt'> {
+type Origin = Pick<EarlierEntry, 'senderId' | 'seq' | 'at' | 'addressed'>;
+
+/** A mark that this device could not open, or a message that it could not, or whose edit or deletion it could not. */
+interface Wanted extends Origin {
+  /** The message's id. A mark has none here, and is known by its place in the log. */
+  id?: string;
   chatId: string;
   notedAt: number;
   askedAt?: number;
 }
 
-export const wantedIdOf = (chatId: string, key: string) => `${chatId}/${key}`;
-const keyOf = ({ senderId, id }: Pick<Wanted, 'senderId' | 'id'>) => messageKeyOf(senderId, id);
+export const wantedIdOf = (chatId: string, keyOrSeq: string | number) => `${chatId}/${keyOrSeq}`;
+const rowIdOf = ({ chatId, senderId, id, seq }: Wanted) => wantedIdOf(chatId, id ? messageKeyOf(senderId, id) : seq);
+
+const requestsFor = (all: Wanted[]): RepairRequest[] =>
+  chunk(all, KEYS_PER_REQUEST).map((some) => ({
+    type: 'request',
+    keys: some.flatMap(({ senderId, id }) => (id ? messageKeyOf(senderId, id) : [])),
+    markSeqs: some.flatMap(({ id, seq }) => (id ? [] : seq)),
+    wantsProfile: false,
+  }));
+
+const PROFILE_REQUEST: RepairRequest = { type: 'request', keys: [], markSeqs: [], wantsProfile: true };
 
 interface Parts {
   chats: Chats;
@@ -41,6 +65,7 @@ interface Parts {
   receipts: Receipts;
   arrivals: Arrivals;
   channel: RepairChannel;
+  marks: MarkIndex;
 }
 
 type Needs =
@@ -54,8 +79,7 @@ type Needs =
   | 'outbox'
   | 'sync'
   | 'settings'
-  | 'deviceLists'
-  | 'identities';
+  | 'deviceLists';
 
 /** Asks the user's other devices, and the sender's, for what this device could not open. */
 export class Repair {
@@ -63,7 +87,7 @@ export class Repair {
   /** While the archive is being read, most of what is missing is about to arrive. Call `resume` when that ends. */
   isHistoryArriving = () => false;
   private readonly profileRequests: Table<{ hash: string | null | undefined; askedAt: number }>;
-  /** The device id under which the earlier messages were looked for. */
+  /** The device id under which the earlier entries were looked for. */
   private readonly searchedAs: StoredValue<string | null>;
   private readonly catchUp: CatchUp;
 
@@ -78,13 +102,16 @@ export class Repair {
     const canAsk = () => sync.phase.getState() === 'synced' && settings.access === 'approved' && !lifetime.ended;
     this.catchUp = new CatchUp(lifetime, canAsk, async () => {
       if (this.isHistoryArriving()) return;
-      if (this.searchedAs.get() !== core.deviceId) await this.noteEarlierMessages();
-      await this.askForMessages();
+      if (this.searchedAs.get() !== core.deviceId) await this.noteEarlierEntries();
+      await this.askForEntries();
       await this.askForProfiles();
     });
     sync.finished.listen(this.resume);
     settings.approval.rows.subscribe(this.resume);
-    core.deviceLists.onDeviceAdded((tx, userId) => this.askAgain(tx, userId));
+    // Their new device cannot open the earlier request, and the one that could may be lost.
+    core.deviceLists.onDeviceAdded((tx, userId) => this.askAgain(tx, ({ senderId }) => senderId === userId));
+    sync.onRestored(() => store.transact((tx) => this.askAgain(tx, () => true)));
+    parts.marks.onAdded = (tx, chatId, seq) => this.wanted.remove(tx, wantedIdOf(chatId, seq));
     parts.groups.changed.listen(this.resume);
     parts.channel.onAnswer = (tx, chat, from, answer) => this.take(tx, chat, from, answer);
     parts.chats.timelines.onWrite((tx, chatId, before, after) => {
@@ -99,26 +126,31 @@ export class Repair {
     if (outbox.items.all().some(({ reason }) => reason === 'archive_not_here')) outbox.wake();
   };
 
-  /** For an entry of a conversation's log that this device could not take. */
-  async noteMissed(tx: Transaction, chatId: string, header: EnvelopeHeader, { seq, at }: { seq: number; at: number }) {
-    const { senderId, target, class: name } = header;
-    const id = name === 'message' ? header.id : target;
+  /** For an entry of a conversation's log that this device could not take. A message must have its line already. */
+  async noteMissed(tx: Transaction, chatId: string, entry: EarlierEntry) {
+    const { class: name, senderId, seq } = entry;
+    if (!isChatClass(name)) return;
+    if (name !== 'message' && !hasTarget(name)) {
+      if (!(await this.parts.marks.find(tx, chatId, seq))) this.want(tx, chatId, entry);
+      return;
+    }
+    const id = name === 'message' ? entry.id : entry.target;
     const item = id && (await this.parts.chats.timelines.find(tx, chatId, messageKeyOf(senderId, id)))?.item;
-    if (!item || (target && item.type !== 'message')) return;
-    const addressed = header.firstAddressed ?? header.addressed;
-    this.want(tx, chatId, { id, senderId, seq, at, addressed });
+    if (!item) return;
+    if (name === 'message' || (item.type === 'message' && (name === 'deletion' || seq > (item.editSeq ?? 0))))
+      this.want(tx, chatId, entry, id);
   }
 
-  private want(tx: Transaction, chatId: string, { id, senderId, seq, at, addressed }: EarlierMessage) {
+  private want(tx: Transaction, chatId: string, { senderId, seq, at, addressed }: Origin, id?: string) {
     const wanted = { chatId, id, senderId, seq, at, addressed, notedAt: this.core.clock.now() };
-    this.wanted.put(tx, wantedIdOf(chatId, keyOf(wanted)), wanted);
+    if (seq <= (this.wanted.get(rowIdOf(wanted), tx)?.seq ?? 0)) return;
+    this.wanted.put(tx, rowIdOf(wanted), wanted);
     tx.afterCommit(this.resume);
   }
 
-  /** Their new device cannot open the earlier request, and the one that could may be lost. */
-  private askAgain(tx: Transaction, senderId: string) {
-    const asked = this.wanted.all(tx).filter((wanted) => wanted.senderId === senderId);
-    for (const wanted of asked) this.wanted.patch(tx, wantedIdOf(wanted.chatId, keyOf(wanted)), { askedAt: undefined });
+  private askAgain(tx: Transaction, isConcerned: (wanted: Wanted) => boolean) {
+    const asked = this.wanted.all(tx).filter(isConcerned);
+    for (const wanted of asked) this.wanted.patch(tx, rowIdOf(wanted), { askedAt: undefined });
     if (asked.length > 0) tx.afterCommit(this.resume);
   }
 
@@ -127,7 +159,7 @@ export class Repair {
   }
 
   /** The sender answers only the identity that they wrote to, so someone who has started over does not ask. */
-  private async canAskSender(tx: Transaction, chat: Chat, { senderId, addressed, at }: Omit<EarlierMessage, 'id'>) {
+  private async canAskSender(tx: Transaction, chat: Chat, { senderId, addressed, at }: Origin) {
     const { userId, clock, deviceLists } = this.core;
     if (senderId === userId || !isMemberOf(chat, senderId) || clock.now() - at >= REPAIR_WINDOW_MS) return false;
     return chat.type === 'direct'
@@ -135,23 +167,30 @@ export class Repair {
       : this.parts.readers.wasAddressed(tx, chat, addressed, userId);
   }
 
-  /** Each gets a line that keeps its place, and that stays as the gap if nobody answers. */
-  private async noteEarlierMessages() {
-    const { store, userId, deviceId } = this.core;
+  /** Each missing message gets a line that keeps its place, and that stays as the gap if nobody answers. */
+  private async noteEarlierEntries() {
+    const { api, store, userId, deviceId } = this.core;
     const { chats, receipts, readers } = this.parts;
-    for await (const { chatId, messages } of findEarlierMessages(this.core, chats)) {
+    const chatIds = chats.table
+      .all()
+      .flatMap(({ id, onServer, state }) => (onServer && state !== 'declined' ? id : []));
+    for await (const { chatId, entries } of earlierEntriesOf(api, chatIds)) {
       await readers.ensure([chatId]);
       await store.transact(async (tx) => {
         const chat = chats.table.get(chatId, tx);
         if (!chat || chat.state === 'declined') return;
+        const keyOf = ({ senderId, id }: EarlierEntry) => messageKeyOf(senderId, id);
+        await chats.timelines.prefetchKeys(tx, chatId, entries.map(keyOf));
         const gaps: (SetAside & { seq: number })[] = [];
-        for (const message of messages) {
-          const { senderId, seq, at, expiresAt } = message;
-          const key = keyOf(message);
-          const canArrive = this.hasOtherDevices || (await this.canAskSender(tx, chat, message));
-          if (!canArrive || (await chats.timelines.hasSeen(tx, chatId, key))) continue;
-          gaps.push({ type: 'set-aside', reason: 'earlier', key, senderId, seq, at, expiresAt });
-          this.want(tx, chatId, message);
+        for (const entry of entries) {
+          const { senderId, seq, at, expiresAt } = entry;
+          const key = keyOf(entry);
+          if (chats.wasDeleted(tx, chatId, entry) || (await chats.timelines.hasSeen(tx, chatId, key))) continue;
+          if (!this.hasOtherDevices && !(await this.canAskSender(tx, chat, entry))) continue;
+          if (entry.class === 'message') {
+            gaps.push({ type: 'set-aside', reason: 'earlier', key, senderId, seq, at, expiresAt });
+            this.want(tx, chatId, entry, entry.id);
+          } else await this.noteMissed(tx, chatId, entry);
         }
         if (gaps.length > 0) await mergeHistory(tx, { userId, chats, receipts }, chatId, gaps);
       });
@@ -159,9 +198,11 @@ export class Repair {
     await store.transact((tx) => this.searchedAs.set(tx, deviceId));
   }
 
-  private async askForMessages() {
+  private async askForEntries() {
     const { store, clock, userId } = this.core;
-    const due = this.wanted.all().filter(({ askedAt }) => clock.now() - (askedAt ?? -Infinity) >= ASK_AGAIN_MS);
+    const isDue = ({ id, askedAt = -Infinity }: Wanted) =>
+      clock.now() - askedAt >= (id ? ASK_AGAIN_MS : ASK_AGAIN_FOR_MARK_MS);
+    const due = this.wanted.all().filter(isDue);
     for (const [chatId, all] of groupBy(due, (wanted) => wanted.chatId)) {
       const ofSenders: Wanted[] = [];
       const waitsForSender = new Set<Wanted>();
@@ -175,13 +216,13 @@ export class Repair {
         }
       });
       const asked = all.filter((wanted) => !waitsForSender.has(wanted));
-      if (this.hasOtherDevices) await this.ask(chatId, userId, asked.map(keyOf));
+      if (this.hasOtherDevices) await this.ask(chatId, userId, requestsFor(asked));
       for (const [senderId, theirs] of groupBy(ofSenders, (wanted) => wanted.senderId))
-        await this.ask(chatId, senderId, theirs.map(keyOf));
+        await this.ask(chatId, senderId, requestsFor(theirs));
 
       await store.transact((tx) => {
         for (const wanted of asked) {
-          const id = wantedIdOf(chatId, keyOf(wanted));
+          const id = rowIdOf(wanted);
           const hasHope =
             (this.hasOtherDevices || ofSenders.includes(wanted)) && clock.now() - wanted.notedAt < REPAIR_WINDOW_MS;
           if (this.wanted.get(id, tx) !== wanted) continue;
@@ -206,55 +247,59 @@ export class Repair {
       const likeliest = unique([voucher?.userId ?? userId, ...chat.adminIds, ...chat.memberIds]);
       const memberIds = likeliest.filter((id) => otherMemberIds(chat, userId).includes(id));
       for (const id of [userId, ...memberIds.slice(0, MEMBERS_ASKED_FOR_PROFILE)])
-        await this.ask(groupId, id, [], true);
+        await this.ask(groupId, id, [PROFILE_REQUEST]);
       await store.transact((tx) => this.profileRequests.put(tx, groupId, { hash, askedAt: clock.now() }));
     }
   }
 
-  private async ask(chatId: string, userId: string, keys: string[], wantsProfile = false) {
-    const { deviceLists, identities } = this.core;
-    const batches = wantsProfile ? [keys] : chunk(keys, KEYS_PER_REQUEST);
-    if (batches.length > 0) await deviceLists.refresh([userId]);
-    // Naming an identity overrides an unanswered change, so only an accepted one is asked.
-    const to = { userId, identity: identities.acceptedOf(userId) };
-    for (const some of batches)
-      await this.parts.channel.send(chatId, to, { type: 'request', keys: some, wantsProfile });
+  private async ask(chatId: string, userId: string, requests: RepairRequest[]) {
+    const { readers, channel } = this.parts;
+    if (requests.length > 0) await this.core.deviceLists.refresh([userId]);
+    const to = { userId, identity: readers.readerIdentityIn(chatId, userId) };
+    for (const request of requests) await channel.send(chatId, to, request);
   }
 
   /** Only what was asked for is taken, and from another person only what they wrote themselves. */
-  private async take(
-    tx: Transaction,
-    chat: Chat,
-    from: Correspondent,
-    { messages, deletedKeys, profile }: RepairAnswer,
-  ) {
+  private async take(tx: Transaction, chat: Chat, from: Correspondent, answer: RepairAnswer) {
     const { userId, clock } = this.core;
     const { chats, groups, receipts, arrivals } = this.parts;
     const chatId = chat.id;
     const isOwn = from.userId === userId;
-    const claim = (key: string) => {
-      const wanted = this.wanted.get(wantedIdOf(chatId, key), tx);
-      if (!wanted || !(isOwn || wanted.senderId === from.userId)) return undefined;
-      this.wanted.remove(tx, wantedIdOf(chatId, key));
-      return wanted;
+    const wantedFor = (keyOrSeq: string | number) => {
+      const wanted = this.wanted.get(wantedIdOf(chatId, keyOrSeq), tx);
+      return isOwn || wanted?.senderId === from.userId ? wanted : undefined;
     };
+    const settle = (wanted: Wanted) => this.wanted.remove(tx, rowIdOf(wanted));
     if (chat.state === 'declined') return;
-    if (profile) await groups.offerProfile(tx, chatId, profile);
-    for (const { senderId, id, at } of deletedKeys.flatMap((key) => claim(key) ?? []))
-      await arrivals.delete(tx, { chatId, senderId, target: id, at });
+    if (isOwn) notePassedHeads(this.core, tx, answer.heads);
+    if (answer.profile) await groups.offerProfile(tx, chatId, answer.profile);
+    for (const wanted of answer.deletedKeys.flatMap((key) => wantedFor(key) ?? [])) {
+      settle(wanted);
+      await arrivals.delete(tx, { chatId, senderId: wanted.senderId, target: wanted.id, at: wanted.at });
+    }
 
     const arrived: StoredMessage[] = [];
-    for (const message of messages) {
-      const held = (await chats.timelines.find(tx, chatId, message.key))?.item;
-      // A device that has missed the same edit has nothing to tell.
-      if (held?.type === 'message' && (message.editSeq ?? 0) <= (held.editSeq ?? 0)) continue;
-      const wanted = claim(message.key);
-      if (!wanted || (message.expiresAt ?? Infinity) <= clock.now()) continue;
-      const edit = editContentSchema.safeParse(message.content).data;
+    for (const message of answer.messages) {
+      const wanted = wantedFor(message.key);
+      if (!wanted) continue;
       const { seq, at } = wanted;
-      if (held?.type !== 'message') arrived.push(isOwn ? message : { ...sendersPartOf(message), seq, at });
-      else if (edit) await changeMessage(tx, chats, chatId, message.key, { type: 'edit', seq, at, content: edit });
+      const { editSeq = 0, expiresAt = Infinity } = message;
+      const isHeld = (await chats.timelines.find(tx, chatId, message.key))?.item.type === 'message';
+      // A device that has missed the same edit or deletion tells only a part, so the others are still waited for.
+      if (!isHeld || editSeq >= seq) settle(wanted);
+      if (expiresAt <= clock.now()) continue;
+      const content = editContentSchema.safeParse(message.content).data;
+      if (!isHeld) arrived.push(isOwn ? message : { ...sendersPartOf(message), seq, at });
+      else if (content)
+        await changeMessage(tx, chats, chatId, message.key, { type: 'edit', seq: Math.min(seq, editSeq), at, content });
     }
     if (arrived.length > 0) await mergeHistory(tx, { userId, chats, receipts }, chatId, arrived);
+
+    for (const { key, mark } of answer.marks) {
+      const wanted = wantedFor(mark.seq);
+      if (!wanted || !(isOwn || mark.type === 'pin' || mark.userId === from.userId)) continue;
+      settle(wanted);
+      await changeMessage(tx, chats, chatId, key, isOwn ? mark : { ...mark, sent: undefined });
+    }
   }
 }
