@@ -51,13 +51,13 @@ const FLOORS = [
   'notifications',
 ];
 
-/** In the app, a feature's `wording.ts` is a second way in, for the service worker, which can hold no screens. */
+/** In the app there are two lighter ways in: `wording.ts` for the service worker, and `signed-out.ts` for the first load. */
 const appFloorRules = FLOORS.map((feature, floor) => ({
   files: [`app/features/${feature}/**`],
   rules: forbidImports(
     ...appImports,
     {
-      regex: `^@/features(?!/(${FLOORS.slice(0, floor).join('|')})(/wording)?$)`,
+      regex: `^@/features(?!/(${FLOORS.slice(0, floor).join('|')})(/wording|/signed-out)?$)`,
       message: "Import only a lower feature, through its index.ts. To show a higher one's part, offer a slot.",
     },
     {

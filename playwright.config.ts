@@ -10,5 +10,10 @@ export default defineConfig({
   timeout: 180_000,
   expect: { timeout: 30_000 },
   reporter: 'list',
-  use: { launchOptions: chromiumOptions(), actionTimeout: 30_000 },
+  use: {
+    launchOptions: chromiumOptions(),
+    actionTimeout: 30_000,
+    // The worker copies the whole app into each new profile. Tests of being offline and of notifications allow it.
+    serviceWorkers: 'block',
+  },
 });

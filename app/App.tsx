@@ -1,10 +1,9 @@
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { StyleSheet } from 'react-native-unistyles';
+import { GestureHandlerRootView, KeyboardProvider } from '@/components/input-views';
 import { DialogOutlet } from '@/components/modal-host';
 import { ToastHost } from '@/components/toasts';
 import { useWindowPadding } from '@/components/use-window-padding';
@@ -12,7 +11,18 @@ import { launched } from '@/core/client';
 import { FeaturesContext } from '@/core/feature';
 import { CrashBoundary } from '@/core/frame/CrashBoundary';
 import { Root } from '@/core/frame/Root';
-import { appFeatures } from '@/features';
+import { host } from '@/core/platform/host';
+import { provideSignedInPart } from '@/core/signed-in-part';
+import { signedOutFeatures } from '@/features/signed-out';
+import { fetchAhead, loadSignedIn } from './load-signed-in';
+
+provideSignedInPart(loadSignedIn);
+
+async function start() {
+  await launched();
+  fetchAhead();
+  host.finishLaunch();
+}
 
 function SafeWindow({ children }: { children: ReactNode }) {
   return (
@@ -23,12 +33,12 @@ function SafeWindow({ children }: { children: ReactNode }) {
 }
 
 export function App() {
-  useEffect(() => void launched(), []);
+  useEffect(() => void start(), []);
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>
         <KeyboardProvider>
-          <FeaturesContext value={appFeatures}>
+          <FeaturesContext value={signedOutFeatures}>
             <StatusBar style="light" />
             <SafeWindow>
               <CrashBoundary>

@@ -4,7 +4,6 @@ import { deleteAccountEndpoint } from '@eme/protocol/features/account/credential
 import type { Person } from '@eme/protocol/features/people/profile';
 import { createStore } from 'zustand/vanilla';
 import { createQueue } from './core/concurrency';
-import { createCore } from './core/core';
 import { OwnKeys } from './core/keys/own-keys';
 import { Api } from './core/net/api';
 import { callEndpoint } from './core/net/http';
@@ -13,8 +12,13 @@ import { attempt, type Result } from './core/result';
 import { LocalStore } from './core/store/local-store';
 import { authenticate, createSignedOutActions, type Proof } from './features/account/signed-out';
 import { accountKeyOf, forgetSignIn, loadSignIn, saveSignIn, type SavedSignIn } from './features/account/saved-sign-in';
-import { SignedOutDevice } from './features/trust';
-import { createSession, type Session } from './session';
+import { SignedOutDevice } from './features/trust/signed-out-device';
+import type { createSession, Session } from './session';
+
+export interface ClientPlatform extends Platform {
+  /** Gives the code of a signed-in device. It is most of the client, so a browser fetches it apart from the rest. */
+  loadSession: () => Promise<typeof createSession>;
+}
 
 export type ClientState =
   | { status: 'starting' }
@@ -34,7 +38,7 @@ export class Client {
   /** What this device can still learn and do for the account that it was last signed in to. */
   readonly lastAccount: SignedOutDevice;
 
-  constructor(private readonly platform: Platform) {
+  constructor(private readonly platform: ClientPlatform) {
     this.signedOut = createSignedOutActions(platform);
     this.lastAccount = new SignedOutDevice(platform);
   }
@@ -116,6 +120,8 @@ export class Client {
 
   private enter(serverUrl: string, input: object, getTokens: () => Promise<SignedIn>) {
     return attempt(async () => {
+      // First, so that no account or sign-in is made that this device then cannot open.
+      await this.platform.loadSession();
       const request = JSON.stringify([serverUrl, input]);
       if (this.unfinished?.request !== request) this.unfinished = { request, signedIn: await getTokens() };
       const { signedIn } = this.unfinished;
@@ -150,6 +156,7 @@ export class Client {
 
   private async open(saved: SavedSignIn, justSignedIn?: Person) {
     const { platform } = this;
+    const createSession = await platform.loadSession();
     const [keys, store] = await Promise.all([this.keysOf(saved), LocalStore.open(platform, accountKeyOf(saved))]);
     const api = new Api(
       platform,
@@ -161,8 +168,8 @@ export class Client {
       (statement) => keys.sign(statement),
     );
     const files = platform.openFiles(accountKeyOf(saved));
-    const core = createCore({ platform, userId: saved.userId, api, keys, store, files });
-    const session = createSession(core);
+    const session = createSession({ platform, userId: saved.userId, api, keys, store, files });
+    const { core } = session;
     await store.loadTables();
     if (justSignedIn) {
       await store.transact((tx) => session.people.remember(tx, [justSignedIn]));

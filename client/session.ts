@@ -1,4 +1,4 @@
-import type { Core } from './core/core';
+import { createCore, type Core } from './core/core';
 import { createAccount } from './features/account/account';
 import { createProfile } from './features/account/profile';
 import { Archive } from './features/archive';
@@ -17,7 +17,8 @@ import { Polls } from './features/polls';
 import { createTrust } from './features/trust';
 
 /** Puts the features of a signed-in device together. Each declares its tables and handlers as it is created. */
-export function createSession(core: Core) {
+export function createSession(parts: Parameters<typeof createCore>[0]) {
+  const core = createCore(parts);
   const people = new People(core);
   const relations = new Relations(core, people);
   const profile = createProfile(core, people);

@@ -1,7 +1,9 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import type { KeyValueStore, Platform } from '@eme/client/core/platform';
+import type { ClientPlatform } from '@eme/client/client';
+import type { KeyValueStore } from '@eme/client/core/platform';
+import { createSession } from '@eme/client/session';
 import { WebSocket } from 'ws';
 import { fileStoreIn } from './files';
 
@@ -29,7 +31,7 @@ function storeOn(records: Map<string, string>): KeyValueStore {
 }
 
 /** Runs the real client in Node with no screen, for the tests, the demo and the benchmarks. */
-export function createHeadlessPlatform(disk = emptyDisk()): Platform {
+export function createHeadlessPlatform(disk = emptyDisk()): ClientPlatform {
   return {
     deviceName: 'Headless',
     openStore(name) {
@@ -43,6 +45,7 @@ export function createHeadlessPlatform(disk = emptyDisk()): Platform {
       set: (name, value) => Promise.resolve(void disk.secrets.set(name, value)),
       remove: (name) => Promise.resolve(void disk.secrets.delete(name)),
     },
+    loadSession: () => Promise.resolve(createSession),
     subtle: crypto.subtle,
     random: randomBytes,
     now: Date.now,

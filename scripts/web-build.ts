@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
-import { join, relative, sep } from 'node:path';
+import { basename, join, relative, sep } from 'node:path';
 import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
 import { buildSync } from 'esbuild';
 import { buildGuestPages } from './guest-build';
@@ -38,11 +38,14 @@ function buildServiceWorker(id: string) {
   });
 }
 
+/** The best compression takes seconds for each megabyte, so it is kept for the scripts that the first load waits for. */
 function compressScripts() {
+  const page = readFileSync(join(WEB_ROOT, 'index.html'), 'utf8');
   for (const file of filesIn(WEB_ROOT).filter((name) => name.endsWith('.js'))) {
     const script = readFileSync(file);
+    const quality = page.includes(basename(file)) ? constants.BROTLI_MAX_QUALITY : 7;
     writeFileSync(`${file}.gz`, gzipSync(script));
-    writeFileSync(`${file}.br`, brotliCompressSync(script, { params: { [constants.BROTLI_PARAM_QUALITY]: 6 } }));
+    writeFileSync(`${file}.br`, brotliCompressSync(script, { params: { [constants.BROTLI_PARAM_QUALITY]: quality } }));
   }
 }
 

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { Modal, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { StyleSheet } from 'react-native-unistyles';
+import { GestureHandlerRootView, KeyboardAvoidingView } from './input-views';
 import { DialogOutlet, useLayer } from './modal-host';
 import { ToastHost } from './toasts';
 import { useWindowPadding } from './use-window-padding';

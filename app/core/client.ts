@@ -1,5 +1,4 @@
 import { Client } from '@eme/client/client';
-import type { Session } from '@eme/client/session';
 import { createStore } from 'zustand/vanilla';
 import { files } from './platform/files';
 import { host } from './platform/host';
@@ -24,20 +23,23 @@ async function stopFor(reason: Obstacle) {
   await client.stop();
 }
 
-async function stopKeepingDrafts({ chat }: Session) {
+async function stopKeepingDrafts() {
+  const chat = client.session?.chat;
+  if (!chat) return;
   // If this fails, the app goes on with the drafts on its screen. The second save takes what was typed meanwhile.
   await chat.drafts.save();
   await Promise.allSettled([chat.drafts.save(), client.stop()]);
 }
 
 host.onStorageErased(() => void stopFor('erased'));
+host.onScriptGone(() => host.update(stopKeepingDrafts));
 
 client.state.subscribe((state) => {
   if (state.status !== 'signed-in') return;
   const { session } = state;
   void host.keepStorage().then((isKept) => isStorageKept.setState(isKept, true));
   session.connectionProblem.subscribe((problem) => {
-    if (problem?.code === 'app_outdated') session.lifetime.background(host.update(() => stopKeepingDrafts(session)));
+    if (problem?.code === 'app_outdated') session.lifetime.background(host.update(stopKeepingDrafts));
   });
 });
 

@@ -19,6 +19,7 @@ export interface HomeTab {
  */
 export interface AppFeature {
   screens?: Screens;
+  /** Read from a feature's `signed-out.ts`, which a browser loads first. */
   signedOutScreens?: Screens;
   tab?: HomeTab;
   address?: ScreenAddress;

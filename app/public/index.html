@@ -24,13 +24,32 @@
       #root {
         display: flex;
       }
-      /* The app replaces this text as it starts, so it is seen only if the app does not. */
-      #not-started {
+      /* It is drawn before any script, with the logo where the sign-in screen has it. The app removes it. */
+      #frame {
+        position: fixed;
+        inset: 0;
+        padding: calc(env(safe-area-inset-top) + 68px) 24px 0;
+        background: #1a1a1a;
+        color: #d4a017;
+        font-family: -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif;
+        text-align: center;
+      }
+      #frame svg {
+        display: block;
         margin: auto;
-        padding: 32px;
+      }
+      #frame h1 {
+        margin: 8px 0 32px;
+        font-size: 1.5rem;
+        line-height: 1.25;
+      }
+      #frame progress {
+        accent-color: #d4a017;
+        color-scheme: dark;
+      }
+      #not-started {
+        margin: 32px auto;
         max-width: 320px;
-        color: #f0c040;
-        font-family: system-ui, sans-serif;
         visibility: hidden;
         animation: appear 0s 8s forwards;
       }
@@ -49,8 +68,18 @@
     </style>
   </head>
   <body>
-    <noscript style="color: #f0c040">This app encrypts your messages in the browser, which needs JavaScript.</noscript>
-    <div id="root">
+    <div id="root"></div>
+    <div id="frame">
+      <svg width="104" height="104" viewBox="0 0 64 64" aria-hidden="true">
+        <path
+          fill="currentColor"
+          fill-rule="evenodd"
+          d="M32 5C16.5 5 5 15.7 5 30c0 7 2.8 13.2 7.6 17.7L9.5 58.5l13-4.9c3 .9 6.2 1.4 9.5 1.4 15.5 0 27-10.7 27-25S47.5 5 32 5Zm0 13a7 7 0 0 1 3.6 13L38 42H26l2.4-11A7 7 0 0 1 32 18Z"
+        />
+      </svg>
+      <h1>Encrypted Messaging Email</h1>
+      <progress aria-label="Loading"></progress>
+      <noscript><p>This app encrypts your messages in the browser, which needs JavaScript.</p></noscript>
       <div id="not-started">
         <p>The app has not started yet. <a href="/">Load it again</a>, and update your browser if this goes on.</p>
         <p lang="nb">

@@ -62,7 +62,7 @@ export function usePhoneAndServer(serverScript = 'scripts/dev-server.ts') {
       jest.doMock('react-native', () => Object.create(reactNative, system));
       jest.isolateModules(() => {
         require('@/core/theme/register');
-        require('@/features');
+        require('@/App');
         connectDirectly(require('@/core/platform/platform').platform);
         friends.push(require('@/core/client').client);
       });

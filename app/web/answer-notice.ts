@@ -1,5 +1,7 @@
+import '@/core/configure-zod';
 import { Client } from '@eme/client/client';
 import { createQueue } from '@eme/client/core/concurrency';
+import { createSession } from '@eme/client/session';
 import i18next from 'i18next';
 import { commonPlatform } from '@/core/platform/common-platform';
 import { openFileStore } from '@/core/platform/file-store.web';
@@ -34,6 +36,7 @@ async function handToTab(response: NoticeResponse) {
 async function answerAlone(response: NoticeResponse) {
   const client = new Client({
     ...commonPlatform,
+    loadSession: () => Promise.resolve(createSession),
     deviceName: '',
     subtle: crypto.subtle,
     openFiles: openFileStore,

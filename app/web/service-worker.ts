@@ -1,7 +1,5 @@
 // Lets the web app open offline, and answers notifications. It keeps the app's own files and never anything from the API.
-import '@/core/configure-zod';
 import type { CardData } from '@/features/notifications/system-types';
-import { respondToNotice } from './answer-notice';
 
 declare const self: ServiceWorkerGlobalScope;
 /** Filled in by the build. */
@@ -20,9 +18,15 @@ async function newestPage() {
   return response?.ok ? response : stored('/');
 }
 
+/** A tab that was open through an upgrade still asks for the scripts of its own build, which the server no longer has. */
+async function olderScript(path: string) {
+  return (await caches.match(path)) ?? fetch(path);
+}
+
+/** The build before this one stays, for such a tab. Caches are listed oldest first. */
 async function dropOlderBuilds() {
   const older = (await caches.keys()).filter((name) => name !== CACHE);
-  await Promise.all(older.map((name) => caches.delete(name)));
+  await Promise.all(older.slice(0, -1).map((name) => caches.delete(name)));
 }
 
 self.addEventListener('install', (event) => {
@@ -37,11 +41,14 @@ self.addEventListener('fetch', (event) => {
   if (origin !== self.location.origin || event.request.method !== 'GET') return;
   if (pathname === '/') event.respondWith(newestPage());
   else if (BUILD.files.includes(pathname)) event.respondWith(stored(pathname));
+  else if (pathname.startsWith('/_expo/')) event.respondWith(olderScript(pathname));
 });
 
 self.addEventListener('notificationclick', (event) => {
   const { notification, action, reply } = event as NotificationEvent & { reply?: string | null };
   const chosen = action === 'reply' || action === 'read' ? action : 'open';
   notification.close();
-  event.waitUntil(respondToNotice({ action: chosen, text: reply ?? undefined, data: notification.data as CardData }));
+  const response = { action: chosen, text: reply ?? undefined, data: notification.data as CardData } as const;
+  // The client is in this file, but it runs only now, so that a page load does not wait for it to start.
+  event.waitUntil(import('./answer-notice').then(({ respondToNotice }) => respondToNotice(response)));
 });

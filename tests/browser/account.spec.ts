@@ -21,7 +21,7 @@ test('sign-up says what is wrong under each field, and keeps what was typed', as
 
 test('a slow server shows a spinner, times out after 15 s, and offers a retry', async ({ world, openPhone }) => {
   await world.signUp('Ada Lind');
-  const phone = await openPhone(undefined, { serviceWorkers: 'block' });
+  const phone = await openPhone();
   await phone.page.clock.install();
   await phone.page.route('**/auth/signin', () => {}, { times: 1 });
   const asked = phone.page.waitForRequest('**/auth/signin');

@@ -68,7 +68,7 @@ test('chat and photos work in a browser that closes its databases, stores no blo
 
 test('a file that release 0.1.0 stored as one blob still opens, without the server', async ({ world, openPhone }) => {
   const { ada, bo, chatId } = await friends(world);
-  const phone = await openPhone(ada, { serviceWorkers: 'block' });
+  const phone = await openPhone(ada);
   await bo.attach(chatId, await noisyPhoto(), { width: 1200, height: 1200 });
   await phone.button('Bo Berg').click();
   await photoIsShown(phone);
@@ -168,7 +168,7 @@ test('a screen that crashes shows a way on, and a feature that fails says so on 
   openPhone,
 }) => {
   const { ada } = await friends(world);
-  const phone = await openPhone(ada, { serviceWorkers: 'block' });
+  const phone = await openPhone(ada);
   const { page } = phone;
   await phone.button('Bo Berg').waitFor();
   await page.evaluate(`const { createElement } = Document.prototype;

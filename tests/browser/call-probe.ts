@@ -1,6 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
-export const PERMITTED = { permissions: ['camera', 'microphone', 'notifications'] };
+export const PERMITTED = { permissions: ['camera', 'microphone', 'notifications'], serviceWorkers: 'allow' as const };
 
 // A string, because it must reach the page exactly as written, whatever compiles this file.
 const WATCH = `

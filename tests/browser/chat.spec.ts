@@ -103,7 +103,7 @@ test('a message that failed shows the reason, and Retry sends it and those behin
 test('the app opens offline after one visit, with its chats', async ({ world, openPhone }) => {
   const { ada, bo, chatId } = await friends(world);
   await bo.say(chatId, 'see you at six');
-  const a = await openPhone(ada);
+  const a = await openPhone(ada, { serviceWorkers: 'allow' });
   await expect(a.button('Bo Berg')).toContainText('see you at six');
   await a.page.waitForFunction(() => navigator.serviceWorker.controller);
   const devTools = await a.page.context().newCDPSession(a.page);

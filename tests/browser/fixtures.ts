@@ -7,6 +7,7 @@ import { World } from '../support/world';
 interface Fixtures {
   /** The server's settings; change them with `test.use`. */
   environment: Record<string, string>;
+  webRoot: string;
   world: World;
   /** A new browser profile: signed out, or carrying on as a device that was prepared in Node. */
   openPhone: (device?: Device, options?: PhoneOptions) => Promise<Phone>;
@@ -14,15 +15,16 @@ interface Fixtures {
 
 export const test = base.extend<Fixtures>({
   environment: [{}, { option: true }],
-  world: async ({ environment }, provide) => {
-    const world = await World.create(environment, WEB_ROOT);
+  webRoot: [WEB_ROOT, { option: true }],
+  world: async ({ environment, webRoot }, provide) => {
+    const world = await World.create(environment, webRoot);
     await provide(world);
     await world.close();
   },
-  openPhone: async ({ browser, world }, provide) => {
+  openPhone: async ({ browser, world, serviceWorkers }, provide) => {
     const phones: Phone[] = [];
     await provide(async (device, options) => {
-      const phone = await Phone.open(browser, world, options, device);
+      const phone = await Phone.open(browser, world, { serviceWorkers, ...options }, device);
       phones.push(phone);
       return phone;
     });

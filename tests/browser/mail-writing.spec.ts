@@ -16,7 +16,7 @@ test('a mail is formatted only by the bar, survives a refusal and a reload, and 
   openPhone,
 }) => {
   const { ada, bo } = await friends(world);
-  const phone = await openPhone(ada);
+  const phone = await openPhone(ada, { serviceWorkers: 'allow' });
   const { page } = phone;
   const body = phone.field('Message');
   await tab(phone, 'Mail').click();

@@ -42,7 +42,7 @@ test('mail from the shop is listed under Receipts and only there; it can be move
   world,
   openPhone,
 }) => {
-  const phone = await openPhone(await world.signUp('Ada Lind'));
+  const phone = await openPhone(await world.signUp('Ada Lind'), { serviceWorkers: 'allow' });
   await sendBySmtp(world, { from: 'cy@sender.example', to, subject: 'Hello', text: 'From a stranger' });
   await tab(phone, 'Mail').click();
   await phone.button('Categories').click();

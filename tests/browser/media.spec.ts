@@ -184,7 +184,7 @@ test('a request’s photo is not fetched until it is accepted, a damaged one can
   openPhone,
 }) => {
   const [ada, cy] = await Promise.all([world.signUp('Ada Lind'), world.signUp('Cy Dahl')]);
-  const phone = await openPhone(ada, { serviceWorkers: 'block' });
+  const phone = await openPhone(ada);
   const fetched: string[] = [];
   await phone.page.route('**/media/*', (route) =>
     fetched.push(route.request().url()) === 1 ? route.fulfill({ body: 'cut short' }) : route.continue(),

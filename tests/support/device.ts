@@ -1,6 +1,5 @@
-import { Client } from '@eme/client/client';
+import { Client, type ClientPlatform } from '@eme/client/client';
 import { sourceOfBytes } from '@eme/client/core/files';
-import type { Platform } from '@eme/client/core/platform';
 import type { Result } from '@eme/client/core/result';
 import type { Audience, BlurbDraft } from '@eme/client/features/blurbs/index';
 import type { ChatMessage } from '@eme/client/features/chat/model';
@@ -249,7 +248,7 @@ export class Device {
     return (await this.messages(chatId)).map(({ content }) => content.text);
   }
 
-  private platform(life: { alive: boolean }): Platform {
+  private platform(life: { alive: boolean }): ClientPlatform {
     const real = createHeadlessPlatform(this.disk);
     const located = (url: string) =>
       this.serverAlias ? url.replace(new URL(this.serverAlias).host, new URL(this.world.url).host) : url;

@@ -1,7 +1,7 @@
 import type { Phone } from './phone';
 
 /** Options for `openPhone`. */
-export const NOTIFIED = { permissions: ['notifications'] };
+export const NOTIFIED = { permissions: ['notifications'], serviceWorkers: 'allow' as const };
 
 async function inWorker(phone: Phone, script: string): Promise<any> {
   const context = phone.page.context();

@@ -18,8 +18,8 @@ function HiddenWhenCovered({ children }: { children: ReactNode }) {
 }
 
 interface Props {
-  /** The first is the one that opens. */
-  screens: Record<string, ComponentType>;
+  /** Each feature's, by name. The first is the one that opens. */
+  screens: Record<string, ComponentType>[];
   addresses?: ScreenAddress[];
   layout?: ComponentProps<typeof Stack.Navigator>['layout'];
 }
@@ -45,9 +45,11 @@ export function ScreenStack({ screens, addresses = [], layout }: Props) {
         )}
         screenOptions={{ headerShown: false, cardStyle: { flex: 1 }, ...(IS_WEB && { detachPreviousScreen: false }) }}
       >
-        {Object.entries(screens).map(([name, component]) => (
-          <Stack.Screen key={name} name={name} component={component} />
-        ))}
+        {screens
+          .flatMap((byName) => Object.entries(byName))
+          .map(([name, component]) => (
+            <Stack.Screen key={name} name={name} component={component} />
+          ))}
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -21,5 +21,9 @@ export interface Host {
   forgetErasure(): void;
   /** Loads the server's newest app, after `prepare`. A phone's app cannot update itself, and does nothing. */
   update(prepare: () => Promise<void>): Promise<void>;
+  /** The app has something to show, so the page's own frame can go, and the work that can wait may begin. */
+  finishLaunch(): void;
+  /** A part of the app that is loaded late is no longer on the server, which has been upgraded. */
+  onScriptGone(listener: () => Promise<void>): void;
   setLanguage(language: string): void;
 }

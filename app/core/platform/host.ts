@@ -13,5 +13,7 @@ export const host: Host = {
   onStorageErased: () => undefined,
   forgetErasure: () => undefined,
   update: () => Promise.resolve(),
+  finishLaunch: () => undefined,
+  onScriptGone: () => undefined,
   setLanguage: () => undefined,
 };

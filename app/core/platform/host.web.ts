@@ -5,11 +5,10 @@ import Bowser from 'bowser';
 import { storageErased } from './database.web';
 import { forgetErasure, wasStorageErased } from './erasure.web';
 import type { Host } from './host-types';
+import { afterLateScripts, onScriptGone } from './late-scripts.web';
 import { claimStore } from './tab-lock.web';
 
 const { browser, os } = Bowser.parse(navigator.userAgent);
-
-if (isSecureContext && !__DEV__) void navigator.serviceWorker?.register('/service-worker.js');
 
 /** If a reload has brought no newer app, as behind a stale cache, the page waits this long before it tries again. */
 const UPDATE_INTERVAL_MS = 5 * MINUTE;
@@ -39,5 +38,12 @@ export const host: Host = {
     await prepare();
     location.reload();
   },
+  finishLaunch() {
+    document.getElementById('frame')?.remove();
+    // The worker fetches every file of the app, which would slow the scripts that someone is waiting for.
+    if (isSecureContext && !__DEV__)
+      void afterLateScripts().then(() => navigator.serviceWorker?.register('/service-worker.js'));
+  },
+  onScriptGone,
   setLanguage: (language) => (document.documentElement.lang = language),
 };

@@ -1,6 +1,7 @@
-import type { Platform } from '@eme/client/core/platform';
+import type { ClientPlatform } from '@eme/client/client';
 import NetInfo from '@react-native-community/netinfo';
 import { AppState } from 'react-native';
+import { loadSignedInPart } from '../signed-in-part';
 import { commonPlatform } from './common-platform';
 import { files } from './files';
 import { host } from './host';
@@ -8,8 +9,9 @@ import { host } from './host';
 // By default NetInfo polls an outside address to test the connection.
 NetInfo.configure({ reachabilityShouldRun: () => false });
 
-export const platform: Platform = {
+export const platform: ClientPlatform = {
   ...commonPlatform,
+  loadSession: async () => (await loadSignedInPart()).createSession,
   deviceName: host.deviceName,
   subtle: host.subtle,
   openFiles: (name) => files.openStore(name),

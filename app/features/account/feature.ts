@@ -4,16 +4,11 @@ import { ProfileMenuGroup, SettingsMenuGroup } from './components/menu-groups';
 import { AccountScreen } from './screens/AccountScreen';
 import { ChangeEmail } from './screens/ChangeEmail';
 import { ChangePassword } from './screens/ChangePassword';
-import { OwnConsent, VisitorConsent } from './screens/ConsentScreen';
 import { DeleteAccount } from './screens/DeleteAccount';
-import { ForgotPassword } from './screens/ForgotPassword';
-import { NewPassword } from './screens/NewPassword';
+import { OwnConsent } from './screens/OwnConsent';
 import { OwnProfile } from './screens/OwnProfile';
 import { SettingsScreen } from './screens/SettingsScreen';
-import { SignInScreen } from './screens/SignInScreen';
-import { SignUpScreen } from './screens/SignUpScreen';
-import { SocialLoginScreen } from './screens/SocialLoginScreen';
-import { VerifyEmail } from './screens/VerifyEmail';
+import { linkScreens } from './signed-out';
 
 declare module '@/core/navigation/routes' {
   interface Routes {
@@ -34,18 +29,7 @@ declare module '@/core/navigation/routes' {
   }
 }
 
-/** A mailed link works whether or not someone is signed in where it opens. */
-const linkScreens = { NewPassword, VerifyEmail };
-
 export const accountFeature: AppFeature = {
-  signedOutScreens: {
-    SignIn: SignInScreen,
-    SignUp: SignUpScreen,
-    SocialLogin: SocialLoginScreen,
-    ForgotPassword,
-    Consent: VisitorConsent,
-    ...linkScreens,
-  },
   screens: {
     Profile: OwnProfile,
     Account: AccountScreen,

@@ -1,7 +1,9 @@
 import { fromBase64, toBase64 } from '@eme/protocol/core/bytes';
+import { isRefusal, problemOf } from '@eme/protocol/core/errors';
 import { AVATAR_PIXELS } from '@eme/protocol/features/account/avatar';
 import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
+import { showProblem } from '@/components/toasts';
 
 /** A JPEG has no transparency, and browsers and Android would make those parts black. */
 async function onWhite(picture: ImageRef) {
@@ -17,8 +19,8 @@ async function onWhite(picture: ImageRef) {
   return ImageManipulator.manipulate(`data:image/png;base64,${toBase64(flat)}`).renderAsync();
 }
 
-/** A square JPEG in base64, or undefined if the user backs out. Drawing it anew leaves its location and other metadata behind. */
-export async function pickSquarePicture(pixels = AVATAR_PIXELS): Promise<string | undefined> {
+/** Drawing it anew leaves its location and other metadata behind. */
+async function pickAndCrop(pixels: number) {
   const { assets } = await launchImageLibraryAsync({ mediaTypes: 'images', allowsEditing: true, aspect: [1, 1] });
   const [asset] = assets ?? [];
   if (!asset) return undefined;
@@ -36,3 +38,7 @@ export async function pickSquarePicture(pixels = AVATAR_PIXELS): Promise<string 
   const opaque = asset.mimeType === 'image/jpeg' ? square : await onWhite(square);
   return (await opaque.saveAsync({ format: SaveFormat.JPEG, compress: 0.85, base64: true })).base64;
 }
+
+/** A square JPEG in base64. It is undefined if the user backs out, or has been told why there is none. */
+export const pickSquarePicture = (pixels = AVATAR_PIXELS) =>
+  pickAndCrop(pixels).catch((error) => void showProblem(isRefusal(error) ? error.problem : problemOf('not_a_picture')));

@@ -1,10 +1,9 @@
 import type { Link } from '@eme/protocol/features/invitations/link';
 import type { AppFeature } from '@/core/feature';
-import { LinkOpener, VisitorLinkOpener } from './components/link-openers';
+import { LinkOpener } from './components/link-openers';
 import { ChatListNotices, ChatNotice, GroupLinkRow, RequestNotice } from './components/notices';
 import { GroupLink } from './screens/GroupLink';
 import { Invitation } from './screens/Invitation';
-import { InvitationWelcome } from './screens/InvitationWelcome';
 import { InviteFriends } from './screens/InviteFriends';
 import { ProfileLink } from './screens/ProfileLink';
 
@@ -17,9 +16,7 @@ declare module '@/core/navigation/routes' {
 }
 
 export const invitationsFeature: AppFeature = {
-  signedOutScreens: { InvitationWelcome },
   screens: { Invitation, ProfileLink, InviteFriends, GroupLink },
-  SignInNotice: VisitorLinkOpener,
   Overlay: LinkOpener,
   ChatListNotice: ChatListNotices,
   ChatRequestNotice: RequestNotice,

@@ -1,6 +1,5 @@
 import type { AppFeature } from '@/core/feature';
 import { PrivacyRows } from './components/PrivacyRows';
-import { SignedOutNotice } from './components/SignedOutNotice';
 import { SafetyNumberRow } from './components/VerificationNotice';
 import { OwnDeviceList } from './screens/OwnDeviceList';
 import { RecoveryPhrase } from './screens/RecoveryPhrase';
@@ -22,5 +21,4 @@ export const trustFeature: AppFeature = {
   screens: { Devices: OwnDeviceList, RecoveryPhrase, UsePhrase, StartOver, SafetyNumber },
   PrivacyRow: PrivacyRows,
   PersonRow: SafetyNumberRow,
-  SignInNotice: SignedOutNotice,
 };

@@ -1,9 +1,8 @@
-import { problemOf } from '@eme/protocol/core/errors';
 import Camera from 'lucide-react-native/icons/camera';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Button } from '@/components/Button';
-import { runAction, showProblem } from '@/components/toasts';
+import { runAction } from '@/components/toasts';
 import { useSession } from '@/core/session';
 import { pickSquarePicture } from '../pick-picture';
 import { useAccountTexts } from '../texts';
@@ -13,7 +12,7 @@ export function PictureButtons({ hasPicture }: { hasPicture: boolean }) {
   const { profile } = useSession();
 
   async function choose() {
-    const jpeg = await pickSquarePicture().catch(() => showProblem(problemOf('not_a_picture')));
+    const jpeg = await pickSquarePicture();
     if (jpeg) await runAction(() => profile.setAvatar(jpeg));
   }
 

@@ -1,30 +1,23 @@
-import type { ConsentGiver, Proof } from '@eme/client/features/account/signed-out';
+import type { ConsentGiver } from '@eme/client/features/account/signed-out';
 import Fingerprint from 'lucide-react-native/icons/fingerprint-pattern';
 import Link from 'lucide-react-native/icons/link';
 import Mail from 'lucide-react-native/icons/mail';
 import UserRound from 'lucide-react-native/icons/user-round';
-import { useCallback, useState } from 'react';
 import { Button } from '@/components/Button';
 import { CardSection } from '@/components/CardSection';
 import { DetailRow } from '@/components/OptionRow';
 import { showProblem } from '@/components/toasts';
-import { useLoaded } from '@/components/use-loaded';
-import { client } from '@/core/client';
 import { useCommonTexts } from '@/core/i18n/common-texts';
 import { useRouteParams } from '@/core/navigation/routes';
-import { useSession } from '@/core/session';
-import { useMe } from '@/features/people';
 import { useSignInPurpose } from '../opening-link';
 import { browser } from '../browser';
-import { SignInAgain } from '../components/SignInAgain';
 import { StepScreen } from '../components/StepScreen';
 import { UnfinishedStep } from '../components/UnfinishedStep';
 import { useConsentRequest } from '../hooks/use-consent-request';
-import { lastServerAddress } from '../server-address';
 import { useAccountTexts } from '../texts';
 import { useCredentialTexts } from '../credential-texts';
 
-function Consent({ person, answer, onTooOld }: ConsentGiver & { onTooOld?: () => void }) {
+export function Consent({ person, answer, onTooOld }: ConsentGiver & { onTooOld?: () => void }) {
   const t = useCredentialTexts();
   const account = useAccountTexts();
   const common = useCommonTexts();
@@ -54,26 +47,6 @@ function Consent({ person, answer, onTooOld }: ConsentGiver & { onTooOld?: () =>
       <Button look="quiet" label={common('cancel')} onPress={() => reply(false)} />
     </StepScreen>
   );
-}
-
-function ConsentAfterLogin({ proof }: { proof: Proof }) {
-  const title = useAccountTexts()('signIn');
-  const { value, problem, reload } = useLoaded(
-    useCallback(() => client.signedOut.visit(lastServerAddress(), proof), [proof]),
-  );
-  return value ? <Consent {...value} /> : <UnfinishedStep title={title} problem={problem} retry={reload} />;
-}
-
-export function OwnConsent() {
-  const { consentId, proof } = useRouteParams<'Consent'>();
-  const me = useMe();
-  const { account } = useSession();
-  const [isTooOld, setTooOld] = useState(false);
-  const [visitor, setVisitor] = useState<ConsentGiver>();
-  if (proof) return <ConsentAfterLogin proof={proof} />;
-  if (visitor) return <Consent {...visitor} />;
-  if (isTooOld) return <SignInAgain consentId={consentId} onDone={setVisitor} />;
-  return <Consent person={me} answer={account.answerConsent} onTooOld={() => setTooOld(true)} />;
 }
 
 export function VisitorConsent() {

@@ -1,20 +1,15 @@
 import { useEffect } from 'react';
-import { create } from 'zustand';
 import { askToConfirm } from '@/components/confirm';
 import { runAction } from '@/components/toasts';
 import { useSession, useStoredValue } from '@/core/session';
+import { useLinkedText } from '../linked-text';
 import { closeSheet, openSheet, useBlurbSheet } from '../open-sheet';
-import { watchBlurbLinks } from '../opening-link';
 import { useBlurbTexts } from '../texts';
 import { ListSheet } from './ListSheet';
 import { MoodSheet } from './MoodSheet';
 import { OwnSheet } from './OwnSheet';
 import { ReadingSheet } from './ReadingSheet';
 import { WritingSheet } from './WritingSheet';
-
-/** The text from a sister app's link. It waits here until someone is signed in. */
-const useLinkedText = create<string | null>(() => null);
-watchBlurbLinks((text) => useLinkedText.setState(text, true));
 
 function useSisterAppLink() {
   const { drafts } = useSession().blurbs;

@@ -1,5 +1,4 @@
 import type { Chat } from '@eme/client/features/chat/index';
-import { problemOf } from '@eme/protocol/core/errors';
 import { isBlank } from '@eme/protocol/core/text';
 import { GROUP_PICTURE_PIXELS } from '@eme/protocol/features/chat/groups';
 import Camera from 'lucide-react-native/icons/camera';
@@ -10,7 +9,7 @@ import { Button } from '@/components/Button';
 import { CardSection } from '@/components/CardSection';
 import { ControlledField } from '@/components/ControlledField';
 import { showFormProblem } from '@/components/show-form-problem';
-import { runAction, showProblem } from '@/components/toasts';
+import { runAction } from '@/components/toasts';
 import { useConfirmLeave } from '@/components/use-confirm-leave';
 import { useCommonTexts } from '@/core/i18n/common-texts';
 import { useSession } from '@/core/session';
@@ -45,7 +44,7 @@ export function GroupDetailsCard({ chat }: { chat: Chat }) {
   }
   const setPicture = (picture: string | null) => runAction(() => groups.change(chat.id, { type: 'details', picture }));
   async function choosePicture() {
-    const jpeg = await pickSquarePicture(GROUP_PICTURE_PIXELS).catch(() => showProblem(problemOf('not_a_picture')));
+    const jpeg = await pickSquarePicture(GROUP_PICTURE_PIXELS);
     if (jpeg) await setPicture(jpeg);
   }
 

@@ -3,7 +3,7 @@ import { Button } from '@/components/Button';
 import { PORTRAIT_SIZE } from '@/components/Portrait';
 import { Screen, ScrollColumn } from '@/components/Screen';
 import { goTo } from '@/core/navigation/navigator';
-import { useAccountTexts, Welcome } from '@/features/account';
+import { useAccountTexts, Welcome } from '@/features/account/signed-out';
 import { LinkIntro } from '../components/LinkIntro';
 import { useOpenedLink } from '../opened-link';
 

@@ -1,10 +1,11 @@
 import { findLinks } from '@eme/client/core/links';
+import { attempt } from '@eme/client/core/result';
 import Bold from 'lucide-react-native/icons/bold';
 import Italic from 'lucide-react-native/icons/italic';
 import LinkIcon from 'lucide-react-native/icons/link';
 import List from 'lucide-react-native/icons/list';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
-import { lazy, Suspense, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Button } from '@/components/Button';
@@ -14,11 +15,15 @@ import { Gutter } from '@/components/Paragraph';
 import { Sheet } from '@/components/Sheet';
 import { Spinner } from '@/components/Spinner';
 import { TextField } from '@/components/TextField';
+import { Txt } from '@/components/Txt';
+import { useLoaded } from '@/components/use-loaded';
+import { useCommonTexts } from '@/core/i18n/common-texts';
+import { useErrorTexts } from '@/core/i18n/error-texts';
 import { useWritingTexts } from '../writing-texts';
 import { EDITOR_HEIGHT, type Format, type RichTextHandle, type RichTextProps } from './rich-text-types';
 
 /** The editor is large, so it is left out of start-up. */
-const RichText = lazy(() => import('./RichText'));
+const loadEditor = () => attempt(async () => (await import('./RichText')).default);
 
 const ICONS = { bold: Bold, italic: Italic, bullets: List, numbers: ListOrdered, link: LinkIcon };
 
@@ -58,11 +63,8 @@ export function BodyEditor(props: Pick<RichTextProps, 'initialHtml' | 'autoFocus
   const [formats, setFormats] = useState<Partial<Record<Format, boolean>>>({});
   const [isFocused, setFocused] = useState(false);
   const [isLinking, setLinking] = useState(false);
-  const loading = (
-    <View style={styles.loading}>
-      <Spinner />
-    </View>
-  );
+  const [common, errorText] = [useCommonTexts(), useErrorTexts()];
+  const { value: RichText, problem, reload } = useLoaded(loadEditor);
   return (
     <View style={styles.box(isFocused)}>
       <View role="toolbar" aria-label={t('formatting')} style={styles.bar}>
@@ -78,9 +80,14 @@ export function BodyEditor(props: Pick<RichTextProps, 'initialHtml' | 'autoFocus
           />
         ))}
       </View>
-      <Suspense fallback={loading}>
+      {RichText ? (
         <RichText {...props} ref={editor} label={t('body')} onFormats={setFormats} onFocusChange={setFocused} />
-      </Suspense>
+      ) : (
+        <View style={styles.loading}>
+          {problem ? <Txt color="quiet">{errorText(problem.code)}</Txt> : <Spinner />}
+          {problem && <Button look="text" label={common('retry')} onPress={reload} />}
+        </View>
+      )}
       {isLinking && (
         <LinkSheet onAdd={(href, text) => editor.current?.addLink(href, text)} onClose={() => setLinking(false)} />
       )}

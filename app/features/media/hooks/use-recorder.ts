@@ -5,7 +5,7 @@ import { MAX_VOICE_MS, WAVEFORM_BARS } from '@eme/protocol/features/media/file';
 import { RecordingPresets, requestRecordingPermissionsAsync, setAudioModeAsync, useAudioRecorder } from 'expo-audio';
 import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
 import { explainPermission } from '@/components/explain-permission';
-import { showProblem, showToast } from '@/components/toasts';
+import { runAction, showProblem, showToast } from '@/components/toasts';
 import { useIsInCall } from '@/core/cover';
 import { useIsWatched } from '@/core/navigation/use-is-watched';
 import { files } from '@/core/platform/files';
@@ -72,15 +72,18 @@ export function useRecorder(send: (attachment: Attachment) => Promise<unknown>) 
     take.isHeld = false;
     if (phase === 'idle' || phase === 'starting') return;
     setPhase('idle');
-    const result = await attempt(async () => {
-      await stop();
-      const { uri } = recorder;
-      if (!uri) return;
-      const look = { durationMs: Math.min(elapsedMs, MAX_VOICE_MS), waveform: waveformOf(take.decibels) };
-      if (keep && elapsedMs >= MIN_VOICE_MS) await send({ kind: 'voice', ...look, ...(await voiceFileOf(uri)) });
-      files.discard(uri);
-    });
-    if (!result.ok) showProblem(result.problem);
+    const stopped = await attempt(() => stop().then(() => recorder.uri));
+    if (!stopped.ok) return showProblem(stopped.problem);
+    const uri = stopped.value;
+    if (!uri) return;
+    const look = { durationMs: Math.min(elapsedMs, MAX_VOICE_MS), waveform: waveformOf(take.decibels) };
+    // A browser may still have to fetch its encoder. If that fails, the recording is kept for Retry.
+    await runAction(() =>
+      attempt(async () => {
+        if (keep && elapsedMs >= MIN_VOICE_MS) await send({ kind: 'voice', ...look, ...(await voiceFileOf(uri)) });
+        files.discard(uri);
+      }),
+    );
   }
 
   const tick = useEffectEvent(() => {
