@@ -2,6 +2,7 @@ import { randomBytes, randomUUID } from 'node:crypto';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import type { ClientPlatform } from '@eme/client/client';
+import { scriptKem } from '@eme/client/core/keys/kems';
 import type { KeyValueStore } from '@eme/client/core/platform';
 import { createSession } from '@eme/client/session';
 import { WebSocket } from 'ws';
@@ -47,6 +48,7 @@ export function createHeadlessPlatform(disk = emptyDisk()): ClientPlatform {
     },
     loadSession: () => Promise.resolve(createSession),
     subtle: crypto.subtle,
+    kem: scriptKem,
     random: randomBytes,
     now: Date.now,
     elapsed: () => performance.now(),
@@ -54,10 +56,10 @@ export function createHeadlessPlatform(disk = emptyDisk()): ClientPlatform {
     openSocket(url, listener) {
       const socket = new WebSocket(url);
       socket.on('open', () => listener.onOpen());
-      socket.on('message', (data: Buffer) => listener.onMessage(data.toString()));
+      socket.on('message', (data: Buffer, isBinary) => listener.onMessage(isBinary ? data : data.toString()));
       socket.on('close', () => listener.onClose());
       socket.on('error', () => listener.onClose());
-      return { send: (text) => socket.send(text), close: () => socket.terminate() };
+      return { send: (frame) => socket.send(frame), close: () => socket.terminate() };
     },
     watchNetwork: () => () => undefined,
     reportError: (error) => console.error(error),

@@ -1,4 +1,5 @@
 import '@/core/configure-zod';
+import { scriptKem } from '@eme/client/core/keys/kems';
 import { joinAsGuest } from '@eme/client/features/calls/guest';
 import type { CallState, LiveCall } from '@eme/client/features/calls/live-call';
 import { Mic, MicOff, PhoneOff, ScreenShare, Video, VideoOff } from 'lucide';
@@ -57,7 +58,7 @@ const styled = new Promise((settle) => {
 /** Covers the page with the call. Resolves, once that is over, with what to say about it. */
 export async function runCall(secret: string): Promise<string> {
   await styled;
-  const platform = { ...socketPlatform, subtle: window.crypto.subtle, random };
+  const platform = { ...socketPlatform, subtle: window.crypto.subtle, kem: scriptKem, random };
   const joined = await joinAsGuest(platform, rtc, location.origin, secret, 'video');
   if (!joined.ok) return callProblemText(joined.problem.code);
   const { call, ownerName } = joined.value;

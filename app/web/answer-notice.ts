@@ -1,5 +1,6 @@
 import '@/core/configure-zod';
 import { Client } from '@eme/client/client';
+import { scriptKem } from '@eme/client/core/keys/kems';
 import { createQueue } from '@eme/client/core/concurrency';
 import { createSession } from '@eme/client/session';
 import i18next from 'i18next';
@@ -37,6 +38,7 @@ async function answerAlone(response: NoticeResponse) {
   const client = new Client({
     ...commonPlatform,
     loadSession: () => Promise.resolve(createSession),
+    kem: scriptKem,
     deviceName: '',
     subtle: crypto.subtle,
     openFiles: openFileStore,

@@ -5,9 +5,12 @@ import type { FileStore } from './files';
 import { DayKeys } from './keys/day-keys';
 import { DeviceLists } from './keys/device-lists';
 import { Identities } from './keys/identities';
+import { OpeningKeys } from './keys/opening-keys';
 import type { OwnKeys } from './keys/own-keys';
 import { OwnList } from './keys/own-list';
 import { Sealer } from './keys/sealer';
+import { SealingKeys } from './keys/sealing-keys';
+import { SentCapsules } from './keys/sent-capsules';
 import { Upgrade } from './keys/upgrade';
 import { Lifetime } from './lifetime';
 import type { Api } from './net/api';
@@ -40,11 +43,27 @@ export function createCore({ platform, userId, api, keys, store, files }: CoreIn
   const logs = new LogReader(userId, api, store);
   const upgrade: Upgrade = new Upgrade(userId, store, () => settings);
   const mayReadSealed = (): boolean => settings.access === 'approved';
-  const sync = new Sync({ api, connection, logs, keys, clock, store, lifetime, syncedUntil, upgrade, mayReadSealed });
-  const outbox = new Outbox(store, sync, clock, lifetime);
-
   const dayKeys = new DayKeys({ platform, store, clock, syncedUntil });
   const deviceLists = new DeviceLists({ platform, api, store, dayKeys, userId, deviceId });
+  const sentCapsules = new SentCapsules({ platform, api, store, keys, deviceLists });
+  const sealingKeys = new SealingKeys({ platform, keys, sentCapsules });
+  const openingKeys = new OpeningKeys({ platform, api, store, keys });
+  const sync = new Sync({
+    api,
+    connection,
+    logs,
+    keys,
+    sentCapsules,
+    openingKeys,
+    clock,
+    store,
+    lifetime,
+    syncedUntil,
+    upgrade,
+    mayReadSealed,
+  });
+  const outbox = new Outbox(store, sync, clock, lifetime);
+
   const identities: Identities = new Identities({
     userId,
     deviceId: keys.deviceId,
@@ -52,7 +71,17 @@ export function createCore({ platform, userId, api, keys, store, files }: CoreIn
     upgrade,
     settings: () => settings,
   });
-  const sealer = new Sealer({ platform, userId, keys, dayKeys, deviceLists, identities, upgrade });
+  const sealer = new Sealer({
+    platform,
+    userId,
+    keys,
+    sealingKeys,
+    openingKeys,
+    dayKeys,
+    deviceLists,
+    identities,
+    upgrade,
+  });
   const states = new SealedState(platform, api, connection, clock, deviceLists, sealer);
   const ownList = new OwnList({ platform, api, keys, deviceLists, upgrade, userId });
   // The settings add their own step after this one.
@@ -70,6 +99,7 @@ export function createCore({ platform, userId, api, keys, store, files }: CoreIn
   });
 
   settings.approval.rows.subscribe(() => sync.followAccess());
+  api.lacksCapsule.listen(() => lifetime.background(store.transact((tx) => sentCapsules.dropSet(tx))));
   // Any device gives a restored server the entries that it lost.
   sync.onRestored(() => deviceLists.refresh([...deviceLists.table.entries().keys()]));
   sync.onEvent(devicesChangedEvent, async (changed) => {
@@ -93,6 +123,7 @@ export function createCore({ platform, userId, api, keys, store, files }: CoreIn
     sync,
     outbox,
     dayKeys,
+    openingKeys,
     identities,
     deviceLists,
     ownList,

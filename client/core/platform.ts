@@ -1,4 +1,6 @@
 import type { RandomBytes } from '@eme/protocol/core/bytes';
+import type { Kem } from '@eme/protocol/core/kem';
+import type { RawFrame } from '@eme/protocol/core/socket';
 import type { FileStore } from './files';
 
 /** AsyncStorage's shape. `setMany` must be atomic. */
@@ -17,12 +19,12 @@ export interface SecretStore {
 
 export interface SocketListener {
   onOpen(): void;
-  onMessage(text: string): void;
+  onMessage(frame: RawFrame): void;
   onClose(): void;
 }
 
 export interface Socket {
-  send(text: string): void;
+  send(frame: RawFrame): void;
   close(): void;
 }
 
@@ -33,6 +35,7 @@ export interface Platform {
   openFiles(name: string): FileStore;
   secrets: SecretStore;
   subtle: SubtleCrypto;
+  kem: Kem;
   random: RandomBytes;
   /** The device's own clock, which may be wrong. */
   now(): number;

@@ -1,4 +1,5 @@
 import { rosterChangedSchema } from '@eme/protocol/core/devices';
+import { packEnvelope } from '@eme/protocol/core/envelope/format';
 import { isRefusal, type ErrorCode } from '@eme/protocol/core/errors';
 import { randomId } from '@eme/protocol/core/ids';
 import {
@@ -85,12 +86,18 @@ export class SealedState {
     const header = { class: classOfSlot(slot), scope: slot, id, revision, expiresAt, mediaIds };
     const sealed = await this.sealer.seal({ ...sealing, header });
     try {
-      await this.api.call(writeStateEndpoint, { slot, replaces, settingsRevision, envelope: sealed.envelope });
+      await this.api.call(writeStateEndpoint, {
+        slot,
+        replaces,
+        settingsRevision,
+        envelope: packEnvelope(sealed.envelope),
+      });
       return { ...sealed, revision };
     } catch (error) {
       if (isRefusal(error, 'clock_wrong')) await this.connection.checkTime();
-      if (!isRefusal(error, 'roster_changed') || resealsLeft === 0) throw error;
-      await this.deviceLists.learn(parseReply(rosterChangedSchema, error.problem.context).roster);
+      if (!isRefusal(error, 'roster_changed', 'capsule_missing') || resealsLeft === 0) throw error;
+      if (error.problem.code === 'roster_changed')
+        await this.deviceLists.learn(parseReply(rosterChangedSchema, error.problem.context).roster);
       return this.write(write, resealsLeft - 1);
     }
   }
@@ -126,7 +133,7 @@ export class SealedState {
   /** Call before `open`, outside the transaction, for updates that came as events. `catchUp` does it for its own. */
   prepareToOpen(updates: StateUpdate[]) {
     return this.sealer.prepareToOpen(
-      updates.flatMap(({ delivery }) => (delivery && 'box' in delivery.wrap ? delivery.header : [])),
+      updates.flatMap(({ delivery }) => (delivery && 'box' in delivery.wrap ? delivery : [])),
     );
   }
 

@@ -1,3 +1,4 @@
+import { Decoder, Encoder } from '@msgpack/msgpack';
 import base64 from 'base64-js';
 import { z } from 'zod';
 
@@ -19,5 +20,23 @@ const base64Text = () =>
     .regex(/^[A-Za-z0-9+/]*={0,2}$/)
     .refine((text) => text.length % 4 === 0);
 
-export const base64Of = (bytes: number) => base64Text().length(base64Length(bytes));
+const paddingOf = (text: string) => Number(text.endsWith('=')) + Number(text.endsWith('=='));
+
+export const base64Of = (bytes: number) =>
+  base64Text()
+    .length(base64Length(bytes))
+    .refine((text) => paddingOf(text) === (3 - (bytes % 3)) % 3);
 export const base64UpTo = (bytes: number) => base64Text().max(base64Length(bytes), 'too_large');
+
+/** Whatever holds an envelope or a key travels as MessagePack, since JSON cannot hold bytes. */
+export const PACKED_TYPE = 'application/vnd.msgpack';
+const MAX_PACKED_DEPTH = 32;
+
+const packer = new Encoder({ ignoreUndefined: true });
+const unpacker = new Decoder({ maxDepth: MAX_PACKED_DEPTH });
+
+export const pack = (value: unknown) => packer.encode(value);
+export const unpack = (bytes: Uint8Array) => unpacker.decode(bytes);
+
+export const bytesSchema = z.custom<Uint8Array>((value) => value instanceof Uint8Array).meta({ format: 'binary' });
+export const bytesOf = (length: number) => bytesSchema.refine((bytes) => bytes.length === length);

@@ -17,6 +17,8 @@ export interface Endpoint<
   reply: Reply;
   /** Which side carries bytes in place of JSON. */
   raw?: 'request' | 'reply';
+  /** Which side is MessagePack in place of JSON. A refusal is always JSON. */
+  packed?: 'request' | 'reply';
   /** 200 unless given. */
   status?: number;
   /** 1 MiB unless given. */
@@ -28,6 +30,8 @@ export interface Command<Input extends z.ZodType = z.ZodType, Reply extends z.Zo
   type: string;
   input: Input;
   reply: Reply;
+  /** The request is a binary frame of MessagePack. */
+  isPacked?: boolean;
 }
 
 /** Something that the server tells a device, either as a log entry or in passing. */

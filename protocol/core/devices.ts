@@ -3,12 +3,19 @@ import { base64Of, fromBase64, toUtf8 } from './bytes';
 import { defineEndpoint, defineEvent } from './contract';
 import { listEntrySchema, MAX_DEVICES, MAX_LIST_ENTRIES } from './device-list/entry';
 import { hashedId, idSchema, instantSchema, sequenceSchema } from './ids';
+import { KEM_KEY_BYTES } from './kem';
 import { DAY, HOUR } from './time';
 import { nullIfInputIsBad, proveEd25519, verifyEd25519 } from './web-crypto';
 
 /** Those on the list, and a few that wait to be. One more takes the place of the one that has waited longest. */
 export const MAX_SIGNED_IN_DEVICES = MAX_DEVICES + 4;
 export const DAY_KEY_LIFETIME_MS = DAY;
+export const KEM_KEY_LIFETIME_MS = 7 * DAY;
+/** Day keys that share an ML-KEM key are numbered within one run of this many, so a counter names both keys. */
+export const COUNTERS_PER_WEEK = 8;
+export const weekOf = (counter: number) => Math.floor(counter / COUNTERS_PER_WEEK);
+/** An envelope has four bytes for a counter. */
+const MAX_COUNTER = 2 ** 31;
 /** How long the server accepts a replaced day key, so that senders need not ask before each message. */
 export const DAY_KEY_GRACE_MS = 48 * HOUR;
 /** A device that is away for this long gets no wraps while its account has an active one. */
@@ -16,14 +23,20 @@ export const DORMANT_AFTER_MS = 30 * DAY;
 export const MAX_DEVICE_NAME_CHARACTERS = 60;
 export const USERS_PER_LOOKUP = 1000;
 
-/** A device as others know it: an X25519 day key, signed by its Ed25519 identity key. */
+/** A device as others know it: an X25519 day key and the week's ML-KEM key, signed by its Ed25519 identity key. */
 export const signedDayKeySchema = z.object({
   identityKey: base64Of(32),
   publicKey: base64Of(32),
   counter: sequenceSchema,
+  /** A key from release 0.1.0 has none, and nothing new is sealed to it. */
+  kemKeyId: idSchema.optional(),
   signature: base64Of(64),
 });
 export type SignedDayKey = z.infer<typeof signedDayKeySchema>;
+
+/** A day key together with the ML-KEM key that it names, which is all that is needed to seal to it. */
+export const wholeDayKeySchema = signedDayKeySchema.extend({ kemKeyId: idSchema, kemKey: base64Of(KEM_KEY_BYTES) });
+export type WholeDayKey = z.infer<typeof wholeDayKeySchema>;
 
 /** The server's word for a signed-in device. A `dormant` one is listed, and has been away while another was active. */
 export const deviceStatusSchema = z.enum(['listed', 'waiting', 'dormant']);
@@ -53,8 +66,10 @@ export function deviceIdOf(identityKey: string): string {
   return id;
 }
 
-export const dayKeyStatement = (userId: string, { publicKey, counter }: Pick<SignedDayKey, 'publicKey' | 'counter'>) =>
-  toUtf8(JSON.stringify(['eme day key', userId, counter, publicKey]));
+export function dayKeyStatement(userId: string, key: Omit<SignedDayKey, 'identityKey' | 'signature'>) {
+  const { counter, publicKey, kemKeyId } = key;
+  return toUtf8(JSON.stringify(['eme day key', userId, counter, publicKey, ...(kemKeyId ? [kemKeyId] : [])]));
+}
 
 /** Signed to prove possession of an identity key. It names the session, so it is no use to another. */
 export const possessionStatement = (sessionId: string) => toUtf8(JSON.stringify(['eme possession', sessionId]));
@@ -80,7 +95,9 @@ export const registerDeviceEndpoint = defineEndpoint({
   access: 'user',
   input: z.object({
     name: z.string().trim().min(1).max(MAX_DEVICE_NAME_CHARACTERS),
-    dayKey: signedDayKeySchema,
+    dayKey: signedDayKeySchema.extend({ counter: sequenceSchema.max(MAX_COUNTER) }),
+    /** The ML-KEM key that the day key names. */
+    kemKey: wholeDayKeySchema.shape.kemKey.optional(),
     proof: base64Of(64),
     /** The device has destroyed its day keys below this one, so a restored server must not accept them again. */
     oldestHeld: sequenceSchema.default(0),

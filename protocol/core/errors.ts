@@ -49,6 +49,7 @@ export const ERRORS = {
   too_many_devices: [409, 'The account has the most devices it can have'],
 
   // Sealed state
+  capsule_missing: [409, 'A wrap needs a capsule that the server does not have'],
   clock_wrong: [400, 'A time in the header is too far ahead, or has passed'],
   revision_conflict: [409, 'Another device wrote first'],
   device_unapproved: [403, 'This device awaits approval'],

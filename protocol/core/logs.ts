@@ -37,6 +37,7 @@ export const readLogsEndpoint = defineEndpoint({
   path: '/logs/read',
   summary: "Read this device's entries after each cursor",
   access: 'device',
+  packed: 'reply',
   input: z.object({ cursors: z.array(z.object({ logId: idSchema, after: sequenceSchema })).max(LOGS_PER_READ) }),
   reply: z.object({
     logs: z.array(

@@ -1,7 +1,9 @@
 import { z } from 'zod';
 import { base64Of } from './bytes';
 import { defineEndpoint, defineEvent } from './contract';
-import { deliverySchema, DIGEST_BYTES, envelopeSchema, headerSchema } from './envelope/format';
+import { DIGEST_BYTES } from './envelope/digest';
+import { deliverySchema, envelopeSchema } from './envelope/format';
+import { headerSchema } from './envelope/header';
 import { idSchema, sequenceSchema } from './ids';
 import { MINUTE } from './time';
 
@@ -40,6 +42,7 @@ export const writeStateEndpoint = defineEndpoint({
   summary: "Replace or erase one of the caller's sealed values, if it is still at the given revision",
   access: 'device',
   maxBodyBytes: MAX_REQUEST_BYTES,
+  packed: 'request',
   input: z.object({
     slot: slotSchema,
     replaces: sequenceSchema,
@@ -56,6 +59,7 @@ export const stateChangesEndpoint = defineEndpoint({
   summary: 'Get the sealed values for this device that differ from those it holds',
   access: 'device',
   maxBodyBytes: MAX_REQUEST_BYTES,
+  packed: 'reply',
   input: z.object({
     classes: z.array(headerSchema.shape.class).min(1).max(16),
     known: z.array(stateVersionSchema).max(MAX_STATE_DEVICES),

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { unpack } from './bytes';
 import { defineCommand, defineEvent } from './contract';
 import { problemSchema } from './errors';
 import { idSchema, instantSchema, sequenceSchema } from './ids';
@@ -16,6 +17,10 @@ export const PING_INTERVAL_MS = 30 * SECOND;
 export const CHECK_SILENT_AFTER_MS = 4 * MINUTE;
 /** The close code for a socket whose session has ended. */
 export const CLOSE_SIGNED_OUT = 4401;
+
+/** A text frame is JSON, and a binary one is MessagePack. Only those that hold an envelope are binary. */
+export type RawFrame = string | Uint8Array;
+export const readFrame = (raw: RawFrame): unknown => (typeof raw === 'string' ? JSON.parse(raw) : unpack(raw));
 
 export const clientFrameSchema = z.object({
   type: z.string().max(64),

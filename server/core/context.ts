@@ -1,4 +1,4 @@
-import type { EnvelopeHeader } from '@eme/protocol/core/envelope/format';
+import type { EnvelopeHeader } from '@eme/protocol/core/envelope/header';
 import type { Migration } from 'kysely';
 import type { Logger } from 'pino';
 import type { BlobStore } from './blobs/store';

@@ -1,3 +1,4 @@
+import { addCapsulesEndpoint, lookUpCapsulesEndpoint, lookUpKemKeysEndpoint } from '@eme/protocol/core/capsules';
 import { defineEndpoint } from '@eme/protocol/core/contract';
 import {
   acceptedDayKeysEndpoint,
@@ -18,12 +19,14 @@ import { HISTORY_COOKIE, refreshEndpoint } from '@eme/protocol/core/session';
 import { DAY, HOUR, SECOND } from '@eme/protocol/core/time';
 import { z } from 'zod';
 import type { Context, Registries } from './context';
+import { addCapsules, lookUpCapsules, lookUpKemKeys } from './devices/capsules';
 import { oldestAcceptedOf } from './devices/day-keys';
 import { markDormantDevices } from './devices/dormancy';
 import { addListEntries } from './devices/list';
 import { rosterOf } from './devices/queries';
 import { createSeenPath, registerDevice } from './devices/service';
 import { openApiOf } from './http/openapi';
+import { done } from './http/router';
 import { pruneLogs } from './logs/prune';
 import { listLogs, readLogs } from './logs/read';
 import { refreshSession, requireListed, sweepSessions } from './sessions';
@@ -61,7 +64,12 @@ export function registerCore(context: Context, { router, stateRules }: Registrie
     return { oldestAccepted: oldestAcceptedOf(device, context.now()) };
   });
   router.on(lookUpDevicesEndpoint, ({ userIds }) => rosterOf(db, userIds));
-  router.on(extendListEndpoint, (request, caller) => addListEntries(context, caller, request).then(() => ({})));
+  router.on(extendListEndpoint, (request, caller) => done(addListEntries(context, caller, request)));
+  router.on(lookUpKemKeysEndpoint, async ({ ids }) => ({ keys: await lookUpKemKeys(db, ids) }));
+  router.on(addCapsulesEndpoint, (request, caller) => done(addCapsules(context, caller, request)));
+  router.on(lookUpCapsulesEndpoint, async ({ names }, { userId }) => ({
+    capsules: await lookUpCapsules(db, userId, names),
+  }));
 
   router.on(listLogsEndpoint, ({ after }, caller) => listLogs(db, caller, after));
   router.on(readLogsEndpoint, async ({ cursors }, caller) => ({ logs: await readLogs(db, caller, cursors) }));

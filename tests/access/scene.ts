@@ -90,6 +90,11 @@ export async function createScene(onEnd: (cleanUp: () => Promise<unknown>) => vo
     bo: bo.person,
     eve: eve.person,
     dayKey: roster.devices[0],
+    capsuleName: await world.db
+      .selectFrom('capsules')
+      .select(['source', 'toId', 'week'])
+      .where('userId', '=', ada.id)
+      .executeTakeFirstOrThrow(),
     forgedEntry,
     attachmentId: mail.attachments[0].id,
     page,

@@ -127,11 +127,11 @@ describe('accounts', () => {
   test("registering a device needs its identity key, not a copy of someone's public keys", async () => {
     const { world, ada } = await twoFriends();
     const { accessToken } = (await post(world, '/auth/signin', ada.credentials)).body;
-    const dayKey = ada.core.keys.current;
+    const { kemKey, ...dayKey } = ada.core.keys.whole;
     const reply = await post(
       world,
       registerDeviceEndpoint.path,
-      { name: 'Copy', dayKey, proof: dayKey.signature },
+      { name: 'Copy', dayKey, kemKey, proof: dayKey.signature },
       accessToken,
     );
     expect(reply.body.code).toBe('bad_signature');

@@ -109,6 +109,7 @@ describe('limits', () => {
         revision: envelope.header.revision,
         delivery: { ...envelope, wrap: envelope.wraps[0] },
       };
+      await bo.core.states.prepareToOpen([update]);
       await bo.core.store.transact((tx) => bo.blurbs.tables.blurbs.receive(tx, update));
       expect(bo.blurbs.tables.blurbs.rowOf(ada.id, slot)).toMatchObject({
         revision: update.revision,

@@ -5,6 +5,7 @@ import { expect, test } from 'vitest';
 import { unwrap, type Device } from '../support/device';
 import { codeOf, eventually } from '../support/setup';
 import { storedRecordsOf } from '../support/traces';
+import { readWire } from '../support/wire';
 import { World } from '../support/world';
 import { pictureOf } from './support';
 
@@ -88,7 +89,7 @@ async function play(steps) {
 
     function watch(device: Device) {
       device.faults.http = async (path, init, pass) => {
-        const envelope = path.startsWith('/state/blurb%3A') && JSON.parse(String(init.body)).envelope;
+        const envelope = path.startsWith('/state/blurb%3A') && readWire(init.body).envelope;
         const response = await pass();
         if (envelope && response.ok) writes.push(envelope);
         return response;

@@ -312,6 +312,6 @@ describe('responses', () => {
     await eventually(() => bo.blurbText(ada)).toBe('two');
     bo.traffic.length = 0;
     await bo.reconnect();
-    expect(bo.traffic.join()).not.toContain('ciphertext');
+    expect(bo.traffic.join()).not.toContain('"body"');
   });
 });

@@ -1,3 +1,4 @@
+import { headerIn } from '@eme/protocol/core/envelope/body';
 import { MINUTE } from '@eme/protocol/core/time';
 import { holdsTraceOf } from '../support/traces';
 import { expect, friends, test } from './fixtures';
@@ -12,9 +13,8 @@ test('a message arrives, and the database row holds only ciphertext', async ({ w
   await expect(b.timeline.getByText('hi', { exact: true })).toBeVisible();
   await expect(a.timeline.getByRole('img', { name: 'Read' })).toBeVisible();
   const [row] = await world.db.selectFrom('entries').selectAll().where('logId', '=', chatId).execute();
-  const stored = JSON.parse(row.data);
-  expect(Object.keys(stored)).toEqual(['header', 'nonce', 'ciphertext']);
-  expect(holdsTraceOf('"text":"hi"', [JSON.stringify(row), Buffer.from(stored.ciphertext, 'base64')])).toBe(false);
+  expect([row.data, headerIn(row.body).class]).toEqual(['{}', 'message']);
+  expect(holdsTraceOf('"text":"hi"', [JSON.stringify(row), Buffer.from(row.body)])).toBe(false);
 });
 
 test('accepting a request moves it to Chats, and sends the read receipt', async ({ openPhone }) => {

@@ -1,6 +1,8 @@
 import { randomBytes } from 'node:crypto';
 import { joinAsGuest } from '@eme/client/features/calls/guest';
 import { Link } from '@eme/client/core/net/link';
+import { fromBase64 } from '@eme/protocol/core/bytes';
+import { packEnvelope } from '@eme/protocol/core/envelope/format';
 import { DAY } from '@eme/protocol/core/time';
 import { typingCommand } from '@eme/protocol/features/chat/typing';
 import {
@@ -15,6 +17,7 @@ import { expect, test } from 'vitest';
 import { createHeadlessPlatform } from '../../headless/platform';
 import { unwrap } from '../support/device';
 import { createWorld, twoFriends } from '../support/setup';
+import { holdsTraceOf } from '../support/traces';
 import { until } from '../support/until';
 import { World } from '../support/world';
 import { bookMeeting } from './booking';
@@ -31,14 +34,18 @@ async function inCall() {
 
 test('the server sees no fingerprint or address, and what it alters or replays is not used', async () => {
   const { world, ada, bo, chatId, caller, callee } = await inCall();
-  for (const secret of [FINGERPRINT, ADDRESS]) expect([ada.traffic, bo.traffic].join()).not.toContain(secret);
+  for (const secret of [FINGERPRINT, ADDRESS])
+    expect(holdsTraceOf(secret, [...ada.traffic, ...bo.traffic])).toBe(false);
   const recorded = bo.traffic
     .filter((text) => text.startsWith('{"type":"call.signal","data"'))
-    .map((text) => JSON.parse(text));
+    .map((text) => JSON.parse(text, (key, value) => (key === 'body' || key === 'box' ? fromBase64(value) : value)));
   expect(recorded).not.toEqual([]);
 
   // Bo joins the same call again, and is given only the old signals and spoilt new ones.
-  const spoil = (frame) => ({ ...frame, data: { ...frame.data, ciphertext: randomBytes(64).toString('base64') } });
+  const spoil = (frame) => ({
+    ...frame,
+    data: { ...frame.data, body: frame.data.body.with(-1, frame.data.body.at(-1) ^ 1) },
+  });
   let spoilt = 0;
   bo.faults.incoming = (frame) => (frame.type === 'call.signal' && ++spoilt ? [...recorded, spoil(frame)] : [frame]);
   bo.session.calls.current.setState(null, true);
@@ -101,8 +108,8 @@ test('credentials for the relay and signals are only for those in an answered ca
   const caller = dial(ada, chatId);
   const { id: callId } = await rung(bo);
   const header = { class: 'call', scope: callId, id: callId };
-  const early = await ada.core.sealer.sealToDevice({ header, content: {} }, bo.id, bo.core.keys.current);
-  await expect(ada.core.connection.request(signalCommand, early)).rejects.toThrow('call_over');
+  const early = await ada.core.sealer.sealToDevice({ header, content: {} }, bo.id, bo.core.keys.whole);
+  await expect(ada.core.connection.request(signalCommand, packEnvelope(early))).rejects.toThrow('call_over');
   for (const { core } of [ada, bo])
     await expect(core.connection.request(relayAccessCommand, { callId })).rejects.toThrow('call_over');
 
@@ -161,7 +168,7 @@ test("a guest's link gives nothing but its own room, even under a real device's 
   const frames = [];
   const url = world.url.replace('http', 'ws') + GUEST_SOCKET_PATH;
   const link = new Link(createHeadlessPlatform(), url, (frame) => frames.push(frame));
-  const key = ada.core.keys.current;
+  const key = ada.core.keys.whole;
   await link.request(guestHelloCommand, { secret: own.secret, identityKey: key.identityKey });
 
   await bo.say(chatId, 'hello');

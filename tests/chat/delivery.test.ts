@@ -3,6 +3,7 @@ import { DAY, MINUTE } from '@eme/protocol/core/time';
 import { describe, expect, test } from 'vitest';
 import { codeOf, createWorld, eventually, twoFriends } from '../support/setup';
 import { until } from '../support/until';
+import { responseOf } from '../support/wire';
 
 describe('delivery', () => {
   test('a message goes from sent to delivered to read', async () => {
@@ -44,7 +45,7 @@ describe('delivery', () => {
     let lost = 0;
     // Catching up would tell the sender too, so that is held back until the retries are over.
     ada.faults.http = async (path, init, pass) =>
-      path === '/logs/read' && String(init.body).includes(groupId) && lost < 3 ? Response.json({ logs: [] }) : pass();
+      path === '/logs/read' && String(init.body).includes(groupId) && lost < 3 ? responseOf({ logs: [] }) : pass();
     ada.faults.incoming = (frame) => {
       if (!frame.data?.seq || lost === 3) return [frame];
       lost += 1;

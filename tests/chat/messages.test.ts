@@ -1,6 +1,7 @@
 import { DAY, HOUR, SECOND } from '@eme/protocol/core/time';
 import { describe, expect, test } from 'vitest';
 import { unwrap, type Device } from '../support/device';
+import { ciphertextsIn } from '../support/messages';
 import { codeOf, createWorld, eventually, threeFriends, twoFriends } from '../support/setup';
 import { holdsTraceOf, storedRecordsOf } from '../support/traces';
 import { until } from '../support/until';
@@ -24,15 +25,11 @@ describe('deleting for everyone', () => {
     const { world, ada, bo, chatId } = await twoFriends();
     bo.setOnline(false);
     for (const text of ['one', 'two', 'three']) await ada.say(chatId, text);
-    const row = await world.db
-      .selectFrom('entries')
-      .select('data')
-      .where('logId', '=', chatId)
-      .where('seq', '=', 2)
-      .executeTakeFirst();
+    const [, second] = await ciphertextsIn(world, chatId);
+    expect(holdsTraceOf(second, world.dataFiles())).toBe(true);
     await deleteText(ada, chatId, 'two');
     await world.runJobs();
-    expect(holdsTraceOf(JSON.parse(row.data).ciphertext, world.dataFiles())).toBe(false);
+    expect(holdsTraceOf(second, world.dataFiles())).toBe(false);
 
     await bo.reconnect();
     for (const device of [ada, bo]) expect(await kinds(device, chatId)).toEqual(['one', 'deleted', 'three']);

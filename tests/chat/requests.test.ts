@@ -1,6 +1,7 @@
 import { statusOf } from '@eme/client/features/chat/model';
 import { describe, expect, test } from 'vitest';
 import { unwrap } from '../support/device';
+import { laidOpenEntries } from '../support/rows';
 import { createWorld, eventually, twoFriends } from '../support/setup';
 
 async function strangerWrites() {
@@ -52,7 +53,9 @@ describe('requests', () => {
       .where('logId', '=', chatId)
       .where('seq', '=', 2)
       .execute();
-    expect(dropped[0].wraps).not.toContain(ada.core.deviceId);
+    const [{ wraps }] = await laidOpenEntries(world, dropped);
+    expect(wraps).toHaveLength(1);
+    expect(wraps[0].deviceId).not.toBe(ada.core.deviceId);
   });
 
   test('someone who declined can start the chat later', async () => {

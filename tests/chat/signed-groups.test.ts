@@ -12,6 +12,7 @@ import { unwrap, type Device } from '../support/device';
 import { addFriend, linesOf, plant, trio } from '../support/groups';
 import { codeOf, eventually, threeFriends } from '../support/setup';
 import { until } from '../support/until';
+import { withReplyChanged } from '../support/wire';
 import type { World } from '../support/world';
 
 const memberOf = (device: Device, isAdmin = false) => ({
@@ -178,11 +179,10 @@ describe('a group and a server that hides things', () => {
     bo.faults.http = async (path, _init, pass) => {
       const reply = await pass();
       if (path !== '/groups/lookup' && path !== '/logs/read') return reply;
-      const { items, logs } = await reply.json();
-      return Response.json({
+      return withReplyChanged(reply, ({ items, logs }) => ({
         items: items?.map((item) => ({ ...item, revisions: item.revisions.slice(0, 1) })),
         logs: logs?.map((log) => ({ ...log, entries: log.entries.map(hide) })),
-      });
+      }));
     };
     unwrap(await change(ada, { type: 'remove', userId: cy.id }));
     await ada.say(groupId, 'Cy is out');

@@ -1,3 +1,4 @@
+import { packEnvelope } from '@eme/protocol/core/envelope/format';
 import { readLogsEndpoint } from '@eme/protocol/core/logs';
 import { MAX_FRAME_BYTES, PROTOCOL_VERSION } from '@eme/protocol/core/socket';
 import { lookUpConversationsEndpoint } from '@eme/protocol/features/chat/conversations';
@@ -18,6 +19,8 @@ describe('bad input', () => {
       '[]',
       Buffer.from([0xff, 0]),
       nested,
+      // Lists in lists, each of which claims to be long.
+      Buffer.alloc(900_000, 'dcffff', 'hex'),
       { type: 'constructor', ref: 2 },
       { type: 'message.send', ref: 2 },
     ];
@@ -63,7 +66,7 @@ describe('bad input', () => {
       [ada, await envelopeFrom(ada, chatId, both)],
     ];
     const codes = await Promise.all(
-      sends.map(([from, envelope]) => codeOf(from.core.connection.request(sendCommand, envelope))),
+      sends.map(([from, envelope]) => codeOf(from.core.connection.request(sendCommand, packEnvelope(envelope)))),
     );
     expect(codes).toEqual([
       undefined,

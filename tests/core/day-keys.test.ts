@@ -1,8 +1,12 @@
+import { COUNTERS_PER_WEEK } from '@eme/protocol/core/devices';
 import { DAY, HOUR } from '@eme/protocol/core/time';
 import { describe, expect, test } from 'vitest';
 import { z } from 'zod';
 import { eventually, twoFriends } from '../support/setup';
 import { until } from '../support/until';
+
+/** The counter of a new device's key. */
+const FIRST = COUNTERS_PER_WEEK;
 
 describe('day keys', () => {
   test('a key is replaced after a day, and destroyed after a sync that began past its grace period', async () => {
@@ -10,14 +14,14 @@ describe('day keys', () => {
     await bo.say(chatId, 'under key 1');
     world.advance(DAY);
     await ada.reconnect();
-    expect(ada.core.keys.current.counter).toBe(2);
+    expect(ada.core.keys.current.counter).toBe(FIRST + 1);
 
     world.advance(47 * HOUR);
     await ada.reconnect();
-    expect(ada.core.keys.holds(1)).toBe(true);
+    expect(ada.core.keys.oldestHeld).toBe(FIRST);
     world.advance(2 * HOUR);
     await ada.reconnect();
-    expect(ada.core.keys.holds(1)).toBe(false);
+    expect(await ada.core.keys.held(FIRST)).toBeUndefined();
 
     // Bo still knows only key 1; the server's refusal teaches the new one.
     await bo.say(chatId, 'under a later key');
@@ -73,7 +77,9 @@ describe('day keys', () => {
     world.advance(49 * HOUR);
     await ada.reconnect();
     expect(ada.core.dayKeys.isLongReplaced(bo.id, stolen)).toBe(true);
-    const opened = await ada.core.sealer.open({ ...envelope, wrap: envelope.wraps[0] }, header, z.string());
+    const delivery = { ...envelope, wrap: envelope.wraps[0] };
+    await ada.core.sealer.prepareToOpen([delivery]);
+    const opened = await ada.core.sealer.open(delivery, header, z.string());
     expect(opened).toEqual({ ok: false, reason: 'forged' });
   });
 
@@ -86,7 +92,7 @@ describe('day keys', () => {
     await ada.core.sync.run();
     await ada.restart();
     await ada.synced();
-    expect(ada.core.keys.holds(1)).toBe(true);
+    expect(ada.core.keys.oldestHeld).toBe(FIRST);
     await bo.say(chatId, 'still under key 1');
     await ada.message(chatId, 'still under key 1');
   });
@@ -100,6 +106,6 @@ describe('day keys', () => {
     await ada.core.deviceLists.learn({ [bo.id]: { devices: [{ ...old, status: 'listed' }], entries: [] } });
     const header = { class: 'message', scope: chatId, id: chatId };
     const { envelope } = await ada.core.sealer.seal({ header, content: {}, userIds: [bo.id] });
-    expect(envelope.wraps).toMatchObject([{ counter: 2 }]);
+    expect(envelope.wraps).toMatchObject([{ counter: FIRST + 1 }]);
   });
 });

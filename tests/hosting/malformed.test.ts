@@ -1,6 +1,7 @@
 import { LocalStore } from '@eme/client/core/store/local-store';
-import { deliverySchema } from '@eme/protocol/core/envelope/format';
+import { deliverySchema, packDelivery, packEnvelope } from '@eme/protocol/core/envelope/format';
 import { ERRORS } from '@eme/protocol/core/errors';
+import { readFrame } from '@eme/protocol/core/socket';
 import { textContentSchema } from '@eme/protocol/features/chat/content';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
@@ -8,6 +9,7 @@ import { createHeadlessPlatform, emptyDisk } from '../../headless/platform';
 import { envelopeFrom, socketAs } from '../support/bare-socket';
 import { twoFriends } from '../support/setup';
 import { until } from '../support/until';
+import { packedUp } from '../support/wire';
 import { IS_LONG } from './support';
 
 const RUNS = { seed: 7, numRuns: IS_LONG ? 5000 : 300 };
@@ -30,20 +32,22 @@ const oddValues = fc.oneof(
 );
 
 const pathsIn = (value: unknown): string[][] =>
-  typeof value === 'object' && value !== null
+  typeof value === 'object' && value !== null && !ArrayBuffer.isView(value)
     ? Object.entries(value).flatMap(([key, inner]) => [[key], ...pathsIn(inner).map((path) => [key, ...path])])
     : [];
 
-/** A good value with one part replaced, or one character changed, which gets much further than noise would. */
+/** A good value with one part replaced, or one character or byte changed, which gets much further than noise would. */
 const damaged = (good: object) =>
   fc.tuple(fc.constantFrom(...pathsIn(good)), oddValues, fc.option(fc.nat(), { freq: 2 })).map(([path, odd, at]) => {
     const copy = structuredClone(good);
     const [holder, key] = [path.slice(0, -1).reduce((value, step) => value[step], copy), path.at(-1)];
     const old = holder[key];
     const index = at % old?.length;
-    const isEdited = at !== null && typeof old === 'string';
-    holder[key] = isEdited ? old.slice(0, index) + (old[index] === 'a' ? 'b' : 'a') + old.slice(index + 1) : odd;
-    return JSON.parse(JSON.stringify(copy));
+    if (at !== null && ArrayBuffer.isView(old)) holder[key] = old.with(index, old[index] ^ (1 << (at % 8)));
+    else if (at !== null && typeof old === 'string')
+      holder[key] = old.slice(0, index) + (old[index] === 'a' ? 'b' : 'a') + old.slice(index + 1);
+    else holder[key] = odd;
+    return copy;
   });
 
 const isOurFault = (problem?: { code: string }) => problem && (ERRORS[problem.code]?.[0] ?? 500) >= 500;
@@ -53,7 +57,7 @@ describe('malformed input', () => {
     const { world, ada, bo, chatId } = await twoFriends();
     await ada.say(chatId, 'hi');
     const frames = [
-      { type: 'message.send', ref: 1, data: await envelopeFrom(ada, chatId, [ada.id, bo.id]) },
+      { type: 'message.send', ref: 1, data: packEnvelope(await envelopeFrom(ada, chatId, [ada.id, bo.id])) },
       {
         type: 'receipt.report',
         ref: 1,
@@ -67,7 +71,7 @@ describe('malformed input', () => {
     const noise = fc.uint8Array().map((bytes) => Buffer.from(bytes));
     const property = fc.asyncProperty(fc.oneof(noise, damaged(frames[0]), ...frames.map(damaged)), async (frame) => {
       // A repeat would be answered before it was looked at.
-      if (frame.data?.header?.id === frames[0].data['header'].id) frame.data.header.id = chats.newId();
+      if (frame.data?.body?.length > 17) frame.data.body.set(Buffer.from(chats.newId(), 'hex'), 1);
       expect(isOurFault((await ask(frame)).problem)).toBeFalsy();
     });
     await fc.assert(property, RUNS);
@@ -80,7 +84,7 @@ describe('malformed input', () => {
     const { world, ada, bo, chatId } = await twoFriends();
     const requests = new Map<string, { method: string; path: string; body: object }>();
     ada.faults.http = (path, { method, body }, pass) => {
-      const request = { method, path, body: typeof body === 'string' ? JSON.parse(body) : {} };
+      const request = { method, path, body: body ? readFrame(body) : {} };
       if (pathsIn(request.body).length > 0) requests.set(method + path, request);
       return pass();
     };
@@ -104,16 +108,15 @@ describe('malformed input', () => {
 
   test('a damaged envelope is refused or opens to the very same words, and never throws', async () => {
     const { ada, bo, chatId } = await twoFriends();
-    const { wraps, skips, ...body } = await envelopeFrom(ada, chatId, [bo.id]);
-    const good = JSON.parse(JSON.stringify({ ...body, wrap: wraps[0] }));
-    await bo.core.sealer.prepareToOpen([good.header]);
+    const { header, body, wraps } = await envelopeFrom(ada, chatId, [bo.id]);
+    const good = packDelivery({ body, wrap: wraps[0] });
+    await bo.core.sealer.prepareToOpen([deliverySchema.parse(good)]);
     const open = (delivery) => bo.core.sealer.open(delivery, { class: 'message', scope: chatId }, textContentSchema);
-    expect(await open(good)).toMatchObject({ ok: true, content: { text: 'hi' } });
+    expect(await open(deliverySchema.parse(good))).toMatchObject({ ok: true, content: { text: 'hi' } });
     const property = fc.asyncProperty(damaged(good), async (delivery) => {
       const parsed = deliverySchema.safeParse(delivery);
       const opened = parsed.success && (await open(parsed.data));
-      if (opened && opened.ok)
-        expect([parsed.data.header, opened.content]).toMatchObject([good.header, { text: 'hi' }]);
+      if (opened && opened.ok) expect([parsed.data.header, opened.content]).toMatchObject([header, { text: 'hi' }]);
     });
     await fc.assert(property, RUNS);
   });
@@ -121,7 +124,7 @@ describe('malformed input', () => {
   test('no frame from the server makes a device fail, or show what nobody wrote', async () => {
     const { ada, bo, chatId } = await twoFriends();
     const frames = [];
-    bo.faults.incoming = (frame) => (frame.ref === undefined && frames.push(frame) ? [] : [frame]);
+    bo.faults.incoming = (frame) => (frame.ref === undefined && frames.push(packedUp(frame)) ? [] : [frame]);
     await ada.say(chatId, 'real');
     await ada.post('real');
     await until(() => frames.some(({ type }) => type === 'blurb.updated'));

@@ -1,23 +1,24 @@
 import { randomBytes } from 'node:crypto';
-import { makeDayKey, makeIdentity } from '@eme/client/core/keys/make-keys';
+import { scriptKem } from '@eme/client/core/keys/kems';
+import { holdKey, makeDayKey, makeIdentity, wholeKeyOf, type DayKey } from '@eme/client/core/keys/make-keys';
 import { fromBase64, toBase64 } from '@eme/protocol/core/bytes';
 import { consentStatement, entryHashOf, entryStatement } from '@eme/protocol/core/device-list/entry';
 import { nextEntry } from '@eme/protocol/core/device-list/list';
-import { deviceIdOf, devicesChangedEvent } from '@eme/protocol/core/devices';
-import { ENVELOPE_VERSION } from '@eme/protocol/core/envelope/format';
+import { COUNTERS_PER_WEEK, deviceIdOf, devicesChangedEvent } from '@eme/protocol/core/devices';
 import { openEnvelope } from '@eme/protocol/core/envelope/open';
-import { padJson } from '@eme/protocol/core/envelope/padding';
-import { agreePairKey, importDaySecret } from '@eme/protocol/core/envelope/pair-key';
-import { sealEnvelope } from '@eme/protocol/core/envelope/seal';
+import { openCapsule, pairKeyFrom } from '@eme/protocol/core/envelope/pair-key';
 import { randomId, timedId } from '@eme/protocol/core/ids';
 import { revisionStatement } from '@eme/protocol/features/chat/group-revision';
 import { groupRevisedEvent } from '@eme/protocol/features/chat/groups';
 import { CHAT_EVENTS } from '@eme/protocol/features/chat/messages';
 import { transact } from '@eme/server/core/database/database';
-import { bodyJsonOf, deliveryJsonOf } from '@eme/server/core/envelopes';
-import { appendEvent, entryFrameOf, insertEntries, lockLogs } from '@eme/server/core/logs/append';
+import { keepKemKey } from '@eme/server/core/devices/capsules';
+import { wrapsByDevice } from '@eme/server/core/envelopes';
+import { appendEvent, insertEntries, lockLogs } from '@eme/server/core/logs/append';
+import { sealedEntryOf } from '@eme/server/core/logs/append-envelope';
 import nacl from 'tweetnacl';
 import type { Device } from '../support/device';
+import { sealAs } from '../support/forgery';
 import type { World } from '../support/world';
 
 /** A device whose secrets the liar holds. */
@@ -29,19 +30,20 @@ export class HeldKey {
   removedId?: string;
   /** For a device that began a new identity: that identity. */
   identity?: string;
+  private held?: Promise<any>;
   private readonly pairKeys = new Map<string, Promise<any>>();
 
   private constructor(
     readonly userId: string,
     private readonly identitySecret: string,
-    readonly dayKey: { signed: any; secretKey: string },
+    readonly dayKey: DayKey,
   ) {
     this.id = deviceIdOf(dayKey.signed.identityKey);
   }
 
   static make(userId: string) {
     const { identitySecret } = makeIdentity(randomBytes);
-    return new HeldKey(userId, identitySecret, makeDayKey(randomBytes, userId, identitySecret, 1));
+    return new HeldKey(userId, identitySecret, makeDayKey(randomBytes, userId, identitySecret, COUNTERS_PER_WEEK));
   }
 
   static takeFrom(device: Device) {
@@ -65,21 +67,25 @@ export class HeldKey {
     return { ...entry, signature: this.sign(entryStatement(entry)), consent };
   }
 
-  pairKeyWith(publicKey: string) {
-    if (!this.pairKeys.has(publicKey)) {
-      const secret = importDaySecret(crypto.subtle, fromBase64(this.dayKey.secretKey));
-      this.pairKeys.set(
-        publicKey,
-        secret.then((ours) => agreePairKey(crypto.subtle, ours, publicKey)),
-      );
+  /** Tries every wrap, whichever device it claims to be for, with the capsule that was made for that device. */
+  async open(envelope, capsuleFor: (wrap) => Uint8Array | undefined): Promise<string | undefined> {
+    const { senderKey, capsuleSet, capsule: own } = envelope.header;
+    for (const wrap of envelope.wraps) {
+      const capsule = own ? fromBase64(own) : capsuleFor(wrap);
+      if (!capsule) continue;
+      const name = [senderKey.publicKey, own ?? capsuleSet, wrap.deviceId, wrap.counter].join();
+      if (!this.pairKeys.has(name)) this.pairKeys.set(name, this.pairKeyFor(senderKey, wrap.deviceId, capsule));
+      const pairKey = await this.pairKeys.get(name);
+      const json = pairKey && openEnvelope(envelope, wrap, pairKey);
+      if (json) return json;
     }
-    return this.pairKeys.get(publicKey);
+    return undefined;
   }
 
-  /** Tries every wrap, whichever device it claims to be for. */
-  async open(envelope): Promise<string | undefined> {
-    const pairKey = await this.pairKeyWith(envelope.header.senderKey.publicKey);
-    return envelope.wraps.map((wrap) => openEnvelope(envelope, wrap, pairKey)).find(Boolean);
+  private async pairKeyFor(senderKey, deviceId: string, capsule: Uint8Array) {
+    const held = await (this.held ??= holdKey(crypto.subtle, this.dayKey));
+    const secret = await openCapsule(scriptKem, held.kemSeed, capsule);
+    return pairKeyFrom(crypto.subtle, senderKey, { ...held, deviceId }, secret);
   }
 }
 
@@ -138,6 +144,7 @@ export class Liar {
       .values({ ...row, ...listed })
       .onConflict((conflict) => conflict.column('id').doUpdateSet(listed))
       .execute();
+    await transact(this.world.db, (work) => keepKemKey(work, key.id, wholeKeyOf(key.dayKey).kemKey));
   }
 
   async hide(deviceId: string, isHidden: boolean) {
@@ -178,43 +185,15 @@ export class Liar {
     about: { class: string; scope: string; addressed?: string; target?: string },
     content,
   ) {
-    const header = {
-      ...about,
-      version: ENVELOPE_VERSION,
-      id: timedId(this.world.now(), randomBytes),
-      senderId: from.userId,
-      senderKey: from.dayKey.signed,
-      heads: from.heads,
-    };
-    const addressees = [];
-    for (const { core } of to) {
-      const { counter, publicKey } = core.keys.current;
-      addressees.push({ deviceId: core.deviceId, counter, pairKey: await from.pairKeyWith(publicKey) });
-    }
-    const envelope = sealEnvelope(header, padJson(content), { addressees, skips: [] }, randomBytes);
-    await transact(this.world.db, async (work) => {
+    const { world } = this;
+    const header = { ...about, id: timedId(world.now(), randomBytes), senderId: from.userId, heads: from.heads };
+    const envelope = await sealAs(world, from.dayKey, to, header, content);
+    await transact(world.db, async (work) => {
       const seq = (await lockLogs(work, [about.scope])).get(about.scope) + 1;
-      const [data, wraps] = [bodyJsonOf(envelope), JSON.stringify(envelope.wraps)];
-      const type = CHAT_EVENTS[about.class].type;
-      const entry = {
-        logId: about.scope,
-        seq,
-        at: this.world.now(),
-        type,
-        senderId: from.userId,
-        messageId: header.id,
-        bytes: data.length,
-        data,
-        wraps,
-      };
+      const place = { type: CHAT_EVENTS[about.class].type, logId: about.scope, seq, at: world.now() };
+      const { entry, deliver } = sealedEntryOf(place, envelope, [...wrapsByDevice(envelope)]);
       await insertEntries(work, [entry]);
-      work.afterCommit(() => {
-        for (const wrap of envelope.wraps)
-          this.world.server.context.fanOut.toDevice(
-            wrap.deviceId,
-            entryFrameOf(entry, deliveryJsonOf(data, JSON.stringify(wrap))),
-          );
-      });
+      work.afterCommit(() => deliver(world.server.context));
     });
   }
 

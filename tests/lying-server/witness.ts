@@ -1,4 +1,6 @@
 import assert from 'node:assert/strict';
+import { fromBase64, toBase64 } from '@eme/protocol/core/bytes';
+import { weekOf } from '@eme/protocol/core/devices';
 import { pairIdOf } from '@eme/protocol/core/ids';
 import type { Device } from '../support/device';
 import type { HeldKey } from './liar';
@@ -13,7 +15,8 @@ export class Witness {
   /** By user id and identity: the user answered yes. */
   private readonly accepted = new Set<string>();
   private readonly readTo = new Map<Device, number>();
-  private readonly startedAtByNonce = new Map<string, number>();
+  private readonly startedAtByBody = new Map<string, number>();
+  private readonly capsules = new Map<string, Uint8Array>();
   private readonly forgeries: { from: HeldKey; at: number; chatId: string; text?: string; target?: string }[] = [];
   /** How many envelopes every held key was tried on, and how many of them a key rightly opened. */
   readonly counts = { tried: 0, allowed: 0 };
@@ -26,7 +29,7 @@ export class Witness {
     sealer.seal = async (sealing) => {
       const at = this.now;
       const sealed = await seal(sealing);
-      this.startedAtByNonce.set(sealed.envelope.nonce, at);
+      this.startedAtByBody.set(toBase64(sealed.envelope.body), at);
       return sealed;
     };
   }
@@ -57,13 +60,23 @@ export class Witness {
 
   /** Everything that the device has sent counts, also what the server refused. */
   private async checkTraffic(device: Device) {
-    const sent = device.traffic.slice(this.readTo.get(device) ?? 0).filter((text) => text.includes('"wraps":['));
+    const traffic = device.traffic.slice(this.readTo.get(device) ?? 0);
     this.readTo.set(device, device.traffic.length);
+    for (const { capsuleSet, capsules } of traffic
+      .filter((text) => text.startsWith('{"capsuleSet"'))
+      .map((text) => JSON.parse(text)))
+      for (const { toId, week, capsule } of capsules)
+        this.capsules.set([capsuleSet, toId, week].join(), fromBase64(capsule));
+    const sent = traffic.filter((text) => text.includes('"wraps":['));
     for (const envelope of sent.flatMap((text) => envelopesIn(JSON.parse(text)))) {
-      const at = this.startedAtByNonce.get(envelope.nonce) ?? this.now;
+      const wraps = envelope.wraps.map((wrap) => ({ ...wrap, box: fromBase64(wrap.box) }));
+      const asSent = { ...envelope, body: fromBase64(envelope.body), wraps };
+      const capsuleFor = ({ deviceId, counter }) =>
+        this.capsules.get([envelope.header.capsuleSet, deviceId, weekOf(counter)].join());
+      const at = this.startedAtByBody.get(envelope.body) ?? this.now;
       this.counts.tried += 1;
       for (const key of this.keys) {
-        const json = await key.open(envelope);
+        const json = await key.open(asSent, capsuleFor);
         if (!json) continue;
         assert.ok(
           this.mayRead(key, device, at),

@@ -1,8 +1,10 @@
 import { previewOf } from '@eme/client/features/notifications/preview';
+import { pack, toBase64 } from '@eme/protocol/core/bytes';
 import { DAY } from '@eme/protocol/core/time';
 import { expect, test } from 'vitest';
 import { unwrap } from '../support/device';
 import { eventually, twoFriends } from '../support/setup';
+import { packedUp } from '../support/wire';
 
 /** A second device's sign-in is announced too, if its approval takes a few seconds. */
 const isNoSignIn = ({ type }) => type !== 'account-safety';
@@ -32,10 +34,12 @@ test('a payload is opened with no write, and after a kill the message shows once
   await ada.core.deviceLists.refresh([eve.id]);
   await bo.say(chatId, 'first');
   await eventually(() => noticesOf(ada)).toEqual([[1, 'first']]);
-  let payload;
+  let payload, delivery;
+  const textOf = (given) => toBase64(pack(packedUp(given)));
   ada.faults.incoming = (frame) => {
     if (frame.type !== 'message.new') return [frame];
-    payload = { conversationId: frame.logId, messageId: frame.data.header.id, ciphertext: JSON.stringify(frame.data) };
+    delivery = frame.data;
+    payload = { conversationId: frame.logId, messageId: delivery.header.id, ciphertext: textOf(delivery) };
     return [];
   };
   await bo.say(chatId, 'second');
@@ -43,7 +47,7 @@ test('a payload is opened with no write, and after a kill the message shows once
 
   ada.faults.write = () => expect.unreachable('It wrote');
   expect(await previewOn(ada, payload)).toMatchObject({ type: 'opened', text: 'second', senderId: bo.id });
-  const tampered = payload.ciphertext.replace(payload.messageId, 'f'.repeat(32));
+  const tampered = textOf({ ...delivery, header: { ...delivery.header, id: 'f'.repeat(32) } });
   for (const ciphertext of [tampered, 'junk'])
     expect(await previewOn(ada, { ...payload, ciphertext })).toEqual({ type: 'unopened' });
   expect(await previewOn(ada, { ...payload, conversationId: 'a'.repeat(32) })).toEqual({ type: 'request' });
@@ -52,7 +56,10 @@ test('a payload is opened with no write, and after a kill the message shows once
     content: { kind: 'text', text: 'not from Bo' },
     userIds: [ada.id],
   });
-  const outsiders = JSON.stringify({ ...envelope, wrap: envelope.wraps[0] });
+  const fromEve = { header: envelope.header, body: envelope.body, wrap: envelope.wraps[0] };
+  ada.faults.write = undefined;
+  await ada.core.sealer.prepareToOpen([fromEve]);
+  const outsiders = textOf(fromEve);
   expect(await previewOn(ada, { ...payload, ciphertext: outsiders })).toEqual({ type: 'unopened' });
 
   await ada.kill();

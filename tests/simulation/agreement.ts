@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { groupBy } from '@eme/protocol/core/collections';
 import { messageKeyOf } from '@eme/protocol/features/chat/content';
 import type { Device } from '../support/device';
+import { laidOpenEntries } from '../support/rows';
 import type { World } from '../support/world';
 
 export interface Intents {
@@ -118,7 +119,7 @@ export async function checkAgreement(world: World, intents: Intents, founders: M
     .selectAll('entries')
     .orderBy('seq')
     .execute();
-  const entries = rows.map((row) => ({ ...row, data: JSON.parse(row.data), wraps: JSON.parse(row.wraps) }));
+  const entries = await laidOpenEntries(world, rows);
   const starts = await world.db.selectFrom('deviceStarts').selectAll().execute();
   const members = await world.db.selectFrom('members').selectAll().execute();
   const expiredIds = expiredIdsIn(world);

@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { PROTOCOL_VERSION } from '@eme/protocol/core/socket';
 import { expect, onTestFinished } from 'vitest';
 import { WebSocket } from 'ws';
+import { readWire, writeWire } from './wire';
 
 export async function rawSocket(world) {
   const socket = new WebSocket(`${world.url.replace('http', 'ws')}/socket`);
@@ -9,8 +10,9 @@ export async function rawSocket(world) {
   const closed = once(socket, 'close').then(([code]) => code);
   await once(socket, 'open');
   async function ask(frame) {
-    socket.send(typeof frame === 'string' || Buffer.isBuffer(frame) ? frame : JSON.stringify(frame));
-    return JSON.parse((await once(socket, 'message'))[0]);
+    socket.send(typeof frame === 'string' || Buffer.isBuffer(frame) ? frame : writeWire(frame));
+    const [raw, isBinary] = await once(socket, 'message');
+    return readWire(isBinary ? raw : `${raw}`);
   }
   return { socket, ask, closed };
 }

@@ -7,6 +7,7 @@ import { pairIdOf } from '@eme/protocol/core/ids';
 import type { Person } from '@eme/protocol/features/people/profile';
 import { createHeadlessPlatform, emptyDisk } from '../../headless/platform';
 import { until } from './until';
+import { readWire, textOfWire, wireIn, writeWire } from './wire';
 import type { World } from './world';
 
 export const PASSWORD = 'correct horse battery';
@@ -260,11 +261,11 @@ export class Device {
         if (!life.alive) throw new Error('The device is dead');
         await write(...args);
       };
-    const relay = (text: string, direction: 'outgoing' | 'incoming', pass: (text: string) => void) => {
+    const relay = (raw, direction: 'outgoing' | 'incoming', pass: (raw) => void) => {
       if (!reachable()) return;
-      this.traffic.push(text);
+      this.traffic.push(textOfWire(raw));
       const fault = this.faults[direction];
-      for (const each of fault ? fault(JSON.parse(text)).map((frame) => JSON.stringify(frame)) : [text]) pass(each);
+      for (const each of fault ? fault(readWire(raw)).map(writeWire) : [raw]) pass(each);
     };
 
     return {
@@ -283,7 +284,12 @@ export class Device {
         const pass = async () => {
           if (!reachable()) throw new TypeError('offline');
           const response = await fetch(located(url), init);
-          this.traffic.push(url, typeof init.body === 'string' ? init.body : '', await response.clone().text());
+          const isFile = new Headers(init.headers).get('content-type') === 'application/octet-stream';
+          this.traffic.push(
+            url,
+            init.body && !isFile ? textOfWire(init.body) : '',
+            textOfWire(await wireIn(response.clone())),
+          );
           return response;
         };
         return this.faults.http ? this.faults.http(new URL(url).pathname, init, pass) : pass();
@@ -295,14 +301,14 @@ export class Device {
         }
         const socket = real.openSocket(located(url), {
           ...listener,
-          onMessage: (text) => relay(text, 'incoming', listener.onMessage),
+          onMessage: (raw) => relay(raw, 'incoming', listener.onMessage),
           onClose: () => {
             this.sockets.delete(socket);
             listener.onClose();
           },
         });
         this.sockets.add(socket);
-        return { ...socket, send: (text) => relay(text, 'outgoing', socket.send) };
+        return { ...socket, send: (raw) => relay(raw, 'outgoing', socket.send) };
       },
       watchNetwork: (watcher) => {
         this.watchers.add(watcher);

@@ -1,3 +1,4 @@
+import { ciphertextIn } from '@eme/protocol/core/envelope/body';
 import { unwrap, type Device } from './device';
 import { threeFriends } from './setup';
 
@@ -20,9 +21,10 @@ export async function groupOfThree() {
 export const noticeTextsOf = (device: Device) =>
   device.core.notices.table.all().flatMap((notice: any) => notice.lines?.map(({ text }) => text) ?? []);
 
-export const ciphertextsIn = async (world, chatId: string): Promise<string[]> =>
-  (await world.db.selectFrom('entries').select('data').where('logId', '=', chatId).orderBy('seq').execute()).flatMap(
-    ({ data }) => JSON.parse(data).ciphertext ?? [],
+/** The start of each, which is enough to know it by, and is not split between a database's pages. */
+export const ciphertextsIn = async (world, chatId: string): Promise<Buffer[]> =>
+  (await world.db.selectFrom('entries').select('body').where('logId', '=', chatId).orderBy('seq').execute()).flatMap(
+    ({ body }) => (body ? [Buffer.from(ciphertextIn(body).subarray(0, 48))] : []),
   );
 
 export async function searchOn(device: Device, query: string) {

@@ -8,6 +8,7 @@ import { clusterStorage } from './cluster';
 import { Device, unwrap } from './device';
 import { releasePort, reservePort } from './ports';
 import { until } from './until';
+import { readWire, typeOfWire, wireIn, writeWire } from './wire';
 
 export const NO_RATE_LIMITS = {
   ...Object.fromEntries(Object.keys(RATES).map((name) => [`RATE_${name.toUpperCase()}`, '1000000/1'])),
@@ -155,15 +156,16 @@ export class World {
 
   /** One HTTP request, with no client in between. */
   async request(method: string, path: string, { token, body }: { token?: string; body?: unknown } = {}) {
+    const raw = body === undefined || typeof body === 'string' ? (body as string) : writeWire(body);
     const response = await fetch(this.url + path, {
       method,
       headers: {
         ...(token && { authorization: `Bearer ${token}` }),
-        ...(body !== undefined && { 'content-type': 'application/json' }),
+        ...(raw !== undefined && { 'content-type': typeOfWire(raw) }),
       },
-      body: body === undefined ? undefined : typeof body === 'string' ? body : JSON.stringify(body),
+      body: raw,
     });
-    return { status: response.status, headers: response.headers, body: await response.json() };
+    return { status: response.status, headers: response.headers, body: readWire(await wireIn(response)) };
   }
 
   /** The bytes of everything that the server has written. Of PostgreSQL, it is the live rows. */

@@ -1,4 +1,5 @@
 import { MAX_DEVICES } from '@eme/protocol/core/device-list/entry';
+import { packEnvelope } from '@eme/protocol/core/envelope/format';
 import { randomId } from '@eme/protocol/core/ids';
 import { DAY } from '@eme/protocol/core/time';
 import { sendCommand } from '@eme/protocol/features/chat/messages';
@@ -38,14 +39,16 @@ describe('a sign-in with only the password', () => {
       const whole = { scope: chatId, id: randomId(core.platform.random), ...header };
       return core.connection.request(
         sendCommand,
-        (
-          await core.sealer.seal({
-            header: whole,
-            content,
-            userIds: [ada.id, bo.id],
-            identities: Object.fromEntries([ada, bo].map((each) => [each.id, each.core.deviceLists.own.identity])),
-          })
-        ).envelope,
+        packEnvelope(
+          (
+            await core.sealer.seal({
+              header: whole,
+              content,
+              userIds: [ada.id, bo.id],
+              identities: Object.fromEntries([ada, bo].map((each) => [each.id, each.core.deviceLists.own.identity])),
+            })
+          ).envelope,
+        ),
       );
     };
     const forged = { kind: 'text', text: 'forged' };

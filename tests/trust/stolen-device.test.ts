@@ -2,14 +2,13 @@ import { randomBytes } from 'node:crypto';
 import { consentStatement, entryHashOf, entryStatement } from '@eme/protocol/core/device-list/entry';
 import { extendListEndpoint } from '@eme/protocol/core/devices';
 import { digestTextOf } from '@eme/protocol/core/envelope/digest';
-import { padJson } from '@eme/protocol/core/envelope/padding';
-import { sealEnvelope } from '@eme/protocol/core/envelope/seal';
 import { randomId } from '@eme/protocol/core/ids';
 import { DAY } from '@eme/protocol/core/time';
 import { expect, test } from 'vitest';
 import { z } from 'zod';
 import { HeldKey, Liar } from '../lying-server/liar';
 import { unwrap } from '../support/device';
+import { asRecoveryKey, sealAs } from '../support/forgery';
 import { codeOf, eventually, twoFriends } from '../support/setup';
 import { linesOf } from './support';
 
@@ -22,7 +21,7 @@ async function withRemovedLaptop() {
   /** The removed laptop adds a phrase on the old head, and that phrase signs after both entries. */
   function branch(change) {
     const phrase = HeldKey.make(key.userId);
-    const recoveryKey = phrase.dayKey.signed.publicKey;
+    const recoveryKey = asRecoveryKey(phrase.dayKey);
     const consent = phrase.sign(consentStatement(key.userId, before.identity, recoveryKey));
     const add = key.entry(before, { type: 'add', identityKey: phrase.identityKey, recoveryKey }, { consent });
     const previous = [entryHashOf(add), ...before.heads];
@@ -42,17 +41,21 @@ test('a removed device cannot remove the device that removed it', async () => {
 });
 
 test('a removed device cannot write the settings', async () => {
-  const { ada, key, branch } = await withRemovedLaptop();
+  const { world, ada, key, branch } = await withRemovedLaptop();
   const revision = Date.now() + 1000;
   const place = { class: 'settings', scope: 'settings', id: randomId(randomBytes), revision };
-  const header = { ...place, version: 2, senderId: ada.id, senderKey: key.dayKey.signed, heads: key.heads };
-  const { counter, publicKey } = ada.core.keys.current;
-  const addressees = [{ deviceId: ada.core.deviceId, counter, pairKey: await key.pairKeyWith(publicKey) }];
-  const { wraps, skips, ...body } = sealEnvelope(header, padJson({}), { addressees, skips: [] }, randomBytes);
+  const { wraps, skips, ...body } = await sealAs(
+    world,
+    key.dayKey,
+    [ada],
+    { ...place, senderId: ada.id, heads: key.heads },
+    {},
+  );
   const entries = branch({ type: 'remove', deviceId: key.id, keptDigests: [digestTextOf(body)] });
   await ada.core.deviceLists.adoptOwn(entries);
   const update = { ownerId: ada.id, slot: 'settings', revision, delivery: { ...body, wrap: wraps[0] } };
-  expect((await ada.core.states.open(update, z.unknown())).ok).toBe(false);
+  await ada.core.states.prepareToOpen([update]);
+  expect(await ada.core.states.open(update, z.unknown())).toMatchObject({ ok: false, reason: 'removed_device' });
 });
 
 test('a server that shows a device another identity of its own account cannot write in its name', async () => {

@@ -2,6 +2,7 @@ import { describe, expect, test } from 'vitest';
 import { z } from 'zod';
 import { loadSnapshot } from '../releases/snapshot';
 import type { Device } from '../support/device';
+import { laidOpenEntries } from '../support/rows';
 import { createWorld, eventually } from '../support/setup';
 import { linesOf, wrappedBy } from './support';
 
@@ -85,9 +86,9 @@ describe('upgrading from 0.1.0', () => {
       .where('logId', '=', chatId)
       .orderBy('seq', 'desc')
       .executeTakeFirst();
-    const wrap = JSON.parse(waiting.wraps).find(({ deviceId }) => deviceId === tablet.core.deviceId);
-    const open = () =>
-      tablet.core.sealer.open({ ...JSON.parse(waiting.data), wrap }, { class: 'message', scope: chatId }, z.unknown());
+    const [{ data, wraps }] = await laidOpenEntries(world, [waiting]);
+    const wrap = wraps.find(({ deviceId }) => deviceId === tablet.core.deviceId);
+    const open = () => tablet.core.sealer.open({ ...data, wrap }, { class: 'message', scope: chatId }, z.unknown());
     expect(await open()).toMatchObject({ ok: true });
     await upgrade(tablet);
     await eventually(open).toEqual({ ok: false, reason: 'forged' });

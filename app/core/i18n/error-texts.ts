@@ -53,6 +53,7 @@ export const useErrorTexts = defineTexts<Record<ErrorCode, string>>('errors', {
 
     // Sealed state
     clock_wrong: 'This device’s clock is wrong. Try again.',
+    capsule_missing: 'The server has lost something that this needs. Try again.',
     revision_conflict: 'Another of your devices changed this at the same time.',
     device_unapproved: 'Approve this device from another of your devices first.',
 
@@ -155,6 +156,7 @@ export const useErrorTexts = defineTexts<Record<ErrorCode, string>>('errors', {
 
     // Sealed state
     clock_wrong: 'Klokken på denne enheten er feil. Prøv igjen.',
+    capsule_missing: 'Serveren har mistet noe som trengs. Prøv igjen.',
     revision_conflict: 'En annen av enhetene dine endret dette samtidig.',
     device_unapproved: 'Godkjenn denne enheten fra en annen av enhetene dine først.',
 

@@ -5,7 +5,7 @@ import { secrets } from './secrets';
 import { socketPlatform } from './socket-platform';
 
 /** The part that needs no screen, which the service worker shares. */
-export const commonPlatform: Omit<Platform, 'deviceName' | 'subtle' | 'openFiles' | 'watchNetwork'> = {
+export const commonPlatform: Omit<Platform, 'deviceName' | 'subtle' | 'kem' | 'openFiles' | 'watchNetwork'> = {
   openStore: openKeyValueStore,
   secrets,
   random,

@@ -1,3 +1,5 @@
+import type { Kem } from '@eme/protocol/core/kem';
+
 /** Why the app cannot run here. `insecure` is plain HTTP other than localhost, where a browser withholds encryption. */
 export type HostObstacle = 'insecure' | 'unsupported' | 'erased';
 
@@ -5,6 +7,7 @@ export type HostObstacle = 'insecure' | 'unsupported' | 'erased';
 export interface Host {
   deviceName: string;
   subtle: SubtleCrypto;
+  kem: Kem;
   /** A web app talks to the server that sent it. On a phone the user chooses. */
   fixedServerUrl: string | undefined;
   /** Tries everything that the app cannot do without. */

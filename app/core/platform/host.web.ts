@@ -1,6 +1,7 @@
-import { proveX25519 } from '@eme/protocol/core/envelope/pair-key';
+import { scriptKem } from '@eme/client/core/keys/kems';
 import { MINUTE } from '@eme/protocol/core/time';
 import { proveEd25519 } from '@eme/protocol/core/web-crypto';
+import { proveX25519 } from '@eme/protocol/core/x25519';
 import Bowser from 'bowser';
 import { storageErased } from './database.web';
 import { forgetErasure, wasStorageErased } from './erasure.web';
@@ -17,6 +18,7 @@ const UPDATED_AT = 'updated-at';
 export const host: Host = {
   deviceName: [browser.name || 'Browser', os.name].filter(Boolean).join(', '),
   subtle: crypto.subtle,
+  kem: scriptKem,
   // `npm run dev` serves the page from one port and the API from another.
   fixedServerUrl: (__DEV__ && process.env.EXPO_PUBLIC_SERVER_URL) || location.origin,
   async findObstacle() {

@@ -14,6 +14,7 @@ export const platform: ClientPlatform = {
   loadSession: async () => (await loadSignedInPart()).createSession,
   deviceName: host.deviceName,
   subtle: host.subtle,
+  kem: host.kem,
   openFiles: (name) => files.openStore(name),
   watchNetwork(onChange) {
     let wasConnected = true;

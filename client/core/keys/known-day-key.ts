@@ -15,7 +15,7 @@ export interface KnownDayKey {
 export const NO_DAY_KEY: KnownDayKey = { key: null, suspect: false, raised: [] };
 
 export const isSameKey = (a: SignedDayKey | null, b: SignedDayKey) =>
-  a?.signature === b.signature && a.publicKey === b.publicKey && a.counter === b.counter;
+  a?.signature === b.signature && a.publicKey === b.publicKey && a.counter === b.counter && a.kemKeyId === b.kemKeyId;
 
 /** Whatever was sealed under a key replaced before this had reached us by the last full sync. */
 const settledBefore = (syncedUntil: number) => syncedUntil - DAY_KEY_GRACE_MS;

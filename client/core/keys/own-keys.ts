@@ -1,39 +1,50 @@
 import { fromBase64, toBase64 } from '@eme/protocol/core/bytes';
 import {
   acceptedDayKeysEndpoint,
+  COUNTERS_PER_WEEK,
   DAY_KEY_LIFETIME_MS,
   deviceIdOf,
+  KEM_KEY_LIFETIME_MS,
   possessionStatement,
   registerDeviceEndpoint,
+  weekOf,
   type SignedDayKey,
 } from '@eme/protocol/core/devices';
-import { RECOVERY_COUNTER } from '@eme/protocol/core/envelope/format';
-import { agreePairKey, importDaySecret, type PairKey } from '@eme/protocol/core/envelope/pair-key';
+import type { HeldKey, PairKey } from '@eme/protocol/core/envelope/pair-key';
+import { importDaySecret } from '@eme/protocol/core/x25519';
 import nacl from 'tweetnacl';
 import { createQueue } from '../concurrency';
 import type { Api } from '../net/api';
 import type { Platform } from '../platform';
-import { makeDayKey, makeIdentity } from './make-keys';
+import { holdKey, makeDayKey, makeIdentity, wholeKeyOf, type DayKey } from './make-keys';
 
-interface OwnDayKey {
+/** Release 0.1.0 made these. They have no ML-KEM key, so they open only version 1 envelopes. */
+interface ClassicalDayKey {
   signed: SignedDayKey;
   secretKey: string;
+}
+
+type OwnDayKey<Key = DayKey | ClassicalDayKey> = Key & {
   /** When the server confirmed it, which is also when the key before it was replaced. */
   publishedAt?: number;
-}
+};
 
 interface StoredKeys {
   identitySecret: string;
   /** Oldest first, and never empty. */
   dayKeys: OwnDayKey[];
-  /** By the sender's day key: what a recovery phrase agreed with it. They open the backup that this device came from. */
+  /** When the server confirmed the newest ML-KEM key. */
+  weekBeganAt?: number;
+  /** By the sender's keys: what a recovery phrase agreed with them. They open the backup that this device came from. */
   recoveryPairKeys?: Record<string, string>;
 }
 
 interface KeysInUse {
-  secret: Promise<CryptoKey>;
+  held?: HeldKey;
   pairKeys: Map<string, PairKey | null>;
 }
+
+const firstOfNextWeek = (counter: number) => (weekOf(counter) + 1) * COUNTERS_PER_WEEK;
 
 const secretNameOf = (accountKey: string) => `device-keys.${accountKey}`;
 
@@ -56,7 +67,10 @@ export class OwnKeys {
     const saved = await OwnKeys.load(platform, accountKey, userId);
     if (saved) return saved;
     const { identitySecret } = makeIdentity(platform.random);
-    const stored = { identitySecret, dayKeys: [makeDayKey(platform.random, userId, identitySecret, 1)] };
+    const stored = {
+      identitySecret,
+      dayKeys: [makeDayKey(platform.random, userId, identitySecret, firstOfNextWeek(0))],
+    };
     const keys = new OwnKeys(platform, accountKey, userId, stored);
     await keys.save(() => stored);
     return keys;
@@ -64,50 +78,57 @@ export class OwnKeys {
 
   static async load(platform: Platform, accountKey: string, userId: string) {
     const saved = await platform.secrets.get(secretNameOf(accountKey));
-    return saved ? new OwnKeys(platform, accountKey, userId, JSON.parse(saved) as StoredKeys) : undefined;
+    if (!saved) return undefined;
+    const keys = new OwnKeys(platform, accountKey, userId, JSON.parse(saved) as StoredKeys);
+    if (!('kemSeed' in keys.newest)) await keys.addDayKey({ isNewWeek: true });
+    return keys;
   }
 
   static erase(platform: Platform, accountKey: string) {
     return platform.secrets.remove(secretNameOf(accountKey));
   }
 
-  get current(): SignedDayKey {
+  get current() {
     return this.newest.signed;
+  }
+
+  get whole() {
+    return wholeKeyOf(this.newest);
+  }
+
+  get oldestHeld() {
+    return (this.stored.dayKeys[0] as OwnDayKey).signed.counter;
   }
 
   get identityKey() {
     return this.current.identityKey;
   }
 
-  holds(counter: number) {
-    return this.stored.dayKeys.some(({ signed }) => signed.counter === counter);
+  /** Undefined once it has been destroyed. */
+  async held(counter: number) {
+    const [key, inUse] = [this.find(counter), this.keysInUse(counter)];
+    return key && inUse && 'kemSeed' in key ? (inUse.held ??= await holdKey(this.platform.subtle, key)) : undefined;
   }
 
-  /** Makes the pair key, for `agreed` to give. Ask `holds` first. */
-  async agree(ownCounter: number, theirPublicKey: string) {
-    const { secret, pairKeys } = this.keysInUse(ownCounter);
-    pairKeys.set(theirPublicKey, await agreePairKey(this.platform.subtle, await secret, theirPublicKey));
+  /** For a version 1 envelope. Undefined once it has been destroyed. */
+  async daySecret(counter: number) {
+    const key = this.find(counter);
+    return key && importDaySecret(this.platform.subtle, fromBase64(key.secretKey));
   }
 
-  /** Undefined until `agree` has run, and null if their key is not a usable one. */
-  agreed(ownCounter: number, theirPublicKey: string): PairKey | null | undefined {
-    if (ownCounter === RECOVERY_COUNTER) {
-      const kept = this.stored.recoveryPairKeys?.[theirPublicKey];
-      return kept ? (fromBase64(kept) as Uint8Array as PairKey) : undefined;
-    }
-    return this.inUse.get(ownCounter)?.pairKeys.get(theirPublicKey);
+  /** A place to remember the pair keys that this day key has opened with. They are destroyed with it. */
+  pairKeysUnder(counter: number) {
+    return this.keysInUse(counter)?.pairKeys;
   }
 
-  /** The phrase's own secret is not kept, so a device that is removed later cannot read what is sealed to the phrase. */
-  async keepRecoveryPairKeys(recoverySecret: Uint8Array, senderKeys: SignedDayKey[]) {
-    const { subtle } = this.platform;
-    const secret = await importDaySecret(subtle, recoverySecret);
-    const recoveryPairKeys: Record<string, string> = {};
-    for (const { publicKey } of senderKeys) {
-      const pairKey = await agreePairKey(subtle, secret, publicKey);
-      if (pairKey) recoveryPairKeys[publicKey] = toBase64(pairKey);
-    }
-    await this.save(() => ({ recoveryPairKeys }));
+  recoveryPairKey(name: string) {
+    const kept = this.stored.recoveryPairKeys?.[name];
+    return kept ? (fromBase64(kept) as Uint8Array as PairKey) : undefined;
+  }
+
+  keepRecoveryPairKeys(pairKeys: [name: string, PairKey][]) {
+    const recoveryPairKeys = Object.fromEntries(pairKeys.map(([name, pairKey]) => [name, toBase64(pairKey)]));
+    return this.save(() => ({ recoveryPairKeys }));
   }
 
   sign(statement: Uint8Array): string {
@@ -119,11 +140,18 @@ export class OwnKeys {
     const key = this.newest;
     const proof = this.sign(possessionStatement(api.sessionId));
     const name = this.platform.deviceName;
-    const oldestHeld = this.stored.dayKeys[0]?.signed.counter;
-    const { now } = await api.call(registerDeviceEndpoint, { name, dayKey: key.signed, proof, oldestHeld });
+    const { kemKey, ...dayKey } = wholeKeyOf(key);
+    const { now } = await api.call(registerDeviceEndpoint, {
+      name,
+      dayKey,
+      kemKey,
+      proof,
+      oldestHeld: this.oldestHeld,
+    });
     if (!key.publishedAt)
-      await this.save(({ dayKeys }) => ({
+      await this.save(({ dayKeys, weekBeganAt = now }) => ({
         dayKeys: dayKeys.map((each) => (each === key ? { ...key, publishedAt: now } : each)),
+        weekBeganAt,
       }));
   }
 
@@ -131,8 +159,8 @@ export class OwnKeys {
     const { publishedAt, signed } = this.newest;
     if (publishedAt && now - publishedAt < DAY_KEY_LIFETIME_MS) return;
     if (publishedAt) {
-      const next = makeDayKey(this.platform.random, this.userId, this.stored.identitySecret, signed.counter + 1);
-      await this.save(({ dayKeys }) => ({ dayKeys: [...dayKeys, next] }));
+      const isWeekOver = now - (this.stored.weekBeganAt ?? 0) >= KEM_KEY_LIFETIME_MS;
+      await this.addDayKey({ isNewWeek: isWeekOver || signed.counter + 1 === firstOfNextWeek(signed.counter) });
     }
     await this.publish(api);
   }
@@ -147,23 +175,36 @@ export class OwnKeys {
     const isKept = (key: OwnDayKey) => key.signed.counter >= oldestAccepted || key === this.newest;
     if (this.stored.dayKeys.every(isKept)) return;
     await this.save(({ dayKeys }) => ({ dayKeys: dayKeys.filter(isKept), recoveryPairKeys: undefined }));
-    for (const counter of [...this.inUse.keys()]) if (!this.holds(counter)) this.inUse.delete(counter);
+    for (const counter of [...this.inUse.keys()]) if (!this.find(counter)) this.inUse.delete(counter);
   }
 
+  /** `load` sees to it that this one has an ML-KEM key. */
   private get newest() {
-    return this.stored.dayKeys.at(-1) as OwnDayKey;
+    return this.stored.dayKeys.at(-1) as OwnDayKey<DayKey>;
   }
 
-  private keysInUse(counter: number): KeysInUse {
-    let keys = this.inUse.get(counter);
-    if (!keys) {
-      const { secretKey } = this.stored.dayKeys.find(({ signed }) => signed.counter === counter) as OwnDayKey;
-      keys = { secret: importDaySecret(this.platform.subtle, fromBase64(secretKey)), pairKeys: new Map() };
-      this.inUse.set(counter, keys);
-      // A failure of the platform is not remembered, so the next use imports the key again.
-      keys.secret.catch(() => this.inUse.delete(counter));
-    }
-    return keys;
+  private find(counter: number) {
+    return this.stored.dayKeys.find(({ signed }) => signed.counter === counter);
+  }
+
+  private keysInUse(counter: number) {
+    if (!this.inUse.has(counter) && this.find(counter)) this.inUse.set(counter, { pairKeys: new Map() });
+    return this.inUse.get(counter);
+  }
+
+  private addDayKey({ isNewWeek }: { isNewWeek: boolean }) {
+    return this.save(({ identitySecret, dayKeys, weekBeganAt }) => {
+      const { signed, kemSeed } = this.newest;
+      const counter = isNewWeek ? firstOfNextWeek(signed.counter) : signed.counter + 1;
+      const next = makeDayKey(
+        this.platform.random,
+        this.userId,
+        identitySecret,
+        counter,
+        isNewWeek ? undefined : kemSeed,
+      );
+      return { dayKeys: [...dayKeys, next], weekBeganAt: isNewWeek ? undefined : weekBeganAt };
+    });
   }
 
   private save(change: (stored: StoredKeys) => Partial<StoredKeys>) {

@@ -1,19 +1,14 @@
 import { chunk } from '@eme/protocol/core/collections';
 import { phraseIdsOf, type DeviceList } from '@eme/protocol/core/device-list/list';
-import { deviceIdOf, type SignedDayKey } from '@eme/protocol/core/devices';
+import { deviceIdOf, type WholeDayKey } from '@eme/protocol/core/devices';
 import { digestTextOf } from '@eme/protocol/core/envelope/digest';
-import {
-  ENVELOPE_VERSION,
-  RECOVERY_COUNTER,
-  type Delivery,
-  type Envelope,
-  type EnvelopeHeader,
-  type Skip,
-  type SkipReason,
-} from '@eme/protocol/core/envelope/format';
+import type { Delivery, Envelope } from '@eme/protocol/core/envelope/format';
+import { ENVELOPE_VERSION, type EnvelopeHeader } from '@eme/protocol/core/envelope/header';
 import { openEnvelope } from '@eme/protocol/core/envelope/open';
 import { padJson } from '@eme/protocol/core/envelope/padding';
+import type { ReaderKey } from '@eme/protocol/core/envelope/pair-key';
 import { sealEnvelope, type Addressee } from '@eme/protocol/core/envelope/seal';
+import { RECOVERY_COUNTER, type SkipReason } from '@eme/protocol/core/envelope/wraps';
 import { Refusal } from '@eme/protocol/core/errors';
 import { RECOVERABLE_SLOTS } from '@eme/protocol/core/sealed-state';
 import type { z } from 'zod';
@@ -23,15 +18,19 @@ import type { DayKeys } from './day-keys';
 import type { DeviceLists } from './device-lists';
 import type { Identities } from './identities';
 import type { KnownDayKey } from './known-day-key';
+import { readerKeyOf } from './make-keys';
+import type { OpeningKeys } from './opening-keys';
+import { sealWithOwnCapsule } from './own-capsule';
 import type { OwnKeys } from './own-keys';
+import type { SealingKeys, SenderKeys } from './sealing-keys';
 import type { Upgrade } from './upgrade';
 import { hasChanged, verdictOn, type PersonTrust, type Verdict } from './who-may-read';
 
-/** Key agreements started side by side, between chances for the screen to draw. */
-const DEVICES_PER_STEP = 128;
+/** Few enough that a message which needs a new capsule does not wait long for its turn. */
+const PEOPLE_WARMED_AT_ONCE = 128;
 
 export interface Sealing {
-  header: Omit<EnvelopeHeader, 'version' | 'senderId' | 'senderKey' | 'heads'>;
+  header: Omit<EnvelopeHeader, 'version' | 'senderId' | 'senderKey' | 'capsuleSet' | 'capsule' | 'heads'>;
   content: unknown;
   /** Everyone whose devices get a wrap. Include oneself for one's own devices. */
   userIds: string[];
@@ -61,14 +60,17 @@ export type Opened<Content> =
 
 /** Sealed state can rightly be far older than its sender's key, so `isState` lets a replaced key pass. */
 type Place = Pick<EnvelopeHeader, 'class' | 'scope'> & { isState?: boolean };
-type PublicKey = Pick<SignedDayKey, 'publicKey' | 'counter'>;
 /** A device with the key to seal to, or the reason to skip it. */
-type Reader = { userId: string; deviceId: string; key: PublicKey | SkipReason };
+type Reader = { userId: string; deviceId: string; key: ReaderKey | SkipReason };
+type Audience = Pick<Sealing, 'userIds' | 'identities'> & Partial<Pick<Sealing, 'header'>>;
+type OneReaderSealing = Omit<Sealing, 'userIds' | 'padToBytes'>;
 
 interface Parts {
   platform: Platform;
   userId: string;
   keys: OwnKeys;
+  sealingKeys: SealingKeys;
+  openingKeys: OpeningKeys;
   dayKeys: DayKeys;
   deviceLists: DeviceLists;
   identities: Identities;
@@ -98,26 +100,37 @@ function parseContent<Schema extends z.ZodType>(schema: Schema, json: string) {
 export class Sealer {
   constructor(private readonly parts: Parts) {}
 
-  async seal(sealing: Sealing): Promise<Sealed> {
-    const { deviceLists, identities } = this.parts;
-    await deviceLists.ensure(sealing.userIds);
-    if (!deviceLists.isListed) throw new Refusal('device_unapproved');
-    const addressed: Sealed['addressed'] = {};
-    const readers = sealing.userIds.flatMap((userId) => {
-      const person = identities.trustIn(userId);
-      const named = namedIn(sealing, userId);
-      // What is held back from a changed identity was not meant for it, so a repair must not deliver it.
-      addressed[userId] = named ?? (hasChanged(person) ? person.accepted : person.list)?.identity ?? null;
-      return this.readersAmong(userId, person, sealing);
+  seal(sealing: Sealing): Promise<Sealed> {
+    return this.withPairKeys(sealing, (readers, senderKeys) => {
+      const { platform, identities } = this.parts;
+      const to: { addressees: Addressee[]; skips: Envelope['skips'] } = { addressees: [], skips: [] };
+      const unreachedIds = new Set(sealing.userIds);
+      for (const { userId, deviceId, key } of readers) {
+        const pairKey = typeof key !== 'string' && senderKeys.triedFor(key)?.pairKey;
+        if (pairKey) {
+          to.addressees.push({ deviceId, counter: key.counter, pairKey });
+          unreachedIds.delete(userId);
+        } else to.skips.push({ deviceId, reason: typeof key === 'string' ? key : 'bad_key' });
+      }
+      const addressed: Sealed['addressed'] = {};
+      for (const userId of sealing.userIds) {
+        const person = identities.trustIn(userId);
+        // What is held back from a changed identity was not meant for it, so a repair must not deliver it.
+        addressed[userId] =
+          namedIn(sealing, userId) ?? (hasChanged(person) ? person.accepted : person.list)?.identity ?? null;
+      }
+      const header = { ...this.headerOf(sealing), capsuleSet: senderKeys.capsuleSet };
+      const padded = padJson(sealing.content, sealing.padToBytes);
+      return {
+        envelope: sealEnvelope(header, padded, to, platform.random),
+        unreachedIds: [...unreachedIds],
+        addressed,
+      };
     });
-    const envelope = await this.sealFor(readers, sealing);
-    const wrapped = new Set(envelope.wraps.map(({ deviceId }) => deviceId));
-    const reached = new Set(readers.flatMap(({ userId, deviceId }) => (wrapped.has(deviceId) ? userId : [])));
-    return { envelope, unreachedIds: sealing.userIds.filter((userId) => !reached.has(userId)), addressed };
   }
 
   /** For one device, whose key came with the call that it is in. Undefined if it may not be sealed to. */
-  async sealToDevice(sealing: Omit<Sealing, 'userIds'>, userId: string, key: SignedDayKey) {
+  async sealToDevice(sealing: OneReaderSealing, userId: string, key: WholeDayKey) {
     const { deviceLists, identities, dayKeys } = this.parts;
     const isTrusted = () => identities.isTrusted(userId, deviceIdOf(key.identityKey), namedIn(sealing, userId));
     if (!isTrusted()) await deviceLists.refresh([userId]);
@@ -126,32 +139,37 @@ export class Sealer {
   }
 
   /** For a booking's guest, who has no account and so no device list. */
-  sealToGuest(sealing: Omit<Sealing, 'userIds'>, bookingId: string, key: SignedDayKey) {
+  sealToGuest(sealing: OneReaderSealing, bookingId: string, key: WholeDayKey) {
     return this.sealToKey(sealing, bookingId, key);
   }
 
   /** Makes pair keys ahead, so that the first envelope to these people is as quick as the rest. */
   async warm(userIds: string[]) {
-    const { deviceLists, dayKeys, keys } = this.parts;
+    const { deviceLists } = this.parts;
     await deviceLists.ensure(userIds);
-    const known = userIds.flatMap((userId) => dayKeys.signedInOf(userId).flatMap(([, { key }]) => key ?? []));
-    await this.agreeWith(known, keys.current.counter);
+    for (const some of chunk(userIds, PEOPLE_WARMED_AT_ONCE))
+      if (deviceLists.isListed) await this.withPairKeys({ userIds: some }, () => undefined);
   }
 
   /** Those of someone's devices that would get a wrap, as far as is known without sealing. */
   reachableDevicesOf(userId: string, sealing: Pick<Sealing, 'identities'> = {}) {
-    const { identities, keys } = this.parts;
-    return this.readersAmong(userId, identities.trustIn(userId), sealing).flatMap(({ deviceId, key }) =>
-      typeof key !== 'string' && keys.agreed(keys.current.counter, key.publicKey) !== null ? deviceId : [],
-    );
+    const { identities, sealingKeys } = this.parts;
+    return this.readersAmong(userId, identities.trustIn(userId), sealing).flatMap(({ deviceId, key }) => {
+      if (typeof key === 'string') return [];
+      const tried = sealingKeys.current?.triedFor(key);
+      return !tried || tried.pairKey ? deviceId : [];
+    });
   }
 
-  /** Fetches the device lists that `open` will need for these envelopes. It uses the network, which `open` does not. */
-  prepareToOpen(headers: EnvelopeHeader[]) {
-    const { deviceLists } = this.parts;
-    const isUnfamiliar = ({ senderId, heads = [] }: EnvelopeHeader) =>
+  /** Fetches the device lists and capsules that `open` will need. It uses the network, which `open` does not. */
+  async prepareToOpen(deliveries: Delivery[]) {
+    const { deviceLists, openingKeys } = this.parts;
+    const isUnfamiliar = ({ header: { senderId, heads = [] } }: Delivery) =>
       !deviceLists.table.get(senderId) || heads.some((head) => !deviceLists.listOf(senderId)?.entries[head]);
-    return deviceLists.refresh(headers.filter(isUnfamiliar).map(({ senderId }) => senderId));
+    await Promise.all([
+      deviceLists.refresh(deliveries.filter(isUnfamiliar).map(({ header }) => header.senderId)),
+      openingKeys.prepare(deliveries),
+    ]);
   }
 
   /**
@@ -225,7 +243,7 @@ export class Sealer {
 
   /** The content as JSON text, if the holder of the header's day key sealed it for this place. */
   private async unwrap(delivery: Delivery, expected: Place, tx?: Transaction) {
-    const { dayKeys, keys } = this.parts;
+    const { dayKeys, openingKeys } = this.parts;
     const { header, wrap } = delivery;
     const { senderId, senderKey, version } = header;
     if (version < 1 || version > ENVELOPE_VERSION) return { ok: false, reason: 'unknown_format' } as const;
@@ -234,10 +252,33 @@ export class Sealer {
     const isStale = !expected.isState && dayKeys.isLongReplaced(senderId, senderKey, tx);
     if (isStale || !(await dayKeys.isGenuine(senderId, senderKey, tx))) return FORGED;
 
-    if (keys.holds(wrap.counter)) await this.agreeWith([senderKey], wrap.counter);
-    const pairKey = keys.agreed(wrap.counter, senderKey.publicKey);
+    const pairKey = await openingKeys.pairKeyFor(header, wrap.counter);
     if (pairKey === undefined) return { ok: false, reason: 'key_destroyed' } as const;
     return (pairKey && openEnvelope(delivery, wrap, pairKey)) ?? FORGED;
+  }
+
+  /** Making pair keys takes the network, and a device may be removed meanwhile. So `use` gets the readers as they are after it. */
+  private async withPairKeys<Value>(audience: Audience, use: (readers: Reader[], senderKeys: SenderKeys) => Value) {
+    const { deviceLists, identities, sealingKeys } = this.parts;
+    const keyless = new Set<string>();
+    for (;;) {
+      await deviceLists.ensure(audience.userIds);
+      if (!deviceLists.isListed) throw new Refusal('device_unapproved');
+      const readers = audience.userIds.flatMap((id) => this.readersAmong(id, identities.trustIn(id), audience));
+      const senderKeys = sealingKeys.current;
+      const lacking = readers.flatMap(({ key }) =>
+        typeof key === 'string' || senderKeys?.triedFor(key)?.pairKey !== undefined || keyless.has(key.kemKeyId)
+          ? []
+          : key,
+      );
+      if (senderKeys && lacking.length === 0) return use(readers, senderKeys);
+      // The server has only a device's newest ML-KEM key, so what is known of these devices is likely out of date.
+      const stale = new Set(await sealingKeys.make(lacking));
+      for (const { kemKeyId } of stale) keyless.add(kemKeyId);
+      await deviceLists.refresh(
+        readers.filter(({ key }) => typeof key !== 'string' && stale.has(key)).map(({ userId }) => userId),
+      );
+    }
   }
 
   private readersAmong(userId: string, person: PersonTrust, sealing: Partial<Sealing>): Reader[] {
@@ -246,51 +287,33 @@ export class Sealer {
     const isRecoverable = person.isSelf && RECOVERABLE_SLOTS.includes(sealing.header?.class ?? '');
     const isTrusted = (deviceId: string) => verdictOn(deviceId, person, named) === 'trusted';
     function keyOf(deviceId: string, { key, suspect, status }: KnownDayKey): Reader['key'] {
-      if (deviceId === keys.deviceId) return keys.current;
-      // A phrase is sealed to under the key in its own entry, and only below.
+      if (deviceId === keys.deviceId) return readerKeyOf(keys.current);
+      // A phrase is sealed to under the keys in its own entry, and only below.
       if (!isTrusted(deviceId) || person.list?.devices[deviceId]?.recoveryKey)
         return status === 'waiting' ? 'unlisted' : 'unapproved';
       if (status === 'dormant' && !isRecoverable) return 'dormant';
-      return suspect || !key ? 'bad_key' : key;
+      if (suspect || !key?.kemKeyId) return 'bad_key';
+      return { deviceId, counter: key.counter, publicKey: key.publicKey, kemKeyId: key.kemKeyId };
     }
     const devices = dayKeys
       .signedInOf(userId)
       .map(([deviceId, known]) => ({ userId, deviceId, key: keyOf(deviceId, known) }));
-    const phrases = (isRecoverable ? phraseIdsOf(person.list).filter(isTrusted) : []).map((deviceId) => {
-      const publicKey = person.list?.devices[deviceId]?.recoveryKey as string;
-      return { userId, deviceId, key: { publicKey, counter: RECOVERY_COUNTER } };
+    const phrases = (isRecoverable ? phraseIdsOf(person.list).filter(isTrusted) : []).flatMap((deviceId) => {
+      const key = person.list?.devices[deviceId]?.recoveryKey;
+      return key ? { userId, deviceId, key: { deviceId, counter: RECOVERY_COUNTER, ...key } } : [];
     });
     return [...devices, ...phrases];
   }
 
-  private async sealToKey(sealing: Omit<Sealing, 'userIds'>, userId: string, key: SignedDayKey) {
-    if (!(await this.parts.dayKeys.isGenuine(userId, key))) return undefined;
-    const envelope = await this.sealFor([{ userId, deviceId: deviceIdOf(key.identityKey), key }], sealing);
-    return envelope.wraps.length > 0 ? envelope : undefined;
+  private async sealToKey(sealing: OneReaderSealing, userId: string, key: WholeDayKey) {
+    const { platform, keys, dayKeys } = this.parts;
+    const header = this.headerOf(sealing);
+    const held = (await dayKeys.isGenuine(userId, key)) && (await keys.held(header.senderKey.counter));
+    return held ? sealWithOwnCapsule(platform, held, key, header, sealing.content) : undefined;
   }
 
-  private async sealFor(readers: Reader[], sealing: Omit<Sealing, 'userIds'>) {
-    const { platform, userId: senderId, keys, deviceLists } = this.parts;
-    const senderKey = keys.current;
-    const header = { ...sealing.header, version: ENVELOPE_VERSION, senderId, senderKey, heads: deviceLists.own?.heads };
-    await this.agreeWith(
-      readers.flatMap(({ key }) => (typeof key === 'string' ? [] : key)),
-      senderKey.counter,
-    );
-    const addressees: Addressee[] = [];
-    const skips: Skip[] = [];
-    for (const { deviceId, key } of readers) {
-      const pairKey = typeof key !== 'string' && keys.agreed(senderKey.counter, key.publicKey);
-      if (pairKey) addressees.push({ deviceId, counter: key.counter, pairKey });
-      else skips.push({ deviceId, reason: typeof key === 'string' ? key : 'bad_key' });
-    }
-    return sealEnvelope(header, padJson(sealing.content, sealing.padToBytes), { addressees, skips }, platform.random);
-  }
-
-  private async agreeWith(theirs: PublicKey[], ownCounter: number) {
-    const { keys } = this.parts;
-    const missing = theirs.filter(({ publicKey }) => keys.agreed(ownCounter, publicKey) === undefined);
-    for (const some of chunk(missing, DEVICES_PER_STEP))
-      await Promise.all(some.map(({ publicKey }) => keys.agree(ownCounter, publicKey)));
+  private headerOf({ header }: Pick<Sealing, 'header'>): EnvelopeHeader {
+    const { userId: senderId, keys, deviceLists } = this.parts;
+    return { ...header, version: ENVELOPE_VERSION, senderId, senderKey: keys.current, heads: deviceLists.own?.heads };
   }
 }

@@ -1,6 +1,6 @@
 import type { DeviceList } from '@eme/protocol/core/device-list/list';
 import { deviceIdOf } from '@eme/protocol/core/devices';
-import type { EnvelopeHeader } from '@eme/protocol/core/envelope/format';
+import type { EnvelopeHeader } from '@eme/protocol/core/envelope/header';
 import { z } from 'zod';
 import type { PrivateSettings } from '../private-settings';
 import { defineSettingFamily } from '../setting-keys';

@@ -11,6 +11,8 @@ import { callEndpoint } from './http';
 export class Api {
   /** The server has ended this session. A network error or a 5xx never counts as that. */
   readonly expired = new Signal();
+  /** The server refused an envelope, because it has lost a capsule of this device's. */
+  readonly lacksCapsule = new Signal();
   private readonly inTurn = createQueue();
   private refreshedAt = -Infinity;
 
@@ -27,9 +29,19 @@ export class Api {
     return this.tokens.sessionId;
   }
 
-  call<Input extends z.ZodObject, Reply extends z.ZodType>(endpoint: Endpoint<Input, Reply>, input: z.input<Input>) {
+  async call<Input extends z.ZodObject, Reply extends z.ZodType>(
+    endpoint: Endpoint<Input, Reply>,
+    input: z.input<Input>,
+  ) {
     const { platform, serverUrl } = this;
-    return this.authorized((accessToken) => callEndpoint({ platform, serverUrl, accessToken }, endpoint, input));
+    try {
+      return await this.authorized((accessToken) =>
+        callEndpoint({ platform, serverUrl, accessToken }, endpoint, input),
+      );
+    } catch (error) {
+      if (isRefusal(error, 'capsule_missing')) this.lacksCapsule.emit();
+      throw error;
+    }
   }
 
   /** Follows `nextCursor` to the end. */

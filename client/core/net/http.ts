@@ -1,4 +1,4 @@
-import type { Bytes } from '@eme/protocol/core/bytes';
+import { pack, PACKED_TYPE, unpack, type Bytes } from '@eme/protocol/core/bytes';
 import { hasBody, pathParametersOf, type Endpoint } from '@eme/protocol/core/contract';
 import { problemSchema, Refusal } from '@eme/protocol/core/errors';
 import { REQUEST_TIMEOUT_MS } from '@eme/protocol/core/socket';
@@ -23,14 +23,21 @@ export function refusalFrom(reply: unknown): Refusal {
   return problem ? new Refusal(problem.code, problem) : new Refusal('unreachable');
 }
 
-function requestFor(endpoint: Endpoint, input: Record<string, unknown>) {
+interface Request {
+  path: string;
+  body?: string | Bytes;
+  type?: string;
+}
+
+function requestFor(endpoint: Endpoint, input: Record<string, unknown>): Request {
   const rest = { ...input };
   let path = endpoint.path;
   for (const name of pathParametersOf(endpoint)) {
     path = path.replace(`:${name}`, encodeURIComponent(String(rest[name])));
     delete rest[name];
   }
-  if (hasBody(endpoint)) return { path, body: JSON.stringify(rest) };
+  if (endpoint.packed === 'request') return { path, body: pack(rest), type: PACKED_TYPE };
+  if (hasBody(endpoint)) return { path, body: JSON.stringify(rest), type: 'application/json' };
   const given = Object.entries(rest).filter(([, value]) => value !== undefined);
   const query = new URLSearchParams(given.map(([name, value]) => [name, String(value)])).toString();
   return { path: query ? `${path}?${query}` : path };
@@ -38,13 +45,13 @@ function requestFor(endpoint: Endpoint, input: Record<string, unknown>) {
 
 async function exchange<Reply extends z.ZodType>(
   { platform, serverUrl, accessToken }: ServerAccess,
-  { method, reply: schema }: Endpoint<z.ZodObject, Reply>,
-  { path, body }: { path: string; body?: string | Bytes },
+  { method, packed, reply: schema }: Endpoint<z.ZodObject, Reply>,
+  { path, body, type }: Request,
   timeoutMs: number,
 ): Promise<z.output<Reply>> {
   const headers = {
     ...(accessToken && { authorization: `Bearer ${accessToken}` }),
-    ...(body && { 'content-type': typeof body === 'string' ? 'application/json' : 'application/octet-stream' }),
+    ...(type && { 'content-type': type }),
   };
   const abort = new AbortController();
   const timer = setTimeout(() => abort.abort(), timeoutMs);
@@ -52,7 +59,8 @@ async function exchange<Reply extends z.ZodType>(
   let reply: unknown;
   try {
     response = await platform.fetch(serverUrl + path, { method, headers, body, signal: abort.signal });
-    reply = await response.json();
+    reply =
+      response.ok && packed === 'reply' ? unpack(new Uint8Array(await response.arrayBuffer())) : await response.json();
   } catch {
     throw new Refusal(abort.signal.aborted ? 'timeout' : 'unreachable');
   } finally {
@@ -77,6 +85,6 @@ export function postBytes<Reply extends z.ZodType>(
   input: Record<string, string | number>,
   body: Bytes,
 ) {
-  const { path } = requestFor(endpoint, input);
-  return exchange(access, endpoint, { path, body }, REQUEST_TIMEOUT_MS + body.length / SLOWEST_BYTES_PER_MS);
+  const request = { ...requestFor(endpoint, input), body, type: 'application/octet-stream' };
+  return exchange(access, endpoint, request, REQUEST_TIMEOUT_MS + body.length / SLOWEST_BYTES_PER_MS);
 }

@@ -1,6 +1,13 @@
+import { pack } from '@eme/protocol/core/bytes';
 import type { Command } from '@eme/protocol/core/contract';
 import { Refusal } from '@eme/protocol/core/errors';
-import { REQUEST_TIMEOUT_MS, serverFrameSchema, type ServerFrame } from '@eme/protocol/core/socket';
+import {
+  readFrame,
+  REQUEST_TIMEOUT_MS,
+  serverFrameSchema,
+  type RawFrame,
+  type ServerFrame,
+} from '@eme/protocol/core/socket';
 import type { z } from 'zod';
 import type { Platform, Socket } from '../platform';
 import { parseReply, refusalFrom } from './http';
@@ -11,9 +18,9 @@ interface Pending {
   timer: ReturnType<typeof setTimeout>;
 }
 
-function parseFrame(text: string): ServerFrame | undefined {
+function parseFrame(raw: RawFrame): ServerFrame | undefined {
   try {
-    return serverFrameSchema.parse(JSON.parse(text));
+    return serverFrameSchema.parse(readFrame(raw));
   } catch {
     // If it was a log entry, the gap that it leaves starts a catch-up.
     return undefined;
@@ -25,7 +32,7 @@ export class Link {
   readonly closed: Promise<void>;
   private readonly socket: Socket;
   private readonly pending = new Map<number, Pending>();
-  private unsent: string[] | undefined = [];
+  private unsent: RawFrame[] | undefined = [];
   private markClosed?: () => void;
   private lastRef = 0;
 
@@ -37,10 +44,10 @@ export class Link {
     this.closed = new Promise((resolve) => (this.markClosed = resolve));
     this.socket = platform.openSocket(url, {
       onOpen: () => {
-        this.unsent?.forEach((text) => this.socket.send(text));
+        this.unsent?.forEach((raw) => this.socket.send(raw));
         this.unsent = undefined;
       },
-      onMessage: (text) => this.receive(text),
+      onMessage: (raw) => this.receive(raw),
       onClose: () => this.close(),
     });
   }
@@ -55,12 +62,12 @@ export class Link {
   ) {
     if (!this.isOpen) throw new Refusal('unreachable');
     const ref = ++this.lastRef;
-    const text = JSON.stringify({ type: command.type, ref, data });
+    const raw = (command.isPacked ? pack : JSON.stringify)({ type: command.type, ref, data });
     const reply = await new Promise((resolve, reject) => {
       // Silence for this long means that the socket is dead, whatever it claims.
       this.pending.set(ref, { resolve, reject, timer: setTimeout(() => this.close('timeout'), REQUEST_TIMEOUT_MS) });
-      if (this.unsent) this.unsent.push(text);
-      else this.socket.send(text);
+      if (this.unsent) this.unsent.push(raw);
+      else this.socket.send(raw);
     });
     return parseReply(command.reply, reply);
   }
@@ -80,8 +87,8 @@ export class Link {
     return pending;
   }
 
-  private receive(text: string) {
-    const frame = this.isOpen ? parseFrame(text) : undefined;
+  private receive(raw: RawFrame) {
+    const frame = this.isOpen ? parseFrame(raw) : undefined;
     if (!frame) return;
     if (frame.ref === undefined) this.onFrame(frame);
     else if (frame.problem) this.take(frame.ref)?.reject(refusalFrom(frame.problem));

@@ -1,3 +1,4 @@
+import { fromBase64, pack, toBase64, unpack } from '@eme/protocol/core/bytes';
 import { groupBy } from '@eme/protocol/core/collections';
 import type { ServerEvent } from '@eme/protocol/core/contract';
 import { LOGS_PER_READ, readLogsEndpoint, type LogEntry } from '@eme/protocol/core/logs';
@@ -26,8 +27,8 @@ export class LogReader {
   readonly cursors: Table<number>;
   /** After a commit: the entries that it applied. */
   readonly applied = new Signal<[LogEntry[]]>();
-  /** Entries whose type or shape this version does not know, exactly as they came. */
-  readonly unparsed: Table<LogEntry>;
+  /** Entries whose type or shape this version does not know, exactly as they came, packed and in base64. */
+  readonly unparsed: Table<string>;
   private readonly handlers = new EntryHandlers();
   private readonly unparsedHandlers: UnparsedHandler[] = [];
   private readonly live: LogEntry[] = [];
@@ -69,7 +70,8 @@ export class LogReader {
   /** Applies the entries that an earlier version kept without understanding them, and that this one knows. */
   readKept() {
     return this.inTurn(async () => {
-      const inOrder = this.unparsed.all().sort((a, b) => this.ownLogFirst(a, b) || a.seq - b.seq);
+      const kept = this.unparsed.all().map((packed) => unpack(fromBase64(packed)) as LogEntry);
+      const inOrder = kept.sort((a, b) => this.ownLogFirst(a, b) || a.seq - b.seq);
       const handlings = inOrder.flatMap((entry) => this.handlers.find(entry) ?? []);
       if (handlings.length === 0) return;
       const apply = await prepareAll(handlings);
@@ -148,6 +150,6 @@ export class LogReader {
   }
 
   private readonly keep: EntryHandler<unknown> = {
-    apply: (tx, entry) => this.unparsed.put(tx, entryIdOf(entry), entry),
+    apply: (tx, entry) => this.unparsed.put(tx, entryIdOf(entry), toBase64(pack(entry))),
   };
 }

@@ -1,6 +1,14 @@
 import { isRefusal, type ErrorCode } from '@eme/protocol/core/errors';
 
-const PASSING_CODES: ErrorCode[] = ['unreachable', 'timeout', 'unauthorized', 'internal', 'unavailable', 'server_full'];
+const PASSING_CODES: ErrorCode[] = [
+  'unreachable',
+  'timeout',
+  'unauthorized',
+  'internal',
+  'unavailable',
+  'server_full',
+  'capsule_missing',
+];
 
 /**
  * For doing again what a restored server has forgotten. It may have forgotten the people as well, so

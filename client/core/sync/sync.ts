@@ -7,7 +7,9 @@ import type { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 import type { ServerClock } from '../clock';
 import { createQueue, Signal } from '../concurrency';
+import type { OpeningKeys } from '../keys/opening-keys';
 import type { OwnKeys } from '../keys/own-keys';
+import type { SentCapsules } from '../keys/sent-capsules';
 import type { Upgrade } from '../keys/upgrade';
 import type { Lifetime } from '../lifetime';
 import type { Api } from '../net/api';
@@ -47,6 +49,8 @@ interface SyncParts {
   connection: Connection;
   logs: LogReader;
   keys: OwnKeys;
+  sentCapsules: SentCapsules;
+  openingKeys: OpeningKeys;
   clock: ServerClock;
   store: LocalStore;
   lifetime: Lifetime;
@@ -204,7 +208,7 @@ export class Sync {
 
   /** Once the logs and all sealed state are read, nothing is left that an old day key is needed for. */
   private async completeIfRead({ unread, startedAt, oldestAccepted }: Round) {
-    const { api, keys, store, syncedUntil, upgrade } = this.parts;
+    const { api, openingKeys, store, syncedUntil, upgrade } = this.parts;
     if (unread.size > 0) return;
     // It takes its turn, because the next sync may be saving a new key.
     const isLatest = await this.inTurn(async () => {
@@ -213,7 +217,7 @@ export class Sync {
         syncedUntil.set(tx, startedAt);
         upgrade.finish(tx);
       });
-      await keys.destroyBefore(oldestAccepted);
+      await openingKeys.destroyBefore(oldestAccepted);
       return true;
     });
     if (isLatest) await api.call(reportSyncedEndpoint, { until: startedAt });
@@ -230,7 +234,7 @@ export class Sync {
 
   /** Notices that the server has lost things. Cursors stay as they are, because it gives out no sequence number twice. */
   private async noteHistory({ epoch, restoredTo = 0, run, lostSince = Infinity }: Hello) {
-    const { api, keys, store, syncedUntil } = this.parts;
+    const { api, keys, sentCapsules, store, syncedUntil } = this.parts;
     const knownEpoch = this.epoch.get();
     const isNewEpoch = knownEpoch !== epoch;
     if (!isNewEpoch && this.lastRun.get()?.id === run?.id) return;
@@ -244,6 +248,7 @@ export class Sync {
       if (hasLost) this.restoredTo.set(tx, Math.min(lostFrom - CLOCK_SLACK_MS, this.restoredTo.get(tx) ?? Infinity));
       if (!hasLost && !isNewEpoch) return;
       syncedUntil.set(tx, 0);
+      sentCapsules.dropSet(tx);
       for (const feature of this.features) feature.startOver(tx);
     });
   }

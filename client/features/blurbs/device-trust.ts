@@ -1,3 +1,4 @@
+import { unique } from '@eme/protocol/core/collections';
 import { DAY_KEY_GRACE_MS, devicesChangedEvent } from '@eme/protocol/core/devices';
 import { Refusal } from '@eme/protocol/core/errors';
 import { createQueue, Signal } from '../../core/concurrency';
@@ -80,7 +81,9 @@ export class DeviceTrust {
   /** Whether sealing again would give one of these devices a wrap. */
   async wouldReachAny(devices: { userId: string; deviceId: string }[]) {
     const { deviceLists, sealer } = this.core;
-    await deviceLists.refresh(devices.map(({ userId }) => userId));
+    const userIds = unique(devices.map(({ userId }) => userId));
+    await deviceLists.refresh(userIds);
+    await sealer.warm(userIds);
     return devices.some(({ userId, deviceId }) => sealer.reachableDevicesOf(userId).includes(deviceId));
   }
 }

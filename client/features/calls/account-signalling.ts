@@ -35,7 +35,7 @@ export function accountSignalling(parts: CallParts<SignallingNeeds>, room: Room)
       const known = chat.chats.table.get(chatId ?? '');
       if (chatId && !isCallable(parts, chatId)) throw new Refusal('cannot_ring');
       if (known) await chat.outbound.introduce(known);
-      return core.keys.current;
+      return core.keys.whole;
     },
     request: (command, data) => core.connection.request(command, data),
     async seal(to, callId, content) {
@@ -52,7 +52,7 @@ export function accountSignalling(parts: CallParts<SignallingNeeds>, room: Room)
     async open(from, callId, delivery) {
       const expected = { class: SIGNAL_CLASS, scope: callId };
       if ('bookingId' in room) return core.sealer.openFromGuest(delivery, expected, signalSchema, room.bookingId);
-      await core.sealer.prepareToOpen([delivery.header]);
+      await core.sealer.prepareToOpen([delivery]);
       const opened = await core.store.transact((tx) => core.sealer.open(delivery, expected, signalSchema, tx));
       return opened.ok && isTrustedIn(parts, room.conversationId, from) ? opened.content : undefined;
     },

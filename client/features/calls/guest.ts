@@ -1,10 +1,6 @@
-import { fromBase64, type RandomBytes } from '@eme/protocol/core/bytes';
-import { deviceIdOf } from '@eme/protocol/core/devices';
-import { ENVELOPE_VERSION } from '@eme/protocol/core/envelope/format';
+import { COUNTERS_PER_WEEK } from '@eme/protocol/core/devices';
+import { ENVELOPE_VERSION } from '@eme/protocol/core/envelope/header';
 import { openEnvelope } from '@eme/protocol/core/envelope/open';
-import { padJson } from '@eme/protocol/core/envelope/padding';
-import { agreePairKey, importDaySecret } from '@eme/protocol/core/envelope/pair-key';
-import { sealEnvelope } from '@eme/protocol/core/envelope/seal';
 import { isRefusal, Refusal } from '@eme/protocol/core/errors';
 import { randomId } from '@eme/protocol/core/ids';
 import type { ServerFrame } from '@eme/protocol/core/socket';
@@ -17,38 +13,33 @@ import {
 } from '@eme/protocol/features/calls/api';
 import type { CallKind } from '@eme/protocol/features/calls/call';
 import { SIGNAL_CLASS, signalSchema } from '@eme/protocol/features/calls/signal';
-import { makeDayKey, makeIdentity } from '../../core/keys/make-keys';
+import { holdKey, makeDayKey, makeIdentity, wholeKeyOf } from '../../core/keys/make-keys';
+import { pairKeyInHeader, sealWithOwnCapsule } from '../../core/keys/own-capsule';
 import { Link } from '../../core/net/link';
 import type { Platform } from '../../core/platform';
 import { attempt } from '../../core/result';
 import { LiveCall, type Signalling } from './live-call';
 import type { Rtc } from './rtc';
 
-export type GuestPlatform = Pick<Platform, 'subtle' | 'random' | 'openSocket' | 'reportError' | 'retryDelayMs'>;
+export type GuestPlatform = Pick<Platform, 'subtle' | 'kem' | 'random' | 'openSocket' | 'reportError' | 'retryDelayMs'>;
 
 /** The envelope for someone with no account. Their keys are made for one call, and are stored nowhere. */
-function guestSealing(subtle: SubtleCrypto, random: RandomBytes, guestId: string, identitySecret: string) {
-  const { signed: senderKey, secretKey } = makeDayKey(random, guestId, identitySecret, 1);
-  const pairKeyWith = async (publicKey: string) =>
-    agreePairKey(subtle, await importDaySecret(subtle, fromBase64(secretKey)), publicKey);
+async function guestSealing(platform: GuestPlatform, guestId: string, identitySecret: string) {
+  const dayKey = makeDayKey(platform.random, guestId, identitySecret, COUNTERS_PER_WEEK);
+  const held = await holdKey(platform.subtle, dayKey);
+  const sender = { version: ENVELOPE_VERSION, senderId: guestId, senderKey: dayKey.signed };
   return {
-    prepare: () => Promise.resolve(senderKey),
+    prepare: () => Promise.resolve(wholeKeyOf(dayKey)),
     async seal({ key }, scope, signal) {
-      const about = { version: ENVELOPE_VERSION, class: SIGNAL_CLASS, scope, id: randomId(random) };
-      const pairKey = await pairKeyWith(key.publicKey);
-      if (!pairKey) throw new Refusal('bad_signature');
-      const addressees = [{ deviceId: deviceIdOf(key.identityKey), counter: key.counter, pairKey }];
-      return sealEnvelope(
-        { ...about, senderId: guestId, senderKey },
-        padJson(signal),
-        { addressees, skips: [] },
-        random,
-      );
+      const header = { ...sender, class: SIGNAL_CLASS, scope, id: randomId(platform.random) };
+      const envelope = await sealWithOwnCapsule(platform, held, key, header, signal);
+      if (!envelope) throw new Refusal('bad_signature');
+      return envelope;
     },
     async open(_from, scope, delivery) {
       const { header, wrap } = delivery;
       if (header.class !== SIGNAL_CLASS || header.scope !== scope || 'reason' in wrap) return undefined;
-      const pairKey = await pairKeyWith(header.senderKey.publicKey);
+      const pairKey = await pairKeyInHeader(platform, header, held);
       const json = pairKey && openEnvelope(delivery, wrap, pairKey);
       return json ? signalSchema.safeParse(JSON.parse(json)).data : undefined;
     },
@@ -57,7 +48,7 @@ function guestSealing(subtle: SubtleCrypto, random: RandomBytes, guestId: string
 
 /** A booking's guest, from presenting their link until the call ends. */
 export function joinAsGuest(platform: GuestPlatform, rtc: Rtc, serverUrl: string, secret: string, kind: CallKind) {
-  const { subtle, random } = platform;
+  const { random } = platform;
   const { identityKey, identitySecret } = makeIdentity(random);
   let call: LiveCall | undefined;
   let link: Link;
@@ -89,7 +80,7 @@ export function joinAsGuest(platform: GuestPlatform, rtc: Rtc, serverUrl: string
   return attempt(async () => {
     const { bookingId, ownerName } = await connect();
     const signalling: Signalling = {
-      ...guestSealing(subtle, random, bookingId, identitySecret),
+      ...(await guestSealing(platform, bookingId, identitySecret)),
       request: (command, data) => link.request(command, data),
       report: (error) => platform.reportError(error),
     };

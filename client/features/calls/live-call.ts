@@ -1,6 +1,6 @@
 import type { Command } from '@eme/protocol/core/contract';
-import { deviceIdOf, type SignedDayKey } from '@eme/protocol/core/devices';
-import type { Delivery, Envelope } from '@eme/protocol/core/envelope/format';
+import type { WholeDayKey } from '@eme/protocol/core/devices';
+import { packEnvelope, type Delivery, type Envelope } from '@eme/protocol/core/envelope/format';
 import { isRefusal, type ErrorCode } from '@eme/protocol/core/errors';
 import {
   joinCallCommand,
@@ -29,7 +29,7 @@ import type { Facing, Rtc, Streams } from './rtc';
 /** How one side, an account's device or a guest's page, reaches the server and the others. */
 export interface Signalling {
   /** Does what must come before joining, and gives the key that signals are to be sealed to. */
-  prepare(): Promise<SignedDayKey>;
+  prepare(): Promise<WholeDayKey>;
   request<Input extends z.ZodType, Reply extends z.ZodType>(
     command: Command<Input, Reply>,
     data: z.input<Input>,
@@ -151,8 +151,7 @@ export class LiveCall {
       participant.personId === senderId && participant.key.identityKey === senderKey.identityKey;
     const link = [...this.links.values()].find(isSender);
     const { view } = this;
-    const ownKey = view?.participants.find(({ id }) => id === this.participantId)?.key;
-    if (!link || !view || !ownKey || delivery.wrap.deviceId !== deviceIdOf(ownKey.identityKey)) return;
+    if (!link || !view) return;
     this.inBackground(
       this.inTurn(async () => {
         const signal = await this.signalling.open(link.participant, view.id, delivery);
@@ -216,7 +215,10 @@ export class LiveCall {
       ownParticipantId: this.participantId,
       relayAccess: () => signalling.request(relayAccessCommand, { callId }),
       send: async (signal) =>
-        void (await signalling.request(signalCommand, await signalling.seal(participant, callId, signal))),
+        void (await signalling.request(
+          signalCommand,
+          packEnvelope(await signalling.seal(participant, callId, signal)),
+        )),
       onChange: () => this.showPeers(),
       report: (error) => signalling.report(error),
     });

@@ -51,7 +51,7 @@ export class Inbound {
     // The chats come first, so that a changed safety number finds them and leaves its line.
     await this.readers.ensure(entries.map(({ logId }) => logId));
     await Promise.all([
-      this.core.sealer.prepareToOpen(headers),
+      this.core.sealer.prepareToOpen(entries.map(({ data }) => data)),
       this.people.ensure(headers.map(({ senderId }) => senderId)),
     ]);
   }

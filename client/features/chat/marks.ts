@@ -1,4 +1,4 @@
-import { addressedSchema } from '@eme/protocol/core/envelope/format';
+import { addressedSchema } from '@eme/protocol/core/envelope/header';
 import { idSchema, instantSchema, sequenceSchema } from '@eme/protocol/core/ids';
 import { annotationContentSchema, reactionContentSchema } from '@eme/protocol/features/chat/content';
 import { z } from 'zod';

@@ -1,5 +1,5 @@
 import { rosterChangedSchema } from '@eme/protocol/core/devices';
-import type { Envelope } from '@eme/protocol/core/envelope/format';
+import { packDelivery, packEnvelope, type Envelope } from '@eme/protocol/core/envelope/format';
 import { isRefusal, Refusal } from '@eme/protocol/core/errors';
 import { messageKeyOf, type MessageContent, type ReceivedContent } from '@eme/protocol/features/chat/content';
 import { createConversationEndpoint } from '@eme/protocol/features/chat/conversations';
@@ -115,9 +115,10 @@ export class Outbound {
       // It was taken back while it was being sealed.
       if (this.inFlight.has(header.id) && !this.core.outbox.items.get(header.id)) return;
       try {
-        const { seq, at } = await connection.request(sendCommand, { ...envelope, signature });
-        const { wraps, skips, ...body } = envelope;
-        const data = { ...body, wrap: wraps.find((wrap) => wrap.deviceId === deviceId) };
+        const { seq, at } = await connection.request(sendCommand, { ...packEnvelope(envelope), signature });
+        const { body, wraps, skips } = envelope;
+        const wrap = wraps.find((each) => each.deviceId === deviceId) ?? ({ reason: 'bad_key' } as const);
+        const data = packDelivery({ body, wrap });
         if (skips.some(({ reason }) => reason === 'bad_key' || reason === 'unapproved'))
           this.inbound.partlySkipped.add(header.id);
         await logs.take([{ type: CHAT_EVENTS[header.class].type, logId: header.scope, seq, at, data }]);

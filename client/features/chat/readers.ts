@@ -1,4 +1,4 @@
-import type { EnvelopeHeader } from '@eme/protocol/core/envelope/format';
+import type { EnvelopeHeader } from '@eme/protocol/core/envelope/header';
 import { Refusal } from '@eme/protocol/core/errors';
 import { pairIdOf } from '@eme/protocol/core/ids';
 import { memberIn } from '@eme/protocol/features/chat/group-revision';

@@ -1,4 +1,4 @@
-import { addressedSchema } from '@eme/protocol/core/envelope/format';
+import { addressedSchema } from '@eme/protocol/core/envelope/header';
 import { idSchema, instantSchema, sequenceSchema } from '@eme/protocol/core/ids';
 import { emojiSchema } from '@eme/protocol/core/text';
 import { messageKeyOf, receivedContentSchema } from '@eme/protocol/features/chat/content';

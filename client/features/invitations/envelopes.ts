@@ -1,3 +1,4 @@
+import { packEnvelope } from '@eme/protocol/core/envelope/format';
 import {
   INVITATION_CLASS,
   sendInvitationEnvelopeEndpoint,
@@ -17,5 +18,5 @@ export async function sendToIdentity(
   const header = { class: INVITATION_CLASS, ...place };
   const { envelope } = await sealer.seal({ header, content, userIds: [userId], identities: { [userId]: identity } });
   if (envelope.wraps.length === 0) throw new Refusal('link_expired');
-  await api.call(sendInvitationEnvelopeEndpoint, { toId: userId, envelope: { ...envelope, skips: [] } });
+  await api.call(sendInvitationEnvelopeEndpoint, { toId: userId, envelope: packEnvelope({ ...envelope, skips: [] }) });
 }

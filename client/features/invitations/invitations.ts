@@ -18,7 +18,10 @@ export function createInvitations(core: Pick<Core, Needs>, people: People, relat
     async prepare(entries) {
       const headers = entries.map(({ data }) => data.header);
       const groupIds = headers.map(({ scope }) => scope).filter((scope) => core.settings.get(groupLinkKeyOf(scope)));
-      await Promise.all([core.sealer.prepareToOpen(headers), people.ensure(headers.map(({ senderId }) => senderId))]);
+      await Promise.all([
+        core.sealer.prepareToOpen(entries.map(({ data }) => data)),
+        people.ensure(headers.map(({ senderId }) => senderId)),
+      ]);
       await chat.readers.ensure(groupIds);
     },
     async apply(tx, { at, data }) {

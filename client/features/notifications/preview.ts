@@ -1,3 +1,4 @@
+import { fromBase64, unpack } from '@eme/protocol/core/bytes';
 import { deliverySchema } from '@eme/protocol/core/envelope/format';
 import { firstCharacters, toOneLine } from '@eme/protocol/core/text';
 import { receivedContentSchema, messageKeyOf, type MessageContent } from '@eme/protocol/features/chat/content';
@@ -31,7 +32,7 @@ export async function previewOf(
   const chat = chats.table.get(conversationId);
   if (chat?.state !== 'active') return { type: 'request' };
   try {
-    const delivery = deliverySchema.parse(JSON.parse(ciphertext));
+    const delivery = deliverySchema.parse(unpack(fromBase64(ciphertext)));
     const { senderId, id, expiresAt } = delivery.header;
     // A notification has no room for the line that warns of a changed safety number.
     if (!chat.memberIds.includes(senderId) || core.identities.hasChanged(senderId)) return { type: 'unopened' };

@@ -1,5 +1,6 @@
+import { pack, toBase64 } from '@eme/protocol/core/bytes';
 import { groupBy } from '@eme/protocol/core/collections';
-import type { Delivery } from '@eme/protocol/core/envelope/format';
+import { deliverySchema } from '@eme/protocol/core/envelope/format';
 import { messageNewEvent } from '@eme/protocol/features/chat/messages';
 import { Signal } from '../../core/concurrency';
 import type { Core } from '../../core/core';
@@ -10,7 +11,7 @@ export const LINES_PER_NOTICE = 4;
 export interface PushPayload {
   conversationId: string;
   messageId: string;
-  /** The envelope, with this device's wrap, as JSON. */
+  /** The envelope, with this device's wrap, packed and in base64. */
   ciphertext: string;
 }
 
@@ -32,9 +33,9 @@ export class SocketPushChannel implements PushChannel {
       const messages = entries.filter(({ type }) => type === messageNewEvent.type);
       for (const [conversationId, some] of groupBy(messages, ({ logId }) => logId)) {
         for (const { data } of some.slice(-LINES_PER_NOTICE)) {
-          const header = (data as Partial<Delivery> | null)?.header;
+          const header = deliverySchema.safeParse(data).data?.header;
           if (!header || header.senderId === this.core.userId) continue;
-          this.payloads.emit({ conversationId, messageId: header.id, ciphertext: JSON.stringify(data) });
+          this.payloads.emit({ conversationId, messageId: header.id, ciphertext: toBase64(pack(data)) });
         }
       }
     });

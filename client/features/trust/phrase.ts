@@ -1,11 +1,16 @@
 import { toBase64, toUtf8, type RandomBytes } from '@eme/protocol/core/bytes';
 import { deviceIdOf } from '@eme/protocol/core/devices';
+import type { HeldKey } from '@eme/protocol/core/envelope/pair-key';
+import { RECOVERY_COUNTER } from '@eme/protocol/core/envelope/wraps';
 import { Refusal } from '@eme/protocol/core/errors';
+import { KEM_SEED_BYTES, kemKeyIdOf } from '@eme/protocol/core/kem';
+import { importDaySecret } from '@eme/protocol/core/x25519';
 import { hkdf } from '@noble/hashes/hkdf.js';
 import { sha256 } from '@noble/hashes/sha2.js';
 import { entropyToMnemonic, mnemonicToEntropy, validateMnemonic } from '@scure/bip39';
 import { wordlist } from '@scure/bip39/wordlists/english.js';
 import nacl from 'tweetnacl';
+import { kemKeyOf } from '../../core/keys/kems';
 
 export const PHRASE_WORDS = 12;
 const ENTROPY_BYTES = 16;
@@ -37,15 +42,27 @@ export function phraseDevice(userId: string, typed: string) {
   const words = wordsIn(typed);
   checkWords(words);
   const entropy = mnemonicToEntropy(words.join(' '), wordlist);
-  const derive = (purpose: string) => hkdf(sha256, entropy, toUtf8(userId), toUtf8(`eme recovery ${purpose}`), 32);
+  const derive = (purpose: string, bytes = 32) =>
+    hkdf(sha256, entropy, toUtf8(userId), toUtf8(`eme recovery ${purpose}`), bytes);
   const signing = nacl.sign.keyPair.fromSeed(derive('identity'));
   const encryption = nacl.box.keyPair.fromSecretKey(derive('encryption'));
   const identityKey = toBase64(signing.publicKey);
+  const deviceId = deviceIdOf(identityKey);
+  const publicKey = toBase64(encryption.publicKey);
+  const kemSeed = derive('kem', KEM_SEED_BYTES);
+  const kemKey = kemKeyOf(kemSeed);
   return {
-    deviceId: deviceIdOf(identityKey),
+    deviceId,
     identityKey,
-    recoveryKey: toBase64(encryption.publicKey),
-    recoverySecret: encryption.secretKey,
+    recoveryKey: { publicKey, kemKey: toBase64(kemKey) },
+    hold: async (subtle: SubtleCrypto): Promise<HeldKey> => ({
+      deviceId,
+      counter: RECOVERY_COUNTER,
+      publicKey,
+      kemKeyId: kemKeyIdOf(kemKey),
+      secret: await importDaySecret(subtle, encryption.secretKey),
+      kemSeed,
+    }),
     sign: (statement: Uint8Array) => toBase64(nacl.sign.detached(statement, signing.secretKey)),
   };
 }

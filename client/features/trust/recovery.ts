@@ -18,7 +18,8 @@ export interface NewPhrase {
   askedPositions: number[];
 }
 
-type Needs = 'userId' | 'platform' | 'api' | 'store' | 'clock' | 'keys' | 'settings' | 'deviceLists' | 'ownList';
+type Needs =
+  'userId' | 'platform' | 'api' | 'store' | 'clock' | 'keys' | 'openingKeys' | 'settings' | 'deviceLists' | 'ownList';
 
 /** The recovery phrase: making one, replacing it, and signing a new device in with it. No device stores its words. */
 export class Recovery {
@@ -109,7 +110,7 @@ export class Recovery {
    */
   restore(typed: string, { replacedId, withoutBackup }: { replacedId?: string; withoutBackup?: boolean } = {}) {
     return attempt(async () => {
-      const { api, store, keys, ownList, deviceLists, settings, userId } = this.core;
+      const { platform, api, store, keys, openingKeys, ownList, deviceLists, settings, userId } = this.core;
       const phrase = phraseDevice(userId, typed);
       await ownList.catchUp();
       const { own } = deviceLists;
@@ -119,8 +120,8 @@ export class Recovery {
       const consent = keys.sign(consentStatement(userId, own.identity));
       if (!deviceLists.isListed)
         await ownList.append({ type: 'add', identityKey: keys.identityKey }, { signer: phrase, consent });
-      const { senderKeys } = await api.call(takeRecoveryWrapsEndpoint, { recoveryId: phrase.deviceId });
-      await keys.keepRecoveryPairKeys(phrase.recoverySecret, senderKeys);
+      const { senders } = await api.call(takeRecoveryWrapsEndpoint, { recoveryId: phrase.deviceId });
+      await openingKeys.borrowFrom(await phrase.hold(platform.subtle), senders);
       await settings.catchUp();
       if (settings.access === 'approved') return;
       if (!withoutBackup) throw new Refusal('no_backup');

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { base64Of, toUtf8 } from '../bytes';
 import { hashedId, idSchema, sequenceSchema } from '../ids';
+import { KEM_KEY_BYTES } from '../kem';
 
 /** Devices on one list, not counting recovery phrases. */
 export const MAX_DEVICES = 8;
@@ -8,6 +9,12 @@ export const MAX_DEVICES = 8;
 export const MAX_LIST_ENTRIES = 1000;
 /** More branches than restores can cause between two syncs. */
 export const MAX_BRANCHES = 8;
+
+/** A phrase's X25519 and ML-KEM keys. Both are in its entry whole, so that a restored server gets them back with it. */
+const recoveryKeySchema = z.object({ publicKey: base64Of(32), kemKey: base64Of(KEM_KEY_BYTES) });
+export type RecoveryKey = z.infer<typeof recoveryKeySchema>;
+
+const fieldsOfKey = (key?: RecoveryKey) => (key ? [key.publicKey, key.kemKey] : null);
 
 const changeSchema = z.discriminatedUnion('type', [
   z.object({
@@ -21,8 +28,8 @@ const changeSchema = z.discriminatedUnion('type', [
   z.object({
     type: z.literal('add'),
     identityKey: base64Of(32),
-    /** Only a recovery phrase has this: its encryption key, which never rotates. */
-    recoveryKey: base64Of(32).optional(),
+    /** Only a recovery phrase has this: its encryption keys, which never rotate. */
+    recoveryKey: recoveryKeySchema.optional(),
   }),
   z.object({
     type: z.literal('remove'),
@@ -57,7 +64,7 @@ function fieldsOf(change: ListChange) {
     case 'start':
       return [change.nonce, change.invitedIds];
     case 'add':
-      return [change.identityKey, change.recoveryKey ?? null];
+      return [change.identityKey, fieldsOfKey(change.recoveryKey)];
     case 'remove':
       return [change.deviceId, change.keptDigests];
     case 'merge':
@@ -74,5 +81,5 @@ export const entryStatement = (entry: UnsignedEntry) => toUtf8(textOf(entry));
 export const entryHashOf = (entry: UnsignedEntry) => hashedId('device list entry', textOf(entry));
 
 /** A device signs this to agree to being listed, so that nobody can list a key that is not theirs. */
-export const consentStatement = (userId: string, identity: string, recoveryKey?: string) =>
-  toUtf8(JSON.stringify(['eme device consent', userId, identity, recoveryKey ?? null]));
+export const consentStatement = (userId: string, identity: string, recoveryKey?: RecoveryKey) =>
+  toUtf8(JSON.stringify(['eme device consent', userId, identity, fieldsOfKey(recoveryKey)]));

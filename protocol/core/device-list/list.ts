@@ -1,5 +1,7 @@
+import { fromBase64 } from '../bytes';
 import { unique } from '../collections';
 import { deviceIdOf, isSignedBy } from '../devices';
+import { kemKeyIdOf } from '../kem';
 import {
   consentStatement,
   entryHashOf,
@@ -18,7 +20,7 @@ export interface ListedDevice {
   /** The number of the entry that added it. */
   n: number;
   /** Set for a recovery phrase. */
-  recoveryKey?: string;
+  recoveryKey?: { publicKey: string; kemKeyId: string };
 }
 
 /** What the entries add up to. */
@@ -118,7 +120,9 @@ function applied(before: ListState | undefined, { change, signer, n }: ListEntry
   }
   const takesInvitation = id === signerId && before.invitedIds.includes(id) && !change.recoveryKey;
   if (!(isListed || takesInvitation) || id in before.devices || before.removedIds.includes(id)) return undefined;
-  const added = { identityKey: change.identityKey, addedBy: signerId, n, recoveryKey: change.recoveryKey };
+  const key = change.recoveryKey;
+  const recoveryKey = key && { publicKey: key.publicKey, kemKeyId: kemKeyIdOf(fromBase64(key.kemKey)) };
+  const added = { identityKey: change.identityKey, addedBy: signerId, n, recoveryKey };
   return { ...before, devices: { ...before.devices, [id]: added }, invitedIds };
 }
 

@@ -1,37 +1,19 @@
 import { sha256 } from '@noble/hashes/sha2.js';
-import stringify from 'safe-stable-stringify';
-import { fromBase64, toBase64, toUtf8 } from '../bytes';
-import type { EnvelopeHeader, SealedBody } from './format';
+import { toBase64, toUtf8 } from '../bytes';
 
-/** Version 1 covered a fixed list of fields. Any other field makes the digest differ, so it cannot be slipped in. */
-function textOfVersion1(header: EnvelopeHeader) {
-  const {
-    version,
-    class: name,
-    scope,
-    id,
-    target,
-    mediaIds,
-    revision,
-    expiresAt,
-    senderId,
-    senderKey,
-    ...rest
-  } = header;
-  const { identityKey, publicKey, counter, signature } = senderKey;
-  const optional = [target, mediaIds, revision, expiresAt].map((field) => field ?? null);
-  const key = [identityKey, publicKey, counter, signature];
-  return JSON.stringify(['eme envelope', version, name, scope, id, ...optional, senderId, key, ...Object.keys(rest)]);
-}
+export const DIGEST_BYTES = 32;
+const NONCE_BYTES = 24;
+const COMMITMENT_LABEL = toUtf8('eme content key');
 
-/**
- * Ties a wrap to one header and one body, so that a fellow recipient cannot reuse it for another. The
- * header is covered whole, with its keys sorted, so a field from a later version is authenticated too.
- */
-export function digestOf(header: EnvelopeHeader, ciphertext: Uint8Array): Uint8Array {
-  const text = header.version === 1 ? textOfVersion1(header) : stringify(['eme envelope', header]);
-  return sha256.create().update(toUtf8(text)).update(ciphertext).digest();
-}
+/** A content key encrypts one body and nothing else, so its nonce can be fixed. */
+export const CONTENT_NONCE = new Uint8Array(NONCE_BYTES);
+
+/** The cipher alone would let one body open to two texts under two keys. With this in the body, only one key counts. */
+export const commitmentTo = (contentKey: Uint8Array) =>
+  sha256.create().update(COMMITMENT_LABEL).update(contentKey).digest();
+
+/** It ties a wrap to one body, header and all, so that a fellow recipient cannot reuse the wrap for another. */
+export const wrapNonceOf = (body: Uint8Array) => sha256(body).subarray(0, NONCE_BYTES);
 
 /** How a removal names the sealed values that stay valid. */
-export const digestTextOf = ({ header, ciphertext }: SealedBody) => toBase64(digestOf(header, fromBase64(ciphertext)));
+export const digestTextOf = ({ body }: { body: Uint8Array }) => toBase64(sha256(body));

@@ -1,86 +1,83 @@
 import { z } from 'zod';
-import { base64Of, base64UpTo } from '../bytes';
-import { MAX_BRANCHES } from '../device-list/entry';
-import { signedDayKeySchema } from '../devices';
-import { idSchema, instantSchema, sequenceSchema } from '../ids';
+import { bytesSchema } from '../bytes';
+import { ciphertextIn, headerIn } from './body';
+import { ENVELOPE_VERSION, type EnvelopeHeader } from './header';
+import {
+  LISTED_WRAP_BYTES,
+  readWrap,
+  readWrapList,
+  TAG_BYTES,
+  writeWrap,
+  writeWrapList,
+  type Listed,
+  type Skip,
+  type Wrap,
+} from './wraps';
 
-export const ENVELOPE_VERSION = 2;
-export const KEY_BYTES = 32;
-export const NONCE_BYTES = 24;
-export const DIGEST_BYTES = 32;
-const TAG_BYTES = 16;
-
-export const addressedSchema = z.string().regex(/^([0-9a-f]{32}){1,2}$/);
-
-/** The `counter` of a wrap for a recovery phrase, whose one key never rotates. Day keys count from 1. */
-export const RECOVERY_COUNTER = 0;
-
-const plainSchema = z.union([z.string().max(256), z.number(), z.boolean()]);
-/** What a later version may add to the header. It is flat, so that checking it takes bounded work. */
-const laterFieldSchema = z.union([plainSchema, z.array(plainSchema).max(256)]);
-
-const knownHeaderSchema = z.object({
-  version: sequenceSchema,
-  /** What is inside: message, reaction, deletion, settings, blurb and so on. */
-  class: z.string().regex(/^[a-z-]{1,24}$/),
-  /** The conversation's id, or the slot of a sealed state. */
-  scope: z.string().regex(/^[a-z0-9:-]{1,100}$/),
-  id: idSchema,
-  /** The message that a deletion removes. */
-  target: idSchema.optional(),
-  /** The uploads that it claims. The archive's index claims all of its segments. */
-  mediaIds: z.array(idSchema).max(4096).optional(),
-  revision: sequenceSchema.optional(),
-  expiresAt: instantSchema.optional(),
-  /** In a group: the hash of the revision that the sender sealed by. In a direct chat: the identity that it is meant for. */
-  addressed: addressedSchema.optional(),
-  /** What `addressed` said the first time, if the message is being sent again after a restore. */
-  firstAddressed: addressedSchema.optional(),
-  senderId: idSchema,
-  senderKey: signedDayKeySchema,
-  /** The heads of the sender's device list. A booking's guest has none. */
-  heads: z.array(idSchema).max(MAX_BRANCHES).optional(),
-});
-export type EnvelopeHeader = z.infer<typeof knownHeaderSchema>;
-
-/** The part that the server can read. Every wrap authenticates all of it, so fields that are not known are kept. */
-export const headerSchema = knownHeaderSchema.catchall(laterFieldSchema) as unknown as typeof knownHeaderSchema;
-
-/** The content key and the digest, boxed for one device. `counter` names the day key that opens it. */
-const wrapSchema = z.object({
-  deviceId: idSchema,
-  counter: sequenceSchema,
-  box: base64Of(KEY_BYTES + DIGEST_BYTES + TAG_BYTES),
-});
-export type Wrap = z.infer<typeof wrapSchema>;
-
-/**
- * The sender's claim of why a device has no wrap. `unlisted` and `dormant` repeat the server's word, and it
- * refuses them when they are out of date. `unapproved` is the sender's own decision.
- */
-const skipReasonSchema = z.enum(['bad_key', 'unapproved', 'unlisted', 'dormant']);
-export type SkipReason = z.infer<typeof skipReasonSchema>;
-
-const skipSchema = z.object({ deviceId: idSchema, reason: skipReasonSchema });
-export type Skip = z.infer<typeof skipSchema>;
+/** `header` is what the bytes of `body` say. */
+export interface SealedBody {
+  header: EnvelopeHeader;
+  body: Uint8Array;
+}
 
 /** An envelope as its sender hands it to the server. */
-export const envelopeSchema = (limits: { contentBytes: number; devices: number }) =>
-  z.object({
-    header: headerSchema,
-    nonce: base64Of(NONCE_BYTES),
-    ciphertext: base64UpTo(limits.contentBytes + TAG_BYTES),
-    wraps: z.array(wrapSchema).max(limits.devices, 'too_large'),
-    skips: z.array(skipSchema).max(limits.devices, 'too_large'),
-  });
-export type Envelope = z.infer<ReturnType<typeof envelopeSchema>>;
-export type SealedBody = Pick<Envelope, 'header' | 'nonce' | 'ciphertext'>;
+export interface Envelope extends SealedBody {
+  wraps: Listed<Wrap>[];
+  skips: Listed<Skip>[];
+}
 
 /** An envelope as one device receives it: with its own wrap, or the reason that it has none. */
-export const deliverySchema = z.object({
-  header: headerSchema,
-  nonce: base64Of(NONCE_BYTES),
-  ciphertext: base64UpTo(Number.MAX_SAFE_INTEGER / 2),
-  wrap: z.union([wrapSchema, skipSchema]),
+export interface Delivery extends SealedBody {
+  wrap: Wrap | Skip;
+}
+
+export const packEnvelope = ({ body, wraps, skips }: Envelope) => ({
+  body,
+  wraps: writeWrapList([...wraps, ...skips]),
 });
-export type Delivery = z.infer<typeof deliverySchema>;
+
+export const packDelivery = ({ body, wrap }: Omit<Delivery, 'header'>) => ({ body, wrap: writeWrap(wrap) });
+
+/** For a transform whose reader throws on bad bytes. */
+const orMalformed =
+  <Packed, Read>(read: (packed: Packed) => Read) =>
+  (packed: Packed, context: z.RefinementCtx) => {
+    try {
+      return read(packed);
+    } catch {
+      context.addIssue({ code: 'custom', message: 'malformed' });
+      return z.NEVER;
+    }
+  };
+
+/** Reads what `packEnvelope` gives, and any fields `beside` it. Only the present version can be sent. */
+export const envelopeSchema = <Beside extends z.ZodRawShape = Record<never, never>>(
+  limits: { contentBytes: number; devices: number },
+  beside = {} as Beside,
+) =>
+  z
+    .object({
+      ...beside,
+      body: bytesSchema.refine((body) => body[0] === ENVELOPE_VERSION, 'unknown_version'),
+      wraps: bytesSchema.refine(({ length }) => length <= limits.devices * LISTED_WRAP_BYTES, 'too_large'),
+    })
+    .transform(
+      orMalformed((packed) => {
+        const { body, wraps } = packed as ReturnType<typeof packEnvelope>;
+        return { ...packed, header: headerIn(body), ...readWrapList(wraps) } as Envelope &
+          z.output<z.ZodObject<Beside>>;
+      }),
+    )
+    .refine(({ body }) => ciphertextIn(body).length <= limits.contentBytes + TAG_BYTES, 'too_large');
+
+/** Reads what `packDelivery` gives. `inPlace` marks a deletion that the server serves where its message stood. */
+export const deliverySchema = z
+  .object({ body: bytesSchema, wrap: bytesSchema, inPlace: z.boolean().optional() })
+  .transform(
+    orMalformed(({ body, wrap, inPlace }): Delivery & { inPlace?: boolean } => ({
+      header: headerIn(body),
+      body,
+      wrap: readWrap(wrap),
+      inPlace,
+    })),
+  );

@@ -1,26 +1,21 @@
-import { xsalsa20poly1305 } from '@noble/ciphers/salsa.js';
 import { equalBytes } from '@noble/ciphers/utils.js';
-import { fromBase64, fromUtf8 } from '../bytes';
-import { digestOf } from './digest';
-import { KEY_BYTES, type SealedBody, type Wrap } from './format';
+import { fromUtf8 } from '../bytes';
+import { ciphertextIn, commitmentIn } from './body';
+import { commitmentTo, CONTENT_NONCE, wrapNonceOf } from './digest';
+import type { SealedBody } from './format';
 import type { PairKey } from './pair-key';
+import { openBox } from './secret-box';
+import { openVersion1 } from './version-1';
+import type { Wrap } from './wraps';
 
-function openBox(box: Uint8Array, nonce: Uint8Array, key: Uint8Array) {
-  try {
-    return xsalsa20poly1305(key, nonce).decrypt(box);
-  } catch {
-    // The library throws for a wrong tag, and for a nonce or a box of the wrong length.
-    return null;
-  }
+function openVersion2(body: Uint8Array, box: Uint8Array, pairKey: PairKey) {
+  const contentKey = openBox(box, wrapNonceOf(body), pairKey);
+  if (!contentKey || !equalBytes(commitmentTo(contentKey), commitmentIn(body))) return null;
+  return openBox(ciphertextIn(body), CONTENT_NONCE, contentKey);
 }
 
-/** The content as JSON text, or null unless the other holder of `pairKey` sealed exactly this header and body. */
-export function openEnvelope(body: SealedBody, wrap: Wrap, pairKey: PairKey): string | null {
-  const nonce = fromBase64(body.nonce);
-  const wrapped = openBox(fromBase64(wrap.box), nonce, pairKey);
-  if (!wrapped) return null;
-  const ciphertext = fromBase64(body.ciphertext);
-  if (!equalBytes(wrapped.subarray(KEY_BYTES), digestOf(body.header, ciphertext))) return null;
-  const padded = openBox(ciphertext, nonce, wrapped.subarray(0, KEY_BYTES));
+/** The content as JSON text, or null unless the other holder of `pairKey` sealed exactly this body. */
+export function openEnvelope({ header, body }: SealedBody, { box }: Wrap, pairKey: PairKey): string | null {
+  const padded = (header.version === 1 ? openVersion1 : openVersion2)(body, box, pairKey);
   return padded && fromUtf8(padded).trimEnd();
 }

@@ -1,39 +1,65 @@
-import { hsalsa } from '@noble/ciphers/salsa.js';
-import { u32 } from '@noble/ciphers/utils.js';
-import { concatBytes, hexToBytes } from '@noble/hashes/utils.js';
-import { fromBase64, toUtf8 } from '../bytes';
-import { nullIfInputIsBad } from '../web-crypto';
-import { KEY_BYTES } from './format';
+import { hkdf } from '@noble/hashes/hkdf.js';
+import { sha256 } from '@noble/hashes/sha2.js';
+import { concatBytes } from '@noble/hashes/utils.js';
+import { toUtf8 } from '../bytes';
+import type { SignedDayKey } from '../devices';
+import type { Kem } from '../kem';
+import { agree } from '../x25519';
+import { version1KeyOf } from './version-1';
+import { KEY_BYTES } from './wraps';
 
-/** What two day keys agree on. Equal to `nacl.box.before`, which is too slow on a phone. */
+/** What wraps from one day key to another are boxed under. It stays secret while either X25519 or ML-KEM holds. */
 export type PairKey = Uint8Array & { readonly brand: 'PairKey' };
 
-// WebCrypto takes a private X25519 key only as PKCS #8 (RFC 8410), which is this prefix and the key.
-const PKCS8_PREFIX = hexToBytes('302e020100300506032b656e04220420');
-const SIGMA = toUtf8('expand 32-byte k');
-
-export const importDaySecret = (subtle: SubtleCrypto, secretKey: Uint8Array) =>
-  subtle.importKey('pkcs8', concatBytes(PKCS8_PREFIX, secretKey), { name: 'X25519' }, false, ['deriveBits']);
-
-const BASE_POINT = Uint8Array.from({ length: KEY_BYTES }, (_, index) => (index === 0 ? 9 : 0));
-
-async function deriveShared(subtle: SubtleCrypto, ours: CryptoKey, theirPublicKey: BufferSource) {
-  const theirs = await subtle.importKey('raw', theirPublicKey, { name: 'X25519' }, true, []);
-  return subtle.deriveBits({ name: 'X25519', public: theirs }, ours, KEY_BYTES * 8);
+/** The public keys that a wrap is made for: a device's of one day, or a recovery phrase's. */
+export interface ReaderKey {
+  deviceId: string;
+  counter: number;
+  publicKey: string;
+  kemKeyId: string;
 }
 
-/** Rejects unless the platform can agree on a key. */
-export const proveX25519 = async (subtle: SubtleCrypto) =>
-  deriveShared(subtle, await importDaySecret(subtle, BASE_POINT), BASE_POINT);
+/** A reader's keys, with the secrets that open what is sealed to them. */
+export interface HeldKey extends ReaderKey {
+  secret: CryptoKey;
+  kemSeed: Uint8Array;
+}
 
-/** Gives null when their key is a low-order point, which would agree on all zeros. It rejects if the platform fails. */
-export async function agreePairKey(subtle: SubtleCrypto, ours: CryptoKey, theirPublicKey: string) {
-  const shared = await nullIfInputIsBad(
-    async () => deriveShared(subtle, ours, fromBase64(theirPublicKey)),
-    () => deriveShared(subtle, ours, BASE_POINT),
+type SenderKey = Pick<SignedDayKey, 'identityKey' | 'publicKey'>;
+
+/** Each side keeps this in place of the capsule, so it has the capsule mixed in. */
+const capsuleSecretOf = (secret: Uint8Array, capsule: Uint8Array) =>
+  sha256.create().update(secret).update(capsule).digest();
+
+export async function makeCapsule(kem: Kem, publicKey: Uint8Array) {
+  const made = await kem.encapsulate(publicKey);
+  return made && { capsule: made.capsule, secret: capsuleSecretOf(made.secret, made.capsule) };
+}
+
+export const openCapsule = async (kem: Kem, seed: Uint8Array, capsule: Uint8Array) =>
+  capsuleSecretOf(await kem.decapsulate(seed, capsule), capsule);
+
+function derive(agreed: Uint8Array | null, capsuleSecret: Uint8Array, from: SenderKey, to: ReaderKey) {
+  const parties = ['eme pair key', from.identityKey, from.publicKey, to.deviceId, to.publicKey, to.kemKeyId];
+  const info = toUtf8(JSON.stringify(parties));
+  return (
+    agreed && (hkdf(sha256, concatBytes(agreed, capsuleSecret), undefined, info, KEY_BYTES) as Uint8Array as PairKey)
   );
-  if (!shared) return null;
-  const key = new Uint8Array(KEY_BYTES);
-  hsalsa(u32(SIGMA), new Uint32Array(shared), new Uint32Array(4), u32(key));
-  return key as PairKey;
+}
+
+// Each of these gives null when the other side's X25519 key is not a usable one.
+
+export const pairKeyTo = async (
+  subtle: SubtleCrypto,
+  from: SenderKey & { secret: CryptoKey },
+  to: ReaderKey,
+  capsuleSecret: Uint8Array,
+) => derive(await agree(subtle, from.secret, to.publicKey), capsuleSecret, from, to);
+
+export const pairKeyFrom = async (subtle: SubtleCrypto, from: SenderKey, to: HeldKey, capsuleSecret: Uint8Array) =>
+  derive(await agree(subtle, to.secret, from.publicKey), capsuleSecret, from, to);
+
+export async function version1PairKeyFrom(subtle: SubtleCrypto, from: SenderKey, secret: CryptoKey) {
+  const agreed = await agree(subtle, secret, from.publicKey);
+  return agreed && (version1KeyOf(agreed) as Uint8Array as PairKey);
 }

@@ -19,16 +19,17 @@ const keptArchiveSchema = z.object({
   expiresAt: instantSchema,
   /** The device list of that time, by which the index's writer is checked. */
   entries: z.array(listEntrySchema),
-  /** The index, once for each recovery phrase that it was sealed to. */
-  deliveries: z.array(deliverySchema),
+  /** The index, by the id of each recovery phrase that it was sealed to. */
+  deliveries: z.record(idSchema, deliverySchema),
 });
-export type KeptArchive = z.infer<typeof keptArchiveSchema>;
+export type KeptArchive = z.input<typeof keptArchiveSchema>;
 
 export const keptArchivesEndpoint = defineEndpoint({
   method: 'GET',
   path: '/archive/kept',
   summary: "List the caller's archives from before the account started over",
   access: 'device',
+  packed: 'reply',
   input: z.object({}),
   reply: z.object({ items: z.array(keptArchiveSchema) }),
 });

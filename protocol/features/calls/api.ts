@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { base64Of } from '../../core/bytes';
 import { defineCommand, defineEndpoint, defineEvent } from '../../core/contract';
-import { signedDayKeySchema } from '../../core/devices';
+import { wholeDayKeySchema } from '../../core/devices';
 import { deliverySchema, envelopeSchema } from '../../core/envelope/format';
 import { idSchema, sequenceSchema } from '../../core/ids';
 import { callKindSchema, callSchema, callViewSchema, outcomeSchema } from './call';
@@ -19,7 +19,7 @@ export const joinCallCommand = defineCommand({
     /** The call being answered. If it is over, no new one starts. */
     callId: idSchema.optional(),
     participantId: idSchema,
-    key: signedDayKeySchema,
+    key: wholeDayKeySchema,
   }),
   reply: callViewSchema,
 });
@@ -47,6 +47,7 @@ export type RelayAccess = z.infer<typeof relayAccessCommand.reply>;
 /** The header's scope is the call's id, and the one wrap names the device that gets it. */
 export const signalCommand = defineCommand({
   type: 'call.signal',
+  isPacked: true,
   input: envelopeSchema({ contentBytes: MAX_SIGNAL_BYTES, devices: 1 }),
   reply: z.object({}),
 });

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { signedDayKeySchema } from '../../core/devices';
+import { wholeDayKeySchema } from '../../core/devices';
 import { idSchema, instantSchema, sequenceSchema } from '../../core/ids';
 import { HOUR, SECOND } from '../../core/time';
 
@@ -34,7 +34,7 @@ export const participantSchema = z.object({
   id: idSchema,
   /** A user's id, or for a guest their booking's. */
   personId: idSchema,
-  key: signedDayKeySchema,
+  key: wholeDayKeySchema,
 });
 export type Participant = z.infer<typeof participantSchema>;
 

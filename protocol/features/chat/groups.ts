@@ -39,6 +39,7 @@ export const addRevisionEndpoint = defineEndpoint({
   path: '/groups/:id/revisions',
   summary: 'Add a signed revision to a group, and with it the sealed profile. The first revision creates the group',
   access: 'device',
+  packed: 'request',
   input: z.object({
     id: idSchema,
     revision: signedRevisionSchema,

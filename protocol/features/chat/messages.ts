@@ -26,11 +26,7 @@ export const reactionEvent = defineEvent('reaction', deliverySchema);
 export const messageEditedEvent = defineEvent('message.edited', deliverySchema);
 export const pinEvent = defineEvent('message.pinned', deliverySchema);
 export const annotationEvent = defineEvent('annotation', deliverySchema);
-/** `inPlace` marks the copy that the server serves where the message itself stood. */
-export const messageDeletedEvent = defineEvent(
-  'message.deleted',
-  deliverySchema.extend({ inPlace: z.boolean().optional() }),
-);
+export const messageDeletedEvent = defineEvent('message.deleted', deliverySchema);
 
 /** The classes of envelope that a conversation's log takes, and the event that each becomes. */
 export const CHAT_EVENTS = {
@@ -68,7 +64,9 @@ export const signedDeletionEvent = defineEvent(
 /** Sending the same id again stores nothing, and gets the first reply. */
 export const sendCommand = defineCommand({
   type: 'message.send',
-  input: envelopeSchema({ contentBytes: MAX_CONTENT_BYTES, devices: MAX_GROUP_MEMBERS * MAX_SIGNED_IN_DEVICES }).extend(
+  isPacked: true,
+  input: envelopeSchema(
+    { contentBytes: MAX_CONTENT_BYTES, devices: MAX_GROUP_MEMBERS * MAX_SIGNED_IN_DEVICES },
     {
       /** With a deletion, the signature over `deletionStatementOf`. */
       signature: signatureSchema.optional(),

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { defineEndpoint, defineEvent } from '../../core/contract';
 import { MAX_SIGNED_IN_DEVICES } from '../../core/devices';
-import { deliverySchema, envelopeSchema, headerSchema } from '../../core/envelope/format';
+import { deliverySchema, envelopeSchema } from '../../core/envelope/format';
+import { headerSchema } from '../../core/envelope/header';
 import { idSchema, instantSchema, sequenceSchema } from '../../core/ids';
 import { DAY } from '../../core/time';
 import { MAX_CONTENT_BYTES } from './content';
@@ -22,6 +23,7 @@ export const sendRepairEndpoint = defineEndpoint({
   path: '/repairs',
   summary: "Put a sealed request or answer about a conversation in a fellow member's log, or in the caller's own",
   access: 'device',
+  packed: 'request',
   input: z.object({
     toId: idSchema,
     envelope: envelopeSchema({ contentBytes: 2 * MAX_REPAIR_BYTES, devices: MAX_SIGNED_IN_DEVICES }),

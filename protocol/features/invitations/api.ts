@@ -21,6 +21,7 @@ export const sendInvitationEnvelopeEndpoint = defineEndpoint({
   path: '/invitations',
   summary: "Put in someone's log a sealed use of their invitation link, or a sealed refusal of such a use",
   access: 'device',
+  packed: 'request',
   input: z.object({ toId: idSchema, envelope: envelopeSchema({ contentBytes: 1024, devices: MAX_SIGNED_IN_DEVICES }) }),
   reply: z.object({}),
 });

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { defineEndpoint } from '../../core/contract';
-import { deviceStatusSchema, MAX_DEVICE_NAME_CHARACTERS, signedDayKeySchema } from '../../core/devices';
+import { deviceStatusSchema, MAX_DEVICE_NAME_CHARACTERS } from '../../core/devices';
+import { headerSchema } from '../../core/envelope/header';
 import { idSchema, instantSchema } from '../../core/ids';
 import { RECOVERABLE_SLOTS } from '../../core/sealed-state';
 import { lineSchema } from '../../core/text';
@@ -64,5 +65,7 @@ export const takeRecoveryWrapsEndpoint = defineEndpoint({
   summary: "Give the calling device a recovery phrase's wraps of the settings and the archive's index",
   access: 'device',
   input: z.object({ recoveryId: idSchema }),
-  reply: z.object({ senderKeys: z.array(signedDayKeySchema).max(RECOVERABLE_SLOTS.length) }),
+  reply: z.object({
+    senders: z.array(headerSchema.pick({ senderKey: true, capsuleSet: true })).max(RECOVERABLE_SLOTS.length),
+  }),
 });

@@ -1,3 +1,4 @@
+import type { RawFrame } from '@eme/protocol/core/socket';
 import { SECOND } from '@eme/protocol/core/time';
 import type { Redis } from 'ioredis';
 import { newId } from '../random';
@@ -6,9 +7,11 @@ const BEAT_MS = SECOND;
 /** This many beats without a word from a server mean that it died, or that Redis is away. */
 const SILENT_BEATS = 10;
 const GOODBYE = 'goodbye';
+/** A message is its server's id, one of these, and then the frame. */
+const [TEXT, BYTES] = ['t', 'b'];
 
 export interface RelayListener {
-  onMessage: (topic: string, text: string) => void;
+  onMessage: (topic: string, frame: RawFrame) => void;
   /** Messages may have been lost. Every subscription should be ended, and made again. */
   onGap: () => void;
 }
@@ -34,11 +37,12 @@ export class Relay {
 
   async start({ onMessage, onGap }: RelayListener) {
     const { subscriber, prefix, serverId } = this;
-    subscriber.on('message', (channel: string, message: string) => {
-      const [from, text] = [message.slice(0, serverId.length), message.slice(serverId.length)];
+    subscriber.on('messageBuffer', (channel: Buffer, message: Buffer) => {
+      const [head, rest] = [message.toString('latin1', 0, serverId.length + 1), message.subarray(serverId.length + 1)];
+      const [from, topic] = [head.slice(0, -1), channel.toString().slice(prefix.length)];
       if (from === serverId) return;
-      if (channel !== prefix) onMessage(channel.slice(prefix.length), text);
-      else if (this.reportsLoss(from, text)) onGap();
+      if (topic) onMessage(topic, head.endsWith(BYTES) ? rest : rest.toString());
+      else if (this.reportsLoss(from, rest.toString())) onGap();
     });
     subscriber.on('ready', () => void this.subscribe('').then(onGap));
     await this.subscribe('');
@@ -46,8 +50,11 @@ export class Relay {
     this.beat();
   }
 
-  publish(topic: string, text: string) {
-    this.publisher.publish(this.prefix + topic, this.serverId + text).catch(() => topic && this.noteLoss());
+  publish(topic: string, frame: RawFrame) {
+    const { serverId } = this;
+    const message =
+      typeof frame === 'string' ? serverId + TEXT + frame : Buffer.concat([Buffer.from(serverId + BYTES), frame]);
+    this.publisher.publish(this.prefix + topic, message).catch(() => topic && this.noteLoss());
   }
 
   noteLoss() {
@@ -72,7 +79,7 @@ export class Relay {
   async stop() {
     clearInterval(this.heartbeat);
     this.publish('', `${this.losses}`);
-    await this.publisher.publish(this.prefix, this.serverId + GOODBYE).catch(ignore);
+    await this.publisher.publish(this.prefix, this.serverId + TEXT + GOODBYE).catch(ignore);
   }
 
   private reportsLoss(peerId: string, losses: string) {

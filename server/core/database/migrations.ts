@@ -1,5 +1,6 @@
 import type { Migration } from 'kysely';
 import { belongsTo, distinct, primary, required } from './columns';
+import { storeEnvelopesAsBytes } from './envelopes-as-bytes';
 
 const createAccountTables: Migration = {
   async up({ schema }) {
@@ -153,10 +154,37 @@ const createRuns: Migration = {
   },
 };
 
+const createCapsuleTables: Migration = {
+  async up({ schema }) {
+    await schema.alterTable('devices').addColumn('kemKeyId', 'text').execute();
+    await schema
+      .createTable('kemKeys')
+      .addColumn('deviceId', 'text', (column) => belongsTo('devices.id')(column).primaryKey())
+      .addColumn('id', 'text', required)
+      .addColumn('publicKey', 'blob', required)
+      .execute();
+    await schema.createIndex('kemKeysById').on('kemKeys').column('id').execute();
+    await schema
+      .createTable('capsules')
+      .addColumn('source', 'text', required)
+      .addColumn('toId', 'text', required)
+      .addColumn('week', 'bigint', required)
+      .addColumn('userId', 'text', belongsTo('users.id'))
+      .addColumn('capsule', 'blob', required)
+      .addPrimaryKeyConstraint('capsulesKey', ['source', 'toId', 'week'])
+      .execute();
+    await schema.createIndex('capsulesByReader').on('capsules').columns(['toId', 'week']).execute();
+    await schema.createIndex('capsulesByUser').on('capsules').column('userId').execute();
+  },
+};
+
 export const coreMigrations = {
   '001-accounts': createAccountTables,
   '002-logs': createLogTables,
   '003-states': createStateTables,
   '004-device-lists': createDeviceLists,
   '010-runs': createRuns,
+  '011-capsules': createCapsuleTables,
+  // It runs after the chat's migrations, so that an entry's large values are its last columns.
+  'envelopes-001': storeEnvelopesAsBytes,
 };

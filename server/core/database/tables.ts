@@ -48,6 +48,7 @@ export interface Tables {
     identityKey: string;
     publicKey: string;
     counter: number;
+    kemKeyId: string | null;
     signature: string;
     /** JSON: the day keys still in their grace period. */
     replacedKeys: string;
@@ -62,6 +63,10 @@ export interface Tables {
   };
   /** `list` is JSON: the account's checked `DeviceList`. Starting over replaces it. */
   deviceLists: { userId: string; list: string };
+  /** Each device's newest ML-KEM key. */
+  kemKeys: { deviceId: string; id: string; publicKey: Uint8Array };
+  /** `userId` is the account that it was made for. */
+  capsules: { source: string; toId: string; week: number; userId: string; capsule: Uint8Array };
   logs: { id: string; head: number };
   logReaders: { userId: string; logId: string; afterSeq: number; untilSeq: number | null };
   /** Where each log stood when a device was added. Nothing up to there was sealed for it. */
@@ -74,10 +79,12 @@ export interface Tables {
     senderId: string | null;
     messageId: string | null;
     bytes: number;
-    /** JSON: a sealed body, or the data of a plain event. */
+    /** JSON: the data of a plain event, or what a delivery has beside its body and wrap. */
     data: string;
-    /** JSON: a wrap or a skip for each device. Null for a plain event, which every reader gets. */
-    wraps: string | null;
+    /** An envelope's. It is null for a plain event, which every reader gets. */
+    body: Uint8Array | null;
+    /** A wrap or a skip for each device; see `storeWraps`. */
+    wraps: Uint8Array | null;
     /** When a disappearing message, or an entry about one, is erased. */
     expiresAt?: number | null;
     /** The id of the message that an edit changes. */
@@ -91,8 +98,8 @@ export interface Tables {
     revision: number;
     expiresAt: number | null;
     bytes: number;
-    body: string;
+    body: Uint8Array;
   };
   /** `opens` is 1 for a wrap and 0 for a skip. */
-  stateWraps: { ownerId: string; slot: string; deviceId: string; opens: number; wrap: string };
+  stateWraps: { ownerId: string; slot: string; deviceId: string; opens: number; wrap: Uint8Array };
 }

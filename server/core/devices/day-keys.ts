@@ -1,5 +1,5 @@
 import { DAY_KEY_GRACE_MS, type DeviceStatus } from '@eme/protocol/core/devices';
-import type { Skip, Wrap } from '@eme/protocol/core/envelope/format';
+import type { Skip, Wrap } from '@eme/protocol/core/envelope/wraps';
 import type { Tables } from '../database/tables';
 
 export type DeviceKeys = Pick<Tables['devices'], 'counter' | 'replacedKeys'> & { status: DeviceStatus };

@@ -15,11 +15,12 @@ export async function rosterOf(db: Database, userIds: string[]): Promise<Roster>
   const roster: Roster = Object.fromEntries(userIds.map((userId) => [userId, { devices: [], entries: [] }]));
   for (const some of chunk(userIds, ROWS_PER_STATEMENT)) {
     const devices = await currentDevices(db)
-      .select(['userId', 'identityKey', 'publicKey', 'counter', 'signature', 'status'])
+      .select(['userId', 'identityKey', 'publicKey', 'counter', 'kemKeyId', 'signature', 'status'])
       .where('userId', 'in', some)
       .orderBy('createdAt')
       .execute();
-    for (const { userId, ...device } of devices) roster[userId]?.devices.push(device);
+    for (const { userId, kemKeyId, ...device } of devices)
+      roster[userId]?.devices.push({ ...device, kemKeyId: kemKeyId ?? undefined });
     for (const { userId, list } of await db.selectFrom('deviceLists').selectAll().where('userId', 'in', some).execute())
       roster[userId]?.entries.push(...entriesInOrder(JSON.parse(list) as DeviceList));
   }

@@ -1,3 +1,4 @@
+import { fromBase64 } from '@eme/protocol/core/bytes';
 import {
   deviceIdOf,
   isDayKeyOf,
@@ -7,6 +8,7 @@ import {
   type registerDeviceEndpoint,
 } from '@eme/protocol/core/devices';
 import { Refusal } from '@eme/protocol/core/errors';
+import { kemKeyIdOf } from '@eme/protocol/core/kem';
 import type { z } from 'zod';
 import type { Context } from '../context';
 import { transact, type Work } from '../database/database';
@@ -14,6 +16,7 @@ import { groupCommits } from '../database/group-commit';
 import { lockLogs, startDeviceAtHeads } from '../logs/append';
 import { announceSignIns, endSessions, type Caller } from '../sessions';
 import { troubleOf } from '../trouble';
+import { eraseCapsulesFor, keepKemKey } from './capsules';
 import { withCurrentKeyReplaced } from './day-keys';
 import { wakeDevice, wakeIfAllDormant } from './dormancy';
 import { deviceListOf, listOwnDevices } from './queries';
@@ -21,14 +24,15 @@ import { deviceListOf, listOwnDevices } from './queries';
 type Registration = z.infer<typeof registerDeviceEndpoint.input>;
 
 export async function registerDevice(context: Context, caller: Caller, registration: Registration) {
-  const { dayKey, proof, oldestHeld } = registration;
+  const { dayKey, kemKey, proof, oldestHeld } = registration;
   const deviceId = deviceIdOf(dayKey.identityKey);
   if (caller.deviceId && caller.deviceId !== deviceId) throw new Refusal('forbidden');
   const checks = await Promise.all([
     isDayKeyOf(crypto.subtle, caller.userId, dayKey),
     isSignedBy(crypto.subtle, dayKey.identityKey, proof, possessionStatement(caller.sessionId)),
   ]);
-  if (checks.includes(false)) throw new Refusal('bad_signature');
+  if (checks.includes(false) || dayKey.kemKeyId !== (kemKey && kemKeyIdOf(fromBase64(kemKey))))
+    throw new Refusal('bad_signature');
 
   const now = context.now();
   await transact(context.db, async (work) => {
@@ -37,8 +41,12 @@ export async function registerDevice(context: Context, caller: Caller, registrat
     if (known && (known.retiredAt || known.userId !== caller.userId)) throw new Refusal('device_retired');
     if (!known) await addDevice(context, work, caller.userId, registration);
     else if (dayKey.counter > known.counter) {
-      const replacement = { ...dayKey, replacedKeys: withCurrentKeyReplaced(known, oldestHeld, now) };
+      const replacement = { kemKeyId: null, ...dayKey, replacedKeys: withCurrentKeyReplaced(known, oldestHeld, now) };
       await work.db.updateTable('devices').set(replacement).where('id', '=', deviceId).execute();
+    }
+    if (dayKey.counter > (known?.counter ?? -1)) {
+      if (kemKey) await keepKemKey(work, deviceId, kemKey);
+      await eraseCapsulesFor(work, deviceId, oldestHeld);
     }
     if (known?.status === 'dormant') await wakeDevice(context, work, known);
     if (caller.deviceId) return;
@@ -88,6 +96,8 @@ export async function retireDevice(
     .executeTakeFirst();
   if (!retired) return;
   await work.db.deleteFrom('stateWraps').where('deviceId', '=', deviceId).execute();
+  await work.db.deleteFrom('kemKeys').where('deviceId', '=', deviceId).execute();
+  await eraseCapsulesFor(work, deviceId);
   await work.db.deleteFrom('deviceStarts').where('deviceId', '=', deviceId).execute();
   await endSessions(context, work, 'deviceId', deviceId);
   await wakeIfAllDormant(work, userId);

@@ -1,4 +1,5 @@
-import { problemOf } from '@eme/protocol/core/errors';
+import { PACKED_TYPE, unpack } from '@eme/protocol/core/bytes';
+import { problemOf, Refusal } from '@eme/protocol/core/errors';
 import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
 import fastifyStatic from '@fastify/static';
@@ -41,6 +42,15 @@ export async function createHttpApp({ settings, log }: Context, webRoot: string 
   });
   // Left unread, for the route to stream.
   app.addContentTypeParser('application/octet-stream', (_request, _payload, done) => done(null));
+  app.addContentTypeParser(PACKED_TYPE, { parseAs: 'buffer' }, (_request, body: Buffer, done) => {
+    let value: unknown;
+    try {
+      value = unpack(body);
+    } catch {
+      return done(new Refusal('invalid', { detail: 'The body is not MessagePack' }));
+    }
+    done(null, value);
+  });
   app.setNotFoundHandler((_request, reply) => sendProblem(reply, problemOf('not_found')));
 
   await app.register(helmet, {

@@ -1,3 +1,4 @@
+import { PACKED_TYPE } from '@eme/protocol/core/bytes';
 import { hasBody, pathParametersOf, type Endpoint } from '@eme/protocol/core/contract';
 import { problemSchema } from '@eme/protocol/core/errors';
 import { z } from 'zod';
@@ -13,7 +14,9 @@ function operationOf(endpoint: Endpoint) {
   const parameters = fields.filter(([name]) => inPath.includes(name) || !hasBody(endpoint));
   const body = z.object(Object.fromEntries(fields.filter((field) => !parameters.includes(field))));
   const contentOf = (side: Endpoint['raw'], schema: z.ZodType) =>
-    endpoint.raw === side ? BYTES : { 'application/json': { schema: jsonSchemaOf(schema) } };
+    endpoint.raw === side
+      ? BYTES
+      : { [endpoint.packed === side ? PACKED_TYPE : 'application/json']: { schema: jsonSchemaOf(schema) } };
   return {
     summary: endpoint.summary,
     security: endpoint.access === 'public' ? [] : [{ bearer: [] }],

@@ -1,3 +1,4 @@
+import { pack, PACKED_TYPE } from '@eme/protocol/core/bytes';
 import { hasBody, type Access, type Endpoint } from '@eme/protocol/core/contract';
 import { parseOrRefuse, Refusal } from '@eme/protocol/core/errors';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
@@ -52,10 +53,12 @@ export class Router {
       onRequest: async (request) => void callers.set(request, await this.identify(request, endpoint.access)),
       handler: async (request, reply) => {
         const given = hasBody(endpoint) ? (request.body ?? {}) : request.query;
-        if (typeof given !== 'object' || Array.isArray(given)) throw new Refusal('invalid');
+        if (typeof given !== 'object' || Array.isArray(given) || ArrayBuffer.isView(given))
+          throw new Refusal('invalid');
         const input = parseOrRefuse(endpoint.input, { ...given, ...(request.params as object) });
         reply.status(endpoint.status ?? 200).header('cache-control', 'no-store');
-        return handle(input, callers.get(request) as CallerFor[Who], { request, reply });
+        const result = await handle(input, callers.get(request) as CallerFor[Who], { request, reply });
+        return endpoint.packed === 'reply' ? reply.type(PACKED_TYPE).send(pack(result)) : result;
       },
     });
   }

@@ -86,9 +86,6 @@ export async function insertEntries({ db }: Work, entries: StoredEntry[]) {
     .execute();
 }
 
-export const entryFrameOf = ({ type, logId, seq, at }: StoredEntry, dataJson: string) =>
-  `{"type":"${type}","logId":"${logId}","seq":${seq},"at":${at},"data":${dataJson}}`;
-
 /** Appends an event that every reader of the log may see, and tells those who are connected. */
 export async function appendEvent<Data extends z.ZodType>(
   context: Context,
@@ -99,7 +96,7 @@ export async function appendEvent<Data extends z.ZodType>(
 ) {
   const seq = ((await lockLogs(work, [logId])).get(logId) ?? 0) + 1;
   const json = JSON.stringify(data);
-  const unsealed = { senderId: null, messageId: null, wraps: null };
+  const unsealed = { senderId: null, messageId: null, body: null, wraps: null };
   const entry = { logId, seq, at: context.now(), type: event.type, bytes: json.length, data: json, ...unsealed };
   await insertEntries(work, [entry]);
   const readers = await work.db
@@ -108,6 +105,6 @@ export async function appendEvent<Data extends z.ZodType>(
     .where('logId', '=', logId)
     .where('untilSeq', 'is', null)
     .execute();
-  const frame = entryFrameOf(entry, json);
+  const frame = JSON.stringify({ type: event.type, logId, seq, at: entry.at, data });
   work.afterCommit(() => readers.forEach(({ userId }) => context.fanOut.toUser(userId, frame)));
 }

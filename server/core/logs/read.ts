@@ -1,9 +1,9 @@
-import type { Skip, Wrap } from '@eme/protocol/core/envelope/format';
 import { LOGS_PER_PAGE, type LogEntry } from '@eme/protocol/core/logs';
 import type { Database } from '../database/database';
 import { pageOf } from '../paging';
 import type { DeviceCaller } from '../sessions';
 import type { StoredEntry } from './append';
+import { selectWrap, wrapBytesFor } from './stored-wraps';
 
 // One reply is small enough for a device to apply without freezing.
 const ENTRIES_PER_REPLY = 500;
@@ -33,10 +33,12 @@ export async function listLogs(db: Database, caller: DeviceCaller, after = '') {
   return pageOf(logs, LOGS_PER_PAGE, (log) => log.logId);
 }
 
-function entryFor(deviceId: string, { type, logId, seq, at, data, wraps }: StoredEntry): LogEntry[] {
-  if (wraps === null) return [{ type, logId, seq, at, data: JSON.parse(data) }];
-  const wrap = (JSON.parse(wraps) as (Wrap | Skip)[]).find((candidate) => candidate.deviceId === deviceId);
-  return wrap ? [{ type, logId, seq, at, data: { ...(JSON.parse(data) as object), wrap } }] : [];
+type EntryRow = Pick<StoredEntry, 'type' | 'logId' | 'seq' | 'at' | 'data' | 'body'> & { wrap: Uint8Array | null };
+
+function entryFrom({ data, body, wrap, ...place }: EntryRow): LogEntry[] {
+  if (!body) return [{ ...place, data: JSON.parse(data) }];
+  if (!wrap) return [];
+  return [{ ...place, data: { ...(JSON.parse(data) as object), body, wrap: wrap.subarray(0, wrapBytesFor(body)) } }];
 }
 
 /** A log that the caller may not read is left out, exactly like one that does not exist. */
@@ -65,8 +67,17 @@ export async function readLogs(db: Database, caller: DeviceCaller, cursors: { lo
     });
     const more = fitting.length < sizes.length;
     const reached = more ? (fitting.at(-1)?.seq ?? after) : head;
-    const rows = fitting.length > 0 ? await unread.selectAll().where('seq', '<=', reached).execute() : [];
-    logs.push({ logId, entries: rows.flatMap((row) => entryFor(caller.deviceId, row)), reached, more });
+    const whole = unread.select([
+      'type',
+      'logId',
+      'seq',
+      'at',
+      'data',
+      'body',
+      selectWrap(db, caller.deviceId).as('wrap'),
+    ]);
+    const rows = fitting.length > 0 ? await whole.where('seq', '<=', reached).execute() : [];
+    logs.push({ logId, entries: rows.flatMap(entryFrom), reached, more });
   }
   return logs;
 }

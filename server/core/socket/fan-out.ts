@@ -1,5 +1,5 @@
 import type { ServerEvent } from '@eme/protocol/core/contract';
-import { CLOSE_SIGNED_OUT } from '@eme/protocol/core/socket';
+import { CLOSE_SIGNED_OUT, type RawFrame } from '@eme/protocol/core/socket';
 import type { WebSocket } from 'ws';
 import type { z } from 'zod';
 import type { Relay } from '../cluster/relay';
@@ -14,7 +14,7 @@ export function dropIfStalled(socket: WebSocket) {
   return isStalled;
 }
 
-export function sendFrame(socket: WebSocket, frame: string) {
+export function sendFrame(socket: WebSocket, frame: RawFrame) {
   if (!dropIfStalled(socket)) socket.send(frame);
 }
 
@@ -34,7 +34,7 @@ export class FanOut {
   /** A topic is a device's id or a user's. */
   async join(relay: Relay) {
     this.relay = relay;
-    await relay.start({ onMessage: (topic, text) => this.deliver(topic, text), onGap: () => this.dropAll() });
+    await relay.start({ onMessage: (topic, frame) => this.deliver(topic, frame), onGap: () => this.dropAll() });
   }
 
   get connections() {
@@ -67,11 +67,11 @@ export class FanOut {
     return new Set(deviceIds.filter((deviceId, index) => this.sockets.has(deviceId) || elsewhere?.[index]));
   }
 
-  toDevice(deviceId: string, frame: string) {
+  toDevice(deviceId: string, frame: RawFrame) {
     this.deliverEverywhere(deviceId, frame);
   }
 
-  toUser(userId: string, frame: string) {
+  toUser(userId: string, frame: RawFrame) {
     this.deliverEverywhere(userId, frame);
   }
 
@@ -95,17 +95,17 @@ export class FanOut {
     for (const socket of this.sockets.values()) socket.terminate();
   }
 
-  private deliverEverywhere(topic: string, text: string) {
-    this.deliver(topic, text);
-    this.relay?.publish(topic, text);
+  private deliverEverywhere(topic: string, frame: RawFrame) {
+    this.deliver(topic, frame);
+    this.relay?.publish(topic, frame);
   }
 
-  private deliver(topic: string, text: string) {
+  private deliver(topic: string, frame: RawFrame) {
     for (const deviceId of this.devicesOfUser.get(topic) ?? [topic]) {
       const socket = this.sockets.get(deviceId);
-      if (text === SIGNED_OUT) socket?.close(CLOSE_SIGNED_OUT);
-      else if (text === MOVED) socket?.terminate();
-      else if (socket) sendFrame(socket, text);
+      if (frame === SIGNED_OUT) socket?.close(CLOSE_SIGNED_OUT);
+      else if (frame === MOVED) socket?.terminate();
+      else if (socket) sendFrame(socket, frame);
     }
   }
 }

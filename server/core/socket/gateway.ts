@@ -6,14 +6,16 @@ import {
   MAX_FRAME_BYTES,
   pingCommand,
   PROTOCOL_VERSION,
+  readFrame,
   REQUEST_TIMEOUT_MS,
   SOCKET_PATH,
   versionedSchema,
   socketCheckEvent,
+  type RawFrame,
 } from '@eme/protocol/core/socket';
 import websocket from '@fastify/websocket';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
-import type { RawData, WebSocket } from 'ws';
+import type { WebSocket } from 'ws';
 import type { Context, Registries } from '../context';
 import { problemFor } from '../http/problems';
 import { Runs } from '../runs';
@@ -26,11 +28,11 @@ const CHECK_FRAME = JSON.stringify({ type: socketCheckEvent.type, data: {} });
 const CHECK_ANSWER_MS = 2 * REQUEST_TIMEOUT_MS;
 const CLOSE_POLICY = 1008;
 
-function parseFrame(raw: RawData) {
+function parseFrame(raw: RawFrame) {
   try {
-    return parseOrRefuse(clientFrameSchema, JSON.parse((raw as Buffer).toString()));
+    return parseOrRefuse(clientFrameSchema, readFrame(raw));
   } catch {
-    throw new Refusal('invalid', { detail: 'A frame is a JSON object with type, ref and data' });
+    throw new Refusal('invalid', { detail: 'A frame is a JSON or MessagePack object with type, ref and data' });
   }
 }
 
@@ -63,7 +65,7 @@ export function serveCommands(
       return greeting.reply;
     }
 
-    async function answer(raw: RawData) {
+    async function answer(raw: RawFrame) {
       // A socket that was signed out can still deliver frames until it has closed.
       if (socket.readyState !== socket.OPEN) return;
       let ref: number | undefined;
@@ -80,7 +82,7 @@ export function serveCommands(
     }
 
     allow(socket, REQUEST_TIMEOUT_MS, 'drop');
-    socket.on('message', (raw) => void answer(raw));
+    socket.on('message', (raw: Buffer, isBinary) => void answer(isBinary ? raw : raw.toString()));
     // ws answers each with a pong, whether or not the other end is reading.
     socket.on('ping', () => dropIfStalled(socket));
     socket.on('close', () => {

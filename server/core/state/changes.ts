@@ -1,9 +1,8 @@
 import { unique } from '@eme/protocol/core/collections';
 import { digestTextOf } from '@eme/protocol/core/envelope/digest';
-import type { Delivery, SealedBody } from '@eme/protocol/core/envelope/format';
-import { RECOVERABLE_SLOTS, type StateUpdate, type StateVersion } from '@eme/protocol/core/sealed-state';
+import { RECOVERABLE_SLOTS, type stateUpdateSchema, type StateVersion } from '@eme/protocol/core/sealed-state';
+import type { z } from 'zod';
 import type { Context } from '../context';
-import { deliveryJsonOf } from '../envelopes';
 
 const UPDATES_PER_REPLY = 500;
 const BYTES_PER_REPLY = 4 * 1024 * 1024;
@@ -26,7 +25,7 @@ export async function stateChanges({ db, now }: Context, deviceId: string, class
     (await addressed.select('bytes').orderBy('revision').execute()).map((version) => [keyOf(version), version]),
   );
   const held = new Map(known.map((version) => [keyOf(version), version.revision]));
-  const updates: StateUpdate[] = known
+  const updates: z.input<typeof stateUpdateSchema>[] = known
     .filter((version) => !current.has(keyOf(version)))
     .map((version) => ({ ...version, revision: version.revision + 1, delivery: null }));
 
@@ -44,7 +43,7 @@ export async function stateChanges({ db, now }: Context, deviceId: string, class
       .execute();
     const wanted = new Set(page.map(keyOf));
     for (const { body, wrap, ...version } of rows.filter((row) => wanted.has(keyOf(row)))) {
-      updates.push({ ...version, delivery: JSON.parse(deliveryJsonOf(body, wrap)) as Delivery });
+      updates.push({ ...version, delivery: { body, wrap } });
     }
   }
   return { updates, more: changed.length > page.length };
@@ -53,5 +52,5 @@ export async function stateChanges({ db, now }: Context, deviceId: string, class
 export async function recoverableDigestsOf({ db }: Context, ownerId: string) {
   const own = db.selectFrom('states').select('body').where('ownerId', '=', ownerId);
   const rows = await own.where('slot', 'in', RECOVERABLE_SLOTS).execute();
-  return rows.map(({ body }) => digestTextOf(JSON.parse(body) as SealedBody));
+  return rows.map(digestTextOf);
 }

@@ -1,5 +1,5 @@
 import type { ServerEvent } from '@eme/protocol/core/contract';
-import type { EnvelopeHeader } from '@eme/protocol/core/envelope/format';
+import type { EnvelopeHeader } from '@eme/protocol/core/envelope/header';
 import { Refusal } from '@eme/protocol/core/errors';
 import {
   MAX_SETTINGS_BYTES,

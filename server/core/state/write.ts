@@ -1,6 +1,9 @@
+import { pack } from '@eme/protocol/core/bytes';
 import { chunk, unique } from '@eme/protocol/core/collections';
-import type { Envelope, Skip, Wrap } from '@eme/protocol/core/envelope/format';
 import { phraseIdsOf } from '@eme/protocol/core/device-list/list';
+import { ciphertextIn } from '@eme/protocol/core/envelope/body';
+import type { Envelope, packDelivery } from '@eme/protocol/core/envelope/format';
+import { TAG_BYTES, writeWrap, type Skip, type Wrap } from '@eme/protocol/core/envelope/wraps';
 import { Refusal } from '@eme/protocol/core/errors';
 import {
   classOfSlot,
@@ -13,19 +16,18 @@ import {
 import type { z } from 'zod';
 import type { Context } from '../context';
 import { ROWS_PER_STATEMENT, transact, type Work } from '../database/database';
+import { requireCapsules } from '../devices/capsules';
 import { isCovered } from '../devices/day-keys';
 import { currentDevices, deviceListOf, rosterOf } from '../devices/queries';
-import { bodyJsonOf, checkSender, deliveryJsonOf, wrapsByDevice } from '../envelopes';
+import { checkSender, wrapsByDevice } from '../envelopes';
 import { lockLogs } from '../logs/append';
 import type { DeviceCaller } from '../sessions';
 import type { AddressedDevice, StateRules } from './rules';
 
 type WriteRequest = z.infer<typeof writeStateEndpoint.input>;
 
-const TAG_BYTES = 16;
-
-const frameOf = (rules: StateRules, version: StateVersion, deliveryJson = 'null') =>
-  `{"type":"${rules.event.type}","data":${JSON.stringify(version).slice(0, -1)},"delivery":${deliveryJson}}}`;
+const frameOf = (rules: StateRules, version: StateVersion, delivery: ReturnType<typeof packDelivery> | null = null) =>
+  pack({ type: rules.event.type, data: { ...version, delivery } });
 
 /** One above the value's own revision: enough to outrank it, and below whatever is written next. */
 const goneFrameOf = (rules: StateRules, { ownerId, slot, revision }: StateVersion) =>
@@ -41,7 +43,7 @@ function checkEnvelope(envelope: Envelope, { slot, replaces }: WriteRequest, rul
       detail: 'The header needs the slot, its class, a higher revision, and a deadline if the class has them',
     });
   }
-  if (Buffer.byteLength(envelope.ciphertext, 'base64') > rules.maxBytes + TAG_BYTES) throw new Refusal('too_large');
+  if (ciphertextIn(envelope.body).length > rules.maxBytes + TAG_BYTES) throw new Refusal('too_large');
   const latest = now + CLOCK_SLACK_MS;
   const isDeadlineWrong =
     expiresAt !== undefined && (expiresAt <= now || expiresAt > latest + (rules.maxLifetimeMs ?? 0));
@@ -125,18 +127,23 @@ export function writeState(context: Context, rules: StateRules, caller: DeviceCa
     if (envelope) {
       const { id, revision = 0, expiresAt } = envelope.header;
       const version = { ownerId, slot, revision };
-      const body = bodyJsonOf(envelope);
+      const { body } = envelope;
       const wraps = wrapsByDevice(envelope);
       const rows = [...devices, ...(await addressedPhrases(work, envelope))].map((device) => {
         const wrap = wraps.get(device.id) as Wrap | Skip;
-        return { ownerId, slot, deviceId: device.id, wrap: JSON.stringify(wrap), opens: Number('box' in wrap) };
+        return { ownerId, slot, deviceId: device.id, wrap: writeWrap(wrap), opens: Number('box' in wrap) };
       });
+      await requireCapsules(
+        db,
+        envelope,
+        rows.map(({ deviceId }) => deviceId),
+      );
       await db
         .insertInto('states')
         .values({ ...version, class: classOfSlot(slot), id, expiresAt, bytes: body.length, body })
         .execute();
       for (const some of chunk(rows, ROWS_PER_STATEMENT)) await db.insertInto('stateWraps').values(some).execute();
-      for (const { deviceId, wrap } of rows) frames.set(deviceId, frameOf(rules, version, deliveryJsonOf(body, wrap)));
+      for (const { deviceId, wrap } of rows) frames.set(deviceId, frameOf(rules, version, { body, wrap }));
     }
     frames.delete(caller.deviceId);
     work.afterCommit(() => frames.forEach((frame, deviceId) => context.fanOut.toDevice(deviceId, frame)));

@@ -1,9 +1,9 @@
+import { pack, unpack } from '@eme/protocol/core/bytes';
 import { entriesInOrder, phraseIdsOf } from '@eme/protocol/core/device-list/list';
 import { ARCHIVE_SLOT, KEPT_ARCHIVE_MS, type KeptArchive } from '@eme/protocol/features/archive/api';
 import type { Context } from '../../core/context';
 import type { Work } from '../../core/database/database';
 import { deviceListOf } from '../../core/devices/queries';
-import { deliveryJsonOf } from '../../core/envelopes';
 import { newId } from '../../core/random';
 
 type Contents = Pick<KeptArchive, 'entries' | 'deliveries'>;
@@ -18,7 +18,7 @@ export async function keepArchive({ now }: Context, { db }: Work, ownerId: strin
     .innerJoin('stateWraps', (join) =>
       join.onRef('states.ownerId', '=', 'stateWraps.ownerId').onRef('states.slot', '=', 'stateWraps.slot'),
     )
-    .select(['body', 'wrap'])
+    .select(['deviceId', 'body', 'wrap'])
     .where('states.ownerId', '=', ownerId)
     .where('states.slot', '=', ARCHIVE_SLOT)
     .where('deviceId', 'in', phraseIds)
@@ -26,8 +26,8 @@ export async function keepArchive({ now }: Context, { db }: Work, ownerId: strin
   if (sealed.length === 0) return;
 
   const [id, expiresAt] = [newId(), now() + KEPT_ARCHIVE_MS];
-  const deliveries = sealed.map(({ body, wrap }) => JSON.parse(deliveryJsonOf(body, wrap)) as unknown);
-  const contents = JSON.stringify({ entries: entriesInOrder(list), deliveries });
+  const deliveries = Object.fromEntries(sealed.map(({ deviceId, ...delivery }) => [deviceId, delivery]));
+  const contents = pack({ entries: entriesInOrder(list), deliveries });
   await db.insertInto('keptArchives').values({ id, ownerId, contents, expiresAt }).execute();
   await db
     .updateTable('media')
@@ -44,7 +44,7 @@ export async function listKeptArchives({ db, now }: Context, ownerId: string): P
     .where('ownerId', '=', ownerId)
     .where('expiresAt', '>', now())
     .execute();
-  return kept.map(({ contents, ...rest }) => ({ ...rest, ...(JSON.parse(contents) as Contents) }));
+  return kept.map(({ contents, ...rest }) => ({ ...rest, ...(unpack(contents) as Contents) }));
 }
 
 export async function sweepKeptArchives({ db, now }: Context) {

@@ -3,8 +3,8 @@ import { belongsTo, primary, required } from '../../core/database/columns';
 
 declare module '../../core/database/tables' {
   interface Tables {
-    /** The index of an archive from before its owner started over. `contents` is JSON, as the API gives it. */
-    keptArchives: { id: string; ownerId: string; contents: string; expiresAt: number };
+    /** The index of an archive from before its owner started over. `contents` is packed, as the API gives it. */
+    keptArchives: { id: string; ownerId: string; contents: Uint8Array; expiresAt: number };
   }
 }
 
@@ -15,7 +15,7 @@ export const archiveMigrations: Record<string, Migration> = {
         .createTable('keptArchives')
         .addColumn('id', 'text', primary)
         .addColumn('ownerId', 'text', belongsTo('users.id'))
-        .addColumn('contents', 'text', required)
+        .addColumn('contents', 'blob', required)
         .addColumn('expiresAt', 'bigint', required)
         .execute();
       await schema.createIndex('keptArchivesByOwner').on('keptArchives').column('ownerId').execute();

@@ -1,4 +1,4 @@
-import type { Skip } from '@eme/protocol/core/envelope/format';
+import { writeWrap } from '@eme/protocol/core/envelope/wraps';
 import { Refusal } from '@eme/protocol/core/errors';
 import {
   BLURB_CLASS,
@@ -15,7 +15,6 @@ import { requireOwnDevices, type StateRules } from '../../core/state/rules';
 
 /** Lists a device as skipped for whatever another one was given, so that it hears when any of that changes or ends. */
 function addressAlike({ db }: Work, deviceId: string, likeDeviceId: string) {
-  const skip: Skip = { deviceId, reason: 'unapproved' };
   const given = db
     .selectFrom('stateWraps')
     .innerJoin('states', (join) =>
@@ -26,7 +25,7 @@ function addressAlike({ db }: Work, deviceId: string, likeDeviceId: string) {
       'states.slot',
       row.val(deviceId).as('deviceId'),
       row.lit(0).as('opens'),
-      row.val(JSON.stringify(skip)).as('wrap'),
+      row.val(writeWrap({ reason: 'unapproved' })).as('wrap'),
     ])
     .where('deviceId', '=', likeDeviceId)
     .where('class', 'in', [BLURB_CLASS, MOOD_SLOT, RESPONSE_CLASS, SEEN_CLASS]);

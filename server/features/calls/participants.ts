@@ -1,4 +1,4 @@
-import type { SignedDayKey } from '@eme/protocol/core/devices';
+import type { WholeDayKey } from '@eme/protocol/core/devices';
 import {
   RING_MS,
   PARTICIPANT_TIMEOUT_MS,
@@ -53,7 +53,7 @@ function outcomeOf({ answeredAt }: StoredCall, participants: StoredParticipant[]
 export const shownParticipant = ({ seatId, personId, key }: StoredParticipant): Participant => ({
   id: seatId as string,
   personId,
-  key: JSON.parse(key as string) as SignedDayKey,
+  key: JSON.parse(key as string) as WholeDayKey,
 });
 
 export function viewOf(stored: StoredCall, participants: StoredParticipant[], personId?: string): CallView {

@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
+import { pack } from '@eme/protocol/core/bytes';
 import { deviceIdOf } from '@eme/protocol/core/devices';
-import type { Envelope } from '@eme/protocol/core/envelope/format';
+import { packDelivery, type Envelope } from '@eme/protocol/core/envelope/format';
 import { Refusal } from '@eme/protocol/core/errors';
 import { timedId } from '@eme/protocol/core/ids';
 import { callCheckEvent, callSignalEvent, type Joining } from '@eme/protocol/features/calls/api';
@@ -142,14 +143,14 @@ export async function peersOf(db: Database, callId: string, { deviceId }: Device
 
 export async function relaySignal({ db, fanOut }: Context, envelope: Envelope, caller: DeviceCaller) {
   checkSender(envelope, caller);
-  const { header, nonce, ciphertext, wraps } = envelope;
+  const { header, body, wraps } = envelope;
   if (header.class !== SIGNAL_CLASS) throw new Refusal('invalid', { fields: { 'header.class': 'unknown' } });
   const [wrap] = wraps;
   const peer = (await peersOf(db, header.scope, caller)).find(
     ({ key }) => deviceIdOf(key.identityKey) === wrap?.deviceId,
   );
   if (!peer || !wrap) throw new Refusal('not_found');
-  fanOut.tell([peer.personId], callSignalEvent, { header, nonce, ciphertext, wrap });
+  fanOut.toDevice(wrap.deviceId, pack({ type: callSignalEvent.type, data: packDelivery({ body, wrap }) }));
 }
 
 /** Ends rings and participants whose time is up, and asks the rest whether they are still there. */

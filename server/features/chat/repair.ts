@@ -1,4 +1,5 @@
-import type { Envelope, SealedBody } from '@eme/protocol/core/envelope/format';
+import { headerIn } from '@eme/protocol/core/envelope/body';
+import type { Envelope } from '@eme/protocol/core/envelope/format';
 import { Refusal } from '@eme/protocol/core/errors';
 import { CHAT_EVENTS } from '@eme/protocol/features/chat/messages';
 import {
@@ -14,6 +15,7 @@ import { transact, type Database } from '../../core/database/database';
 import { deviceListOf } from '../../core/devices/queries';
 import { checkSender } from '../../core/envelopes';
 import { appendEnvelope } from '../../core/logs/append-envelope';
+import { placeOfWrap } from '../../core/logs/stored-wraps';
 import type { DeviceCaller } from '../../core/sessions';
 import { hasDeclined, memberships } from './membership';
 
@@ -66,7 +68,7 @@ export async function listEarlierEntries(
     if (!reader) continue;
     const rows = await db
       .selectFrom('entries')
-      .select(['seq', 'at', 'data'])
+      .select(['seq', 'at', 'body'])
       .where('logId', '=', id)
       .where('type', 'in', CHAT_TYPES)
       .where('at', '>=', since)
@@ -82,15 +84,15 @@ export async function listEarlierEntries(
             device.or([device('retiredAt', 'is', null), device('retiredAt', '>', device.ref('entries.at'))]),
           );
         return entry.or([
-          ...devices.map((device) => entry('wraps', 'like', `%${device.id}%`)),
+          ...devices.map((device) => entry(placeOfWrap(db, device.id), '>', 0)),
           entry.not(entry.exists(devicesThen)),
         ]);
       })
       .orderBy('seq', 'desc')
       .limit(room + 1)
       .execute();
-    const entries = rows.slice(0, room).map(({ seq, at, data }) => {
-      const { header } = JSON.parse(data) as SealedBody;
+    const entries = rows.slice(0, room).map(({ seq, at, body }) => {
+      const header = headerIn(body as Uint8Array);
       const addressed = header.firstAddressed ?? header.addressed;
       const { class: name, senderId, target, expiresAt } = header;
       return { seq, at, class: name, id: header.id, senderId, target, expiresAt, addressed };

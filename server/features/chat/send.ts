@@ -1,5 +1,6 @@
 import { groupBy, unique } from '@eme/protocol/core/collections';
-import type { Envelope, Skip, Wrap } from '@eme/protocol/core/envelope/format';
+import type { Envelope } from '@eme/protocol/core/envelope/format';
+import type { Skip, Wrap } from '@eme/protocol/core/envelope/wraps';
 import { Refusal } from '@eme/protocol/core/errors';
 import { CHAT_EVENTS, hasTarget, isChatClass, MAX_MESSAGES_UNTIL_ACCEPTED } from '@eme/protocol/features/chat/messages';
 import type { Context } from '../../core/context';
@@ -7,8 +8,9 @@ import type { Database, Work } from '../../core/database/database';
 import { groupCommits } from '../../core/database/group-commit';
 import { isCovered, type DeviceKeys } from '../../core/devices/day-keys';
 import { rosterOf } from '../../core/devices/queries';
-import { bodyJsonOf, checkSender, deliveryJsonOf, spendOnEnvelope, wrapsByDevice } from '../../core/envelopes';
-import { entryFrameOf, insertEntries, lockLogs, type StoredEntry } from '../../core/logs/append';
+import { checkSender, spendOnEnvelope, wrapsByDevice } from '../../core/envelopes';
+import { insertEntries, lockLogs, type StoredEntry } from '../../core/logs/append';
+import { sealedEntryOf } from '../../core/logs/append-envelope';
 import { requireListed, type DeviceCaller } from '../../core/sessions';
 import { claimMedia } from '../media/claims';
 import { hasAccepted, hasDeclined, memberships } from './membership';
@@ -118,7 +120,7 @@ async function commitSends(context: Context, work: Work, sends: Send[]): Promise
 
   async function admit(send: Send): Promise<Committed | Refusal> {
     const { caller, envelope, type } = send;
-    const { scope: logId, id: messageId, senderId, target: targetId, class: name, expiresAt } = envelope.header;
+    const { scope: logId, id: messageId, senderId, target: targetId, class: name } = envelope.header;
     const key = repeatKey(logId, senderId, messageId);
     const earlier = stored.get(key);
     if (earlier) return { entry: earlier };
@@ -134,29 +136,22 @@ async function commitSends(context: Context, work: Work, sends: Send[]): Promise
       return new Refusal('media_missing');
 
     // A declined sender is numbered and acknowledged like any other; only the wraps are dropped.
-    const kept = seats.flatMap((seat) =>
-      seat.deviceId && !hasDeclined(seat) ? { to: seat.deviceId, json: JSON.stringify(given.get(seat.deviceId)) } : [],
+    const kept = seats.flatMap((seat): [string, Wrap | Skip][] =>
+      seat.deviceId && !hasDeclined(seat) ? [[seat.deviceId, given.get(seat.deviceId) as Wrap | Skip]] : [],
     );
     const seq = (heads.get(logId) ?? 0) + 1;
-    const data = bodyJsonOf(envelope);
-    const wraps = `[${kept.map(({ json }) => json).join()}]`;
-    const entry = { logId, seq, at, type, senderId, messageId, bytes: data.length + wraps.length, data, wraps };
+    const { entry, deliver } = sealedEntryOf({ type, logId, seq, at }, envelope, kept);
     heads.set(logId, seq);
-    stored.set(key, { ...entry });
-    entries.push({ ...entry, expiresAt, editOf: name === 'edit' ? targetId : undefined });
+    stored.set(key, { logId, senderId, messageId, seq, at, type });
+    entries.push({ ...entry, editOf: name === 'edit' ? targetId : undefined });
     if (name === 'deletion' && target && targetId) {
       const { identityKey } = caller;
       deletions.push({ entry, targetSeq: target.seq, targetId, senderId, identityKey, signature: envelope.signature });
       // An edit later in this batch must find the message gone.
       target.type = type;
     }
-    const fanOut = () => {
-      for (const { to, json } of kept) {
-        // The sending device builds its own entry from the acknowledgement.
-        if (to !== caller.deviceId) context.fanOut.toDevice(to, entryFrameOf(entry, deliveryJsonOf(data, json)));
-      }
-    };
-    return { entry, fanOut };
+    // The sending device builds its own entry from the acknowledgement.
+    return { entry, fanOut: () => deliver(context, caller.deviceId) };
   }
 
   const outcomes = [];

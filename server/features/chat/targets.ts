@@ -1,5 +1,5 @@
 import { unique } from '@eme/protocol/core/collections';
-import type { EnvelopeHeader } from '@eme/protocol/core/envelope/format';
+import type { EnvelopeHeader } from '@eme/protocol/core/envelope/header';
 import { Refusal } from '@eme/protocol/core/errors';
 import {
   canDeleteForEveryone,
@@ -10,6 +10,7 @@ import {
 import type { Context } from '../../core/context';
 import type { Work } from '../../core/database/database';
 import { appendEvent, type StoredEntry } from '../../core/logs/append';
+import { idStartsIn } from '../../core/logs/stored-wraps';
 import { dropMedia } from '../media/claims';
 
 // What the server does for an entry that names an earlier message of the same sender.
@@ -32,28 +33,28 @@ export interface Deletion {
   signature?: string;
 }
 
-const deviceIdsIn = (wraps: string | null | undefined) =>
-  (JSON.parse(wraps ?? '[]') as { deviceId: string }[]).map(({ deviceId }) => deviceId);
-
 /** Those who were given the message and are not given its deletion, since they have left or shut its sender out. */
 async function formerReadersOf({ db }: Work, { entry, targetSeq }: Deletion) {
   const target = await db
     .selectFrom('entries')
-    .select('wraps')
+    .select(['body', 'wraps'])
     .where('logId', '=', entry.logId)
     .where('seq', '=', targetSeq)
     .executeTakeFirst();
-  const reached = new Set(deviceIdsIn(entry.wraps));
-  const missed = deviceIdsIn(target?.wraps).filter((deviceId) => !reached.has(deviceId));
-  if (missed.length === 0) return [];
-  const devices = await db.selectFrom('devices').select('userId').where('id', 'in', missed).execute();
+  const reached = new Set(idStartsIn(entry));
+  const missed = (target ? idStartsIn(target) : []).filter((start) => !reached.has(start));
+  const devices = [];
+  for (const start of missed) {
+    const withStart = db.selectFrom('devices').where('id', '>=', start).where('id', '<=', start.padEnd(32, 'f'));
+    devices.push(...(await withStart.select('userId').execute()));
+  }
   return unique(devices.map(({ userId }) => userId)).sort();
 }
 
 /** Erases a message's ciphertext, edits and files. Its place in the log then holds its author's sealed deletion. */
 export async function eraseMessage(context: Context, work: Work, deletion: Deletion) {
   const { entry, targetSeq, targetId, senderId, identityKey, signature } = deletion;
-  const { logId, type, bytes, data, wraps } = entry;
+  const { logId, type, bytes, body, wraps } = entry;
   if (signature) {
     const signed = { conversationId: logId, senderId, target: targetId, identityKey, signature };
     for (const userId of await formerReadersOf(work, deletion))
@@ -61,7 +62,7 @@ export async function eraseMessage(context: Context, work: Work, deletion: Delet
   }
   await work.db
     .updateTable('entries')
-    .set({ type, bytes, wraps, data: `{"inPlace":true,${data.slice(1)}` })
+    .set({ type, bytes, body, wraps, data: JSON.stringify({ inPlace: true }) })
     .where('logId', '=', logId)
     .where('seq', '=', targetSeq)
     .execute();

@@ -1,4 +1,4 @@
-import type { EnvelopeHeader } from '@eme/protocol/core/envelope/format';
+import type { EnvelopeHeader } from '@eme/protocol/core/envelope/header';
 import { Refusal } from '@eme/protocol/core/errors';
 import type { Context } from '../../core/context';
 import { transact, type Work } from '../../core/database/database';

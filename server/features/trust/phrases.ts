@@ -1,6 +1,6 @@
 import { mayUndoPhrase, phraseIdsOf } from '@eme/protocol/core/device-list/list';
 import { deviceIdOf } from '@eme/protocol/core/devices';
-import type { SealedBody } from '@eme/protocol/core/envelope/format';
+import { headerIn } from '@eme/protocol/core/envelope/body';
 import { Refusal } from '@eme/protocol/core/errors';
 import { RECOVERABLE_SLOTS } from '@eme/protocol/core/sealed-state';
 import { DAY } from '@eme/protocol/core/time';
@@ -88,6 +88,7 @@ export async function takeRecoveryWraps(context: Context, caller: DeviceCaller, 
         )
         .execute();
     }
-    return { senderKeys: rows.map(({ body }) => (JSON.parse(body) as SealedBody).header.senderKey) };
+    const headers = rows.map(({ body }) => headerIn(body));
+    return { senders: headers.map(({ senderKey, capsuleSet }) => ({ senderKey, capsuleSet })) };
   });
 }

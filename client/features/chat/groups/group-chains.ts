@@ -74,7 +74,7 @@ export class GroupChains {
     core.logs.on(groupProfileEvent, {
       prepare: async (entries) => {
         await meet(entries);
-        await core.sealer.prepareToOpen(entries.map(({ data }) => data.header));
+        await core.sealer.prepareToOpen(entries.map(({ data }) => data));
       },
       apply: async (tx, { logId, seq, at, data }) => {
         receipts.noteOpened(tx, logId, seq);

@@ -1,3 +1,4 @@
+import { packEnvelope } from '@eme/protocol/core/envelope/format';
 import { isRefusal, Refusal } from '@eme/protocol/core/errors';
 import { randomId } from '@eme/protocol/core/ids';
 import { lookUpConversationsEndpoint } from '@eme/protocol/features/chat/conversations';
@@ -164,7 +165,7 @@ export class GroupSigner {
     const identities = Object.fromEntries(current.map(({ userId }) => [userId, deviceLists.identityOf(userId)]));
     const header = { class: GROUP_PROFILE_CLASS, scope: id, id: this.chats.newId() };
     const sealed = profile && (await sealer.seal({ header, content: profile, userIds, identities }));
-    await api.call(addRevisionEndpoint, { id, revision, profile: sealed?.envelope });
+    await api.call(addRevisionEndpoint, { id, revision, profile: sealed && packEnvelope(sealed.envelope) });
     await logs.catchUp([id]);
   }
 }

@@ -1,4 +1,5 @@
 import { passedHeadsSchema } from '@eme/protocol/core/device-list/passed-heads';
+import { packEnvelope } from '@eme/protocol/core/envelope/format';
 import { instantSchema, sequenceSchema } from '@eme/protocol/core/ids';
 import { messageKeySchema } from '@eme/protocol/features/chat/content';
 import { groupProfileSchema } from '@eme/protocol/features/chat/groups';
@@ -69,7 +70,7 @@ export class RepairChannel {
       prepare: async (entries) => {
         const headers = entries.map(({ data }) => data.header);
         await readers.ensure(headers.map(({ scope }) => scope).filter((id) => chats.table.get(id)));
-        await core.sealer.prepareToOpen(headers);
+        await core.sealer.prepareToOpen(entries.map(({ data }) => data));
       },
       apply: async (tx, { data }) => {
         const { scope, senderId: userId } = data.header;
@@ -107,7 +108,7 @@ export class RepairChannel {
     );
     if (wraps.length === 0) return;
     try {
-      await api.call(sendRepairEndpoint, { toId: userId, envelope: { ...envelope, wraps, skips: [] } });
+      await api.call(sendRepairEndpoint, { toId: userId, envelope: packEnvelope({ ...envelope, wraps, skips: [] }) });
     } catch (error) {
       // One of the two has left the conversation.
       if (!isRefusal(error, 'not_found')) throw error;

@@ -1,0 +1,91 @@
+import { fromBase64 } from '@eme/protocol/core/bytes';
+import { capsuleSourceOf, type addCapsulesEndpoint, type CapsuleName } from '@eme/protocol/core/capsules';
+import { unique } from '@eme/protocol/core/collections';
+import { phraseIdsOf } from '@eme/protocol/core/device-list/list';
+import { deviceIdOf, weekOf } from '@eme/protocol/core/devices';
+import type { Envelope } from '@eme/protocol/core/envelope/format';
+import { RECOVERY_COUNTER } from '@eme/protocol/core/envelope/wraps';
+import { Refusal } from '@eme/protocol/core/errors';
+import { CAPSULE_BYTES, kemKeyIdOf } from '@eme/protocol/core/kem';
+import type { z } from 'zod';
+import type { Context } from '../context';
+import type { Database, Work } from '../database/database';
+import { requireListed, type DeviceCaller } from '../sessions';
+import { currentDevices, deviceListOf } from './queries';
+
+// A capsule belongs to the account that it was made for, and is kept until its reader has destroyed the key.
+
+export async function keepKemKey({ db }: Work, deviceId: string, kemKey: string) {
+  const publicKey = fromBase64(kemKey);
+  const key = { id: kemKeyIdOf(publicKey), publicKey };
+  await db
+    .insertInto('kemKeys')
+    .values({ deviceId, ...key })
+    .onConflict((conflict) => conflict.column('deviceId').doUpdateSet(key))
+    .execute();
+}
+
+export async function lookUpKemKeys(db: Database, ids: string[]) {
+  if (ids.length === 0) return [];
+  // Anyone can publish a copy of another's key.
+  const rows = await db.selectFrom('kemKeys').select('publicKey').distinct().where('id', 'in', ids).execute();
+  return rows.map(({ publicKey }) => publicKey);
+}
+
+/** With no `oldestHeld`, it erases all of the device's. */
+export const eraseCapsulesFor = ({ db }: Work, deviceId: string, oldestHeld = Number.MAX_SAFE_INTEGER) =>
+  db.deleteFrom('capsules').where('toId', '=', deviceId).where('week', '<', weekOf(oldestHeld)).execute();
+
+/** One for a key that nobody has is dropped, since nothing would ever erase it. */
+export async function addCapsules(
+  { db, limits }: Context,
+  caller: DeviceCaller,
+  { capsuleSet, capsules }: z.infer<typeof addCapsulesEndpoint.input>,
+) {
+  await requireListed(db, caller);
+  await limits.spendMany('sent_kb', Math.ceil((capsules.length * CAPSULE_BYTES) / 1024), caller.userId);
+  const toIds = unique(capsules.map(({ toId }) => toId));
+  const devices = await currentDevices(db).select(['id', 'userId', 'counter']).where('id', 'in', toIds).execute();
+  const phraseIds = devices.length < toIds.length ? phraseIdsOf(await deviceListOf(db, caller.userId)) : [];
+  const phrases = phraseIds.map((id) => ({ id, userId: caller.userId, counter: RECOVERY_COUNTER }));
+  const readers = new Map([...devices, ...phrases].map((reader) => [reader.id, reader]));
+  const source = capsuleSourceOf(caller.deviceId, capsuleSet);
+  const rows = capsules.flatMap((capsule) => {
+    const reader = readers.get(capsule.toId);
+    // A device seals to its own newest key before it has published it.
+    const isHeld = reader && (reader.id === caller.deviceId || capsule.week <= weekOf(reader.counter));
+    return isHeld ? { ...capsule, source, userId: reader.userId } : [];
+  });
+  if (rows.length === 0) return;
+  await db
+    .insertInto('capsules')
+    .values(rows)
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+}
+
+export async function lookUpCapsules(db: Database, userId: string, names: CapsuleName[]) {
+  const rows = await db
+    .selectFrom('capsules')
+    .select(['source', 'toId', 'week', 'capsule'])
+    .where('source', 'in', unique(names.map(({ source }) => source)))
+    .where('toId', 'in', unique(names.map(({ toId }) => toId)))
+    .where('userId', '=', userId)
+    .execute();
+  const keyOf = ({ source, toId, week }: CapsuleName) => `${source}${toId}${week}`;
+  const found = new Map(rows.map((row) => [keyOf(row), row.capsule]));
+  return names.map((name) => found.get(keyOf(name)) ?? null);
+}
+
+/**
+ * For envelopes that come by HTTP, whose sender may not have heard yet that a restore lost its capsules. On a socket it
+ * has, since the greeting says so.
+ */
+export async function requireCapsules(db: Database, { header, wraps }: Envelope, readerIds: string[]) {
+  const source = capsuleSourceOf(deviceIdOf(header.senderKey.identityKey), header.capsuleSet ?? '');
+  const rows = await db.selectFrom('capsules').select(['toId', 'week']).where('source', '=', source).execute();
+  const held = new Set(rows.map(({ toId, week }) => `${toId}${week}`));
+  const readers = new Set(readerIds);
+  if (wraps.some(({ deviceId, counter }) => readers.has(deviceId) && !held.has(`${deviceId}${weekOf(counter)}`)))
+    throw new Refusal('capsule_missing');
+}
