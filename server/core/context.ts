@@ -41,8 +41,8 @@ export interface Context {
     contactEnded: Hook<[work: Work, userId: string, otherId: string]>;
     /** A sealed state was written, or with no header erased. A listener refuses the write by throwing. */
     stateReplaced: Hook<[work: Work, ownerId: string, slot: string, header?: EnvelopeHeader]>;
-    /** The account is about to go, with every row that refers to it. */
-    accountDeleted: Hook<[work: Work, userId: string]>;
+    /** Erase what the account holds, in slices. After a stop it is called again. Its own row goes last. */
+    accountDeleted: Hook<[userId: string]>;
     /** The server takes no more requests, and its database is about to close. */
     stopping: Hook<[]>;
   };

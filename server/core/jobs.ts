@@ -39,11 +39,13 @@ export class Jobs {
     if (job) void Promise.resolve(job.running).then(() => this.runOne(job));
   }
 
+  /** Also waits for a run that one job has asked of another. */
   async runAll() {
     for (const job of this.jobs) {
       await job.running;
       await this.runOne(job);
     }
+    for (const job of this.jobs) await job.running;
   }
 
   async stop() {
@@ -51,6 +53,11 @@ export class Jobs {
     this.timers.forEach(clearInterval);
     for (const job of this.jobs) await job.running;
     await this.locks?.close();
+  }
+
+  /** Ends long work between two slices. The next start goes on with it. */
+  throwIfStopping() {
+    this.stopping.signal.throwIfAborted();
   }
 
   private async runIfOurs(job: Job) {
@@ -63,7 +70,9 @@ export class Jobs {
     const { signal } = this.stopping;
     if (signal.aborted) return;
     return (job.running ??= (this.locks && !job.isLocal ? this.locks.alone(job.name, job.run, signal) : job.run())
-      .catch((error: unknown) => this.log.error({ err: error, job: job.name }, 'A job failed'))
+      .catch((error: unknown) => {
+        if (error !== signal.reason) this.log.error({ err: error, job: job.name }, 'A job failed');
+      })
       .finally(() => (job.running = undefined)));
   }
 }

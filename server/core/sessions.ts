@@ -8,6 +8,7 @@ import type { Context } from './context';
 import type { Database, Work } from './database/database';
 import type { Tables } from './database/tables';
 import { newId, newToken } from './random';
+import { deleteInSlices } from './slices';
 
 export interface Caller {
   sessionId: string;
@@ -174,10 +175,7 @@ export async function forgiveRotations(db: Database) {
     .execute();
 }
 
-export async function sweepSessions({ db, now }: Context) {
-  await db
-    .deleteFrom('sessions')
-    .where('deviceId', 'is', null)
-    .where('accessExpiresAt', '<', now() - IDLE_SESSION_MS)
-    .execute();
-}
+export const sweepSessions = (context: Context) =>
+  deleteInSlices(context, 'sessions', (row) =>
+    row('deviceId', 'is', null).and('accessExpiresAt', '<', context.now() - IDLE_SESSION_MS),
+  );

@@ -1,9 +1,15 @@
+import { connectDatabase } from '@eme/server/core/database/database';
+import { readSettings } from '@eme/server/core/settings';
 import { expect, test } from 'vitest';
+import { copyFriends, copyMails, copyMessages, countOf } from '../support/copies';
+import { bundledCommand, environmentOf } from '../hosting/support';
 import { PASSWORD, unwrap } from '../support/device';
 import { sendBySmtp } from '../support/mail';
 import { rowsThatHold } from '../support/rows';
-import { codeOf, eventually, threeFriends } from '../support/setup';
+import { codeOf, eventually, threeFriends, twoFriends } from '../support/setup';
 import { holdsTraceOf } from '../support/traces';
+
+const command = bundledCommand();
 
 const tablesThatHold = async (world, text: string) => [
   ...new Set((await rowsThatHold(world, [text])).map((row) => row.split(' ')[0])),
@@ -96,4 +102,82 @@ test('to others a deleted account has left: they keep what they got, and its gro
   const tablet = await world.approvedDevice(bo);
   await cy.say(groupId, 'just us now');
   await Promise.all([bo, tablet].map((device) => device.message(groupId, 'just us now')));
+});
+
+test('nothing of a deleted account can be reached while it waits to be erased', async () => {
+  const { world, ada, bo, chatId } = await twoFriends();
+  const [{ id, credentials }, token] = [ada, bo.accessToken];
+  unwrap(await ada.session.profile.setAvatar(Buffer.from([0xff, 0xd8, 0xff, 0]).toString('base64')));
+  await ada.attach(chatId, new Uint8Array(2000));
+  const { file } = (await bo.nthMessage(chatId, 0)).content;
+  await ada.post('a last blurb');
+  await eventually(() => bo.blurbText({ id })).toBe('a last blurb');
+  const windows = [{ weekday: 1, start: '09:00', end: '12:00' }];
+  const page = { slug: 'ada', durationMin: 30, timezone: 'UTC', windows };
+  await world.request('PUT', '/booking-page', { token: ada.accessToken, body: page });
+  const [{ avatarUrl }, adasToken] = [ada.person, ada.accessToken];
+  await bo.kill();
+
+  const ask = async (path: string, body?: object) =>
+    (await world.request(body ? 'POST' : 'GET', path, { token, body })).body;
+  const isServed = async (path: string, bearer = token) =>
+    (await fetch(world.url + path, { headers: { authorization: `Bearer ${bearer}` } })).ok;
+  const reachable = async () => ({
+    session: await isServed('/account', adasToken),
+    signIn: (await world.request('POST', '/auth/signin', { body: credentials })).status === 200,
+    profile: await isServed(`/users/${id}`),
+    picture: await isServed(avatarUrl),
+    file: await isServed(`/media/${file.id}`),
+    bookingPage: await isServed('/book/ada/slots'),
+    byName: (await ask('/users/search?q=lind')).items.length > 0,
+    byHandle: (await ask('/users/search?q=ada')).items.length > 0,
+    devices: Object.values((await ask('/devices/lookup', { userIds: [id] }))[id]).flat().length > 0,
+    blurb: (await ask('/state/changes', { classes: ['blurb'], known: [] })).updates.length > 0,
+    messages: (await ask('/logs/read', { cursors: [{ logId: chatId, after: 0 }] })).logs[0].entries.length > 0,
+    mailbox: await sendBySmtp(world, { from: 'shop@sender.example', to: 'ada@eme.test', text: 'Hi' }).then(
+      () => true,
+      () => false,
+    ),
+  });
+  const all = await reachable();
+  expect(Object.keys(all).filter((name) => !all[name])).toEqual([]);
+
+  // With its jobs stopped, the server erases nothing.
+  await world.server.context.jobs.stop();
+  unwrap(await ada.client.deleteAccount(PASSWORD));
+  const left = await reachable();
+  expect(Object.keys(left).filter((name) => left[name])).toEqual([]);
+  expect(await countOf(world, 'users', { id })).toBe(1);
+  const again = (handle) => ada.client.signUp(world.url, { ...credentials, handle, displayName: 'Ada' });
+  expect(await codeOf(again('ada'))).toBe('handle_taken');
+  unwrap(await again('ada2'));
+});
+
+test('a deletion that a kill cuts off halfway is finished by the next start, and tells each friend once', async () => {
+  const { world, ada, bo, chatId } = await twoFriends();
+  const [id, boId, token] = [ada.id, bo.id, ada.accessToken];
+  await ada.say(chatId, 'goodbye');
+  await sendBySmtp(world, { from: 'shop@sender.example', to: 'ada@eme.test', text: 'Hello' });
+  await Promise.all([ada.kill(), bo.kill()]);
+  await copyFriends(world, id, boId, 300);
+  await copyMessages(world, chatId, 2000, (index) => ({ senderId: index % 2 ? id : boId }));
+  await copyMails(world, id, 100);
+  const told = await countOf(world, 'entries', { type: 'relation.changed' });
+  const own = await countOf(world, 'entries', { type: 'relation.changed', logId: id });
+
+  const program = await command.takeOver(world);
+  const watcher = { db: connectDatabase(readSettings(environmentOf(world))) } as any;
+  await world.request('POST', '/account/deletion', { token, body: { password: PASSWORD } });
+  await eventually(() => countOf(watcher, 'relations', { userId: id })).toBeLessThan(301);
+  await program.stop('SIGKILL');
+  expect(await countOf(watcher, 'users', { id })).toBe(1);
+  await watcher.db.destroy();
+
+  await world.startServer();
+  await world.runJobs();
+  expect(await tablesThatHold(world, id)).toEqual(['entries']);
+  expect(await countOf(world, 'entries', { senderId: id })).toBe(0);
+  expect(await countOf(world, 'entries', { senderId: boId })).toBe(1000);
+  expect(await countOf(world, 'entries', { type: 'relation.changed' })).toBe(told - own + 301);
+  expect(await countOf(world, 'mailContents')).toBe(0);
 });

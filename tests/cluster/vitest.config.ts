@@ -10,7 +10,7 @@ const QUICK = [
   'chat/{groups,repair,requests}',
   'invitations/links',
   'core/bad-input',
-  'hosting/{kills,old-copy,restore}',
+  'hosting/{kills,old-copy,restore,slices}',
   'mail/{finding,sending,sorting}',
   'media/{files,state-files}',
   'meetings/bookings',

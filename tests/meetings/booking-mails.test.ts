@@ -1,5 +1,6 @@
 import { listMailEndpoint } from '@eme/protocol/features/mail/api';
 import { transact } from '@eme/server/core/database/database';
+import { deleteAccount } from '@eme/server/features/account/deletion';
 import ICAL from 'ical.js';
 import { expect, onTestFinished, test } from 'vitest';
 import { adaWithPage, book, onMonday, secretOf } from '../support/bookings';
@@ -75,7 +76,7 @@ test('a page sends only so many confirmations, and each guest is still told when
   const { world, ada, received } = await withRelay({ RATE_INVITE: '2/86400' });
   for (const time of ['09:00', '10:00']) await book(world, onMonday(time));
   expect((await book(world, onMonday('11:00'))).body.code).toBe('rate_limited');
-  await transact(world.db, (work) => world.server.context.hooks.accountDeleted.run(work, ada.id));
+  await transact(world.db, (work) => deleteAccount(world.server.context, work, ada.id));
   await world.runJobs();
   await world.runJobs();
   const subjects = received.map(({ mail }) => mail.subject.split(':')[0]).sort();

@@ -23,6 +23,8 @@ export interface Tables {
     archiveBytes: Generated<number>;
     createdAt: number;
     updatedAt: number;
+    /** The row goes once all that belongs to it has been erased. */
+    deletedAt: number | null;
   };
   sessions: {
     id: string;

@@ -2,6 +2,7 @@ import { DORMANT_AFTER_MS } from '@eme/protocol/core/devices';
 import type { Context } from '../context';
 import { transact, type Work } from '../database/database';
 import { lockLogs } from '../logs/append';
+import { rowsInSlices } from '../slices';
 import { currentDevices } from './queries';
 
 // A dormant device gets no wraps, so that its old day key does not hold up anyone's forward secrecy.
@@ -29,14 +30,15 @@ export async function wakeIfAllDormant({ db }: Work, userId: string) {
 
 export async function markDormantDevices(context: Context) {
   const since = context.now() - DORMANT_AFTER_MS;
-  const listed = currentDevices(context.db).where('status', '=', 'listed');
-  const away = await listed
-    .select(['id', 'userId'])
-    .where('lastSeen', '<', since)
-    .where('userId', 'in', listed.select('userId').where('lastSeen', '>=', since))
-    .execute();
-  const connected = await context.fanOut.connectedAmong(away.map(({ id }) => id));
-  for (const { id, userId } of away.filter((device) => !connected.has(device.id))) {
+  const devices = context.db.selectFrom('devices').select(['id', 'userId', 'status', 'lastSeen', 'retiredAt']);
+  for await (const { id, userId, status, lastSeen, retiredAt } of rowsInSlices(context, devices, 'id')) {
+    if (status !== 'listed' || retiredAt || lastSeen >= since) continue;
+    const active = currentDevices(context.db)
+      .select('id')
+      .where('status', '=', 'listed')
+      .where('lastSeen', '>=', since);
+    if (!(await active.where('userId', '=', userId).executeTakeFirst())) continue;
+    if ((await context.fanOut.connectedAmong([id])).size > 0) continue;
     await transact(context.db, async (work) => {
       await lockLogs(work, [userId]);
       await work.db

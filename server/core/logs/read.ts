@@ -1,4 +1,5 @@
 import { LOGS_PER_PAGE, type LogEntry } from '@eme/protocol/core/logs';
+import { isNotDeleted } from '../accounts';
 import type { Database } from '../database/database';
 import { pageOf } from '../paging';
 import type { DeviceCaller } from '../sessions';
@@ -76,7 +77,8 @@ export async function readLogs(db: Database, caller: DeviceCaller, cursors: { lo
       'body',
       selectWrap(db, caller.deviceId).as('wrap'),
     ]);
-    const rows = fitting.length > 0 ? await whole.where('seq', '<=', reached).execute() : [];
+    const reachable = whole.where('seq', '<=', reached).where(isNotDeleted('senderId'));
+    const rows = fitting.length > 0 ? await reachable.execute() : [];
     logs.push({ logId, entries: rows.flatMap(entryFrom), reached, more });
   }
   return logs;

@@ -2,6 +2,7 @@ import { unique } from '@eme/protocol/core/collections';
 import { digestTextOf } from '@eme/protocol/core/envelope/digest';
 import { RECOVERABLE_SLOTS, type stateUpdateSchema, type StateVersion } from '@eme/protocol/core/sealed-state';
 import type { z } from 'zod';
+import { isNotDeleted } from '../accounts';
 import type { Context } from '../context';
 
 const UPDATES_PER_REPLY = 500;
@@ -19,6 +20,7 @@ export async function stateChanges({ db, now }: Context, deviceId: string, class
     .select(['states.ownerId', 'states.slot', 'revision'])
     .where('deviceId', '=', deviceId)
     .where('class', 'in', classes)
+    .where(isNotDeleted('states.ownerId'))
     .where((row) => row.or([row('expiresAt', 'is', null), row('expiresAt', '>', now())]));
 
   const current = new Map(

@@ -1,4 +1,5 @@
 import { Refusal } from '@eme/protocol/core/errors';
+import { deletedAccounts } from '../../core/accounts';
 import type { Context } from '../../core/context';
 import type { Exchange } from '../../core/http/router';
 import { newId } from '../../core/random';
@@ -24,8 +25,9 @@ export async function removeAvatarBlob({ blobs }: Context, avatarUrl: string | n
   if (avatarUrl) await blobs.remove(avatarUrl.slice(1));
 }
 
-export async function sendAvatar({ blobs }: Context, id: string, { reply }: Exchange) {
-  const picture = await blobs.get(`avatars/${id}`);
+export async function sendAvatar({ blobs, db }: Context, id: string, { reply }: Exchange) {
+  const ofDeleted = deletedAccounts(db).select('id').where('avatarUrl', '=', `/avatars/${id}`);
+  const picture = !(await ofDeleted.executeTakeFirst()) && (await blobs.get(`avatars/${id}`));
   if (!picture) throw new Refusal('not_found');
   // Sister apps show it from their own origins.
   reply.header('cross-origin-resource-policy', 'cross-origin');

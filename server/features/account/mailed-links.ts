@@ -4,6 +4,7 @@ import { linkTo } from '@eme/protocol/features/account/links';
 import type { MailedLink, MailLanguage, ResetRequest } from '@eme/protocol/features/account/credentials';
 import type { Context } from '../../core/context';
 import { transact, type Work } from '../../core/database/database';
+import { inSlices } from '../../core/slices';
 import { isLocal } from '../mail/delivery';
 import { canReach, queueServiceMail } from '../mail/service-mail';
 import type { AccountContext } from './context';
@@ -66,10 +67,11 @@ export async function askToReset(context: Context, address: string, request: Res
 }
 
 export function mailResetLinks(context: AccountContext) {
-  return transact(context.db, async (work) => {
-    for (const { email, language } of await ticketsOf(context, work.db).takeAll('reset-request')) {
-      const account = await accountWith(work.db, 'email', email);
-      if (account?.emailVerifiedAt) await mailLink(context, work, 'reset', account, language);
-    }
+  return inSlices(context, async (work) => {
+    const request = await ticketsOf(context, work.db).takeAny('reset-request');
+    if (!request) return false;
+    const account = await accountWith(work.db, 'email', request.email);
+    if (account?.emailVerifiedAt) await mailLink(context, work, 'reset', account, request.language);
+    return true;
   });
 }

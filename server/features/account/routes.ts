@@ -21,18 +21,19 @@ import {
 } from '@eme/protocol/features/account/credentials';
 import type { ServerFeature } from '../../core/context';
 import { done, type Router } from '../../core/http/router';
+import { deleteInSlices } from '../../core/slices';
 import { sendAvatar, setAvatar } from './avatars';
 import { accountChecks } from './checks';
 import { accountContextOf, type AccountContext } from './context';
+import { ERASE_JOB, eraseDeletedAccounts } from './deletion';
 import { accountOfLink, askToReset, askToVerify, mailResetLinks, RESET_JOB } from './mailed-links';
 import { changePassword, redeemResetLink } from './passwords';
 import { editProfile, signIn, signOut, signUp } from './service';
 import { changeEmail, detailsOf, setFindable, verifyEmail, verifyEmailByPassword } from './sign-in-email';
-import { serveSisterApps, sweepSisterAppRecords } from './sister-apps/routes';
+import { serveSisterApps } from './sister-apps/routes';
 import { serveSocialLogin } from './social/routes';
 import { disconnectSuspended } from './suspension';
 import { accountMigrations } from './tables';
-import { ticketsOf } from './tickets';
 
 function serveCredentials(context: AccountContext, router: Router) {
   router.on(getAccountEndpoint, (_input, { userId }) => detailsOf(context, userId));
@@ -74,11 +75,12 @@ export const accountFeature: ServerFeature = {
     serveSocialLogin(context, router);
     await serveSisterApps(context, router);
 
+    jobs.every(MINUTE, ERASE_JOB, () => eraseDeletedAccounts(context));
     jobs.every(MINUTE, RESET_JOB, () => mailResetLinks(context));
     jobs.every(10 * SECOND, 'disconnect suspended accounts', () => disconnectSuspended(context));
     jobs.every(HOUR, 'sweep one-time codes', async () => {
-      await ticketsOf(context, context.db).sweep();
-      await sweepSisterAppRecords(context);
+      for (const table of ['tickets', 'sisterAppRecords'] as const)
+        await deleteInSlices(context, table, (row) => row('expiresAt', '<=', context.now()));
     });
   },
 };

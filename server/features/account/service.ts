@@ -2,6 +2,7 @@ import { isRefusal, Refusal } from '@eme/protocol/core/errors';
 import type { SignedIn, SignInInput, SignUpInput } from '@eme/protocol/features/account/api';
 import { hash, verify } from '@node-rs/argon2';
 import pLimit from 'p-limit';
+import { currentAccounts } from '../../core/accounts';
 import type { Context } from '../../core/context';
 import { transact, type Database, type Work } from '../../core/database/database';
 import type { Tables } from '../../core/database/tables';
@@ -15,8 +16,7 @@ import { isSuspended } from './suspension';
 import { ticketsOf } from './tickets';
 
 export const accountWith = (db: Database, column: 'id' | 'email' | 'handle', value: string) =>
-  db
-    .selectFrom('users')
+  currentAccounts(db)
     .select(['id', 'email', 'handle', 'emailVerifiedAt', 'emailHiddenAt', 'passwordHash'])
     .where(column, '=', value)
     .executeTakeFirst();

@@ -1,4 +1,4 @@
-import type { Migration } from 'kysely';
+import { sql, type Migration } from 'kysely';
 import { belongsTo, primary, required } from '../../core/database/columns';
 
 declare module '../../core/database/tables' {
@@ -61,6 +61,15 @@ export const accountMigrations: Record<string, Migration> = {
   'account-002': {
     async up({ schema }) {
       await schema.alterTable('users').addColumn('emailHiddenAt', 'bigint').execute();
+    },
+  },
+  'account-003-sweeps': {
+    async up({ schema }) {
+      await schema.alterTable('users').addColumn('deletedAt', 'bigint').execute();
+      const deleted = schema.createIndex('usersDeleted').on('users').columns(['deletedAt', 'id']);
+      await deleted.where(sql.ref('deletedAt'), 'is not', null).execute();
+      for (const table of ['tickets', 'sisterAppRecords'])
+        await schema.createIndex(`${table}ByDeadline`).on(table).column('expiresAt').execute();
     },
   },
 };

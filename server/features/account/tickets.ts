@@ -52,16 +52,14 @@ export function ticketsOf({ now }: Pick<Context, 'now'>, db: Database) {
       return row && (JSON.parse(row.data) as TicketData[Of]);
     },
 
-    async takeAll<Of extends Kind>(kind: Of) {
-      return (await taking(kind).execute()).map(({ data }) => JSON.parse(data) as TicketData[Of]);
+    async takeAny<Of extends Kind>(kind: Of) {
+      const any = db.selectFrom('tickets').select('hash').where('kind', '=', kind).where('expiresAt', '>', now());
+      const row = await taking(kind).where('hash', '=', any.limit(1)).executeTakeFirst();
+      return row && (JSON.parse(row.data) as TicketData[Of]);
     },
 
     async revoke(kind: Kind, userId: string) {
       await db.deleteFrom('tickets').where('userId', '=', userId).where('kind', '=', kind).execute();
-    },
-
-    async sweep() {
-      await db.deleteFrom('tickets').where('expiresAt', '<=', now()).execute();
     },
   };
 }

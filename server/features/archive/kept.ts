@@ -5,6 +5,7 @@ import type { Context } from '../../core/context';
 import type { Work } from '../../core/database/database';
 import { deviceListOf } from '../../core/devices/queries';
 import { newId } from '../../core/random';
+import { deleteSome, inSlices } from '../../core/slices';
 
 type Contents = Pick<KeptArchive, 'entries' | 'deliveries'>;
 
@@ -47,6 +48,6 @@ export async function listKeptArchives({ db, now }: Context, ownerId: string): P
   return kept.map(({ contents, ...rest }) => ({ ...rest, ...(unpack(contents) as Contents) }));
 }
 
-export async function sweepKeptArchives({ db, now }: Context) {
-  await db.deleteFrom('keptArchives').where('expiresAt', '<=', now()).execute();
-}
+/** An index can be a megabyte, so they go one at a time. */
+export const sweepKeptArchives = (context: Context) =>
+  inSlices(context, (work) => deleteSome(work, 'keptArchives', (row) => row('expiresAt', '<=', context.now()), 1));

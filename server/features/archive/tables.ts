@@ -21,4 +21,7 @@ export const archiveMigrations: Record<string, Migration> = {
       await schema.createIndex('keptArchivesByOwner').on('keptArchives').column('ownerId').execute();
     },
   },
+  'archive-002': {
+    up: ({ schema }) => schema.createIndex('keptArchivesByDeadline').on('keptArchives').column('expiresAt').execute(),
+  },
 };

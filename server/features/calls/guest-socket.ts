@@ -1,7 +1,8 @@
 import { deviceIdOf } from '@eme/protocol/core/devices';
-import { parseOrRefuse } from '@eme/protocol/core/errors';
+import { parseOrRefuse, Refusal } from '@eme/protocol/core/errors';
 import { hashedId } from '@eme/protocol/core/ids';
 import { guestHelloCommand } from '@eme/protocol/features/calls/api';
+import { currentAccounts } from '../../core/accounts';
 import type { Context } from '../../core/context';
 import type { Greeter } from '../../core/socket/gateway';
 import { bookingOfGuest } from '../meetings/queries';
@@ -15,11 +16,8 @@ export const guestGreeter =
     const { secret, identityKey } = parseOrRefuse(guestHelloCommand.input, data);
     const booking = await bookingOfGuest(db, secret);
     checkJoinable(booking, now());
-    const owner = await db
-      .selectFrom('users')
-      .select('displayName')
-      .where('id', '=', booking.ownerId)
-      .executeTakeFirstOrThrow();
+    const owner = await currentAccounts(db).select('displayName').where('id', '=', booking.ownerId).executeTakeFirst();
+    if (!owner) throw new Refusal('not_found');
     // Identity keys are public. Naming a real device's must not get a guest that device's socket.
     const deviceId = hashedId('guest', booking.id, deviceIdOf(identityKey));
     return {

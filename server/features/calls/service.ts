@@ -11,6 +11,7 @@ import type { Context } from '../../core/context';
 import { transact, type Database } from '../../core/database/database';
 import { checkSender } from '../../core/envelopes';
 import type { DeviceCaller } from '../../core/sessions';
+import { rowsInSlices } from '../../core/slices';
 import { lockCall, reviseCall, reviseCallById } from './revise';
 import { enterRoom, peopleAllowedIn } from './rooms';
 import { inState, personIdsOf, participantsOf, shownParticipant, viewOf } from './participants';
@@ -155,8 +156,8 @@ export async function relaySignal({ db, fanOut }: Context, envelope: Envelope, c
 
 /** Ends rings and participants whose time is up, and asks the rest whether they are still there. */
 export async function checkCalls(context: Context) {
-  const open = await context.db.selectFrom('calls').select('id').where('openRoomId', 'is not', null).execute();
-  for (const { id } of open) {
+  const open = context.db.selectFrom('calls').select(['id', 'openRoomId']).where('openRoomId', 'is not', null);
+  for await (const { id } of rowsInSlices(context, open, 'openRoomId')) {
     const { participants = [] } = (await reviseCallById(context, id)) ?? {};
     context.fanOut.tell(personIdsOf(inState(participants, 'joined')), callCheckEvent, { callId: id });
   }

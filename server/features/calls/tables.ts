@@ -74,4 +74,10 @@ export const callsMigrations: Record<string, Migration> = {
         .execute();
     },
   },
+  'rooms-003': {
+    async up({ schema }) {
+      await schema.createIndex('callsByConversation').on('calls').column('conversationId').execute();
+      await schema.createIndex('callsByBooking').on('calls').column('bookingId').execute();
+    },
+  },
 };

@@ -1,6 +1,8 @@
+import { repairEvent } from '@eme/protocol/features/chat/repair';
 import { sql, type Migration } from 'kysely';
 import type { Context } from '../../core/context';
-import { scrubDeleted } from '../../core/database/database';
+import { senderIndexOf } from '../../core/logs/by-sender';
+import { deleteInSlices } from '../../core/slices';
 
 export const entryMigrations: Record<string, Migration> = {
   'chat-entries-001': {
@@ -15,10 +17,9 @@ export const entryMigrations: Record<string, Migration> = {
       }
     },
   },
+  'chat-entries-002': senderIndexOf('repairsBySender', repairEvent),
 };
 
 /** Erases disappearing messages, with their edits and reactions, whether or not they have been fetched. */
-export async function sweepExpiredEntries({ db, now }: Context) {
-  const { numDeletedRows } = await db.deleteFrom('entries').where('expiresAt', '<=', now()).executeTakeFirst();
-  if (numDeletedRows > 0) await scrubDeleted(db);
-}
+export const sweepExpiredEntries = (context: Context) =>
+  deleteInSlices(context, 'entries', (row) => row('expiresAt', '<=', context.now()));

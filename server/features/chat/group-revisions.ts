@@ -21,6 +21,7 @@ import {
   type addRevisionEndpoint,
 } from '@eme/protocol/features/chat/groups';
 import type { z } from 'zod';
+import { currentAccounts } from '../../core/accounts';
 import type { Context } from '../../core/context';
 import { scrubDeleted, transact, type Database, type Work } from '../../core/database/database';
 import { deviceListOf } from '../../core/devices/queries';
@@ -42,8 +43,7 @@ export async function headOf(db: Database, id: string) {
 }
 
 async function existingAmong(db: Database, userIds: string[]) {
-  const users =
-    userIds.length > 0 ? await db.selectFrom('users').select('id').where('id', 'in', userIds).execute() : [];
+  const users = userIds.length > 0 ? await currentAccounts(db).select('id').where('id', 'in', userIds).execute() : [];
   return userIds.filter((userId) => users.some(({ id }) => id === userId));
 }
 

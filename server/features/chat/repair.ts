@@ -10,6 +10,7 @@ import {
   type listEarlierEntriesEndpoint,
 } from '@eme/protocol/features/chat/repair';
 import type { z } from 'zod';
+import { isNotDeleted } from '../../core/accounts';
 import type { Context } from '../../core/context';
 import { transact, type Database } from '../../core/database/database';
 import { deviceListOf } from '../../core/devices/queries';
@@ -72,6 +73,7 @@ export async function listEarlierEntries(
       .where('logId', '=', id)
       .where('type', 'in', CHAT_TYPES)
       .where('at', '>=', since)
+      .where(isNotDeleted('senderId'))
       .where('seq', '>', reader.afterSeq)
       .where('seq', '<=', Math.min(before - 1, reader.startSeq, reader.untilSeq ?? Infinity))
       .where((entry) => {

@@ -53,7 +53,7 @@ export const chatFeature: ServerFeature = {
     router.on(listReceiptsEndpoint, ({ after }, { userId }) => listReceipts(db, userId, after));
     router.on(listMemberReceiptsEndpoint, ({ id }, { userId }) => listMemberReceipts(db, userId, id));
 
-    context.hooks.accountDeleted.add((work, userId) => leaveConversations(context, work, userId));
+    context.hooks.accountDeleted.add((userId) => leaveConversations(context, userId));
 
     context.jobs.every(20 * SECOND, 'erase disappearing messages', () => sweepExpiredEntries(context));
 

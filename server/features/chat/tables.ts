@@ -109,4 +109,10 @@ export const chatMigrations: Record<string, Migration> = {
       );
     },
   },
+  'chat-004-erasing': {
+    async up({ schema }) {
+      await schema.createIndex('joinRequestsByUser').on('joinRequests').column('userId').execute();
+      await schema.createIndex('formerMembersByConversation').on('formerMembers').column('conversationId').execute();
+    },
+  },
 };

@@ -5,17 +5,20 @@ import {
   invitationEvent,
   sendInvitationEnvelopeEndpoint,
 } from '@eme/protocol/features/invitations/api';
+import { accountExists } from '../../core/accounts';
 import type { ServerFeature } from '../../core/context';
 import { transact } from '../../core/database/database';
 import { checkSender } from '../../core/envelopes';
 import { lockLogs } from '../../core/logs/append';
 import { appendEnvelope } from '../../core/logs/append-envelope';
+import { isSentBy, senderIndexOf } from '../../core/logs/by-sender';
+import { deleteInSlices } from '../../core/slices';
 import { noteJoinRequest } from '../chat/group-members';
 import { relationsOf } from '../people/relations';
 
 /** The server only carries envelopes. It never sees a link's secret, so it cannot use a link or tell a good one. */
 export const invitationsFeature: ServerFeature = {
-  migrations: {},
+  migrations: { 'invitations-001': senderIndexOf('invitationsBySender', invitationEvent) },
   register(context, { router }) {
     router.on(sendInvitationEnvelopeEndpoint, async ({ toId, envelope }, caller) => {
       const { class: name, scope } = envelope.header;
@@ -23,8 +26,7 @@ export const invitationsFeature: ServerFeature = {
       if (name !== INVITATION_CLASS) throw new Refusal('invalid', { fields: { 'header.class': 'unknown' } });
       await context.limits.spend('invitation', caller.userId);
       await transact(context.db, async (work) => {
-        if (!(await work.db.selectFrom('users').select('id').where('id', '=', toId).executeTakeFirst()))
-          throw new Refusal('not_found');
+        if (!(await accountExists(work.db, toId))) throw new Refusal('not_found');
         await lockLogs(work, [toId]);
         const relation = relationsOf(work.db, toId).select('mine.stance').where('mine.otherId', '=', caller.userId);
         if ((await relation.executeTakeFirst())?.stance === 'blocked') return;
@@ -34,8 +36,6 @@ export const invitationsFeature: ServerFeature = {
       return {};
     });
 
-    context.hooks.accountDeleted.add(async ({ db }, userId) => {
-      await db.deleteFrom('entries').where('senderId', '=', userId).where('type', '=', invitationEvent.type).execute();
-    });
+    context.hooks.accountDeleted.add((userId) => deleteInSlices(context, 'entries', isSentBy(userId, invitationEvent)));
   },
 };

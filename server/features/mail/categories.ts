@@ -1,4 +1,4 @@
-import { chunk, unique } from '@eme/protocol/core/collections';
+import { unique } from '@eme/protocol/core/collections';
 import { Refusal } from '@eme/protocol/core/errors';
 import { rulesMatching } from '@eme/protocol/features/mail/address';
 import { mailChangedEvent } from '@eme/protocol/features/mail/api';
@@ -11,10 +11,10 @@ import {
   type MailOverview,
 } from '@eme/protocol/features/mail/model';
 import type { Context } from '../../core/context';
-import { ROWS_PER_STATEMENT, transact, type Database, type Work } from '../../core/database/database';
+import { transact, type Database, type Work } from '../../core/database/database';
 import { appendEvent, lockLogs } from '../../core/logs/append';
 import { newId } from '../../core/random';
-import { sortAgain } from './sorting';
+import { dissolveCategory, sortAgain } from './sorting';
 
 const rulesOf = (db: Database, ownerId: string) =>
   db.selectFrom('mailRules').selectAll().where('ownerId', '=', ownerId).orderBy('rule').execute();
@@ -55,63 +55,57 @@ function refuseTakenName(others: MailCategory[], name: string) {
     throw new Refusal('invalid', { fields: { name: 'name_taken' } });
 }
 
-/** A rule belongs to one category, so adding it takes it from any other. Says whether mail may have moved. */
-async function replaceRules({ db }: Work, { id, ownerId, senderRules }: MailCategory, wanted: string[]) {
-  await db.deleteFrom('mailRules').where('ownerId', '=', ownerId).where('categoryId', '=', id).execute();
-  if (wanted.length === 0) return false;
+/** A rule belongs to one category, so adding it takes it from any other. */
+async function replaceRules({ db }: Work, ownerId: string, id: string, wanted: string[]) {
+  await db.deleteFrom('mailRules').where('categoryId', '=', id).execute();
+  if (wanted.length === 0) return;
   await db
     .insertInto('mailRules')
     .values(unique(wanted).map((rule) => ({ ownerId, rule, categoryId: id })))
     .onConflict((conflict) => conflict.columns(['ownerId', 'rule']).doUpdateSet({ categoryId: id }))
     .execute();
-
-  const added = new Set(wanted.filter((rule) => !senderRules.includes(rule)));
-  if (added.size === 0) return false;
-  const rules = new Set((await rulesOf(db, ownerId)).map(({ rule }) => rule));
-  const senders = await db.selectFrom('mails').select('sender').distinct().where('ownerId', '=', ownerId).execute();
-  const matching = senders
-    .map(({ sender }) => sender)
-    .filter((sender) => added.has(rulesMatching(sender).find((rule) => rules.has(rule)) ?? ''));
-  for (const some of chunk(matching, ROWS_PER_STATEMENT)) {
-    await db
-      .updateTable('mails')
-      .set({ categoryId: id, box: id })
-      .where('ownerId', '=', ownerId)
-      .where('sender', 'in', some)
-      .where('folder', 'in', INBOX_FOLDERS)
-      .execute();
-  }
-  return matching.length > 0;
 }
 
-function editCategories<Value>(context: Context, ownerId: string, edit: (work: Work) => Promise<[Value, boolean]>) {
+/** Moves into the category the inbox's mail for which one of its added rules is now the narrowest. */
+async function gatherMail(context: Context, { id, ownerId }: MailCategory, added: string[]) {
+  const categories = await categoriesOf(context.db, ownerId);
+  const rules = new Set(categories.flatMap(({ senderRules }) => senderRules));
+  const matches = (sender: string) => added.includes(rulesMatching(sender).find((rule) => rules.has(rule)) ?? '');
+  for (const box of [...INBOX_FOLDERS, ...categories.map((category) => category.id)])
+    if (box !== id) await sortAgain(context, { ownerId, box, into: id }, matches);
+}
+
+function editCategories<Value>(context: Context, ownerId: string, edit: (work: Work) => Promise<Value>) {
   return transact(context.db, async (work) => {
     await lockLogs(work, [ownerId]);
-    const [value, resorted] = await edit(work);
-    await appendEvent(context, work, ownerId, mailChangedEvent, { ids: [], resorted });
-    return value;
+    await appendEvent(context, work, ownerId, mailChangedEvent, { ids: [] });
+    return edit(work);
   });
 }
 
-export function createCategory(context: Context, ownerId: string, name: string, senderRules: string[]) {
-  return editCategories(context, ownerId, async (work) => {
+const announceSorted = (context: Context, ownerId: string) =>
+  transact(context.db, (work) => appendEvent(context, work, ownerId, mailChangedEvent, { ids: [], resorted: true }));
+
+export async function createCategory(context: Context, ownerId: string, name: string, senderRules: string[]) {
+  const category = await editCategories(context, ownerId, async (work) => {
     const others = await categoriesOf(work.db, ownerId);
     if (others.length >= MAX_CATEGORIES) throw new Refusal('too_many_categories');
     refuseTakenName(others, name);
-    const category = { id: newId(), ownerId, name };
-    await work.db
-      .insertInto('mailCategories')
-      .values({ ...category, createdAt: context.now() })
-      .execute();
-    const resorted = await replaceRules(work, { ...category, senderRules: [] }, senderRules);
-    return [await requireCategory(work.db, ownerId, category.id), resorted];
+    const id = newId();
+    await work.db.insertInto('mailCategories').values({ id, ownerId, name, createdAt: context.now() }).execute();
+    await replaceRules(work, ownerId, id, senderRules);
+    return requireCategory(work.db, ownerId, id);
   });
+  if (senderRules.length === 0) return category;
+  await gatherMail(context, category, senderRules);
+  await announceSorted(context, ownerId);
+  return category;
 }
 
-export function changeCategory(context: Context, ownerId: string, change: CategoryChange) {
+export async function changeCategory(context: Context, ownerId: string, change: CategoryChange) {
   const { id, name, senderRules } = change;
-  return editCategories(context, ownerId, async (work) => {
-    const category = await requireCategory(work.db, ownerId, id);
+  const [before, category] = await editCategories(context, ownerId, async (work) => {
+    const old = await requireCategory(work.db, ownerId, id);
     if (name !== undefined) {
       refuseTakenName(
         (await categoriesOf(work.db, ownerId)).filter((other) => other.id !== id),
@@ -119,28 +113,23 @@ export function changeCategory(context: Context, ownerId: string, change: Catego
       );
       await work.db.updateTable('mailCategories').set({ name }).where('id', '=', id).execute();
     }
-    const resorted = senderRules !== undefined && (await replaceRules(work, category, senderRules));
-    const released = category.senderRules.filter((rule) => change.sortAgain && senderRules?.includes(rule) === false);
-    if (released.length > 0)
-      await sortAgain(context, work.db, category, (sender) =>
-        rulesMatching(sender).some((rule) => released.includes(rule)),
-      );
-    return [await requireCategory(work.db, ownerId, id), resorted || released.length > 0];
+    if (senderRules) await replaceRules(work, ownerId, id, senderRules);
+    return [old.senderRules, await requireCategory(work.db, ownerId, id)] as const;
   });
+  const added = category.senderRules.filter((rule) => !before.includes(rule));
+  const released = before.filter((rule) => change.sortAgain && !category.senderRules.includes(rule));
+  if (added.length > 0) await gatherMail(context, category, added);
+  if (released.length > 0)
+    await sortAgain(context, { ownerId, box: id }, (sender) =>
+      rulesMatching(sender).some((rule) => released.includes(rule)),
+    );
+  if (added.length + released.length > 0) await announceSorted(context, ownerId);
+  return category;
 }
 
-export function deleteCategory(context: Context, ownerId: string, id: string) {
-  return editCategories(context, ownerId, async ({ db }) => {
-    const category = await requireCategory(db, ownerId, id);
-    // Its rules go with it.
-    await db.deleteFrom('mailCategories').where('id', '=', id).execute();
-    await sortAgain(context, db, category, () => true);
-    await db
-      .updateTable('mails')
-      .set((row) => ({ categoryId: null, box: row.ref('folder') }))
-      .where('ownerId', '=', ownerId)
-      .where('categoryId', '=', id)
-      .execute();
-    return [{}, true];
-  });
+export async function deleteCategory(context: Context, ownerId: string, id: string) {
+  await requireCategory(context.db, ownerId, id);
+  await dissolveCategory(context, ownerId, id);
+  await announceSorted(context, ownerId);
+  return {};
 }

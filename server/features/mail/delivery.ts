@@ -5,6 +5,7 @@ import { mailArrivedEvent } from '@eme/protocol/features/mail/api';
 import { boxOf, searchedTextOf, SERVICE_HANDLES, type Folder } from '@eme/protocol/features/mail/model';
 import { randomBytes } from 'node:crypto';
 import { domainToASCII } from 'node:url';
+import { currentAccounts } from '../../core/accounts';
 import type { Context } from '../../core/context';
 import type { Database, Work } from '../../core/database/database';
 import { appendEvent, lockLogs } from '../../core/logs/append';
@@ -30,7 +31,7 @@ export async function ownerOf(context: Context, db: Database, address: string) {
   let handle = handleIn(context.settings.MAIL_DOMAIN, withAsciiDomain(address));
   if (handle && ROLE_HANDLES.includes(handle)) handle = mailSettingsOf(context).MAIL_POSTMASTER;
   if (!handle) return undefined;
-  return db.selectFrom('users').select(['id', 'mailBytes']).where('handle', '=', handle).executeTakeFirst();
+  return currentAccounts(db).select(['id', 'mailBytes']).where('handle', '=', handle).executeTakeFirst();
 }
 
 /** Finds the thread by the ids that mails give each other, and never by subject. */

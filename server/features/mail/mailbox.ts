@@ -18,11 +18,10 @@ import type { Exchange } from '../../core/http/router';
 import { appendEvent, lockLogs } from '../../core/logs/append';
 import { pageOf } from '../../core/paging';
 import { releaseStorage } from '../../core/quota';
+import { inSlices } from '../../core/slices';
 import { requireCategory } from './categories';
 import { bodyOf, openPart, releaseContents } from './contents';
 import { originalOf, type Heading } from './mime';
-
-export const MAILS_PER_STEP = 200;
 
 const allMails = (db: Database) =>
   db
@@ -159,21 +158,13 @@ export function eraseMail(context: Context, ownerId: string, id: string) {
   });
 }
 
-/** In steps, so that a full Trash does not hold the database. */
 export async function emptyTrash(context: Context, ownerId: string) {
-  for (let erased = MAILS_PER_STEP; erased === MAILS_PER_STEP; await new Promise(setImmediate)) {
-    erased = await transact(context.db, async (work) => {
-      await lockLogs(work, [ownerId]);
-      const trash = await mailsOf(work.db, ownerId).where('box', '=', 'trash').limit(MAILS_PER_STEP).execute();
-      if (trash.length > 0)
-        await eraseMails(
-          context,
-          work,
-          ownerId,
-          trash.map(({ id }) => id),
-        );
-      return trash.length;
-    });
-  }
+  await inSlices(context, async (work, limit) => {
+    await lockLogs(work, [ownerId]);
+    const trash = work.db.selectFrom('mails').select('id').where('ownerId', '=', ownerId).where('box', '=', 'trash');
+    const ids = (await trash.limit(limit).execute()).map(({ id }) => id);
+    if (ids.length > 0) await eraseMails(context, work, ownerId, ids);
+    return ids.length === limit;
+  });
   return {};
 }

@@ -155,9 +155,10 @@ function settle(context: Context, queued: Queued, failures: Failure[]) {
   });
 }
 
-export async function relayDueMail(context: Context, isStopping: () => boolean) {
+export async function relayDueMail(context: Context) {
   const { db, now } = context;
-  while (!isStopping()) {
+  for (;;) {
+    context.jobs.throwIfStopping();
     const due = await db
       .selectFrom('mailQueue')
       .selectAll()

@@ -40,7 +40,7 @@ import { sendMail } from './send';
 import { SERVICE_MAIL_JOB } from './service-mail';
 import { writeServiceMails } from './service-writer';
 import { listenForMail } from './smtp';
-import { releaseAccountMail, sweepMail } from './sweep';
+import { eraseAccountMail, sweepMail } from './sweep';
 import { mailMigrations } from './tables';
 import { dropUploads, receiveAttachment } from './uploads';
 
@@ -85,11 +85,9 @@ export const mailFeature: ServerFeature = {
       setBlocked(context, userId, address, isBlocked),
     );
 
-    let isStopping = false;
-    hooks.stopping.add(() => Promise.resolve(void (isStopping = true)));
-    hooks.accountDeleted.add((work, userId) => releaseAccountMail(context, work, userId));
+    hooks.accountDeleted.add((userId) => eraseAccountMail(context, userId));
     jobs.every(MINUTE, SERVICE_MAIL_JOB, () => writeServiceMails(context));
-    jobs.every(MINUTE, RELAY_JOB, () => relayDueMail(context, () => isStopping));
+    jobs.every(MINUTE, RELAY_JOB, () => relayDueMail(context));
     jobs.every(HOUR, SWEEP_JOB, () => sweepMail(context));
     await listenForMail(context);
   },

@@ -1,7 +1,8 @@
+import { randomBytes } from 'node:crypto';
+import { timedId } from '@eme/protocol/core/ids';
 import { isAddress } from '@eme/protocol/features/mail/address';
 import type { Context } from '../../core/context';
 import type { Database, Work } from '../../core/database/database';
-import { newId } from '../../core/random';
 import { isLocal, ownerOf } from './delivery';
 import { mailSettingsOf } from './settings';
 
@@ -36,7 +37,8 @@ export async function canReach(context: Context, address: string, db: Database =
 /** Sends a mail from the service once `work` commits. It gives false, and queues nothing, if the address cannot be reached. */
 export async function queueServiceMail(context: Context, work: Work, mail: ServiceMail): Promise<boolean> {
   if (!(await canReach(context, mail.to, work.db))) return false;
-  const row = { id: newId(), mail: JSON.stringify(mail), createdAt: context.now() };
+  // They are written in the order of their ids.
+  const row = { id: timedId(context.now(), randomBytes), mail: JSON.stringify(mail), createdAt: context.now() };
   await work.db.insertInto('serviceMails').values(row).execute();
   work.afterCommit(() => context.jobs.runSoon(SERVICE_MAIL_JOB));
   return true;

@@ -1,5 +1,6 @@
 import type { Context } from '../../core/context';
 import { transact } from '../../core/database/database';
+import { rowsInSlices } from '../../core/slices';
 import { composeMail } from './compose';
 import { releaseContents, withStoredMail } from './contents';
 import { deliver, isLocal, ownerOf } from './delivery';
@@ -34,7 +35,7 @@ function write(context: Context, id: string, serviceMail: ServiceMail) {
 
 /** Turns what `queueServiceMail` stored into mail. One that fails is tried again, and holds up no other. */
 export async function writeServiceMails(context: Context) {
-  for (const { id, mail } of await context.db.selectFrom('serviceMails').selectAll().orderBy('createdAt').execute()) {
+  for await (const { id, mail } of rowsInSlices(context, context.db.selectFrom('serviceMails').selectAll(), 'id')) {
     await write(context, id, JSON.parse(mail) as ServiceMail).catch((error: unknown) =>
       context.log.error({ err: error }, 'A service mail could not be written'),
     );

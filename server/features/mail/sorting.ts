@@ -1,8 +1,15 @@
+import { groupBy } from '@eme/protocol/core/collections';
 import { handleIn, rulesMatching } from '@eme/protocol/features/mail/address';
-import { boxOf, INBOX_FOLDERS, SERVICE_HANDLES } from '@eme/protocol/features/mail/model';
+import { boxOf, isInInbox, SERVICE_HANDLES } from '@eme/protocol/features/mail/model';
+import { currentAccounts } from '../../core/accounts';
 import type { Context } from '../../core/context';
-import type { Database } from '../../core/database/database';
+import type { Database, Work } from '../../core/database/database';
+import { lockLogs } from '../../core/logs/append';
+import { inSlices, inSlicesFrom } from '../../core/slices';
 import { contactsOf } from '../people/relations';
+
+/** Most mails that a rule is tried on stay where they are, and reading them costs little. */
+const MAILS_READ_PER_STEP = 200;
 
 /** The narrowest rule decides: an address before its domain, and that before the domain above. */
 async function categoryFor(db: Database, ownerId: string, sender: string) {
@@ -19,7 +26,7 @@ async function categoryFor(db: Database, ownerId: string, sender: string) {
 /** The account whose address here, or whose verified email, this is. */
 export function accountBehind({ settings }: Context, db: Database, sender: string) {
   const handle = handleIn(settings.MAIL_DOMAIN, sender);
-  const users = db.selectFrom('users').select('id');
+  const users = currentAccounts(db).select('id');
   return (
     handle
       ? users.where('handle', '=', handle)
@@ -47,25 +54,58 @@ export async function placeFor(context: Context, db: Database, ownerId: string, 
   return { folder: isKnown ? 'focused' : 'other', categoryId: await categoryFor(db, ownerId, sender) } as const;
 }
 
-/** Sorts a category's mail from these senders as if it came now. What is archived or deleted stays so. */
-export async function sortAgain(
-  context: Context,
-  db: Database,
-  { id, ownerId }: { id: string; ownerId: string },
-  isAffected: (sender: string) => boolean,
-) {
-  const senders = db.selectFrom('mails').select(['sender', 'suspect']).distinct();
-  for (const { sender, suspect } of await senders.where('ownerId', '=', ownerId).where('box', '=', id).execute()) {
-    if (!isAffected(sender)) continue;
-    const place = await placeFor(context, db, ownerId, sender, suspect === 1);
+const sortable = (db: Database) => db.selectFrom('mails').select(['id', 'sender', 'suspect', 'folder', 'receivedAt']);
+type Sortable = Awaited<ReturnType<ReturnType<typeof sortable>['execute']>>[number];
+type Place = Parameters<typeof boxOf>[0];
+
+/** Mails that are alike in all that decides their place share one question and one statement. */
+async function move({ db }: Work, mails: Sortable[], placeOf: (mail: Sortable) => Place | Promise<Place>) {
+  for (const alike of groupBy(mails, ({ sender, suspect, folder }) => `${suspect} ${folder} ${sender}`).values()) {
+    const place = await placeOf(alike[0] as Sortable);
+    const ids = alike.map(({ id }) => id);
     await db
       .updateTable('mails')
       .set({ ...place, box: boxOf(place) })
-      .where('ownerId', '=', ownerId)
-      .where('sender', '=', sender)
-      .where('suspect', '=', suspect)
-      .where('categoryId', '=', id)
-      .where('folder', 'in', INBOX_FOLDERS)
+      .where('id', 'in', ids)
       .execute();
   }
+}
+
+/** Moves the mail from these senders out of a box: into a category, or with none to where it would go if it came now. */
+export function sortAgain(
+  context: Context,
+  { ownerId, box, into }: { ownerId: string; box: string; into?: string },
+  isAffected: (sender: string) => boolean,
+) {
+  return inSlicesFrom(context, { receivedAt: -1, id: '' }, async (work, last, limit) => {
+    await lockLogs(work, [ownerId]);
+    const mails = await sortable(work.db)
+      .where('ownerId', '=', ownerId)
+      .where('box', '=', box)
+      .where((row) => row(row.refTuple('receivedAt', 'id'), '>', row.tuple(last.receivedAt, last.id)))
+      .orderBy('receivedAt')
+      .orderBy('id')
+      .limit(MAILS_READ_PER_STEP)
+      .execute();
+    const affected = mails.filter(({ sender }) => isAffected(sender)).slice(0, limit);
+    await move(work, affected, ({ sender, suspect, folder }) =>
+      into ? { folder, categoryId: into } : placeFor(context, work.db, ownerId, sender, suspect === 1),
+    );
+    return (affected.length === limit ? affected : mails).at(-1);
+  });
+}
+
+/** Sorts its mail as if it came now, and then deletes it. What is archived or in Trash stays there. */
+export function dissolveCategory(context: Context, ownerId: string, id: string) {
+  return inSlices(context, async (work, limit) => {
+    const { db } = work;
+    await lockLogs(work, [ownerId]);
+    await db.deleteFrom('mailRules').where('categoryId', '=', id).execute();
+    const mails = await sortable(db).where('categoryId', '=', id).limit(limit).execute();
+    await move(work, mails, ({ sender, suspect, folder }) =>
+      isInInbox({ folder }) ? placeFor(context, db, ownerId, sender, suspect === 1) : { folder, categoryId: null },
+    );
+    if (mails.length < limit) await db.deleteFrom('mailCategories').where('id', '=', id).execute();
+    return mails.length === limit;
+  });
 }

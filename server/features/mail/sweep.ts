@@ -1,73 +1,67 @@
-import { groupBy } from '@eme/protocol/core/collections';
 import { DAY } from '@eme/protocol/core/time';
 import { TRASH_DAYS, UNSENT_UPLOAD_MS } from '@eme/protocol/features/mail/model';
 import type { Context } from '../../core/context';
-import { transact, type Work } from '../../core/database/database';
 import { lockLogs } from '../../core/logs/append';
-import { SWEEP_JOB, sweepContent } from './contents';
-import { eraseMails, MAILS_PER_STEP } from './mailbox';
+import { deleteInSlices, inSlices, rowsInSlices } from '../../core/slices';
+import { releaseContents, sweepContent } from './contents';
+import { eraseMails } from './mailbox';
 import { dropUploads } from './uploads';
 
 const REPEATS_REMEMBERED_MS = 30 * DAY;
 
-async function emptyOldTrash(context: Context) {
+function emptyOldTrash(context: Context) {
   const before = context.now() - TRASH_DAYS * DAY;
-  const oldIn = (db: Work['db']) => db.selectFrom('mails').select(['id', 'ownerId']).where('trashedAt', '<', before);
-  for (;;) {
-    const old = await oldIn(context.db).limit(MAILS_PER_STEP).execute();
-    if (old.length === 0) return;
-    for (const [ownerId, mails] of groupBy(old, (mail) => mail.ownerId)) {
-      await transact(context.db, async (work) => {
-        await lockLogs(work, [ownerId]);
-        // The owner may have taken one out of Trash meanwhile.
-        const still = await oldIn(work.db)
-          .where(
-            'id',
-            'in',
-            mails.map(({ id }) => id),
-          )
-          .execute();
-        if (still.length > 0)
-          await eraseMails(
-            context,
-            work,
-            ownerId,
-            still.map(({ id }) => id),
-          );
-      });
-      await new Promise(setImmediate);
-    }
-  }
+  return inSlices(context, async (work, limit) => {
+    const old = work.db.selectFrom('mails').select(['id', 'ownerId']).where('trashedAt', '<', before).limit(limit);
+    const ownerId = (await old.execute())[0]?.ownerId;
+    if (!ownerId) return false;
+    await lockLogs(work, [ownerId]);
+    // The owner may have taken one out of Trash before the lock.
+    const ids = (await old.execute()).filter((mail) => mail.ownerId === ownerId).map(({ id }) => id);
+    if (ids.length > 0) await eraseMails(context, work, ownerId, ids);
+    return true;
+  });
 }
+
+const dropUploadsWhere = (context: Context, column: 'ownerId' | 'createdAt', is: '=' | '<', value: string | number) =>
+  inSlices(context, async (work) => {
+    const upload = await work.db
+      .selectFrom('mailUploads')
+      .selectAll()
+      .where(column, is, value)
+      .limit(1)
+      .executeTakeFirst();
+    if (upload) await dropUploads(context, work, upload.ownerId, [upload.id]);
+    return upload !== undefined;
+  });
 
 export async function sweepMail(context: Context) {
   const { db, now } = context;
   await emptyOldTrash(context);
-  await db
-    .deleteFrom('mailSends')
-    .where('at', '<', now() - REPEATS_REMEMBERED_MS)
-    .execute();
-  const stale = await db
-    .selectFrom('mailUploads')
-    .selectAll()
-    .where('createdAt', '<', now() - UNSENT_UPLOAD_MS)
-    .execute();
-  for (const { id, ownerId } of stale) await transact(db, (work) => dropUploads(context, work, ownerId, [id]));
-  for (const { id } of await db.selectFrom('mailContents').select('id').where('sweepAt', '<=', now()).execute()) {
-    await sweepContent(context, id);
-    // SQLite answers without yielding, so give waiting sends their turn.
-    await new Promise(setImmediate);
-  }
+  await deleteInSlices(context, 'mailSends', (row) => row('at', '<', now() - REPEATS_REMEMBERED_MS));
+  await dropUploadsWhere(context, 'createdAt', '<', now() - UNSENT_UPLOAD_MS);
+  const due = db.selectFrom('mailContents').select('id').where('sweepAt', '<=', now());
+  for await (const { id } of rowsInSlices(context, due)) await sweepContent(context, id);
 }
 
-/** The rows go with the account. This has the sweep remove the bytes behind them. */
-export async function releaseAccountMail({ jobs }: Context, work: Work, ownerId: string) {
-  const used = work.db
-    .selectFrom('mails')
-    .select('contentId')
-    .where('ownerId', '=', ownerId)
-    .union(work.db.selectFrom('mailUploads').select('id as contentId').where('ownerId', '=', ownerId))
-    .union(work.db.selectFrom('mailQueue').select('contentId').where('senderId', '=', ownerId));
-  await work.db.updateTable('mailContents').set({ sweepAt: 0 }).where('id', 'in', used).execute();
-  work.afterCommit(() => jobs.runSoon(SWEEP_JOB));
+/** The sweep then removes the bytes behind the rows. */
+export async function eraseAccountMail(context: Context, userId: string) {
+  for (const [table, key, owner] of [
+    ['mailQueue', 'contentId', 'senderId'],
+    ['mails', 'id', 'ownerId'],
+  ] as const) {
+    await inSlices(context, async (work, limit) => {
+      const some = work.db.selectFrom(table).select(key).where(owner, '=', userId).limit(limit);
+      const erased = await work.db.deleteFrom(table).where(key, 'in', some).returning('contentId').execute();
+      await releaseContents(
+        context,
+        work,
+        erased.map(({ contentId }) => contentId),
+      );
+      return erased.length > 0;
+    });
+  }
+  await dropUploadsWhere(context, 'ownerId', '=', userId);
+  for (const table of ['mailSends', 'mailAnswered', 'mailRules', 'mailBlocks'] as const)
+    await deleteInSlices(context, table, (row) => row('ownerId', '=', userId));
 }

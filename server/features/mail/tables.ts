@@ -218,10 +218,23 @@ async function separateQuota(db: Database) {
   }
 }
 
+async function indexForSweeps({ schema }: Kysely<unknown>) {
+  for (const [name, table, column] of [
+    ['mailsByCategory', 'mails', 'categoryId'],
+    ['mailRulesByCategory', 'mailRules', 'categoryId'],
+    ['mailUploadsByOwner', 'mailUploads', 'ownerId'],
+    ['mailSendsByTime', 'mailSends', 'at'],
+    ['mailQueueBySender', 'mailQueue', 'senderId'],
+    ['mailQueueByDeadline', 'mailQueue', 'dueAt'],
+  ] as const)
+    await schema.createIndex(name).on(table).column(column).execute();
+}
+
 export const mailMigrations: Record<string, Migration> = {
   'mail-001': { up: createMailboxes },
   'mail-002': { up: createSending },
   'mail-003-blocks': { up: createBlocks },
   'mail-004-search': { up: addSearch },
   'mail-005-quota': { up: separateQuota },
+  'mail-006-sweeps': { up: indexForSweeps },
 };

@@ -3,6 +3,7 @@ import { Refusal } from '@eme/protocol/core/errors';
 import type { Context } from '../../core/context';
 import { transact, type Work } from '../../core/database/database';
 import { releaseStorage } from '../../core/quota';
+import { rowsInSlices } from '../../core/slices';
 
 export const blobKeyOf = (id: string, part = 0) => (part === 0 ? `media/${id}` : `media/${id}-${part}`);
 
@@ -63,11 +64,13 @@ export async function claimMediaForState(
   if (named.length > 0) await db.updateTable('media').set({ slot, sweepAt }).where('id', 'in', named).execute();
 }
 
-/** Nobody can fetch these once `work` commits. Without a message, it is all that the account has uploaded. */
-export async function dropMedia(context: Context, work: Work, ownerId: string, of?: { scope: string; id: string }) {
-  let dropping = work.db.updateTable('media').set(DROPPED).where('ownerId', '=', ownerId);
-  if (of) dropping = dropping.where('messageId', '=', of.id).where('conversationId', '=', of.scope);
-  const { numUpdatedRows } = await dropping.executeTakeFirst();
+/** Nobody can fetch a message's files once `work` commits. */
+export async function dropMedia(context: Context, work: Work, ownerId: string, of: { scope: string; id: string }) {
+  const { numUpdatedRows } = await work.db
+    .updateTable('media')
+    .set(DROPPED)
+    .where((row) => row.and({ ownerId, messageId: of.id, conversationId: of.scope }))
+    .executeTakeFirst();
   if (numUpdatedRows > 0) work.afterCommit(() => context.jobs.runSoon(SWEEP_JOB));
 }
 
@@ -85,7 +88,12 @@ export async function removeMedia({ db, blobs }: Context, id: string) {
   });
 }
 
-export async function sweepMedia(context: Context) {
-  const due = await context.db.selectFrom('media').select('id').where('sweepAt', '<=', context.now()).execute();
-  for (const { id } of due) await removeMedia(context, id);
+export async function removeMediaWhere(
+  context: Context,
+  column: 'ownerId' | 'sweepAt',
+  is: '=' | '<=',
+  value: string | number,
+) {
+  const found = context.db.selectFrom('media').select('id').where(column, is, value);
+  for await (const { id } of rowsInSlices(context, found)) await removeMedia(context, id);
 }

@@ -9,7 +9,7 @@ import {
   storageUseEndpoint,
 } from '@eme/protocol/features/media/api';
 import type { ServerFeature } from '../../core/context';
-import { claimMediaForState, dropMedia, SWEEP_JOB, sweepMedia } from './claims';
+import { claimMediaForState, removeMediaWhere, SWEEP_JOB } from './claims';
 import { readGallery } from './gallery';
 import { clearMedia, storageUseOf } from './storage';
 import { mediaMigrations } from './tables';
@@ -33,8 +33,8 @@ export const mediaFeature: ServerFeature = {
       return reply.type(found.item.mime).send(createReadStream(found.path));
     });
 
-    context.jobs.every(20 * SECOND, SWEEP_JOB, () => sweepMedia(context));
+    context.jobs.every(20 * SECOND, SWEEP_JOB, () => removeMediaWhere(context, 'sweepAt', '<=', context.now()));
     context.hooks.stateReplaced.add((...replaced) => claimMediaForState(context, ...replaced));
-    context.hooks.accountDeleted.add((work, userId) => dropMedia(context, work, userId));
+    context.hooks.accountDeleted.add((userId) => removeMediaWhere(context, 'ownerId', '=', userId));
   },
 };

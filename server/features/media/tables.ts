@@ -68,4 +68,7 @@ export const mediaMigrations: Record<string, Migration> = {
       await table.addColumn('parts', 'integer', (column) => column.notNull().defaultTo(1)).execute();
     },
   },
+  'media-004': {
+    up: ({ schema }) => schema.createIndex('mediaByOwner').on('media').columns(['ownerId', 'id']).execute(),
+  },
 };

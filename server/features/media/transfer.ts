@@ -7,6 +7,7 @@ import {
   type UploadPurpose,
 } from '@eme/protocol/core/encrypted-file';
 import type { Selectable } from 'kysely';
+import { isNotDeleted } from '../../core/accounts';
 import type { Context } from '../../core/context';
 import { transact } from '../../core/database/database';
 import type { Tables } from '../../core/database/tables';
@@ -132,7 +133,8 @@ async function* allParts({ blobs }: Context, { id, parts }: Selectable<Tables['m
 }
 
 export async function sendDownload(context: Context, userId: string, id: string, { reply }: Exchange) {
-  const media = await context.db.selectFrom('media').selectAll().where('id', '=', id).executeTakeFirst();
+  const kept = context.db.selectFrom('media').selectAll().where(isNotDeleted('ownerId'));
+  const media = await kept.where('id', '=', id).executeTakeFirst();
   const isThere = media?.missingBytes === 0 && (media.sweepAt ?? Infinity) > context.now();
   const first = isThere && (await mayRead(context, userId, media)) && (await context.blobs.get(blobKeyOf(id)));
   if (!first) throw new Refusal('not_found');

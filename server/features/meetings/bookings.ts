@@ -6,15 +6,16 @@ import type { bookSlotEndpoint, GuestBooking } from '@eme/protocol/features/meet
 import { GUEST_SECRET_BYTES, guestPathOf } from '@eme/protocol/features/meetings/limits';
 import type { z } from 'zod';
 import type { Context } from '../../core/context';
-import { transact, type Work } from '../../core/database/database';
+import { transact } from '../../core/database/database';
 import { appendEvent, lockLogs } from '../../core/logs/append';
 import { networkOf } from '../../core/network';
 import { newId } from '../../core/random';
+import { deleteInSlices, inSlices } from '../../core/slices';
 import { requireFreeSlot } from './availability';
 import { calendarFileOf } from './calendar';
 import { mailsAbout } from './booking-mails';
 import { createGuestLimit } from './guest-limits';
-import { pageAtSlug, pageOfOwner } from './pages';
+import { pageAtSlug, pageOfDeleted, pageOfOwner } from './pages';
 import { bookingFrom, bookingOfOwner, findBySecret, hashOfSecret } from './queries';
 import type { StoredBooking } from './tables';
 
@@ -95,29 +96,26 @@ export class Bookings {
     return { ...shown, ownerName, slug, link, calendar, hasEnded: hasEnded(shown, now()) };
   }
 
-  /** The rows go with the account, but its guests must not be left waiting. */
-  async warnGuestsOf(work: Work, ownerId: string) {
-    const upcoming = await work.db
-      .selectFrom('bookings')
-      .selectAll()
-      .where('ownerId', '=', ownerId)
-      .where('startsAt', '>', this.context.now())
-      .where('state', '=', 'confirmed')
-      .orderBy('startsAt')
-      .execute();
-    if (upcoming.length === 0) return;
-    const page = await pageOfOwner(work.db, ownerId);
-    for (const booking of upcoming) {
-      await mailsAbout(this.context, work, page, { ...booking, state: 'cancelled' }).ownerLeft();
-    }
+  /** A deleted account's guests must not be left waiting. */
+  eraseAllOf(ownerId: string) {
+    const { context } = this;
+    return inSlices(context, async (work) => {
+      const { db } = work;
+      const first = db.selectFrom('bookings').select('id').where('ownerId', '=', ownerId).orderBy('startsAt').limit(1);
+      const booking = await db.deleteFrom('bookings').where('id', '=', first).returningAll().executeTakeFirst();
+      if (booking?.state === 'confirmed' && booking.startsAt > context.now())
+        await mailsAbout(context, work, await pageOfDeleted(db, ownerId), {
+          ...booking,
+          state: 'cancelled',
+        }).ownerLeft();
+      return booking !== undefined;
+    });
   }
 
-  async sweep() {
-    const { db, now } = this.context;
-    await db
-      .deleteFrom('bookings')
-      .where('endsAt', '<', now() - KEPT_MS)
-      .execute();
+  sweep() {
+    const before = this.context.now() - KEPT_MS;
+    // The index is of starts.
+    return deleteInSlices(this.context, 'bookings', (row) => row('startsAt', '<', before).and('endsAt', '<', before));
   }
 
   private linkOf(secret: string) {

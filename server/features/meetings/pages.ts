@@ -11,18 +11,23 @@ export interface OwnedPage extends BookingPage {
   ownerHandle: string;
 }
 
-async function findPage(db: Database, column: 'slug' | 'ownerId', value: string): Promise<OwnedPage> {
-  const page = await db
+const pages = (db: Database) =>
+  db
     .selectFrom('bookingPages')
     .innerJoin('users', 'users.id', 'bookingPages.ownerId')
     .selectAll('bookingPages')
-    .select(['displayName as ownerName', 'handle as ownerHandle'])
-    .where(column, '=', value)
-    .executeTakeFirst();
+    .select(['displayName as ownerName', 'handle as ownerHandle']);
+
+async function pageIn(query: ReturnType<typeof pages>): Promise<OwnedPage> {
+  const page = await query.executeTakeFirst();
   if (!page) throw new Refusal('not_found');
   return { ...page, windows: JSON.parse(page.windows) as WeeklyWindow[] };
 }
 
+const findPage = (db: Database, column: 'slug' | 'ownerId', value: string) =>
+  pageIn(pages(db).where(column, '=', value).where('deletedAt', 'is', null));
+
+export const pageOfDeleted = (db: Database, ownerId: string) => pageIn(pages(db).where('ownerId', '=', ownerId));
 export const pageOfOwner = (db: Database, ownerId: string) => findPage(db, 'ownerId', ownerId);
 export const pageAtSlug = (db: Database, slug: string) => findPage(db, 'slug', slugSchema.safeParse(slug).data ?? '');
 

@@ -67,7 +67,7 @@ export const meetingsFeature: ServerFeature = {
     serveOwners(context, router, bookings);
     serveGuests(context, router, bookings);
     serveGuestPages(context, router.app);
-    context.hooks.accountDeleted.add((work, userId) => bookings.warnGuestsOf(work, userId));
+    context.hooks.accountDeleted.add((userId) => bookings.eraseAllOf(userId));
     context.jobs.every(30 * SECOND, 'remind of bookings', () => remindOwners(context));
     context.jobs.every(HOUR, 'bookings', () => bookings.sweep());
   },

@@ -1,5 +1,5 @@
 import type { Booking } from '@eme/protocol/features/meetings/api';
-import type { Migration } from 'kysely';
+import { sql, type Migration } from 'kysely';
 import { belongsTo, distinct, primary, required } from '../../core/database/columns';
 
 export interface StoredBooking {
@@ -59,6 +59,12 @@ export const meetingsMigrations: Record<string, Migration> = {
       await schema.alterTable('bookings').addColumn('networkHash', 'text').execute();
       await schema.alterTable('bookings').addColumn('remindedAt', 'bigint').execute();
       await schema.createIndex('bookingsByStart').on('bookings').column('startsAt').execute();
+    },
+  },
+  'meetings-003': {
+    async up({ schema }) {
+      const unreminded = schema.createIndex('bookingsToRemindOf').on('bookings').columns(['remindedAt', 'startsAt']);
+      await unreminded.where(sql.ref('remindedAt'), 'is', null).execute();
     },
   },
 };

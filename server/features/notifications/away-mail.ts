@@ -3,37 +3,54 @@ import { messageNewEvent } from '@eme/protocol/features/chat/messages';
 import { AWAY_MS, type AwayMutes } from '@eme/protocol/features/notifications/away-mail';
 import type { Context } from '../../core/context';
 import { transact, type Database } from '../../core/database/database';
+import type { StoredEntry } from '../../core/logs/append';
+import { rowsInSlices } from '../../core/slices';
 import { hasDeclined, memberships } from '../chat/membership';
 import { queueServiceMail } from '../mail/service-mail';
 import { AWAY_TEXTS } from './away-texts';
 import { stopPathOf } from './stop-page';
 import type { StoredAwayMail } from './tables';
 
+const ENTRIES_LOOKED_AT = 50;
+
+const isNews = (userId: string, { type, senderId, data }: Pick<StoredEntry, 'type' | 'senderId' | 'data'>) =>
+  type === callEndedEvent.type ? (JSON.parse(data) as EndedCall).missedIds.includes(userId) : senderId !== userId;
+
 /** Whether a message or a missed call from before `until` is unread, in a chat that is neither muted nor declined. */
 async function hasUnread(db: Database, { userId, mutes, countsFrom }: StoredAwayMail, until: number) {
   const mutedUntil = new Map((JSON.parse(mutes) as AwayMutes).map((mute) => [mute.chatId, mute.until ?? Infinity]));
-  const unread = memberships(db)
-    .innerJoin('entries', (join) =>
-      join.onRef('entries.logId', '=', 'members.conversationId').onRef('entries.seq', '>', 'members.readUpTo'),
-    )
+  const chats = await memberships(db)
+    .select((row) => [
+      'readUpTo',
+      'joinedAt',
+      row
+        .selectFrom('entries')
+        .select('at')
+        .whereRef('logId', '=', 'members.conversationId')
+        .whereRef('seq', '>', 'readUpTo')
+        .orderBy('seq', 'desc')
+        .limit(1)
+        .as('latestAt'),
+    ])
     .where('members.userId', '=', userId)
-    .where('entries.at', '>', countsFrom)
-    .where('entries.at', '<=', until)
-    .whereRef('entries.at', '>=', 'members.joinedAt');
-  const messages = await unread
-    .select((row) => row.fn.max('entries.at').as('at'))
-    .groupBy(['members.conversationId', 'members.userId', 'members.state', 'relations.stance'])
-    .where('entries.type', '=', messageNewEvent.type)
-    .where('entries.senderId', '!=', userId)
     .execute();
-  const calls = await unread
-    .select(['entries.at', 'entries.data'])
-    .where('entries.type', '=', callEndedEvent.type)
-    .execute();
-  const missed = calls.filter(({ data }) => (JSON.parse(data) as EndedCall).missedIds.includes(userId));
-  return [...messages, ...missed].some(
-    (each) => each.at > (mutedUntil.get(each.conversationId) ?? 0) && !hasDeclined(each),
-  );
+  for (const chat of chats) {
+    const after = Math.max(countsFrom, chat.joinedAt - 1, mutedUntil.get(chat.conversationId) ?? 0);
+    if (hasDeclined(chat) || (chat.latestAt ?? 0) <= after) continue;
+    // Only the latest are read, however much is unread. The job comes by every minute, so it has seen those before.
+    const latest = await db
+      .selectFrom('entries')
+      .select(['at', 'type', 'senderId', 'data'])
+      .where('logId', '=', chat.conversationId)
+      .where('seq', '>', chat.readUpTo)
+      .where('at', '<=', until)
+      .where('type', 'in', [messageNewEvent.type, callEndedEvent.type])
+      .orderBy('seq', 'desc')
+      .limit(ENTRIES_LOOKED_AT)
+      .execute();
+    if (latest.some((entry) => entry.at > after && isNews(userId, entry))) return true;
+  }
+  return false;
 }
 
 async function mailIfDue(context: Context, publicUrl: string, choice: StoredAwayMail & { email: string }) {
@@ -71,17 +88,12 @@ async function mailIfDue(context: Context, publicUrl: string, choice: StoredAway
 }
 
 export async function mailThoseAway(context: Context, publicUrl: string) {
-  const choices = await context.db
+  const choices = context.db
     .selectFrom('awayMails')
     .innerJoin('users', 'users.id', 'awayMails.userId')
     .selectAll('awayMails')
     .select('email')
     .where('isOn', '=', 1)
-    .where('emailVerifiedAt', 'is not', null)
-    .execute();
-  for (const choice of choices) {
-    await mailIfDue(context, publicUrl, choice);
-    // SQLite answers without yielding, so waiting sends are given their turn.
-    await new Promise(setImmediate);
-  }
+    .where('emailVerifiedAt', 'is not', null);
+  for await (const choice of rowsInSlices(context, choices, 'userId')) await mailIfDue(context, publicUrl, choice);
 }

@@ -4,6 +4,7 @@ import { foldForSearch, nameQueryOf, nameTermsOf } from '@eme/protocol/core/sear
 import { normalizeEmail, normalizeHandle } from '@eme/protocol/features/account/fields';
 import type { FoundPerson } from '@eme/protocol/features/people/api';
 import type { Person } from '@eme/protocol/features/people/profile';
+import { currentAccounts } from '../../core/accounts';
 import type { Context } from '../../core/context';
 import type { Database } from '../../core/database/database';
 
@@ -12,8 +13,7 @@ const LAST_CHARACTER = '\u{10ffff}';
 
 export async function findPeople({ settings }: Context, db: Database, ids: string[]): Promise<Person[]> {
   if (ids.length === 0) return [];
-  const rows = await db
-    .selectFrom('users')
+  const rows = await currentAccounts(db)
     .select(['id', 'handle', 'displayName', 'avatarUrl', 'createdAt'])
     .where('id', 'in', ids)
     .execute();
@@ -43,7 +43,7 @@ export async function indexForSearch(
 async function matchOfAddress({ db, settings }: Context, address: string) {
   const [handle = '', domain] = address.split('@');
   const isOurs = domain === settings.MAIL_DOMAIN;
-  const users = db.selectFrom('users').select(['id', 'emailVerifiedAt']);
+  const users = currentAccounts(db).select(['id', 'emailVerifiedAt']);
   const user = await (
     isOurs ? users.where('handle', '=', handle) : users.where('email', '=', address).where('emailHiddenAt', 'is', null)
   ).executeTakeFirst();

@@ -7,6 +7,7 @@ import {
   type Relation,
   type Stance,
 } from '@eme/protocol/features/people/api';
+import { accountExists } from '../../core/accounts';
 import type { Context } from '../../core/context';
 import { transact, type Database } from '../../core/database/database';
 import { appendEvent, lockLogs } from '../../core/logs/append';
@@ -58,9 +59,7 @@ export function setStance(context: Context, userId: string, otherId: string, sta
   return transact(context.db, async (work) => {
     const { db } = work;
     await lockLogs(work, [userId, otherId]);
-    if (!(await db.selectFrom('users').select('id').where('id', '=', otherId).executeTakeFirst())) {
-      throw new Refusal('not_found');
-    }
+    if (!(await accountExists(db, otherId))) throw new Refusal('not_found');
     const before = (await relationsOf(db, userId)
       .select(['mine.stance as mine', 'theirs.stance as theirs'])
       .where('mine.otherId', '=', otherId)

@@ -41,7 +41,7 @@ export const peopleFeature: ServerFeature = {
     router.on(listRelationsEndpoint, ({ after }, { userId }) => listRelations(db, userId, after));
     router.on(setStanceEndpoint, ({ userId, stance }, caller) => setStance(context, caller.userId, userId, stance));
 
-    hooks.accountDeleted.add((work, userId) => endRelationsOf(context, work, userId));
+    hooks.accountDeleted.add((userId) => endRelationsOf(context, userId));
     hooks.devicesChanged.add(async (work, userId) => {
       const audience = await acquaintanceIds(work, userId);
       work.afterCommit(() => fanOut.tell(audience, devicesChangedEvent, { userId }));

@@ -34,6 +34,9 @@ export const peopleMigrations: Record<string, Migration> = {
       await schema.createIndex('searchTermsByUser').on('searchTerms').column('userId').execute();
     },
   },
+  'people-002-erasing': {
+    up: ({ schema }) => schema.createIndex('relationsByOther').on('relations').column('otherId').execute(),
+  },
   'people-search-001': {
     async up(db: Database) {
       const users = await db.selectFrom('users').select(['id', 'handle', 'displayName']).execute();

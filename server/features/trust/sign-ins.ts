@@ -3,6 +3,7 @@ import { Refusal } from '@eme/protocol/core/errors';
 import { ACCESS_TOKEN_LIFETIME_MS } from '@eme/protocol/core/session';
 import type { DevicesOverview, SignIn } from '@eme/protocol/features/trust/api';
 import { signOutReasonStatement, type SignOutReason } from '@eme/protocol/features/trust/waits';
+import { accountExists } from '../../core/accounts';
 import type { Context } from '../../core/context';
 import { transact } from '../../core/database/database';
 import { currentDevices, listOwnDevices } from '../../core/devices/queries';
@@ -91,8 +92,7 @@ export async function signOutReasonOf(
   await limits.spend('link', address);
   if (!(await isSignedBy(crypto.subtle, identityKey, signature, signOutReasonStatement(userId))))
     throw new Refusal('bad_signature');
-  if (!(await db.selectFrom('users').select('id').where('id', '=', userId).executeTakeFirst()))
-    return { reason: 'account-deleted', waits: [] };
+  if (!(await accountExists(db, userId))) return { reason: 'account-deleted', waits: [] };
   const device = await db
     .selectFrom('devices')
     .select(['status', 'retiredAt', 'retiredFor'])

@@ -9,6 +9,7 @@ import { deviceListOf, listOwnDevices } from '../../core/devices/queries';
 import { retireDevice } from '../../core/devices/service';
 import { lockLogs } from '../../core/logs/append';
 import type { Caller, DeviceCaller } from '../../core/sessions';
+import { inSlices } from '../../core/slices';
 import { deleteAccount } from '../account/deletion';
 import { confirmOwner, confirmPassword } from '../account/passwords';
 import { beginWait } from './waits';
@@ -49,33 +50,28 @@ export async function askToStartOver(
 
 export async function askToDelete(context: Context, { userId, deviceId, isListed }: Caller, password?: string) {
   await confirmPassword(context, userId, password);
-  const dueAt = await transact(context.db, async (work) => {
+  return transact(context.db, async (work) => {
     await lockLogs(work, [userId]);
-    const mustWait = !isListed && (await hasPhrase(work, userId));
-    return mustWait ? beginWait(context, work, { userId, kind: 'deletion', deviceId }) : undefined;
+    if (!isListed && (await hasPhrase(work, userId)))
+      return { dueAt: await beginWait(context, work, { userId, kind: 'deletion', deviceId }) };
+    await deleteAccount(context, work, userId);
+    return { dueAt: undefined };
   });
-  if (!dueAt) await deleteAccount(context, userId);
-  return { dueAt };
 }
 
-export async function makeDueChanges(context: Context) {
-  const due = await context.db
-    .selectFrom('waits')
-    .selectAll()
-    .where('kind', '!=', 'phrase')
-    .where('dueAt', '<=', context.now())
-    .execute();
-  for (const { id, userId, deviceId, kind, list } of due) {
-    const isStillWanted = await transact(context.db, async (work) => {
-      await lockLogs(work, [userId]);
-      if (!(await work.db.deleteFrom('waits').where('id', '=', id).returning('id').executeTakeFirst())) return false;
-      if (!deviceId) return true;
-      // The device that asked may since have been signed out by the owner, or have got in another way.
-      const asker = (await listOwnDevices(work.db, userId)).find((device) => device.id === deviceId);
-      if (asker?.status !== 'waiting') return false;
-      if (list) await startOver(context, work, userId, JSON.parse(list) as DeviceList);
-      return true;
-    });
-    if (isStillWanted && kind === 'deletion') await deleteAccount(context, userId);
-  }
+export function makeDueChanges(context: Context) {
+  return inSlices(context, async (work) => {
+    const due = work.db.selectFrom('waits').selectAll().where('kind', '!=', 'phrase');
+    const wait = await due.where('dueAt', '<=', context.now()).limit(1).executeTakeFirst();
+    if (!wait) return false;
+    const { id, userId, deviceId, kind, list } = wait;
+    await lockLogs(work, [userId]);
+    if (!(await work.db.deleteFrom('waits').where('id', '=', id).returning('id').executeTakeFirst())) return true;
+    // The device that asked may since have been signed out by the owner, or have got in another way.
+    const asker = (await listOwnDevices(work.db, userId)).find((device) => device.id === deviceId);
+    if (deviceId && asker?.status !== 'waiting') return true;
+    if (list) await startOver(context, work, userId, JSON.parse(list) as DeviceList);
+    if (kind === 'deletion') await deleteAccount(context, work, userId);
+    return true;
+  });
 }

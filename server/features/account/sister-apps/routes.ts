@@ -3,7 +3,6 @@ import { SECOND } from '@eme/protocol/core/time';
 import { answerConsentEndpoint, getConsentEndpoint } from '@eme/protocol/features/account/consent';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { default as Provider, Interaction } from 'oidc-provider';
-import type { Context } from '../../../core/context';
 import type { Exchange, Router } from '../../../core/http/router';
 import type { AccountContext } from '../context';
 
@@ -14,10 +13,6 @@ const SCOPES = ['profile', 'email'] as const;
 function maxAgeMsOf({ params: { prompt, max_age: maxAge }, iat }: Interaction) {
   const seconds = String(prompt).split(' ').includes('login') ? 0 : maxAge;
   return seconds === undefined ? undefined : Math.max(Number(seconds) * SECOND, Date.now() - iat * SECOND);
-}
-
-export async function sweepSisterAppRecords({ db, now }: Context) {
-  await db.deleteFrom('sisterAppRecords').where('expiresAt', '<=', now()).execute();
 }
 
 export async function serveSisterApps(context: AccountContext, router: Router) {

@@ -1,0 +1,108 @@
+import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promises';
+import {
+  expressionBuilder,
+  sql,
+  type Expression,
+  type ExpressionBuilder,
+  type SelectQueryBuilder,
+  type SqlBool,
+} from 'kysely';
+import type { Context } from './context';
+import { isSqlite, scrubDeleted, transact, type Database, type Work } from './database/database';
+import type { Tables } from './database/tables';
+
+// Work that grows with the data is cut into slices here, so that a message never waits long behind it.
+// A server can stop between any two slices, so each must leave the data fit to be used and to go on from.
+
+type Needs = Pick<Context, 'db' | 'jobs'>;
+type Condition<Table extends keyof Tables> = (row: ExpressionBuilder<Tables, Table>) => Expression<SqlBool>;
+
+/** Its commit comes on top, and takes a few times as long. */
+const SLICE_MS = 3;
+const ROWS_PER_PAGE = 200;
+
+/**
+ * SQLite has one writer, so its steps are small, and share a commit until the slice is over. PostgreSQL lets others
+ * write meanwhile. There each step commits alone, since steps together would lock logs in no fixed order.
+ */
+const paceOf = (db: Database) => (isSqlite(db) ? { limit: 25, sliceMs: SLICE_MS } : { limit: 200, sliceMs: 0 });
+
+/** Left to pile up, what the slices wrote would be copied out of SQLite's write-ahead log in one long hold. */
+async function endSlice({ db }: Needs) {
+  await nextTurn();
+  await scrubDeleted(db);
+}
+
+/** A request needs several turns of the event loop, so the pause is a time and not one turn. */
+async function giveWay({ jobs }: Needs) {
+  await sleep(SLICE_MS);
+  jobs.throwIfStopping();
+}
+
+/**
+ * Takes steps from `start` until one gives undefined. A step touches about `limit` rows, and gives where the next goes
+ * on. It can be undone and taken again, so it keeps nothing of its own between calls.
+ */
+export async function inSlicesFrom<Place>(
+  context: Needs,
+  start: Place,
+  step: (work: Work, from: Place, limit: number) => Promise<Place | undefined>,
+) {
+  const { limit, sliceMs } = paceOf(context.db);
+  for (let committed = start; ; await giveWay(context)) {
+    const reached = await transact(context.db, async (work) => {
+      const until = performance.now() + sliceMs;
+      let place = await step(work, committed, limit);
+      while (place !== undefined && performance.now() < until) place = await step(work, place, limit);
+      return place;
+    });
+    await endSlice(context);
+    if (reached === undefined) return;
+    committed = reached;
+  }
+}
+
+/** For a step that removes what it works on. It says whether more may be left. */
+export const inSlices = (context: Needs, step: (work: Work, limit: number) => Promise<boolean>) =>
+  inSlicesFrom(context, true, async (work, _from, limit) => (await step(work, limit)) || undefined);
+
+/** Deletes up to `limit` rows, and says whether more may be left. An index must serve the condition. */
+export async function deleteSome<Table extends keyof Tables>(
+  { db }: Work,
+  table: Table,
+  where: Condition<Table>,
+  limit: number,
+) {
+  const some = sql`from ${sql.table(table)} where ${where(expressionBuilder())} limit ${limit}`;
+  const chosen = isSqlite(db) ? sql`rowid in (select rowid ${some})` : sql`ctid = any(array(select ctid ${some}))`;
+  const { numAffectedRows } = await sql`delete from ${sql.table(table)} where ${chosen}`.execute(db);
+  return Number(numAffectedRows) === limit;
+}
+
+export const deleteInSlices = <Table extends keyof Tables>(context: Needs, table: Table, where: Condition<Table>) =>
+  inSlices(context, (work, limit) => deleteSome(work, table, where, limit));
+
+/**
+ * For work that takes a transaction of its own, or the blob store, for each row. With no `key` to page by, the work
+ * must remove each row from what the query finds.
+ */
+export async function* rowsInSlices<From, Table extends keyof From, Row>(
+  context: Needs,
+  query: SelectQueryBuilder<From, Table, Row>,
+  key?: keyof Row & string,
+) {
+  const ordered = key ? query.orderBy(sql.ref(key)) : query;
+  let [rows, until]: [Row[], number] = [[], performance.now() + SLICE_MS];
+  do {
+    const last = rows.at(-1);
+    const rest = key && last ? ordered.where(sql<boolean>`${sql.ref(key)} > ${last[key]}`) : ordered;
+    rows = await rest.limit(ROWS_PER_PAGE).execute();
+    for (const row of rows) {
+      yield row;
+      if (performance.now() < until) continue;
+      await endSlice(context);
+      await giveWay(context);
+      until = performance.now() + SLICE_MS;
+    }
+  } while (rows.length === ROWS_PER_PAGE);
+}

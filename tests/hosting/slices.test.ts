@@ -1,0 +1,70 @@
+import { LOG_RETENTION_MS } from '@eme/protocol/core/logs';
+import { isSqlite } from '@eme/server/core/database/database';
+import { pruneLogs } from '@eme/server/core/logs/prune';
+import { sweepExpiredEntries } from '@eme/server/features/chat/deadlines';
+import { sql } from 'kysely';
+import { expect, test } from 'vitest';
+import { copyMails, copyMessages, countOf } from '../support/copies';
+import { sendBySmtp } from '../support/mail';
+import { createWorld, eventually, twoFriends } from '../support/setup';
+
+const MANY = 3000;
+
+/** Each count that another reader saw while the work ran. */
+async function countsDuring(work: Promise<unknown>, count: () => Promise<number>) {
+  const seen = new Set<number>();
+  let isDone = false;
+  void work.finally(() => (isDone = true));
+  while (!isDone) {
+    await new Promise(setImmediate);
+    seen.add(await count());
+  }
+  return [...seen, await count()];
+}
+
+test.each([
+  ['pruning', pruneLogs, { at: Date.now() - 2 * LOG_RETENTION_MS }],
+  ['erasing disappearing messages', sweepExpiredEntries, { expiresAt: 1 }],
+])('%s lets others in before it has finished, and takes only what is due', async (_name, job, due) => {
+  const { world, ada, bo, chatId } = await twoFriends();
+  await ada.say(chatId, 'old');
+  await Promise.all([ada.kill(), bo.kill()]);
+  await copyMessages(world, chatId, MANY);
+  await world.db.updateTable('entries').set(due).where('logId', '=', chatId).execute();
+  await copyMessages(world, chatId, 30, () => ({ at: world.now(), expiresAt: null }));
+  const counts = await countsDuring(job(world.server.context), () => countOf(world, 'entries', { logId: chatId }));
+  expect(counts.some((count) => count > 30 && count < MANY)).toBe(true);
+  expect(counts.at(-1)).toBe(30);
+});
+
+test('a rule moves a large inbox in slices, and deleting its category loses no mail', async () => {
+  const world = await createWorld();
+  const { id: ownerId, accessToken: token } = await world.signUp('Ada Lind');
+  await sendBySmtp(world, { from: 'shop@sender.example', to: 'ada@eme.test', text: 'Hello' });
+  await eventually(() => countOf(world, 'mails')).toBe(1);
+  await copyMails(world, ownerId, 900, (index) => (index % 3 ? {} : { sender: 'friend@elsewhere.example' }));
+  const body = { name: 'Shops', senderRules: ['@sender.example'] };
+  const creating = world.request('POST', '/mail/categories', { token, body });
+  const counts = await countsDuring(creating, () => countOf(world, 'mails', { box: 'other' }));
+  expect(counts.some((count) => count > 300 && count < 901)).toBe(true);
+  const { id } = (await creating).body;
+  expect(await countOf(world, 'mails', { box: id })).toBe(601);
+
+  await copyMails(world, ownerId, 60, () => ({ folder: 'archive', box: 'archive', categoryId: id }));
+  await world.request('DELETE', `/mail/categories/${id}`, { token });
+  const counted = [{ box: 'other' }, { box: 'archive' }, { categoryId: id }].map((each) =>
+    countOf(world, 'mails', each),
+  );
+  expect(await Promise.all(counted)).toEqual([901, 60, 0]);
+});
+
+test('every foreign key has an index, so that deleting one row never reads a whole table', async ({ skip }) => {
+  const { db } = await createWorld();
+  skip(!isSqlite(db), 'Both databases have the same indexes');
+  const { rows } = await sql`
+    select tables.name, keys."from" from sqlite_schema as tables, pragma_foreign_key_list(tables.name) as keys
+    where tables.type = 'table' and keys.seq = 0 and not exists (
+      select 1 from pragma_index_list(tables.name) as indexes, pragma_index_info(indexes.name) as columns
+      where columns.seqno = 0 and columns.name = keys."from")`.execute(db);
+  expect(rows).toEqual([]);
+});
