@@ -5,7 +5,9 @@ import {
   listReceiptsEndpoint,
   receiptEvent,
   receiptOf,
+  receiptPauseMs,
   RECEIPTS_PER_REPORT,
+  REPORT_DELAY_MS,
   reportReceiptsCommand,
   saysAllOf,
   type Receipt,
@@ -18,9 +20,6 @@ import type { Transaction } from '../../core/store/transaction';
 import type { Chats } from './chats';
 import type { Chat } from './model';
 
-/** Long enough to join "delivered" and "read" for an open chat, and a burst of messages, into one report. */
-const REPORT_DELAY_MS = 100;
-
 const reportOf = ({ id, mine, opened = [], seen = [] }: Chat): ReceiptReport => ({
   conversationId: id,
   receipt: receiptOf(upTo(opened, mine.delivered), seen),
@@ -32,10 +31,11 @@ export class Receipts {
   /** While this is false, what the user reads is told only to their own devices. */
   sharesReading = () => true;
   private readonly unreported = new Set<string>();
-  private scheduled = false;
+  /** When each chat may next be reported, in elapsed time. */
+  private readonly restsUntil = new Map<string, number>();
 
   constructor(
-    private readonly core: Pick<Core, 'userId' | 'store' | 'api' | 'sync' | 'connection' | 'lifetime'>,
+    private readonly core: Pick<Core, 'userId' | 'platform' | 'store' | 'api' | 'sync' | 'connection' | 'lifetime'>,
     private readonly chats: Chats,
   ) {
     core.sync.onEvent(receiptEvent, ({ conversationId, userId, receipt, readUpTo = 0 }) =>
@@ -108,19 +108,23 @@ export class Receipts {
 
   private reportAfter(tx: Transaction, chatId: string) {
     tx.afterCommit(() => {
+      if (this.unreported.has(chatId)) return;
       this.unreported.add(chatId);
-      if (this.scheduled) return;
-      this.scheduled = true;
-      this.core.lifetime.after(REPORT_DELAY_MS, () => this.core.lifetime.background(this.report()));
+      const { lifetime, platform } = this.core;
+      const restMs = (this.restsUntil.get(chatId) ?? 0) - platform.elapsed();
+      lifetime.after(Math.max(REPORT_DELAY_MS, restMs), () => {
+        if (this.unreported.has(chatId)) lifetime.background(this.report());
+      });
     });
   }
 
   /** A report that is lost is made again by the next sync, which compares receipts with the server's. */
   readonly report = coalesce(async () => {
-    this.scheduled = false;
     const reports = [...this.unreported].flatMap((conversationId) => {
       const chat = this.chats.table.get(conversationId);
-      return chat?.state === 'active' ? reportOf(chat) : [];
+      if (chat?.state !== 'active') return [];
+      this.restsUntil.set(conversationId, this.core.platform.elapsed() + receiptPauseMs(chat.memberIds.length));
+      return reportOf(chat);
     });
     this.unreported.clear();
     for (const some of chunk(reports, RECEIPTS_PER_REPORT))

@@ -4,6 +4,11 @@ import { idSchema, sequenceSchema } from '../../core/ids';
 import { covers, MAX_RANGES, rangeSchema, subtract, unite, upTo, type Range } from './ranges';
 
 export const RECEIPTS_PER_REPORT = 200;
+/** Long enough to join "delivered" and "read" for an open chat, and a burst of messages, into one report. */
+export const REPORT_DELAY_MS = 100;
+
+/** The least time between a device's reports on a chat, and between the server's news of them: 4 s in a full group. */
+export const receiptPauseMs = (members: number) => Math.max(0, members - 2) * 16;
 
 /** How far into a conversation's log someone has received and read. */
 export interface Position {
@@ -44,10 +49,6 @@ export function receiptOf(delivered: Range[], read: Range[]): Receipt {
 export const joinReceipts = (receipts: Receipt[], last = Number.MAX_SAFE_INTEGER - 1) =>
   receiptOf(upTo(unite(...receipts.map(deliveredIn)), last), upTo(unite(...receipts.map(readIn)), last));
 
-/** What `receipt` names and `known` does not. */
-export const newsIn = (receipt: Receipt, known: Receipt) =>
-  receiptOf(subtract(deliveredIn(receipt), deliveredIn(known)), subtract(readIn(receipt), readIn(known)));
-
 export const saysAllOf = (known: Receipt, receipt: Receipt) =>
   covers(deliveredIn(known), deliveredIn(receipt)) && covers(readIn(known), readIn(receipt));
 
@@ -69,9 +70,10 @@ export const reportReceiptsCommand = defineCommand({
   reply: z.object({}),
 });
 
+/** With `userId` and `readUpTo` it is from another device of the same account. Otherwise it joins other members' receipts. */
 export const receiptEvent = defineEvent(
   'receipt',
-  reportSchema.partial({ readUpTo: true }).extend({ userId: idSchema }),
+  reportSchema.partial({ readUpTo: true }).extend({ userId: idSchema.optional() }),
 );
 
 export const listReceiptsEndpoint = defineEndpoint({

@@ -1,4 +1,4 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
+import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promises';
 import { Refusal } from '@eme/protocol/core/errors';
 import { troubleOf } from '../trouble';
 import { transact, type Database, type Work } from './database';
@@ -12,18 +12,19 @@ interface Waiting<Job, Value> {
   reject: (error: unknown) => void;
 }
 
+type Outcomes<Value> = Promise<(Value | Refusal)[]>;
+
 /**
- * Runs all the jobs that are waiting in one transaction, with no timer: those that arrive while
- * one commit reaches the disk make up the next. `run` gives each job its value or its refusal.
+ * Runs all the jobs that are waiting together: those that arrive while one batch reaches the disk, or in `pauseMs`
+ * after it, make up the next. `run` gives each job its value or its refusal, and changes nothing if it throws.
  */
-export function groupCommits<Job, Value>(db: Database, run: (work: Work, jobs: Job[]) => Promise<(Value | Refusal)[]>) {
+export function inBatches<Job, Value>(run: (jobs: Job[]) => Outcomes<Value>, pauseMs = 0) {
   const queue: Waiting<Job, Value>[] = [];
   let draining = false;
 
   async function commit(group: Waiting<Job, Value>[]): Promise<void> {
     try {
-      const jobs = group.map(({ job }) => job);
-      const outcomes = await transact(db, (work) => run(work, jobs));
+      const outcomes = await run(group.map(({ job }) => job));
       group.forEach(({ resolve, reject }, index) => {
         const outcome = outcomes[index] as Value | Refusal;
         if (outcome instanceof Refusal) reject(outcome);
@@ -41,6 +42,7 @@ export function groupCommits<Job, Value>(db: Database, run: (work: Work, jobs: J
     do {
       await nextTurn();
       await commit(queue.splice(0, MAX_JOBS_PER_COMMIT));
+      if (pauseMs > 0 && queue.length < MAX_JOBS_PER_COMMIT) await sleep(pauseMs);
     } while (queue.length > 0);
     draining = false;
   }
@@ -51,3 +53,10 @@ export function groupCommits<Job, Value>(db: Database, run: (work: Work, jobs: J
       if (!draining) void drain();
     });
 }
+
+/** Each batch is one transaction. */
+export const groupCommits = <Job, Value>(
+  db: Database,
+  run: (work: Work, jobs: Job[]) => Outcomes<Value>,
+  pauseMs = 0,
+) => inBatches((jobs: Job[]) => transact(db, (work) => run(work, jobs)), pauseMs);

@@ -32,6 +32,13 @@ for (const type of [pg.types.builtins.INT8, pg.types.builtins.NUMERIC]) types.se
 /** The classes "connection exception" and "operator intervention", and errors that the database did not answer with. */
 const isConnectionLost = (error: unknown) => !(error instanceof pg.DatabaseError) || /^(08|57P)/.test(error.code ?? '');
 
+const namedStatements = new Map<string, { name: string; commits: boolean }>();
+
+/** Each connection then keeps the statement's plan. */
+export function nameStatement(text: string, commits: boolean) {
+  if (!namedStatements.has(text)) namedStatements.set(text, { name: `eme${namedStatements.size}`, commits });
+}
+
 interface PostgresOptions {
   url: string;
   connections: number;
@@ -78,14 +85,15 @@ export function postgresDialect({ url, connections, onCommitInDoubt }: PostgresO
     const client = await takeClient().catch((error: unknown) => {
       throw new Outage('The database', error);
     });
-    const query = (text: string | Cursor, values: unknown[]) =>
-      typeof text !== 'string'
-        ? client.query(text)
-        : client.query(text, values).catch((error: unknown) => {
-            if (!isConnectionLost(error)) throw error;
-            if (text === 'commit') onCommitInDoubt?.();
-            throw new Outage('The database', error);
-          });
+    function query(text: string | Cursor, values: unknown[]) {
+      if (typeof text !== 'string') return client.query(text);
+      const named = namedStatements.get(text);
+      return client.query({ text, values, name: named?.name }).catch((error: unknown) => {
+        if (!isConnectionLost(error)) throw error;
+        if (text === 'commit' || named?.commits) onCommitInDoubt?.();
+        throw new Outage('The database', error);
+      });
+    }
     return { query, release: (discard?: boolean) => client.release(discard) } as unknown as PostgresPoolClient;
   }
 

@@ -75,10 +75,10 @@ export class FanOut {
     this.deliverEverywhere(userId, frame);
   }
 
-  /** Sends a passing event, which is stored nowhere, to each of these people's devices. */
-  tell<Data extends z.ZodType>(userIds: Iterable<string>, event: ServerEvent<Data>, data: z.input<Data>) {
+  /** Sends a passing event, which is stored nowhere, to these devices, or to each device of these people. */
+  tell<Data extends z.ZodType>(topics: Iterable<string>, event: ServerEvent<Data>, data: z.input<Data>) {
     const frame = JSON.stringify({ type: event.type, data });
-    for (const userId of userIds) this.toUser(userId, frame);
+    for (const topic of topics) this.deliverEverywhere(topic, frame);
   }
 
   signOut(deviceId: string) {

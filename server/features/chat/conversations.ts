@@ -4,7 +4,7 @@ import { pairIdOf } from '@eme/protocol/core/ids';
 import type { ConversationFacts } from '@eme/protocol/features/chat/conversations';
 import type { Context } from '../../core/context';
 import { transact, type Database, type Work } from '../../core/database/database';
-import { addReaders, createLog } from '../../core/logs/append';
+import { addReaders, createLog, lockLogs } from '../../core/logs/append';
 import { relationsOf } from '../people/relations';
 
 /** Conversations that the caller was never in are left out, exactly like those that do not exist. */
@@ -48,6 +48,8 @@ const rolesOf = (members: { userId: string; role: string }[]) => ({
 
 async function insertDirectConversation(work: Work, id: string, userIds: string[], now: number) {
   const member = { conversationId: id, role: 'member', state: 'active', requestedBy: null, joinedAt: now } as const;
+  // A change to their devices then either comes first, or finds this conversation and restamps it.
+  await lockLogs(work, userIds);
   await work.db.insertInto('conversations').values({ id, type: 'direct', createdAt: now }).execute();
   await work.db
     .insertInto('members')

@@ -42,6 +42,8 @@ export async function addMembers(
 ) {
   if (userIds.length === 0) return false;
   const { db } = work;
+  // A change to their devices then either comes first, or finds this group and restamps it.
+  await lockLogs(work, userIds);
   const states = [...(await firstStatesOf(db, conversationId, requestedBy, userIds))];
   const joining = { conversationId, requestedBy, role: 'member' as const, joinedAt: context.now() };
   await db

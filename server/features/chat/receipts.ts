@@ -1,8 +1,7 @@
-import { groupBy, unique } from '@eme/protocol/core/collections';
+import { groupBy } from '@eme/protocol/core/collections';
 import { Refusal } from '@eme/protocol/core/errors';
 import {
   joinReceipts,
-  newsIn,
   receiptEvent,
   saysAllOf,
   type Receipt,
@@ -11,13 +10,19 @@ import {
 import type { Context } from '../../core/context';
 import type { Database, Work } from '../../core/database/database';
 import { groupCommits } from '../../core/database/group-commit';
-import { lockLogs } from '../../core/logs/append';
+import { batchOf, prepare, type Slot } from '../../core/database/prepared';
+import { SEQUENCE_FLOOR } from '../../core/logs/epoch';
 import { pageOf } from '../../core/paging';
+import type { DeviceCaller } from '../../core/sessions';
 import { memberships, sharingIn } from './membership';
+import { ReceiptNews } from './receipt-news';
+import type { Seating, Seatings } from './seats';
 
 const CONVERSATIONS_PER_PAGE = 2000;
+/** Nobody waits for a receipt as they do for a message, so a busy server gathers more of them in each commit. */
+const COMMIT_PAUSE_MS = 50;
 
-type Report = ReceiptReport & { userId: string };
+type Report = ReceiptReport & { userId: string; deviceId: string };
 
 async function receiptsIn(db: Database, conversationIds: string[]) {
   const rows = await memberships(db)
@@ -28,51 +33,86 @@ async function receiptsIn(db: Database, conversationIds: string[]) {
   return groupBy(members, (member) => member.conversationId);
 }
 
-/**
- * Members see the others' receipts joined into one, so what two others have named already changes
- * nothing for anybody. That keeps a large group from sending every receipt to every member.
- */
-const isNews = (added: Receipt, others: { receipt: Receipt }[]) =>
-  others.filter(({ receipt }) => saysAllOf(receipt, added)).length < 2;
+const KEY_COLUMNS = { conversationId: 'text', userId: 'text' } as const;
+type Key = Record<keyof typeof KEY_COLUMNS, string>;
 
-async function commitReports({ fanOut }: Context, work: Work, reports: Report[]) {
-  const conversationIds = unique(reports.map(({ conversationId }) => conversationId));
-  const heads = await lockLogs(work, conversationIds);
-  const membersOf = await receiptsIn(work.db, conversationIds);
-  for (const { conversationId, userId, ...reported } of reports) {
-    const all = membersOf.get(conversationId) ?? [];
-    const member = all.find((candidate) => candidate.userId === userId);
-    if (!member) continue;
-    const head = heads.get(conversationId) ?? 0;
-    const readUpTo = Math.max(member.readUpTo, Math.min(reported.readUpTo, head));
-    const receipt = joinReceipts([member.receipt, reported.receipt], head);
-    const added = saysAllOf(member.receipt, receipt) ? undefined : newsIn(receipt, member.receipt);
-    if (readUpTo === member.readUpTo && !added) continue;
-    Object.assign(member, { readUpTo, receipt });
-    await work.db
-      .updateTable('members')
-      .set({ readUpTo, receipt: JSON.stringify(receipt) })
-      .where('conversationId', '=', conversationId)
-      .where('userId', '=', userId)
-      .execute();
+/** It leaves the logs unlocked, so that messages do not wait for receipts. */
+const lockMembers = prepare((db, slot: Slot<Key[]>) =>
+  db
+    .selectFrom(batchOf(db, slot, KEY_COLUMNS))
+    .innerJoin('members', (join) =>
+      join.onRef('members.conversationId', '=', 'batch.conversationId').onRef('members.userId', '=', 'batch.userId'),
+    )
+    .innerJoin('logs', 'logs.id', 'members.conversationId')
+    .select(['members.conversationId', 'members.userId', 'readUpTo', 'receipt'])
+    .select(['head', 'stamp', SEQUENCE_FLOOR.as('floor')])
+    .orderBy('members.conversationId')
+    .orderBy('members.userId')
+    .forNoKeyUpdate('members'),
+);
 
-    const sharing = sharingIn(all);
-    const others = sharing.includes(member) ? sharing.filter((other) => other !== member) : [];
-    const toldIds = added && isNews(added, others) ? others.map((other) => other.userId) : [];
-    work.afterCommit(() => {
-      fanOut.tell([userId], receiptEvent, { conversationId, userId, receipt, readUpTo });
-      fanOut.tell(toldIds, receiptEvent, { conversationId, userId, receipt });
-    });
-  }
-}
+const storeReceipts = prepare((db, slot: Slot<(Key & { readUpTo: number; receipt: string })[]>) =>
+  db
+    .updateTable('members')
+    .from(batchOf(db, slot, { ...KEY_COLUMNS, readUpTo: 'bigint', receipt: 'text' }))
+    .set((row) => ({ readUpTo: row.ref('batch.readUpTo'), receipt: row.ref('batch.receipt') }))
+    .whereRef('members.conversationId', '=', 'batch.conversationId')
+    .whereRef('members.userId', '=', 'batch.userId'),
+);
 
-export function createReceiptPath(context: Context) {
-  const commit = groupCommits(context.db, async (work, reports: Report[]) => {
-    await commitReports(context, work, reports);
-    return reports.map(() => undefined);
+/** Joins each member's reports into their stored receipt, and gives those that this changed. */
+async function mergeReports({ db }: Work, reports: Report[]) {
+  const reportsOf = groupBy(reports, ({ conversationId, userId }) => conversationId + userId);
+  const keys = [...reportsOf.values()].map(([first]) => first as Report);
+  const changes = (await lockMembers(db, keys)).flatMap((member) => {
+    const { conversationId, userId, stamp } = member;
+    const own = reportsOf.get(conversationId + userId) as Report[];
+    const head = Math.max(member.head, member.floor);
+    const readUpTo = Math.max(member.readUpTo, ...own.map((report) => Math.min(report.readUpTo, head)));
+    const before = JSON.parse(member.receipt) as Receipt;
+    const receipt = joinReceipts([before, ...own.map((report) => report.receipt)], head);
+    const isNews = !saysAllOf(before, receipt);
+    if (readUpTo === member.readUpTo && !isNews) return [];
+    return { conversationId, userId, stamp, readUpTo, receipt, isNews, own };
   });
-  return (reports: ReceiptReport[], userId: string) =>
-    Promise.all(reports.map((report) => commit({ ...report, userId })));
+  const rows = changes.map((change) => ({ ...change, receipt: JSON.stringify(change.receipt) }));
+  if (rows.length > 0) await storeReceipts(db, rows);
+  return changes;
+}
+type Change = Awaited<ReturnType<typeof mergeReports>>[number];
+
+export function createReceiptPath({ db, fanOut, hooks }: Context, seatings: Seatings) {
+  const news = new ReceiptNews(fanOut);
+  hooks.stopping.add(() => Promise.resolve(news.stop()));
+
+  function announce(conversationId: string, { seatsOfUser, sharingIds }: Seating, changes: Change[]) {
+    const receipts = new Map<string, Receipt>();
+    for (const { userId, receipt, readUpTo, isNews, own } of changes) {
+      if (isNews && sharingIds.has(userId)) receipts.set(userId, receipt);
+      for (const { deviceId } of seatsOfUser.get(userId) ?? []) {
+        if (!deviceId || own.every((report) => report.deviceId === deviceId)) continue;
+        fanOut.tell([deviceId], receiptEvent, { conversationId, userId, receipt, readUpTo });
+      }
+    }
+    if (receipts.size > 0) news.add(conversationId, { receipts, sharingIds });
+  }
+
+  async function commitReports(work: Work, reports: Report[]) {
+    const changes = await mergeReports(work, reports);
+    const stamps = new Map(changes.map(({ conversationId, stamp }) => [conversationId, stamp]));
+    const changesIn = groupBy(changes, (change) => change.conversationId);
+    for (const [id, seating] of await seatings.matching(work.db, stamps))
+      work.afterCommit(() => announce(id, seating, changesIn.get(id) as Change[]));
+    return reports.map(() => undefined);
+  }
+
+  const commit = groupCommits(db, commitReports, COMMIT_PAUSE_MS);
+  return (reports: ReceiptReport[], { userId, deviceId }: DeviceCaller) =>
+    Promise.all(
+      reports.map(({ conversationId, receipt, readUpTo }) =>
+        commit({ conversationId, receipt, readUpTo, userId, deviceId }),
+      ),
+    );
 }
 
 export async function listReceipts(db: Database, userId: string, after = '') {

@@ -23,15 +23,19 @@ import { addRevision, holdLeaving, lookUpRevisions } from './group-revisions';
 import { createReceiptPath, listMemberReceipts, listReceipts } from './receipts';
 import { entryMigrations, sweepExpiredEntries } from './deadlines';
 import { listEarlierEntries, sendRepair } from './repair';
+import { seatStampMigrations } from './seat-stamps';
+import { Seatings } from './seats';
 import { createSendPath } from './send';
 import { chatMigrations } from './tables';
-import { relayTyping } from './typing';
+import { createTypingPath } from './typing';
 
 export const chatFeature: ServerFeature = {
-  migrations: { ...chatMigrations, ...entryMigrations },
+  migrations: { ...chatMigrations, ...entryMigrations, ...seatStampMigrations },
   register(context, { router, commands }) {
     const { db } = context;
-    const reportReceipts = createReceiptPath(context);
+    const seatings = new Seatings();
+    const reportReceipts = createReceiptPath(context, seatings);
+    const relayTyping = createTypingPath(context, seatings);
 
     router.on(createConversationEndpoint, ({ id, otherId }, { userId }) =>
       createDirectConversation(context, userId, id, otherId),
@@ -60,11 +64,12 @@ export const chatFeature: ServerFeature = {
     commands.on(sendCommand, createSendPath(context), 'send');
     commands.on(typingCommand, async ({ conversationId }, caller) => {
       await requireListed(db, caller);
-      return relayTyping(context, caller.userId, conversationId);
+      await relayTyping(caller.userId, conversationId);
+      return {};
     });
     commands.on(reportReceiptsCommand, async (reports, caller) => {
       await requireListed(db, caller);
-      await reportReceipts(reports, caller.userId);
+      await reportReceipts(reports, caller);
       return {};
     });
   },

@@ -58,7 +58,8 @@ export function setStance(context: Context, userId: string, otherId: string, sta
   if (otherId === userId) throw new Refusal('invalid', { fields: { userId: 'self' } });
   return transact(context.db, async (work) => {
     const { db } = work;
-    await lockLogs(work, [userId, otherId]);
+    // A new stance restamps their chat's log, and a send that holds that log may be waiting for the relation.
+    await lockLogs(work, [userId, otherId, pairIdOf(userId, otherId)]);
     if (!(await accountExists(db, otherId))) throw new Refusal('not_found');
     const before = (await relationsOf(db, userId)
       .select(['mine.stance as mine', 'theirs.stance as theirs'])
