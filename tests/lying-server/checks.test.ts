@@ -1,5 +1,8 @@
 import { expect, test } from 'vitest';
+import { usePlainFetch } from '../simulation/seeds';
 import { simulateLies } from './simulation';
+
+usePlainFetch();
 
 /** Changes what the device believes of each person, just before the one decision of whom to trust. */
 const believing = (change) => (device) => {

@@ -47,7 +47,7 @@ export async function simulateLies(seed: number, operations: number, sabotage?: 
   const dice = fc.sample(fc.noBias(fc.nat()), { seed, numRuns: operations * 10 });
   const roll = (sides: number) => dice.pop() % sides;
   const oneOf = <Item>(items: Item[]) => items[roll(items.length || 1)];
-  const world = await World.create();
+  const world = await World.create({ LOG_LEVEL: 'error' });
   try {
     const phones = await Promise.all(['Ada', 'Bo', 'Cy'].map((name) => world.signUp(name)));
     const eve = await world.signUp('Eve');

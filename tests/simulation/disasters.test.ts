@@ -1,13 +1,13 @@
 import { expect, test } from 'vitest';
 import { simulateDisasters } from './disasters';
+import { seedsFor, usePlainFetch } from './seeds';
 
-const PER_SEED = 200;
-const operations = Number(process.env.SIMULATED_OPERATIONS ?? PER_SEED);
-const firstSeed = Number(process.env.FIRST_SEED ?? 1);
-const seeds = Array.from({ length: Math.ceil(operations / PER_SEED) }, (_, index) => firstSeed + index);
+const PER_SEED = 500;
 
-test.each(seeds)(
-  'seed %i: through lost devices, recoveries and restores, no message is lost and no receipt is false',
+usePlainFetch();
+
+test.each(seedsFor(PER_SEED, 1))(
+  'seed %i: through lost devices, recoveries and restores, nothing is lost and no receipt is false',
   async (seed) => {
     await expect(simulateDisasters(seed, PER_SEED)).resolves.toBeUndefined();
   },

@@ -1,12 +1,12 @@
 import { expect, test } from 'vitest';
+import { seedsFor, usePlainFetch } from './seeds';
 import { simulate } from './simulation';
 
 const PER_SEED = 1000;
-const operations = Number(process.env.SIMULATED_OPERATIONS ?? PER_SEED);
-const firstSeed = Number(process.env.FIRST_SEED ?? 1);
-const seeds = Array.from({ length: Math.ceil(operations / PER_SEED) }, (_, index) => firstSeed + index);
 
-test.each(seeds)(
+usePlainFetch();
+
+test.each(seedsFor(PER_SEED, 1))(
   'seed %i: nothing acknowledged is lost, doubled, reordered or unreadable, and no outsider gets a wrap',
   async (seed) => {
     await expect(simulate(seed, PER_SEED)).resolves.toBeUndefined();

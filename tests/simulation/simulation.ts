@@ -36,7 +36,7 @@ export async function simulate(seed: number, operations: number, sabotage?: (dev
   const roll = (sides: number) => dice.pop() % sides;
   const oneOf = <Item>(items: Item[]) => items[roll(items.length || 1)];
 
-  const world = await World.create();
+  const world = await World.create({ LOG_LEVEL: 'error' });
   const intents: Intents = { messages: [], reactions: new Map(), votes: new Map(), edits: new Map() };
   const restarts = new Map<Device, Promise<void>>();
   try {
