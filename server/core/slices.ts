@@ -1,4 +1,4 @@
-import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promises';
+import { setTimeout as sleep } from 'node:timers/promises';
 import {
   expressionBuilder,
   sql,
@@ -8,7 +8,7 @@ import {
   type SqlBool,
 } from 'kysely';
 import type { Context } from './context';
-import { isSqlite, scrubDeleted, transact, type Database, type Work } from './database/database';
+import { isSqlite, transact, type Database, type Work } from './database/database';
 import type { Tables } from './database/tables';
 
 // Work that grows with the data is cut into slices here, so that a message never waits long behind it.
@@ -19,6 +19,7 @@ type Condition<Table extends keyof Tables> = (row: ExpressionBuilder<Tables, Tab
 
 /** Its commit comes on top, and takes a few times as long. */
 const SLICE_MS = 3;
+const PAUSE_MS = 2;
 const ROWS_PER_PAGE = 200;
 
 /**
@@ -27,16 +28,16 @@ const ROWS_PER_PAGE = 200;
  */
 const paceOf = (db: Database) => (isSqlite(db) ? { limit: 25, sliceMs: SLICE_MS } : { limit: 200, sliceMs: 0 });
 
-/** Left to pile up, what the slices wrote would be copied out of SQLite's write-ahead log in one long hold. */
-async function endSlice({ db }: Needs) {
-  await nextTurn();
-  await scrubDeleted(db);
-}
-
-/** A request needs several turns of the event loop, so the pause is a time and not one turn. */
-async function giveWay({ jobs }: Needs) {
-  await sleep(SLICE_MS);
+/**
+ * A request needs several turns of the event loop, so each pause is a time and not one turn. Between them, what the
+ * slice wrote is copied out of SQLite's write-ahead log. Left to pile up, it would be copied in one long hold.
+ */
+async function giveWay({ db, jobs }: Needs) {
+  await sleep(PAUSE_MS);
   jobs.throwIfStopping();
+  if (!isSqlite(db)) return;
+  await sql`pragma wal_checkpoint(passive)`.execute(db);
+  await sleep(PAUSE_MS);
 }
 
 /**
@@ -56,8 +57,7 @@ export async function inSlicesFrom<Place>(
       while (place !== undefined && performance.now() < until) place = await step(work, place, limit);
       return place;
     });
-    await endSlice(context);
-    if (reached === undefined) return;
+    if (reached === undefined) return sleep(1);
     committed = reached;
   }
 }
@@ -82,25 +82,32 @@ export async function deleteSome<Table extends keyof Tables>(
 export const deleteInSlices = <Table extends keyof Tables>(context: Needs, table: Table, where: Condition<Table>) =>
   inSlices(context, (work, limit) => deleteSome(work, table, where, limit));
 
-/**
- * For work that takes a transaction of its own, or the blob store, for each row. With no `key` to page by, the work
- * must remove each row from what the query finds.
- */
+/** For work that needs the blob store, and so cannot be in a transaction. It must remove each batch from what the query finds. */
+export async function* batchesInSlices<From, Table extends keyof From, Row>(
+  context: Needs,
+  query: SelectQueryBuilder<From, Table, Row>,
+) {
+  const batch = query.limit(paceOf(context.db).limit);
+  for (let rows = await batch.execute(); rows.length > 0; rows = await batch.execute()) {
+    yield rows;
+    await giveWay(context);
+  }
+}
+
+/** For work that looks at many rows and changes few. An index must give them in the order of `key`. */
 export async function* rowsInSlices<From, Table extends keyof From, Row>(
   context: Needs,
   query: SelectQueryBuilder<From, Table, Row>,
-  key?: keyof Row & string,
+  key: keyof Row & string,
 ) {
-  const ordered = key ? query.orderBy(sql.ref(key)) : query;
+  const page = query.orderBy(sql.ref(key)).limit(ROWS_PER_PAGE);
   let [rows, until]: [Row[], number] = [[], performance.now() + SLICE_MS];
   do {
     const last = rows.at(-1);
-    const rest = key && last ? ordered.where(sql<boolean>`${sql.ref(key)} > ${last[key]}`) : ordered;
-    rows = await rest.limit(ROWS_PER_PAGE).execute();
+    rows = await (last ? page.where(sql<boolean>`${sql.ref(key)} > ${last[key]}`) : page).execute();
     for (const row of rows) {
       yield row;
       if (performance.now() < until) continue;
-      await endSlice(context);
       await giveWay(context);
       until = performance.now() + SLICE_MS;
     }

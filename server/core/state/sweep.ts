@@ -1,4 +1,5 @@
 import type { Context } from '../context';
+import { scrubDeleted } from '../database/database';
 import { lockLogs } from '../logs/append';
 import { deleteSome, inSlices } from '../slices';
 
@@ -6,9 +7,9 @@ import { deleteSome, inSlices } from '../slices';
 const WRAPS_PER_ROW = 4;
 
 /** A value can have thousands of wraps, so they go first, a few at a time. */
-export function sweepExpiredStates(context: Context) {
+export async function sweepExpiredStates(context: Context) {
   const deadline = context.now();
-  return inSlices(context, async (work, limit) => {
+  await inSlices(context, async (work, limit) => {
     const expired = work.db.selectFrom('states').select(['ownerId', 'slot']).where('expiresAt', '<=', deadline);
     const place = await expired.limit(1).executeTakeFirst();
     if (!place) return false;
@@ -22,4 +23,5 @@ export function sweepExpiredStates(context: Context) {
         .execute();
     return true;
   });
+  await scrubDeleted(context.db);
 }

@@ -1,6 +1,7 @@
 import { repairEvent } from '@eme/protocol/features/chat/repair';
 import { sql, type Migration } from 'kysely';
 import type { Context } from '../../core/context';
+import { scrubDeleted } from '../../core/database/database';
 import { senderIndexOf } from '../../core/logs/by-sender';
 import { deleteInSlices } from '../../core/slices';
 
@@ -21,5 +22,7 @@ export const entryMigrations: Record<string, Migration> = {
 };
 
 /** Erases disappearing messages, with their edits and reactions, whether or not they have been fetched. */
-export const sweepExpiredEntries = (context: Context) =>
-  deleteInSlices(context, 'entries', (row) => row('expiresAt', '<=', context.now()));
+export async function sweepExpiredEntries(context: Context) {
+  await deleteInSlices(context, 'entries', (row) => row('expiresAt', '<=', context.now()));
+  await scrubDeleted(context.db);
+}

@@ -7,6 +7,7 @@ import { MAX_MAIL_BYTES, ORIGINAL } from '@eme/protocol/features/mail/model';
 import type { Context } from '../../core/context';
 import type { Database, Work } from '../../core/database/database';
 import { newId } from '../../core/random';
+import { inSlicesFrom } from '../../core/slices';
 import { readMail, type ReadMail, type StoredBody } from './mime';
 import type { KeepFile } from './split';
 
@@ -72,7 +73,7 @@ export async function withStoredBytes<Value>(
     });
     return await use(id, bytes);
   } catch (error) {
-    await sweepContent(context, id);
+    await sweepContents(context, [id]);
     throw error;
   }
 }
@@ -105,23 +106,30 @@ export async function releaseContents({ jobs }: Context, work: Work, ids: string
   work.afterCommit(() => jobs.runSoon(SWEEP_JOB));
 }
 
-export async function sweepContent({ db, blobs }: Context, id: string) {
+/** Removes those that nothing uses, and takes the others off the sweep's list. */
+export async function sweepContents({ db, blobs, jobs }: Context, ids: string[]) {
   const kept = await db
     .updateTable('mailContents')
     .set({ sweepAt: null })
-    .where('id', '=', id)
+    .where('id', 'in', ids)
     .where((row) =>
       row.or([
-        row.exists(row.selectFrom('mails').select('id').where('contentId', '=', id)),
-        row.exists(row.selectFrom('mailQueue').select('contentId').where('contentId', '=', id)),
-        row.exists(row.selectFrom('mailUploads').select('id').where('id', '=', id)),
+        row.exists(row.selectFrom('mails').select('contentId').whereRef('contentId', '=', 'mailContents.id')),
+        row.exists(row.selectFrom('mailQueue').select('contentId').whereRef('contentId', '=', 'mailContents.id')),
+        row.exists(row.selectFrom('mailUploads').select('ownerId').whereRef('mailUploads.id', '=', 'mailContents.id')),
       ]),
     )
     .returning('id')
-    .executeTakeFirst();
-  if (kept) return;
-  const content = await db.selectFrom('mailContents').select('parts').where('id', '=', id).executeTakeFirst();
-  const parts = Array.from({ length: content?.parts ?? 0 }, (_, index) => String(index));
-  for (const part of [ORIGINAL, ...parts]) await blobs.remove(blobKeyOf(id, part));
-  await db.deleteFrom('mailContents').where('id', '=', id).execute();
+    .execute();
+  const unused = ids.filter((id) => !kept.some((content) => content.id === id));
+  if (unused.length === 0) return;
+  for (const { id, parts } of await db.selectFrom('mailContents').select(['id', 'parts']).where('id', 'in', unused).execute()) {
+    const attachments = Array.from({ length: parts }, (_, index) => String(index));
+    for (const part of [ORIGINAL, ...attachments]) await blobs.remove(blobKeyOf(id, part));
+  }
+  // A body can be megabytes, so they go one to a step.
+  await inSlicesFrom({ db, jobs }, 0, async (work, index) => {
+    await work.db.deleteFrom('mailContents').where('id', '=', unused[index] as string).execute();
+    return index + 1 < unused.length ? index + 1 : undefined;
+  });
 }

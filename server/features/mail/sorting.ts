@@ -58,17 +58,23 @@ const sortable = (db: Database) => db.selectFrom('mails').select(['id', 'sender'
 type Sortable = Awaited<ReturnType<ReturnType<typeof sortable>['execute']>>[number];
 type Place = Parameters<typeof boxOf>[0];
 
-/** Mails that are alike in all that decides their place share one question and one statement. */
 async function move({ db }: Work, mails: Sortable[], placeOf: (mail: Sortable) => Place | Promise<Place>) {
-  for (const alike of groupBy(mails, ({ sender, suspect, folder }) => `${suspect} ${folder} ${sender}`).values()) {
-    const place = await placeOf(alike[0] as Sortable);
-    const ids = alike.map(({ id }) => id);
-    await db
-      .updateTable('mails')
-      .set({ ...place, box: boxOf(place) })
-      .where('id', 'in', ids)
-      .execute();
+  const moves = [];
+  for (const mail of mails) moves.push({ id: mail.id, place: await placeOf(mail) });
+  for (const alike of groupBy(moves, ({ place }) => `${place.folder} ${place.categoryId}`).values()) {
+    const [ids, place] = [alike.map(({ id }) => id), alike[0]?.place as Place];
+    await db.updateTable('mails').set({ ...place, box: boxOf(place) }).where('id', 'in', ids).execute();
   }
+}
+
+/** Works out each sender's place once. */
+function placesFor(context: Context, ownerId: string) {
+  const places = new Map<string, Place>();
+  return async ({ db }: Work, { sender, suspect }: Sortable) => {
+    const key = `${suspect} ${sender}`;
+    if (!places.has(key)) places.set(key, await placeFor(context, db, ownerId, sender, suspect === 1));
+    return places.get(key) as Place;
+  };
 }
 
 /** Moves the mail from these senders out of a box: into a category, or with none to where it would go if it came now. */
@@ -77,6 +83,7 @@ export function sortAgain(
   { ownerId, box, into }: { ownerId: string; box: string; into?: string },
   isAffected: (sender: string) => boolean,
 ) {
+  const placeOf = placesFor(context, ownerId);
   return inSlicesFrom(context, { receivedAt: -1, id: '' }, async (work, last, limit) => {
     await lockLogs(work, [ownerId]);
     const mails = await sortable(work.db)
@@ -88,23 +95,20 @@ export function sortAgain(
       .limit(MAILS_READ_PER_STEP)
       .execute();
     const affected = mails.filter(({ sender }) => isAffected(sender)).slice(0, limit);
-    await move(work, affected, ({ sender, suspect, folder }) =>
-      into ? { folder, categoryId: into } : placeFor(context, work.db, ownerId, sender, suspect === 1),
-    );
+    await move(work, affected, (mail) => (into ? { folder: mail.folder, categoryId: into } : placeOf(work, mail)));
     return (affected.length === limit ? affected : mails).at(-1);
   });
 }
 
 /** Sorts its mail as if it came now, and then deletes it. What is archived or in Trash stays there. */
 export function dissolveCategory(context: Context, ownerId: string, id: string) {
+  const placeOf = placesFor(context, ownerId);
   return inSlices(context, async (work, limit) => {
     const { db } = work;
     await lockLogs(work, [ownerId]);
     await db.deleteFrom('mailRules').where('categoryId', '=', id).execute();
     const mails = await sortable(db).where('categoryId', '=', id).limit(limit).execute();
-    await move(work, mails, ({ sender, suspect, folder }) =>
-      isInInbox({ folder }) ? placeFor(context, db, ownerId, sender, suspect === 1) : { folder, categoryId: null },
-    );
+    await move(work, mails, (mail) => (isInInbox(mail) ? placeOf(work, mail) : { folder: mail.folder, categoryId: null }));
     if (mails.length < limit) await db.deleteFrom('mailCategories').where('id', '=', id).execute();
     return mails.length === limit;
   });

@@ -2,8 +2,8 @@ import { DAY } from '@eme/protocol/core/time';
 import { TRASH_DAYS, UNSENT_UPLOAD_MS } from '@eme/protocol/features/mail/model';
 import type { Context } from '../../core/context';
 import { lockLogs } from '../../core/logs/append';
-import { deleteInSlices, inSlices, rowsInSlices } from '../../core/slices';
-import { releaseContents, sweepContent } from './contents';
+import { batchesInSlices, deleteInSlices, inSlices } from '../../core/slices';
+import { releaseContents, sweepContents } from './contents';
 import { eraseMails } from './mailbox';
 import { dropUploads } from './uploads';
 
@@ -41,7 +41,7 @@ export async function sweepMail(context: Context) {
   await deleteInSlices(context, 'mailSends', (row) => row('at', '<', now() - REPEATS_REMEMBERED_MS));
   await dropUploadsWhere(context, 'createdAt', '<', now() - UNSENT_UPLOAD_MS);
   const due = db.selectFrom('mailContents').select('id').where('sweepAt', '<=', now());
-  for await (const { id } of rowsInSlices(context, due)) await sweepContent(context, id);
+  for await (const contents of batchesInSlices(context, due)) await sweepContents(context, contents.map(({ id }) => id));
 }
 
 /** The sweep then removes the bytes behind the rows. */

@@ -3,7 +3,7 @@ import { Refusal } from '@eme/protocol/core/errors';
 import type { Context } from '../../core/context';
 import { transact, type Work } from '../../core/database/database';
 import { releaseStorage } from '../../core/quota';
-import { rowsInSlices } from '../../core/slices';
+import { batchesInSlices } from '../../core/slices';
 
 export const blobKeyOf = (id: string, part = 0) => (part === 0 ? `media/${id}` : `media/${id}-${part}`);
 
@@ -76,24 +76,21 @@ export async function dropMedia(context: Context, work: Work, ownerId: string, o
 
 export const SWEEP_JOB = 'sweep media';
 
-export async function removeMedia({ db, blobs }: Context, id: string) {
-  const media = await db.selectFrom('media').selectAll().where('id', '=', id).executeTakeFirst();
-  if (!media) return;
-  // A server that stopped may have stored one part more than it counted.
-  const parts = media.parts + Number(media.missingBytes > 0);
-  for (let part = 0; part < parts; part++) await blobs.remove(blobKeyOf(id, part));
-  await transact(db, async (work) => {
-    const row = await work.db.deleteFrom('media').where('id', '=', id).returningAll().executeTakeFirst();
-    if (row) await releaseStorage(work, row.ownerId, row.bytes, row.purpose);
-  });
-}
-
 export async function removeMediaWhere(
   context: Context,
-  column: 'ownerId' | 'sweepAt',
+  column: 'id' | 'ownerId' | 'sweepAt',
   is: '=' | '<=',
   value: string | number,
 ) {
-  const found = context.db.selectFrom('media').select('id').where(column, is, value);
-  for await (const { id } of rowsInSlices(context, found)) await removeMedia(context, id);
+  const found = context.db.selectFrom('media').select(['id', 'parts', 'missingBytes']).where(column, is, value);
+  for await (const files of batchesInSlices(context, found)) {
+    // A server that stopped may have stored one part more than it counted.
+    for (const { id, parts, missingBytes } of files)
+      for (let part = 0; part < parts + Number(missingBytes > 0); part++) await context.blobs.remove(blobKeyOf(id, part));
+    const ids = files.map(({ id }) => id);
+    await transact(context.db, async (work) => {
+      const removed = await work.db.deleteFrom('media').where('id', 'in', ids).returningAll().execute();
+      for (const { ownerId, bytes, purpose } of removed) await releaseStorage(work, ownerId, bytes, purpose);
+    });
+  }
 }

@@ -15,7 +15,7 @@ import { currentDevices } from '../../core/devices/queries';
 import type { Exchange } from '../../core/http/router';
 import { releaseStorage, reserveStorage } from '../../core/quota';
 import { newId } from '../../core/random';
-import { blobKeyOf, removeMedia } from './claims';
+import { blobKeyOf, removeMediaWhere } from './claims';
 
 function lengthOf({ request }: Exchange) {
   const bytes = Number(request.headers['content-length']);
@@ -51,7 +51,7 @@ export async function receiveUpload(
   try {
     await context.blobs.put(blobKeyOf(id), exchange.request.raw);
   } catch (error) {
-    await removeMedia(context, id);
+    await removeMediaWhere(context, 'id', '=', id);
     throw refusalIfReset(error);
   }
   return stateOf(id, bytes);
