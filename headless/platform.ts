@@ -31,6 +31,19 @@ function storeOn(records: Map<string, string>): KeyValueStore {
   };
 }
 
+/** Node's `fetch` keeps copies of a body of bytes long after the request. It makes none of a stream that cannot be redirected. */
+const fetchWithoutCopies: ClientPlatform['fetch'] = (url, init) => {
+  if (!(init?.body instanceof Uint8Array)) return fetch(url, init);
+  const headers = { ...init.headers, 'content-length': `${init.body.length}` };
+  const body = new ReadableStream({
+    start(stream) {
+      stream.enqueue(init.body);
+      stream.close();
+    },
+  });
+  return fetch(url, { ...init, headers, body, duplex: 'half', redirect: 'error', window: null } as RequestInit);
+};
+
 /** Runs the real client in Node with no screen, for the tests, the demo and the benchmarks. */
 export function createHeadlessPlatform(disk = emptyDisk()): ClientPlatform {
   return {
@@ -52,7 +65,7 @@ export function createHeadlessPlatform(disk = emptyDisk()): ClientPlatform {
     random: randomBytes,
     now: Date.now,
     elapsed: () => performance.now(),
-    fetch,
+    fetch: fetchWithoutCopies,
     openSocket(url, listener) {
       const socket = new WebSocket(url);
       socket.on('open', () => listener.onOpen());

@@ -1,4 +1,5 @@
 import {
+  CHUNK_BYTES,
   continueUploadEndpoint,
   UPLOAD_PART_BYTES,
   uploadMediaEndpoint,
@@ -27,9 +28,18 @@ export async function uploadInParts(
   sealed: ByteSource,
   { record, purpose, signal, onProgress }: Uploading,
 ) {
+  // A buffer that lives as long as a request is slow to be collected, so all the parts share one.
+  const buffer = new Uint8Array(Math.min(sealed.size, UPLOAD_PART_BYTES));
+  async function readPart(offset: number) {
+    const part = buffer.subarray(0, sealed.size - offset);
+    for (let at = 0; at < part.length; at += CHUNK_BYTES)
+      part.set(await sealed.read(offset + at, offset + Math.min(part.length, at + CHUNK_BYTES)), at);
+    return part;
+  }
+
   async function sendPartAfter(state?: UploadState) {
     const offset = state?.receivedBytes ?? 0;
-    const part = await sealed.read(offset, Math.min(sealed.size, offset + UPLOAD_PART_BYTES));
+    const part = await readPart(offset);
     return api.authorized((accessToken) => {
       const access = { platform, serverUrl: api.serverUrl, accessToken };
       if (!state) return postBytes(access, uploadMediaEndpoint, { totalBytes: sealed.size, purpose }, part);

@@ -123,13 +123,20 @@ export async function sweepContents({ db, blobs, jobs }: Context, ids: string[])
     .execute();
   const unused = ids.filter((id) => !kept.some((content) => content.id === id));
   if (unused.length === 0) return;
-  for (const { id, parts } of await db.selectFrom('mailContents').select(['id', 'parts']).where('id', 'in', unused).execute()) {
+  for (const { id, parts } of await db
+    .selectFrom('mailContents')
+    .select(['id', 'parts'])
+    .where('id', 'in', unused)
+    .execute()) {
     const attachments = Array.from({ length: parts }, (_, index) => String(index));
     for (const part of [ORIGINAL, ...attachments]) await blobs.remove(blobKeyOf(id, part));
   }
   // A body can be megabytes, so they go one to a step.
   await inSlicesFrom({ db, jobs }, 0, async (work, index) => {
-    await work.db.deleteFrom('mailContents').where('id', '=', unused[index] as string).execute();
+    await work.db
+      .deleteFrom('mailContents')
+      .where('id', '=', unused[index] as string)
+      .execute();
     return index + 1 < unused.length ? index + 1 : undefined;
   });
 }

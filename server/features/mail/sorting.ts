@@ -63,7 +63,11 @@ async function move({ db }: Work, mails: Sortable[], placeOf: (mail: Sortable) =
   for (const mail of mails) moves.push({ id: mail.id, place: await placeOf(mail) });
   for (const alike of groupBy(moves, ({ place }) => `${place.folder} ${place.categoryId}`).values()) {
     const [ids, place] = [alike.map(({ id }) => id), alike[0]?.place as Place];
-    await db.updateTable('mails').set({ ...place, box: boxOf(place) }).where('id', 'in', ids).execute();
+    await db
+      .updateTable('mails')
+      .set({ ...place, box: boxOf(place) })
+      .where('id', 'in', ids)
+      .execute();
   }
 }
 
@@ -108,7 +112,9 @@ export function dissolveCategory(context: Context, ownerId: string, id: string) 
     await lockLogs(work, [ownerId]);
     await db.deleteFrom('mailRules').where('categoryId', '=', id).execute();
     const mails = await sortable(db).where('categoryId', '=', id).limit(limit).execute();
-    await move(work, mails, (mail) => (isInInbox(mail) ? placeOf(work, mail) : { folder: mail.folder, categoryId: null }));
+    await move(work, mails, (mail) =>
+      isInInbox(mail) ? placeOf(work, mail) : { folder: mail.folder, categoryId: null },
+    );
     if (mails.length < limit) await db.deleteFrom('mailCategories').where('id', '=', id).execute();
     return mails.length === limit;
   });

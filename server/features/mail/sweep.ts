@@ -41,7 +41,11 @@ export async function sweepMail(context: Context) {
   await deleteInSlices(context, 'mailSends', (row) => row('at', '<', now() - REPEATS_REMEMBERED_MS));
   await dropUploadsWhere(context, 'createdAt', '<', now() - UNSENT_UPLOAD_MS);
   const due = db.selectFrom('mailContents').select('id').where('sweepAt', '<=', now());
-  for await (const contents of batchesInSlices(context, due)) await sweepContents(context, contents.map(({ id }) => id));
+  for await (const contents of batchesInSlices(context, due))
+    await sweepContents(
+      context,
+      contents.map(({ id }) => id),
+    );
 }
 
 /** The sweep then removes the bytes behind the rows. */

@@ -86,7 +86,8 @@ export async function removeMediaWhere(
   for await (const files of batchesInSlices(context, found)) {
     // A server that stopped may have stored one part more than it counted.
     for (const { id, parts, missingBytes } of files)
-      for (let part = 0; part < parts + Number(missingBytes > 0); part++) await context.blobs.remove(blobKeyOf(id, part));
+      for (let part = 0; part < parts + Number(missingBytes > 0); part++)
+        await context.blobs.remove(blobKeyOf(id, part));
     const ids = files.map(({ id }) => id);
     await transact(context.db, async (work) => {
       const removed = await work.db.deleteFrom('media').where('id', 'in', ids).returningAll().execute();

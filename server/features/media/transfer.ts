@@ -17,6 +17,11 @@ import { releaseStorage, reserveStorage } from '../../core/quota';
 import { newId } from '../../core/random';
 import { blobKeyOf, removeMediaWhere } from './claims';
 
+interface PartPlace {
+  id: string;
+  offset: number;
+}
+
 function lengthOf({ request }: Exchange) {
   const bytes = Number(request.headers['content-length']);
   if (request.mediaType !== 'application/octet-stream' || !(bytes > 0))
@@ -57,24 +62,36 @@ export async function receiveUpload(
   return stateOf(id, bytes);
 }
 
-export async function receivePart(
-  context: Context,
-  ownerId: string,
-  { id, offset }: { id: string; offset: number },
-  exchange: Exchange,
-) {
+/** Node frees a request's pieces soon only if nothing keeps them. So they are copied, into buffers that are used again. */
+const spareBuffers: Buffer[] = [];
+const MAX_SPARE_BUFFERS = 8;
+
+export async function receivePart(context: Context, ownerId: string, place: PartPlace, exchange: Exchange) {
+  if (lengthOf(exchange) > UPLOAD_PART_BYTES) throw new Refusal('too_large');
+  const buffer = spareBuffers.pop() ?? Buffer.allocUnsafeSlow(UPLOAD_PART_BYTES);
+  let length = 0;
+  try {
+    // It is read whole before anything is stored, so that a request which was given up cannot overwrite its repeat.
+    for await (const piece of exchange.request.raw as AsyncIterable<Buffer>) length += piece.copy(buffer, length);
+  } catch (error) {
+    throw refusalIfReset(error);
+  }
+  // After a failure the blob store may still be reading it, so it is then not used again.
+  const state = await storePart(context, ownerId, place, buffer.subarray(0, length));
+  if (spareBuffers.length < MAX_SPARE_BUFFERS) spareBuffers.push(buffer);
+  return state;
+}
+
+async function storePart(context: Context, ownerId: string, { id, offset }: PartPlace, part: Buffer) {
   const { db, blobs, now } = context;
-  const length = lengthOf(exchange);
-  if (length > UPLOAD_PART_BYTES) throw new Refusal('too_large');
-  // Read whole before anything is stored, so that a request which was given up cannot overwrite its repeat.
-  const part = await exchange.request.raw.toArray().catch((error: unknown) => Promise.reject(refusalIfReset(error)));
+  const { length } = part;
   const finding = db.selectFrom('media').selectAll().where('id', '=', id).where('ownerId', '=', ownerId);
   const media = await finding.where('sweepAt', '>', now()).executeTakeFirst();
   if (!media) throw new Refusal('not_found');
   if (offset !== media.bytes) return stateOf(id, media.bytes);
   if (length !== Math.min(UPLOAD_PART_BYTES, media.missingBytes))
     throw new Refusal('invalid', { detail: `Every part but the last is ${UPLOAD_PART_BYTES} bytes` });
-  await blobs.put(blobKeyOf(id, media.parts), Readable.from(part));
+  await blobs.put(blobKeyOf(id, media.parts), part);
   await transact(db, async (work) => {
     const counted = await work.db
       .updateTable('media')
