@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
+import { Banner } from './Banner';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 import { Txt } from './Txt';
@@ -17,14 +18,18 @@ export function NoticeStrip({ icon, text, onPress }: { icon: LucideIcon; text: s
     </>
   );
   return onPress ? (
-    <Touchable onPress={onPress} style={[styles.strip, styles.pressable]}>
-      {content}
-      <Icon of={ChevronRight} size={16} color="onNotice" />
-    </Touchable>
+    <Banner>
+      <Touchable onPress={onPress} style={[styles.strip, styles.pressable]}>
+        {content}
+        <Icon of={ChevronRight} size={16} color="onNotice" />
+      </Touchable>
+    </Banner>
   ) : (
-    <View role="status" style={styles.strip}>
-      {content}
-    </View>
+    <Banner>
+      <View role="status" style={styles.strip}>
+        {content}
+      </View>
+    </Banner>
   );
 }
 

@@ -1,6 +1,7 @@
 import X from 'lucide-react-native/icons/x';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
+import { Banner } from './Banner';
 import { Button } from './Button';
 import { IconButton } from './IconButton';
 import { Txt } from './Txt';
@@ -16,13 +17,15 @@ interface Props {
 /** One line that offers something, and can be turned down. */
 export function OfferStrip({ text, action, refusal, onAccept, onDecline }: Props) {
   return (
-    <View style={styles.strip}>
-      <Txt size="small" style={styles.text}>
-        {text}
-      </Txt>
-      <Button look="text" label={action} onPress={onAccept} />
-      <IconButton icon={X} label={refusal} color="quiet" onPress={onDecline} />
-    </View>
+    <Banner>
+      <View style={styles.strip}>
+        <Txt size="small" style={styles.text}>
+          {text}
+        </Txt>
+        <Button look="text" label={action} onPress={onAccept} />
+        <IconButton icon={X} label={refusal} color="quiet" onPress={onDecline} />
+      </View>
+    </Banner>
   );
 }
 

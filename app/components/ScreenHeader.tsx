@@ -9,7 +9,7 @@ import { OfflineStrip } from './OfflineStrip';
 import { Txt } from './Txt';
 
 /** The charcoal bar at the top of every screen, with the "Offline" strip under it. */
-export function HeaderBar({ children }: { children: ReactNode }) {
+export function HeaderBar({ children }: { children?: ReactNode }) {
   return (
     <View role="banner">
       <View style={styles.bar}>{children}</View>

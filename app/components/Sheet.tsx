@@ -12,6 +12,7 @@ import { ModalLayer } from './ModalLayer';
 import { Txt } from './Txt';
 
 const MAX_HEIGHT = 0.85;
+const FIRST_CHILD = [0];
 
 interface Props {
   title: string;
@@ -27,23 +28,28 @@ interface Props {
 export function Sheet({ title, onClose, onBack, cardWidth, children }: Props) {
   const t = useCommonTexts();
   const Frame = useIsWide() ? Card : SlidingPanel;
+  const top = (
+    <View style={styles.top}>
+      {onBack && <IconButton icon={ArrowLeft} label={t('back')} color="text" onPress={onBack} />}
+      <Txt role="heading" aria-level={2} size="title" weight="semibold" style={styles.title(onBack !== undefined)}>
+        {title}
+      </Txt>
+      <IconButton icon={X} label={t('close')} color="quiet" onPress={onClose} />
+    </View>
+  );
   return (
     <ModalLayer label={title} onClose={onBack ?? onClose}>
-      <Frame title={title} onClose={onClose} cardWidth={cardWidth}>
-        <View style={styles.top}>
-          {onBack && <IconButton icon={ArrowLeft} label={t('back')} color="text" onPress={onBack} />}
-          <Txt role="heading" aria-level={2} size="title" weight="semibold" style={styles.title(onBack !== undefined)}>
-            {title}
-          </Txt>
-          <IconButton icon={X} label={t('close')} color="quiet" onPress={onClose} />
-        </View>
+      <Frame title={title} top={top} onClose={onClose} cardWidth={cardWidth}>
         <View style={styles.content}>{children}</View>
       </Frame>
     </ModalLayer>
   );
 }
 
-type FrameProps = Pick<Props, 'title' | 'onClose' | 'cardWidth' | 'children'>;
+type FrameProps = Pick<Props, 'title' | 'onClose' | 'cardWidth' | 'children'> & {
+  /** The title and Close, which stay in view while the content scrolls. */
+  top: ReactNode;
+};
 
 /** A new title is a new page of the sheet, which is read from its top. */
 function useScrollToTop<Scroller extends Pick<ScrollView, 'scrollTo'>>(title: string) {
@@ -52,10 +58,11 @@ function useScrollToTop<Scroller extends Pick<ScrollView, 'scrollTo'>>(title: st
   return scroller;
 }
 
-function Card({ title, cardWidth, children }: FrameProps) {
+function Card({ title, top, cardWidth, children }: FrameProps) {
   const scroller = useScrollToTop<ScrollView>(title);
   return (
     <View style={[styles.card, cardWidth !== undefined && { width: cardWidth }]}>
+      {top}
       <ScrollView ref={scroller} keyboardShouldPersistTaps="handled">
         {children}
       </ScrollView>
@@ -63,7 +70,7 @@ function Card({ title, cardWidth, children }: FrameProps) {
   );
 }
 
-function SlidingPanel({ title, onClose, children }: FrameProps) {
+function SlidingPanel({ title, top, onClose, children }: FrameProps) {
   const scroller = useScrollToTop<BottomSheetScrollViewMethods>(title);
   const { width, height } = useWindowDimensions();
   const { bottom } = useSafeAreaInsets();
@@ -85,7 +92,9 @@ function SlidingPanel({ title, onClose, children }: FrameProps) {
         backgroundComponent={Surface}
         handleComponent={Grip}
       >
-        <BottomSheetScrollView ref={scroller} keyboardShouldPersistTaps="handled">
+        {/* The sheet takes its height from this one view's content, so the top is inside it. */}
+        <BottomSheetScrollView ref={scroller} stickyHeaderIndices={FIRST_CHILD} keyboardShouldPersistTaps="handled">
+          <View>{top}</View>
           {children}
           <View style={{ height: bottom }} />
         </BottomSheetScrollView>
@@ -136,7 +145,12 @@ const styles = StyleSheet.create((theme) => ({
     borderRadius: theme.radius.pill,
     backgroundColor: theme.colors.line,
   },
-  top: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: theme.space.xs },
+  top: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: theme.space.xs,
+    backgroundColor: theme.colors.card,
+  },
   title: (afterArrow: boolean) => ({
     flex: 1,
     textAlign: 'left',

@@ -8,6 +8,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import { useIsCovered, useIsInCall } from '@/core/cover';
 import { useCommonTexts } from '@/core/i18n/common-texts';
 import { useErrorTexts } from '@/core/i18n/error-texts';
+import { useDropBelowBanners } from './Banner';
 import { Touchable } from './Touchable';
 import { Txt } from './Txt';
 
@@ -65,15 +66,22 @@ export async function runAction<Value>(action: () => Promise<Result<Value>>, onD
   else showProblem(result.problem, () => runAction(action, onDone));
 }
 
-function ToastCard({ props, isVisible, hide }: ToastConfigParams<ToastContent>) {
-  if (!isVisible) return null;
+/** It lies under the header, and under the bar of a call that has been made small, so that it never covers Back. */
+function useToastTop() {
+  const [isInCall, isCovered] = [useIsInCall(), useIsCovered()];
+  return useSafeAreaInsets().top + (isInCall && !isCovered ? 112 : 60);
+}
+
+function ToastCard({ props, hide }: ToastConfigParams<ToastContent>) {
+  const drop = useDropBelowBanners(useToastTop());
+  if (drop === undefined) return null;
   const { text, title, avatar, isError = false, actionLabel, onPress } = props;
   const press = () => {
     hide();
     onPress?.();
   };
   return (
-    <View role="alert" style={styles.frame}>
+    <View role="alert" style={[styles.frame, { marginTop: drop }]}>
       <Touchable onPress={press} style={styles.card(isError)}>
         {avatar}
         <View style={styles.texts}>
@@ -96,16 +104,15 @@ function ToastCard({ props, isVisible, hide }: ToastConfigParams<ToastContent>) 
   );
 }
 
-const TOAST_TYPES = { card: (params: ToastConfigParams<ToastContent>) => <ToastCard {...params} /> };
+const TOAST_TYPES = {
+  card: (params: ToastConfigParams<ToastContent>) => params.isVisible && <ToastCard {...params} />,
+};
 
 /** Sliding in, it would cross the header and take a tap that was meant for a button there. */
 const NO_SLIDE = { type: 'timing', duration: 0 } as const;
 
 export function ToastHost() {
-  // It lies under the header, and under the bar of a call that has been made small, so that it never covers Back.
-  const [isInCall, isCovered] = [useIsInCall(), useIsCovered()];
-  const topOffset = useSafeAreaInsets().top + (isInCall && !isCovered ? 112 : 60);
-  return <Toast config={TOAST_TYPES} type="card" topOffset={topOffset} animationConfig={NO_SLIDE} />;
+  return <Toast config={TOAST_TYPES} type="card" topOffset={useToastTop()} animationConfig={NO_SLIDE} />;
 }
 
 const styles = StyleSheet.create((theme) => ({

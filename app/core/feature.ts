@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { createContext, use, type ComponentType } from 'react';
+import { createContext, use, type ComponentType, type ReactNode } from 'react';
 import type { ScreenAddress } from './navigation/addresses';
 import type { RouteName } from './navigation/routes';
 
@@ -11,6 +11,8 @@ export interface HomeTab {
   useBadge: () => number;
   /** Draws its own `TopBar`. */
   Content: ComponentType;
+  /** In a wide window, it wraps or stands in for the pane that says that nothing is open. */
+  Beside?: ComponentType<{ children: ReactNode }>;
 }
 
 /**

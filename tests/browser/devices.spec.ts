@@ -1,4 +1,4 @@
-import { PASSWORD } from '../support/device';
+import { PASSWORD, unwrap } from '../support/device';
 import { expect, friends, test } from './fixtures';
 
 const codeOn = (phone, name) => phone.page.getByRole('img', { name }).getAttribute('aria-label');
@@ -93,6 +93,28 @@ test('someone with neither starts over, and their friend is asked once before an
   await expect(a.button('Bo Berg')).toContainText('is that you?');
   await b.button('Chat settings').click();
   await expect(b.row('Safety number')).toContainText('Not verified');
+});
+
+test('a laptop waits in its larger pane, and is told when its start-over is stopped', async ({ world, openPhone }) => {
+  const ada = await world.signUp('Ada Lind');
+  await ada.makePhrase();
+  const laptop = await openPhone(undefined, { viewport: { width: 1440, height: 900 } });
+  await laptop.signIn('ada');
+  expect((await laptop.button('Use recovery phrase').boundingBox()).x).toBeGreaterThan(436);
+  await laptop.openFromMenu('Settings');
+  await laptop.button('Show the step').click();
+  await laptop.button('Start over').click();
+  await laptop.field('Password').fill(PASSWORD);
+  await laptop.button('Start over').click();
+  await laptop.confirm('Start over');
+  await expect(laptop.text(/^This device starts over on/)).toBeVisible();
+
+  const { trust } = ada.session;
+  await expect.poll(() => trust.devices.overview.get().waits).toHaveLength(1);
+  unwrap(await trust.cancelWait(trust.devices.overview.get().waits[0].id));
+  await expect(laptop.text(/^Starting over was cancelled/)).toBeVisible();
+  await laptop.page.reload();
+  await expect(laptop.text(/^Starting over was cancelled/)).toBeVisible();
 });
 
 test('"Not me" ends the sign-in, and leads on to changing the password', async ({ world, openPhone }) => {

@@ -195,3 +195,22 @@ relayed(
     await expect(choice).not.toBeChecked();
   },
 );
+
+test('a toast keeps clear of the strips under the header, and a tall sheet keeps its Close', async ({
+  world,
+  openPhone,
+}) => {
+  const { ada, bo, chatId } = await friends(world);
+  const phone = await openPhone(ada);
+  await world.anotherDevice(ada);
+  const strip = await phone.page.getByRole('button', { name: /Is this you/ }).boundingBox();
+  await bo.say(chatId, 'hello');
+  const toast = await phone.page.getByRole('alert').boundingBox();
+  expect(toast.y).toBeGreaterThanOrEqual(strip.y + strip.height);
+
+  await phone.button('Bo Berg').click({ button: 'right' });
+  await phone.button('Pin').waitFor();
+  await phone.page.setViewportSize({ width: 390, height: 260 });
+  await phone.button('Delete chat').click({ trial: true });
+  await expect(phone.button('Close')).toBeInViewport({ ratio: 1 });
+});

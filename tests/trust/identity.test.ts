@@ -128,6 +128,7 @@ describe('with a recovery phrase', () => {
     world.advance(2 * HOUR);
     await world.runJobs();
     await intruder.admitted();
+    await until(() => intruder.session.trust.startOver.asked.get() === null);
     await until(() => isSignedOut(ada));
   });
 
@@ -151,6 +152,7 @@ describe('with a recovery phrase', () => {
     await world.runJobs();
     await intruder.reconnect();
     expect([lastAccount.state.getState().waits, intruder.session.trust.admission()]).toEqual([[], 'waiting']);
+    await until(() => intruder.session.trust.startOver.asked.get()?.isCancelled);
   });
 
   test('deleting the account from an unlisted sign-in waits too, and a listed device can stop it', async () => {

@@ -1,4 +1,4 @@
-import { use, useEffect, type ReactNode } from 'react';
+import { Fragment, use, useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { EmptyState } from '@/components/EmptyState';
@@ -23,8 +23,14 @@ function TabContent() {
 /** The first screen. On a phone it is the tab; in a wide window the tab has a pane of its own, and this fills the other. */
 export function HomeFrame() {
   const t = useCommonTexts();
-  const { icon } = useShownTab();
-  if (useIsWide()) return <EmptyState icon={icon} title={t('nothingOpen')} hint={t('nothingOpenHint')} />;
+  const { icon, Beside = Fragment } = useShownTab();
+  if (useIsWide()) {
+    return (
+      <Beside>
+        <EmptyState icon={icon} title={t('nothingOpen')} hint={t('nothingOpenHint')} />
+      </Beside>
+    );
+  }
   return (
     <View style={styles.fill}>
       <TabContent />

@@ -12,7 +12,7 @@ import { AddMembers } from './screens/AddMembers';
 import { ArchivedChats } from './screens/ArchivedChats';
 import { ChatSearch } from './screens/ChatSearch';
 import { ChatSettings } from './screens/ChatSettings';
-import { ChatsScreen } from './screens/ChatsScreen';
+import { ChatsGate, ChatsScreen } from './screens/ChatsScreen';
 import { ChatScreen } from './screens/ChatScreen';
 import { NewChatScreen } from './screens/NewChatScreen';
 import { RequestsScreen } from './screens/RequestsScreen';
@@ -36,6 +36,7 @@ export const chatFeature: AppFeature = {
     useLabel: () => useChatTexts()('chats'),
     useBadge: useUnreadChatCount,
     Content: ChatsScreen,
+    Beside: ChatsGate,
   },
   messageKinds: { text: { Bubble: TextBubble, snippet: ({ text }) => text, showsText: true }, timer: timerView },
   PrivacyRow: ShareReadingRow,

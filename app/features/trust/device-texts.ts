@@ -60,6 +60,13 @@ export const useDeviceTexts = defineTexts('devices', {
     startOverDue: 'This device starts over on {{when}}, unless that is cancelled.',
     withdraw: 'Cancel that',
     deletionDue: 'Your account is deleted on {{when}}, unless that is cancelled.',
+    startOverCancelled:
+      'Starting over was cancelled. If you did not do that here, it was done from another device of this account.',
+    deletionCancelled:
+      'Deleting your account was cancelled. If you did not do that here, it was done from another device of this account.',
+    noChatsYet: 'Your chats will show here',
+    noChatsYetHint: 'This device has a step to finish first.',
+    showStep: 'Show the step',
     ended: 'You were signed out. Your chats are still on this device.',
     removed: 'You were signed out, because this device was removed from your account. Its chats are still here.',
     'started-over':
@@ -131,6 +138,13 @@ export const useDeviceTexts = defineTexts('devices', {
     startOverDue: 'Denne enheten starter på nytt {{when}}, hvis det ikke avbrytes.',
     withdraw: 'Avbryt det',
     deletionDue: 'Kontoen din slettes {{when}}, hvis det ikke avbrytes.',
+    startOverCancelled:
+      'Å starte på nytt ble avbrutt. Hvis du ikke gjorde det her, ble det gjort fra en annen enhet på denne kontoen.',
+    deletionCancelled:
+      'Slettingen av kontoen ble avbrutt. Hvis du ikke gjorde det her, ble det gjort fra en annen enhet på denne kontoen.',
+    noChatsYet: 'Samtalene dine vises her',
+    noChatsYetHint: 'Denne enheten må fullføre et steg først.',
+    showStep: 'Vis steget',
     ended: 'Du ble logget ut. Samtalene dine ligger fortsatt på denne enheten.',
     removed: 'Du ble logget ut, fordi denne enheten ble fjernet fra kontoen din. Samtalene ligger fortsatt her.',
     'started-over':

@@ -1,22 +1,36 @@
-import { startOverEndpoint, withdrawWaitEndpoint } from '@eme/protocol/features/trust/waits';
+import { startOverEndpoint, withdrawWaitEndpoint, type Wait } from '@eme/protocol/features/trust/waits';
 import type { Core } from '../../core/core';
 import { attempt } from '../../core/result';
 import type { StoredValue } from '../../core/store/stored-value';
 import { consentKeyOf, type Relations } from '../people';
 import type { OwnDevices } from './own-devices';
 
+interface Asked {
+  kind: Wait['kind'];
+  isCancelled: boolean;
+}
+
 /** Begins a new identity on a device that has no other way in. Contacts are shown that the safety number changed. */
 export class StartOver {
   /** The friends that the user has confirmed, until the new settings exist to hold them. */
   private readonly friendIds: StoredValue<string[]>;
+  /** The last change that this device asked for and had to wait for. The server forgets one that is cancelled. */
+  readonly asked: StoredValue<Asked | null>;
 
   constructor(
-    private readonly core: Pick<Core, 'api' | 'store' | 'settings' | 'deviceLists' | 'ownList'>,
+    private readonly core: Pick<Core, 'deviceId' | 'api' | 'store' | 'settings' | 'deviceLists' | 'ownList'>,
     private readonly relations: Relations,
     private readonly devices: OwnDevices,
   ) {
     this.friendIds = core.store.value<string[]>('start-over-friends', []);
+    this.asked = core.store.value<Asked | null>('asked-wait', null);
     devices.onFetched(() => this.keepFriends());
+    devices.onFetched(() => this.followWait());
+  }
+
+  /** What this device has asked for, while it waits. */
+  get wait() {
+    return this.devices.overview.get().waits.find(({ deviceId }) => deviceId === this.core.deviceId);
   }
 
   /** Whom the server lists as contacts, or as asked. The user confirms them, since the sealed list is lost. */
@@ -40,6 +54,19 @@ export class StartOver {
   /** Takes back what this device asked for, while it still waits. */
   withdraw(waitId: string) {
     return attempt(() => this.core.api.call(withdrawWaitEndpoint, { id: waitId }).finally(this.devices.fetch));
+  }
+
+  private async followWait() {
+    const { store, ownList, deviceLists } = this.core;
+    const [{ wait }, asked] = [this, this.asked.get()];
+    if (wait) {
+      if (asked?.isCancelled !== false || asked.kind !== wait.kind)
+        await store.transact((tx) => this.asked.set(tx, { kind: wait.kind, isCancelled: false }));
+    } else if (asked?.isCancelled === false) {
+      // A wait also ends when it falls due, and then this device is on the new list.
+      await ownList.catchUp();
+      await store.transact((tx) => this.asked.set(tx, deviceLists.isListed ? null : { ...asked, isCancelled: true }));
+    }
   }
 
   private async keepFriends() {

@@ -37,18 +37,19 @@ export function createTrust(core: Pick<Core, Needs>, relations: Relations) {
   const recovery = new Recovery(core, devices);
   raiseSignInNotices(core, devices);
   meetFriends(core, relations);
+  const startOver = new StartOver(core, relations, devices);
   const sources = [
     settings.values,
     ...[settings.approval, deviceLists.table, devices.overview, devices.seenIds, approvals.exchanges].map(
       ({ rows }) => rows,
     ),
-    ...[recovery.remindAt, recovery.isReviewing].map(({ rows }) => rows),
+    ...[recovery.remindAt, recovery.isReviewing, startOver.asked].map(({ rows }) => rows),
   ];
   return {
     devices,
     approvals,
     recovery,
-    startOver: new StartOver(core, relations, devices),
+    startOver,
     verification: new Verification(core),
 
     /** `finishing` means that this device is on the list, and waits for its approver to seal the settings to it. */

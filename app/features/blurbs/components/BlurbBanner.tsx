@@ -3,6 +3,7 @@ import ChartBar from 'lucide-react-native/icons/chart-bar';
 import Hand from 'lucide-react-native/icons/hand';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
+import { Banner } from '@/components/Banner';
 import { Icon } from '@/components/Icon';
 import { Touchable } from '@/components/Touchable';
 import { useNameOf } from '@/features/people';
@@ -21,20 +22,22 @@ export function BlurbBanner({ userId }: { userId: string }) {
   if (!blurb) return null;
   const { color, picture, plan, poll, text } = blurb;
   return (
-    <View style={styles.row}>
-      <View style={styles.dot(color)} />
-      <Touchable
-        aria-label={`${t('quoteOf', { name })}, ${lineOf(blurb)}`}
-        style={styles.bubble(color)}
-        onPress={() => readBlurbOf(userId)}
-      >
-        {picture && <BlurbPicture picture={picture} width={32} height={32} />}
-        {(plan ?? poll) && <Icon of={plan ? Hand : ChartBar} size={16} color={INKS[color]} />}
-        {text !== '' && (
-          <BlurbWords blurb={blurb} size="small" centered={false} numberOfLines={2} style={styles.words} />
-        )}
-      </Touchable>
-    </View>
+    <Banner>
+      <View style={styles.row}>
+        <View style={styles.dot(color)} />
+        <Touchable
+          aria-label={`${t('quoteOf', { name })}, ${lineOf(blurb)}`}
+          style={styles.bubble(color)}
+          onPress={() => readBlurbOf(userId)}
+        >
+          {picture && <BlurbPicture picture={picture} width={32} height={32} />}
+          {(plan ?? poll) && <Icon of={plan ? Hand : ChartBar} size={16} color={INKS[color]} />}
+          {text !== '' && (
+            <BlurbWords blurb={blurb} size="small" centered={false} numberOfLines={2} style={styles.words} />
+          )}
+        </Touchable>
+      </View>
+    </Banner>
   );
 }
 

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
+import { Banner } from '@/components/Banner';
 import { askToConfirm } from '@/components/confirm';
 import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
@@ -49,20 +50,22 @@ export function PinnedBar({ canWrite }: { canWrite: boolean }) {
       await runAction(() => pinned.setPinned(chatId, key, false));
   };
   return (
-    <View style={styles.bar}>
-      <Touchable onPress={show} style={styles.pin}>
-        <Icon of={Pin} color="goldText" />
-        <View style={styles.texts}>
-          <Txt size="caption" weight="semibold" color="goldText">
-            {isUnsent ? t('pinning') : title}
-          </Txt>
-          <Txt size="small" numberOfLines={1} style={styles.line}>
-            {content ? toOneLine(snippetOf(content)) : ' '}
-          </Txt>
-        </View>
-      </Touchable>
-      {canWrite && <IconButton icon={PinOff} label={t('unpinThis')} color="quiet" onPress={() => void unpin()} />}
-    </View>
+    <Banner>
+      <View style={styles.bar}>
+        <Touchable onPress={show} style={styles.pin}>
+          <Icon of={Pin} color="goldText" />
+          <View style={styles.texts}>
+            <Txt size="caption" weight="semibold" color="goldText">
+              {isUnsent ? t('pinning') : title}
+            </Txt>
+            <Txt size="small" numberOfLines={1} style={styles.line}>
+              {content ? toOneLine(snippetOf(content)) : ' '}
+            </Txt>
+          </View>
+        </Touchable>
+        {canWrite && <IconButton icon={PinOff} label={t('unpinThis')} color="quiet" onPress={() => void unpin()} />}
+      </View>
+    </Banner>
   );
 }
 

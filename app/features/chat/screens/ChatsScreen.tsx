@@ -4,7 +4,7 @@ import Inbox from 'lucide-react-native/icons/inbox';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Search from 'lucide-react-native/icons/search';
 import SquarePen from 'lucide-react-native/icons/square-pen';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { IconButton } from '@/components/IconButton';
@@ -103,8 +103,11 @@ function ChatsList() {
   );
 }
 
+export function ChatsGate({ children }: { children: ReactNode }) {
+  return <AdmissionGate title={useChatTexts()('chats')}>{children}</AdmissionGate>;
+}
+
 export function ChatsScreen() {
   const isSearching = useListSearch(({ isOpen }) => isOpen);
-  const list = useIsWide() && isSearching ? <ListSearch /> : <ChatsList />;
-  return <AdmissionGate title={useChatTexts()('chats')}>{list}</AdmissionGate>;
+  return <ChatsGate>{useIsWide() && isSearching ? <ListSearch /> : <ChatsList />}</ChatsGate>;
 }

@@ -1,16 +1,21 @@
+import Ban from 'lucide-react-native/icons/ban';
 import History from 'lucide-react-native/icons/rotate-ccw-clock';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/Button';
 import { CardSection } from '@/components/CardSection';
+import { EmptyState } from '@/components/EmptyState';
 import { NoticeStrip } from '@/components/NoticeStrip';
 import { Screen, ScrollColumn } from '@/components/Screen';
+import { HeaderBar } from '@/components/ScreenHeader';
 import { Spinner } from '@/components/Spinner';
 import { runAction } from '@/components/toasts';
 import { Txt } from '@/components/Txt';
+import { usePane } from '@/core/frame/panes';
 import { TopBar } from '@/core/frame/TopBar';
-import { goTo } from '@/core/navigation/navigator';
+import { goHome, goTo, useOpenKeys } from '@/core/navigation/navigator';
 import { useSession } from '@/core/session';
 import { Slot } from '@/core/Slot';
 import { StepIntro } from '@/features/account';
@@ -33,7 +38,8 @@ function ThreeWaysOn({ isFinishing }: { isFinishing: boolean }) {
   );
   const hasList = useTrust(({ verification }) => verification.identityOf(userId) !== undefined);
   const hasPhrase = useTrust(({ recovery }) => recovery.hasPhrase);
-  const asked = useTrust(({ devices }) => devices.overview.get().waits.find((wait) => wait.deviceId === deviceId));
+  const asked = useTrust(({ startOver }) => startOver.wait);
+  const last = useTrust(({ startOver }) => startOver.asked.get());
   const hint = isFinishing
     ? 'finishing'
     : hasApprover
@@ -56,6 +62,9 @@ function ThreeWaysOn({ isFinishing }: { isFinishing: boolean }) {
             onPress={() => runAction(() => trust.startOver.withdraw(asked.id))}
           />
         </>
+      )}
+      {!asked && last?.isCancelled && (
+        <NoticeStrip icon={Ban} text={t(last.kind === 'deletion' ? 'deletionCancelled' : 'startOverCancelled')} />
       )}
       <CardSection padded title={t('withOtherDevice')}>
         {approverIds.length === 0 && <Txt aria-live="polite">{t(hint)}</Txt>}
@@ -91,20 +100,39 @@ function RecoveryReview() {
   );
 }
 
-/** Stands in for the chats until this device is one of the account's own. Mail and meetings stay open meanwhile. */
+/** In a wide window's list, while the step itself has the larger pane. */
+function BesideTheStep() {
+  const t = useDeviceTexts();
+  const isStepCovered = useOpenKeys((keys) => keys.length > 1);
+  return (
+    <EmptyState icon={MessageCircle} title={t('noChatsYet')} hint={t('noChatsYetHint')}>
+      {isStepCovered && <Button look="outline" label={t('showStep')} onPress={goHome} />}
+    </EmptyState>
+  );
+}
+
+/**
+ * Stands in for the chats until this device is one of the account's own, in each pane of a wide window.
+ * Mail and meetings stay open meanwhile.
+ */
 export function AdmissionGate({ title, children }: { title: string; children: ReactNode }) {
+  const pane = usePane();
   const admission = useTrust((trust) => trust.admission());
   const isReviewing = useTrust(({ recovery }) => recovery.isReviewing.get());
-  if (admission === 'approved' && !isReviewing) return children;
+  if (admission === 'approved' ? !isReviewing : admission === 'unknown' && pane === 'detail') return children;
   return (
-    <Screen header={<TopBar title={title} />}>
-      <ScrollColumn>
-        {admission === 'unknown' && <Spinner />}
-        {admission === 'approved' && <RecoveryReview />}
-        {(admission === 'waiting' || admission === 'finishing') && (
-          <ThreeWaysOn isFinishing={admission === 'finishing'} />
-        )}
-      </ScrollColumn>
+    <Screen header={pane === 'detail' ? <HeaderBar /> : <TopBar title={title} />}>
+      {pane === 'list' && admission !== 'unknown' ? (
+        <BesideTheStep />
+      ) : (
+        <ScrollColumn>
+          {admission === 'unknown' && <Spinner />}
+          {admission === 'approved' && <RecoveryReview />}
+          {(admission === 'waiting' || admission === 'finishing') && (
+            <ThreeWaysOn isFinishing={admission === 'finishing'} />
+          )}
+        </ScrollColumn>
+      )}
     </Screen>
   );
 }
