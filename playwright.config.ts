@@ -1,11 +1,10 @@
-import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { chromiumOptions } from './scripts/chromium';
 
 export default defineConfig({
   testDir: 'tests/browser',
   fullyParallel: true,
-  workers: Math.ceil(availableParallelism() * 0.75),
+  workers: '100%',
   // The limits only end tests that have failed; timings belong in the benchmarks.
   timeout: 180_000,
   expect: { timeout: 30_000 },

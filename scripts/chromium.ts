@@ -23,9 +23,20 @@ export function ensureChromium() {
   else run('npx playwright install chromium');
 }
 
+/** This list replaces Playwright's own, so it repeats those of its features that reach the network or disturb a test. */
+const DISABLED_FEATURES = [
+  ...['AimEnabled', 'AvoidCorsURLLoaderRestartOnRedirect', 'AvoidUnnecessaryBeforeUnloadCheckSync'],
+  ...['DestroyProfileOnBrowserClose', 'HttpsFirstBalancedModeAutoEnable', 'HttpsUpgrades', 'LensOverlay'],
+  ...['MediaRouter', 'NetworkTimeServiceQuerying', 'OptimizationHints', 'PaintHolding', 'PreconnectToSearch'],
+  'SuppressFullscreenFromUnfocusedView',
+  // Each new profile would load two pages for an address bar that nobody sees, at almost a second of CPU.
+  ...['WebUIOmniboxPopup', 'WebUIOmniboxAimPopup'],
+];
+
 export const chromiumOptions = () => ({
   executablePath: findChromium(),
   args: [
+    `--disable-features=${DISABLED_FEATURES.join(',')}`,
     '--disable-gpu',
     '--disable-quic',
     '--disable-background-networking',

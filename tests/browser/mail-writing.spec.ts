@@ -1,3 +1,4 @@
+import { writeFileSync } from 'node:fs';
 import { MAX_ATTACHMENT_BYTES } from '@eme/protocol/features/mail/model';
 import { unwrap } from '../support/device';
 import { sendBySmtp } from '../support/mail';
@@ -8,7 +9,10 @@ const tab = (phone: Phone, name: string) => phone.page.getByRole('tab', { name: 
 
 async function attach(phone: Phone, name: string, buffer: Buffer) {
   const [chooser] = await Promise.all([phone.page.waitForEvent('filechooser'), phone.button('Attach').click()]);
-  await chooser.setFiles({ name, mimeType: 'text/plain', buffer });
+  // From a file, since Playwright takes seconds to hand over a large buffer.
+  const path = test.info().outputPath(name);
+  writeFileSync(path, buffer);
+  await chooser.setFiles(path);
 }
 
 test('a mail is formatted only by the bar, survives a refusal and a reload, and is sent from offline', async ({
@@ -65,7 +69,8 @@ test('a mail is formatted only by the bar, survives a refusal and a reload, and 
   await body.locator('p').first().click();
   await page.keyboard.type('!');
   await phone.button('Send').dblclick();
-  await tab(phone, 'Outbox').click();
+  // By the keyboard, since a toast lies over the tabs for five seconds.
+  await tab(phone, 'Outbox').press('Enter');
   await expect(page.getByRole('main').getByText('It will be sent when you are online')).toHaveCount(1);
   await page.context().setOffline(false);
   await expect(phone.text('Mail sent')).toBeVisible();

@@ -63,7 +63,8 @@ test('mail from the shop is listed under Receipts and only there; it can be move
   await sendBySmtp(world, { from: 'The Shop <till@shop.example>', to, subject: 'Your order', text: 'Two coffees' });
   await expect(row(phone, 'Your order')).toHaveAccessibleName(/^The Shop, Your order, Unread, Two coffees/);
   expect(await phone.accessibilityFaults()).toEqual([]);
-  await tab(phone, 'Other').click();
+  // By the keyboard, since a toast lies over the tabs for five seconds.
+  await tab(phone, 'Other').press('Enter');
   await expect(row(phone, 'Hello')).toBeVisible();
   await expect(row(phone, 'Your order')).toHaveCount(0);
 

@@ -1,5 +1,5 @@
-import { AxeBuilder } from '@axe-core/playwright';
 import type { Browser, BrowserContextOptions, Page } from '@playwright/test';
+import axe from 'axe-core';
 import type { Disk } from '../../headless/platform';
 import { PASSWORD, type Device } from './device';
 import type { World } from './world';
@@ -153,9 +153,11 @@ export class Phone {
   }
 
   async accessibilityFaults() {
-    const { violations } = await new AxeBuilder({ page: this.page })
-      .withTags(['wcag2a', 'wcag2aa', 'wcag21aa'])
-      .analyze();
+    if (!(await this.page.evaluate('Boolean(window.axe)'))) await this.page.evaluate(axe.source);
+    const options = { runOnly: ['wcag2a', 'wcag2aa', 'wcag21aa'], resultTypes: ['violations'] };
+    const violations = await this.page.evaluate<axe.Result[]>(
+      `axe.run(${JSON.stringify(options)}).then(({ violations }) => violations)`,
+    );
     return violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`));
   }
 
