@@ -13,7 +13,7 @@ function kemFrom(
   return {
     encapsulate: (publicKey) =>
       nullIfInputIsBad(
-        () => encapsulate(publicKey),
+        async () => encapsulate(publicKey),
         () => encapsulate(knownKey()),
       ),
     decapsulate,

@@ -101,8 +101,8 @@ export class Sealer {
   constructor(private readonly parts: Parts) {}
 
   seal(sealing: Sealing): Promise<Sealed> {
-    return this.withPairKeys(sealing, (readers, senderKeys) => {
-      const { platform, identities } = this.parts;
+    return this.withPairKeys(sealing, (readers, senderKeys, people) => {
+      const { platform } = this.parts;
       const to: { addressees: Addressee[]; skips: Envelope['skips'] } = { addressees: [], skips: [] };
       const unreachedIds = new Set(sealing.userIds);
       for (const { userId, deviceId, key } of readers) {
@@ -113,13 +113,12 @@ export class Sealer {
         } else to.skips.push({ deviceId, reason: typeof key === 'string' ? key : 'bad_key' });
       }
       const addressed: Sealed['addressed'] = {};
-      for (const userId of sealing.userIds) {
-        const person = identities.trustIn(userId);
+      for (const [userId, person] of people) {
         // What is held back from a changed identity was not meant for it, so a repair must not deliver it.
         addressed[userId] =
           namedIn(sealing, userId) ?? (hasChanged(person) ? person.accepted : person.list)?.identity ?? null;
       }
-      const header = { ...this.headerOf(sealing), capsuleSet: senderKeys.capsuleSet };
+      const header = this.headerOf(sealing, senderKeys.capsuleSet);
       const padded = padJson(sealing.content, sealing.padToBytes);
       return {
         envelope: sealEnvelope(header, padded, to, platform.random),
@@ -258,20 +257,21 @@ export class Sealer {
   }
 
   /** Making pair keys takes the network, and a device may be removed meanwhile. So `use` gets the readers as they are after it. */
-  private async withPairKeys<Value>(audience: Audience, use: (readers: Reader[], senderKeys: SenderKeys) => Value) {
+  private async withPairKeys<Value>(audience: Audience, use: (readers: Reader[], senderKeys: SenderKeys, people: [string, PersonTrust][]) => Value) {
     const { deviceLists, identities, sealingKeys } = this.parts;
     const keyless = new Set<string>();
     for (;;) {
       await deviceLists.ensure(audience.userIds);
       if (!deviceLists.isListed) throw new Refusal('device_unapproved');
-      const readers = audience.userIds.flatMap((id) => this.readersAmong(id, identities.trustIn(id), audience));
+      const people = audience.userIds.map((id): [string, PersonTrust] => [id, identities.trustIn(id)]);
+      const readers = people.flatMap(([id, person]) => this.readersAmong(id, person, audience));
       const senderKeys = sealingKeys.current;
       const lacking = readers.flatMap(({ key }) =>
         typeof key === 'string' || senderKeys?.triedFor(key)?.pairKey !== undefined || keyless.has(key.kemKeyId)
           ? []
           : key,
       );
-      if (senderKeys && lacking.length === 0) return use(readers, senderKeys);
+      if (senderKeys && lacking.length === 0) return use(readers, senderKeys, people);
       // The server has only a device's newest ML-KEM key, so what is known of these devices is likely out of date.
       const stale = new Set(await sealingKeys.make(lacking));
       for (const { kemKeyId } of stale) keyless.add(kemKeyId);
@@ -312,8 +312,10 @@ export class Sealer {
     return held ? sealWithOwnCapsule(platform, held, key, header, sealing.content) : undefined;
   }
 
-  private headerOf({ header }: Pick<Sealing, 'header'>): EnvelopeHeader {
+  private headerOf({ header }: Pick<Sealing, 'header'>, capsuleSet?: string): EnvelopeHeader {
     const { userId: senderId, keys, deviceLists } = this.parts;
-    return { ...header, version: ENVELOPE_VERSION, senderId, senderKey: keys.current, heads: deviceLists.own?.heads };
+    const own = { version: ENVELOPE_VERSION, senderId, senderKey: keys.current, capsuleSet, heads: deviceLists.own?.heads };
+    // A spread followed by more fields takes several times as long.
+    return Object.assign({}, header, own);
   }
 }

@@ -5,7 +5,6 @@ import { commitmentTo, CONTENT_NONCE, wrapNonceOf } from './digest';
 import type { Envelope } from './format';
 import type { EnvelopeHeader } from './header';
 import type { PairKey } from './pair-key';
-import { sealBox } from './secret-box';
 import { KEY_BYTES, type Listed, type Skip } from './wraps';
 
 export type Addressee = Listed<{ counter: number; pairKey: PairKey }>;
@@ -17,7 +16,7 @@ export function sealEnvelope(
   random: RandomBytes,
 ): Envelope {
   const contentKey = random(KEY_BYTES);
-  const body = writeBody(header, commitmentTo(contentKey), sealBox(padded, CONTENT_NONCE, contentKey));
+  const body = writeBody(header, commitmentTo(contentKey), nacl.secretbox(padded, CONTENT_NONCE, contentKey));
   const nonce = wrapNonceOf(body);
   const wraps = to.addressees.map(({ deviceId, counter, pairKey }) => ({
     deviceId,

@@ -1,12 +1,12 @@
 import { hsalsa } from '@noble/ciphers/salsa.js';
 import { equalBytes, u32 } from '@noble/ciphers/utils.js';
 import { sha256 } from '@noble/hashes/sha2.js';
+import nacl from 'tweetnacl';
 import { z } from 'zod';
 import { base64Of, base64UpTo, fromBase64, fromUtf8, toUtf8 } from '../bytes';
 import { signedDayKeySchema } from '../devices';
 import { DIGEST_BYTES } from './digest';
 import { headerSchema } from './header';
-import { openBox } from './secret-box';
 import { KEY_BYTES, WRAP_BYTES } from './wraps';
 
 // Opens what release 0.1.0 sealed and left on the server. Its body is the byte 1, and then the JSON of that time.
@@ -49,7 +49,7 @@ export function version1KeyOf(agreed: Uint8Array) {
 export function openVersion1(body: Uint8Array, box: Uint8Array, pairKey: Uint8Array) {
   const read = readVersion1(body);
   const [nonce, ciphertext] = [fromBase64(read.nonce), fromBase64(read.ciphertext)];
-  const wrapped = openBox(box, nonce, pairKey);
+  const wrapped = nacl.secretbox.open(box, nonce, pairKey);
   if (!wrapped || !equalBytes(wrapped.subarray(KEY_BYTES), digestOf(read.header, ciphertext))) return null;
-  return openBox(ciphertext, nonce, wrapped.subarray(0, KEY_BYTES));
+  return nacl.secretbox.open(ciphertext, nonce, wrapped.subarray(0, KEY_BYTES));
 }
