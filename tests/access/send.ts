@@ -1,3 +1,5 @@
+import { pack, PACKED_TYPE } from '@eme/protocol/core/bytes';
+import { readWire, textOfWire, wireIn } from '../support/wire';
 import type { World } from '../support/world';
 
 const BYTES = 'application/octet-stream';
@@ -7,15 +9,16 @@ export async function send(url: string, route: string, operation: any, input: Re
   const [method, template] = route.split(' ');
   const path = template.replace(/{(\w+)}/g, (_whole, name) => input[name]);
   const [type] = Object.keys(operation.requestBody?.content ?? {});
-  const isJson = type !== undefined && type !== BYTES;
-  const response = await fetch(`${url}${path}${isJson ? '' : `?${new URLSearchParams(input)}`}`, {
+  const hasBody = type !== undefined && type !== BYTES;
+  const response = await fetch(`${url}${path}${hasBody ? '' : `?${new URLSearchParams(input)}`}`, {
     method,
     redirect: 'manual',
     headers: { ...(token && { authorization: `Bearer ${token}` }), ...(type && { 'content-type': type }) },
-    body: isJson ? JSON.stringify(input) : type && 'some bytes',
+    body: hasBody ? (type === PACKED_TYPE ? pack : JSON.stringify)(input) : type && 'some bytes',
   });
-  const text = await response.text();
-  const reply = response.headers.get('content-type')?.includes('json') ? JSON.parse(text) : undefined;
+  const raw = await wireIn(response);
+  const text = textOfWire(raw);
+  const reply = /json|msgpack/.test(response.headers.get('content-type')) ? readWire(raw) : undefined;
   return { text, reply, got: (response.status >= 400 && reply?.code) || response.status };
 }
 

@@ -75,9 +75,10 @@ export const triesIn = (scene: Scene): Record<string, Try | Try[]> => {
     'GET /devices/day-keys': asEve(200),
     'POST /devices/recovery': asEve(200, { recoveryId: deviceId }, { senders: [] }),
     'POST /devices/kem-keys': asEve(200, { ids: [scene.dayKey.kemKeyId] }, { keys: { length: 1 } }),
+    // Anyone may make a capsule for a key that Ada has, as anyone may write to her.
     'POST /capsules': asEve(200, {
       capsuleSet: ada.id,
-      capsules: [{ toId: deviceId, week: 1, capsule: new Uint8Array(1088) }],
+      capsules: [{ toId: deviceId, week: 9, capsule: new Uint8Array(1088) }],
     }),
     'POST /capsules/lookup': asEve(200, { names: [scene.capsuleName] }, { capsules: [null] }),
     'PUT /devices/{deviceId}/approval': asEve('not_found', { deviceId, commitment: ada.id, heads: [] }),

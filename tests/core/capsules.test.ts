@@ -12,10 +12,19 @@ import { storedRecordsOf } from '../support/traces';
 import { until } from '../support/until';
 import { responseOf } from '../support/wire';
 
-const requestsAboutKeys = ({ traffic }: Device) => traffic.filter((text) => /^http.*\/(capsules|devices\/kem-keys)/.test(text));
+const requestsAboutKeys = ({ traffic }: Device) =>
+  traffic.filter((text) => /^http.*\/(capsules|devices\/kem-keys)/.test(text));
 
 const weeksFor = async (world, { core }: Device) =>
-  (await world.db.selectFrom('capsules').select('week').distinct().where('toId', '=', core.deviceId).orderBy('week').execute()).map(({ week }) => week);
+  (
+    await world.db
+      .selectFrom('capsules')
+      .select('week')
+      .distinct()
+      .where('toId', '=', core.deviceId)
+      .orderBy('week')
+      .execute()
+  ).map(({ week }) => week);
 
 describe('capsules', () => {
   test('one is uploaded and fetched once, and serves through restarts and new day keys', async () => {
@@ -39,8 +48,11 @@ describe('capsules', () => {
     await bo.say(chatId, 'in the first week');
     await ada.message(chatId, 'in the first week');
     const secretsOf = async (device: Device) => [...device.disk.secrets.values(), await storedRecordsOf(device)].join();
-    const { kemSeed } = JSON.parse([...ada.disk.secrets].find(([name]) => name.startsWith('device-keys'))[1]).dayKeys[0];
-    const secret = new RegExp(`"1/${bo.core.deviceId}/\\w+","([^"]+)"`).exec(await storedRecordsOf(ada))[1];
+    const { kemSeed } = JSON.parse([...ada.disk.secrets].find(([name]) => name.startsWith('device-keys'))[1])
+      .dayKeys[0];
+    const secret = new RegExp(`"${ada.core.keys.current.kemKeyId}/${bo.core.deviceId}/\\w+","([^"]+)"`).exec(
+      await storedRecordsOf(ada),
+    )[1];
     expect(await secretsOf(bo)).toContain(secret);
 
     const weeks = [];
@@ -53,7 +65,8 @@ describe('capsules', () => {
     }
     expect(weeks).toEqual([1, 1, 1, 1, 1, 1, 2, 2, 2, 2, 2]);
     expect(await weeksFor(world, ada)).toEqual([2]);
-    for (const device of [ada, bo]) for (const each of [kemSeed, secret]) expect(await secretsOf(device)).not.toContain(each);
+    for (const device of [ada, bo])
+      for (const each of [kemSeed, secret]) expect(await secretsOf(device)).not.toContain(each);
   });
 
   test("a sender who knows only a friend's key of weeks ago reaches them with the first try", async () => {
@@ -77,7 +90,8 @@ describe('capsules', () => {
     expect((await world.request('POST', '/devices', { token: ada.accessToken, body })).body.code).toBe('bad_signature');
 
     const cy = await world.signUp('Cy Dahl');
-    ada.faults.http = async (path, _init, pass) => (path === '/devices/kem-keys' ? responseOf({ keys: [other] }) : pass());
+    ada.faults.http = async (path, _init, pass) =>
+      path === '/devices/kem-keys' ? responseOf({ keys: [other] }) : pass();
     expect(await envelopeFrom(ada, chatId, [cy.id])).toMatchObject({ wraps: [], skips: [{ reason: 'bad_key' }] });
     ada.faults.http = undefined;
     expect(await envelopeFrom(ada, chatId, [cy.id])).toMatchObject({ wraps: { length: 1 }, skips: [] });
@@ -147,8 +161,15 @@ describe('capsules', () => {
       { toId: 'f'.repeat(32), week: 0 },
     ];
     const capsule = Buffer.alloc(1088, 7);
-    await bo.core.api.call(addCapsulesEndpoint, { capsuleSet, capsules: readers.map((each) => ({ ...each, capsule })) });
-    const parked = await world.db.selectFrom('capsules').select(['toId', 'week']).where('capsule', '=', capsule).execute();
+    await bo.core.api.call(addCapsulesEndpoint, {
+      capsuleSet,
+      capsules: readers.map((each) => ({ ...each, capsule })),
+    });
+    const parked = await world.db
+      .selectFrom('capsules')
+      .select(['toId', 'week'])
+      .where('capsule', '=', capsule)
+      .execute();
     expect(parked).toEqual([readers[0]]);
 
     const withCy = await ada.startChat([cy]);

@@ -81,10 +81,11 @@ describe('a feature that fails', () => {
     failRoutes(ada, /^\/calls/);
     world.advance(3 * DAY);
     await ada.reconnect();
-    expect(ada.core.keys.holds(1)).toBe(true);
+    const { counter } = ada.core.keys.current;
+    expect(ada.core.keys.oldestHeld).toBe(counter - 2);
 
     isBroken = false;
-    await until(() => !ada.core.keys.holds(1));
+    await until(() => ada.core.keys.oldestHeld === counter - 1);
   });
 });
 

@@ -71,7 +71,7 @@ describe('malformed input', () => {
     const noise = fc.uint8Array().map((bytes) => Buffer.from(bytes));
     const property = fc.asyncProperty(fc.oneof(noise, damaged(frames[0]), ...frames.map(damaged)), async (frame) => {
       // A repeat would be answered before it was looked at.
-      if (frame.data?.body?.length > 17) frame.data.body.set(Buffer.from(chats.newId(), 'hex'), 1);
+      if (ArrayBuffer.isView(frame.data?.body)) frame.data.body.set(Buffer.from(chats.newId(), 'hex'), 1);
       expect(isOurFault((await ask(frame)).problem)).toBeFalsy();
     });
     await fc.assert(property, RUNS);

@@ -21,8 +21,8 @@ import type { OwnKeys } from './own-keys';
 
 type Sender = Pick<EnvelopeHeader, 'senderKey' | 'capsuleSet'>;
 
-const capsuleIdOf = ({ senderKey, capsuleSet }: Sender, counter: number) =>
-  `${weekOf(counter)}/${deviceIdOf(senderKey.identityKey)}/${capsuleSet}`;
+const capsuleIdOf = ({ senderKey, capsuleSet }: Sender, { kemKeyId }: HeldKey) =>
+  `${kemKeyId}/${deviceIdOf(senderKey.identityKey)}/${capsuleSet}`;
 
 const pairNameOf = ({ senderKey, capsuleSet = '' }: Sender) => senderKey.identityKey + senderKey.publicKey + capsuleSet;
 
@@ -39,16 +39,13 @@ export class OpeningKeys {
   async prepare(deliveries: Delivery[]) {
     const wanted = new Map<string, { sender: Sender; to: HeldKey }>();
     for (const { header, wrap } of deliveries) {
-      if (!header.capsuleSet || 'reason' in wrap) continue;
-      const id = capsuleIdOf(header, wrap.counter);
-      const to = !this.secrets.get(id) && (await this.parts.keys.held(wrap.counter));
-      if (to) wanted.set(id, { sender: header, to });
+      const to = header.capsuleSet && 'box' in wrap && (await this.parts.keys.held(wrap.counter));
+      if (to && !this.secrets.get(capsuleIdOf(header, to))) wanted.set(capsuleIdOf(header, to), { sender: header, to });
     }
     for (const some of chunk([...wanted.values()], CAPSULES_PER_REQUEST)) {
       const fetched = await this.fetchSecrets(some);
       await this.parts.store.transact((tx) => {
-        for (const { sender, to, secret } of fetched)
-          this.secrets.put(tx, capsuleIdOf(sender, to.counter), toBase64(secret));
+        for (const { sender, to, secret } of fetched) this.secrets.put(tx, capsuleIdOf(sender, to), toBase64(secret));
       });
     }
   }
@@ -80,11 +77,11 @@ export class OpeningKeys {
     await keys.keepRecoveryPairKeys(pairKeys);
   }
 
-  /** Destroys the day keys below this one, and the secrets of the capsules that were made for their weeks. */
+  /** Destroys the day keys below this one, and the secrets of the capsules whose ML-KEM key has gone with them. */
   async destroyBefore(oldestAccepted: number) {
     const { store, keys } = this.parts;
     await keys.destroyBefore(oldestAccepted);
-    const spent = [...this.secrets.entries().keys()].filter((id) => parseInt(id, 10) < weekOf(keys.oldestHeld));
+    const spent = [...this.secrets.entries().keys()].filter((id) => !keys.holdsKemKey(id.slice(0, id.indexOf('/'))));
     if (spent.length > 0) await store.transact((tx) => spent.forEach((id) => this.secrets.remove(tx, id)));
   }
 
@@ -94,7 +91,8 @@ export class OpeningKeys {
       const daySecret = await keys.daySecret(counter);
       return daySecret && version1PairKeyFrom(platform.subtle, header.senderKey, daySecret);
     }
-    const [held, secret] = [await keys.held(counter), this.secrets.get(capsuleIdOf(header, counter))];
+    const held = await keys.held(counter);
+    const secret = held && this.secrets.get(capsuleIdOf(header, held));
     return held && secret ? pairKeyFrom(platform.subtle, header.senderKey, held, fromBase64(secret)) : undefined;
   }
 

@@ -110,6 +110,10 @@ export class OwnKeys {
     return key && inUse && 'kemSeed' in key ? (inUse.held ??= await holdKey(this.platform.subtle, key)) : undefined;
   }
 
+  holdsKemKey(kemKeyId: string) {
+    return this.stored.dayKeys.some(({ signed }) => signed.kemKeyId === kemKeyId);
+  }
+
   /** For a version 1 envelope. Undefined once it has been destroyed. */
   async daySecret(counter: number) {
     const key = this.find(counter);

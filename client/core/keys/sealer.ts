@@ -257,7 +257,10 @@ export class Sealer {
   }
 
   /** Making pair keys takes the network, and a device may be removed meanwhile. So `use` gets the readers as they are after it. */
-  private async withPairKeys<Value>(audience: Audience, use: (readers: Reader[], senderKeys: SenderKeys, people: [string, PersonTrust][]) => Value) {
+  private async withPairKeys<Value>(
+    audience: Audience,
+    use: (readers: Reader[], senderKeys: SenderKeys, people: [string, PersonTrust][]) => Value,
+  ) {
     const { deviceLists, identities, sealingKeys } = this.parts;
     const keyless = new Set<string>();
     for (;;) {
@@ -314,7 +317,13 @@ export class Sealer {
 
   private headerOf({ header }: Pick<Sealing, 'header'>, capsuleSet?: string): EnvelopeHeader {
     const { userId: senderId, keys, deviceLists } = this.parts;
-    const own = { version: ENVELOPE_VERSION, senderId, senderKey: keys.current, capsuleSet, heads: deviceLists.own?.heads };
+    const own = {
+      version: ENVELOPE_VERSION,
+      senderId,
+      senderKey: keys.current,
+      capsuleSet,
+      heads: deviceLists.own?.heads,
+    };
     // A spread followed by more fields takes several times as long.
     return Object.assign({}, header, own);
   }

@@ -24,6 +24,11 @@ interface SentCapsule {
   unsent?: string;
 }
 
+interface CapsuleSet {
+  id: string;
+  ownKemKeyId: string;
+}
+
 interface Parts {
   platform: Platform;
   api: Api;
@@ -36,18 +41,18 @@ interface Parts {
 export class SentCapsules {
   /** By the reader's device id. */
   private readonly table: Table<SentCapsule>;
-  private readonly set: StoredValue<{ id: string; week: number } | null>;
+  private readonly set: StoredValue<CapsuleSet | null>;
   private readonly inTurn = createQueue();
 
   constructor(private readonly parts: Parts) {
     this.table = parts.store.table('sent-capsules', 16);
-    this.set = parts.store.value<{ id: string; week: number } | null>('capsule-set', null);
+    this.set = parts.store.value<CapsuleSet | null>('capsule-set', null);
   }
 
   /** Undefined until `beginSet` has run. */
   currentSet(tx?: Transaction) {
     const set = this.set.get(tx);
-    return set?.week === weekOf(this.parts.keys.current.counter) ? set.id : undefined;
+    return set?.ownKemKeyId === this.parts.keys.current.kemKeyId ? set.id : undefined;
   }
 
   beginSet() {
@@ -55,7 +60,7 @@ export class SentCapsules {
     return store.transact((tx) => {
       if (this.currentSet(tx)) return;
       this.dropSet(tx);
-      this.set.set(tx, { id: randomId(platform.random), week: weekOf(keys.current.counter) });
+      this.set.set(tx, { id: randomId(platform.random), ownKemKeyId: keys.current.kemKeyId });
     });
   }
 

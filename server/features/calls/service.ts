@@ -139,7 +139,7 @@ export async function peersOf(db: Database, callId: string, { deviceId }: Device
   const joined = inState(await participantsOf(db, callId), 'joined');
   const peers = joined.filter((participant) => participant.deviceId !== deviceId);
   if (peers.length === joined.length || peers.length === 0) throw new Refusal('call_over');
-  return peers.map(shownParticipant);
+  return peers;
 }
 
 export async function relaySignal({ db, fanOut }: Context, envelope: Envelope, caller: DeviceCaller) {
@@ -148,10 +148,11 @@ export async function relaySignal({ db, fanOut }: Context, envelope: Envelope, c
   if (header.class !== SIGNAL_CLASS) throw new Refusal('invalid', { fields: { 'header.class': 'unknown' } });
   const [wrap] = wraps;
   const peer = (await peersOf(db, header.scope, caller)).find(
-    ({ key }) => deviceIdOf(key.identityKey) === wrap?.deviceId,
+    (each) => deviceIdOf(shownParticipant(each).key.identityKey) === wrap?.deviceId,
   );
-  if (!peer || !wrap) throw new Refusal('not_found');
-  fanOut.toDevice(wrap.deviceId, pack({ type: callSignalEvent.type, data: packDelivery({ body, wrap }) }));
+  if (!peer?.deviceId || !wrap) throw new Refusal('not_found');
+  // A guest's socket is not under the id of its key.
+  fanOut.toDevice(peer.deviceId, pack({ type: callSignalEvent.type, data: packDelivery({ body, wrap }) }));
 }
 
 /** Ends rings and participants whose time is up, and asks the rest whether they are still there. */
