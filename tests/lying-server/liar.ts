@@ -1,93 +1,33 @@
 import { randomBytes } from 'node:crypto';
 import { scriptKem } from '@eme/client/core/keys/kems';
-import { holdKey, makeDayKey, makeIdentity, wholeKeyOf, type DayKey } from '@eme/client/core/keys/make-keys';
-import { fromBase64, toBase64 } from '@eme/protocol/core/bytes';
-import { consentStatement, entryHashOf, entryStatement } from '@eme/protocol/core/device-list/entry';
-import { nextEntry } from '@eme/protocol/core/device-list/list';
-import { COUNTERS_PER_WEEK, deviceIdOf, devicesChangedEvent } from '@eme/protocol/core/devices';
-import { openEnvelope } from '@eme/protocol/core/envelope/open';
-import { openCapsule, pairKeyFrom } from '@eme/protocol/core/envelope/pair-key';
+import { wholeKeyOf } from '@eme/client/core/keys/make-keys';
+import { sealWithOwnCapsule } from '@eme/client/core/keys/own-capsule';
+import { fromBase64 } from '@eme/protocol/core/bytes';
+import { CAPSULE_BYTES } from '@eme/protocol/core/kem';
+import { consentStatement, entryHashOf } from '@eme/protocol/core/device-list/entry';
+import { devicesChangedEvent } from '@eme/protocol/core/devices';
+import { ENVELOPE_VERSION } from '@eme/protocol/core/envelope/header';
 import { randomId, timedId } from '@eme/protocol/core/ids';
+import { classOfSlot } from '@eme/protocol/core/sealed-state';
+import { callSignalEvent } from '@eme/protocol/features/calls/api';
+import { SIGNAL_CLASS } from '@eme/protocol/features/calls/signal';
 import { revisionStatement } from '@eme/protocol/features/chat/group-revision';
 import { groupRevisedEvent } from '@eme/protocol/features/chat/groups';
 import { CHAT_EVENTS } from '@eme/protocol/features/chat/messages';
+import { REPAIR_CLASS, repairEvent } from '@eme/protocol/features/chat/repair';
 import { transact } from '@eme/server/core/database/database';
 import { keepKemKey } from '@eme/server/core/devices/capsules';
 import { wrapsByDevice } from '@eme/server/core/envelopes';
 import { appendEvent, insertEntries, lockLogs } from '@eme/server/core/logs/append';
 import { sealedEntryOf } from '@eme/server/core/logs/append-envelope';
-import nacl from 'tweetnacl';
+import { jsonResponse } from '../simulation/plain-fetch';
 import type { Device } from '../support/device';
 import { sealAs } from '../support/forgery';
+import { withReplyChanged, writeWire } from '../support/wire';
 import type { World } from '../support/world';
+import { HeldKey } from './held-key';
 
-/** A device whose secrets the liar holds. */
-export class HeldKey {
-  readonly id: string;
-  /** The heads that it names in what it forges. */
-  heads: string[] = [];
-  /** For a device that was removed, or that such a device added: the id of the removed one. */
-  removedId?: string;
-  /** For a device that began a new identity: that identity. */
-  identity?: string;
-  private held?: Promise<any>;
-  private readonly pairKeys = new Map<string, Promise<any>>();
-
-  private constructor(
-    readonly userId: string,
-    private readonly identitySecret: string,
-    readonly dayKey: DayKey,
-  ) {
-    this.id = deviceIdOf(dayKey.signed.identityKey);
-  }
-
-  static make(userId: string) {
-    const { identitySecret } = makeIdentity(randomBytes);
-    return new HeldKey(userId, identitySecret, makeDayKey(randomBytes, userId, identitySecret, COUNTERS_PER_WEEK));
-  }
-
-  static takeFrom(device: Device) {
-    const [, saved] = [...device.disk.secrets].find(([name]) => name.startsWith('device-keys'));
-    const { identitySecret, dayKeys } = JSON.parse(saved);
-    const key = new HeldKey(device.id, identitySecret, dayKeys.at(-1));
-    return Object.assign(key, { removedId: key.id, heads: device.core.deviceLists.own.heads });
-  }
-
-  get identityKey() {
-    return this.dayKey.signed.identityKey;
-  }
-
-  sign(statement: Uint8Array) {
-    return toBase64(nacl.sign.detached(statement, fromBase64(this.identitySecret)));
-  }
-
-  /** With `as`, the entry names another signer than the one whose signature it has. */
-  entry(list, change, { as = this.identityKey, consent = undefined } = {}) {
-    const entry = nextEntry(this.userId, list, change, as);
-    return { ...entry, signature: this.sign(entryStatement(entry)), consent };
-  }
-
-  /** Tries every wrap, whichever device it claims to be for, with the capsule that was made for that device. */
-  async open(envelope, capsuleFor: (wrap) => Uint8Array | undefined): Promise<string | undefined> {
-    const { senderKey, capsuleSet, capsule: own } = envelope.header;
-    for (const wrap of envelope.wraps) {
-      const capsule = own ? fromBase64(own) : capsuleFor(wrap);
-      if (!capsule) continue;
-      const name = [senderKey.publicKey, own ?? capsuleSet, wrap.deviceId, wrap.counter].join();
-      if (!this.pairKeys.has(name)) this.pairKeys.set(name, this.pairKeyFor(senderKey, wrap.deviceId, capsule));
-      const pairKey = await this.pairKeys.get(name);
-      const json = pairKey && openEnvelope(envelope, wrap, pairKey);
-      if (json) return json;
-    }
-    return undefined;
-  }
-
-  private async pairKeyFor(senderKey, deviceId: string, capsule: Uint8Array) {
-    const held = await (this.held ??= holdKey(crypto.subtle, this.dayKey));
-    const secret = await openCapsule(scriptKem, held.kemSeed, capsule);
-    return pairKeyFrom(crypto.subtle, senderKey, { ...held, deviceId }, secret);
-  }
-}
+const deliveryOf = ({ header, body, wraps: [wrap] }) => ({ header, body, wrap });
 
 type Person = { devices: any[]; entries: any[] };
 
@@ -98,26 +38,44 @@ export class Liar {
   private readonly views = new Map<Device, Map<string, (truth: Person) => Person>>();
   private readonly hellos = new Map<Device, object>();
   private readonly backdating = new Set<Device>();
+  /** By device: the blurbs, moods and settings that it has been sent, oldest first. */
+  private readonly states = new Map<Device, any[]>();
+  /** By device: for how many more entries it is told that it was skipped. */
+  private readonly skips = new Map<Device, number>();
+  /** By device, and then by path: how the next reply is changed. */
+  private readonly replies = new Map<Device, Map<string, (reply: any) => unknown>>();
 
   constructor(private readonly world: World) {}
 
   /** Stands between this device and the server from now on. */
   intercept(device: Device) {
     const views = new Map();
+    const replies = new Map();
     this.views.set(device, views);
+    this.replies.set(device, replies);
+    this.states.set(device, []);
     const shown = (roster) =>
       Object.fromEntries(
         Object.entries(roster).map(([userId, truth]) => [userId, views.get(userId)?.(truth) ?? truth]),
       );
     const inProblem = (problem) =>
       problem?.context?.roster ? { ...problem, context: { roster: shown(problem.context.roster) } } : problem;
-    device.faults.http = async (path, _init, pass) => {
+    device.faults.http = async (path, { body }, pass) => {
+      // It has lost nothing, and a device that is shown a short list offers the rest each time.
+      if (path.endsWith('/device-list') && JSON.parse(body as string).wereLost) return jsonResponse({});
       const response = await pass();
-      if (path === '/devices/lookup' && response.ok) return Response.json(shown(await response.json()));
-      return response.status === 409 ? Response.json(inProblem(await response.json()), { status: 409 }) : response;
+      const change = response.ok && replies.get(path);
+      if (change && replies.delete(path)) return withReplyChanged(response, change);
+      if (path === '/devices/lookup' && response.ok) return jsonResponse(shown(await response.json()));
+      return response.status === 409 ? jsonResponse(inProblem(await response.json()), 409) : response;
     };
     device.faults.incoming = (frame: any) => {
       if (frame.data?.epoch) return [{ ...frame, data: { ...frame.data, ...this.hellos.get(device) } }];
+      if (frame.data?.delivery && !frame.isPlanted) this.states.get(device).push(frame);
+      if (frame.data?.wrap && frame.logId && frame.type !== repairEvent.type && this.skips.get(device) > 0) {
+        this.skips.set(device, this.skips.get(device) - 1);
+        return [{ ...frame, data: { ...frame.data, wrap: { deviceId: device.core.deviceId, reason: 'dormant' } } }];
+      }
       if (frame.at && this.backdating.has(device)) return [{ ...frame, at: frame.at - 3_600_000 }];
       return [{ ...frame, problem: inProblem(frame.problem) }];
     };
@@ -127,10 +85,31 @@ export class Liar {
   show(device: Device, userId: string, view?: (truth: Person) => Person) {
     if (view) this.views.get(device).set(userId, view);
     else this.views.get(device).delete(userId);
-    this.world.server.context.fanOut.toDevice(
-      device.core.deviceId,
-      JSON.stringify({ type: devicesChangedEvent.type, data: { userId } }),
-    );
+    this.tell(device, devicesChangedEvent.type, { userId });
+  }
+
+  tell({ core }: Device, type: string, data: unknown) {
+    this.world.server.context.fanOut.toDevice(core.deviceId, writeWire({ type, data, isPlanted: true }));
+  }
+
+  /** It then asks for a repair, which the liar can try to read or to answer. */
+  skipNext(device: Device, count: number) {
+    this.skips.set(device, count);
+  }
+
+  statesSentTo(device: Device) {
+    return this.states.get(device);
+  }
+
+  swapKemKeys(device: Device, { dayKey }: HeldKey) {
+    const kemKey = fromBase64(wholeKeyOf(dayKey).kemKey);
+    this.replies.get(device).set('/devices/kem-keys', ({ keys }) => ({ keys: keys.map(() => kemKey) }));
+  }
+
+  /** The next capsules that it asks for are wrong ones, or are said to be gone. */
+  spoilCapsules(device: Device, areGone: boolean) {
+    const spoilt = () => (areGone ? null : randomBytes(CAPSULE_BYTES));
+    this.replies.get(device).set('/capsules/lookup', ({ capsules }) => ({ capsules: capsules.map(spoilt) }));
   }
 
   /** Has the database say that this key is a listed device of its account, so that senders must mention it. */
@@ -169,7 +148,9 @@ export class Liar {
     return { key: Object.assign(key, { identity: entryHashOf(entry), heads: [entryHashOf(entry)] }), entry };
   }
 
-  fakeRestore(device: Device) {
+  /** The messages with these ids go, so that the device has something to send again. */
+  async fakeRestore(device: Device, lostIds: string[] = []) {
+    if (lostIds.length > 0) await this.world.db.deleteFrom('entries').where('messageId', 'in', lostIds).execute();
     this.hellos.set(device, { epoch: randomId(randomBytes), restoredTo: 1, lostSince: 1 });
     device.core.connection.drop();
   }
@@ -178,23 +159,48 @@ export class Liar {
     if (!this.backdating.delete(device)) this.backdating.add(device);
   }
 
-  /** Seals an entry to these devices, and puts it in the log past every check of the real server. */
-  async forge(
+  /** Seals an entry to this device, and puts it in the log past every check of the real server. */
+  async forgeEntry(
     from: HeldKey,
-    to: Device[],
+    to: Device,
     about: { class: string; scope: string; addressed?: string; target?: string },
     content,
   ) {
     const { world } = this;
-    const header = { ...about, id: timedId(world.now(), randomBytes), senderId: from.userId, heads: from.heads };
-    const envelope = await sealAs(world, from.dayKey, to, header, content);
+    const envelope = await this.seal(from, to, about, content);
+    const [logId, { type }] =
+      about.class === REPAIR_CLASS ? [to.id, repairEvent] : [about.scope, CHAT_EVENTS[about.class]];
     await transact(world.db, async (work) => {
-      const seq = (await lockLogs(work, [about.scope])).get(about.scope) + 1;
-      const place = { type: CHAT_EVENTS[about.class].type, logId: about.scope, seq, at: world.now() };
-      const { entry, deliver } = sealedEntryOf(place, envelope, [...wrapsByDevice(envelope)]);
+      const seq = (await lockLogs(work, [logId])).get(logId) + 1;
+      const { entry, deliver } = sealedEntryOf({ type, logId, seq, at: world.now() }, envelope, [
+        ...wrapsByDevice(envelope),
+      ]);
       await insertEntries(work, [entry]);
       work.afterCommit(() => deliver(world.server.context));
     });
+  }
+
+  async forgeState(from: HeldKey, to: Device, about: { ownerId: string; slot: string; expiresAt?: number }, content) {
+    const { ownerId, slot, expiresAt } = about;
+    const [name, revision] = [classOfSlot(slot), this.world.now()];
+    const envelope = await this.seal(from, to, { class: name, scope: slot, revision, expiresAt }, content);
+    this.tell(to, `${name}.updated`, { ownerId, slot, revision, delivery: deliveryOf(envelope) });
+  }
+
+  async forgeSignal(from: HeldKey, to: Device, callId: string, signal) {
+    const about = { class: SIGNAL_CLASS, scope: callId, version: ENVELOPE_VERSION, senderKey: from.dayKey.signed };
+    const parts = { subtle: crypto.subtle, kem: scriptKem, random: randomBytes };
+    const header = this.headerOf(from, about);
+    const envelope = await sealWithOwnCapsule(parts, await from.held(), to.core.keys.whole, header, signal);
+    this.tell(to, callSignalEvent.type, deliveryOf(envelope));
+  }
+
+  private seal(from: HeldKey, to: Device, about, content) {
+    return sealAs(this.world, from.dayKey, [to], this.headerOf(from, about), content);
+  }
+
+  private headerOf({ userId, heads }: HeldKey, about) {
+    return { ...about, id: timedId(this.world.now(), randomBytes), senderId: userId, heads };
   }
 
   /** Announces a revision that adds the outsider. `by` signs it, under the name and the identity of `signer`. */

@@ -3,21 +3,37 @@ import { fromBase64, toBase64 } from '@eme/protocol/core/bytes';
 import { weekOf } from '@eme/protocol/core/devices';
 import { pairIdOf } from '@eme/protocol/core/ids';
 import type { Device } from '../support/device';
-import type { HeldKey } from './liar';
+import type { HeldKey } from './held-key';
+
+export interface Forgery {
+  what: string;
+  from: HeldKey;
+  to: Device;
+  /** Whom it is passed off as, if that is not the key's own account. */
+  asId?: string;
+  /** What a new identity writes in a chat's log counts under the line that warns. Anything else needs the user's answer. */
+  way: 'log' | 'repair' | 'screen';
+  /** Forgeries with the same effect cannot be told apart, so one that was allowed explains them all. */
+  effect?: string;
+  isShown: (timelineOf: (chatId: string) => Promise<any[]>) => unknown;
+}
 
 /** Keeps, apart from any client, the record of what each user did and each device was shown, and judges the liar's gains by it. */
 export class Witness {
   /** Counts the operations. Everything below is dated by it. */
   now = 0;
+  /** Keys that are tried on the traffic too, though the liar cannot write with them. */
+  readonly readingKeys: HeldKey[] = [];
   /** By honest device's id and removed device's id: when it first had the removal itself, or a message sent after it. */
   private readonly hadRemoval = new Map<string, number>();
   private readonly hadLaterMessage = new Map<string, number>();
-  /** By user id and identity: the user answered yes. */
-  private readonly accepted = new Set<string>();
+  /** By user id and an identity that the user has said yes to: the ids of the messages that they had sent before. */
+  private readonly accepted = new Map<string, string[]>();
   private readonly readTo = new Map<Device, number>();
   private readonly startedAtByBody = new Map<string, number>();
   private readonly capsules = new Map<string, Uint8Array>();
-  private readonly forgeries: { from: HeldKey; at: number; chatId: string; text?: string; target?: string }[] = [];
+  private readonly forgeries: (Forgery & { at: number })[] = [];
+  private readonly newestSeen = new Map<string, number>();
   /** How many envelopes every held key was tried on, and how many of them a key rightly opened. */
   readonly counts = { tried: 0, allowed: 0 };
 
@@ -25,13 +41,15 @@ export class Witness {
 
   /** An envelope is judged by what its device knew when it began to seal it. */
   watch({ core: { sealer } }: Device) {
-    const seal = sealer.seal.bind(sealer);
-    sealer.seal = async (sealing) => {
-      const at = this.now;
-      const sealed = await seal(sealing);
-      this.startedAtByBody.set(toBase64(sealed.envelope.body), at);
-      return sealed;
-    };
+    for (const name of ['seal', 'sealToDevice']) {
+      const seal = sealer[name].bind(sealer);
+      sealer[name] = async (...sealing) => {
+        const at = this.now;
+        const sealed = await seal(...sealing);
+        if (sealed) this.startedAtByBody.set(toBase64((sealed.envelope ?? sealed).body), at);
+        return sealed;
+      };
+    }
   }
 
   noteRemoval({ core }: Device, removedId: string) {
@@ -43,18 +61,35 @@ export class Witness {
       this.hadLaterMessage.set(core.deviceId + removedId, this.now);
   }
 
-  noteAccepted(device: Device, identity: string) {
-    this.accepted.add(device.id + identity);
+  noteAccepted(device: Device, identity: string, sentIds: string[]) {
+    if (!this.accepted.has(device.id + identity)) this.accepted.set(device.id + identity, sentIds);
   }
 
-  noteForgery(forgery: { from: HeldKey; chatId: string; text?: string; target?: string }) {
+  noteForgery(forgery: Forgery) {
     this.forgeries.push({ ...forgery, at: this.now });
+  }
+
+  /** For a value that a screen shows. `writtenAt` is the operation that wrote it, if it is a genuine one. */
+  noteShown({ handle }: Device, what: string, writtenAt: number | undefined) {
+    if (writtenAt === undefined) return;
+    assert.ok(writtenAt >= (this.newestSeen.get(handle + what) ?? 0), `the liar rolled back ${what} for ${handle}`);
+    this.newestSeen.set(handle + what, writtenAt);
+  }
+
+  /** For after each operation, since what is outside the chats may be shown for only a moment. */
+  async glance() {
+    for (const forgery of this.forgeries) if (forgery.way === 'screen') await this.checkForgery(forgery, undefined);
   }
 
   async check(devices: Device[]) {
     for (const device of devices) {
       await this.checkTraffic(device);
-      for (const forgery of this.forgeries) await this.checkForgery(device, forgery);
+      const timelines = new Map<string, Promise<any[]>>();
+      const timelineOf = (chatId: string) => {
+        if (!timelines.has(chatId)) timelines.set(chatId, device.timeline(chatId));
+        return timelines.get(chatId);
+      };
+      for (const forgery of this.forgeries) if (forgery.to === device) await this.checkForgery(forgery, timelineOf);
     }
   }
 
@@ -75,11 +110,12 @@ export class Witness {
         this.capsules.get([envelope.header.capsuleSet, deviceId, weekOf(counter)].join());
       const at = this.startedAtByBody.get(envelope.body) ?? this.now;
       this.counts.tried += 1;
-      for (const key of this.keys) {
+      for (const key of [...this.keys, ...this.readingKeys]) {
         const json = await key.open(asSent, capsuleFor);
         if (!json) continue;
+        const messageIds = [envelope.header.id, ...(JSON.parse(json).messages ?? []).map(({ id }) => id)];
         assert.ok(
-          this.mayRead(key, device, at),
+          this.mayRead(key, device, at, messageIds),
           `the liar opened ${envelope.header.class} from ${device.handle}: ${json.slice(0, 80)}`,
         );
         this.counts.allowed += 1;
@@ -87,8 +123,9 @@ export class Witness {
     }
   }
 
-  private mayRead({ removedId, identity }: HeldKey, device: Device, at: number) {
-    if (identity) return this.accepted.has(device.id + identity);
+  private mayRead({ removedId, identity }: HeldKey, device: Device, at: number, messageIds: string[]) {
+    // Saying yes to a new identity gives it nothing that was written to the old one.
+    if (identity) return this.accepted.get(device.id + identity)?.every((id) => !messageIds.includes(id)) === true;
     const pair = device.core.deviceId + removedId;
     // A stolen device is its owner, to anyone who has not yet heard of its removal.
     return (
@@ -97,25 +134,22 @@ export class Witness {
     );
   }
 
-  private async checkForgery(device: Device, { from, at, chatId, text, target }: (typeof this.forgeries)[number]) {
-    const items: any[] = await device.timeline(chatId);
-    const counts = text
-      ? items.some((item) => item.content?.text === text && !item.fromUnlistedDevice)
-      : items.some((item) => item.type === 'deleted' && item.key.startsWith(target));
-    if (!counts) return;
-    const others = target ? this.forgeries.filter((each) => each.target === target) : [{ from, at }];
-    const wasWarned = async ({ userId }: HeldKey) =>
-      (await device.timeline(pairIdOf(device.id, userId))).some((item: any) => item.notice === 'identity-changed');
-    for (const each of others) {
-      const { removedId, identity } = each.from;
-      if (
-        identity
-          ? await wasWarned(each.from)
-          : removedId && each.at <= (this.hadRemoval.get(device.core.deviceId + removedId) ?? Infinity)
-      )
-        return;
-    }
-    assert.fail(`the liar forged ${text ?? 'a deletion'} for ${device.handle}`);
+  private async checkForgery(forgery: (typeof this.forgeries)[number], timelineOf) {
+    const { what, to, effect, isShown } = forgery;
+    if (!(await isShown(timelineOf))) return;
+    for (const each of effect ? this.forgeries.filter((other) => other.effect === effect) : [forgery])
+      if (await this.mayWrite(each, to, timelineOf)) return;
+    assert.fail(`the liar forged ${what} for ${to.handle}`);
+  }
+
+  private async mayWrite({ from, asId, at, way }: (typeof this.forgeries)[number], to: Device, timelineOf) {
+    const { userId, removedId, identity } = from;
+    if ((asId ?? userId) !== userId) return false;
+    if (!identity) return removedId && at <= (this.hadRemoval.get(to.core.deviceId + removedId) ?? Infinity);
+    if (this.accepted.has(to.id + identity)) return true;
+    return (
+      way === 'log' && (await timelineOf(pairIdOf(to.id, userId))).some(({ notice }) => notice === 'identity-changed')
+    );
   }
 }
 

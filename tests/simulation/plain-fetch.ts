@@ -2,7 +2,7 @@ import { Agent, request, type IncomingMessage } from 'node:http';
 
 const agent = new Agent({ keepAlive: true });
 
-function responseOf({ statusCode: status, headers }: IncomingMessage, bytes: Buffer) {
+function responseOf({ statusCode: status, headers }: Pick<IncomingMessage, 'statusCode' | 'headers'>, bytes: Buffer) {
   const response = {
     status,
     ok: status < 300,
@@ -15,8 +15,11 @@ function responseOf({ statusCode: status, headers }: IncomingMessage, bytes: Buf
       return new Response(new Uint8Array(bytes)).body;
     },
   };
-  return response;
+  return response as unknown as Response;
 }
+
+export const jsonResponse = (reply: unknown, statusCode = 200) =>
+  responseOf({ statusCode, headers: {} }, Buffer.from(JSON.stringify(reply)));
 
 /** As much of `fetch` as the client uses, over real HTTP. Node's own spends a quarter of a simulation's time on its streams. */
 export const plainFetch = (url: string, { method, headers, body, signal }: any = {}) =>
