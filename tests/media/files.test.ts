@@ -305,3 +305,19 @@ test('the gallery has the starter set and the operator’s files, and is searche
   }
   expect((await gallery.sourceOf(find('sticker', 'dessert')[0])).size).toBe(picture.length);
 });
+
+test('the server cannot tell by size which sticker or GIF was sent, and each still shows the same picture', async () => {
+  const { world, ada, bo, chatId } = await twoFriends();
+  const { gallery } = ada.session.media;
+  await gallery.refresh();
+  const chosen = ['sticker', 'gif'].flatMap((kind) => searchGallery(gallery.items.get(), kind, '').slice(0, 2));
+  const pixelsOf = (bytes) => sharp(bytes, { animated: true }).raw().toBuffer();
+  for (const [index, item] of chosen.entries()) {
+    const source = await gallery.sourceOf(item);
+    unwrap(await ada.session.media.send(chatId, { ...item, source }));
+    const received = await pixelsOf(await bo.fileOf(await bo.nthMessage(chatId, index)));
+    expect(received.equals(await pixelsOf(await source.read(0, source.size)))).toBe(true);
+  }
+  const stored = await world.db.selectFrom('media').select('bytes').where('conversationId', '=', chatId).execute();
+  expect(stored).toEqual(Array(4).fill(stored[0]));
+});

@@ -2,6 +2,7 @@ import { toUtf8 } from '@eme/protocol/core/bytes';
 import { MAX_FILE_BYTES } from '@eme/protocol/core/encrypted-file';
 import { parseOrRefuse, Refusal } from '@eme/protocol/core/errors';
 import { MAX_CONTENT_BYTES, type ContentBase } from '@eme/protocol/features/chat/content';
+import { MAX_GALLERY_FILE_BYTES } from '@eme/protocol/features/media/api';
 import {
   fileLookSchema,
   fileNameSchema,
@@ -37,12 +38,34 @@ export const factsOf = (attachment: Attachment) =>
     ? { name: parseOrRefuse(fileNameSchema, attachment.name) }
     : parseOrRefuse(fileLookSchema, attachment);
 
-export function withoutMetadata(attachment: Attachment) {
-  const { source } = attachment;
-  if (attachment.kind === 'file') return source;
-  if (attachment.mime.startsWith('video/')) return videoWithoutMetadata(source);
-  if (attachment.mime === 'image/webp') return webpWithoutMetadata(source);
-  return attachment.mime === 'image/gif' ? gifWithoutMetadata(source) : source;
+/** Every sticker and GIF of the starter set fits in this. */
+const LEAST_PADDED_BYTES = 32 * 1024;
+
+/** The server knows the sizes of its own gallery's files. Decoders ignore zeros after the end of a PNG or a GIF. */
+function padded(source: ByteSource): ByteSource {
+  const size = Math.max(LEAST_PADDED_BYTES, 2 ** Math.ceil(Math.log2(source.size)));
+  return {
+    size,
+    async read(from, to) {
+      const bytes = new Uint8Array(Math.min(to, size) - from);
+      if (from < source.size) bytes.set(await source.read(from, Math.min(to, source.size)));
+      return bytes;
+    },
+  };
+}
+
+function cleaned({ mime, source }: MediaAttachment) {
+  if (mime.startsWith('video/')) return videoWithoutMetadata(source);
+  if (mime === 'image/webp') return webpWithoutMetadata(source);
+  return mime === 'image/gif' ? gifWithoutMetadata(source) : source;
+}
+
+/** The size of a sticker or a GIF counts as metadata too, since it would tell which one was chosen. */
+export async function withoutMetadata(attachment: Attachment) {
+  if (attachment.kind === 'file') return attachment.source;
+  const source = await cleaned(attachment);
+  const mayBeFromGallery = ['sticker', 'gif'].includes(attachment.kind) && source.size <= MAX_GALLERY_FILE_BYTES;
+  return mayBeFromGallery && attachment.mime !== 'image/webp' ? padded(source) : source;
 }
 
 /** For each file's id, and the content's own fields. */
