@@ -19,7 +19,7 @@ import { HISTORY_COOKIE, refreshEndpoint } from '@eme/protocol/core/session';
 import { DAY, HOUR, SECOND } from '@eme/protocol/core/time';
 import { z } from 'zod';
 import type { Context, Registries } from './context';
-import { addCapsules, lookUpCapsules, lookUpKemKeys } from './devices/capsules';
+import { addCapsules, CAPSULES_JOB, eraseSpentCapsules, lookUpCapsules, lookUpKemKeys } from './devices/capsules';
 import { oldestAcceptedOf } from './devices/day-keys';
 import { markDormantDevices } from './devices/dormancy';
 import { addListEntries } from './devices/list';
@@ -96,6 +96,7 @@ export function registerCore(context: Context, { router, stateRules }: Registrie
 
   jobs.every(20 * SECOND, 'erase expired state', () => sweepExpiredStates(context));
   jobs.every(HOUR, 'mark dormant devices', () => markDormantDevices(context));
+  jobs.every(HOUR, CAPSULES_JOB, () => eraseSpentCapsules(context));
   jobs.every(HOUR, 'sweep sessions', () => sweepSessions(context));
   jobs.every(6 * HOUR, 'prune logs', () => pruneLogs(context));
 }

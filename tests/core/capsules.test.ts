@@ -130,6 +130,7 @@ describe('capsules', () => {
     };
     const { wraps } = await envelopeFrom(ada, chatId, [cy.id]);
     expect(wraps.map(({ deviceId }) => deviceId)).toEqual([cy.core.deviceId]);
+    await world.runJobs();
     expect(await world.db.selectFrom('capsules').select('toId').where('toId', '=', laptopId).execute()).toEqual([]);
   });
 

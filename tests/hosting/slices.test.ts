@@ -68,3 +68,18 @@ test('every foreign key has an index, so that deleting one row never reads a who
       where columns.seqno = 0 and columns.name = keys."from")`.execute(db);
   expect(rows).toEqual([]);
 });
+
+test('a search of a large mailbox finds each hit once, in order, across its stretches and pages', async () => {
+  const world = await createWorld();
+  const { id: ownerId, accessToken: token } = await world.signUp('Ada Lind');
+  await sendBySmtp(world, { from: 'shop@sender.example', to: 'ada@eme.test', text: 'Hello' });
+  const isHit = (index: number) => index % 97 === 0 || (index > 1995 && index < 2003);
+  await copyMails(world, ownerId, 5000, (index) => (isHit(index) ? { searched: 'a walrus' } : {}));
+  const hits = world.db.selectFrom('mails').select('id').where('searched', '=', 'a walrus');
+  const search = async (cursor?: string) =>
+    (await world.request('POST', '/mail/search', { token, body: { query: 'walrus', cursor } })).body;
+  const first = await search();
+  const second = await search(first.nextCursor);
+  expect([...first.items, ...second.items]).toMatchObject(await hits.orderBy('receivedAt', 'desc').execute());
+  expect([first.items.length, second.nextCursor]).toEqual([50, null]);
+});

@@ -178,6 +178,16 @@ const createCapsuleTables: Migration = {
   },
 };
 
+const createSpentCapsules: Migration = {
+  up: ({ schema }) =>
+    schema
+      .createTable('spentCapsules')
+      .addColumn('deviceId', 'text', belongsTo('devices.id'))
+      .addColumn('lastWeek', 'bigint', required)
+      .addPrimaryKeyConstraint('spentCapsulesKey', ['deviceId', 'lastWeek'])
+      .execute(),
+};
+
 export const coreMigrations = {
   '001-accounts': createAccountTables,
   '002-logs': createLogTables,
@@ -185,6 +195,7 @@ export const coreMigrations = {
   '004-device-lists': createDeviceLists,
   '010-runs': createRuns,
   '011-capsules': createCapsuleTables,
+  '012-spent-capsules': createSpentCapsules,
   // It runs after the chat's migrations, so that an entry's large values are its last columns.
   'envelopes-001': storeEnvelopesAsBytes,
 };

@@ -69,6 +69,8 @@ export interface Tables {
   kemKeys: { deviceId: string; id: string; publicKey: Uint8Array };
   /** `userId` is the account that it was made for. */
   capsules: { source: string; toId: string; week: number; userId: string; capsule: Uint8Array };
+  /** A device's capsules up to this week wait to be erased. */
+  spentCapsules: { deviceId: string; lastWeek: number };
   /** `stamp` changes whenever the devices that an entry must be sealed for do. */
   logs: { id: string; head: number; stamp: Generated<number> };
   logReaders: { userId: string; logId: string; afterSeq: number; untilSeq: number | null };

@@ -11,6 +11,7 @@ import type { z } from 'zod';
 import type { Context } from '../context';
 import type { Database, Work } from '../database/database';
 import { requireListed, type DeviceCaller } from '../sessions';
+import { deleteSome, inSlices } from '../slices';
 import { currentDevices, deviceListOf } from './queries';
 
 // A capsule belongs to the account that it was made for, and is kept until its reader has destroyed the key.
@@ -32,9 +33,44 @@ export async function lookUpKemKeys(db: Database, ids: string[]) {
   return rows.map(({ publicKey }) => publicKey);
 }
 
-/** With no `oldestHeld`, it erases all of the device's. */
-export const eraseCapsulesFor = ({ db }: Work, deviceId: string, oldestHeld = Number.MAX_SAFE_INTEGER) =>
-  db.deleteFrom('capsules').where('toId', '=', deviceId).where('week', '<', weekOf(oldestHeld)).execute();
+export const CAPSULES_JOB = 'erase spent capsules';
+
+/** With no `oldestHeld`, all of the device's go. There is one from each device that has written to it, so a job does it. */
+export async function eraseCapsulesFor(
+  { jobs }: Context,
+  work: Work,
+  deviceId: string,
+  oldestHeld = Number.MAX_SAFE_INTEGER,
+) {
+  const beforeWeek = weekOf(oldestHeld);
+  const spent = work.db
+    .selectFrom('capsules')
+    .select('week')
+    .where('toId', '=', deviceId)
+    .where('week', '<', beforeWeek);
+  const latest = await spent.orderBy('week', 'desc').limit(1).executeTakeFirst();
+  if (!latest) return;
+  await work.db
+    .insertInto('spentCapsules')
+    .values({ deviceId, lastWeek: latest.week })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+  work.afterCommit(() => jobs.runSoon(CAPSULES_JOB));
+}
+
+export function eraseSpentCapsules(context: Context) {
+  return inSlices(context, async (work, limit) => {
+    const spent = await work.db.selectFrom('spentCapsules').selectAll().limit(1).executeTakeFirst();
+    if (!spent) return false;
+    const { deviceId, lastWeek } = spent;
+    if (!(await deleteSome(work, 'capsules', (row) => row('toId', '=', deviceId).and('week', '<=', lastWeek), limit)))
+      await work.db
+        .deleteFrom('spentCapsules')
+        .where((row) => row.and(spent))
+        .execute();
+    return true;
+  });
+}
 
 /** One for a key that nobody has is dropped, since nothing would ever erase it. */
 export async function addCapsules(

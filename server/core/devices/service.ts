@@ -46,7 +46,7 @@ export async function registerDevice(context: Context, caller: Caller, registrat
     }
     if (dayKey.counter > (known?.counter ?? -1)) {
       if (kemKey) await keepKemKey(work, deviceId, kemKey);
-      await eraseCapsulesFor(work, deviceId, oldestHeld);
+      await eraseCapsulesFor(context, work, deviceId, oldestHeld);
     }
     if (known?.status === 'dormant') await wakeDevice(context, work, known);
     if (caller.deviceId) return;
@@ -97,7 +97,7 @@ export async function retireDevice(
   if (!retired) return;
   await work.db.deleteFrom('stateWraps').where('deviceId', '=', deviceId).execute();
   await work.db.deleteFrom('kemKeys').where('deviceId', '=', deviceId).execute();
-  await eraseCapsulesFor(work, deviceId);
+  await eraseCapsulesFor(context, work, deviceId);
   await work.db.deleteFrom('deviceStarts').where('deviceId', '=', deviceId).execute();
   await endSessions(context, work, 'deviceId', deviceId);
   await wakeIfAllDormant(work, userId);

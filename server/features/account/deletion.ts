@@ -22,7 +22,12 @@ export async function deleteAccount(context: Context, work: Work, userId: string
     .set({ deletedAt: now, email: userId, emailVerifiedAt: null, passwordHash: null })
     .where('id', '=', userId)
     .execute();
-  await db.updateTable('devices').set({ retiredAt: now }).where('userId', '=', userId).execute();
+  await db
+    .updateTable('devices')
+    .set({ retiredAt: now })
+    .where('userId', '=', userId)
+    .where('retiredAt', 'is', null)
+    .execute();
   for (const table of ['deviceLists', 'socialIdentities', 'tickets', 'searchTerms'] as const)
     await db.deleteFrom(table).where('userId', '=', userId).execute();
   await db.deleteFrom('kemKeys').where('deviceId', 'in', deviceIdsOf(db, userId)).execute();

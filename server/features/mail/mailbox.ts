@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { Refusal } from '@eme/protocol/core/errors';
 import { searchWordsOf } from '@eme/protocol/core/search';
 import { mailChangedEvent, type MailChange, type MailSearch } from '@eme/protocol/features/mail/api';
@@ -10,7 +11,7 @@ import {
   type MailSummary,
 } from '@eme/protocol/features/mail/model';
 import contentDisposition from 'content-disposition';
-import { sql } from 'kysely';
+import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Context } from '../../core/context';
 import { transact, type Database, type Work } from '../../core/database/database';
 import type { Tables } from '../../core/database/tables';
@@ -23,9 +24,10 @@ import { requireCategory } from './categories';
 import { bodyOf, openPart, releaseContents } from './contents';
 import { originalOf, type Heading } from './mime';
 
-const allMails = (db: Database) =>
-  db
-    .selectFrom('mails')
+const MAILS_SEARCHED_AT_ONCE = 2000;
+
+const withQueue = (mails: SelectQueryBuilder<Tables, 'mails', object>) =>
+  mails
     .selectAll()
     .select((row) =>
       row
@@ -34,8 +36,6 @@ const allMails = (db: Database) =>
         .whereRef('mailQueue.contentId', '=', 'mails.contentId')
         .as('queuedBy'),
     );
-
-const mailsOf = (db: Database, ownerId: string) => allMails(db).where('ownerId', '=', ownerId);
 
 function summaryOf({
   id,
@@ -52,7 +52,7 @@ function summaryOf({
 }
 
 export const findMail = (db: Database, ownerId: string, id: string) =>
-  mailsOf(db, ownerId).where('id', '=', id).executeTakeFirst();
+  withQueue(db.selectFrom('mails')).where('ownerId', '=', ownerId).where('id', '=', id).executeTakeFirst();
 
 async function requireMail(db: Database, ownerId: string, id: string) {
   const mail = await findMail(db, ownerId, id);
@@ -60,30 +60,54 @@ async function requireMail(db: Database, ownerId: string, id: string) {
   return mail;
 }
 
-export const listMail = (db: Database, ownerId: string, box: string, cursor?: string) =>
-  pageIn(mailsOf(db, ownerId).where('box', '=', box), cursor);
-
-export function searchMail(db: Database, ownerId: string, { query = '', threadId, cursor }: MailSearch) {
-  let mails = mailsOf(db, ownerId);
-  if (threadId) mails = mails.where('threadId', '=', threadId);
-  for (const word of searchWordsOf(query))
-    mails = mails.where(sql<boolean>`searched like ${`%${word.replace(/[!%_]/g, '!$&')}%`} escape '!'`);
-  return pageIn(mails, cursor);
+/** The newest first, from just past a position in a list. */
+function newestOf(db: Database, ownerId: string, cursor?: string) {
+  const mails = db
+    .selectFrom('mails')
+    .where('ownerId', '=', ownerId)
+    .orderBy('receivedAt', 'desc')
+    .orderBy('id', 'desc');
+  return cursor ? mails.where(isPlaced('<', cursor)) : mails;
 }
 
-async function pageIn(query: ReturnType<typeof mailsOf>, cursor?: string) {
-  if (cursor) {
-    const [receivedAt, id = ''] = cursor.split('-');
-    query = query.where((row) => row(row.refTuple('receivedAt', 'id'), '<', row.tuple(Number(receivedAt), id)));
-  }
-  const rows = await query.orderBy('receivedAt', 'desc').orderBy('id', 'desc').limit(MAILS_PER_PAGE).execute();
-  return pageOf(rows.map(summaryOf), MAILS_PER_PAGE, positionOf);
+function isPlaced(comparison: '<' | '>=', cursor: string) {
+  const [receivedAt, id = ''] = cursor.split('-');
+  return sql<boolean>`("receivedAt", id) ${sql.raw(comparison)} (${Number(receivedAt)}, ${id})`;
+}
+
+const summariesOf = async (mails: ReturnType<typeof newestOf>, limit: number) =>
+  (await withQueue(mails).limit(limit).execute()).map(summaryOf);
+
+export async function listMail(db: Database, ownerId: string, box: string, cursor?: string) {
+  const inBox = newestOf(db, ownerId, cursor).where('box', '=', box);
+  return pageOf(await summariesOf(inBox, MAILS_PER_PAGE), MAILS_PER_PAGE, positionOf);
+}
+
+/** No index finds a word, so a large mailbox is read a stretch at a time, and others get their turn in between. */
+export async function searchMail(db: Database, ownerId: string, { query = '', threadId, cursor }: MailSearch) {
+  const found: MailSummary[] = [];
+  do {
+    let mails = newestOf(db, ownerId, cursor);
+    if (threadId) mails = mails.where('threadId', '=', threadId);
+    const last = await mails
+      .select(['receivedAt', 'id'])
+      .limit(1)
+      .offset(MAILS_SEARCHED_AT_ONCE - 1)
+      .executeTakeFirst();
+    cursor = last && positionOf(last);
+    if (cursor) mails = mails.where(isPlaced('>=', cursor));
+    for (const word of searchWordsOf(query))
+      mails = mails.where(sql<boolean>`searched like ${`%${word.replace(/[!%_]/g, '!$&')}%`} escape '!'`);
+    found.push(...(await summariesOf(mails, MAILS_PER_PAGE - found.length)));
+    await nextTurn();
+  } while (cursor && found.length < MAILS_PER_PAGE);
+  return pageOf(found, MAILS_PER_PAGE, positionOf);
 }
 
 export async function lookUpMail(db: Database, ownerId: string, ids: string[]) {
   if (ids.length === 0) return [];
   // The rows are selected by id alone, so that the database cannot choose to walk the owner's whole mailbox.
-  const rows = await allMails(db).where('id', 'in', ids).execute();
+  const rows = await withQueue(db.selectFrom('mails')).where('id', 'in', ids).execute();
   return rows.filter((row) => row.ownerId === ownerId).map(summaryOf);
 }
 

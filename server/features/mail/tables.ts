@@ -237,4 +237,8 @@ export const mailMigrations: Record<string, Migration> = {
   'mail-004-search': { up: addSearch },
   'mail-005-quota': { up: separateQuota },
   'mail-006-sweeps': { up: indexForSweeps },
+  'mail-007-arrivals': {
+    up: ({ schema }) =>
+      schema.createIndex('mailsByArrival').on('mails').columns(['ownerId', 'receivedAt', 'id']).execute(),
+  },
 };
