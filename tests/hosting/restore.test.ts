@@ -4,6 +4,7 @@ import { statusOf } from '@eme/client/features/chat/model';
 import { DAY, HOUR, MINUTE } from '@eme/protocol/core/time';
 import { describe, expect, test } from 'vitest';
 import { unwrap, type Device } from '../support/device';
+import { addFriend } from '../support/groups';
 import { eventually, threeFriends, twoFriends } from '../support/setup';
 import type { World } from '../support/world';
 import { restoreFrom, takeBackup } from './support';
@@ -117,6 +118,25 @@ describe('after a restore from an older backup', () => {
     await restoreAndReturn(world, backup, tablet, bo);
     await tablet.post('from the tablet');
     await eventually(() => bo.blurbText(ada)).toBe('from the tablet');
+  });
+
+  test('a member who was away gets the messages and the new members that the others had', async () => {
+    const { world, ada, bo, cy } = await threeFriends();
+    const dag = await addFriend(world, ada, 'Dag Eng');
+    const groupId = await ada.startChat([bo, cy], 'Three');
+    await ada.say(groupId, 'hello all');
+    await cy.message(groupId, 'hello all');
+    const backup = await takeBackup(world);
+    await timePasses(world);
+    cy.setOnline(false);
+    await ada.say(groupId, 'while Cy was away');
+    unwrap(await ada.session.chat.groups.change(groupId, { type: 'add', userIds: [dag.id] }));
+    await ada.drained();
+    await bo.message(groupId, 'while Cy was away');
+
+    await restoreAndReturn(world, backup, bo, ada, cy, dag);
+    await eventually(() => cy.texts(groupId)).toEqual(['hello all', 'while Cy was away']);
+    await eventually(() => cy.chat(groupId).memberIds).toHaveLength(4);
   });
 
   test('new friendships and chats, blocks and removals from a group all hold', async () => {
