@@ -6,19 +6,15 @@ import { unwrap } from '../support/device';
 import { sendBySmtp } from '../support/mail';
 import { until } from '../support/until';
 import { World } from '../support/world';
+import { playOthers } from './others';
 import { saveSnapshot, SERVER_ALIAS } from './snapshot';
 
 const path = `tests/releases/${packageJson.version}.json.gz`;
 if (existsSync(path)) throw new Error(`${path} is there already. A release's data is never written again.`);
 
-const world = await World.create();
-async function signUp(handle: string) {
-  const device = Object.assign(await world.device(handle), { serverAlias: SERVER_ALIAS });
-  unwrap(await device.client.signUp(SERVER_ALIAS, { ...device.credentials, handle, displayName: handle }));
-  await device.synced();
-  return device;
-}
-const [ada, bo] = [await signUp('ada'), await signUp('bo')];
+const world = Object.assign(await World.create(), { serverAlias: SERVER_ALIAS });
+const [ada, bo] = [await world.signUp('ada'), await world.signUp('bo')];
+const finishOthers = await playOthers(world);
 const chatId = await world.befriend(ada, bo);
 const { chat, blurbs, mail, meetings } = ada.session;
 
@@ -56,5 +52,6 @@ await ada.queue(chatId, 'waiting in the outbox');
 chat.drafts.set(chatId, { text: 'a draft' });
 await chat.drafts.save();
 
+await finishOthers();
 await saveSnapshot(world, path);
 await world.close();

@@ -37,10 +37,11 @@ export async function loadSnapshot(world: World, path: string) {
   const { savedAt, server, devices } = JSON.parse(gunzipSync(readFileSync(path)).toString());
   await world.server.stop();
   writeFolder(world.dataDir, server);
+  world.serverAlias = SERVER_ALIAS;
   world.skewMs = savedAt - Date.now();
   await world.startServer();
   for (const { handle, secrets, stores, files } of devices) {
-    const device = Object.assign(new Device(world, handle), { serverAlias: SERVER_ALIAS });
+    const device = new Device(world, handle);
     for (const [name, value] of secrets) device.disk.secrets.set(name, value);
     for (const [name, records] of stores) device.disk.stores.set(name, new Map(records));
     writeFolder(device.disk.directory, files);

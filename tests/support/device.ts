@@ -36,8 +36,6 @@ export class Device {
     /** Runs before each write to the disk. */
     write?: () => void;
   } = {};
-  /** An address that stands for the world's server, for a device whose data must outlive that server's port. */
-  serverAlias?: string;
   onStart?: () => void;
   /** Takes the place of WebCrypto from the next start on. */
   subtle?: SubtleCrypto;
@@ -95,7 +93,7 @@ export class Device {
   }
 
   async signIn() {
-    unwrap(await this.client.signIn(this.world.url, this.credentials));
+    unwrap(await this.client.signIn(this.world.serverAlias ?? this.world.url, this.credentials));
     await this.synced();
   }
 
@@ -252,7 +250,7 @@ export class Device {
   private platform(life: { alive: boolean }): ClientPlatform {
     const real = createHeadlessPlatform(this.disk);
     const located = (url: string) =>
-      this.serverAlias ? url.replace(new URL(this.serverAlias).host, new URL(this.world.url).host) : url;
+      this.world.serverAlias ? url.replace(new URL(this.world.serverAlias).host, new URL(this.world.url).host) : url;
     const reachable = () => life.alive && this.online;
     const guarded =
       <Args extends unknown[]>(write: (...args: Args) => Promise<void>) =>

@@ -21,6 +21,8 @@ export class World {
   server!: RunningServer;
   /** How far the tests have moved time, for the server and every device alike. */
   skewMs = 0;
+  /** The address that devices know the server by, so that what they store does not hold its port. */
+  serverAlias?: string;
   readonly dataDir = mkdtempSync(join(tmpdir(), 'eme-test-'));
   readonly serverLog: string[] = [];
   /** Faults that a client reported. Any left here fail the test. */
@@ -89,7 +91,7 @@ export class World {
   /** A new account on its first device. The handle is the first name in lower case, unless given. */
   async signUp(displayName: string, handle = displayName.split(' ')[0].toLowerCase()) {
     const device = await this.device(handle);
-    unwrap(await device.client.signUp(this.url, { ...device.credentials, handle, displayName }));
+    unwrap(await device.client.signUp(this.serverAlias ?? this.url, { ...device.credentials, handle, displayName }));
     await device.synced();
     return device;
   }
