@@ -45,7 +45,7 @@ export function createCore({ platform, userId, api, keys, store, files }: CoreIn
   const mayReadSealed = (): boolean => settings.access === 'approved';
   const dayKeys = new DayKeys({ platform, store, clock, syncedUntil });
   const deviceLists = new DeviceLists({ platform, api, store, dayKeys, userId, deviceId });
-  const sentCapsules = new SentCapsules({ platform, api, store, keys, deviceLists });
+  const sentCapsules = new SentCapsules({ platform, userId, api, store, keys, deviceLists });
   const sealingKeys = new SealingKeys({ platform, keys, sentCapsules });
   const openingKeys = new OpeningKeys({ platform, api, store, keys });
   const sync = new Sync({
@@ -99,7 +99,6 @@ export function createCore({ platform, userId, api, keys, store, files }: CoreIn
   });
 
   settings.approval.rows.subscribe(() => sync.followAccess());
-  api.lacksCapsule.listen(() => lifetime.background(store.transact((tx) => sentCapsules.dropSet(tx))));
   // Any device gives a restored server the entries that it lost.
   sync.onRestored(() => deviceLists.refresh([...deviceLists.table.entries().keys()]));
   sync.onEvent(devicesChangedEvent, async (changed) => {

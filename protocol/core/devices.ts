@@ -14,7 +14,7 @@ export const KEM_KEY_LIFETIME_MS = 7 * DAY;
 /** Day keys that share an ML-KEM key are numbered within one run of this many, so a counter names both keys. */
 export const COUNTERS_PER_WEEK = 8;
 export const weekOf = (counter: number) => Math.floor(counter / COUNTERS_PER_WEEK);
-/** An envelope has four bytes for a counter. */
+/** A wrap has four bytes for a counter, and their highest value marks a skip. */
 const MAX_COUNTER = 2 ** 31;
 /** How long the server accepts a replaced day key, so that senders need not ask before each message. */
 export const DAY_KEY_GRACE_MS = 48 * HOUR;
@@ -85,8 +85,8 @@ export async function isSignedBy(
   return (await nullIfInputIsBad(verify, () => proveEd25519(subtle))) === true;
 }
 
-export const isDayKeyOf = (subtle: SubtleCrypto, userId: string, key: SignedDayKey) =>
-  isSignedBy(subtle, key.identityKey, key.signature, dayKeyStatement(userId, key));
+export const isDayKeyOf = async (subtle: SubtleCrypto, userId: string, key: SignedDayKey) =>
+  key.counter <= MAX_COUNTER && isSignedBy(subtle, key.identityKey, key.signature, dayKeyStatement(userId, key));
 
 export const registerDeviceEndpoint = defineEndpoint({
   method: 'POST',
@@ -95,7 +95,7 @@ export const registerDeviceEndpoint = defineEndpoint({
   access: 'user',
   input: z.object({
     name: z.string().trim().min(1).max(MAX_DEVICE_NAME_CHARACTERS),
-    dayKey: signedDayKeySchema.extend({ counter: sequenceSchema.max(MAX_COUNTER) }),
+    dayKey: signedDayKeySchema,
     /** The ML-KEM key that the day key names. */
     kemKey: wholeDayKeySchema.shape.kemKey.optional(),
     proof: base64Of(64),

@@ -1,12 +1,18 @@
 import { randomBytes } from 'node:crypto';
 import { kemKeyOf } from '@eme/client/core/keys/kems';
-import { toBase64 } from '@eme/protocol/core/bytes';
+import { makeDayKey } from '@eme/client/core/keys/make-keys';
+import { fromBase64, toBase64 } from '@eme/protocol/core/bytes';
 import { addCapsulesEndpoint } from '@eme/protocol/core/capsules';
 import { possessionStatement, weekOf } from '@eme/protocol/core/devices';
+import { deliverySchema } from '@eme/protocol/core/envelope/format';
+import { openEnvelope } from '@eme/protocol/core/envelope/open';
 import { DAY } from '@eme/protocol/core/time';
 import { describe, expect, test } from 'vitest';
+import { z } from 'zod';
 import { envelopeFrom } from '../support/bare-socket';
 import { unwrap, type Device } from '../support/device';
+import { sealAs } from '../support/forgery';
+import { groupOfThree } from '../support/messages';
 import { eventually, twoFriends } from '../support/setup';
 import { storedRecordsOf } from '../support/traces';
 import { until } from '../support/until';
@@ -14,6 +20,8 @@ import { responseOf } from '../support/wire';
 
 const requestsAboutKeys = ({ traffic }: Device) =>
   traffic.filter((text) => /^http.*\/(capsules|devices\/kem-keys)/.test(text));
+
+const keysOn = ({ disk }: Device) => JSON.parse([...disk.secrets].find(([name]) => name.startsWith('device-keys'))[1]);
 
 const weeksFor = async (world, { core }: Device) =>
   (
@@ -48,8 +56,7 @@ describe('capsules', () => {
     await bo.say(chatId, 'in the first week');
     await ada.message(chatId, 'in the first week');
     const secretsOf = async (device: Device) => [...device.disk.secrets.values(), await storedRecordsOf(device)].join();
-    const { kemSeed } = JSON.parse([...ada.disk.secrets].find(([name]) => name.startsWith('device-keys'))[1])
-      .dayKeys[0];
+    const { kemSeed } = keysOn(ada).dayKeys[0];
     const secret = new RegExp(`"${ada.core.keys.current.kemKeyId}/${bo.core.deviceId}/\\w+","([^"]+)"`).exec(
       await storedRecordsOf(ada),
     )[1];
@@ -64,6 +71,7 @@ describe('capsules', () => {
       weeks.push(weekOf(ada.core.keys.current.counter));
     }
     expect(weeks).toEqual([1, 1, 1, 1, 1, 1, 2, 2, 2, 2, 2]);
+    await world.runJobs();
     expect(await weeksFor(world, ada)).toEqual([2]);
     for (const device of [ada, bo])
       for (const each of [kemSeed, secret]) expect(await secretsOf(device)).not.toContain(each);
@@ -159,6 +167,7 @@ describe('capsules', () => {
     const readers = [
       { toId: cy.core.deviceId, week: 1 },
       { toId: cy.core.deviceId, week: 9 },
+      { toId: bo.core.deviceId, week: 9 },
       { toId: 'f'.repeat(32), week: 0 },
     ];
     const capsule = Buffer.alloc(1088, 7);
@@ -176,5 +185,64 @@ describe('capsules', () => {
     const withCy = await ada.startChat([cy]);
     await ada.say(withCy, 'hello');
     await cy.message(withCy, 'hello');
+  });
+
+  test.each([800, 0xffffffff])(
+    'a member who sends under an unpublished key with the counter %d stops nobody else',
+    async (counter) => {
+      const { world, ada, bo, cy, groupId } = await groupOfThree();
+      const { identitySecret, dayKeys } = keysOn(bo);
+      const dayKey = makeDayKey(randomBytes, bo.id, identitySecret, counter, dayKeys[0].kemSeed);
+      const place = { class: 'message', scope: groupId };
+      const { wraps, ...sealed } = await sealAs(world, dayKey, [ada], { ...place, id: groupId, senderId: bo.id }, {});
+      const delivery = { ...sealed, wrap: wraps[0] };
+      await ada.core.sealer.prepareToOpen([delivery]);
+      await ada.core.store.transact((tx) => ada.core.sealer.open(delivery, place, z.unknown(), tx));
+
+      await ada.say(groupId, 'still works');
+      await cy.message(groupId, 'still works');
+      await ada.post('so does this');
+      await eventually(() => cy.blurbText(ada)).toBe('so does this');
+    },
+  );
+
+  test('the pair keys that a recovered device borrowed from the phrase open nothing that is sealed after its removal', async () => {
+    const { world, ada } = await twoFriends();
+    const words = await ada.makePhrase();
+    const recovered = await world.recoveredDevice(ada, words);
+    const [deviceId, borrowed] = [recovered.core.deviceId, Object.values<string>(keysOn(recovered).recoveryPairKeys)];
+    await recovered.kill();
+    async function slotsOpened() {
+      const rows = await world.db
+        .selectFrom('states')
+        .innerJoin('stateWraps', (join) =>
+          join.onRef('states.ownerId', '=', 'stateWraps.ownerId').onRef('states.slot', '=', 'stateWraps.slot'),
+        )
+        .select(['states.slot', 'body', 'wrap'])
+        .where('deviceId', '=', ada.core.deviceLists.recoveryDeviceId)
+        .execute();
+      const opens = (delivery) => borrowed.some((key) => openEnvelope(delivery, delivery.wrap, fromBase64(key) as any));
+      return rows.filter((row) => opens(deliverySchema.parse(row))).map(({ slot }) => slot);
+    }
+    unwrap(await ada.session.chat.list.mute(ada.session.chat.chats.table.all()[0].id));
+    await eventually(slotsOpened).toContain('settings');
+
+    unwrap(await ada.session.trust.devices.remove(deviceId));
+    await ada.backUp();
+    await eventually(slotsOpened).toEqual([]);
+  });
+
+  test('a recovery phrase that is removed leaves no capsules', async () => {
+    const { world, ada } = await twoFriends();
+    const words = await ada.makePhrase();
+    const capsulesFor = world.db
+      .selectFrom('capsules')
+      .select('week')
+      .where('toId', '=', ada.core.deviceLists.recoveryDeviceId);
+    await ada.makePhrase();
+    expect(await capsulesFor.execute()).not.toEqual([]);
+    unwrap(await ada.session.trust.recovery.removeOld(words.join(' ')));
+    await world.runJobs();
+    expect(await capsulesFor.execute()).toEqual([]);
   });
 });

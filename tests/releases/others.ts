@@ -8,7 +8,11 @@ import { until } from '../support/until';
 import type { World } from '../support/world';
 import { CYS_PHRASE, ELIS_FORMER_PHRASE } from './phrases';
 
-const fileOf = (kind: string, text: string, more = {}): any => ({ kind, source: sourceOfBytes(Buffer.from(text)), ...more });
+const fileOf = (kind: string, text: string, more = {}): any => ({
+  kind,
+  source: sourceOfBytes(Buffer.from(text)),
+  ...more,
+});
 
 /** Eli starts over, which leaves an archive that only the former phrase opens. It takes three days, so it comes first. */
 async function startOverWithPhraseLost(world: World, cy, lost) {
@@ -29,8 +33,8 @@ async function startOverWithPhraseLost(world: World, cy, lost) {
 }
 
 /**
- * Makes every kind of data that came after 0.1.0, among Cy, Dina and Eli. The devices are then Ada's, Bo's, Cy's phone,
- * Dina's, Eli's and Cy's laptop. It gives the last step, which leaves things on their way.
+ * Makes every kind of data that came after 0.1.0, among Cy, Dina, Eli and Finn. The devices are then Ada's, Bo's, Cy's phone,
+ * Dina's, Eli's, Cy's laptop and Finn's. It gives the last step, which leaves things on their way.
  */
 export async function playOthers(world: World) {
   const [cy, dina] = [await world.signUp('cy'), await world.signUp('dina')];
@@ -42,16 +46,27 @@ export async function playOthers(world: World) {
   const laptop = await world.approvedDevice(cy);
   unwrap(await trust.devices.rename(laptop.core.deviceId, 'Laptop'));
 
-  const group = await cy.startChat([dina], 'Trip');
-  unwrap(await chat.groups.change(group, { type: 'details', title: 'Cabin', description: 'Bring socks' }));
+  const group = await cy.startChat([dina, await world.signUp('finn')], 'Trip');
   await cy.say(group, 'a typo');
+  unwrap(await chat.groups.change(group, { type: 'details', title: 'Cabin', description: 'Bring socks' }));
+  unwrap(await invitations.links.makeGroupLink(group));
   unwrap(await chat.edits.edit(group, await cy.message(group, 'a typo'), { text: 'edited' }));
   unwrap(await dina.session.chat.pinned.setPinned(group, (await dina.message(group, 'edited')).key, true));
   unwrap(await polls.send(group, { text: 'a poll', choices: ['One', 'Two'], allowsSeveral: false }));
   unwrap(await dina.session.polls.toggle(group, (await dina.message(group, 'a poll')).key, 1));
-  unwrap(await media.sendAlbum(group, ['first', 'second'].map((text) => fileOf('photo', text, { mime: 'image/jpeg' })), { text: 'an album' }));
+  unwrap(
+    await media.sendAlbum(
+      group,
+      ['first', 'second'].map((text) => fileOf('photo', text, { mime: 'image/jpeg' })),
+      { text: 'an album' },
+    ),
+  );
   await dina.message(group, 'an album');
-  unwrap(await media.send(group, fileOf('file', 'a document', { name: 'notes.txt', mime: 'text/plain' }), { text: 'a file' }));
+  unwrap(
+    await media.send(group, fileOf('file', 'a document', { name: 'notes.txt', mime: 'text/plain' }), {
+      text: 'a file',
+    }),
+  );
   unwrap(await chat.forwarding.forward([await cy.message(group, 'edited')], [chatId]));
   await dina.message(chatId, 'edited');
   unwrap(await chat.timers.set(chatId, DAY));

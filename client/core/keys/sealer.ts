@@ -85,6 +85,8 @@ function isKeptBy(list: DeviceList | undefined, delivery: Delivery) {
   return kept?.some(({ digest }) => digest === digestTextOf(delivery)) === true;
 }
 
+const isPresentVersion = ({ header }: Delivery) => header.version === ENVELOPE_VERSION;
+
 const namedIn = ({ identities }: Pick<Sealing, 'identities'>, userId: string) =>
   identities && (identities[userId] ?? null);
 
@@ -208,7 +210,8 @@ export class Sealer {
     schema: Schema,
     bookingId: string,
   ) {
-    const json = delivery.header.senderId === bookingId && (await this.unwrap(delivery, expected));
+    const json =
+      delivery.header.senderId === bookingId && isPresentVersion(delivery) && (await this.unwrap(delivery, expected));
     return typeof json === 'string' ? parseContent(schema, json)?.content : undefined;
   }
 
@@ -223,7 +226,10 @@ export class Sealer {
     const verdict = verdictOn(deviceIdOf(senderKey.identityKey), { isSelf: true, list, former: [] });
     const counts = verdict === 'trusted' || (verdict === 'removed' && isKeptBy(list, delivery));
     const json =
-      counts && senderId === this.parts.userId && (await this.unwrap(delivery, { ...expected, isState: true }));
+      counts &&
+      senderId === this.parts.userId &&
+      isPresentVersion(delivery) &&
+      (await this.unwrap(delivery, { ...expected, isState: true }));
     return typeof json === 'string' ? parseContent(schema, json)?.content : undefined;
   }
 

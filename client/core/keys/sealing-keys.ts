@@ -22,9 +22,9 @@ export class SenderKeys {
   ) {}
 
   /** Undefined until there has been a try at making it. */
-  triedFor({ deviceId, publicKey, kemKeyId }: ReaderKey) {
+  triedFor({ deviceId, publicKey, counter }: ReaderKey) {
     const tried = this.made.get(deviceId);
-    return tried?.to.publicKey === publicKey && tried.to.kemKeyId === kemKeyId ? tried : undefined;
+    return tried?.to.publicKey === publicKey && tried.to.counter === counter ? tried : undefined;
   }
 }
 

@@ -18,6 +18,7 @@ import type { OwnKeys } from './own-keys';
 interface SentCapsule {
   capsuleSet: string;
   kemKeyId: string;
+  week: number;
   /** Null if the reader's key is not a valid one. */
   secret: string | null;
   /** The capsule, until the server has it. It is saved first, so that two different ones never go under one name. */
@@ -31,6 +32,7 @@ interface CapsuleSet {
 
 interface Parts {
   platform: Platform;
+  userId: string;
   api: Api;
   store: LocalStore;
   keys: OwnKeys;
@@ -47,6 +49,9 @@ export class SentCapsules {
   constructor(private readonly parts: Parts) {
     this.table = parts.store.table('sent-capsules', 16);
     this.set = parts.store.value<CapsuleSet | null>('capsule-set', null);
+    // A device that was recovered has pair keys from this set to the phrase, and must not read on once it is removed.
+    parts.deviceLists.onDeviceRemoved((tx, userId) => (userId === parts.userId ? this.dropSet(tx) : undefined));
+    parts.api.onCapsuleMissing = () => parts.store.transact((tx) => this.dropSet(tx));
   }
 
   /** Undefined until `beginSet` has run. */
@@ -55,6 +60,7 @@ export class SentCapsules {
     return set?.ownKemKeyId === this.parts.keys.current.kemKeyId ? set.id : undefined;
   }
 
+  /** Does nothing while the present set is good. The secrets of an older one are erased. */
   beginSet() {
     const { platform, store, keys } = this.parts;
     return store.transact((tx) => {
@@ -64,7 +70,6 @@ export class SentCapsules {
     });
   }
 
-  /** For when the server may have lost some of it. */
   dropSet(tx: Transaction) {
     this.set.set(tx, null);
     for (const deviceId of this.table.entries(tx).keys()) this.table.remove(tx, deviceId);
@@ -87,9 +92,11 @@ export class SentCapsules {
     return secrets;
   }
 
-  private find(capsuleSet: string, { deviceId, kemKeyId }: ReaderKey) {
+  private find(capsuleSet: string, { deviceId, kemKeyId, counter }: ReaderKey) {
     const sent = this.table.get(deviceId);
-    return sent?.capsuleSet === capsuleSet && sent.kemKeyId === kemKeyId ? sent : undefined;
+    return sent?.capsuleSet === capsuleSet && sent.kemKeyId === kemKeyId && sent.week === weekOf(counter)
+      ? sent
+      : undefined;
   }
 
   private async send(capsuleSet: string, readers: ReaderKey[]) {
@@ -113,11 +120,12 @@ export class SentCapsules {
     return all;
   }
 
-  private async make(capsuleSet: string, { kemKeyId }: ReaderKey, kemKey: Uint8Array): Promise<SentCapsule> {
+  private async make(capsuleSet: string, { kemKeyId, counter }: ReaderKey, kemKey: Uint8Array): Promise<SentCapsule> {
     const made = await makeCapsule(this.parts.platform.kem, kemKey);
     return {
       capsuleSet,
       kemKeyId,
+      week: weekOf(counter),
       secret: made && toBase64(made.secret),
       unsent: made ? toBase64(made.capsule) : undefined,
     };

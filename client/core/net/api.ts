@@ -11,8 +11,8 @@ import { callEndpoint } from './http';
 export class Api {
   /** The server has ended this session. A network error or a 5xx never counts as that. */
   readonly expired = new Signal();
-  /** The server refused an envelope, because it has lost a capsule of this device's. */
-  readonly lacksCapsule = new Signal();
+  /** The server has lost a capsule that an envelope needs. The refusal is passed on once this has finished. */
+  onCapsuleMissing?: () => Promise<void>;
   private readonly inTurn = createQueue();
   private refreshedAt = -Infinity;
 
@@ -39,7 +39,7 @@ export class Api {
         callEndpoint({ platform, serverUrl, accessToken }, endpoint, input),
       );
     } catch (error) {
-      if (isRefusal(error, 'capsule_missing')) this.lacksCapsule.emit();
+      if (isRefusal(error, 'capsule_missing')) await this.onCapsuleMissing?.();
       throw error;
     }
   }

@@ -169,12 +169,13 @@ export class Sync {
 
   private readLogs(): Promise<Round> {
     return this.inTurn(async () => {
-      const { api, logs, keys, clock, store, syncedUntil } = this.parts;
+      const { api, logs, keys, sentCapsules, clock, store, syncedUntil } = this.parts;
       const startedAt = clock.now();
       const restoredTo = this.restoredTo.get();
       const facts = { since: syncedUntil.get(), restoredTo };
       for (const feature of this.features) feature.expectFetch(startedAt);
       await keys.rotateIfDue(api, startedAt);
+      await sentCapsules.beginSet();
       const oldestAccepted = await keys.oldestAccepted(api);
       for (const step of this.beforeSteps) await step(facts);
       this.readsSealed = this.parts.mayReadSealed();

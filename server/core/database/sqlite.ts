@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
 import {
   CompiledQuery,
+  SqliteAdapter,
   SqliteDialect,
   SqliteDriver,
   SqliteQueryCompiler,
@@ -51,6 +52,13 @@ class CompilerWithoutRowLocks extends SqliteQueryCompiler {
   }
 }
 
+/** SQLite can undo a change to its tables, though Kysely does not count on it. So an upgrade that is cut off leaves no half. */
+class AdapterWithWholeMigrations extends SqliteAdapter {
+  override get supportsTransactionalDdl() {
+    return true;
+  }
+}
+
 /** Kysely prepares a statement each time that it runs one. The size is in characters of SQL. */
 function withStatementCache(sqlite: Sqlite.Database): SqliteDatabase {
   const statements = new LRUCache<string, Sqlite.Statement>({
@@ -72,6 +80,7 @@ function withStatementCache(sqlite: Sqlite.Database): SqliteDatabase {
 
 const sqliteDialectOn = (database: SqliteDatabase): Dialect =>
   Object.assign(new SqliteDialect({ database }), {
+    createAdapter: () => new AdapterWithWholeMigrations(),
     createDriver: () => new LockingDriver({ database }),
     createQueryCompiler: () => new CompilerWithoutRowLocks(),
   });

@@ -1,6 +1,6 @@
 import { fromBase64 } from '@eme/protocol/core/bytes';
 import { capsuleSourceOf, type addCapsulesEndpoint, type CapsuleName } from '@eme/protocol/core/capsules';
-import { unique } from '@eme/protocol/core/collections';
+import { chunk, unique } from '@eme/protocol/core/collections';
 import { phraseIdsOf } from '@eme/protocol/core/device-list/list';
 import { deviceIdOf, weekOf } from '@eme/protocol/core/devices';
 import type { Envelope } from '@eme/protocol/core/envelope/format';
@@ -9,7 +9,7 @@ import { Refusal } from '@eme/protocol/core/errors';
 import { CAPSULE_BYTES, kemKeyIdOf } from '@eme/protocol/core/kem';
 import type { z } from 'zod';
 import type { Context } from '../context';
-import type { Database, Work } from '../database/database';
+import { ROWS_PER_STATEMENT, type Database, type Work } from '../database/database';
 import { requireListed, type DeviceCaller } from '../sessions';
 import { deleteSome, inSlices } from '../slices';
 import { currentDevices, deviceListOf } from './queries';
@@ -88,8 +88,8 @@ export async function addCapsules(
   const source = capsuleSourceOf(caller.deviceId, capsuleSet);
   const rows = capsules.flatMap((capsule) => {
     const reader = readers.get(capsule.toId);
-    // A device seals to its own newest key before it has published it.
-    const isHeld = reader && (reader.id === caller.deviceId || capsule.week <= weekOf(reader.counter));
+    // A device can seal to its own next key before it has published it.
+    const isHeld = reader && capsule.week <= weekOf(reader.counter) + Number(reader.id === caller.deviceId);
     return isHeld ? { ...capsule, source, userId: reader.userId } : [];
   });
   if (rows.length === 0) return;
@@ -115,13 +115,21 @@ export async function lookUpCapsules(db: Database, userId: string, names: Capsul
 
 /**
  * For envelopes that come by HTTP, whose sender may not have heard yet that a restore lost its capsules. On a socket it
- * has, since the greeting says so.
+ * has, since the greeting says so. No capsule is kept for a key that its reader has not published, so none is asked for.
  */
-export async function requireCapsules(db: Database, { header, wraps }: Envelope, readerIds: string[]) {
+export async function requireCapsules(
+  db: Database,
+  { header, wraps }: Envelope,
+  readers: { id: string; counter: number }[],
+) {
   const source = capsuleSourceOf(deviceIdOf(header.senderKey.identityKey), header.capsuleSet ?? '');
-  const rows = await db.selectFrom('capsules').select(['toId', 'week']).where('source', '=', source).execute();
-  const held = new Set(rows.map(({ toId, week }) => `${toId}${week}`));
-  const readers = new Set(readerIds);
-  if (wraps.some(({ deviceId, counter }) => readers.has(deviceId) && !held.has(`${deviceId}${weekOf(counter)}`)))
-    throw new Refusal('capsule_missing');
+  const newestWeeks = new Map(readers.map(({ id, counter }) => [id, weekOf(counter)]));
+  const needed = wraps.filter(({ deviceId, counter }) => weekOf(counter) <= (newestWeeks.get(deviceId) ?? -1));
+  for (const some of chunk(needed, ROWS_PER_STATEMENT)) {
+    const toIds = some.map(({ deviceId }) => deviceId);
+    const inSet = db.selectFrom('capsules').select(['toId', 'week']).where('source', '=', source);
+    const held = new Set((await inSet.where('toId', 'in', toIds).execute()).map(({ toId, week }) => `${toId}${week}`));
+    if (some.some(({ deviceId, counter }) => !held.has(`${deviceId}${weekOf(counter)}`)))
+      throw new Refusal('capsule_missing');
+  }
 }

@@ -46,7 +46,7 @@ export async function registerDevice(context: Context, caller: Caller, registrat
     }
     if (dayKey.counter > (known?.counter ?? -1)) {
       if (kemKey) await keepKemKey(work, deviceId, kemKey);
-      await eraseCapsulesFor(context, work, deviceId, oldestHeld);
+      await eraseCapsulesFor(context, work, deviceId, Math.min(oldestHeld, dayKey.counter));
     }
     if (known?.status === 'dormant') await wakeDevice(context, work, known);
     if (caller.deviceId) return;

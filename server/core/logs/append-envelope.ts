@@ -50,10 +50,9 @@ export async function appendEnvelope(
     .select('userId')
     .where('logId', '=', logId)
     .where('untilSeq', 'is', null);
-  const devices = await currentDevices(db).select('id').where('userId', 'in', readerIds).execute();
-  const deviceIds = devices.map(({ id }) => id);
-  await requireCapsules(db, envelope, deviceIds);
-  const readers = new Set(deviceIds);
+  const devices = await currentDevices(db).select(['id', 'counter']).where('userId', 'in', readerIds).execute();
+  await requireCapsules(db, envelope, devices);
+  const readers = new Set(devices.map(({ id }) => id));
   const kept = [...wrapsByDevice(envelope)].filter(([deviceId]) => readers.has(deviceId));
   const { entry, deliver } = sealedEntryOf({ type, logId, seq, at: context.now() }, envelope, kept);
   await insertEntries(work, [entry]);

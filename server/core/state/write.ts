@@ -3,7 +3,7 @@ import { chunk, unique } from '@eme/protocol/core/collections';
 import { phraseIdsOf } from '@eme/protocol/core/device-list/list';
 import { ciphertextIn } from '@eme/protocol/core/envelope/body';
 import type { Envelope, packDelivery } from '@eme/protocol/core/envelope/format';
-import { TAG_BYTES, writeWrap, type Skip, type Wrap } from '@eme/protocol/core/envelope/wraps';
+import { RECOVERY_COUNTER, TAG_BYTES, writeWrap, type Skip, type Wrap } from '@eme/protocol/core/envelope/wraps';
 import { Refusal } from '@eme/protocol/core/errors';
 import {
   classOfSlot,
@@ -79,7 +79,8 @@ async function addressedPhrases({ db }: Work, { header, wraps }: Envelope) {
   const addressed = phraseIds.filter((id) => wraps.some(({ deviceId }) => deviceId === id));
   // After a restore the sender can know of a removal that the server does not.
   const isAhead = header.heads?.some((head) => !list?.entries[head]);
-  if (isAhead || addressed.length === phraseIds.length) return addressed.map((id) => ({ id }));
+  if (isAhead || addressed.length === phraseIds.length)
+    return addressed.map((id) => ({ id, counter: RECOVERY_COUNTER }));
   throw new Refusal('roster_changed', { context: { roster: await rosterOf(db, [header.senderId]) } });
 }
 
@@ -129,15 +130,12 @@ export function writeState(context: Context, rules: StateRules, caller: DeviceCa
       const version = { ownerId, slot, revision };
       const { body } = envelope;
       const wraps = wrapsByDevice(envelope);
-      const rows = [...devices, ...(await addressedPhrases(work, envelope))].map((device) => {
+      const readers = [...devices, ...(await addressedPhrases(work, envelope))];
+      await requireCapsules(db, envelope, readers);
+      const rows = readers.map((device) => {
         const wrap = wraps.get(device.id) as Wrap | Skip;
         return { ownerId, slot, deviceId: device.id, wrap: writeWrap(wrap), opens: Number('box' in wrap) };
       });
-      await requireCapsules(
-        db,
-        envelope,
-        rows.map(({ deviceId }) => deviceId),
-      );
       await db
         .insertInto('states')
         .values({ ...version, class: classOfSlot(slot), id, expiresAt, bytes: body.length, body })
