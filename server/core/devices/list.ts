@@ -8,7 +8,6 @@ import type { Context } from '../context';
 import { transact, type Work } from '../database/database';
 import { lockLogs } from '../logs/append';
 import type { DeviceCaller } from '../sessions';
-import { eraseCapsulesFor } from './capsules';
 import { currentDevices, deviceListOf } from './queries';
 import { retireDevice } from './service';
 
@@ -96,7 +95,8 @@ export function addListEntries(
     if (before && !wereLost && after.heads.length > before.heads.length) throw conflictWith(before);
     checkSize(after);
     if (before) await context.hooks.listExtending.run(work, { userId, before, after, entries: added, wereLost });
-    for (const id of phraseIdsOf(before)) if (after.removedIds.includes(id)) await eraseCapsulesFor(context, work, id);
+    for (const id of phraseIdsOf(before))
+      if (after.removedIds.includes(id)) await work.db.deleteFrom('capsules').where('toId', '=', id).execute();
     await storeList(context, work, userId, after);
   });
 }
