@@ -18,8 +18,8 @@ function licencesOf({ inputs }: Metafile) {
   });
 }
 
-/** Loaded by its path, on a thread of its own. */
-const MIME_WORKER = 'server/features/mail/mime-worker';
+/** Each is loaded by its path, on a thread of its own. */
+const WORKERS = ['server/features/mail/mime-worker', 'server/core/database/sqlite-writer'];
 
 /**
  * Everything goes in but the root package's few dependencies, which load files of their own. So an installed
@@ -29,7 +29,7 @@ export function bundleServer(outdir: string) {
   rmSync(outdir, { recursive: true, force: true });
   const { metafile } = buildSync({
     absWorkingDir: ROOT,
-    entryPoints: { eme: 'server/cli/main.ts', [MIME_WORKER]: `${MIME_WORKER}.mjs` },
+    entryPoints: { eme: 'server/cli/main.ts', ...Object.fromEntries(WORKERS.map((path) => [path, `${path}.mjs`])) },
     outdir,
     outExtension: { '.js': '.mjs' },
     bundle: true,

@@ -19,7 +19,7 @@ import { transact } from '@eme/server/core/database/database';
 import { keepKemKey } from '@eme/server/core/devices/capsules';
 import { wrapsByDevice } from '@eme/server/core/envelopes';
 import { appendEvent, insertEntries, lockLogs } from '@eme/server/core/logs/append';
-import { sealedEntryOf } from '@eme/server/core/logs/append-envelope';
+import { deliver, sealedEntryOf } from '@eme/server/core/logs/append-envelope';
 import { jsonResponse } from '../simulation/plain-fetch';
 import type { Device } from '../support/device';
 import { sealAs } from '../support/forgery';
@@ -172,11 +172,9 @@ export class Liar {
       about.class === REPAIR_CLASS ? [to.id, repairEvent] : [about.scope, CHAT_EVENTS[about.class]];
     await transact(world.db, async (work) => {
       const seq = (await lockLogs(work, [logId])).get(logId) + 1;
-      const { entry, deliver } = sealedEntryOf({ type, logId, seq, at: world.now() }, envelope, [
-        ...wrapsByDevice(envelope),
-      ]);
-      await insertEntries(work, [entry]);
-      work.afterCommit(() => deliver(world.server.context));
+      const sealed = sealedEntryOf({ type, logId, at: world.now() }, envelope, [...wrapsByDevice(envelope)]);
+      await insertEntries(work, [{ ...sealed.entry, seq }]);
+      work.afterCommit(() => deliver(world.server.context, sealed, seq));
     });
   }
 

@@ -1,6 +1,6 @@
 import { bytesToHex, hexToBytes } from '@noble/hashes/utils.js';
 import { fromBase64, fromUtf8, toBase64, toUtf8 } from '../bytes';
-import { headerSchema, laterFieldSchema, type EnvelopeHeader } from './header';
+import { headerSchema, laterFieldSchema, type EnvelopeHeader, type Routing } from './header';
 import { readVersion1 } from './version-1';
 
 // A body is the part of an envelope that every reader gets. docs/envelope.md gives its layout.
@@ -54,25 +54,34 @@ export function writeBody(header: EnvelopeHeader, commitment: Uint8Array, cipher
   return body;
 }
 
+const hexIn = (body: Uint8Array, at: readonly [number, number]) => bytesToHex(body.subarray(at[0], at[1]));
+const base64In = (body: Uint8Array, at: readonly [number, number]) => toBase64(body.subarray(at[0], at[1]));
+
+/** For a body of the present version. It is `headerIn` without the keys that only a reader needs, which cost the most. */
+export function routingIn(body: Uint8Array): Routing {
+  const jsonLength = numbersIn(body).getUint32(AT.jsonLength[0]);
+  if (jsonLength > Math.min(MAX_JSON_BYTES, body.length - FIXED_BYTES)) throw new RangeError('The header is too long');
+  const json: unknown = JSON.parse(fromUtf8(body.subarray(FIXED_BYTES, FIXED_BYTES + jsonLength)));
+  const routing = jsonFieldsSchema.parse(json) as unknown as Routing;
+  routing.version = body[0] as number;
+  routing.id = hexIn(body, AT.id);
+  routing.senderId = hexIn(body, AT.senderId);
+  routing.senderKey = { identityKey: base64In(body, AT.identityKey) };
+  return routing;
+}
+
 /** Throws for bytes that are no body. */
 export function headerIn(body: Uint8Array): EnvelopeHeader {
   if (body[0] === 1) return readVersion1(body).header;
-  const numbers = numbersIn(body);
-  const jsonLength = numbers.getUint32(AT.jsonLength[0]);
-  if (jsonLength > Math.min(MAX_JSON_BYTES, body.length - FIXED_BYTES)) throw new RangeError('The header is too long');
-  const field = ([start, end]: readonly [number, number]) => body.subarray(start, end);
-  const others = jsonFieldsSchema.parse(JSON.parse(fromUtf8(body.subarray(FIXED_BYTES, FIXED_BYTES + jsonLength))));
-  return Object.assign(others, {
-    version: numbers.getUint8(0),
-    id: bytesToHex(field(AT.id)),
-    senderId: bytesToHex(field(AT.senderId)),
+  const routing = routingIn(body);
+  return Object.assign(routing, {
     senderKey: {
-      identityKey: toBase64(field(AT.identityKey)),
-      publicKey: toBase64(field(AT.publicKey)),
-      counter: numbers.getUint32(AT.counter[0]),
-      kemKeyId: bytesToHex(field(AT.kemKeyId)),
-      signature: toBase64(field(AT.signature)),
+      identityKey: routing.senderKey.identityKey,
+      publicKey: base64In(body, AT.publicKey),
+      counter: numbersIn(body).getUint32(AT.counter[0]),
+      kemKeyId: hexIn(body, AT.kemKeyId),
+      signature: base64In(body, AT.signature),
     },
-    capsuleSet: others.capsule ? undefined : bytesToHex(field(AT.capsuleSet)),
+    capsuleSet: routing.capsule ? undefined : hexIn(body, AT.capsuleSet),
   });
 }

@@ -41,3 +41,6 @@ export const headerSchema = z.object({
   capsule: base64Of(CAPSULE_BYTES).optional(),
 });
 export type EnvelopeHeader = z.infer<typeof headerSchema>;
+
+/** What a server needs of a header to store a message and pass it on. */
+export type Routing = Omit<EnvelopeHeader, 'senderKey' | 'capsuleSet'> & { senderKey: { identityKey: string } };

@@ -67,8 +67,8 @@ export function readWrapList(bytes: Uint8Array) {
   for (let at = 0; at < bytes.length; at += LISTED_WRAP_BYTES) {
     const deviceId = bytesToHex(bytes.subarray(at, at + ID_BYTES));
     const wrap = readWrap(bytes.subarray(at + ID_BYTES, at + LISTED_WRAP_BYTES));
-    if ('box' in wrap) wraps.push({ deviceId, ...wrap });
-    else skips.push({ deviceId, ...wrap });
+    if ('box' in wrap) wraps.push({ deviceId, counter: wrap.counter, box: wrap.box });
+    else skips.push({ deviceId, reason: wrap.reason });
   }
   return { wraps, skips };
 }

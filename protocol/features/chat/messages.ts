@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { base64Of, toUtf8 } from '../../core/bytes';
 import { defineCommand, defineEvent } from '../../core/contract';
 import { MAX_SIGNED_IN_DEVICES } from '../../core/devices';
-import { deliverySchema, envelopeSchema } from '../../core/envelope/format';
+import { deliverySchema, routedEnvelopeSchema } from '../../core/envelope/format';
 import { idSchema, instantSchema, sequenceSchema } from '../../core/ids';
 import { DAY } from '../../core/time';
 import { MAX_CONTENT_BYTES } from './content';
@@ -65,7 +65,7 @@ export const signedDeletionEvent = defineEvent(
 export const sendCommand = defineCommand({
   type: 'message.send',
   isPacked: true,
-  input: envelopeSchema(
+  input: routedEnvelopeSchema(
     { contentBytes: MAX_CONTENT_BYTES, devices: MAX_GROUP_MEMBERS * MAX_SIGNED_IN_DEVICES },
     {
       /** With a deletion, the signature over `deletionStatementOf`. */

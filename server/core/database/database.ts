@@ -1,8 +1,8 @@
-import { Kysely, Migrator, sql, SqliteAdapter, type Migration } from 'kysely';
+import { Kysely, Migrator, SqliteAdapter, type Migration } from 'kysely';
 import { StartupError, type ServerSettings } from '../settings';
 import { describeTrouble } from '../trouble';
 import { postgresDialect } from './postgres';
-import { sqliteDialectIn } from './sqlite';
+import { emptyWriteAheadLog, sqliteDialectIn } from './sqlite';
 import type { Tables } from './tables';
 
 export type Database = Kysely<Tables>;
@@ -47,6 +47,9 @@ export async function migrate(db: Database, migrations: Migrations) {
 
 const DEADLOCK = '40P01';
 
+export const isRepeatedKey = (error: unknown) =>
+  ['SQLITE_CONSTRAINT_UNIQUE', '23505'].includes((error as { code?: string }).code ?? '');
+
 /**
  * Inside `run`, use only `work.db`: SQLite has one connection, so any other query would wait for ever.
  * When PostgreSQL breaks a deadlock by undoing this transaction, `run` is called again.
@@ -68,12 +71,5 @@ export async function transact<Value>(db: Database, run: (work: Work) => Promise
 
 /** SQLite zeroes deleted rows in the database, but they stay in its write-ahead log until that is emptied. */
 export async function scrubDeleted(db: Database) {
-  if (!isSqlite(db)) return;
-  await db.connection().execute(async (connection) => {
-    // Waiting for a backup's snapshot to end would hold up the whole server, so it is left to the next sweep.
-    await sql`pragma busy_timeout = 0`.execute(connection);
-    await sql`pragma wal_checkpoint(truncate)`
-      .execute(connection)
-      .finally(() => sql`pragma busy_timeout = 5000`.execute(connection));
-  });
+  if (isSqlite(db)) await emptyWriteAheadLog(db);
 }

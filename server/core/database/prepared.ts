@@ -13,7 +13,10 @@ class Blank<Input> {
  * For the few statements that run for every message: Kysely builds the SQL once, and the database plans it once.
  * `commits` marks one that writes outside a transaction, so that a lost answer counts as a commit in doubt.
  */
-export function prepare<Input, Row>(build: (db: Database, slot: Slot<Input>) => Compilable<Row>, commits = false) {
+export function prepare<Input, Row>(
+  build: (db: Database, slot: Slot<Input>) => Compilable<Row>,
+  { commits = false } = {},
+) {
   const byDialect = new Map<boolean, CompiledQuery<Row>>();
 
   function compile(db: Database) {
@@ -23,22 +26,32 @@ export function prepare<Input, Row>(build: (db: Database, slot: Slot<Input>) => 
     return query;
   }
 
-  return async (db: Database, input: Input): Promise<Row[]> => {
+  function filled(db: Database, input: Input): CompiledQuery<Row> {
     const { sql, query, queryId, parameters: slots } = byDialect.get(isSqlite(db)) ?? compile(db);
     const parameters = slots.map((slot) => (slot instanceof Blank ? (slot as Blank<Input>).pick(input) : slot));
-    return (await db.executeQuery<Row>({ sql, query, queryId, parameters })).rows;
-  };
+    return { sql, query, queryId, parameters };
+  }
+
+  const run = async (db: Database, input: Input) => (await db.executeQuery(filled(db, input))).rows;
+  return Object.assign(run, { filled });
 }
 
-/** Rows of the input as a table called `batch`, in SQL that is the same however many there are. */
-export function batchOf<Row>(db: Database, slot: Slot<Row[]>, columns: { [Name in keyof Row]: 'text' | 'bigint' }) {
-  const names = Object.keys(columns) as (keyof Row & string)[];
+type Column<Item, Value = unknown> = readonly [type: 'text' | 'integer' | 'bigint', pick: (item: Item) => Value];
+type RowOf<Columns> = { [Name in keyof Columns]: Columns[Name] extends Column<never, infer Value> ? Value : never };
+
+/** Items of the input as a table called `batch`, in SQL that is the same however many there are. */
+export function batchOf<Input, Item, Columns extends Record<string, Column<Item>>>(
+  db: Database,
+  slot: Slot<Input>,
+  itemsIn: (input: Input) => Item[],
+  columns: Columns & Record<string, Column<Item>>,
+) {
+  const [names, fields] = [Object.keys(columns).map((name) => sql.id(name)), Object.values<Column<Item>>(columns)];
   if (isSqlite(db)) {
-    const json = slot((rows) => JSON.stringify(rows.map((row) => names.map((name) => row[name]))));
-    const fields = names.map((name, index) => sql`value ->> ${sql.lit(index)} as ${sql.id(name)}`);
-    return sql<Row>`(select ${sql.join(fields)} from json_each(${json}))`.as('batch');
+    const json = slot((input) => JSON.stringify(itemsIn(input).map((item) => fields.map(([, pick]) => pick(item)))));
+    const selections = names.map((name, index) => sql`value ->> ${sql.lit(index)} as ${name}`);
+    return sql<RowOf<Columns>>`(select ${sql.join(selections)} from jsonb_each(${json}))`.as('batch');
   }
-  const arrays = names.map((name) => sql`${slot((rows) => rows.map((row) => row[name]))}::${sql.raw(columns[name])}[]`);
-  const heading = sql.join(names.map((name) => sql.id(name)));
-  return sql<Row>`(select * from unnest(${sql.join(arrays)}) as given(${heading}))`.as('batch');
+  const arrays = fields.map(([type, pick]) => sql`${slot((input) => itemsIn(input).map(pick))}::${sql.raw(type)}[]`);
+  return sql<RowOf<Columns>>`(select * from unnest(${sql.join(arrays)}) as given(${sql.join(names)}))`.as('batch');
 }

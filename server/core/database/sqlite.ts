@@ -1,5 +1,6 @@
 import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
+import { pathToFileURL } from 'node:url';
 import Sqlite from 'better-sqlite3';
 import {
   CompiledQuery,
@@ -9,18 +10,36 @@ import {
   SqliteQueryCompiler,
   type DatabaseConnection,
   type Dialect,
+  type Kysely,
   type SelectModifierNode,
   type SqliteDatabase,
   type TransactionSettings,
 } from 'kysely';
 import { LRUCache } from 'lru-cache';
+import { Piscina } from 'piscina';
+import { packagePath } from '../package-path';
 import { StartupError } from '../settings';
+
+type AnyDatabase = Pick<Kysely<never>, 'getExecutor'>;
 
 export const SQLITE_FILE = 'server.sqlite';
 
 class LockingDriver extends SqliteDriver {
   private lastInLine = Promise.resolve();
   private leave?: () => void;
+
+  constructor(
+    database: SqliteDatabase,
+    private readonly writer?: Piscina,
+  ) {
+    super({ database });
+  }
+
+  /** The last connection to close folds the write-ahead log into the database. */
+  override async destroy() {
+    await this.writer?.close();
+    await super.destroy();
+  }
 
   /** Kysely's own lock wakes every waiter at each release, which is quadratic in a crowd. This wakes the next. */
   override async acquireConnection() {
@@ -78,10 +97,10 @@ function withStatementCache(sqlite: Sqlite.Database): SqliteDatabase {
   };
 }
 
-const sqliteDialectOn = (database: SqliteDatabase): Dialect =>
+const sqliteDialectOn = (database: SqliteDatabase, writer?: Piscina): Dialect =>
   Object.assign(new SqliteDialect({ database }), {
     createAdapter: () => new AdapterWithWholeMigrations(),
-    createDriver: () => new LockingDriver({ database }),
+    createDriver: () => new LockingDriver(database, writer),
     createQueryCompiler: () => new CompilerWithoutRowLocks(),
   });
 
@@ -96,21 +115,68 @@ export function readOnlySqliteIn(directory: string) {
   }
 }
 
-export function sqliteDialectIn(directory: string) {
+const PRAGMAS = [
+  'journal_mode = WAL',
+  'synchronous = FULL',
+  // A statement of many rows keeps a journal of its own, which would otherwise spill into a file.
+  'temp_store = MEMORY',
+  'foreign_keys = ON',
+  // What is deleted for everyone, or has expired, must not linger in free pages.
+  'secure_delete = ON',
+];
+
+/**
+ * The write-ahead log is copied back once it has this many pages, so that a busy chat's index page is copied once rather
+ * than each time. The writer's limit is the lower, so that under load the copying falls to its thread.
+ */
+const CHECKPOINT_PAGES = { writer: 4000, server: 8000 };
+
+/** The writer is a thread that commits messages, so that the server serves its sockets while they reach the disk. */
+class AdapterWithWriter extends AdapterWithWholeMigrations {
+  constructor(readonly writer: Piscina) {
+    super();
+  }
+}
+
+export function sqliteDialectIn(directory: string): Dialect {
+  const path = join(directory, SQLITE_FILE);
   try {
     mkdirSync(directory, { recursive: true, mode: 0o700 });
-    const sqlite = new Sqlite(join(directory, SQLITE_FILE));
-    sqlite.pragma('journal_mode = WAL');
-    sqlite.pragma('synchronous = FULL');
-    // 64 MB between checkpoints, so that a busy chat's index page is copied back once rather than each time.
-    sqlite.pragma('wal_autocheckpoint = 16000');
-    // A statement of many rows keeps a journal of its own, which would otherwise spill into a file.
-    sqlite.pragma('temp_store = MEMORY');
-    sqlite.pragma('foreign_keys = ON');
-    // What is deleted for everyone, or has expired, must not linger in free pages.
-    sqlite.pragma('secure_delete = ON');
-    return sqliteDialectOn(withStatementCache(sqlite));
+    const sqlite = new Sqlite(path);
+    for (const pragma of [...PRAGMAS, `wal_autocheckpoint = ${CHECKPOINT_PAGES.server}`]) sqlite.pragma(pragma);
+    const writer = new Piscina({
+      filename: pathToFileURL(packagePath('server/core/database/sqlite-writer.mjs')).href,
+      workerData: { path, pragmas: [...PRAGMAS, `wal_autocheckpoint = ${CHECKPOINT_PAGES.writer}`] },
+      execArgv: [],
+      minThreads: 0,
+      maxThreads: 1,
+      idleTimeout: Infinity,
+      recordTiming: false,
+    });
+    const dialect = sqliteDialectOn(withStatementCache(sqlite), writer);
+    return Object.assign(dialect, { createAdapter: () => new AdapterWithWriter(writer) });
   } catch (error) {
     throw new StartupError(`DATA_DIR ${directory} cannot be used: ${(error as Error).message}.`);
   }
 }
+
+/** It takes the server's own connection meanwhile, which would otherwise block the thread waiting for the writer's lock. */
+async function askWriter<Value>(db: AnyDatabase, task: 'commit' | 'emptyLog', input?: unknown) {
+  const executor = db.getExecutor();
+  const { writer } = executor.adapter as AdapterWithWriter;
+  const { value, failure } = await executor.provideConnection(
+    () => writer.run({ task, input }) as Promise<{ value: Value; failure?: { message: string; code: string } }>,
+  );
+  if (failure) throw Object.assign(new Error(failure.message), failure);
+  return value;
+}
+
+/** Runs these in one transaction on the writer's thread, and gives the rows of each. */
+export const commitOnWriter = (db: AnyDatabase, queries: CompiledQuery[]) =>
+  askWriter<unknown[][]>(
+    db,
+    'commit',
+    queries.map(({ sql, parameters }) => ({ sql, parameters })),
+  );
+
+export const emptyWriteAheadLog = (db: AnyDatabase) => askWriter<undefined>(db, 'emptyLog');

@@ -83,6 +83,7 @@ export interface Tables {
     type: string;
     senderId: string | null;
     messageId: string | null;
+    /** About what one device is sent of it. */
     bytes: number;
     /** JSON: the data of a plain event, or what a delivery has beside its body and wrap. */
     data: string;

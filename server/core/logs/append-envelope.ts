@@ -1,7 +1,8 @@
 import { pack } from '@eme/protocol/core/bytes';
 import type { ServerEvent } from '@eme/protocol/core/contract';
 import type { Envelope } from '@eme/protocol/core/envelope/format';
-import type { Skip, Wrap } from '@eme/protocol/core/envelope/wraps';
+import type { Routing } from '@eme/protocol/core/envelope/header';
+import { WRAP_BYTES, type Skip, type Wrap } from '@eme/protocol/core/envelope/wraps';
 import type { Context } from '../context';
 import type { Work } from '../database/database';
 import { requireCapsules } from '../devices/capsules';
@@ -10,21 +11,32 @@ import { spendOnEnvelope, wrapsByDevice } from '../envelopes';
 import { insertEntries, lockLogs, type StoredEntry } from './append';
 import { storeWraps } from './stored-wraps';
 
-/** The row for an envelope with these of its wraps, and the way to pass it on once that is committed. */
+/** An envelope's row, before it has its place in the log. */
+export type SealedEntry = Omit<StoredEntry, 'seq'> & { body: Uint8Array; wraps: Uint8Array };
+
+const BLANK_WRAP = new Uint8Array(WRAP_BYTES);
+
+/** The row for an envelope with these of its wraps, and each device's own part of it. */
 export function sealedEntryOf(
-  { type, logId, seq, at }: Pick<StoredEntry, 'type' | 'logId' | 'seq' | 'at'>,
-  { header, body }: Envelope,
+  { type, logId, at }: Pick<StoredEntry, 'type' | 'logId' | 'at'>,
+  { header, body }: Envelope<Routing>,
   kept: [deviceId: string, Wrap | Skip][],
 ) {
   const { id: messageId, senderId, expiresAt } = header;
   const { stored: wraps, parts } = storeWraps(kept);
-  const bytes = body.length + wraps.length;
-  const entry: StoredEntry = { logId, seq, at, type, senderId, messageId, bytes, data: '{}', body, wraps, expiresAt };
-  function deliver({ fanOut }: Context, exceptDeviceId?: string) {
-    for (const { deviceId, wrap } of parts)
-      if (deviceId !== exceptDeviceId) fanOut.toDevice(deviceId, pack({ type, logId, seq, at, data: { body, wrap } }));
-  }
-  return { entry, deliver };
+  const bytes = body.length + WRAP_BYTES;
+  const entry: SealedEntry = { logId, at, type, senderId, messageId, bytes, data: '{}', body, wraps, expiresAt };
+  return { entry, parts };
+}
+export type Sealed = ReturnType<typeof sealedEntryOf>;
+
+/** Passes a committed entry on to the devices that are connected. */
+export function deliver({ fanOut }: Context, { entry, parts }: Sealed, seq: number, exceptDeviceId?: string) {
+  const { type, logId, at, body } = entry;
+  // The wrap comes last, so the rest is packed once for all the devices.
+  const shared = pack({ type, logId, seq, at, data: { body, wrap: BLANK_WRAP } }).subarray(0, -WRAP_BYTES);
+  for (const { deviceId, wrap } of parts)
+    if (deviceId !== exceptDeviceId) fanOut.toDevice(deviceId, Buffer.concat([shared, wrap]));
 }
 
 /**
@@ -54,7 +66,7 @@ export async function appendEnvelope(
   await requireCapsules(db, envelope, devices);
   const readers = new Set(devices.map(({ id }) => id));
   const kept = [...wrapsByDevice(envelope)].filter(([deviceId]) => readers.has(deviceId));
-  const { entry, deliver } = sealedEntryOf({ type, logId, seq, at: context.now() }, envelope, kept);
-  await insertEntries(work, [entry]);
-  work.afterCommit(() => deliver(context));
+  const sealed = sealedEntryOf({ type, logId, at: context.now() }, envelope, kept);
+  await insertEntries(work, [{ ...sealed.entry, seq }]);
+  work.afterCommit(() => deliver(context, sealed, seq));
 }

@@ -57,10 +57,12 @@ export async function startDeviceAtHeads({ db }: Work, userId: string, deviceId:
  * Holds these logs until the commit, and gives the head of each that exists. A log's row is also
  * the lock for what it describes: a conversation's members, or an account's devices and relations.
  */
-export async function lockLogs({ db }: Work, ids: string[]): Promise<Map<string, number>> {
+export const lockLogs = async (work: Work, ids: string[]) => (await lockStampedLogs(work, ids)).heads;
+
+export async function lockStampedLogs({ db }: Work, ids: string[]) {
   const rows = await db
     .selectFrom('logs')
-    .select(['id', 'head', SEQUENCE_FLOOR.as('floor')])
+    .select(['id', 'head', 'stamp', SEQUENCE_FLOOR.as('floor')])
     .where('id', 'in', ids)
     // Servers that lock in one order cannot deadlock.
     .orderBy('id')
@@ -71,7 +73,10 @@ export async function lockLogs({ db }: Work, ids: string[]): Promise<Map<string,
     const lowIds = low.map(({ id }) => id);
     await db.updateTable('logs').set({ head: low[0].floor }).where('id', 'in', lowIds).execute();
   }
-  return new Map(rows.map(({ id, head, floor }) => [id, Math.max(head, floor)]));
+  return {
+    heads: new Map(rows.map(({ id, head, floor }) => [id, Math.max(head, floor)])),
+    stamps: new Map(rows.map(({ id, stamp }) => [id, stamp])),
+  };
 }
 
 /** Takes entries of locked logs, in order, in two statements however many there are. */

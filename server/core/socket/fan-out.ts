@@ -1,3 +1,4 @@
+import type { Writable } from 'node:stream';
 import type { ServerEvent } from '@eme/protocol/core/contract';
 import { CLOSE_SIGNED_OUT, type RawFrame } from '@eme/protocol/core/socket';
 import type { WebSocket } from 'ws';
@@ -14,8 +15,23 @@ export function dropIfStalled(socket: WebSocket) {
   return isStalled;
 }
 
+/** The connection under each socket. */
+export const streams = new WeakMap<WebSocket, Writable>();
+const corked: Writable[] = [];
+
+function uncorkAll() {
+  for (const stream of corked.splice(0)) stream.uncork();
+}
+
+/** A write to the system costs far more than a frame does, so the frames that one commit gives a device share one. */
 export function sendFrame(socket: WebSocket, frame: RawFrame) {
-  if (!dropIfStalled(socket)) socket.send(frame);
+  if (dropIfStalled(socket)) return;
+  const stream = streams.get(socket);
+  if (stream?.writableCorked === 0) {
+    stream.cork();
+    if (corked.push(stream) === 1) process.nextTick(uncorkAll);
+  }
+  socket.send(frame);
 }
 
 /** What servers tell each other about a device, beside its frames. */

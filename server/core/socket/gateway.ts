@@ -21,7 +21,7 @@ import { problemFor } from '../http/problems';
 import { Runs } from '../runs';
 import { authenticate, requireDevice, type DeviceCaller } from '../sessions';
 import type { Commands } from './commands';
-import { dropIfStalled, sendFrame } from './fan-out';
+import { dropIfStalled, sendFrame, streams } from './fan-out';
 
 const CHECK_FRAME = JSON.stringify({ type: socketCheckEvent.type, data: {} });
 /** A phone's radio may take a while to wake. */
@@ -52,7 +52,8 @@ export function serveCommands(
   const allow = (socket: WebSocket, ms: number, then: 'check' | 'drop') =>
     deadlines.set(socket, { at: performance.now() + ms, then });
 
-  function serve(socket: WebSocket, { ip }: FastifyRequest) {
+  function serve(socket: WebSocket, { ip, raw }: FastifyRequest) {
+    streams.set(socket, raw.socket);
     let caller: DeviceCaller | undefined;
     let greeted = false;
 

@@ -33,13 +33,16 @@ async function receiptsIn(db: Database, conversationIds: string[]) {
   return groupBy(members, (member) => member.conversationId);
 }
 
-const KEY_COLUMNS = { conversationId: 'text', userId: 'text' } as const;
-type Key = Record<keyof typeof KEY_COLUMNS, string>;
+type Key = Pick<Report, 'conversationId' | 'userId'>;
+const KEY_COLUMNS = {
+  conversationId: ['text', (key: Key) => key.conversationId],
+  userId: ['text', (key: Key) => key.userId],
+} as const;
 
 /** It leaves the logs unlocked, so that messages do not wait for receipts. */
 const lockMembers = prepare((db, slot: Slot<Key[]>) =>
   db
-    .selectFrom(batchOf(db, slot, KEY_COLUMNS))
+    .selectFrom(batchOf(db, slot, (keys) => keys, KEY_COLUMNS))
     .innerJoin('members', (join) =>
       join.onRef('members.conversationId', '=', 'batch.conversationId').onRef('members.userId', '=', 'batch.userId'),
     )
@@ -51,10 +54,16 @@ const lockMembers = prepare((db, slot: Slot<Key[]>) =>
     .forNoKeyUpdate('members'),
 );
 
-const storeReceipts = prepare((db, slot: Slot<(Key & { readUpTo: number; receipt: string })[]>) =>
+const storeReceipts = prepare((db, slot: Slot<(Key & { readUpTo: number; receipt: Receipt })[]>) =>
   db
     .updateTable('members')
-    .from(batchOf(db, slot, { ...KEY_COLUMNS, readUpTo: 'bigint', receipt: 'text' }))
+    .from(
+      batchOf(db, slot, (changes) => changes, {
+        ...KEY_COLUMNS,
+        readUpTo: ['bigint', (change) => change.readUpTo],
+        receipt: ['text', (change) => JSON.stringify(change.receipt)],
+      }),
+    )
     .set((row) => ({ readUpTo: row.ref('batch.readUpTo'), receipt: row.ref('batch.receipt') }))
     .whereRef('members.conversationId', '=', 'batch.conversationId')
     .whereRef('members.userId', '=', 'batch.userId'),
@@ -75,8 +84,7 @@ async function mergeReports({ db }: Work, reports: Report[]) {
     if (readUpTo === member.readUpTo && !isNews) return [];
     return { conversationId, userId, stamp, readUpTo, receipt, isNews, own };
   });
-  const rows = changes.map((change) => ({ ...change, receipt: JSON.stringify(change.receipt) }));
-  if (rows.length > 0) await storeReceipts(db, rows);
+  if (changes.length > 0) await storeReceipts(db, changes);
   return changes;
 }
 type Change = Awaited<ReturnType<typeof mergeReports>>[number];

@@ -61,7 +61,7 @@ export const chatFeature: ServerFeature = {
 
     context.jobs.every(20 * SECOND, 'erase disappearing messages', () => sweepExpiredEntries(context));
 
-    commands.on(sendCommand, createSendPath(context), 'send');
+    commands.on(sendCommand, createSendPath(context, seatings), 'send');
     commands.on(typingCommand, async ({ conversationId }, caller) => {
       await requireListed(db, caller);
       await relayTyping(caller.userId, conversationId);

@@ -1,44 +1,36 @@
-import { groupBy, unique } from '@eme/protocol/core/collections';
+import { unique } from '@eme/protocol/core/collections';
 import type { Envelope } from '@eme/protocol/core/envelope/format';
-import type { Skip, Wrap } from '@eme/protocol/core/envelope/wraps';
+import type { Routing } from '@eme/protocol/core/envelope/header';
 import { Refusal } from '@eme/protocol/core/errors';
 import { CHAT_EVENTS, hasTarget, isChatClass, MAX_MESSAGES_UNTIL_ACCEPTED } from '@eme/protocol/features/chat/messages';
 import type { Context } from '../../core/context';
 import type { Database, Work } from '../../core/database/database';
 import { groupCommits } from '../../core/database/group-commit';
-import { isCovered, type DeviceKeys } from '../../core/devices/day-keys';
 import { rosterOf } from '../../core/devices/queries';
-import { checkSender, spendOnEnvelope, wrapsByDevice } from '../../core/envelopes';
-import { insertEntries, lockLogs, type StoredEntry } from '../../core/logs/append';
-import { sealedEntryOf } from '../../core/logs/append-envelope';
+import { checkSender, spendOnEnvelope } from '../../core/envelopes';
+import { insertEntries, lockStampedLogs, type StoredEntry } from '../../core/logs/append';
+import { deliver, sealedEntryOf, type Sealed } from '../../core/logs/append-envelope';
+import { createStampedAppend } from '../../core/logs/append-stamped';
 import { requireListed, type DeviceCaller } from '../../core/sessions';
 import { claimMedia } from '../media/claims';
-import { hasAccepted, hasDeclined, memberships } from './membership';
+import { admissionOf } from './admission';
+import type { Seating, Seatings } from './seats';
 import { eraseMessage, targetRefusalOf, type Deletion } from './targets';
 
 const CHAT_TYPES = Object.values(CHAT_EVENTS).map(({ type }) => type);
 
 interface Send {
   caller: DeviceCaller;
-  envelope: Envelope & { signature?: string };
+  envelope: Envelope<Routing> & { signature?: string };
   type: string;
 }
 
 interface Committed {
-  entry: Pick<StoredEntry, 'seq' | 'at'>;
+  seq: number;
+  at: number;
   /** Missing for a repeat, which reaches nobody again. */
-  fanOut?: () => void;
+  sealed?: Sealed;
 }
-
-/** A row for each current device of each member; a member with no device has one row, with none. */
-const seatsIn = (db: Database, conversationIds: string[]) =>
-  memberships(db)
-    .leftJoin('devices', (join) => join.onRef('devices.userId', '=', 'members.userId').on('retiredAt', 'is', null))
-    .innerJoin('conversations', 'conversations.id', 'members.conversationId')
-    .select(['devices.id as deviceId', 'counter', 'replacedKeys', 'devices.status', 'type', 'revisionHash'])
-    .where('members.conversationId', 'in', conversationIds)
-    .execute();
-type Seat = Awaited<ReturnType<typeof seatsIn>>[number];
 
 const repeatKey = (logId: string, senderId: string | null, messageId: string | null) =>
   `${logId}${senderId}${messageId}`;
@@ -53,17 +45,6 @@ async function storedBefore(db: Database, sends: Send[]) {
   return new Map(rows.map((row) => [repeatKey(row.logId, row.senderId, row.messageId), row]));
 }
 
-/** Every current device has a wrap under a key that it still holds, or a skip; and nobody else has either. */
-function coversExactly(seats: Seat[], wraps: Map<string, Wrap | Skip>, now: number): boolean {
-  let devices = 0;
-  for (const seat of seats) {
-    if (!seat.deviceId) continue;
-    devices += 1;
-    if (!isCovered(seat as DeviceKeys, wraps.get(seat.deviceId), now)) return false;
-  }
-  return devices === wraps.size;
-}
-
 async function spendRequestAllowance(db: Database, pairId: string, userId: string): Promise<boolean> {
   const spent = await db
     .updateTable('relations')
@@ -76,93 +57,98 @@ async function spendRequestAllowance(db: Database, pairId: string, userId: strin
   return spent !== undefined;
 }
 
-/** A group that nobody else has accepted is a request too. `unstored` are the entries before it in this commit. */
-async function isGroupRequestFull(db: Database, { caller, envelope }: Send, seats: Seat[], unstored: StoredEntry[]) {
-  const others = seats.filter(({ userId }) => userId !== caller.userId);
-  if (others.length === 0 || others.some(hasAccepted)) return false;
-  const logId = envelope.header.scope;
-  const own = db.selectFrom('entries').select('seq').where('logId', '=', logId).where('senderId', '=', caller.userId);
+/** `unstored` are the entries before it in this commit. */
+async function hasRoomInGroupRequest(db: Database, logId: string, userId: string, unstored: StoredEntry[]) {
+  const own = db.selectFrom('entries').select('seq').where('logId', '=', logId).where('senderId', '=', userId);
   const stored = await own.where('type', 'in', CHAT_TYPES).limit(MAX_MESSAGES_UNTIL_ACCEPTED).execute();
-  return stored.length + unstored.filter((entry) => entry.logId === logId).length >= MAX_MESSAGES_UNTIL_ACCEPTED;
+  return stored.length + unstored.filter((entry) => entry.logId === logId).length < MAX_MESSAGES_UNTIL_ACCEPTED;
 }
 
-async function refusalOf(db: Database, send: Send, seats: Seat[], covered: boolean, unstored: StoredEntry[]) {
-  const { caller, envelope } = send;
-  const own = seats.find(({ deviceId }) => deviceId === caller.deviceId);
-  if (!own) return new Refusal('not_found');
-  // Taking a message back needs nobody's acceptance, and is no new request.
-  const isDeletion = envelope.header.class === 'deletion';
-  if (!hasAccepted(own) && !isDeletion) return new Refusal('forbidden', { detail: 'Accept the conversation first' });
-  if (own.type === 'group' && !isDeletion && own.revisionHash !== envelope.header.addressed)
-    return new Refusal('group_changed');
-  if (!covered) {
-    const roster = await rosterOf(db, unique(seats.map(({ userId }) => userId)));
+/** Gives the wraps to keep, having spent the allowance of a request and claimed the uploads. */
+async function admit(
+  work: Work,
+  { envelope, caller }: Send,
+  seating: Seating | undefined,
+  at: number,
+  unstored: StoredEntry[],
+) {
+  const { db } = work;
+  const { header } = envelope;
+  const admission = admissionOf(seating, envelope, caller, at);
+  if (admission.objection === 'forbidden') return new Refusal('forbidden', { detail: 'Accept the conversation first' });
+  if (admission.objection === 'roster_changed') {
+    const roster = await rosterOf(db, [...(seating as Seating).seatsOfUser.keys()]);
     return new Refusal('roster_changed', { context: { roster } });
   }
-  const isRequest = !isDeletion && own.stance !== null && !seats.every(hasAccepted);
-  if (isRequest && !(await spendRequestAllowance(db, envelope.header.scope, caller.userId))) {
+  if (admission.objection) return new Refusal(admission.objection);
+  if (admission.request === 'direct' && !(await spendRequestAllowance(db, header.scope, caller.userId)))
     return new Refusal('request_limit');
-  }
-  if (own.type === 'group' && !isDeletion && (await isGroupRequestFull(db, send, seats, unstored)))
+  if (admission.request === 'group' && !(await hasRoomInGroupRequest(db, header.scope, caller.userId, unstored)))
     return new Refusal('request_limit');
-  return undefined;
+  if (header.mediaIds?.length && !(await claimMedia(work, header, at))) return new Refusal('media_missing');
+  return admission.kept;
 }
 
-/** Five statements for the whole group, however many sends it holds. */
-async function commitSends(context: Context, work: Work, sends: Send[]): Promise<(Committed | Refusal)[]> {
-  const logIds = unique(sends.map(({ envelope }) => envelope.header.scope));
-  const heads = await lockLogs(work, logIds);
-  const seatsOf = groupBy(await seatsIn(work.db, logIds), (seat) => seat.conversationId);
+/** Settles any send, with its log locked. */
+async function commitSends(context: Context, seatings: Seatings, work: Work, sends: Send[]) {
+  const { heads, stamps } = await lockStampedLogs(work, unique(sends.map(({ envelope }) => envelope.header.scope)));
+  const seatingOf = await seatings.matching(work.db, stamps);
   const stored = await storedBefore(work.db, sends);
   const at = context.now();
   const entries: StoredEntry[] = [];
   const deletions: Deletion[] = [];
 
-  async function admit(send: Send): Promise<Committed | Refusal> {
+  async function settle(send: Send): Promise<Committed | Refusal> {
     const { caller, envelope, type } = send;
     const { scope: logId, id: messageId, senderId, target: targetId, class: name } = envelope.header;
     const key = repeatKey(logId, senderId, messageId);
     const earlier = stored.get(key);
-    if (earlier) return { entry: earlier };
+    if (earlier) return earlier;
 
-    const seats = seatsOf.get(logId) ?? [];
-    const given = wrapsByDevice(envelope);
     const target = targetId ? stored.get(repeatKey(logId, senderId, targetId)) : undefined;
-    const refusal =
-      targetRefusalOf(envelope.header, target, at) ??
-      (await refusalOf(work.db, send, seats, coversExactly(seats, given, at), entries));
-    if (refusal) return refusal;
-    if (envelope.header.mediaIds?.length && !(await claimMedia(work, envelope.header, at)))
-      return new Refusal('media_missing');
+    const kept =
+      targetRefusalOf(envelope.header, target, at) ?? (await admit(work, send, seatingOf.get(logId), at, entries));
+    if (kept instanceof Refusal) return kept;
 
-    // A declined sender is numbered and acknowledged like any other; only the wraps are dropped.
-    const kept = seats.flatMap((seat): [string, Wrap | Skip][] =>
-      seat.deviceId && !hasDeclined(seat) ? [[seat.deviceId, given.get(seat.deviceId) as Wrap | Skip]] : [],
-    );
     const seq = (heads.get(logId) ?? 0) + 1;
-    const { entry, deliver } = sealedEntryOf({ type, logId, seq, at }, envelope, kept);
+    const sealed = sealedEntryOf({ type, logId, at }, envelope, kept);
+    const entry = { ...sealed.entry, seq, editOf: name === 'edit' ? targetId : undefined };
     heads.set(logId, seq);
     stored.set(key, { logId, senderId, messageId, seq, at, type });
-    entries.push({ ...entry, editOf: name === 'edit' ? targetId : undefined });
+    entries.push(entry);
     if (name === 'deletion' && target && targetId) {
       const { identityKey } = caller;
       deletions.push({ entry, targetSeq: target.seq, targetId, senderId, identityKey, signature: envelope.signature });
       // An edit later in this batch must find the message gone.
       target.type = type;
     }
-    // The sending device builds its own entry from the acknowledgement.
-    return { entry, fanOut: () => deliver(context, caller.deviceId) };
+    return { seq, at, sealed };
   }
 
   const outcomes = [];
-  for (const send of sends) outcomes.push(await admit(send));
+  for (const send of sends) outcomes.push(await settle(send));
   await insertEntries(work, entries);
   for (const deletion of deletions) await eraseMessage(context, work, deletion);
   return outcomes;
 }
 
-export function createSendPath(context: Context) {
-  const commit = groupCommits(context.db, (work, sends: Send[]) => commitSends(context, work, sends));
+export function createSendPath(context: Context, seatings: Seatings) {
+  const commitLocked = groupCommits(context.db, (work, sends: Send[]) => commitSends(context, seatings, work, sends));
+  const appendStamped = createStampedAppend(context.db);
+
+  /** Most sends write nothing but their entry, and pass on the seats that are known. This never refuses one. */
+  async function commitStamped({ envelope, caller, type }: Send): Promise<Committed | undefined> {
+    const { scope: logId, target, mediaIds } = envelope.header;
+    const seating = seatings.lastKnown(logId);
+    if (!seating || target || mediaIds?.length) return undefined;
+    const at = context.now();
+    const admission = admissionOf(seating, envelope, caller, at);
+    if (admission.objection || admission.request) return undefined;
+    const sealed = sealedEntryOf({ type, logId, at }, envelope, admission.kept);
+    const seq = await appendStamped(sealed.entry, seating.stamp);
+    return seq ? { seq, at, sealed } : undefined;
+  }
+
   return async (envelope: Send['envelope'], caller: DeviceCaller) => {
     checkSender(envelope, caller);
     await requireListed(context.db, caller);
@@ -172,9 +158,10 @@ export function createSendPath(context: Context) {
       throw new Refusal('invalid', { fields: { 'header.target': 'mismatch' } });
     }
     await spendOnEnvelope(context, envelope);
-    const { entry, fanOut } = await commit({ caller, envelope, type: CHAT_EVENTS[name].type });
-    // After the acknowledgements of this commit, which are written as their promises settle.
-    if (fanOut) process.nextTick(fanOut);
-    return { seq: entry.seq, at: entry.at };
+    const send = { caller, envelope, type: CHAT_EVENTS[name].type };
+    const { seq, at, sealed } = (await commitStamped(send)) ?? (await commitLocked(send));
+    // After this commit's acknowledgements. The sending device builds its own entry from its acknowledgement.
+    if (sealed) process.nextTick(deliver, context, sealed, seq, caller.deviceId);
+    return { seq, at };
   };
 }

@@ -1,5 +1,5 @@
 import { unique } from '@eme/protocol/core/collections';
-import type { EnvelopeHeader } from '@eme/protocol/core/envelope/header';
+import type { Routing } from '@eme/protocol/core/envelope/header';
 import { Refusal } from '@eme/protocol/core/errors';
 import {
   canDeleteForEveryone,
@@ -17,7 +17,7 @@ import { dropMedia } from '../media/claims';
 
 type Target = Pick<StoredEntry, 'seq' | 'at' | 'type'>;
 
-export function targetRefusalOf(header: EnvelopeHeader, target: Target | undefined, now: number) {
+export function targetRefusalOf(header: Routing, target: Target | undefined, now: number) {
   if (header.target === undefined) return undefined;
   if (target?.type !== messageNewEvent.type) return new Refusal('not_found');
   if (header.class === 'edit') return canEdit(target.at, now) ? undefined : new Refusal('edit_window');

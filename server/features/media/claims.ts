@@ -1,4 +1,4 @@
-import type { EnvelopeHeader } from '@eme/protocol/core/envelope/header';
+import type { EnvelopeHeader, Routing } from '@eme/protocol/core/envelope/header';
 import { Refusal } from '@eme/protocol/core/errors';
 import type { Context } from '../../core/context';
 import { transact, type Work } from '../../core/database/database';
@@ -25,7 +25,7 @@ async function areUnclaimed({ db }: Work, ownerId: string, ids: string[], now: n
 }
 
 /** Ties the sender's uploads to their message, and to its deadline. False, with nothing claimed, if one is missing. */
-export async function claimMedia(work: Work, header: EnvelopeHeader, now: number) {
+export async function claimMedia(work: Work, header: Routing, now: number) {
   const { mediaIds = [], senderId, scope, id, expiresAt = null } = header;
   if (!(await areUnclaimed(work, senderId, mediaIds, now))) return false;
   await work.db
