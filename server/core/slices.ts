@@ -9,6 +9,7 @@ import {
 } from 'kysely';
 import type { Context } from './context';
 import { isSqlite, transact, type Database, type Work } from './database/database';
+import { checkpoint } from './database/sqlite';
 import type { Tables } from './database/tables';
 
 // Work that grows with the data is cut into slices here, so that a message never waits long behind it.
@@ -36,7 +37,7 @@ async function giveWay({ db, jobs }: Needs) {
   await sleep(PAUSE_MS);
   jobs.throwIfStopping();
   if (!isSqlite(db)) return;
-  await sql`pragma wal_checkpoint(passive)`.execute(db);
+  await checkpoint(db, 'passive');
   await sleep(PAUSE_MS);
 }
 

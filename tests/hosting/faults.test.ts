@@ -3,6 +3,8 @@ import { randomBytes } from 'node:crypto';
 import { cpSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { setImmediate as nextTurn } from 'node:timers/promises';
+import { SQLITE_FILE } from '@eme/server/core/database/sqlite';
+import Sqlite from 'better-sqlite3';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { socketAs } from '../support/bare-socket';
 import { CLUSTER } from '../support/cluster';
@@ -20,6 +22,7 @@ describe('faults', () => {
       skip('Mounting a small disk needs root.');
     onTestFinished(() => void execFileSync('umount', ['--lazy', disk]));
     const { world, ada, bo, chatId } = await twoFriends();
+    await bo.core.settings.flush();
     bo.setOnline(false);
     await ada.say(chatId, 'before');
     await world.server.stop();
@@ -33,6 +36,8 @@ describe('faults', () => {
     expect([upload.status, (await upload.json()).code]).toEqual([507, 'server_full']);
     await ada.say(chatId, 'the broken upload took no room');
 
+    // Messages would go on fitting in the room that the write-ahead log has used before.
+    new Sqlite(join(disk, SQLITE_FILE)).exec('pragma wal_checkpoint(truncate)').close();
     expect(() => writeFileSync(join(disk, 'filler'), Buffer.alloc(16 * MEGABYTE))).toThrow('ENOSPC');
     const id = await ada.queue(chatId, 'while full');
     await eventually(() => ada.core.outbox.items.get(id)).toMatchObject({

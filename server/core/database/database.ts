@@ -2,7 +2,7 @@ import { Kysely, Migrator, SqliteAdapter, type Migration } from 'kysely';
 import { StartupError, type ServerSettings } from '../settings';
 import { describeTrouble } from '../trouble';
 import { postgresDialect } from './postgres';
-import { emptyWriteAheadLog, sqliteDialectIn } from './sqlite';
+import { checkpoint, sqliteDialectIn } from './sqlite';
 import type { Tables } from './tables';
 
 export type Database = Kysely<Tables>;
@@ -71,5 +71,5 @@ export async function transact<Value>(db: Database, run: (work: Work) => Promise
 
 /** SQLite zeroes deleted rows in the database, but they stay in its write-ahead log until that is emptied. */
 export async function scrubDeleted(db: Database) {
-  if (isSqlite(db)) await emptyWriteAheadLog(db);
+  if (isSqlite(db)) await checkpoint(db, 'truncate');
 }

@@ -18,12 +18,12 @@ function execute({ sql, parameters }) {
 
 const tasks = {
   commit: sqlite.transaction((queries) => queries.map(execute)).immediate,
-  emptyLog() {
+  checkpoint(mode) {
     // Waiting for a backup's snapshot to end would hold up every write, so it is left to the next sweep.
     const patience = sqlite.pragma('busy_timeout', { simple: true });
     sqlite.pragma('busy_timeout = 0');
     try {
-      sqlite.pragma('wal_checkpoint(truncate)');
+      sqlite.pragma(`wal_checkpoint(${mode})`);
     } finally {
       sqlite.pragma(`busy_timeout = ${patience}`);
     }

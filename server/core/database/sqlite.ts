@@ -161,7 +161,7 @@ export function sqliteDialectIn(directory: string): Dialect {
 }
 
 /** It takes the server's own connection meanwhile, which would otherwise block the thread waiting for the writer's lock. */
-async function askWriter<Value>(db: AnyDatabase, task: 'commit' | 'emptyLog', input?: unknown) {
+async function askWriter<Value>(db: AnyDatabase, task: 'commit' | 'checkpoint', input?: unknown) {
   const executor = db.getExecutor();
   const { writer } = executor.adapter as AdapterWithWriter;
   const { value, failure } = await executor.provideConnection(
@@ -179,4 +179,6 @@ export const commitOnWriter = (db: AnyDatabase, queries: CompiledQuery[]) =>
     queries.map(({ sql, parameters }) => ({ sql, parameters })),
   );
 
-export const emptyWriteAheadLog = (db: AnyDatabase) => askWriter<undefined>(db, 'emptyLog');
+/** Copies the write-ahead log into the database, on the writer's thread. `truncate` also empties its file. */
+export const checkpoint = (db: AnyDatabase, mode: 'passive' | 'truncate') =>
+  askWriter<undefined>(db, 'checkpoint', mode);
