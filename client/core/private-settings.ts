@@ -83,7 +83,7 @@ export class PrivateSettings {
       this.values.setState(new Map(present), true);
     });
 
-    sync.beforeLogs(({ since }) => this.catchUp({ afresh: since === 0 }));
+    sync.beforeLogs(({ since }) => this.catchUp({ afresh: since === 0, isConnecting: true }));
     sync.onEvent(settingsUpdatedEvent, async (update) => {
       await parts.states.prepareToOpen([update]);
       await this.inTurn(() => this.receive(update));
@@ -148,11 +148,14 @@ export class PrivateSettings {
   }
 
   /** Gets what the other devices wrote, and sends what this one did. */
-  async catchUp({ afresh = false } = {}) {
+  async catchUp({ afresh = false, isConnecting = false } = {}) {
     const { deviceLists, store } = this.parts;
     if (deviceLists.isListed) {
       await this.inTurn(() => this.fetch(afresh || this.access !== 'approved'));
-      await this.flush();
+      await this.flush().catch((error: unknown) => {
+        // A full disk must not keep this device from reading. The changes stay unsent, and go with the next flush.
+        if (!isConnecting || !isRefusal(error, 'server_full') || this.access !== 'approved') throw error;
+      });
     }
     const isWaiting = !deviceLists.isListed || this.access !== 'approved';
     if (isWaiting && this.approval.get().access !== 'unapproved')

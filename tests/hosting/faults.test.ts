@@ -3,6 +3,7 @@ import { randomBytes } from 'node:crypto';
 import { cpSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { setImmediate as nextTurn } from 'node:timers/promises';
+import { HIDES_READING } from '@eme/client/features/chat/model';
 import { SQLITE_FILE } from '@eme/server/core/database/sqlite';
 import Sqlite from 'better-sqlite3';
 import { describe, expect, onTestFinished, test } from 'vitest';
@@ -22,8 +23,8 @@ describe('faults', () => {
       skip('Mounting a small disk needs root.');
     onTestFinished(() => void execFileSync('umount', ['--lazy', disk]));
     const { world, ada, bo, chatId } = await twoFriends();
-    await bo.core.settings.flush();
     bo.setOnline(false);
+    await bo.core.settings.set(HIDES_READING, true);
     await ada.say(chatId, 'before');
     await world.server.stop();
     cpSync(world.dataDir, disk, { recursive: true });
