@@ -110,7 +110,7 @@ export async function simulateLies(seed: number, operations: number, { sabotage,
     }
 
     const stolen = new Map<string, HeldKey>();
-    const afterRemoval: { chatId: string; text: string; removedId: string }[] = [];
+    const afterRemoval: { chatId: string; text: string; removedId: string; answeredBy: Device[] }[] = [];
     const sent: { from: Device; chatId: string; id: string }[] = [];
     const rollBacks = new Map<Device, () => Promise<void>>();
     const undos: (() => Promise<unknown>)[] = [];
@@ -150,7 +150,8 @@ export async function simulateLies(seed: number, operations: number, { sabotage,
         const result = await phone.session.chat.outbound.send(chatId, { kind: 'text', text });
         if (!result.ok) return;
         sent.push({ from: phone, chatId, id: result.value });
-        if (stolen.has(phone.id)) afterRemoval.push({ chatId, text, removedId: stolen.get(phone.id).id });
+        if (stolen.has(phone.id))
+          afterRemoval.push({ chatId, text, removedId: stolen.get(phone.id).id, answeredBy: [] });
       },
       react(phone) {
         const { from, chatId, id } = oneOf(sent.slice(-10)) ?? {};
@@ -163,8 +164,8 @@ export async function simulateLies(seed: number, operations: number, { sabotage,
       setting: (phone) => phone.core.settings.set(LATEST, witness.now),
       /** Records what this device has by now been shown of each removal. */
       async look(phone) {
-        for (const { chatId, text, removedId } of afterRemoval)
-          if (phone.chat(chatId) && (await phone.texts(chatId)).includes(text))
+        for (const { chatId, text, removedId, answeredBy } of afterRemoval)
+          if (phone.chat(chatId) && !answeredBy.includes(phone) && (await phone.texts(chatId)).includes(text))
             witness.noteLaterMessage(phone, removedId);
         const { userId, id } = oneOf([...stolen.values()]) ?? {};
         if (!id || roll(2) === 0) return;
@@ -183,6 +184,11 @@ export async function simulateLies(seed: number, operations: number, { sabotage,
           identity,
           held.map((message) => message.id),
         );
+        const removedId = stolen.get(id)?.id;
+        if (removedId && phone.core.deviceLists.missingOf(id) === 'contested') {
+          await witness.noteDoubtAnswered(phone, removedId);
+          for (const each of afterRemoval) if (each.removedId === removedId) each.answeredBy.push(phone);
+        }
         await verification.accept(id, identity);
       },
       async remove(phone) {

@@ -61,6 +61,12 @@ export class Witness {
       this.hadLaterMessage.set(core.deviceId + removedId, this.now);
   }
 
+  /** The user was warned, because the device that had named the removal no longer counts, and went on all the same. */
+  async noteDoubtAnswered(device: Device, removedId: string) {
+    await this.checkTraffic(device);
+    this.hadLaterMessage.delete(device.core.deviceId + removedId);
+  }
+
   noteAccepted(device: Device, identity: string, sentIds: string[]) {
     if (!this.accepted.has(device.id + identity)) this.accepted.set(device.id + identity, sentIds);
   }

@@ -6,7 +6,8 @@ import { randomId } from '@eme/protocol/core/ids';
 import { DAY } from '@eme/protocol/core/time';
 import { expect, test } from 'vitest';
 import { z } from 'zod';
-import { HeldKey, Liar } from '../lying-server/liar';
+import { HeldKey } from '../lying-server/held-key';
+import { Liar } from '../lying-server/liar';
 import { unwrap } from '../support/device';
 import { asRecoveryKey, sealAs } from '../support/forgery';
 import { codeOf, eventually, twoFriends } from '../support/setup';
@@ -66,11 +67,11 @@ test('a server that shows a device another identity of its own account cannot wr
   liar.intercept(ada);
   liar.show(ada, ada.id, (truth) => ({ ...truth, entries: [entry] }));
   const place = { class: 'message', scope: chatId, addressed: bo.core.deviceLists.own.identity };
-  await liar.forge(key, [ada], place, { kind: 'text', text: 'forged while it is shown' });
+  await liar.forgeEntry(key, ada, place, { kind: 'text', text: 'forged while it is shown' });
   await eventually(() => ada.core.deviceLists.own.identity).toBe(key.identity);
   liar.show(ada, ada.id);
   await ada.core.deviceLists.refresh([ada.id]);
-  await liar.forge(key, [ada], place, { kind: 'text', text: 'forged afterwards' });
+  await liar.forgeEntry(key, ada, place, { kind: 'text', text: 'forged afterwards' });
   await bo.say(chatId, 'true');
   await ada.message(chatId, 'true');
   expect((await linesOf(ada, chatId)).join()).not.toContain('forged ');
@@ -114,6 +115,24 @@ test('a removal that has been mentioned is not undone by removing the device tha
   expect([identities.isTrusted(ada.id, key.id), identities.hasChanged(ada.id)]).toEqual([false, true]);
   await store.transact((tx) => identities.accept(tx, ada.id, ada.core.deviceLists.own.identity, { isVerified: false }));
   expect(identities.hasChanged(ada.id)).toBe(false);
+});
+
+test('a removal that is mentioned while the server shows another identity still counts when it shows the true one again', async () => {
+  const { ada, bo, chatId, liar, key, show, remove } = await withHiddenRemoval();
+  liar.intercept(bo);
+  await show(bo);
+  const { identities, deviceLists } = bo.core;
+  const identity = deviceLists.identityOf(ada.id);
+  const { entry } = liar.startOver(ada.id);
+  liar.show(bo, ada.id, (truth) => ({ ...truth, entries: [entry] }));
+  await deviceLists.refresh([ada.id]);
+  await remove();
+  await ada.say(chatId, 'my laptop was stolen');
+  await bo.message(chatId, 'my laptop was stolen');
+  await show(bo);
+  expect(identities.isTrusted(ada.id, key.id, identity)).toBe(false);
+  await bo.acceptChange(ada);
+  expect(identities.isTrusted(ada.id, key.id)).toBe(false);
 });
 
 test('a new device cannot be shown a list from before a removal that its owner has seen', async () => {

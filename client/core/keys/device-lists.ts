@@ -19,13 +19,22 @@ import type { CheckedKey, DayKeys } from './day-keys';
 /** People whose signatures are checked side by side, between chances for the screen to draw. */
 const PEOPLE_PER_STEP = 128;
 
+/** Who named a head of the list with this identity. With neither device, the user's own settings did. */
+interface Namer {
+  identity?: string;
+  /** One of that person's devices. */
+  deviceId?: string;
+  /** One of the user's devices, which passed it on. */
+  passedBy?: string;
+}
+
 interface KnownLists {
   /** Missing for someone whose app has not made a list yet. */
   current?: DeviceList;
   /** Of their earlier identities. They are kept, so that a server that brings one back cannot undo its removals. */
   former: DeviceList[];
-  /** Heads that the server had not shown, with the identity and the device that named them. */
-  awaited?: { identity?: string; deviceId?: string; head: string }[];
+  /** Heads that the server had not shown. */
+  awaited?: (Namer & { head: string })[];
 }
 
 export type SignerStatus = 'listed' | 'removed' | 'unknown';
@@ -50,6 +59,8 @@ interface CheckedPerson {
 }
 
 const listsOf = (known?: KnownLists) => (known?.current ? [known.current, ...known.former] : []);
+
+const hasEntry = (known: KnownLists | undefined, hash: string) => listsOf(known).some(({ entries }) => entries[hash]);
 
 /** Everyone's signed device lists, as far as this device has seen them. A list only ever grows. */
 export class DeviceLists {
@@ -112,34 +123,44 @@ export class DeviceLists {
     return list?.removedIds.includes(deviceId) ? 'removed' : 'unknown';
   }
 
+  /** The identity that has this device listed, which need not be the one that the server shows now. */
+  identityListing(userId: string, deviceId: string, tx?: Transaction) {
+    return listsOf(this.table.get(userId, tx)).find(({ devices }) => devices[deviceId])?.identity;
+  }
+
+  /** The heads that have been named and not shown, of any of their identities. */
+  awaitedOf(userId: string, tx?: Transaction) {
+    const known = this.table.get(userId, tx);
+    return known?.awaited?.filter(({ head }) => !hasEntry(known, head)) ?? [];
+  }
+
   /** Whether entries have been named that the server has not shown. Those may be removals. See `PersonTrust`. */
   missingOf(userId: string, tx?: Transaction) {
-    const { current, awaited = [] } = this.table.get(userId, tx) ?? {};
-    const missing = awaited.filter(({ identity, head }) => identity === current?.identity && !current?.entries[head]);
-    // One of their own devices named it, or one of the user's passed it on.
-    const isListed = ({ deviceId = '' }: { deviceId?: string }) =>
-      (current?.devices[deviceId] ?? this.listOf(this.parts.userId, tx)?.devices[deviceId]) !== undefined;
+    const missing = this.awaitedOf(userId, tx).filter(({ identity }) => identity === this.identityOf(userId, tx));
+    const vouched = missing.filter((namer) => this.stillCounts(userId, namer, tx)).map(({ head }) => head);
     // The user sees the removal of their own devices, and has no warning about themselves to answer.
-    if (userId !== this.parts.userId && !missing.every(isListed)) return 'contested';
-    return missing.some(isListed) ? 'awaited' : undefined;
+    if (userId !== this.parts.userId && missing.some(({ head }) => !vouched.includes(head))) return 'contested';
+    return vouched.length > 0 ? 'awaited' : undefined;
   }
 
-  /** Call with the heads in each envelope that has opened. Without `deviceId`, the user's own settings name them. */
-  noteHeads(tx: Transaction, userId: string, deviceId: string | undefined, heads: string[]) {
-    const { current, awaited = [] } = this.table.get(userId, tx) ?? {};
-    const isNew = (head: string) => !current?.entries[head] && !awaited.some((each) => each.head === head);
-    const added = heads.filter(isNew).map((head) => ({ identity: current?.identity, deviceId, head }));
-    if (!current || added.length === 0) return;
+  /** Call with the heads in each envelope that has opened. */
+  noteHeads(tx: Transaction, userId: string, namer: Namer, heads: string[]) {
+    const known = this.table.get(userId, tx);
+    const awaited = this.awaitedOf(userId, tx);
+    const isSame = ({ deviceId, passedBy }: Namer) => deviceId === namer.deviceId && passedBy === namer.passedBy;
+    const own = awaited.filter(isSame);
+    const added = heads.filter((head) => !hasEntry(known, head) && !own.some((each) => each.head === head));
+    if (!known?.current || added.length === 0) return;
     // The oldest are kept, so that later ones cannot push them out.
-    const stillMissing = awaited.filter(({ head }) => !current.entries[head]);
-    const others = stillMissing.filter((each) => each.deviceId !== deviceId);
-    const own = [...stillMissing.filter((each) => each.deviceId === deviceId), ...added].slice(0, MAX_BRANCHES);
-    this.table.patch(tx, userId, { awaited: [...others, ...own] });
+    const kept = [...own, ...added.map((head) => ({ ...namer, head }))].slice(0, MAX_BRANCHES);
+    this.table.patch(tx, userId, { awaited: [...awaited.filter((each) => !isSame(each)), ...kept] });
   }
 
-  /** The user has answered for the list as it is. */
+  /** The user has answered for the list as it is. What a listed device has named is still waited for. */
   stopAwaiting(tx: Transaction, userId: string) {
-    this.table.patch(tx, userId, { awaited: [] });
+    const stays = (namer: Namer) =>
+      namer.identity !== this.identityOf(userId, tx) || this.stillCounts(userId, namer, tx);
+    this.table.patch(tx, userId, { awaited: this.awaitedOf(userId, tx).filter(stays) });
   }
 
   /** Runs in the transaction that stores a list's first sight or a change to it. */
@@ -207,6 +228,11 @@ export class DeviceLists {
       this.lastLookupOf.set(userId, ++this.lookups);
       await this.put(tx, userId, await this.extend(userId, known, entries));
     });
+  }
+
+  private stillCounts(userId: string, { deviceId, passedBy }: Namer, tx?: Transaction) {
+    const isListed = (ownerId: string, id?: string) => !id || this.listOf(ownerId, tx)?.devices[id] !== undefined;
+    return Boolean(deviceId ?? passedBy) && isListed(userId, deviceId) && isListed(this.parts.userId, passedBy);
   }
 
   private knownListFor(userId: string, entries: ListEntry[], tx?: Transaction) {

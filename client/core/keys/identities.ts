@@ -111,7 +111,7 @@ export class Identities {
     const seen = settings.get(removalKeyOf(userId), tx);
     const seenHeads = seen?.identity === identity ? seen.heads : [];
     if (seenHeads.some((head) => !entries[head])) {
-      if (!before) this.parts.deviceLists.noteHeads(tx, userId, undefined, seenHeads);
+      if (!before) this.parts.deviceLists.noteHeads(tx, userId, { identity }, seenHeads);
     } else if (removedIds.length > (before?.removedIds.length ?? 0) && !this.hasChanged(userId, tx))
       settings.edit(tx, removalKeyOf(userId), { identity, heads });
   }

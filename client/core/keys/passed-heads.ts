@@ -10,16 +10,13 @@ import type { Transaction } from '../store/transaction';
 export function headsToPass({ deviceId, deviceLists }: Pick<Core, 'deviceId' | 'deviceLists'>, userIds: string[]) {
   const passed: PassedHeads = {};
   for (const userId of unique(userIds)) {
-    const { current, awaited = [] } = deviceLists.table.get(userId) ?? {};
-    if (!current) continue;
-    const { identity, heads, entries, removedIds } = current;
+    const { current, former = [] } = deviceLists.table.get(userId) ?? {};
+    const held = [current ?? [], former].flat().filter(({ removedIds }) => removedIds.length > 0);
     const named = [
-      ...(removedIds.length > 0 ? heads.map((head) => ({ deviceId, head })) : []),
-      ...awaited.flatMap(({ identity: of, deviceId: by, head }) =>
-        by && of === identity && !entries[head] ? { deviceId: by, head } : [],
-      ),
+      ...held.flatMap(({ identity, heads }) => heads.map((head) => ({ identity, head }))),
+      ...deviceLists.awaitedOf(userId).filter((namer) => namer.deviceId ?? namer.passedBy),
     ];
-    if (named.length > 0) passed[userId] = { identity, named };
+    if (named.length > 0) passed[userId] = named.map((each) => ({ passedBy: deviceId, ...each }));
   }
   return passed;
 }
@@ -29,9 +26,12 @@ export function notePassedHeads(
   { deviceLists, lifetime }: Pick<Core, 'deviceLists' | 'lifetime'>,
   tx: Transaction,
   passed: PassedHeads = {},
+  /** The device that sealed them, where that is known. */
+  passerId?: string,
 ) {
-  const known = Object.entries(passed).filter(([id, { identity }]) => deviceLists.identityOf(id, tx) === identity);
-  for (const [userId, { named }] of known)
-    for (const { deviceId, head } of named) deviceLists.noteHeads(tx, userId, deviceId, [head]);
-  tx.afterCommit(() => lifetime.background(deviceLists.ensure(known.map(([userId]) => userId))));
+  const userIds = Object.keys(passed).filter((userId) => deviceLists.listOf(userId, tx));
+  for (const userId of userIds)
+    for (const { head, passedBy, ...namer } of passed[userId] ?? [])
+      deviceLists.noteHeads(tx, userId, { ...namer, passedBy: passerId ?? passedBy }, [head]);
+  tx.afterCommit(() => lifetime.background(deviceLists.ensure(userIds)));
 }

@@ -192,11 +192,13 @@ export class Sealer {
     const verdict = this.verdictOnSender(delivery, tx);
     if (verdict === 'unknown') return FORGED;
     const parsed = parseContent(schema, json);
+    // Also for an identity that the server has put aside, since it can bring that one back.
+    const identity = deviceLists.identityListing(senderId, senderDeviceId, tx);
+    if (tx && identity) deviceLists.noteHeads(tx, senderId, { identity, deviceId: senderDeviceId }, heads);
     if (verdict === 'removed') return parsed ? { ok: false, reason: 'removed_device', ...parsed } : FORGED;
 
     if (tx) {
       dayKeys.noteSender(tx, senderId, senderKey);
-      deviceLists.noteHeads(tx, senderId, senderDeviceId, heads);
       if (header.version === 1) upgrade.noteSender(tx, header);
     }
     if (!parsed) return { ok: false, reason: 'unknown_format', json };

@@ -271,7 +271,7 @@ export class Repair {
     };
     const settle = (wanted: Wanted) => this.wanted.remove(tx, rowIdOf(wanted));
     if (chat.state === 'declined') return;
-    if (isOwn) notePassedHeads(this.core, tx, answer.heads);
+    if (isOwn) notePassedHeads(this.core, tx, answer.heads, from.deviceId);
     if (answer.profile) await groups.offerProfile(tx, chatId, answer.profile);
     for (const wanted of answer.deletedKeys.flatMap((key) => wantedFor(key) ?? [])) {
       settle(wanted);
