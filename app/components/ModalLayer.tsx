@@ -1,8 +1,9 @@
-import type { ReactNode } from 'react';
+import { useLayoutEffect, type ReactNode } from 'react';
 import { Modal, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { GestureHandlerRootView, KeyboardAvoidingView } from './input-views';
 import { DialogOutlet, useLayer } from './modal-host';
+import { holdRowFocus } from './row-focus';
 import { ToastHost } from './toasts';
 import { useWindowPadding } from './use-window-padding';
 
@@ -21,6 +22,7 @@ interface Props {
 export function ModalLayer({ label, onClose, isDialog = false, children }: Props) {
   const layer = useLayer(onClose, isDialog);
   const padding = useWindowPadding();
+  useLayoutEffect(() => layer && holdRowFocus(), [layer]);
   if (!layer) return null;
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={label} onRequestClose={onClose}>

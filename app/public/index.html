@@ -43,9 +43,19 @@
         font-size: 1.5rem;
         line-height: 1.25;
       }
-      #frame progress {
-        accent-color: #d4a017;
-        color-scheme: dark;
+      /* It moves in steps, since drawing every frame would take the CPU from the script. */
+      #loading {
+        width: 160px;
+        height: 4px;
+        margin: auto;
+        border-radius: 2px;
+        background: linear-gradient(#d4a017 0 0) 0 / 0 no-repeat #333;
+        animation: fill 6s steps(24) forwards;
+      }
+      @keyframes fill {
+        to {
+          background-size: 90%;
+        }
       }
       #not-started {
         margin: 32px auto;
@@ -78,7 +88,7 @@
         />
       </svg>
       <h1>Encrypted Messaging Email</h1>
-      <progress aria-label="Loading"></progress>
+      <div id="loading" role="progressbar" aria-label="Loading"></div>
       <noscript><p>This app encrypts your messages in the browser, which needs JavaScript.</p></noscript>
       <div id="not-started">
         <p>The app has not started yet. <a href="/">Load it again</a>, and update your browser if this goes on.</p>

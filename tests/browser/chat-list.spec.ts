@@ -139,3 +139,26 @@ test('a double tap on Unblock frees one person', async ({ world, openPhone }) =>
   await sleep(1000);
   await expect(a.button('Unblock')).toHaveCount(1);
 });
+
+test('archiving from a long list keeps its place, and an open chat never counts as unread', async ({
+  world,
+  openPhone,
+}) => {
+  const { ada, bo, others, chatId } = await friends(world, 'Cy Dahl');
+  for (let index = 0; index < 30; index++) await ada.startChat([bo, ...others], `Group ${index}`);
+  const a = await openPhone(ada);
+  await a.button('Group 28').click({ button: 'right' });
+  await a.confirm('Archive');
+  await expect(a.button('Group 27')).toBeFocused();
+  await expect(a.button('Group 29')).toBeInViewport();
+
+  await a.page.goto(`${world.url}/?chat=${chatId}`);
+  await bo.say(chatId, 'first');
+  await expect(a.timeline).toContainText('first');
+  await expect(a.page).toHaveTitle('Encrypted Messaging Email');
+  await a.page.evaluate(`window.titles = [];
+    new MutationObserver(() => titles.push(document.title)).observe(document.querySelector('title'), { childList: true })`);
+  await bo.say(chatId, 'second');
+  await expect(a.timeline).toContainText('second');
+  expect(await a.page.evaluate('titles')).toEqual([]);
+});

@@ -63,7 +63,7 @@ export const useCredentialTexts = defineTexts('credentials', {
     accountDeleted: 'Your account is deleted.',
 
     signInFor: 'Sign in to continue to {{app}}.',
-    signInAfresh: 'This app asks you to sign in again first.',
+    signInAfresh: '{{app}} asks you to sign in again first, as {{email}}.',
     consentQuestion: 'Continue to {{app}}?',
     consentHint: 'You will be signed in to {{app}} as {{handle}}. It cannot read your chats or your mail.',
     itGets: '{{app}} gets',
@@ -136,7 +136,7 @@ export const useCredentialTexts = defineTexts('credentials', {
     accountDeleted: 'Kontoen din er slettet.',
 
     signInFor: 'Logg inn for å fortsette til {{app}}.',
-    signInAfresh: 'Appen ber om at du logger inn på nytt først.',
+    signInAfresh: '{{app}} ber om at du logger inn på nytt først, som {{email}}.',
     consentQuestion: 'Fortsette til {{app}}?',
     consentHint: 'Du blir logget inn i {{app}} som {{handle}}. Appen kan ikke lese samtalene eller e-posten din.',
     itGets: '{{app}} får',

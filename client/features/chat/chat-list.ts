@@ -13,6 +13,7 @@ import type { Receipts } from './receipts';
 /** The order of the chats, and what the user has done to each: pinned, archived, marked unread or muted it. */
 export class ChatList {
   private readonly ticks = createStore(() => 0);
+  private readonly beingRead = createStore<string | null>(() => null);
   private cancelTick?: () => void;
 
   constructor(
@@ -27,7 +28,7 @@ export class ChatList {
   /** Calls back whenever an answer from this class may have changed, as when a mute ends. Gives the way to stop. */
   readonly subscribe = (onChange: () => void) => {
     const { settings, outbox } = this.core;
-    const stores = [this.chats.table.rows, settings.values, outbox.items.rows, this.ticks];
+    const stores = [this.chats.table.rows, settings.values, outbox.items.rows, this.ticks, this.beingRead];
     const stops = stores.map((store) => store.subscribe(onChange));
     return () => stops.forEach((stop) => stop());
   };
@@ -51,7 +52,14 @@ export class ChatList {
     return unread.filter(({ id }) => !this.chats.isMuted(id) && !this.marksOf(id).isArchived).length;
   }
 
+  /** While its newest message is in view, a chat is not unread for the moment that marking one takes. Gives the way to stop. */
+  showAsRead(chatId: string) {
+    this.beingRead.setState(chatId, true);
+    return () => this.beingRead.setState((current) => (current === chatId ? null : current), true);
+  }
+
   isUnread(chatId: string) {
+    if (chatId === this.beingRead.getState()) return false;
     return Boolean(this.chats.table.get(chatId)?.unread || this.core.settings.get(markedUnreadKeyOf(chatId)));
   }
 

@@ -16,8 +16,14 @@ import { SocialButton } from './SocialButton';
 import { StepScreen } from './StepScreen';
 import { UnfinishedStep } from './UnfinishedStep';
 
+interface Props {
+  consentId: string;
+  app: string;
+  onDone: (visitor: ConsentGiver) => void;
+}
+
 /** For a sister app that wants a newer sign-in than this device's. The new one serves that consent alone. */
-export function SignInAgain({ consentId, onDone }: { consentId: string; onDone: (visitor: ConsentGiver) => void }) {
+export function SignInAgain({ consentId, app, onDone }: Props) {
   const t = useCredentialTexts();
   const title = useAccountTexts()('signIn');
   const { details, problem, reload } = useAccountDetails();
@@ -33,7 +39,7 @@ export function SignInAgain({ consentId, onDone }: { consentId: string; onDone: 
   useEffect(() => void loadSignInOptions(), []);
   if (!details) return <UnfinishedStep title={title} problem={problem} retry={reload} />;
   return (
-    <StepScreen title={title} icon={LockKeyhole} text={t('signInAfresh')}>
+    <StepScreen title={title} icon={LockKeyhole} text={t('signInAfresh', { app, email: details.email })}>
       {details.hasPassword ? (
         <FormProvider {...form}>
           <PasswordField next={submit} />

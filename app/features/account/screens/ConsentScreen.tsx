@@ -17,7 +17,7 @@ import { useConsentRequest } from '../hooks/use-consent-request';
 import { useAccountTexts } from '../texts';
 import { useCredentialTexts } from '../credential-texts';
 
-export function Consent({ person, answer, onTooOld }: ConsentGiver & { onTooOld?: () => void }) {
+export function Consent({ person, answer, onTooOld }: ConsentGiver & { onTooOld?: (app: string) => void }) {
   const t = useCredentialTexts();
   const account = useAccountTexts();
   const common = useCommonTexts();
@@ -30,7 +30,7 @@ export function Consent({ person, answer, onTooOld }: ConsentGiver & { onTooOld?
   async function reply(allow: boolean) {
     const result = await answer(consentId, allow);
     if (result.ok) void browser.visit(result.value);
-    else if (result.problem.code === 'sign_in_again' && onTooOld) onTooOld();
+    else if (result.problem.code === 'sign_in_again' && onTooOld) onTooOld(app);
     else showProblem(result.problem, () => reply(allow));
   }
   const text = t('consentHint', { app, handle: `@${person.handle}` });

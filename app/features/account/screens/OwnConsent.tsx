@@ -23,10 +23,11 @@ export function OwnConsent() {
   const { consentId, proof } = useRouteParams<'Consent'>();
   const me = useMe();
   const { account } = useSession();
-  const [isTooOld, setTooOld] = useState(false);
+  // The name of the app, once it has found this device's sign-in too old.
+  const [askingAgain, setAskingAgain] = useState<string>();
   const [visitor, setVisitor] = useState<ConsentGiver>();
   if (proof) return <ConsentAfterLogin proof={proof} />;
   if (visitor) return <Consent {...visitor} />;
-  if (isTooOld) return <SignInAgain consentId={consentId} onDone={setVisitor} />;
-  return <Consent person={me} answer={account.answerConsent} onTooOld={() => setTooOld(true)} />;
+  if (askingAgain) return <SignInAgain consentId={consentId} app={askingAgain} onDone={setVisitor} />;
+  return <Consent person={me} answer={account.answerConsent} onTooOld={setAskingAgain} />;
 }

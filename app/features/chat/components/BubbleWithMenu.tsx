@@ -1,5 +1,5 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import { useRef, useState } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { Platform, Pressable, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Icon } from '@/components/Icon';
@@ -9,13 +9,36 @@ import type { BubbleProps } from '../message-kinds';
 import { useChatTexts } from '../texts';
 import { Bubble } from './Bubble';
 
+/** It is apart from the bubble, so that rows which scroll past a resting pointer are not drawn again. */
+function Line({ isOwn, onMenu, children }: { isOwn: boolean; onMenu: () => void; children: ReactNode }) {
+  const t = useChatTexts();
+  const [isPointedAt, setPointedAt] = useState(false);
+  return (
+    <View
+      style={styles.line(isOwn)}
+      onPointerEnter={() => setPointedAt(true)}
+      onPointerLeave={() => setPointedAt(false)}
+    >
+      {children}
+      {Platform.OS === 'web' && (
+        <Touchable
+          aria-label={t('messageActions')}
+          onFocus={() => setPointedAt(true)}
+          onBlur={() => setPointedAt(false)}
+          onPress={onMenu}
+          style={styles.more}
+        >
+          {isPointedAt && <Icon of={Ellipsis} color="quiet" />}
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
 /** Sets a bubble on its side. Its menu opens by a long press, a right click, or a button that shows on hover and on keyboard focus. */
 export function BubbleWithMenu({ subject, ...shown }: BubbleProps & { subject: MenuSubject }) {
-  const isOwn = shown.status !== undefined;
-  const t = useChatTexts();
   const { state } = useOpenChat();
   const bubble = useRef<View>(null);
-  const [isPointedAt, setPointedAt] = useState(false);
   const open = () =>
     bubble.current?.measureInWindow((x, y, width, height) =>
       state.setState({ menu: { subject, bubble: shown, place: { x, y, width, height } } }),
@@ -26,11 +49,7 @@ export function BubbleWithMenu({ subject, ...shown }: BubbleProps & { subject: M
   };
 
   return (
-    <View
-      style={styles.line(isOwn)}
-      onPointerEnter={() => setPointedAt(true)}
-      onPointerLeave={() => setPointedAt(false)}
-    >
+    <Line isOwn={shown.status !== undefined} onMenu={open}>
       <Pressable
         ref={bubble}
         accessible={false}
@@ -42,18 +61,7 @@ export function BubbleWithMenu({ subject, ...shown }: BubbleProps & { subject: M
       >
         <Bubble {...shown} onMenu={open} />
       </Pressable>
-      {Platform.OS === 'web' && (
-        <Touchable
-          aria-label={t('messageActions')}
-          onFocus={() => setPointedAt(true)}
-          onBlur={() => setPointedAt(false)}
-          onPress={open}
-          style={styles.more}
-        >
-          {isPointedAt && <Icon of={Ellipsis} color="quiet" />}
-        </Touchable>
-      )}
-    </View>
+    </Line>
   );
 }
 

@@ -99,7 +99,11 @@ function LoadedRow({ chat, onOpen, onMenu }: Actions & { chat: Chat }) {
             {isPinned && <Icon of={Pin} size={16} color="quiet" />}
             {isMuted && <Icon of={BellOff} size={16} color="quiet" />}
             {unsent && unsent !== 'failed' && <Icon of={Clock} size={16} color="quiet" />}
-            {unsent === 'failed' ? <Icon of={CircleAlert} color="error" /> : <CountBadge count={chat.unread} />}
+            {unsent === 'failed' ? (
+              <Icon of={CircleAlert} color="error" />
+            ) : (
+              <CountBadge count={isUnread ? chat.unread : 0} />
+            )}
             {isUnread && chat.unread === 0 && <View style={styles.dot} />}
           </View>
         </View>

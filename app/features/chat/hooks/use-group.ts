@@ -1,6 +1,5 @@
 import { useStore } from 'zustand';
 import { useSession, useTableRow } from '@/core/session';
-import { useChat } from './use-chats';
 
 export const useGroup = (chatId: string) => useTableRow(useSession().chat.groups.store.table, chatId);
 
@@ -12,9 +11,9 @@ export const useGroupProfile = (chatId: string) =>
 export function useStartedOver(chatId: string) {
   const { chat, userId } = useSession();
   const group = useGroup(chatId);
-  const adminIds = useChat(chatId)?.adminIds ?? [];
+  const canLetIn = useStore(chat.chats.table.rows, (chats) => chats.get(chatId)?.adminIds.includes(userId) === true);
   const userIds = group ? chat.groups.store.startedOverIn(group).map((member) => member.userId) : [];
-  return { userIds, canLetIn: adminIds.includes(userId) };
+  return { userIds, canLetIn };
 }
 
 /** How many members have an app that cannot be sealed to yet. */

@@ -104,6 +104,10 @@ export function useTimelinePosition(timeline: TimelineWindow) {
   useEffect(() => {
     if (isWatched && readUpTo !== undefined) void chat.receipts.markRead(chatId, readUpTo);
   }, [chat, chatId, isWatched, readUpTo]);
+  useEffect(
+    () => (isWatched && isAtEnd ? chat.list.showAsRead(chatId) : undefined),
+    [chat, chatId, isWatched, isAtEnd],
+  );
   useEffect(() => {
     if (isWatched) void chat.list.setMarkedUnread(chatId, false);
   }, [chat, chatId, isWatched]);
