@@ -1,6 +1,7 @@
 import { statusOf } from '@eme/client/features/chat/model';
 import { lookUpDevicesEndpoint } from '@eme/protocol/core/devices';
 import { DAY } from '@eme/protocol/core/time';
+import { EARLIER_ENTRIES_PER_REPLY } from '@eme/protocol/features/chat/repair';
 import { describe, expect, test } from 'vitest';
 import { unwrap, type Device } from '../support/device';
 import { addFriend, linesOf, trio } from '../support/groups';
@@ -66,6 +67,34 @@ describe('repair', () => {
     await eventually(() => linesOf(third, chatId)).toEqual(['set-aside', 'new phone']);
     await ada.reconnect();
     await eventually(() => linesOf(third, chatId)).toEqual(['meet at 7 instead', 'new phone']);
+  });
+
+  test('a new device finds what it lacks behind more entries than one reply holds, in every chat', async () => {
+    const { world, ada, bo, groupId } = await trio();
+    const [words, chatIds] = [await bo.makePhrase(), [groupId, ada.chatIdWith(bo)]];
+    await bo.kill();
+    for (const chatId of chatIds) {
+      await ada.say(chatId, 'buried');
+      const messageId = await ada.say(chatId, 'on top');
+      const row = await world.db
+        .selectFrom('entries')
+        .selectAll()
+        .where('messageId', '=', messageId)
+        .executeTakeFirst();
+      const copies = Array.from({ length: EARLIER_ENTRIES_PER_REPLY }, (_, n) => ({
+        ...row,
+        messageId: null,
+        seq: row.seq + n + 1,
+      }));
+      await world.db.insertInto('entries').values(copies).execute();
+      await world.db
+        .updateTable('logs')
+        .set({ head: copies.at(-1).seq })
+        .where('id', '=', chatId)
+        .execute();
+    }
+    const newBo = await world.recoveredDevice(bo, words);
+    for (const chatId of chatIds) await newBo.message(chatId, 'buried');
   });
 
   test('a recovered phone gets the edits, deletions, reactions, votes and pins that came after its backup', async () => {

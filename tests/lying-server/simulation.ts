@@ -170,7 +170,9 @@ export async function simulateLies(seed: number, operations: number, { sabotage,
         const { userId, id } = oneOf([...stolen.values()]) ?? {};
         if (!id || roll(2) === 0) return;
         liar.show(phone, userId);
-        await phone.core.deviceLists.refresh([userId]);
+        const { deviceLists } = phone.core;
+        // A device drops a reply that a lie, still on its way, has overtaken.
+        await until(() => deviceLists.refresh([userId]).then(() => deviceLists.listOf(userId).removedIds.includes(id)));
         witness.noteRemoval(phone, id);
       },
       async accept(phone) {

@@ -120,13 +120,28 @@ export class Witness {
         const json = await key.open(asSent, capsuleFor);
         if (!json) continue;
         const messageIds = [envelope.header.id, ...(JSON.parse(json).messages ?? []).map(({ id }) => id)];
-        assert.ok(
-          this.mayRead(key, device, at, messageIds),
-          `the liar opened ${envelope.header.class} from ${device.handle}: ${json.slice(0, 80)}`,
-        );
+        if (!this.mayRead(key, device, at, messageIds))
+          assert.fail(
+            `the liar opened ${envelope.header.class} from ${device.handle}: ${json.slice(0, 80)} ${this.describe(key, device, at)}`,
+          );
         this.counts.allowed += 1;
       }
     }
+  }
+
+  /** A seed does not fix the interleaving, so a failure must say enough by itself. */
+  private describe({ id, userId, removedId, identity }: HeldKey, { core }: Device, at: number) {
+    const pair = core.deviceId + removedId;
+    const times = {
+      at,
+      now: this.now,
+      hadRemoval: this.hadRemoval.get(pair),
+      hadLater: this.hadLaterMessage.get(pair),
+    };
+    const { list, former, ...trust } = core.identities.trustIn(userId);
+    const lists = [list, ...former].map((each) => [each?.identity, Object.keys(each?.devices ?? {}), each?.removedIds]);
+    const facts = { ...times, key: { id, removedId, identity }, lists, ...trust };
+    return JSON.stringify(facts).replace(/([0-9a-f]{6})[0-9a-f]{26}/g, '$1');
   }
 
   private mayRead({ removedId, identity }: HeldKey, device: Device, at: number, messageIds: string[]) {
@@ -145,7 +160,7 @@ export class Witness {
     if (!(await isShown(timelineOf))) return;
     for (const each of effect ? this.forgeries.filter((other) => other.effect === effect) : [forgery])
       if (await this.mayWrite(each, to, timelineOf)) return;
-    assert.fail(`the liar forged ${what} for ${to.handle}`);
+    assert.fail(`the liar forged ${what} for ${to.handle} ${this.describe(forgery.from, to, forgery.at)}`);
   }
 
   private async mayWrite({ from, asId, at, way }: (typeof this.forgeries)[number], to: Device, timelineOf) {

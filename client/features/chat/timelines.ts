@@ -31,6 +31,12 @@ type WriteHook = (
 /** `wasTaken` says that another item, or another version of this one, was there. */
 type SlotHook = (tx: Transaction, chatId: string, position: number, wasTaken: boolean) => Promise<void>;
 
+/**
+ * A hidden field, so that an item is parsed once and keeps its identity until it changes. A `WeakMap` would do the same,
+ * but its table grows by megabytes during a restore and never shrinks.
+ */
+const AS_READ = Symbol('as read');
+
 type Page = (StoredItem | null)[];
 /** Null for a key that was seen and has no item. */
 type KeyIndex = Record<string, number | null>;
@@ -62,8 +68,6 @@ export class Timelines {
   private readonly changesIn = new WeakMap<Transaction, Map<string, Map<number, TimelineItem | null>>>();
   private readonly writeHooks: WriteHook[] = [];
   private readonly slotHooks: SlotHook[] = [];
-  /** So that an item is parsed once, and keeps its identity until it changes. */
-  private readonly readItems = new WeakMap<StoredItem, TimelineItem>();
 
   constructor(private readonly readStored: (stored: StoredItem, chatId: string) => TimelineItem) {}
 
@@ -194,9 +198,8 @@ export class Timelines {
   }
 
   private read(chatId: string, stored: StoredItem) {
-    const item = this.readItems.get(stored) ?? this.readStored(stored, chatId);
-    this.readItems.set(stored, item);
-    return item;
+    if (!(AS_READ in stored)) Object.defineProperty(stored, AS_READ, { value: this.readStored(stored, chatId) });
+    return (stored as StoredItem & { [AS_READ]: TimelineItem })[AS_READ];
   }
 
   /** What is stored at each of these positions, holes included. */

@@ -14,7 +14,7 @@ export const REPAIR_CLASS = 'repair';
 /** A sender's device seals a message again only this long. The user's own devices do it at any age. */
 export const REPAIR_WINDOW_MS = 30 * DAY;
 export const KEYS_PER_REQUEST = 200;
-export const EARLIER_ENTRIES_PER_REPLY = 1000;
+export const EARLIER_ENTRIES_PER_REPLY = 200;
 /** Room for the longest message with all that is stored beside it. */
 export const MAX_REPAIR_BYTES = 2 * MAX_CONTENT_BYTES;
 

@@ -58,6 +58,10 @@ export async function listEarlierEntries(
   const since = Math.min(...everListed.map(({ createdAt }) => createdAt));
   let room = EARLIER_ENTRIES_PER_REPLY;
   for (const { id, before = Number.MAX_SAFE_INTEGER } of conversations) {
+    if (room === 0) {
+      items.push({ id, entries: [], more: true });
+      continue;
+    }
     const reader = await db
       .selectFrom('logReaders')
       .innerJoin('deviceStarts', 'deviceStarts.logId', 'logReaders.logId')

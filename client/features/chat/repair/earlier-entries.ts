@@ -4,7 +4,7 @@ import { listEarlierEntriesEndpoint } from '@eme/protocol/features/chat/repair';
 import type { Api } from '../../../core/net/api';
 
 /** A server cannot keep a device busy for ever with the same conversations. */
-const MAX_PAGES = 500;
+const MAX_PAGES = 2000;
 
 /**
  * Lists, newest first, all that the account was sent before this device was added, as far back as the server has it.
