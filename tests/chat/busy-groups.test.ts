@@ -1,8 +1,13 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { receiptPauseMs } from '@eme/protocol/features/chat/receipts';
+import { typingEvent } from '@eme/protocol/features/chat/typing';
+import { UNHURRIED_MS } from '@eme/server/core/socket/frames';
 import { ReceiptNews } from '@eme/server/features/chat/receipt-news';
 import { createTypingPath } from '@eme/server/features/chat/typing';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
+import { socketAs } from '../support/bare-socket';
 import { eventually, twoFriends } from '../support/setup';
+import { until } from '../support/until';
 
 const membersOf = (count: number) => new Set(Array.from({ length: count }, (_, index) => `${index}`));
 
@@ -70,4 +75,26 @@ test("a report reaches the account's other devices, and is not sent back to the 
   await eventually(() => laptop.chat(chatId).unread).toBe(0);
   await eventually(() => ada.chat(chatId).theirs.read).toBeGreaterThan(0);
   expect(echoes).toEqual([]);
+});
+
+test('a frame that can wait goes with the next one, or by itself when none comes, and keeps its place', async () => {
+  const { world, bo } = await twoFriends();
+  const { id, core } = bo;
+  const { socket } = await socketAs(world, bo);
+  const heard = [];
+  socket.on('message', (frame) => heard.push(JSON.parse(frame.toString()).data.userId));
+  const tell = (userId: string, isUnhurried: boolean) =>
+    world.server.context.fanOut.tell([core.deviceId], typingEvent, { conversationId: id, userId }, isUnhurried);
+
+  vi.useFakeTimers({ toFake: ['setTimeout'] });
+  onTestFinished(() => void vi.useRealTimers());
+  tell('first', true);
+  await sleep(50);
+  expect(heard).toEqual([]);
+  tell('second', false);
+  await until(() => heard.length === 2);
+  tell('third', true);
+  vi.advanceTimersByTime(UNHURRIED_MS);
+  await until(() => heard.length === 3);
+  expect(heard).toEqual(['first', 'second', 'third']);
 });

@@ -7,7 +7,8 @@ import { newId } from '@eme/server/core/random';
 import { describe, expect, test } from 'vitest';
 import { envelopeFrom } from '../support/bare-socket';
 import { CLUSTER } from '../support/cluster';
-import { codeOf, eventually, twoFriends } from '../support/setup';
+import { unwrap } from '../support/device';
+import { codeOf, eventually, threeFriends, twoFriends } from '../support/setup';
 
 /** The server has the chat's seats in memory. */
 async function chatInUse() {
@@ -92,4 +93,19 @@ describe('the seats that a server remembers', () => {
     });
     expect(await outcome).toBe('roster_changed');
   });
+});
+
+test('a device that catches up gets its own wraps, though its place among them changes on the way', async () => {
+  const { ada, bo, cy } = await threeFriends();
+  const groupId = await ada.startChat([bo, cy]);
+  await ada.say(groupId, 'start');
+  // Whoever has the later device moves up when the other leaves.
+  const [leaver, reader] = [bo, cy].sort((a, b) => (a.core.deviceId < b.core.deviceId ? -1 : 1));
+  await reader.message(groupId, 'start');
+  reader.setOnline(false);
+  await ada.say(groupId, 'three of us');
+  unwrap(await ada.session.chat.groups.change(groupId, { type: 'remove', userId: leaver.id }));
+  await ada.say(groupId, 'two of us');
+  await reader.reconnect();
+  expect(await reader.texts(groupId)).toEqual(['start', 'three of us', 'two of us']);
 });

@@ -11,7 +11,7 @@ export const MAX_RANGES = 200;
 /** Gives sorted ranges that neither touch nor overlap, as the other functions here expect. */
 export function unite(...sets: Range[][]): Range[] {
   const united: Range[] = [];
-  for (const [from, to] of sets.flat().sort(([a], [b]) => a - b)) {
+  for (const [from, to] of ([] as Range[]).concat(...sets).sort(([a], [b]) => a - b)) {
     const last = united.at(-1);
     if (last && from <= last[1] + 1) last[1] = Math.max(last[1], to);
     else united.push([from, to]);
@@ -20,16 +20,17 @@ export function unite(...sets: Range[][]): Range[] {
 }
 
 export function subtract(ranges: Range[], taken: Range[]): Range[] {
-  return ranges.flatMap(([start, to]) => {
-    const rest: Range[] = [];
+  const rest: Range[] = [];
+  for (const [start, to] of ranges) {
     let from = start;
     for (const [takenFrom, takenTo] of taken) {
       if (takenTo < from || takenFrom > to) continue;
       if (takenFrom > from) rest.push([from, takenFrom - 1]);
       from = takenTo + 1;
     }
-    return from <= to ? [...rest, [from, to] satisfies Range] : rest;
-  });
+    if (from <= to) rest.push([from, to]);
+  }
+  return rest;
 }
 
 export const upTo = (ranges: Range[], last: number) => subtract(ranges, [[last + 1, Number.MAX_SAFE_INTEGER]]);

@@ -27,8 +27,8 @@ const receiptSchema = z.object({
 });
 export type Receipt = z.infer<typeof receiptSchema>;
 
-const rangesFrom = (position: number, gaps: Range[] = []) =>
-  position > 0 ? subtract([[1, position]], unite(gaps)) : [];
+const rangesFrom = (position: number, gaps?: Range[]) =>
+  position > 0 ? subtract([[1, position]], gaps ? unite(gaps) : []) : [];
 const deliveredIn = ({ delivered, undelivered }: Receipt) => rangesFrom(delivered, undelivered);
 const readIn = ({ read, unread }: Receipt) => rangesFrom(read, unread);
 

@@ -4,7 +4,7 @@ import type { Database } from '../database/database';
 import { pageOf } from '../paging';
 import type { DeviceCaller } from '../sessions';
 import type { StoredEntry } from './append';
-import { selectWrap, wrapBytesFor } from './stored-wraps';
+import { placeOfWrap, selectWrap, wrapBytesFor } from './stored-wraps';
 
 // One reply is small enough for a device to apply without freezing.
 const ENTRIES_PER_REPLY = 500;
@@ -68,15 +68,13 @@ export async function readLogs(db: Database, caller: DeviceCaller, cursors: { lo
     });
     const more = fitting.length < sizes.length;
     const reached = more ? (fitting.at(-1)?.seq ?? after) : head;
-    const whole = unread.select([
-      'type',
-      'logId',
-      'seq',
-      'at',
-      'data',
-      'body',
-      selectWrap(db, caller.deviceId).as('wrap'),
-    ]);
+    const firstPlace = unread
+      .select(placeOfWrap(db, caller.deviceId).as('place'))
+      .where('seq', '<=', reached)
+      .where('body', 'is not', null)
+      .limit(1);
+    const wrap = selectWrap(db, caller.deviceId, firstPlace).as('wrap');
+    const whole = unread.select(['type', 'logId', 'seq', 'at', 'data', 'body', wrap]);
     const reachable = whole.where('seq', '<=', reached).where(isNotDeleted('senderId'));
     const rows = fitting.length > 0 ? await reachable.execute() : [];
     logs.push({ logId, entries: rows.flatMap(entryFrom), reached, more });

@@ -1,6 +1,6 @@
 import { VERSION_1_WRAP_BYTES } from '@eme/protocol/core/envelope/version-1';
 import { WRAP_BYTES, writeWrap, type Skip, type Wrap } from '@eme/protocol/core/envelope/wraps';
-import { sql } from 'kysely';
+import { sql, type Expression } from 'kysely';
 import { isSqlite, type Database } from '../database/database';
 
 // An entry's wraps are one value, in which each follows the start of its device's id. All have the same width.
@@ -30,9 +30,16 @@ export const placeOfWrap = (db: Database, deviceId: string) =>
     ? sql<number>`instr(wraps, ${markOf(deviceId)})`
     : sql<number>`position(${markOf(deviceId)}::bytea in wraps)`;
 
-/** In a query of `entries`: the device's wrap, or null. It may run on past the wrap's end; see `wrapBytesFor`. */
-export const selectWrap = (db: Database, deviceId: string) =>
-  sql<Uint8Array | null>`substr(wraps, nullif(${placeOfWrap(db, deviceId)}, 0) + ${sql.lit(MARK_BYTES)}, ${sql.lit(VERSION_1_WRAP_BYTES)})`;
+/**
+ * In a query of `entries`: the device's wrap, or null. It may run on past the wrap's end; see `wrapBytesFor`.
+ * A device keeps its place until the members change, so `likelyPlace` mostly spares a search through a large group's wraps.
+ */
+export function selectWrap(db: Database, deviceId: string, likelyPlace: Expression<unknown>) {
+  const wrapAt = (place: Expression<unknown>) =>
+    sql`substr(wraps, nullif(${place}, 0) + ${sql.lit(MARK_BYTES)}, ${sql.lit(VERSION_1_WRAP_BYTES)})`;
+  return sql<Uint8Array | null>`case when substr(wraps, ${likelyPlace}, ${sql.lit(MARK_BYTES)}) = ${markOf(deviceId)}
+    then ${wrapAt(likelyPlace)} else ${wrapAt(placeOfWrap(db, deviceId))} end`;
+}
 
 /** The starts of the ids of the devices that an entry was given to, in hex. */
 export function idStartsIn({ body, wraps }: { body: Uint8Array | null; wraps: Uint8Array | null }) {

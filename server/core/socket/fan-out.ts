@@ -1,38 +1,10 @@
-import type { Writable } from 'node:stream';
 import type { ServerEvent } from '@eme/protocol/core/contract';
 import { CLOSE_SIGNED_OUT, type RawFrame } from '@eme/protocol/core/socket';
 import type { WebSocket } from 'ws';
 import type { z } from 'zod';
 import type { Relay } from '../cluster/relay';
 import type { DeviceCaller } from '../sessions';
-
-/** A reader this far behind is dropped, so that it cannot grow our memory. It catches up from the log. */
-const MAX_UNSENT_BYTES = 8 * 1024 * 1024;
-
-export function dropIfStalled(socket: WebSocket) {
-  const isStalled = socket.bufferedAmount > MAX_UNSENT_BYTES;
-  if (isStalled) socket.terminate();
-  return isStalled;
-}
-
-/** The connection under each socket. */
-export const streams = new WeakMap<WebSocket, Writable>();
-const corked: Writable[] = [];
-
-function uncorkAll() {
-  for (const stream of corked.splice(0)) stream.uncork();
-}
-
-/** A write to the system costs far more than a frame does, so the frames that one commit gives a device share one. */
-export function sendFrame(socket: WebSocket, frame: RawFrame) {
-  if (dropIfStalled(socket)) return;
-  const stream = streams.get(socket);
-  if (stream?.writableCorked === 0) {
-    stream.cork();
-    if (corked.push(stream) === 1) process.nextTick(uncorkAll);
-  }
-  socket.send(frame);
-}
+import { sendFrame } from './frames';
 
 /** What servers tell each other about a device, beside its frames. */
 const SIGNED_OUT = 'signed out';
@@ -92,9 +64,14 @@ export class FanOut {
   }
 
   /** Sends a passing event, which is stored nowhere, to these devices, or to each device of these people. */
-  tell<Data extends z.ZodType>(topics: Iterable<string>, event: ServerEvent<Data>, data: z.input<Data>) {
+  tell<Data extends z.ZodType>(
+    topics: Iterable<string>,
+    event: ServerEvent<Data>,
+    data: z.input<Data>,
+    isUnhurried = false,
+  ) {
     const frame = JSON.stringify({ type: event.type, data });
-    for (const topic of topics) this.deliverEverywhere(topic, frame);
+    for (const topic of topics) this.deliverEverywhere(topic, frame, isUnhurried);
   }
 
   signOut(deviceId: string) {
@@ -111,17 +88,17 @@ export class FanOut {
     for (const socket of this.sockets.values()) socket.terminate();
   }
 
-  private deliverEverywhere(topic: string, frame: RawFrame) {
-    this.deliver(topic, frame);
+  private deliverEverywhere(topic: string, frame: RawFrame, isUnhurried = false) {
+    this.deliver(topic, frame, isUnhurried);
     this.relay?.publish(topic, frame);
   }
 
-  private deliver(topic: string, frame: RawFrame) {
+  private deliver(topic: string, frame: RawFrame, isUnhurried = false) {
     for (const deviceId of this.devicesOfUser.get(topic) ?? [topic]) {
       const socket = this.sockets.get(deviceId);
       if (frame === SIGNED_OUT) socket?.close(CLOSE_SIGNED_OUT);
       else if (frame === MOVED) socket?.terminate();
-      else if (socket) sendFrame(socket, frame);
+      else if (socket) sendFrame(socket, frame, isUnhurried);
     }
   }
 }

@@ -21,7 +21,7 @@ import { problemFor } from '../http/problems';
 import { Runs } from '../runs';
 import { authenticate, requireDevice, type DeviceCaller } from '../sessions';
 import type { Commands } from './commands';
-import { dropIfStalled, sendFrame, streams } from './fan-out';
+import { dropIfStalled, sendFrame, streams } from './frames';
 
 const CHECK_FRAME = JSON.stringify({ type: socketCheckEvent.type, data: {} });
 /** A phone's radio may take a while to wake. */

@@ -1,5 +1,6 @@
 import { joinReceipts, receiptEvent, receiptPauseMs, type Receipt } from '@eme/protocol/features/chat/receipts';
 import type { FanOut } from '../../core/socket/fan-out';
+import { isCrowd } from './seats';
 
 interface News {
   /** The receipts that have grown, by member. */
@@ -50,15 +51,16 @@ export class ReceiptNews {
   }
 
   private tell(conversationId: string, { receipts, sharingIds }: News) {
+    const send = (userIds: string[], receipt: Receipt) =>
+      this.fanOut.tell(userIds, receiptEvent, { conversationId, receipt }, isCrowd(sharingIds));
     const fromStart = runningJoins([...receipts.values()]);
     const fromEnd = runningJoins([...receipts.values()].reverse()).reverse();
     const silentIds = [...sharingIds].filter((userId) => !receipts.has(userId));
-    this.fanOut.tell(silentIds, receiptEvent, { conversationId, receipt: fromEnd[0] as Receipt });
+    send(silentIds, fromEnd[0] as Receipt);
     // A member's own receipt must not tell them that their message has been read.
     [...receipts.keys()].forEach((userId, index) => {
       const others = [fromStart[index - 1], fromEnd[index + 1]].filter((receipt) => receipt !== undefined);
-      if (others.length > 0 && sharingIds.has(userId))
-        this.fanOut.tell([userId], receiptEvent, { conversationId, receipt: joinReceipts(others) });
+      if (others.length > 0 && sharingIds.has(userId)) send([userId], joinReceipts(others));
     });
   }
 }

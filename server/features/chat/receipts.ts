@@ -16,11 +16,11 @@ import { pageOf } from '../../core/paging';
 import type { DeviceCaller } from '../../core/sessions';
 import { memberships, sharingIn } from './membership';
 import { ReceiptNews } from './receipt-news';
-import type { Seating, Seatings } from './seats';
+import { isCrowd, type Seating, type Seatings } from './seats';
 
 const CONVERSATIONS_PER_PAGE = 2000;
 /** Nobody waits for a receipt as they do for a message, so a busy server gathers more of them in each commit. */
-const COMMIT_PAUSE_MS = 50;
+const COMMIT_PAUSE_MS = 100;
 
 type Report = ReceiptReport & { userId: string; deviceId: string };
 
@@ -99,7 +99,7 @@ export function createReceiptPath({ db, fanOut, hooks }: Context, seatings: Seat
       if (isNews && sharingIds.has(userId)) receipts.set(userId, receipt);
       for (const { deviceId } of seatsOfUser.get(userId) ?? []) {
         if (!deviceId || own.every((report) => report.deviceId === deviceId)) continue;
-        fanOut.tell([deviceId], receiptEvent, { conversationId, userId, receipt, readUpTo });
+        fanOut.tell([deviceId], receiptEvent, { conversationId, userId, receipt, readUpTo }, isCrowd(sharingIds));
       }
     }
     if (receipts.size > 0) news.add(conversationId, { receipts, sharingIds });

@@ -15,6 +15,8 @@ const seatsIn = (db: Database, conversationIds: string[]) =>
     .innerJoin('logs', 'logs.id', 'members.conversationId')
     .select(['devices.id as deviceId', 'counter', 'replacedKeys', 'devices.status', 'type', 'revisionHash', 'stamp'])
     .where('members.conversationId', 'in', conversationIds)
+    // Wraps are stored in this order, and catching up is quickest while it stays the same.
+    .orderBy('devices.id')
     .execute();
 export type Seat = Awaited<ReturnType<typeof seatsIn>>[number];
 
@@ -26,6 +28,9 @@ export interface Seating {
   /** Those who see each other read and type. */
   sharingIds: Set<string>;
 }
+
+/** In a group this large, typing and receipts wait a moment to travel with the next message. */
+export const isCrowd = (sharingIds: Set<string>) => sharingIds.size > 32;
 
 const seatingOf = (seats: Seat[]): Seating => ({
   stamp: (seats[0] as Seat).stamp,

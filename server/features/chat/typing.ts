@@ -3,7 +3,7 @@ import { MAX_GROUP_MEMBERS } from '@eme/protocol/features/chat/group-revision';
 import { TYPING_INTERVAL_MS, typingEvent } from '@eme/protocol/features/chat/typing';
 import { RateLimiterMemory } from 'rate-limiter-flexible';
 import type { Context } from '../../core/context';
-import type { Seatings } from './seats';
+import { isCrowd, type Seatings } from './seats';
 
 /**
  * A screen says only "several are typing" once there are two. So in each interval a full group is told of two, and a
@@ -20,6 +20,6 @@ export function createTypingPath({ db, fanOut }: Context, seatings: Seatings) {
     const { consumedPoints } = await told.penalty(conversationId, sharingIds.size);
     if (consumedPoints > MEMBERS_TOLD_PER_INTERVAL) return;
     const otherIds = [...sharingIds].filter((id) => id !== userId);
-    fanOut.tell(otherIds, typingEvent, { conversationId, userId });
+    fanOut.tell(otherIds, typingEvent, { conversationId, userId }, isCrowd(sharingIds));
   };
 }
