@@ -4,7 +4,7 @@ import { statusOf } from '@eme/client/features/chat/model';
 import { DAY, HOUR, MINUTE } from '@eme/protocol/core/time';
 import { describe, expect, test } from 'vitest';
 import { unwrap, type Device } from '../support/device';
-import { addFriend } from '../support/groups';
+import { addFriend, trio } from '../support/groups';
 import { eventually, threeFriends, twoFriends } from '../support/setup';
 import type { World } from '../support/world';
 import { restoreFrom, takeBackup } from './support';
@@ -66,6 +66,29 @@ describe('after a restore from an older backup', () => {
     await ada.message(chatId, 'again');
     expect(await ada.texts(chatId)).toEqual([...texts, 'again']);
     expect(ada.chat(chatId).unread).toBe(1);
+  });
+
+  test('a member who was away gets the edits, deletions, reactions, votes and pins that the server lost', async () => {
+    const { world, ada, bo, cy, groupId } = await trio();
+    for (const text of ['to edit', 'to delete']) await ada.say(groupId, text);
+    unwrap(await bo.session.polls.send(groupId, { text: 'When?', choices: ['6', '7'], allowsSeveral: false }));
+    await cy.message(groupId, 'When?');
+    const [hello, poll] = [await bo.message(groupId, 'hello'), await bo.message(groupId, 'When?')];
+    world.advance(HOUR);
+    const backup = await takeBackup(world);
+    cy.setOnline(false);
+    unwrap(await ada.session.chat.edits.edit(groupId, await ada.message(groupId, 'to edit'), { text: 'edited' }));
+    unwrap(await ada.session.chat.actions.deleteForEveryone(groupId, await ada.message(groupId, 'to delete')));
+    unwrap(await bo.session.chat.actions.react(groupId, hello.key, '👍'));
+    unwrap(await bo.session.polls.toggle(groupId, poll.key, 1));
+    unwrap(await bo.session.chat.pinned.setPinned(groupId, poll.key, true));
+    await Promise.all([ada.drained(), bo.drained()]);
+
+    await restoreAndReturn(world, backup, ada, bo, cy);
+    expect(await cy.texts(groupId)).toEqual(['hello', 'edited', 'When?']);
+    expect((await cy.message(groupId, 'hello')).reactions).toEqual({ [bo.id]: '👍' });
+    expect(cy.session.polls.votesOn(await cy.message(groupId, 'When?'))).toEqual({ [bo.id]: [1] });
+    expect(cy.session.chat.pinned.keysIn(groupId)).toEqual([poll.key]);
   });
 
   test('an old refresh token is forgiven once, and only by a restore', async () => {

@@ -148,9 +148,14 @@ export class Liar {
     return { key: Object.assign(key, { identity: entryHashOf(entry), heads: [entryHashOf(entry)] }), entry };
   }
 
-  /** The messages with these ids go, so that the device has something to send again. */
+  /** The messages with these ids go, and the user's reactions, so that the device has something to send again. */
   async fakeRestore(device: Device, lostIds: string[] = []) {
     if (lostIds.length > 0) await this.world.db.deleteFrom('entries').where('messageId', 'in', lostIds).execute();
+    await this.world.db
+      .deleteFrom('entries')
+      .where('senderId', '=', device.id)
+      .where('type', '=', CHAT_EVENTS.reaction.type)
+      .execute();
     this.hellos.set(device, { epoch: randomId(randomBytes), restoredTo: 1, lostSince: 1 });
     device.core.connection.drop();
   }

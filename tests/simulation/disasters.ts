@@ -133,14 +133,16 @@ export async function simulateDisasters(seed: number, operations: number) {
       await device.kill();
       person.isLost = true;
     },
-    /** The messages after the backup are in direct chats, where each has reached either nobody or everybody. */
+    /** One person is away from the backup until the restore, so only the lost server has what the others send them. */
     async restore(away) {
       await checkEverything();
       const backup = await takeBackup(world);
       away.device.setOnline(false);
       const writers = people.filter((person) => person !== away);
-      for (const writer of writers)
-        for (const chat of chatsOf(writer)) if (chat.id !== groupId) await send(writer, chat);
+      for (const writer of writers) {
+        for (const chat of chatsOf(writer)) await send(writer, chat);
+        await actions.react(writer);
+      }
       await settle(writers);
       await restoreFrom(world, backup);
       await Promise.all(people.map(({ device }) => device.reconnect()));

@@ -89,7 +89,8 @@ export function createChat(core: Pick<Core, Needs>, people: People, relations: R
   const outbound = new Outbound(core, relations, chats, readers, kinds, drafts, inbound);
   const resealing = new Resealing(core, relations, readers);
   new RepairAnswers(core, chats, groupStore, readers, resealing, channel, marks, repair);
-  new ChatRestore(core, { relations, chats, chains, requests, outbound, resealing });
+  const actions = new MessageActions(core, chats, outbound, new Removals(core, chats, channel));
+  new ChatRestore(core, { relations, chats, chains, requests, outbound, resealing, actions });
   const searchIndex = new SearchIndex(core, chats, kinds);
   const edits = new Edits(core, chats, arrivals, outbound);
   takeSignedDeletions(core, arrivals);
@@ -106,7 +107,7 @@ export function createChat(core: Pick<Core, Needs>, people: People, relations: R
     drafts,
     typing,
     outbound,
-    actions: new MessageActions(core, chats, outbound, new Removals(core, chats, channel)),
+    actions,
     edits,
     forwarding: new Forwarding(core, kinds, outbound, edits),
     pinned: new PinnedMessages(core, chats, arrivals, outbound),

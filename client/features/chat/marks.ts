@@ -57,6 +57,12 @@ export function withMark<Message extends Marked>(message: Message, mark: Mark): 
   return { ...stamped, annotations: withoutNulls({ ...message.annotations, [mark.name]: values }) };
 }
 
+/** The content of the entry that puts this mark on a message. The entry's class is the mark's type. */
+export function contentFor(key: string, mark: Mark) {
+  if (mark.type === 'pin') return { key, isPinned: mark.value };
+  return mark.type === 'reaction' ? { key, emoji: mark.value } : { key, type: mark.name, value: mark.value };
+}
+
 /** The last mark in each slot, also one that took an earlier one back. */
 export function marksOn({ stamps = {}, reactions, annotations, pinSeq }: Marked): Mark[] {
   return Object.entries(stamps).flatMap(([slot, stamp]): Mark | Mark[] => {

@@ -1,4 +1,5 @@
 import { chunk } from '@eme/protocol/core/collections';
+import { editContentSchema } from '@eme/protocol/features/chat/content';
 import { CONVERSATIONS_PER_LOOKUP, lookUpConversationsEndpoint } from '@eme/protocol/features/chat/conversations';
 import type { Core } from '../../core/core';
 import type { Transaction } from '../../core/store/transaction';
@@ -6,8 +7,11 @@ import { ifStillAllowed } from '../../core/sync/restore';
 import type { Relations } from '../people';
 import type { Chats } from './chats';
 import type { GroupChains } from './groups/group-chains';
+import { contentFor, marksOn } from './marks';
+import type { MessageActions } from './message-actions';
 import { otherMemberIds, peerIdOf, statusOf, type Chat } from './model';
 import type { Outbound } from './outbound';
+import { OwnChanges } from './own-changes';
 import type { Resealing } from './repair/resealing';
 import type { Requests } from './requests';
 
@@ -18,6 +22,7 @@ interface Parts {
   requests: Requests;
   outbound: Outbound;
   resealing: Resealing;
+  actions: MessageActions;
 }
 
 /** Gives a server that was restored from a backup what it has lost of this device's conversations. */
@@ -25,13 +30,19 @@ export class ChatRestore {
   private readonly enqueue;
 
   constructor(
-    private readonly core: Pick<Core, 'userId' | 'store' | 'api' | 'logs' | 'sync' | 'outbox'>,
+    private readonly core: Pick<Core, 'userId' | 'clock' | 'store' | 'api' | 'logs' | 'sync' | 'outbox'>,
     private readonly parts: Parts,
   ) {
     const { chats, chains, requests } = parts;
     this.enqueue = core.outbox.define<{ chatId: string; key: string }>(
       'resend',
       ({ payload }) => this.resend(payload.chatId, payload.key),
+      { untiring: true },
+    );
+    const ownChanges = new OwnChanges(core, chats.timelines);
+    const enqueueChanges = core.outbox.define<{ chatId: string; key: string; since: number }>(
+      'resend-changes',
+      ({ payload }) => this.resendChanges(payload.chatId, payload.key, payload.since),
       { untiring: true },
     );
     core.sync.onRestored(async (restoredTo) => {
@@ -49,6 +60,14 @@ export class ChatRestore {
           });
         }
       }
+      await core.store.transact(async (tx) => {
+        for (const { chatId, key } of await ownChanges.since(tx, restoredTo)) {
+          const id = `resend-changes/${key}`;
+          const waiting = core.outbox.items.get(id, tx)?.payload as { since: number } | undefined;
+          const since = Math.min(restoredTo, waiting?.since ?? Infinity);
+          enqueueChanges(tx, { id, queue: `resend/${chatId}`, payload: { chatId, key, since } });
+        }
+      });
     });
   }
 
@@ -80,19 +99,62 @@ export class ChatRestore {
 
   /** It goes under its old id, so a server or a device that still has it takes it for a repeat. */
   private async resend(chatId: string, key: string) {
-    const { store, logs, userId } = this.core;
-    const { chats, outbound, resealing } = this.parts;
-    const message = (await store.transact((tx) => chats.timelines.find(tx, chatId, key)))?.item;
-    if (message?.type !== 'message' || (await logs.isOnServer(chatId, message.resentSeq ?? message.seq))) return;
+    const { outbound, resealing } = this.parts;
+    const message = await outbound.itemOf(chatId, key);
+    if (message?.type !== 'message' || (await this.core.logs.isOnServer(chatId, message.resentSeq ?? message.seq)))
+      return;
+    const resend = await this.resendTo(chatId, message.addressed, (tx, chat, id) =>
+      resealing.allows(tx, chat, message, id),
+    );
+    if (resend) await ifStillAllowed(outbound.transmitMessage(chatId, message.id, message.received, resend));
+  }
+
+  /** Sends the user's last word on a message as new entries. The server refuses an edit or a deletion that comes too late. */
+  private async resendChanges(chatId: string, key: string, since: number) {
+    const { logs, userId } = this.core;
+    const { chats, outbound, resealing, actions } = this.parts;
+    const message = await outbound.itemOf(chatId, key);
+    const [target = '', senderId] = key.split(':');
+    if (message?.type === 'deleted' && senderId === userId) await actions.takeBack(chatId, target);
+    if (message?.type !== 'message') return;
+    const { editSeq = 0, editedAt = 0, expiresAt } = message;
+    const isLost = async (seq: number, at: number) => at >= since && !(await logs.isOnServer(chatId, seq));
+    const newHeader = () => ({ scope: chatId, id: chats.newId(), expiresAt });
+
+    const edit = senderId === userId && editContentSchema.safeParse(message.received).data;
+    if (edit && editSeq > 0 && (await isLost(editSeq, editedAt))) {
+      // The server takes an edit only of a message that it has.
+      await this.resend(chatId, key);
+      const resend = await this.resendTo(chatId, message.addressed, (tx, chat, id) =>
+        resealing.allows(tx, chat, message, id),
+      );
+      if (resend)
+        await ifStillAllowed(outbound.transmit({ ...newHeader(), class: 'edit', target }, edit, undefined, resend));
+    }
+    for (const mark of marksOn(message)) {
+      if (!mark.sent || !(await isLost(mark.seq, mark.sent.at))) continue;
+      const resend = await this.resendTo(chatId, mark.sent.addressed, (tx, chat, id) =>
+        resealing.allowsMark(tx, chat, mark, message, id),
+      );
+      const header = { ...newHeader(), class: mark.type };
+      if (resend) await ifStillAllowed(outbound.transmit(header, contentFor(key, mark), undefined, resend));
+    }
+  }
+
+  /** Undefined if nobody else may have it again. */
+  private async resendTo(
+    chatId: string,
+    firstAddressed: string | undefined,
+    allows: (tx: Transaction, chat: Chat, readerId: string) => Promise<boolean>,
+  ) {
+    const { store, userId } = this.core;
     const allowedIds = () =>
       store.transact(async (tx) => {
-        const chat = chats.table.get(chatId, tx) as Chat;
+        const chat = this.parts.chats.table.get(chatId, tx) as Chat;
         const ids: string[] = [];
-        for (const id of otherMemberIds(chat, userId)) if (await resealing.allows(tx, chat, message, id)) ids.push(id);
+        for (const id of otherMemberIds(chat, userId)) if (await allows(tx, chat, id)) ids.push(id);
         return ids;
       });
-    if ((await allowedIds()).length === 0) return;
-    const resend = { firstAddressed: message.addressed, allowedIds };
-    await ifStillAllowed(outbound.transmitMessage(chatId, message.id, message.received, resend));
+    return (await allowedIds()).length > 0 ? { firstAddressed, allowedIds } : undefined;
   }
 }

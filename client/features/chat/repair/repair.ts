@@ -217,20 +217,27 @@ export class Repair {
       });
       const asked = all.filter((wanted) => !waitsForSender.has(wanted));
       if (this.hasOtherDevices) await this.ask(chatId, userId, requestsFor(asked));
-      for (const [senderId, theirs] of groupBy(ofSenders, (wanted) => wanted.senderId))
+      // A large group can use up the rate of sending, so each sender who has been asked is recorded at once.
+      for (const [senderId, theirs] of groupBy(ofSenders, (wanted) => wanted.senderId)) {
         await this.ask(chatId, senderId, requestsFor(theirs));
-
-      await store.transact((tx) => {
-        for (const wanted of asked) {
-          const id = rowIdOf(wanted);
-          const hasHope =
-            (this.hasOtherDevices || ofSenders.includes(wanted)) && clock.now() - wanted.notedAt < REPAIR_WINDOW_MS;
-          if (this.wanted.get(id, tx) !== wanted) continue;
-          if (hasHope) this.wanted.patch(tx, id, { askedAt: clock.now() });
-          else this.wanted.remove(tx, id);
-        }
-      });
+        await this.noteAsked(theirs, true);
+      }
+      await this.noteAsked(asked, this.hasOtherDevices);
     }
+  }
+
+  /** A row that has changed since it was read is left as it is. */
+  private noteAsked(asked: Wanted[], canBeAnswered: boolean) {
+    const { store, clock } = this.core;
+    return store.transact((tx) => {
+      for (const wanted of asked) {
+        const id = rowIdOf(wanted);
+        if (this.wanted.get(id, tx) !== wanted) continue;
+        const hasHope = canBeAnswered && clock.now() - wanted.notedAt < REPAIR_WINDOW_MS;
+        if (hasHope) this.wanted.patch(tx, id, { askedAt: clock.now() });
+        else this.wanted.remove(tx, id);
+      }
+    });
   }
 
   private async askForProfiles() {
