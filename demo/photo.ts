@@ -14,7 +14,9 @@ const SUNSET = `<svg xmlns="http://www.w3.org/2000/svg" width="${WIDTH}" height=
   <path d="M0 520l220 10 170-40 210 60 200-30v80H0z" fill="#272450"/>
 </svg>`;
 
+export const drawSunset = () => sharp(Buffer.from(SUNSET)).jpeg({ quality: 88 }).toBuffer();
+
 export async function drawPhoto() {
-  const jpeg = new Uint8Array(await sharp(Buffer.from(SUNSET)).jpeg({ quality: 88 }).toBuffer());
+  const jpeg = new Uint8Array(await drawSunset());
   return { kind: 'photo', mime: 'image/jpeg', width: WIDTH, height: HEIGHT, source: sourceOfBytes(jpeg) } as const;
 }

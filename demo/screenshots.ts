@@ -5,6 +5,7 @@ import { chromiumOptions, ensureChromium } from '../scripts/chromium';
 import { buildWebIfStale, WEB_ROOT } from '../scripts/web-build';
 import { CAST } from './cast';
 import { addDemoFriends, throwawayDirectory } from './demo';
+import { drawSunset } from './photo';
 
 const SETTLE_MS = 700;
 
@@ -28,7 +29,7 @@ const type = (name: string, text: string) => page.getByRole('textbox', { name, e
 async function shoot(name: string) {
   await page.mouse.move(0, 0);
   await page.waitForTimeout(SETTLE_MS);
-  await page.screenshot({ path: `docs/pictures/${name}.png` });
+  await page.screenshot({ path: `docs/pictures/${name}.png`, scale: name === 'laptop' ? 'css' : 'device' });
 }
 
 // As in an installed app, which Chromium promises lasting storage.
@@ -72,6 +73,20 @@ await press('Close');
 await press(/^Otter \(demo\),/);
 await page.getByRole('log').getByText('Bring a towel').waitFor();
 await shoot('conversation');
+
+await page.emulateMedia({ colorScheme: 'light' });
+await page.setViewportSize({ width: 1440, height: 900 });
+await type('Message', 'Will do. How do I react to a message?');
+await press('Send');
+await page.getByRole('log').getByText('Hold a message').click({ button: 'right' });
+await page.getByRole('dialog').getByText('👍').click();
+await press('Attach');
+const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press(/^Photo/)]);
+await chooser.setFiles({ name: 'sunset.jpg', mimeType: 'image/jpeg', buffer: await drawSunset() });
+await type('Message', 'The view from last time. Can anyone else see this?');
+await press('Send');
+await page.getByRole('log').getByText('All of this is').waitFor();
+await shoot('laptop');
 
 await browser.close();
 await stopFriends();
