@@ -12,7 +12,7 @@ import { useSession } from '@/core/session';
 import { useSortedPeople } from '@/features/people';
 import { AUDIENCE_ICONS, useAudienceNames } from '../hooks/use-audience-names';
 import { useBlurbs } from '../hooks/use-blurbs';
-import { useBlurbTexts } from '../texts';
+import { useAudienceTexts } from '../audience-texts';
 import { Chip, Chips } from './Chip';
 import { FriendChecklist } from './FriendChecklist';
 import { ListForm } from './ListSheet';
@@ -22,7 +22,7 @@ const GROUPS_AT_FIRST = 3;
 const isSame = (a: AudienceName, b: AudienceName) => a.kind === b.kind && a.id === b.id;
 
 function GroupReaders({ userIds }: { userIds: string[] }) {
-  const t = useBlurbTexts();
+  const t = useAudienceTexts();
   const names = useSortedPeople(userIds).map(({ displayName }) => displayName);
   return <Paragraph text={t('groupReaders', { names: names.join(', ') })} />;
 }
@@ -37,7 +37,7 @@ interface Props {
 
 /** Nothing changes until Done, and Done applies it. */
 export function AudienceStep({ start = { kind: 'only', ids: [] }, blurbId, onDone }: Props) {
-  const t = useBlurbTexts();
+  const t = useAudienceTexts();
   const common = useCommonTexts();
   const nameOf = useAudienceNames();
   const { audiences } = useSession().blurbs;

@@ -15,17 +15,18 @@ import { PersonRow } from '@/features/people';
 import { AUDIENCE_ICONS, useAudienceNames } from '../hooks/use-audience-names';
 import { useBlurbs } from '../hooks/use-blurbs';
 import { openSheet } from '../open-sheet';
+import { useAudienceTexts } from '../audience-texts';
 import { useBlurbTexts } from '../texts';
 
 function ListRow({ kind, id }: AudienceName) {
-  const t = useBlurbTexts();
+  const audienceTexts = useAudienceTexts();
   const nameOf = useAudienceNames();
   const count = useBlurbs(({ audiences }) => audiences.readersOf(audiences.named({ kind, id })).length);
   return (
     <OptionRow
       icon={AUDIENCE_ICONS[kind]}
       label={nameOf({ kind, id })}
-      hint={t('people', { count })}
+      hint={audienceTexts('people', { count })}
       trailing={<Icon of={ChevronRight} color="quiet" />}
       onPress={() => openSheet({ type: 'list', listId: id ?? kind })}
     />
@@ -34,6 +35,7 @@ function ListRow({ kind, id }: AudienceName) {
 
 export function BlurbSettings() {
   const t = useBlurbTexts();
+  const audienceTexts = useAudienceTexts();
   const { settings, lifetime, blurbs } = useSession();
   const mutedIds = useBlurbs(({ feed }) => feed.mutedIds());
   const lists = useBlurbs(({ lists }) => lists.named());
@@ -57,7 +59,7 @@ export function BlurbSettings() {
       {lists.map(({ id }) => (
         <ListRow key={id} kind="list" id={id} />
       ))}
-      <OptionRow icon={Plus} label={t('newList')} onPress={() => openSheet({ type: 'list' })} />
+      <OptionRow icon={Plus} label={audienceTexts('newList')} onPress={() => openSheet({ type: 'list' })} />
       {mutedIds.map((userId) => (
         <PersonRow
           key={userId}

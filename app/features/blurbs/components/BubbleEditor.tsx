@@ -10,7 +10,7 @@ import { directionOf } from '@/core/i18n/direction';
 import { directionProps } from '@/core/i18n/direction-props';
 import { useSession } from '@/core/session';
 import type { BlurbWriter } from '../hooks/use-blurb-writer';
-import { useBlurbTexts } from '../texts';
+import { useBlurbWritingTexts } from '../writing-texts';
 import { SHEET_AVATAR, Stage } from './BlurbFigure';
 import { BlurbPicture, sizeOfPicture } from './BlurbPicture';
 import { ColorChoices } from './ColorChoices';
@@ -22,7 +22,7 @@ import { INKS, SpeechBubble } from './SpeechBubble';
 const FOCUS_DELAY_MS = 380;
 
 function Counter({ writer, isNaming }: { writer: BlurbWriter; isNaming: boolean }) {
-  const t = useBlurbTexts();
+  const t = useBlurbWritingTexts();
   const { left, isRefused, hasTooManyMentions, mentionCount } = writer;
   const isFull = hasTooManyMentions || (isNaming && mentionCount >= MAX_MENTIONS);
   const text = isFull
@@ -45,7 +45,7 @@ function Counter({ writer, isNaming }: { writer: BlurbWriter; isNaming: boolean 
 
 /** The bubble is the field, so what is typed is what friends will see. */
 export function BubbleEditor({ writer }: { writer: BlurbWriter }) {
-  const t = useBlurbTexts();
+  const t = useBlurbWritingTexts();
   const { colors } = useUnistyles().theme;
   const { userId } = useSession();
   const { draft, change, isRefused, audience, readerIds, mentionCount } = writer;

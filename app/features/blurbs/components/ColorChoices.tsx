@@ -4,11 +4,11 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Icon } from '@/components/Icon';
 import { Touchable } from '@/components/Touchable';
-import { useBlurbTexts } from '../texts';
+import { useBlurbWritingTexts } from '../writing-texts';
 import { INKS } from './SpeechBubble';
 
 export function ColorChoices({ chosen, onChoose }: { chosen: BlurbColor; onChoose: (color: BlurbColor) => void }) {
-  const t = useBlurbTexts();
+  const t = useBlurbWritingTexts();
   return (
     <View role="radiogroup" aria-label={t('color')} style={styles.row}>
       {BLURB_COLORS.map((color) => (

@@ -16,6 +16,7 @@ import { useState } from 'react';
 import type { BlurbWriter } from '../hooks/use-blurb-writer';
 import { useMoodOf } from '../hooks/use-blurbs';
 import { useBlurbTexts } from '../texts';
+import { useBlurbWritingTexts } from '../writing-texts';
 
 function Extra({
   icon,
@@ -41,7 +42,8 @@ export function ExtrasRow({
   writer: BlurbWriter;
   onStep: (step: 'picture' | 'life' | 'mood') => void;
 }) {
-  const t = useBlurbTexts();
+  const t = useBlurbWritingTexts();
+  const blurbTexts = useBlurbTexts();
   const mood = useMoodOf(useSession().userId);
   const { draft, change, isEdit, isAnswered } = writer;
   const { plan, poll, picture, life = 'day' } = draft;
@@ -61,7 +63,7 @@ export function ExtrasRow({
             role="checkbox"
             aria-checked={!!plan}
             icon={Hand}
-            label={t('whosIn')}
+            label={blurbTexts('whosIn')}
             isOn={!!plan}
             onPress={() => toggle('plan')}
           />
@@ -69,13 +71,13 @@ export function ExtrasRow({
             role="checkbox"
             aria-checked={!!poll}
             icon={ChartBar}
-            label={t('poll')}
+            label={blurbTexts('poll')}
             isOn={!!poll}
             onPress={() => toggle('poll')}
           />
         </>
       )}
-      <Extra icon={ImageIcon} label={t('picture')} isOn={!!picture} onPress={() => onStep('picture')} />
+      <Extra icon={ImageIcon} label={blurbTexts('picture')} isOn={!!picture} onPress={() => onStep('picture')} />
       {!isEdit && (
         <Extra
           aria-label={`${t('life')}, ${t(life)}`}
@@ -85,7 +87,7 @@ export function ExtrasRow({
           onPress={() => onStep('life')}
         />
       )}
-      <Extra icon={Smile} label={t('mood')} isOn={!!mood} onPress={() => onStep('mood')} />
+      <Extra icon={Smile} label={blurbTexts('mood')} isOn={!!mood} onPress={() => onStep('mood')} />
     </View>
   );
 }

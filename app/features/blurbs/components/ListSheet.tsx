@@ -8,11 +8,12 @@ import { runAction, showProblem } from '@/components/toasts';
 import { useSession } from '@/core/session';
 import { closeSheet } from '../open-sheet';
 import { useBlurbTexts } from '../texts';
+import { useAudienceTexts } from '../audience-texts';
 import { FriendChecklist } from './FriendChecklist';
 
 /** Makes a named list, or changes one. Close friends is a list too, whose name is fixed. */
 export function ListForm({ listId, onDone }: { listId?: string; onDone: (savedId?: string) => void }) {
-  const t = useBlurbTexts();
+  const t = useAudienceTexts();
   const { lists, audiences } = useSession().blurbs;
   const isNamed = listId !== 'close';
   const audienceOf = (id: string) => (isNamed ? ({ kind: 'list', id } as const) : ({ kind: 'close' } as const));
@@ -67,9 +68,10 @@ export function ListForm({ listId, onDone }: { listId?: string; onDone: (savedId
 }
 
 export function ListSheet({ listId }: { listId?: string }) {
-  const t = useBlurbTexts();
+  const t = useAudienceTexts();
+  const blurbTexts = useBlurbTexts();
   return (
-    <Sheet title={t(listId === 'close' ? 'close' : listId ? 'editList' : 'newList')} onClose={closeSheet}>
+    <Sheet title={listId === 'close' ? blurbTexts('close') : t(listId ? 'editList' : 'newList')} onClose={closeSheet}>
       <ListForm listId={listId} onDone={closeSheet} />
     </Sheet>
   );

@@ -2,7 +2,7 @@ import type { Person } from '@eme/protocol/features/people/profile';
 import { ScrollView, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { matchesPerson, PersonChip, useSortedPeople } from '@/features/people';
-import { useBlurbTexts } from '../texts';
+import { useBlurbWritingTexts } from '../writing-texts';
 
 const MAX_CHOICES = 8;
 
@@ -18,7 +18,7 @@ export function useMentionChoices(text: string, caret: number, readerIds: string
 }
 
 export function MentionChoices({ people, onChoose }: { people: Person[]; onChoose: (person: Person) => void }) {
-  const t = useBlurbTexts();
+  const t = useBlurbWritingTexts();
   return (
     <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="always">
       <View style={styles.chips}>

@@ -17,13 +17,15 @@ import { moodLineOf, useBlurbs } from '../hooks/use-blurbs';
 import { usePlanWords } from '../hooks/use-plan-words';
 import { closeSheet } from '../open-sheet';
 import { useBlurbTexts } from '../texts';
+import { useBlurbWritingTexts } from '../writing-texts';
 import { Chip, Chips } from './Chip';
 
 const MOODS = ['😊', '😴', '🥳', '🤒', '☕', '🎧', '🏃'];
 
 /** With `onBack` it is a step of the writing sheet. */
 export function MoodSheet({ onBack, onClose = closeSheet }: { onBack?: () => void; onClose?: () => void }) {
-  const t = useBlurbTexts();
+  const t = useBlurbWritingTexts();
+  const blurbTexts = useBlurbTexts();
   const words = usePlanWords();
   const own = useSession().blurbs.mood;
   const { current, isWaiting } = useBlurbs(() => ({ current: own.current, isWaiting: own.isWaiting }));
@@ -44,8 +46,8 @@ export function MoodSheet({ onBack, onClose = closeSheet }: { onBack?: () => voi
   const lives = [undefined, ...(current?.until ? [current.until] : []), ...MOOD_LIVES];
   const labelOf = (each?: Life | number) => (typeof each === 'number' ? words.when(each) : t(each ?? 'untilChanged'));
   return (
-    <Sheet title={t('mood')} onClose={onClose} onBack={onBack}>
-      {isWaiting && <NoticeStrip icon={Clock} text={t('moodWaiting')} />}
+    <Sheet title={blurbTexts('mood')} onClose={onClose} onBack={onBack}>
+      {isWaiting && <NoticeStrip icon={Clock} text={blurbTexts('moodWaiting')} />}
       <Gutter>
         <QuickEmoji choices={MOODS} chosen={mood.emoji} onPick={pick} onMore={() => setChoosing(true)} />
         <TextField

@@ -23,6 +23,7 @@ import { useNow } from '@/core/use-now';
 import { AUDIENCE_ICONS, useAudienceLine, useAudienceNames } from '../hooks/use-audience-names';
 import { useBlurbTimes, useCircles } from '../hooks/use-blurbs';
 import { closeSheet, openSheet } from '../open-sheet';
+import { useAudienceTexts } from '../audience-texts';
 import { useBlurbTexts } from '../texts';
 import { AnswerList } from './AnswerList';
 import { AudienceStep } from './AudienceStep';
@@ -46,6 +47,7 @@ function Status({ circle: { slot, pending } }: { circle: Circle }) {
 
 function Actions({ circle, onAudience }: { circle: Circle; onAudience: () => void }) {
   const t = useBlurbTexts();
+  const audienceTexts = useAudienceTexts();
   const { own } = useSession().blurbs;
   const { blurbId, audience, pending } = circle;
   const audienceLine = useAudienceLine(audience);
@@ -74,7 +76,7 @@ function Actions({ circle, onAudience }: { circle: Circle; onAudience: () => voi
         <>
           <OptionRow
             icon={AUDIENCE_ICONS[audience?.kind ?? 'only']}
-            label={t('audience')}
+            label={audienceTexts('audience')}
             hint={audienceLine}
             trailing={<Icon of={ChevronRight} color="quiet" />}
             onPress={onAudience}
@@ -89,6 +91,7 @@ function Actions({ circle, onAudience }: { circle: Circle; onAudience: () => voi
 /** The user's live blurbs, one at a time: the answers to it, and the ways to change it. */
 export function OwnSheet({ blurbId }: { blurbId?: string }) {
   const t = useBlurbTexts();
+  const audienceTexts = useAudienceTexts();
   const { own } = useSession().blurbs;
   const nameOf = useAudienceNames();
   const timesOf = useBlurbTimes();
@@ -103,7 +106,7 @@ export function OwnSheet({ blurbId }: { blurbId?: string }) {
   const back = () => setChangingId(undefined);
   if (changingId === circle.blurbId) {
     return (
-      <Sheet title={t('audience')} onClose={closeSheet} onBack={back}>
+      <Sheet title={audienceTexts('audience')} onClose={closeSheet} onBack={back}>
         <AudienceStep
           start={circle.audience}
           blurbId={changingId}
@@ -127,7 +130,7 @@ export function OwnSheet({ blurbId }: { blurbId?: string }) {
               <Chip
                 key={each.blurbId}
                 icon={AUDIENCE_ICONS[each.audience?.kind ?? 'only']}
-                label={each.audience ? nameOf(each.audience) : t('onlySome')}
+                label={each.audience ? nameOf(each.audience) : audienceTexts('onlySome')}
                 chosen={each === circle}
                 onPress={() => openSheet({ type: 'own', blurbId: each.blurbId })}
               />

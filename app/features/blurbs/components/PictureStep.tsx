@@ -11,10 +11,12 @@ import { runAction, showProblem } from '@/components/toasts';
 import { files } from '@/core/platform/files';
 import { useSession } from '@/core/session';
 import { GalleryPanel, prepareAttachment } from '@/features/media';
+import { useBlurbWritingTexts } from '../writing-texts';
 import { useBlurbTexts } from '../texts';
 
 export function PictureStep({ onDone }: { onDone: (picture: LocalPicture) => void }) {
   const t = useBlurbTexts();
+  const writingTexts = useBlurbWritingTexts();
   const { pictures } = useSession().blurbs;
   const [gallery, setGallery] = useState<'sticker' | 'gif'>();
   const add = (attachment: Attachment) => runAction(() => pictures.add(attachment), onDone);
@@ -34,7 +36,7 @@ export function PictureStep({ onDone }: { onDone: (picture: LocalPicture) => voi
       <OptionRow icon={ImageIcon} label={t('photo')} onPress={pickPhoto} />
       <OptionRow icon={Sticker} label={t('sticker')} onPress={() => setGallery('sticker')} />
       <OptionRow icon={ImagePlay} label={t('gif')} onPress={() => setGallery('gif')} />
-      <Paragraph text={t('pictureHint')} />
+      <Paragraph text={writingTexts('pictureHint')} />
     </>
   );
 }

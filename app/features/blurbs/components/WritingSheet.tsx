@@ -28,7 +28,9 @@ import { useBlurbWriter, type BlurbWriter } from '../hooks/use-blurb-writer';
 import { usePlanWords } from '../hooks/use-plan-words';
 import { closeSheet } from '../open-sheet';
 import { lineOf } from '../shown-words';
+import { useAudienceTexts } from '../audience-texts';
 import { useBlurbTexts } from '../texts';
+import { useBlurbWritingTexts } from '../writing-texts';
 import { AudienceStep } from './AudienceStep';
 import { BubbleEditor } from './BubbleEditor';
 import { ExtrasRow } from './ExtrasRow';
@@ -39,7 +41,7 @@ import { PlanRows, TimeStep } from './plan-editor';
 type Step = 'audience' | 'mood' | 'picture' | 'life' | 'when';
 
 function SetAsideDrafts({ writer }: { writer: BlurbWriter }) {
-  const t = useBlurbTexts();
+  const t = useBlurbWritingTexts();
   const { drafts } = useSession().blurbs;
   return [...useStore(drafts.setAside.rows)].map(([id, draft]) => (
     <View key={id} style={styles.draft}>
@@ -57,7 +59,9 @@ function SetAsideDrafts({ writer }: { writer: BlurbWriter }) {
 }
 
 function WritingForm({ writer, onStep }: { writer: BlurbWriter; onStep: (step: Step) => void }) {
-  const t = useBlurbTexts();
+  const t = useBlurbWritingTexts();
+  const audienceTexts = useAudienceTexts();
+  const blurbTexts = useBlurbTexts();
   const errorText = useErrorTexts();
   const { draft, change, audience, isEdit, hasEnded, hasFriends, replaces, hides, earlyEnd } = writer;
   const words = usePlanWords();
@@ -84,7 +88,7 @@ function WritingForm({ writer, onStep }: { writer: BlurbWriter; onStep: (step: S
           onChooseTime={() => onStep('when')}
         />
       )}
-      {earlyEnd && <NoticeStrip icon={Timer} text={t('endsBeforePlan', { when: words.endsWhen(earlyEnd) })} />}
+      {earlyEnd && <NoticeStrip icon={Timer} text={blurbTexts('endsBeforePlan', { when: words.endsWhen(earlyEnd) })} />}
       {poll && (
         <Gutter>
           {writer.isAnswered ? (
@@ -102,7 +106,7 @@ function WritingForm({ writer, onStep }: { writer: BlurbWriter; onStep: (step: S
       {hasFriends && !isEdit && (
         <OptionRow
           icon={AUDIENCE_ICONS[audience.kind]}
-          label={t('audience')}
+          label={audienceTexts('audience')}
           hint={audienceLine}
           trailing={<Icon of={ChevronRight} color="quiet" />}
           onPress={() => onStep('audience')}
@@ -137,7 +141,7 @@ function WritingStep({
   writer: BlurbWriter;
   onDone: () => void;
 }) {
-  const t = useBlurbTexts();
+  const t = useBlurbWritingTexts();
   const { draft, audience } = writer;
   function finish(part: Partial<BlurbDraft>) {
     writer.change(part);
@@ -172,12 +176,20 @@ function WritingStep({
 }
 
 export function WritingSheet({ blurbId }: { blurbId?: string }) {
-  const t = useBlurbTexts();
+  const t = useBlurbWritingTexts();
+  const audienceTexts = useAudienceTexts();
+  const blurbTexts = useBlurbTexts();
   const writer = useBlurbWriter(blurbId);
   const [step, setStep] = useState<Step>();
   // A sheet that was dragged shut has to be drawn anew if the user then chooses to go on.
   const [openings, setOpenings] = useState(0);
   const back = () => setStep(undefined);
+  const stepTitles = {
+    audience: audienceTexts('audience'),
+    picture: blurbTexts('picture'),
+    life: t('life'),
+    when: t('when'),
+  };
 
   async function close() {
     const question = {
@@ -194,7 +206,7 @@ export function WritingSheet({ blurbId }: { blurbId?: string }) {
   return (
     <Sheet
       key={openings}
-      title={t(step ?? (writer.isEdit ? 'editBlurb' : 'newBlurb'))}
+      title={step ? stepTitles[step] : writer.isEdit ? t('editBlurb') : blurbTexts('newBlurb')}
       onClose={() => void close()}
       onBack={step && back}
     >

@@ -21,7 +21,7 @@ import { useCommonTexts } from '@/core/i18n/common-texts';
 import { useDates } from '@/core/i18n/use-dates';
 import { useNow } from '@/core/use-now';
 import { usePlanWords } from '../hooks/use-plan-words';
-import { useBlurbTexts } from '../texts';
+import { useBlurbWritingTexts } from '../writing-texts';
 import { Chip, Chips } from './Chip';
 
 interface RowsProps {
@@ -32,7 +32,7 @@ interface RowsProps {
 }
 
 export function PlanRows({ plan, hasTimePassed, onChange, onChooseTime }: RowsProps) {
-  const t = useBlurbTexts();
+  const t = useBlurbWritingTexts();
   const words = usePlanWords();
   const { startsAt, places = 0 } = plan;
   const setPlaces = (count: number) => onChange({ ...plan, places: count || undefined });
@@ -83,7 +83,7 @@ function timeOn(day: number, typed: string) {
 }
 
 export function TimeStep({ startsAt, onDone }: { startsAt?: number; onDone: (startsAt?: number) => void }) {
-  const t = useBlurbTexts();
+  const t = useBlurbWritingTexts();
   const common = useCommonTexts();
   const words = usePlanWords();
   const dates = useDates();

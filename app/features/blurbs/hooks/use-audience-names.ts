@@ -9,6 +9,7 @@ import { useSession } from '@/core/session';
 import { titleOf } from '@/features/chat';
 import { shortNameOf } from '../shown-words';
 import { useBlurbTexts } from '../texts';
+import { useAudienceTexts } from '../audience-texts';
 import { useBlurbs } from './use-blurbs';
 
 export const AUDIENCE_ICONS = {
@@ -24,7 +25,8 @@ const NAMES_SHOWN = 2;
 
 /** With its people, an audience that was picked by hand is named after them: "Only Cy". */
 export function useAudienceNames() {
-  const t = useBlurbTexts();
+  const t = useAudienceTexts();
+  const blurbTexts = useBlurbTexts();
   const session = useSession();
   const { blurbs, chat, people } = session;
   const lists = useBlurbs(({ lists }) => lists.named());
@@ -35,7 +37,8 @@ export function useAudienceNames() {
       const group = chat.chats.table.get(id);
       return group ? titleOf(session, group) : t('formerGroup');
     }
-    if (kind === 'all' || kind === 'close' || !('ids' in audience)) return t(kind);
+    if (kind === 'close') return blurbTexts(kind);
+    if (kind === 'all' || !('ids' in audience)) return t(kind);
     const ticked = blurbs.audiences.tickedIn(audience);
     if (ticked.length === 0 || ticked.length > NAMES_SHOWN) return t(`${kind}Some`);
     const names = ticked.map((userId) => shortNameOf(people.profiles.get(userId)?.displayName ?? '')).join(', ');
@@ -45,7 +48,7 @@ export function useAudienceNames() {
 
 /** Such as "Close friends · 3 people". */
 export function useAudienceLine(audience: Audience | undefined) {
-  const t = useBlurbTexts();
+  const t = useAudienceTexts();
   const nameOf = useAudienceNames();
   const readerIds = useBlurbs(({ audiences }) => audience && audiences.readersOf(audience));
   if (!audience || !readerIds) return t('chooseSomeone');
