@@ -17,12 +17,7 @@ import { signedOutFeatures } from '@/features/signed-out';
 import { fetchAhead, loadSignedIn } from './load-signed-in';
 
 provideSignedInPart(loadSignedIn);
-
-async function start() {
-  await launched();
-  fetchAhead();
-  host.finishLaunch();
-}
+fetchAhead();
 
 function SafeWindow({ children }: { children: ReactNode }) {
   return (
@@ -33,7 +28,7 @@ function SafeWindow({ children }: { children: ReactNode }) {
 }
 
 export function App() {
-  useEffect(() => void start(), []);
+  useEffect(() => void launched().then(() => host.finishLaunch()), []);
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>

@@ -4,7 +4,7 @@ declare function __prefetchImport(path: string): void;
 // One script, since Metro moves whatever two lazy scripts share into the first load.
 export const loadSignedIn = () => import('./signed-in');
 
-/** For when the sign-in screen is up, so that the script arrives while the user types. */
+/** The first script has arrived by now, so this one has the line to itself while the user types. */
 export function fetchAhead() {
   __prefetchImport('./signed-in');
 }
