@@ -177,6 +177,22 @@ describe('devices', () => {
     await blurbFrom(bo, ada, 'back');
   });
 
+  test('a blurb and a mood that only a lost phone had end when it is removed', async () => {
+    const { world, ada, bo } = await twoFriends();
+    const [words, lostId] = [await ada.makePhrase(), ada.core.deviceId];
+    await ada.post('from the lost phone');
+    unwrap(await ada.blurbs.mood.set({ emoji: '🎧', label: 'Focus' }));
+    const seenByBo = () => [bo.blurbText(ada), bo.blurbs.feed.moodOf(ada.id)?.label];
+    await eventually(seenByBo).toEqual(['from the lost phone', 'Focus']);
+    await ada.kill();
+
+    const found = await world.recoveredDevice(ada, words);
+    await bo.reconnect();
+    expect(seenByBo()).toEqual(['from the lost phone', 'Focus']);
+    unwrap(await found.session.trust.devices.remove(lostId));
+    await eventually(seenByBo).toEqual([undefined, undefined]);
+  });
+
   test('a blurb that a removed device sealed is sealed again, so that a reader who was away still gets it', async () => {
     const { world, ada, bo } = await twoFriends();
     const tablet = await world.approvedDevice(ada);

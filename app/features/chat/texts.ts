@@ -40,7 +40,7 @@ export const useChatTexts = defineTexts('chat', {
     failed: 'Not sent',
     behindFailed: 'Waiting for the message above that was not sent.',
     skippedSome:
-      'One or more devices in this chat did not get this, because they are not approved or failed a security check.',
+      'Not every device in this chat got this. Someone may have a new safety number, or be waiting to be let back in.',
     'earlier-history': 'Earlier messages were sent before this device was added, so they are not here.',
     'device-added': '{{name}} added a device',
     'identity-changed': 'Your safety number with {{name}} has changed',
@@ -48,7 +48,8 @@ export const useChatTexts = defineTexts('chat', {
     unlisted: 'The sender’s app says that it wrote this before this device was approved.',
     dormant: 'The sender’s app says that it wrote this while this device was away.',
     bad_key: 'The sender’s app says that this device failed its check, so it got no message.',
-    unapproved: 'You missed a message here. The sender’s app says that it had not accepted this device as yours.',
+    unapproved:
+      'You missed a message here. The sender’s app says that it could not yet tell that this is you, as happens after starting over.',
     forged: 'A message was set aside, because it could not be shown to be genuine.',
     earlier: 'Something that was sent before this device was added is missing here.',
     key_destroyed: 'A message could not be opened, because its key has been destroyed.',
@@ -145,7 +146,7 @@ export const useChatTexts = defineTexts('chat', {
     failed: 'Ikke sendt',
     behindFailed: 'Venter på meldingen over som ikke ble sendt.',
     skippedSome:
-      'Én eller flere enheter i samtalen fikk ikke denne, fordi de ikke er godkjent eller ikke besto en sikkerhetskontroll.',
+      'Ikke alle enhetene i samtalen fikk denne. Noen kan ha fått nytt sikkerhetsnummer, eller vente på å bli sluppet inn igjen.',
     'earlier-history': 'Tidligere meldinger ble sendt før denne enheten ble lagt til, så de er ikke her.',
     'device-added': '{{name}} la til en enhet',
     'identity-changed': 'Sikkerhetsnummeret ditt med {{name}} er endret',
@@ -153,7 +154,8 @@ export const useChatTexts = defineTexts('chat', {
     unlisted: 'Avsenderens app sier at dette ble skrevet før denne enheten ble godkjent.',
     dormant: 'Avsenderens app sier at dette ble skrevet mens denne enheten var borte.',
     bad_key: 'Avsenderens app sier at denne enheten ikke besto kontrollen, så den fikk ingen melding.',
-    unapproved: 'Her mangler en melding. Avsenderens app sier at den ikke hadde godtatt denne enheten som din.',
+    unapproved:
+      'Her mangler en melding. Avsenderens app sier at den ennå ikke kunne vite at dette er deg, slik det er når du har startet på nytt.',
     forged: 'En melding ble lagt til side, fordi den ikke kunne bekreftes som ekte.',
     earlier: 'Her mangler noe som ble sendt før denne enheten ble lagt til.',
     key_destroyed: 'En melding kunne ikke åpnes, fordi nøkkelen er destruert.',

@@ -14,6 +14,7 @@ import { currentDevices } from '../../core/devices/queries';
 import { withdrawState } from '../../core/state/write';
 import { contactsOf } from '../people/relations';
 import { copiesRules } from './copies';
+import { endOrphans } from './orphans';
 import { blurbRulesFor, liveStatesOf, moodRules, responseRules, seenRulesFor } from './rules';
 
 async function coverageOf(db: Database, ownerId: string, slot: string) {
@@ -46,6 +47,7 @@ export const blurbsFeature: ServerFeature = {
     stateRules.set(SEEN_CLASS, seenRulesFor(context)).set(COPIES_CLASS, copiesRules);
     router.on(coverageEndpoint, ({ slot }, { userId }) => coverageOf(context.db, userId, slot));
 
+    context.hooks.devicesChanged.add((work, userId) => endOrphans(context, work, userId));
     context.hooks.contactEnded.add(async (work, a, b) => {
       for (const [ownerId, fromUserId] of [
         [a, b],
