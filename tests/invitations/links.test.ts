@@ -112,6 +112,15 @@ describe("a group's link", () => {
     expect([await dina.texts(groupId), pendingOn(dina)]).toEqual([['found you'], []]);
   });
 
+  test('asks first again once someone is removed, so that they cannot walk back in', async () => {
+    const { ada, cy, groupId, url, admissions, change } = await withLink(false);
+    unwrap(await change(ada, { type: 'remove', userId: cy.id }));
+    await until(() => !cy.chat(groupId).memberIds.includes(cy.id));
+    unwrap(await follow(cy, url));
+    await eventually(() => admissions.waitingIn(groupId)).toMatchObject([{ userId: cy.id }]);
+    expect(ada.chat(groupId).memberIds).not.toContain(cy.id);
+  });
+
   test('that asks first waits for the admin, who can say no and then yes', async () => {
     const { ada, dina, groupId, url, admissions } = await withLink(true);
     for (const isWelcome of [false, true]) {

@@ -21,7 +21,13 @@ export class OwnLinks {
     private readonly core: Pick<Core, 'userId' | 'platform' | 'clock' | 'api' | 'settings' | 'deviceLists'>,
     private readonly people: People,
     private readonly chat: Pick<ChatFeature, 'chats' | 'groups'>,
-  ) {}
+  ) {
+    // Whoever was removed may have the link.
+    chat.groups.store.removed.listen((tx, groupId) => {
+      const link = core.settings.get(groupLinkKeyOf(groupId), tx);
+      if (link?.asksFirst === false) core.settings.edit(tx, groupLinkKeyOf(groupId), { ...link, asksFirst: true });
+    });
+  }
 
   profileUrl() {
     return urlOf(this.core.api.serverUrl, { kind: 'profile', ...this.profile });

@@ -45,6 +45,8 @@ export class GroupStore {
   readonly profiles: Table<{ hash: string; profile: GroupProfile }>;
   /** After a commit: a group whose revision, members or profile changed. */
   readonly changed = new Signal<[groupId: string]>();
+  /** In the transaction that takes a revision by which someone has put another out of the group. */
+  readonly removed = new Signal<[tx: Transaction, groupId: string]>();
   /** A revision names nobody's identity for someone who had no device list. It never stands for these people. */
   private readonly changedIdentities: Table<true>;
 
@@ -106,6 +108,9 @@ export class GroupStore {
     const isSharedHead = shared?.hash === before?.hash || shared?.hash === forkHash;
     if (group.hasBeenMember && (!shared || n > shared.n || isSharedHead))
       settings.edit(tx, groupHeadKeyOf(groupId), { n, hash, unconfirmedIds, unconfirmedAdminIds, hasUnprovenOrder });
+    const isPutOut = (member: Member) =>
+      member.userId !== group.revision.signer.userId && !memberIn(group.revision, member.userId);
+    if (before?.revision.members.some(isPutOut)) this.removed.emit(tx, groupId);
     tx.afterCommit(() => this.changed.emit(groupId));
   }
 
