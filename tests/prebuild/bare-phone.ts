@@ -93,6 +93,7 @@ export async function startBarePhone(disk: ReturnType<typeof newDisk>, faults: u
   const load = (path: string) => app.__r(idOf(new RegExp(`^${path}$`)));
   load('/app/core/configure-zod.ts');
   load('/app/core/i18n/common-texts.ts');
+  load('/app/core/signed-in-part.ts').provideSignedInPart(async () => load('/client/session.ts'));
   const { client, launched } = load('/app/core/client.ts');
   await launched();
   return {

@@ -18,6 +18,7 @@ import { useIsOpen } from '@/core/navigation/navigator';
 import { useSession, useTableRow } from '@/core/session';
 import { useNameOf } from '@/features/people';
 import { useChat, useChatMarks, useChatTitle } from '../hooks/use-chats';
+import { useIsBeingDeleted } from '../hooks/use-deleting';
 import { useItemText } from '../hooks/use-item-text';
 import { useTypingText } from '../hooks/use-typing-text';
 import { useListTexts } from '../list-texts';
@@ -39,7 +40,10 @@ function useSnippet(chat: Chat) {
   const senderName = useNameOf(latestSenderId);
   const latestText = useItemText(latest);
   const isDeleting = useStore(outbox.items.rows, () => latest && outbox.queued(deletionQueueOf(latest.key)).length > 0);
+  const listTexts = useListTexts();
+  const isBeingDeleted = useIsBeingDeleted(id);
   const brief = (text: string) => toOneLine(firstCharacters(text, SNIPPET_CHARACTERS));
+  if (isBeingDeleted) return listTexts('deletingChat');
   if (typing) return typing;
   if (draft && chat.unread === 0) return t('draft', { text: brief(draft) });
   if (!unsent && isDeleting) return t('deleting');

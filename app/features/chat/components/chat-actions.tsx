@@ -18,6 +18,7 @@ import { runAction } from '@/components/toasts';
 import { useDates } from '@/core/i18n/use-dates';
 import { useSession } from '@/core/session';
 import { useChat, useChatMarks, useChatTitle } from '../hooks/use-chats';
+import { deleteChat } from '../hooks/use-deleting';
 import { useListTexts } from '../list-texts';
 import { closeChat } from '../open-chat';
 import { useChatTexts } from '../texts';
@@ -79,7 +80,7 @@ export function DeleteChatRow({ chat, before }: { chat: Chat; before?: () => voi
     if (!(await askToConfirm({ title: t('deleteTitle'), message, action, danger: true }))) return;
     closeChat(chat.id);
     // Once its composer has gone, which would otherwise save the draft again.
-    afterModals(() => runAction(() => session.chat.deletion.delete(chat.id)));
+    afterModals(() => runAction(() => deleteChat(session, chat.id)));
   }
 
   return <OptionRow danger icon={Trash} label={t('deleteChat')} onPress={ask} />;
