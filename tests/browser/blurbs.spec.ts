@@ -422,7 +422,8 @@ test('the strip keeps its height, tiles stay put under a finger, and an offline 
   await others[0].say(others[0].chatIdWith(ada), 'after the blurb');
   await expect(a.button('Cy Dahl')).toContainText('after the blurb');
   expect((await tile(a, 'Bo Berg').boundingBox()).x).toBe(x);
-  await devTools.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  // Lifting the finger would tap the message's toast, which has come up under it.
+  await devTools.send('Input.dispatchTouchEvent', { type: 'touchCancel', touchPoints: [] });
   await expect(tile(a, 'Cy Dahl')).toBeVisible();
 
   await a.page.context().setOffline(true);

@@ -146,6 +146,9 @@ test('archiving from a long list keeps its place, and an open chat never counts 
 }) => {
   const { ada, bo, others, chatId } = await friends(world, 'Cy Dahl');
   for (let index = 0; index < 30; index++) await ada.startChat([bo, ...others], `Group ${index}`);
+  // Each group moves to the top when its first line arrives.
+  await ada.reconnect();
+  await expect.poll(() => ada.session.chat.chats.table.all().filter(({ latest }) => latest)).toHaveLength(30);
   const a = await openPhone(ada);
   await a.button('Group 28').click({ button: 'right' });
   await a.confirm('Archive');

@@ -161,7 +161,9 @@ test('the visible message stays put while an older page loads and 50 arrive, and
 
   // Back across the edge of the first page, a step at a time: a jump would skip the message.
   await a.timeline.hover();
-  const isShown = async () => (await message(140).isVisible()) && (await message(140).boundingBox()).y > 100;
+  // Its text and its place are read in one go, since the row can be recycled between two.
+  const isShown = () =>
+    message(140).evaluateAll(([text]) => text?.textContent === 'message 140' && text.getBoundingClientRect().y > 100);
   for (let steps = 0; steps < 60 && !(await isShown()); steps++) {
     await a.page.mouse.wheel(0, -150);
     await a.page.evaluate(() => new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve))));
