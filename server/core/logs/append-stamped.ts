@@ -1,13 +1,10 @@
 import { sql } from 'kysely';
 import { isRepeatedKey, isSqlite, type Database } from '../database/database';
-import { inBatches } from '../database/group-commit';
+import { overlappingCommits } from '../database/group-commit';
 import { batchOf, prepare, type Slot } from '../database/prepared';
 import { commitOnWriter } from '../database/sqlite';
 import type { SealedEntry } from './append-envelope';
 import { SEQUENCE_FLOOR } from './epoch';
-
-/** While PostgreSQL works on one lane's batch, the server fills the next. SQLite has one writer. */
-const POSTGRES_LANES = 2;
 
 interface Append {
   entry: SealedEntry;
@@ -124,12 +121,4 @@ async function appendAll(db: Database, appends: Append[]) {
  * lock between round trips. It stores nothing and gives undefined if the stamp has changed, the log is locked, or the
  * batch holds a repeat.
  */
-export function createStampedAppend(db: Database) {
-  const lanes = Array.from({ length: isSqlite(db) ? 1 : POSTGRES_LANES }, () =>
-    inBatches((appends: Append[]) => appendAll(db, appends)),
-  );
-  return (entry: SealedEntry, stamp: number) => {
-    const lane = lanes[parseInt(entry.logId.slice(0, 2), 16) % lanes.length] as (typeof lanes)[number];
-    return lane({ entry, stamp });
-  };
-}
+export const createStampedAppend = (db: Database) => overlappingCommits((appends: Append[]) => appendAll(db, appends));

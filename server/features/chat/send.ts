@@ -145,7 +145,7 @@ export function createSendPath(context: Context, seatings: Seatings) {
     const admission = admissionOf(seating, envelope, caller, at);
     if (admission.objection || admission.request) return undefined;
     const sealed = sealedEntryOf({ type, logId, at }, envelope, admission.kept);
-    const seq = await appendStamped(sealed.entry, seating.stamp);
+    const seq = await appendStamped({ entry: sealed.entry, stamp: seating.stamp });
     return seq ? { seq, at, sealed } : undefined;
   }
 
