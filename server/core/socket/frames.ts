@@ -1,37 +1,48 @@
 import type { Writable } from 'node:stream';
 import type { RawFrame } from '@eme/protocol/core/socket';
+import { SECOND } from '@eme/protocol/core/time';
 import type { WebSocket } from 'ws';
 
 // A write to the system costs far more than a frame does, so a socket's frames are held to share one.
 
 /** A reader this far behind is dropped, so that it cannot grow our memory. It catches up from the log. */
 const MAX_UNSENT_BYTES = 8 * 1024 * 1024;
-export const UNHURRIED_MS = 600;
+const UNHURRIED_MS = SECOND;
 
 /** The connection under each socket. */
 export const streams = new WeakMap<WebSocket, Writable>();
 
-/** A corked connection is in one of these: to be written when the present work is done, or with its next frame. */
+/** Corked connections that are written when the present work is done. */
 const due = new Set<Writable>();
-const unhurried = new Set<Writable>();
+/** Corked connections that wait for their next frame, with the elapsed time at which each stops waiting. */
+const unhurried = new Map<Writable, number>();
 let timer: NodeJS.Timeout | undefined;
 
-function uncorkAll(corked: Set<Writable>) {
-  for (const stream of corked) {
-    corked.delete(stream);
+function writeDue() {
+  for (const stream of due) {
+    due.delete(stream);
+    stream.uncork();
+  }
+}
+
+function writeOverdue() {
+  timer = undefined;
+  const now = performance.now();
+  // The map is in the order in which they began to wait.
+  for (const [stream, until] of unhurried) {
+    if (until > now) return void (timer = setTimeout(writeOverdue, until - now).unref());
+    unhurried.delete(stream);
     stream.uncork();
   }
 }
 
 function hold(stream: Writable, isUnhurried: boolean) {
-  if (due.has(stream)) return;
+  if (due.has(stream) || (isUnhurried && unhurried.has(stream))) return;
   if (!unhurried.delete(stream)) stream.cork();
-  if (!isUnhurried) return void (due.add(stream).size === 1 && process.nextTick(uncorkAll, due));
-  unhurried.add(stream);
-  timer ??= setTimeout(() => {
-    timer = undefined;
-    uncorkAll(unhurried);
-  }, UNHURRIED_MS).unref();
+  if (isUnhurried) {
+    unhurried.set(stream, performance.now() + UNHURRIED_MS);
+    timer ??= setTimeout(writeOverdue, UNHURRIED_MS).unref();
+  } else if (due.add(stream).size === 1) process.nextTick(writeDue);
 }
 
 export function dropIfStalled(socket: WebSocket) {
