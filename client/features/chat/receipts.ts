@@ -111,7 +111,7 @@ export class Receipts {
       if (this.unreported.has(chatId)) return;
       this.unreported.add(chatId);
       const { lifetime, platform } = this.core;
-      const restMs = (this.restsUntil.get(chatId) ?? 0) - platform.elapsed();
+      const restMs = (this.restsUntil.get(chatId) ?? -Infinity) - platform.elapsed();
       lifetime.after(Math.max(REPORT_DELAY_MS, restMs), () => {
         if (this.unreported.has(chatId)) lifetime.background(this.report());
       });
