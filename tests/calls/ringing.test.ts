@@ -1,3 +1,4 @@
+import type { LiveCall } from '@eme/client/features/calls/live-call';
 import { RING_MS } from '@eme/protocol/features/calls/call';
 import { expect, test } from 'vitest';
 import { unwrap } from '../support/device';
@@ -170,10 +171,10 @@ test("a call's line says who called and when, and each person's own time in it",
   const [caller, startedAt] = [dial(ada, groupId), world.now()];
   await caller.joined();
   world.advance(10_000);
-  await (await answer(bo)).joined();
+  await (await answer(bo)).connectedTo(1);
   world.advance(10_000);
   const late = await answer(cy);
-  await late.joined();
+  await late.connectedTo(2);
   world.advance(10_000);
   late.call.hangUp();
   await until(() => caller.state().peers.length === 1);
@@ -226,6 +227,58 @@ test('a device that was killed in a call is offered it again, and rejoins with i
   await killAndStart();
   bo.session.calls.leaveInterrupted();
   expect(await caller.ended()).toBe('answered');
+});
+
+test('going back into a call after a restart leaves the camera off and the microphone as it was, by either button', async () => {
+  const { ada, bo, chatId } = await twoFriends();
+  const caller = dial(ada, chatId);
+  let callee = await answer(bo);
+  await callee.connectedTo(1);
+  const { id } = callee.state().view;
+  async function comeBack(by: (rtc: StandInRtc) => LiveCall) {
+    await bo.core.store.transact(() => undefined);
+    bo.setOnline(false);
+    await bo.kill();
+    bo.setOnline(true);
+    await bo.start();
+    await until(() => bo.session.calls.interrupted.getState());
+    const rtc = new StandInRtc();
+    callee = watched(by(rtc), rtc);
+    await callee.connectedTo(1);
+    const { own, isMuted } = callee.state();
+    return { isMuted, isHeard: own.microphone.getTracks()[0].enabled, isSeen: 'camera' in own };
+  }
+  const rejoin = (rtc) => bo.session.calls.rejoin(rtc);
+  const joinCall = (rtc) => join(bo, { conversationId: chatId }, id, rtc).call;
+
+  await callee.call.toggle('microphone');
+  for (const by of [rejoin, joinCall]) expect(await comeBack(by)).toEqual({ isMuted: true, isHeard: false, isSeen: false });
+  await callee.call.toggle('microphone');
+  expect(await comeBack(joinCall)).toEqual({ isMuted: false, isHeard: true, isSeen: false });
+
+  await callee.call.toggle('microphone');
+  callee.call.hangUp();
+  await caller.ended();
+  const next = dial(bo, chatId);
+  await next.joined();
+  expect(next.state()).toMatchObject({ isMuted: false, own: { camera: {} } });
+});
+
+test('a call that is answered after its caller has vanished has no time, and is recorded as not connected', async () => {
+  const { world, ada, bo, chatId } = await twoFriends();
+  dial(ada, chatId);
+  await rung(bo);
+  ada.setOnline(false);
+  const callee = await answer(bo);
+  await callee.joined();
+  world.advance(20_000);
+  await world.runJobs();
+  expect(callee.state()).toMatchObject({ connectedAt: undefined, peers: [{ status: 'connecting' }] });
+  callee.call.hangUp();
+  expect(await callLines(bo, chatId, 1)).toEqual(['unconnected']);
+  expect(bo.chat(chatId).latest.durationMs).toBe(0);
+  ada.setOnline(true);
+  expect(await callLines(ada, chatId, 1)).toEqual(['unconnected']);
 });
 
 test('a back camera that cannot be opened leaves the front one on, and says why', async () => {

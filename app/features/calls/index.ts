@@ -1,3 +1,3 @@
 // What higher features may use.
 export { makeCallSmall } from './call-switches';
-export { joinMeeting } from './join-call';
+export { joinCall } from './join-call';

@@ -16,6 +16,7 @@ const en = {
   // Endings
   answered: 'Call ended',
   'hung-up': 'Call ended',
+  unconnected: 'Did not connect',
   unanswered: 'No answer',
   declined: 'Declined',
   busy: 'Busy',
@@ -43,6 +44,7 @@ export const CALL_WORDS: Record<'en' | 'nb', typeof en> = {
     unapproved: 'De er på en enhet du ikke har godkjent.',
     answered: 'Samtalen er avsluttet',
     'hung-up': 'Samtalen er avsluttet',
+    unconnected: 'Fikk ikke forbindelse',
     unanswered: 'Ikke noe svar',
     declined: 'Avvist',
     busy: 'Opptatt',

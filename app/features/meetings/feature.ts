@@ -25,4 +25,8 @@ export function openMeetings() {
   goHome();
 }
 
-export const meetingsFeature: AppFeature = { tab, screens: { BookingPage: BookingPageEditor } };
+export const meetingsFeature: AppFeature = {
+  tab,
+  screens: { BookingPage: BookingPageEditor },
+  guestNameOf: ({ meetings }, bookingId) => meetings.bookings.get(bookingId)?.guestName,
+};

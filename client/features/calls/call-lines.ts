@@ -17,6 +17,8 @@ declare module '../../core/notices' {
 export const missedThreadOf = (chatId: string) => `missed-call/${chatId}`;
 
 function resultFor(userId: string, call: EndedCall): CallRecord['result'] | undefined {
+  // Others in a group may have talked while this person reached nobody.
+  if (call.outcome === 'answered' && call.spentMs?.[userId] === 0) return 'unconnected';
   if (call.joinedIds.includes(userId)) return call.outcome;
   if (call.declinedIds.includes(userId)) return 'declined';
   return call.missedIds.includes(userId) ? 'missed' : undefined;

@@ -10,6 +10,7 @@ import {
 import type { CallView } from '@eme/protocol/features/calls/call';
 import { createStore } from 'zustand/vanilla';
 import { createQueue } from '../../core/concurrency';
+import type { StoredValue } from '../../core/store/stored-value';
 import { accountSignalling, type SignallingNeeds } from './account-signalling';
 import { writeCallLines, type CallLineNeeds } from './call-lines';
 import { LiveCall, type CallTarget } from './live-call';
@@ -19,6 +20,13 @@ import type { Rtc } from './rtc';
 
 export const roomOf = ({ conversationId, bookingId }: CallView): Room =>
   conversationId ? { conversationId } : { bookingId: bookingId as string };
+
+/** The call that this device was last in, until it is hung up or over. */
+interface UnfinishedCall {
+  callId: string;
+  bookingId: string | null;
+  isMuted: boolean;
+}
 
 /** An account's calls on this device. It is in one at a time. */
 export class Calls {
@@ -30,10 +38,12 @@ export class Calls {
   readonly sync;
   /** The ids under which this run of the app has joined. */
   private readonly participantIds = new Set<string>();
+  private readonly unfinished: StoredValue<UnfinishedCall | null>;
   private readonly inTurn = createQueue();
 
   constructor(private readonly parts: CallParts<'sync' | 'api' | SignallingNeeds | RingNeeds | CallLineNeeds>) {
-    const { sync, api, connection, lifetime } = parts.core;
+    const { sync, api, connection, lifetime, store } = parts.core;
+    this.unfinished = store.value<UnfinishedCall | null>('unfinished-call', null);
     this.rings = new Rings(parts);
     writeCallLines(parts);
 
@@ -61,18 +71,38 @@ export class Calls {
   join(target: CallTarget, rtc: Rtc) {
     if (this.live) return this.live;
     const participantId = randomId(this.parts.core.platform.random);
-    const call = new LiveCall(target, participantId, accountSignalling(this.parts, target.room), rtc);
+    const signalling = accountSignalling(this.parts, target.room);
+    const call = new LiveCall({ ...target, ...this.switchesFor(target) }, participantId, signalling, rtc);
+    this.remember(call);
     this.participantIds.add(participantId);
     this.current.setState(call, true);
     void call.join();
     return call;
   }
 
-  /** The camera stays off, since nothing remembers whether it was on. */
   rejoin(rtc: Rtc) {
     const view = this.interrupted.getState();
     if (!view) return undefined;
-    return this.join({ room: roomOf(view), kind: view.kind, callId: view.id, isCameraOff: true }, rtc);
+    return this.join({ room: roomOf(view), kind: view.kind, callId: view.id }, rtc);
+  }
+
+  /** By whichever button someone goes back into a call, the camera is off and the microphone is as they left it. */
+  private switchesFor({ room, callId }: CallTarget) {
+    const isTarget = (id: string, bookingId: string | null) =>
+      'bookingId' in room ? room.bookingId === bookingId : id === callId;
+    const [left, view] = [this.unfinished.get(), this.interrupted.getState()];
+    if (left && isTarget(left.callId, left.bookingId)) return { isCameraOff: true, isMuted: left.isMuted };
+    return view && isTarget(view.id, view.bookingId) ? { isCameraOff: true, isMuted: true } : {};
+  }
+
+  private remember(call: LiveCall) {
+    const { store, lifetime } = this.parts.core;
+    call.state.subscribe(({ view, isMuted, ending }, before) => {
+      const isSame = before.view && isMuted === before.isMuted && ending === before.ending;
+      if (!view || isSame || ending === 'lost' || lifetime.ended) return;
+      const unfinished = ending ? null : { callId: view.id, bookingId: view.bookingId, isMuted };
+      lifetime.background(store.transact((tx) => this.unfinished.set(tx, unfinished)));
+    });
   }
 
   leaveInterrupted() {

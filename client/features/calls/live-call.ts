@@ -48,6 +48,7 @@ export interface CallTarget {
   callId?: string;
   /** Joins a video call with the camera off. */
   isCameraOff?: boolean;
+  isMuted?: boolean;
 }
 
 /** Why a call ended on this device. `elsewhere` means that the same person took the call on another device. */
@@ -62,6 +63,8 @@ export interface CallState {
   isMuted: boolean;
   facing: Facing;
   peers: Peer[];
+  /** When this person was first connected to someone, which is later than the answer and may never happen. */
+  connectedAt?: number;
   ending?: Ending;
   /** Why the call failed, or why a source could not be turned on. */
   problem?: ErrorCode;
@@ -86,6 +89,7 @@ export class LiveCall {
       this.state.setState({ own, isMuted, facing });
       for (const link of this.links.values()) link.onMediaChange();
     });
+    this.media.setMuted(target.isMuted ?? false);
   }
 
   get isOver() {
@@ -98,13 +102,15 @@ export class LiveCall {
 
   async join() {
     try {
-      const { isCameraOff, ...target } = this.target;
+      const { room, kind, callId, isCameraOff } = this.target;
       const key = await this.signalling.prepare();
       await this.media.open('microphone');
-      if (target.kind === 'video' && !isCameraOff) await this.toggle('camera');
+      if (kind === 'video' && !isCameraOff) await this.toggle('camera');
       if (this.isOver) return;
       const view = await this.signalling.request(joinCallCommand, {
-        ...target,
+        room,
+        kind,
+        callId,
         participantId: this.participantId,
         key,
       });
@@ -178,21 +184,30 @@ export class LiveCall {
   private async stay() {
     if (!this.view || this.isOver) return;
     try {
-      this.adopt(
-        await this.signalling.request(stayInCallCommand, { callId: this.view.id, participantId: this.participantId }),
-      );
+      const staying = { callId: this.view.id, participantId: this.participantId, connectedIds: this.newlyConnected() };
+      this.adopt(await this.signalling.request(stayInCallCommand, staying));
     } catch (error) {
       if (!isRefusal(error, 'call_over')) throw error;
       this.end(endingOf(this.view));
     }
   }
 
+  /** The peers whose connection to this device would be news to the server. */
+  private newlyConnected() {
+    const { peers, connectedAt } = this.state.getState();
+    const isKnown = (id: string) => this.view?.participants.find((each) => each.id === id)?.connectedAt;
+    return peers.flatMap(({ participantId, status }) =>
+      status === 'connected' && !(connectedAt && isKnown(participantId)) ? participantId : [],
+    );
+  }
+
   private adopt(view: CallView) {
     const before = this.view;
     if (this.isOver || view.revision < (before?.revision ?? 0)) return;
-    this.state.setState({ view });
+    const own = view.participants.find(({ id }) => id === this.participantId);
+    this.state.setState({ view, connectedAt: own?.connectedAt ?? undefined });
     if (view.endedAt !== null) return this.end(endingOf(view));
-    if (!view.participants.some(({ id }) => id === this.participantId)) {
+    if (!own) {
       const ownId = before?.participants.find(({ id }) => id === this.participantId)?.personId;
       return this.end(view.participants.some(({ personId }) => personId === ownId) ? 'elsewhere' : 'lost');
     }
@@ -219,7 +234,11 @@ export class LiveCall {
           signalCommand,
           packEnvelope(await signalling.seal(participant, callId, signal)),
         )),
-      onChange: () => this.showPeers(),
+      onChange: () => {
+        const before = this.newlyConnected().length;
+        this.showPeers();
+        if (this.newlyConnected().length > before) this.inBackground(this.stay());
+      },
       report: (error) => signalling.report(error),
     });
   }

@@ -4,7 +4,7 @@ import { defineCommand, defineEndpoint, defineEvent } from '../../core/contract'
 import { wholeDayKeySchema } from '../../core/devices';
 import { deliverySchema, envelopeSchema } from '../../core/envelope/format';
 import { idSchema, sequenceSchema } from '../../core/ids';
-import { callKindSchema, callSchema, callViewSchema, outcomeSchema } from './call';
+import { callKindSchema, callSchema, callViewSchema, MAX_IN_CALL, outcomeSchema } from './call';
 import { MAX_SIGNAL_BYTES } from './signal';
 
 const roomSchema = z.union([z.strictObject({ conversationId: idSchema }), z.strictObject({ bookingId: idSchema })]);
@@ -30,8 +30,13 @@ const asParticipant = inCall.extend({ participantId: idSchema });
 
 export const declineCallCommand = defineCommand({ type: 'call.decline', input: inCall, reply: z.object({}) });
 export const leaveCallCommand = defineCommand({ type: 'call.leave', input: asParticipant, reply: z.object({}) });
-/** The answer to `call.check`. */
-export const stayInCallCommand = defineCommand({ type: 'call.stay', input: asParticipant, reply: callViewSchema });
+/** The answer to `call.check`. It is also sent on connecting to other participants, which the server cannot see. */
+export const stayInCallCommand = defineCommand({
+  type: 'call.stay',
+  input: asParticipant.extend({ connectedIds: z.array(idSchema).max(MAX_IN_CALL).default([]) }),
+  reply: callViewSchema,
+});
+export type Staying = z.infer<typeof stayInCallCommand.input>;
 
 /** Gives credentials for the TURN server. It is refused until someone else is in the call too. */
 export const relayAccessCommand = defineCommand({

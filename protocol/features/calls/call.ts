@@ -35,11 +35,13 @@ export const participantSchema = z.object({
   /** A user's id, or for a guest their booking's. */
   personId: idSchema,
   key: wholeDayKeySchema,
+  /** Null until sound can pass between them and someone else. */
+  connectedAt: instantSchema.nullable(),
 });
 export type Participant = z.infer<typeof participantSchema>;
 
-/** How a call went for its caller. */
-export const outcomeSchema = z.enum(['answered', 'unanswered', 'declined', 'busy']);
+/** How a call went for its caller. An `unconnected` call was answered, but no two devices reached each other. */
+export const outcomeSchema = z.enum(['answered', 'unconnected', 'unanswered', 'declined', 'busy']);
 export type Outcome = z.infer<typeof outcomeSchema>;
 
 /** A call as one person sees it. */

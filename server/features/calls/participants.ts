@@ -25,14 +25,12 @@ export function afterTimeouts(participant: StoredParticipant, allowed: string[],
   return participant;
 }
 
-/** Keeps count of a person's own time in the call, as they come and go. Waiting for the first answer does not count. */
-export function withTimeCounted(participant: StoredParticipant, isIn: boolean, answeredAt: number | null, now: number) {
+/** Adds a stay to a person's own time in the call when it ends. It is never 0, which means that they did not connect. */
+export function withStayEnded(participant: StoredParticipant, now: number) {
   const { joinedAt, seenAt, spentMs } = participant;
-  if (isIn) return joinedAt === null ? { ...participant, joinedAt: now } : participant;
   if (joinedAt === null) return participant;
   const leftAt = now - seenAt >= PARTICIPANT_TIMEOUT_MS ? seenAt : now;
-  const stayedMs = answeredAt === null ? 0 : Math.max(0, leftAt - Math.max(joinedAt, answeredAt));
-  return { ...participant, joinedAt: null, spentMs: spentMs + stayedMs };
+  return { ...participant, joinedAt: null, spentMs: spentMs + Math.max(1, leftAt - joinedAt) };
 }
 
 /** A person may wait alone in a meeting. Any other call ends when one person is left and nobody is being rung. */
@@ -42,7 +40,8 @@ export function isOver({ bookingId }: StoredCall, participants: StoredParticipan
 }
 
 function outcomeOf({ answeredAt }: StoredCall, participants: StoredParticipant[]): Outcome {
-  if (answeredAt !== null) return 'answered';
+  if (participants.some(({ joinedAt, spentMs }) => joinedAt !== null || spentMs > 0)) return 'answered';
+  if (answeredAt !== null) return 'unconnected';
   const callees = participants.filter(({ role }) => role === 'callee');
   const isTrueOfAll = (state: StoredParticipant['state']) =>
     callees.length > 0 && callees.every((at) => at.state === state);
@@ -50,10 +49,11 @@ function outcomeOf({ answeredAt }: StoredCall, participants: StoredParticipant[]
 }
 
 /** What the others are told about someone who has joined. */
-export const shownParticipant = ({ seatId, personId, key }: StoredParticipant): Participant => ({
+export const shownParticipant = ({ seatId, personId, key, joinedAt }: StoredParticipant): Participant => ({
   id: seatId as string,
   personId,
   key: JSON.parse(key as string) as WholeDayKey,
+  connectedAt: joinedAt,
 });
 
 export function viewOf(stored: StoredCall, participants: StoredParticipant[], personId?: string): CallView {

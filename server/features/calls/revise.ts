@@ -4,7 +4,7 @@ import type { Context } from '../../core/context';
 import { transact, type Work } from '../../core/database/database';
 import { appendEvent } from '../../core/logs/append';
 import { peopleAllowedIn } from './rooms';
-import { inState, isOver, afterTimeouts, personIdsOf, participantsOf, viewOf, withTimeCounted } from './participants';
+import { inState, isOver, afterTimeouts, personIdsOf, participantsOf, viewOf, withStayEnded } from './participants';
 import type { StoredCall, StoredParticipant } from './tables';
 
 /** Gives the same object for each participant that it leaves alone. */
@@ -41,7 +41,7 @@ async function finish(context: Context, work: Work, call: StoredCall, participan
   const joined = inState(participants, 'joined', 'left');
   await appendEvent(context, work, conversationId, callEndedEvent, {
     ...{ id, conversationId, bookingId, roomId, kind, startedAt, endedAt, callerId, outcome },
-    durationMs: answeredAt === null ? 0 : Math.max(0, (endedAt as number) - answeredAt),
+    durationMs: outcome === 'answered' ? Math.max(0, (endedAt as number) - (answeredAt as number)) : 0,
     spentMs: Object.fromEntries(joined.map(({ personId, spentMs }) => [personId, spentMs])),
     joinedIds: personIdsOf(joined),
     declinedIds: personIdsOf(inState(participants, 'declined')),
@@ -68,7 +68,7 @@ export async function reviseCall(context: Context, work: Work, locked: StoredCal
   };
   const call = { ...locked, ...changes };
   const participants = edited.map((participant) =>
-    withTimeCounted(participant, participant.state === 'joined' && call.endedAt === null, call.answeredAt, now),
+    participant.state === 'joined' && call.endedAt === null ? participant : withStayEnded(participant, now),
   );
   const changed = participants.filter((participant) => !before.includes(participant));
   await work.db.updateTable('calls').set(changes).where('id', '=', call.id).execute();

@@ -40,9 +40,7 @@ export const callsFeature: ServerFeature = {
         },
         'call',
       );
-      each.on(stayInCallCommand, ({ callId, participantId }, { userId }) =>
-        stayInCall(context, callId, userId, participantId),
-      );
+      each.on(stayInCallCommand, (staying, { userId }) => stayInCall(context, staying, userId));
       each.on(leaveCallCommand, ({ callId, participantId }, { userId }) =>
         leaveCall(context, callId, userId, participantId).then(nothing),
       );

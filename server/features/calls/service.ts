@@ -4,7 +4,7 @@ import { deviceIdOf } from '@eme/protocol/core/devices';
 import { packDelivery, type Envelope } from '@eme/protocol/core/envelope/format';
 import { Refusal } from '@eme/protocol/core/errors';
 import { timedId } from '@eme/protocol/core/ids';
-import { callCheckEvent, callSignalEvent, type Joining } from '@eme/protocol/features/calls/api';
+import { callCheckEvent, callSignalEvent, type Joining, type Staying } from '@eme/protocol/features/calls/api';
 import { MAX_IN_CALL } from '@eme/protocol/features/calls/call';
 import { SIGNAL_CLASS } from '@eme/protocol/features/calls/signal';
 import type { Context } from '../../core/context';
@@ -123,12 +123,28 @@ export async function listCalls(db: Database, personId: string) {
   );
 }
 
-export async function stayInCall({ db, now }: Context, callId: string, personId: string, participantId: string) {
+/** One end's word starts the time of both, since the other may hang up before it has told. */
+function noteConnected(context: Context, { callId, participantId, connectedIds }: Staying, personId: string) {
+  return reviseCallById(context, callId, (participants) => {
+    const joined = inState(participants, 'joined');
+    const own = joined.find((each) => each.personId === personId && each.seatId === participantId);
+    const peers = joined.filter((each) => each !== own && connectedIds.includes(each.seatId as string));
+    const ends = own && peers.length > 0 ? [own, ...peers] : [];
+    return participants.map((each) =>
+      ends.includes(each) && each.joinedAt === null ? { ...each, joinedAt: context.now() } : each,
+    );
+  });
+}
+
+export async function stayInCall(context: Context, staying: Staying, personId: string) {
+  const { db, now } = context;
+  const { callId, participantId, connectedIds } = staying;
   await db
     .updateTable('callSeats')
     .set({ seenAt: now() })
     .where((row) => row.and({ callId, personId, seatId: participantId, state: 'joined' }))
     .execute();
+  if (connectedIds.length > 0) await noteConnected(context, staying, personId);
   const view = await viewFor(db, callId, personId);
   if (!view) throw new Refusal('call_over');
   return view;

@@ -20,9 +20,9 @@ export interface StoredParticipant {
   deviceId: string | null;
   key: string | null;
   seenAt: number;
-  /** When they last came in. It is null while they are not in the call. */
+  /** When their present stay first connected to someone. It is null until then, and after they leave. */
   joinedAt: number | null;
-  /** How long they have been in the answered call, not counting the present stay. */
+  /** How long they have been connected, not counting the present stay. */
   spentMs: number;
 }
 

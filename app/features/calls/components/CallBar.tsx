@@ -52,7 +52,7 @@ function SmallCall({ call }: { call: LiveCall }) {
   const t = useCallTexts();
   const common = useCommonTexts();
   const { calls } = useSession();
-  const { view, own, isMuted, peers, ending } = useStore(call.state);
+  const { connectedAt, own, isMuted, peers, ending } = useStore(call.state);
   const { title } = useRoomLook(call.target.room);
   const isUnsteady = peers.some(({ status }) => status === 'reconnecting');
   const seen = own.screen ? 'sharing' : own.camera && 'cameraIsOn';
@@ -62,7 +62,7 @@ function SmallCall({ call }: { call: LiveCall }) {
       <Touchable aria-label={t('makeLarge', { name: title })} onPress={makeCallLarge} style={styles.summary}>
         <Icon of={own.screen ? ScreenShare : own.camera ? Video : Phone} color="onGold" />
         <Titles title={title} status={status && t(status)} />
-        {!ending && view?.answeredAt && <CallClock since={view.answeredAt} color="onGold" />}
+        {!ending && connectedAt && <CallClock since={connectedAt} color="onGold" />}
       </Touchable>
       {ending ? (
         <IconButton icon={X} label={common('close')} color="onGold" onPress={() => calls.dismiss()} />

@@ -20,8 +20,10 @@ export function CallButtons({ chat }: { chat: Chat }) {
   const session = useSession();
   const underWay = useStore(session.calls.rings.underWay, (calls) => calls[chat.id]);
   const isInCall = useIsInCall();
+  // The bar above offers Rejoin.
+  const isInterrupted = useStore(session.calls.interrupted, (view) => view?.conversationId === chat.id);
   useWatchThread(missedThreadOf(chat.id));
-  if (isInCall || chat.state !== 'active' || !isMemberOf(chat, session.userId)) return null;
+  if (isInCall || isInterrupted || chat.state !== 'active' || !isMemberOf(chat, session.userId)) return null;
 
   const join = (kind: CallKind) => joinCall(session, { room: { conversationId: chat.id }, kind, callId: underWay?.id });
   if (underWay) return <Button label={t('joinCall')} onPress={() => join(underWay.kind)} />;

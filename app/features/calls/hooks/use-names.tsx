@@ -1,17 +1,19 @@
 import type { Room } from '@eme/protocol/features/calls/api';
 import { Avatar } from '@/components/Avatar';
+import { useFeatureParts } from '@/core/feature';
 import { useSession, useTableRow } from '@/core/session';
 import { ChatAvatar, titleOf } from '@/features/chat';
 import { usePeopleTexts } from '@/features/people';
-import { useGuestNames } from '../join-call';
 
 const POSTER_AVATAR = 120;
 
 /** A person's name, or for a booking's id its guest's. */
 export function useNameInCall(personId: string) {
   const t = usePeopleTexts();
-  const person = useTableRow(useSession().people.profiles, personId);
-  return useGuestNames((names) => person?.displayName ?? names[personId] ?? t('someone'));
+  const session = useSession();
+  const person = useTableRow(session.people.profiles, personId);
+  const [guestNameOf] = useFeatureParts('guestNameOf');
+  return person?.displayName ?? guestNameOf?.(session, personId) ?? t('someone');
 }
 
 export function useRoomLook(room: Room) {

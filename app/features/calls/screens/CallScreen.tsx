@@ -56,7 +56,7 @@ function Controls({ call, state: { own, isMuted } }: { call: LiveCall; state: Ca
 function Heading({ call, state, title }: { call: LiveCall; state: CallState; title: string }) {
   const t = useCallTexts();
   const isOnSpeaker = useCallSwitches((switches) => switches.isOnSpeaker);
-  const { view, own, peers } = state;
+  const { view, own, peers, connectedAt } = state;
   return (
     <View style={styles.heading}>
       <View style={styles.side}>
@@ -68,7 +68,7 @@ function Heading({ call, state, title }: { call: LiveCall; state: CallState; tit
             <Txt role="heading" aria-level={1} size="title" weight="semibold" color="gold" centered numberOfLines={1}>
               {title}
             </Txt>
-            <CallClock since={view.answeredAt} />
+            {connectedAt && <CallClock since={connectedAt} />}
           </>
         )}
       </View>

@@ -11,7 +11,7 @@ import { Txt } from '@/components/Txt';
 import { useDates } from '@/core/i18n/use-dates';
 import { useSession } from '@/core/session';
 import { useNow } from '@/core/use-now';
-import { joinMeeting } from '@/features/calls';
+import { joinCall } from '@/features/calls';
 import { meetingDay } from '../days';
 import { useMeetingTexts } from '../texts';
 
@@ -53,7 +53,7 @@ export function BookingRow({ booking, mailsGuests }: { booking: Booking; mailsGu
           look={isDue ? 'gold' : 'outline'}
           icon={Video}
           label={t('join')}
-          onPress={() => joinMeeting(session, booking)}
+          onPress={() => joinCall(session, { room: { bookingId: booking.id }, kind: 'video' })}
         />
         <Button grow look="quiet" label={t('cancelMeeting')} onPress={cancel} />
       </View>
