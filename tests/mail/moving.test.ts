@@ -26,6 +26,11 @@ test('mail is moved, marked and erased offline, several at once, and the server 
   await ada.restart();
   expect([subjectsIn(ada, 'archive').sort(), subjectsIn(ada, 'other')]).toEqual([['One', 'Two'], ['Three']]);
   expect(mailbox().overview.get().unread.other).toBe(1);
+  expect(
+    mailbox()
+      .unsent.filings()
+      .map(({ payload }) => payload.id),
+  ).toEqual([ids[0], ids[1], ids[3]]);
 
   ada.setOnline(true);
   await eventually(stored).toEqual([

@@ -5,7 +5,7 @@ import { EMPTY_DRAFT } from '@eme/client/features/mail/draft';
 import { uploadAttachment } from '@eme/client/features/mail/draft-files';
 import { DAY, HOUR } from '@eme/protocol/core/time';
 import { MAX_ATTACHMENT_BYTES } from '@eme/protocol/features/mail/model';
-import { sendMailEndpoint } from '@eme/protocol/features/mail/send';
+import { sendMailEndpoint, uploadAttachmentEndpoint } from '@eme/protocol/features/mail/send';
 import { dkimVerify } from 'mailauth';
 import { expect, test } from 'vitest';
 import { unwrap } from '../support/device';
@@ -172,6 +172,50 @@ test('mail is sent offline with the file that it was still taking in, and the ne
   expect(String(await bytesOf(bo, (await arrival(bo, 'First')).id, '0'))).toBe('attached');
   await ada.drained();
   expect(ada.session.mail.drafts.table.all()).toMatchObject([{ subject: 'Second', attachments: [] }]);
+});
+
+test('a mail is taken back from the outbox with its file, offline or while it uploads, and is then not sent', async () => {
+  const { world, ada, bo } = await twoFriends();
+  const { drafts, sending } = ada.session.mail;
+  const start = { ...EMPTY_DRAFT, to: 'bo@eme.test', subject: 'Oops' };
+  ada.setOnline(false);
+  await eventually(() => ada.core.sync.phase.getState()).toBe('idle');
+  unwrap(await drafts.attach('first', start, async () => [fileOf('a.txt', Buffer.from('attached'))]));
+  const first = unwrap(await drafts.send('first', start));
+  expect(unwrap(await sending.takeBack(first))).toBe(true);
+  ada.setOnline(true);
+  await ada.synced();
+
+  let isTakenBack: boolean;
+  let isDiscarded = false;
+  ada.faults.http = async (path, { method }, pass) => {
+    if (path.includes(uploadAttachmentEndpoint.path) && method === 'POST')
+      isTakenBack = unwrap(await sending.takeBack(sending.unsent()[0].id));
+    isDiscarded ||= method === 'DELETE';
+    return pass();
+  };
+  const second = unwrap(await drafts.send(first, start));
+  await eventually(() => [isTakenBack, isDiscarded]).toEqual([true, true]);
+  expect(await world.db.selectFrom('mails').select('id').execute()).toEqual([]);
+
+  ada.faults.http = undefined;
+  unwrap(await sendDraft(ada, second));
+  expect(String(await bytesOf(bo, (await arrival(bo, 'Oops')).id, '0'))).toBe('attached');
+});
+
+test('a mail whose answer was lost cannot be taken back, even after a restart', async () => {
+  const { ada, bo } = await twoFriends();
+  ada.faults.http = async (path, { method }, pass) => {
+    const response = await pass();
+    if (!path.endsWith(sendMailEndpoint.path) || method !== 'POST') return response;
+    ada.setOnline(false);
+    throw new TypeError('fetch failed');
+  };
+  const id = unwrap(await ada.session.mail.drafts.send('new', { ...EMPTY_DRAFT, to: 'bo@eme.test', subject: 'Gone' }));
+  await arrival(bo, 'Gone');
+  await ada.restart();
+  expect(unwrap(await ada.session.mail.sending.takeBack(id))).toBe(false);
+  expect([ada.session.mail.sending.unsent().length, ada.session.mail.drafts.table.all()]).toEqual([1, []]);
 });
 
 test('a draft that version 0.1.0 stored opens as it was typed, and is sent with its upload', async () => {

@@ -38,6 +38,10 @@ export interface SavedDraft extends MailDraft {
 export const isEmpty = ({ to, cc, subject, html, attachments, quote }: MailDraft) =>
   !(to || cc || subject || html.replace(/<[^>]*>/g, '').trim() || attachments.length > 0 || quote);
 
+/** It is addressed to someone, and says nothing. */
+export const isBlank = (draft: MailDraft) =>
+  draft.to.trim() !== '' && isEmpty({ ...draft, to: '', cc: '', subject: draft.subject.trim() });
+
 export const headingOf = ({ to, cc, subject }: MailDraft) => ({
   to: splitAddresses(to),
   cc: splitAddresses(cc),

@@ -32,7 +32,7 @@ export class MailDrafts {
   ) {
     this.table = core.store.table('mail-drafts', 8);
     // It gets a key of its own, since another reply to the same mail may have been begun.
-    sending.refused.listen((tx, id, draft) => this.table.put(tx, id, draft));
+    sending.returned.listen((tx, id, draft) => this.table.put(tx, id, draft));
   }
 
   get(key: string): SavedDraft | undefined {

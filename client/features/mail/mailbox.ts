@@ -69,10 +69,10 @@ export class Mailbox {
   readonly cursors: Table<string | null>;
   readonly overview: StoredValue<MailOverview>;
   readonly sync;
+  readonly unsent: UnsentChanges;
   readonly arrived = new Signal<[Transaction, MailSummary]>();
   /** It is emitted for each change. The mail is missing if it has left this device. */
   readonly changed = new Signal<[Transaction, id: string, mail?: MailSummary]>();
-  private readonly unsent: UnsentChanges;
   /** What `lookUp` found, until it is stored. */
   private readonly found = new Map<string, MailSummary | undefined>();
   private foundOverview?: MailOverview;

@@ -53,6 +53,11 @@ export class UnsentChanges {
     this.enqueue(tx, { id: randomId(this.core.platform.random), queue: KIND, payload: change });
   }
 
+  /** The moves and erasures that the server has not confirmed, oldest first. */
+  filings() {
+    return this.core.outbox.queued<UnsentChange>(KIND).filter(({ payload }) => payload.read === undefined);
+  }
+
   areSentWithin(ms: number) {
     const { outbox, lifetime } = this.core;
     return new Promise<boolean>((resolve) => {

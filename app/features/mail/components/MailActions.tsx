@@ -15,7 +15,7 @@ import { useReadingTexts } from '../reading-texts';
 import { useMailTexts } from '../texts';
 
 /** A bar's buttons for the open mail, or for those that are selected. */
-export function MailActions({ mails, onDone }: { mails: MailSummary[]; onDone: () => void }) {
+export function MailActions({ mails, onDone }: { mails: MailSummary[]; onDone: (haveLeft: boolean) => void }) {
   const [t, reading] = [useMailTexts(), useReadingTexts()];
   const filing = useFiling(mails, onDone);
   const [sheet, setSheet] = useState<'move' | 'more'>();

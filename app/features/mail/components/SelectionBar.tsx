@@ -4,6 +4,7 @@ import { useEffect } from 'react';
 import { BackHandler, Platform } from 'react-native';
 import { IconButton } from '@/components/IconButton';
 import { HeaderBar, HeaderTitle } from '@/components/ScreenHeader';
+import { closeScreen, useOpenKeys } from '@/core/navigation/navigator';
 import { useReadingTexts } from '../reading-texts';
 import { MailActions } from './MailActions';
 
@@ -18,11 +19,17 @@ export function SelectionBar({ mails, end }: { mails: MailSummary[]; end: () => 
     });
     return () => back.remove();
   }, [end]);
+  function finish(haveLeft: boolean) {
+    end();
+    // In a wide window, one of them may be open beside the list.
+    const open = useOpenKeys.getState().find((key) => mails.some(({ id }) => key === `mail/${id}`));
+    if (haveLeft && open) closeScreen(open);
+  }
   return (
     <HeaderBar>
       <IconButton icon={X} label={t('endSelection')} onPress={end} />
       <HeaderTitle title={t('selected', { number: mails.length })} />
-      <MailActions mails={mails} onDone={end} />
+      <MailActions mails={mails} onDone={finish} />
     </HeaderBar>
   );
 }

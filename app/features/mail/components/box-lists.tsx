@@ -7,9 +7,10 @@ import { askToConfirm } from '@/components/confirm';
 import { copyText } from '@/components/copy-text';
 import { EmptyState } from '@/components/EmptyState';
 import { List } from '@/components/List';
-import { runAction } from '@/components/toasts';
+import { hideToast, runAction } from '@/components/toasts';
 import { useSession } from '@/core/session';
 import { useBoxMail, useMyAddress, type Box } from '../hooks/use-boxes';
+import { MOVED_TOAST } from '../hooks/use-filing';
 import type { Selection } from '../hooks/use-selection';
 import { useReadingTexts } from '../reading-texts';
 import { useMailTexts } from '../texts';
@@ -39,7 +40,11 @@ function ListTools({ box, selection }: { box: Box; selection: Selection }) {
       action: t('emptyTrash'),
       danger: true,
     };
-    if (await askToConfirm(question)) await runAction(() => mailbox.emptyTrash());
+    if (await askToConfirm(question))
+      await runAction(
+        () => mailbox.emptyTrash(),
+        () => hideToast(MOVED_TOAST),
+      );
   }
   const disabled = selection.ids !== undefined;
   return (

@@ -1,3 +1,4 @@
+import type { OutgoingMail } from '@eme/client/features/mail/sending';
 import type { Problem } from '@eme/protocol/core/errors';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
@@ -7,9 +8,10 @@ import { ScrollView } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/shallow';
 import { Avatar } from '@/components/Avatar';
+import { askToConfirm } from '@/components/confirm';
 import { ListRow } from '@/components/ListRow';
 import { NoticeStrip } from '@/components/NoticeStrip';
-import { showToast } from '@/components/toasts';
+import { hideToast, runAction, showToast } from '@/components/toasts';
 import { useErrorTexts } from '@/core/i18n/error-texts';
 import { useSession } from '@/core/session';
 import { DRAFTS, type Box } from '../hooks/use-boxes';
@@ -19,6 +21,9 @@ import { subjectOf } from '../wording';
 import { useWritingTexts } from '../writing-texts';
 
 export const OUTBOX = 'outbox';
+
+/** It says that a mail will be sent. */
+export const QUEUED_TOAST = 'mail-queued';
 
 /** The refusals whose `detail` is the address at fault. */
 const ABOUT_AN_ADDRESS: Problem['code'][] = ['no_relay', 'no_such_mailbox', 'mailbox_full'];
@@ -75,7 +80,23 @@ export function DraftList() {
 
 export function OutboxList() {
   const [t, errorText] = [useWritingTexts(), useErrorTexts()];
-  const isOnline = useStore(useSession().connectionStatus) === 'online';
+  const { mail, connectionStatus } = useSession();
+  const isOnline = useStore(connectionStatus) === 'online';
+
+  async function takeBack({ id, payload }: Pick<OutgoingMail, 'id' | 'payload'>) {
+    const tooLate = () => showToast({ text: t('tooLateToTakeBack') });
+    if (payload.mayHaveArrived) return tooLate();
+    const question = { title: t('takeBackTitle'), message: t('takeBackMessage'), action: t('takeBack') };
+    if (!(await askToConfirm({ ...question, refusal: t('leaveInOutbox') }))) return;
+    await runAction(
+      () => mail.sending.takeBack(id),
+      (isDraft) => {
+        hideToast(QUEUED_TOAST);
+        if (isDraft) openDraft(id);
+        else tooLate();
+      },
+    );
+  }
   return (
     <ScrollView>
       {useOutgoing().map(({ id, payload, reason }) => (
@@ -84,6 +105,7 @@ export function OutboxList() {
           avatar={<Avatar name="" size={44} icon={Clock} />}
           title={subjectOf(payload)}
           subtitle={!isOnline ? t('sentWhenOnline') : reason ? errorText(reason) : t('sending')}
+          onPress={() => void takeBack({ id, payload })}
         />
       ))}
     </ScrollView>
@@ -95,6 +117,17 @@ export function NotSentStrip() {
   const t = useWritingTexts();
   const [key] = [...useDrafts()].find(([, { problem }]) => problem) ?? [];
   return key !== undefined && <NoticeStrip icon={CircleAlert} text={t('notSent')} onPress={() => openDraft(key)} />;
+}
+
+/** The lists show a move or an erasure at once, so this says that the server does not have it yet. */
+export function FilingWaitsStrip() {
+  const t = useMailTexts();
+  const { mail, outbox, connectionStatus } = useSession();
+  const isOnline = useStore(connectionStatus) === 'online';
+  const isWaiting = useStore(outbox.items.rows, () =>
+    mail.mailbox.unsent.filings().some(({ reason }) => !isOnline || reason),
+  );
+  return isWaiting && <NoticeStrip icon={Clock} text={t('filingWaits')} />;
 }
 
 export function WaitsForRelay() {

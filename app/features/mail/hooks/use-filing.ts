@@ -1,11 +1,18 @@
 import { domainOf, handleIn } from '@eme/protocol/features/mail/address';
 import { boxOf, SERVICE_HANDLES, type MailSummary } from '@eme/protocol/features/mail/model';
+import { SECOND } from '@eme/protocol/core/time';
 import { askToConfirm } from '@/components/confirm';
-import { runAction, showToast } from '@/components/toasts';
+import { hideToast, runAction, showToast } from '@/components/toasts';
 import { useSession } from '@/core/session';
 import { useReadingTexts } from '../reading-texts';
 import { useMailTexts } from '../texts';
 import { useBoxes, useMyAddress, type Box } from './use-boxes';
+
+/** How long the server gets to confirm a change before the user is told that it waits. */
+const CONFIRM_WAIT_MS = 2 * SECOND;
+
+/** Its Undo means nothing once the mail has been erased. */
+export const MOVED_TOAST = 'mail-moved';
 
 /** The one sender of these mails, unless that is the user or the service. */
 function blockableIn(mails: MailSummary[], myAddress: string) {
@@ -15,13 +22,17 @@ function blockableIn(mails: MailSummary[], myAddress: string) {
   return isOurs ? undefined : address;
 }
 
-/** What can be done with mails of one box. `onDone` is called once they have been dealt with. */
-export function useFiling(mails: MailSummary[], onDone: () => void) {
+/** What can be done with mails of one box. `onDone` is called once they have been dealt with, and says if they left the box. */
+export function useFiling(mails: MailSummary[], onDone: (haveLeft: boolean) => void) {
   const [t, reading] = [useMailTexts(), useReadingTexts()];
-  const { mailbox, blocked } = useSession().mail;
+  const { mail, connectionStatus } = useSession();
+  const { mailbox, blocked } = mail;
   const boxes = useBoxes();
   const ids = mails.map(({ id }) => id);
   const sender = blockableIn(mails, useMyAddress());
+
+  const isConfirmed = async () =>
+    connectionStatus.getState() === 'online' && (await mailbox.unsent.areSentWithin(CONFIRM_WAIT_MS));
 
   function moveTo(box: Pick<Box, 'id' | 'name' | 'folder'>) {
     const undo = () =>
@@ -29,8 +40,12 @@ export function useFiling(mails: MailSummary[], onDone: () => void) {
     return runAction(
       () => mailbox.move(ids, box.folder ? { folder: box.folder } : { categoryId: box.id }),
       () => {
-        onDone();
-        showToast({ text: t('moved', { box: box.name }), actionLabel: t('undo'), onPress: undo });
+        onDone(true);
+        hideToast(MOVED_TOAST);
+        void isConfirmed().then((isMoved) => {
+          const text = t(isMoved ? 'moved' : 'moveWaits', { box: box.name });
+          showToast({ id: MOVED_TOAST, text, actionLabel: t('undo'), onPress: undo });
+        });
       },
     );
   }
@@ -38,7 +53,14 @@ export function useFiling(mails: MailSummary[], onDone: () => void) {
   async function erase() {
     const message = ids.length > 1 ? reading('eraseSeveral', { number: ids.length }) : t('eraseMessage');
     if (await askToConfirm({ title: t('eraseTitle'), message, action: t('delete'), danger: true }))
-      await runAction(() => mailbox.erase(ids), onDone);
+      await runAction(
+        () => mailbox.erase(ids),
+        () => {
+          onDone(true);
+          hideToast(MOVED_TOAST);
+          void isConfirmed().then((isErased) => isErased || showToast({ text: t('eraseWaits') }));
+        },
+      );
   }
 
   async function block(address: string) {
@@ -62,7 +84,11 @@ export function useFiling(mails: MailSummary[], onDone: () => void) {
     moveTo,
     archive: () => moveToFolder('archive'),
     delete: () => (mails.every(({ folder }) => folder === 'trash') ? erase() : moveToFolder('trash')),
-    markRead: (read: boolean) => runAction(() => mailbox.markRead(ids, read), onDone),
+    markRead: (read: boolean) =>
+      runAction(
+        () => mailbox.markRead(ids, read),
+        () => onDone(false),
+      ),
     block: sender === undefined ? undefined : () => block(sender),
   };
 }

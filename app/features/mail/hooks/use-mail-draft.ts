@@ -1,4 +1,4 @@
-import { EMPTY_DRAFT, headingOf, type DraftAttachment, type MailDraft } from '@eme/client/features/mail/draft';
+import { EMPTY_DRAFT, headingOf, isBlank, type DraftAttachment, type MailDraft } from '@eme/client/features/mail/draft';
 import type { Problem } from '@eme/protocol/core/errors';
 import { useNavigation } from '@react-navigation/native';
 import { getDocumentAsync } from 'expo-document-picker';
@@ -8,6 +8,7 @@ import { askToConfirm } from '@/components/confirm';
 import { runAction, showProblem, showToast } from '@/components/toasts';
 import { files } from '@/core/platform/files';
 import { useSession } from '@/core/session';
+import { QUEUED_TOAST } from '../components/unsent-mail';
 import { useWritingTexts } from '../writing-texts';
 
 type Field = 'to' | 'cc' | 'subject';
@@ -61,12 +62,17 @@ export function useMailDraft(key: string, start: MailDraft = EMPTY_DRAFT) {
 
   async function send() {
     if (hasEnded.current) return;
+    const question = { title: t('blankTitle'), message: t('blankMessage'), action: t('send') };
+    if (isBlank(draft) && !isAttaching && !(await askToConfirm(question))) return;
     hasEnded.current = true;
     setSent(draft);
     const result = await drafts.send(key, start);
     if (result.ok) {
       close();
-      return showToast({ text: t(connectionStatus.getState() === 'online' ? 'sending' : 'sentWhenOnline') });
+      return showToast({
+        id: QUEUED_TOAST,
+        text: t(connectionStatus.getState() === 'online' ? 'sending' : 'sentWhenOnline'),
+      });
     }
     hasEnded.current = false;
     setSent(undefined);

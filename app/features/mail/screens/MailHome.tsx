@@ -12,7 +12,14 @@ import { useSession } from '@/core/session';
 import { MailList } from '../components/box-lists';
 import { MailSearch } from '../components/MailSearch';
 import { SelectionBar } from '../components/SelectionBar';
-import { DraftList, NotSentStrip, OUTBOX, OutboxList, useUnsentBoxes } from '../components/unsent-mail';
+import {
+  DraftList,
+  FilingWaitsStrip,
+  NotSentStrip,
+  OUTBOX,
+  OutboxList,
+  useUnsentBoxes,
+} from '../components/unsent-mail';
 import { DRAFTS, useBoxes } from '../hooks/use-boxes';
 import { useChosenBox } from '../hooks/use-chosen-box';
 import { useSelection } from '../hooks/use-selection';
@@ -48,6 +55,7 @@ export function MailHome() {
     <Screen header={bar}>
       <CatchUpStrip sync={mail.mailbox.sync} />
       <NotSentStrip />
+      <FilingWaitsStrip />
       <Tabs label={t('boxes')} tabs={boxes} chosenId={chosen.id} onChoose={showBox} />
       {chosen.id === DRAFTS ? (
         <DraftList />
