@@ -5,6 +5,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { StyleSheet } from 'react-native-unistyles';
 import { GestureHandlerRootView, KeyboardProvider } from '@/components/input-views';
 import { DialogOutlet } from '@/components/modal-host';
+import { SecondTapCover } from '@/components/second-tap';
 import { ToastHost } from '@/components/toasts';
 import { useWindowPadding } from '@/components/use-window-padding';
 import { launched } from '@/core/client';
@@ -42,6 +43,7 @@ export function App() {
               </CrashBoundary>
             </SafeWindow>
             <ToastHost />
+            <SecondTapCover />
           </FeaturesContext>
         </KeyboardProvider>
       </SafeAreaProvider>

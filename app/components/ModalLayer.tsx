@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import { GestureHandlerRootView, KeyboardAvoidingView } from './input-views';
 import { DialogOutlet, useLayer } from './modal-host';
 import { holdRowFocus } from './row-focus';
+import { coverLastTap, SecondTapCover } from './second-tap';
 import { ToastHost } from './toasts';
 import { useWindowPadding } from './use-window-padding';
 
@@ -23,6 +24,7 @@ export function ModalLayer({ label, onClose, isDialog = false, children }: Props
   const layer = useLayer(onClose, isDialog);
   const padding = useWindowPadding();
   useLayoutEffect(() => layer && holdRowFocus(), [layer]);
+  useLayoutEffect(() => coverLastTap(), []);
   if (!layer) return null;
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={label} onRequestClose={onClose}>
@@ -35,6 +37,7 @@ export function ModalLayer({ label, onClose, isDialog = false, children }: Props
         </KeyboardAvoidingView>
         <ToastHost />
         <DialogOutlet layer={layer} />
+        <SecondTapCover />
       </GestureHandlerRootView>
     </Modal>
   );

@@ -1,8 +1,7 @@
-import type { ComponentProps } from 'react';
+import { useId, useLayoutEffect, type ComponentProps } from 'react';
 import { Platform, Pressable, type GestureResponderEvent, type StyleProp, type ViewStyle } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-
-export const DOUBLE_TAP_MS = 350;
+import { coverLastTap, noteTap } from './second-tap';
 
 export type TouchableProps = Omit<ComponentProps<typeof Pressable>, 'style'> & { style?: StyleProp<ViewStyle> };
 
@@ -20,11 +19,18 @@ function spaceToPress({ role = 'button', onPress }: TouchableProps) {
 
 /** Whatever can be pressed: a button to screen readers unless told otherwise, and faded while held. */
 export function Touchable({ style, ...props }: TouchableProps) {
+  const id = useId();
+  useLayoutEffect(() => () => coverLastTap(id), [id]);
+  function press(event: GestureResponderEvent) {
+    noteTap(id, event);
+    return props.onPress?.(event);
+  }
   return (
     <Pressable
       role="button"
       {...spaceToPress(props)}
       {...props}
+      onPress={props.onPress && press}
       style={({ pressed }) => [style, pressed && styles.pressed]}
     />
   );

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { DOUBLE_TAP_MS } from './Touchable';
+import { DOUBLE_TAP_MS } from './second-tap';
 
 /** False for a moment after a button appears under the finger, so that the second half of a double tap can be ignored. */
 export function useIsSettled(isShown = true) {

@@ -3,7 +3,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { Linking, PermissionsAndroid, Platform } from 'react-native';
 import InCallManager from 'react-native-incall-manager';
 import * as WebRTC from 'react-native-webrtc';
-import { DOUBLE_TAP_MS } from '@/components/Touchable';
+import { DOUBLE_TAP_MS } from '@/components/second-tap';
 import { client } from '@/core/client';
 import { StandInRtc } from '../../tests/calls/stand-in-rtc';
 

@@ -75,7 +75,7 @@ test('a direct call with no TURN server ends a recording, can be made small to w
   expect(await atA.measure()).toMatchObject([{ route: expect.not.stringContaining('relay') }]);
 
   // What arrives under the call is not read, and its banner shows over the call.
-  await a.button('Back to the chats').click();
+  await a.doubleTap('Back to the chats');
   await a.send('see this link');
   const banner = b.dialog.getByRole('alert').getByText('see this link');
   await expect(banner).toBeVisible();

@@ -114,3 +114,63 @@ test('an address in a chat and a link in a mail open Compose, and a reply quotes
     .toMatchObject({ subject: 'Re: When?', snippet: expect.stringMatching(/^Yes On .* wrote: Di on Friday\?$/) });
   expect(phone.page.context().pages()).toHaveLength(1);
 });
+
+test('offline, mail says what is waiting and can be taken back, and a double tap stays on its own screen', async ({
+  world,
+  openPhone,
+}) => {
+  const phone = await openPhone(await world.signUp('Ada Lind'));
+  const { page } = phone;
+  const row = (subject: string, role: 'button' | 'checkbox' = 'button') =>
+    page.getByRole(role, { name: `, ${subject},` });
+  const folders = async () =>
+    (await world.db.selectFrom('mails').select('folder').execute()).map(({ folder }) => folder);
+  await tab(phone, 'Mail').click();
+  await tab(phone, 'Other').click();
+  for (const subject of ['One', 'Two'])
+    await sendBySmtp(world, { from: 'cy@one.example', to: 'ada@eme.test', subject, text: 'Hi' });
+
+  await page.setViewportSize({ width: 1440, height: 900 });
+  await row('One').click();
+  await expect(page.getByRole('article')).toHaveText('Hi');
+  await phone.button('Select').click();
+  await row('One', 'checkbox').click();
+  await phone.button('Delete').first().click();
+  await expect(page.getByRole('article')).toHaveCount(0);
+  await expect.poll(folders).toContain('trash');
+
+  await page.setViewportSize({ width: 390, height: 844 });
+  await phone.button('Compose').click();
+  await phone.field('Message').waitFor();
+  await phone.field('To').fill('ada@eme.test');
+  await page.context().setOffline(true);
+  await expect(phone.text('Offline').last()).toBeVisible();
+  await phone.doubleTap('Send');
+  await expect(phone.text('Send an empty mail?')).toBeVisible();
+  await phone.confirm('Send');
+  // By the keyboard, since a toast lies over the tabs for five seconds.
+  await tab(phone, 'Outbox').press('Enter');
+  await phone.row('(no subject)').press('Enter');
+  await phone.confirm('Take back');
+  await expect(phone.field('To')).toHaveValue('ada@eme.test');
+  await phone.field('Subject').fill('Three');
+  await phone.doubleTap('Send');
+  await tab(phone, 'Other').press('Enter');
+  await expect(phone.dialog).toHaveCount(0);
+
+  await row('Two').press('Enter');
+  await phone.doubleTap('Delete');
+  await expect(phone.text('It will be moved to Trash when the server is reached')).toBeVisible();
+  await expect(phone.field('To')).toHaveCount(0);
+  await tab(phone, 'Trash').press('Enter');
+  await row('Two').press('Enter');
+  await phone.button('Delete').click();
+  await phone.confirm('Delete');
+  await expect(phone.text('It will be deleted for good when the server is reached')).toBeVisible();
+  const strip = phone.text('Mail that you moved or deleted is waiting for the server');
+  await expect(strip).toBeVisible();
+  expect((await folders()).sort()).toEqual(['other', 'trash']);
+  await page.context().setOffline(false);
+  await expect(strip).toHaveCount(0);
+  await expect.poll(folders).not.toContain('other');
+});

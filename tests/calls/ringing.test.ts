@@ -252,7 +252,8 @@ test('going back into a call after a restart leaves the camera off and the micro
   const joinCall = (rtc) => join(bo, { conversationId: chatId }, id, rtc).call;
 
   await callee.call.toggle('microphone');
-  for (const by of [rejoin, joinCall]) expect(await comeBack(by)).toEqual({ isMuted: true, isHeard: false, isSeen: false });
+  for (const by of [rejoin, joinCall])
+    expect(await comeBack(by)).toEqual({ isMuted: true, isHeard: false, isSeen: false });
   await callee.call.toggle('microphone');
   expect(await comeBack(joinCall)).toEqual({ isMuted: false, isHeard: true, isSeen: false });
 

@@ -12,7 +12,8 @@ export function watched(call: LiveCall, rtc: StandInRtc) {
     rtc,
     state,
     joined: () => until(() => state().view),
-    connectedTo: (count: number) => until(() => connectedPeers().length === count && state().peers.length === count && state().connectedAt),
+    connectedTo: (count: number) =>
+      until(() => connectedPeers().length === count && state().peers.length === count && state().connectedAt),
     /** The problem if it failed, and otherwise how it ended. */
     ended: () => until(() => state().ending).then(() => state().problem ?? state().ending),
   };

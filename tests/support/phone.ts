@@ -138,6 +138,22 @@ export class Phone {
     return this.page.getByRole('dialog');
   }
 
+  /** The second tap goes to the same spot, as soon as the button has gone from it. */
+  async doubleTap(name: string) {
+    const button = this.button(name);
+    await button.hover();
+    const { x, y, width, height } = await button.boundingBox();
+    // In the page, since a busy machine would stretch the pause between two of Playwright's clicks.
+    await this.page.evaluate(`(async (clientX, clientY) => {
+      const under = () => document.elementFromPoint(clientX, clientY);
+      const tap = () => under().dispatchEvent(new MouseEvent('click', { bubbles: true, clientX, clientY }));
+      const first = under().closest('[role=button]');
+      tap();
+      while (first.contains(under())) await new Promise(requestAnimationFrame);
+      tap();
+    })(${x + width / 2}, ${y + height / 2})`);
+  }
+
   confirm(action: string) {
     return this.dialog.getByRole('button', { name: action, exact: true }).click();
   }

@@ -5,6 +5,7 @@ import {
   type ParamListBase,
 } from '@react-navigation/native';
 import { create } from 'zustand';
+import { coverLastTap } from '@/components/second-tap';
 import type { RouteName, Routes } from './routes';
 
 export const navigationRef = createNavigationContainerRef<ParamListBase>();
@@ -24,8 +25,10 @@ function whenReady(move: () => void) {
 /** The keys of the screens in the stack. */
 export const useOpenKeys = create<string[]>(() => []);
 
-export const onNavigationChange = () =>
+export function onNavigationChange() {
   useOpenKeys.setState(navigationRef.getRootState()?.routes.map(({ key }) => key) ?? [], true);
+  coverLastTap();
+}
 
 /** Whether the screen with this key is in the stack, so that a list beside it can mark its row. */
 export const useIsOpen = (key: string) => useOpenKeys((keys) => keys.includes(key));

@@ -1,8 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { useLayoutEffect, type ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Icon } from '@/components/Icon';
+import { coverLastTap, SecondTapCover } from '@/components/second-tap';
 import { ToastHost } from '@/components/toasts';
 import { Touchable } from '@/components/Touchable';
 import { Txt } from '@/components/Txt';
@@ -15,6 +16,7 @@ import type { LayerProps } from './playback-types';
 /** The frame of every call screen: black, with round buttons on a dark bar. */
 export function Stage({ buttons, children, ...layer }: LayerProps & { buttons: ReactNode }) {
   useCover('layer');
+  useLayoutEffect(() => coverLastTap(), []);
   return (
     <CallLayer {...layer}>
       <View style={styles.stage}>
@@ -26,6 +28,7 @@ export function Stage({ buttons, children, ...layer }: LayerProps & { buttons: R
           <View style={styles.buttons}>{buttons}</View>
         </View>
         <ToastHost />
+        <SecondTapCover />
       </View>
     </CallLayer>
   );

@@ -2,7 +2,7 @@ import type { LiveCall } from '@eme/client/features/calls/live-call';
 import { SECOND } from '@eme/protocol/core/time';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
-import { DOUBLE_TAP_MS } from '@/components/Touchable';
+import { DOUBLE_TAP_MS } from '@/components/second-tap';
 import { useSession } from '@/core/session';
 
 /** Long enough to read "Declined". A failure stays until it is closed. */
