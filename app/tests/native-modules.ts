@@ -5,21 +5,7 @@ require('./phone-system');
 // What a phone keeps while the app is not running.
 const mockDevice = { keychain: new Map(), stores: new Map(), notifications: new Map() };
 
-jest.mock('react-native-quick-crypto', () => {
-  const { subtle } = require('node:crypto').webcrypto;
-  const { scriptKem } = require('@eme/client/core/keys/kems');
-  // Node 20 has no ML-KEM, so a key for it is just its bytes.
-  const withKem = {
-    importKey: (format, key, algorithm, ...rest) =>
-      algorithm.name === 'ML-KEM-768' ? Promise.resolve(key) : subtle.importKey(format, key, algorithm, ...rest),
-    async encapsulateBits(_algorithm, key) {
-      const { capsule, secret } = await scriptKem.encapsulate(key);
-      return { ciphertext: capsule, sharedKey: secret };
-    },
-    decapsulateBits: (_algorithm, seed, capsule) => scriptKem.decapsulate(seed, capsule),
-  };
-  return { subtle: new Proxy(withKem, { get: (_, name) => withKem[name] ?? subtle[name]?.bind(subtle) }) };
-});
+jest.mock('react-native-quick-crypto', () => ({ subtle: require('./subtle-with-kem').subtleWithKem }));
 jest.mock('expo-crypto', () => ({ getRandomValues: (bytes) => require('node:crypto').randomFillSync(bytes) }));
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);

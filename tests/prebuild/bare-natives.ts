@@ -1,9 +1,10 @@
 // The native halves that a release bundle's client calls. React Native's WebSocket and Expo's fetch run as they are in
 // the bundle, above these. Whatever goes to the app is made of the app's own types, as it would be on a phone.
-import { randomFillSync, webcrypto } from 'node:crypto';
+import { randomFillSync } from 'node:crypto';
 import { EventEmitter } from 'node:events';
 import WebSocket from 'ws';
 import * as fileSystem from '../../app/tests/file-system';
+import { subtleWithKem } from '../../app/tests/subtle-with-kem';
 
 /** What a phone keeps while the app is not running. */
 export const newDisk = () => ({ keychain: new Map<string, string>(), stores: new Map<string, Map<string, string>>() });
@@ -21,11 +22,18 @@ export function nativesFor(app, disk: ReturnType<typeof newDisk>, isAlive: () =>
       const socket = new WebSocket(url);
       sockets.set(id, socket);
       socket.on('open', () => emit('websocketOpen', { id, protocol: '' }));
-      socket.on('message', (data) => emit('websocketMessage', { id, type: 'text', data: String(data) }));
+      socket.on('message', (data: Buffer, isBinary) =>
+        emit('websocketMessage', {
+          id,
+          type: isBinary ? 'binary' : 'text',
+          data: data.toString(isBinary ? 'base64' : 'utf8'),
+        }),
+      );
       socket.on('close', (code) => emit('websocketClosed', { id, code, reason: '' }));
       socket.on('error', ({ message }) => emit('websocketFailed', { id, message }));
     },
     send: (text: string, id: number) => sockets.get(id).send(text),
+    sendBinary: (base64: string, id: number) => sockets.get(id).send(Buffer.from(base64, 'base64')),
     close: (_code, _reason, id: number) => sockets.get(id).close(),
     addListener() {},
     removeListeners() {},
@@ -71,7 +79,7 @@ export function nativesFor(app, disk: ReturnType<typeof newDisk>, isAlive: () =>
     }
   }
 
-  const subtle = new Proxy(webcrypto.subtle, {
+  const subtle = new Proxy(subtleWithKem, {
     get:
       (real, name) =>
       async (...inputs: unknown[]) =>
