@@ -7,6 +7,7 @@ import { useOpenKeys } from '@/core/navigation/navigator';
 /** A toast of two lines is about this high. A banner that begins further down is not in its way. */
 const TOAST_HEIGHT = 80;
 const GAP = 8;
+const MEASURE_WAIT_MS = 100;
 
 interface Span {
   top: number;
@@ -27,6 +28,8 @@ export function Banner({ children }: { children: ReactNode }) {
       new Promise<Span | undefined>((resolve) => {
         if (!view.current || navigation?.isFocused() === false) return resolve(undefined);
         view.current.measureInWindow((_x, top, _width, height) => resolve({ top, bottom: top + height }));
+        // A view that is taken away meanwhile never answers, and the toast must show all the same.
+        setTimeout(() => resolve(undefined), MEASURE_WAIT_MS);
       });
     useBanners.setState((banners) => [...banners, measure], true);
     return () => useBanners.setState((banners) => banners.filter((each) => each !== measure), true);
