@@ -1,4 +1,3 @@
-import { randomBytes } from 'node:crypto';
 import { joinAsGuest } from '@eme/client/features/calls/guest';
 import { Link } from '@eme/client/core/net/link';
 import { fromBase64 } from '@eme/protocol/core/bytes';

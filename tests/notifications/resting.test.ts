@@ -4,6 +4,8 @@ import { eventually, twoFriends } from '../support/setup';
 
 test('a device whose timers are frozen keeps its socket by answering the server, and one that cannot is dropped', async () => {
   const { world, ada, bo } = await twoFriends();
+  // A write that met the jump in time would have its device ask for the time, and so speak.
+  for (const device of [ada, bo]) await device.core.settings.flush();
   const elapsed = performance.now.bind(performance);
   let skippedMs = 0;
   const clock = vi.spyOn(performance, 'now').mockImplementation(() => elapsed() + skippedMs);

@@ -6,6 +6,8 @@ import { createServer, type Server } from 'node:net';
 const FIRST_PORT = 20_000;
 const PORTS = 6000;
 
+// They are taken in turn, because `fetch` would use a connection that it still has to the last server on the same port.
+let taken = randomInt(PORTS);
 const reservations = new Map<number, Server>();
 
 function listenOn(port: number) {
@@ -22,7 +24,7 @@ function listenOn(port: number) {
  */
 export async function reservePort() {
   for (let tries = 0; tries < PORTS; tries++) {
-    const port = FIRST_PORT + randomInt(PORTS);
+    const port = FIRST_PORT + (taken++ % PORTS);
     const twin = await listenOn(port + PORTS);
     const probe = twin && (await listenOn(port));
     if (probe) {

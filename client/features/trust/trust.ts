@@ -17,7 +17,6 @@ type Needs =
   | 'clock'
   | 'store'
   | 'api'
-  | 'openingKeys'
   | 'sync'
   | 'outbox'
   | 'keys'
