@@ -327,7 +327,7 @@ export async function simulateLies(seed: number, operations: number, { sabotage,
         const { view, ending } = state();
         if (ending) return;
         const joined = { id: oneOf(['0', 'f']).repeat(32), personId: from.userId, key: wholeKeyOf(from.dayKey) };
-        const participants = [...view.participants, joined];
+        const participants = [...view.participants, { ...joined, connectedAt: null }];
         liar.tell(phone, callChangedEvent.type, { ...view, revision: view.revision + 10, participants });
         const isShown = () => rtc.connections.some(({ remoteDescriptions }) => remoteDescriptions.includes(sdp));
         witness.noteForgery({ what: 'call', from, to: phone, way: 'screen', isShown });

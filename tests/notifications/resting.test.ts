@@ -1,10 +1,12 @@
 import { CHECK_SILENT_AFTER_MS, REQUEST_TIMEOUT_MS } from '@eme/protocol/core/socket';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { eventually, twoFriends } from '../support/setup';
+import { until } from '../support/until';
 
 test('a device whose timers are frozen keeps its socket by answering the server, and one that cannot is dropped', async () => {
   const { world, ada, bo } = await twoFriends();
   // A write that met the jump in time would have its device ask for the time, and so speak.
+  await until(() => [ada, bo].every(({ core }) => core.deviceLists.table.all().length === 2));
   for (const device of [ada, bo]) await device.core.settings.flush();
   const elapsed = performance.now.bind(performance);
   let skippedMs = 0;
