@@ -69,6 +69,21 @@ describe('repair', () => {
     await eventually(() => linesOf(third, chatId)).toEqual(['meet at 7 instead', 'new phone']);
   });
 
+  test('a request that went to a lost phone is made again, also if the asker was offline when its owner recovered', async () => {
+    const { world, ada, bo, chatId } = await twoFriends();
+    const [adasWords, bosWords] = [await ada.makePhrase(), await bo.makePhrase()];
+    await bo.kill();
+    await ada.say(chatId, 'meet at 7 instead');
+    await ada.backUp();
+    await ada.kill();
+    const newBo = await world.recoveredDevice(bo, bosWords);
+    await until(() => newBo.session.chat.repair.wanted.all()[0]?.askedAt);
+    newBo.setOnline(false);
+    await world.recoveredDevice(ada, adasWords);
+    await newBo.reconnect();
+    await newBo.message(chatId, 'meet at 7 instead');
+  });
+
   test('a new device finds what it lacks behind more entries than one reply holds, in every chat', async () => {
     const { world, ada, bo, groupId } = await trio();
     const [words, chatIds] = [await bo.makePhrase(), [groupId, ada.chatIdWith(bo)]];

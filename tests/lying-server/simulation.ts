@@ -390,7 +390,9 @@ export async function simulateLies(seed: number, operations: number, { sabotage,
         witness.noteShown(phone, 'a setting', phone.core.settings.get(LATEST) ?? 0);
         for (const { id, handle } of phones) {
           witness.noteShown(phone, `the mood of ${handle}`, writtenAtOf(phone.blurbs.feed.moodOf(id)?.label));
-          witness.noteShown(phone, `the blurb of ${handle}`, writtenAtOf(phone.blurbText({ id })));
+          // A server can withhold someone's newest blurb, which uncovers another live one. So each slot is judged alone.
+          for (const { slot, content } of phone.blurbs.tables.blurbs.allOf(id))
+            witness.noteShown(phone, `the ${slot} of ${handle}`, writtenAtOf(content.text));
         }
       }
       if (witness.now % OPERATIONS_PER_CHECK !== 0) continue;

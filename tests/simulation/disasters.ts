@@ -97,9 +97,14 @@ export async function simulateDisasters(seed: number, operations: number) {
       for (const { id, texts } of chatsOf(person)) {
         const shown = async () =>
           (await person.device.messages(id)).map((each) => lineOf(each.content.text, each.reactions));
-        await eventually(async () => (await shown()).sort()).toEqual(
-          texts.map((text) => lineOf(text, reactions[text])).sort(),
-        );
+        const expected = texts.map((text) => lineOf(text, reactions[text]));
+        async function differences() {
+          const lines = await shown();
+          const lacking = expected.filter((line) => !lines.includes(line)).map((line) => `lacks ${line}`);
+          const extra = lines.filter((line, index) => !expected.includes(line) || lines.indexOf(line) < index);
+          return [...lacking, ...extra].join(', ');
+        }
+        await eventually(differences).toBe('');
       }
     }
   }

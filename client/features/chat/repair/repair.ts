@@ -107,6 +107,10 @@ export class Repair {
       await this.askForProfiles();
     });
     sync.finished.listen(this.resume);
+    // Only a device that is online is told of someone's new device.
+    sync.afterLogs(() =>
+      core.deviceLists.refresh(this.wanted.all().flatMap(({ senderId, askedAt }) => (askedAt ? senderId : []))),
+    );
     settings.approval.rows.subscribe(this.resume);
     // Their new device cannot open the earlier request, and the one that could may be lost.
     core.deviceLists.onDeviceAdded((tx, userId) => this.askAgain(tx, ({ senderId }) => senderId === userId));
