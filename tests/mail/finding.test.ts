@@ -32,6 +32,8 @@ test('a search and a thread reach mail in every folder that the device has never
   const first = await arrival(ada, 'BLÅBÆR 100%');
   unwrap(await ada.session.mail.mailbox.move([first.id], { folder: 'archive' }));
   await eventually(() => ada.session.outbox.items.all()).toEqual([]);
+  // No word of either mail may still be on its way, since that would bring it back.
+  await ada.reconnect();
 
   for (const [search, subjects] of [
     [{ query: 'blåbær' }, ['BLÅBÆR 100%']],
