@@ -32,7 +32,7 @@ export class OpeningKeys {
   private readonly secrets: Table<string>;
 
   constructor(private readonly parts: { platform: Platform; api: Api; store: LocalStore; keys: OwnKeys }) {
-    this.secrets = parts.store.table('received-capsules', 16);
+    this.secrets = parts.store.table('received-capsules', 64);
   }
 
   /** Fetches the capsules that `pairKeyFor` will need. */
