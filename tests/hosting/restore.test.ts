@@ -91,6 +91,22 @@ describe('after a restore from an older backup', () => {
     expect(cy.session.chat.pinned.keysIn(groupId)).toEqual([poll.key]);
   });
 
+  test('a member who was away gets a reaction that is sent again before its message is', async () => {
+    const { world, ada, bo, cy, groupId } = await trio();
+    await cy.message(groupId, 'hello');
+    world.advance(HOUR);
+    const backup = await takeBackup(world);
+    cy.setOnline(false);
+    await ada.say(groupId, 'lost');
+    unwrap(await bo.session.chat.actions.react(groupId, (await bo.message(groupId, 'lost')).key, '👍'));
+    await bo.drained();
+    ada.setOnline(false);
+
+    await restoreAndReturn(world, backup, bo);
+    for (const device of [ada, cy]) await device.reconnect();
+    expect((await cy.message(groupId, 'lost')).reactions).toEqual({ [bo.id]: '👍' });
+  });
+
   test('an old refresh token is forgiven once, and only by a restore', async () => {
     const { world, ada } = await twoFriends();
     const heldToken = () => JSON.parse(ada.disk.secrets.get('sign-in')).tokens.refreshToken;

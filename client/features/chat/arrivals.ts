@@ -32,6 +32,8 @@ export interface Arrival<Content = unknown> {
   inPlace?: boolean;
   expiresAt?: number;
   addressed?: string;
+  /** It was sent again after a restore, so a reaction to it can have come first. */
+  isResent?: boolean;
   skippedSome?: true;
   fromUnlistedDevice?: true;
 }
@@ -115,7 +117,7 @@ export class Arrivals {
       const place = await chats.timelines.find(tx, chatId, key);
       if (place?.item.type !== 'set-aside') return;
       await chats.replace(tx, chatId, place, await withEarlyChanges(tx, chats, chatId, message));
-    } else await chats.add(tx, chatId, message);
+    } else await chats.add(tx, chatId, arrival.isResent ? await withEarlyChanges(tx, chats, chatId, message) : message);
     if (senderId === this.core.userId) return;
     this.receipts.noteDelivered(tx, chatId, seq);
     tx.afterCommit(() => this.typing.stop(chatId, senderId));

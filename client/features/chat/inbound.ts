@@ -105,6 +105,7 @@ export class Inbound {
       inPlace,
       expiresAt,
       addressed,
+      isResent: header.firstAddressed !== undefined,
       skippedSome,
     };
     await this.arrivals.apply(tx, opened.ok ? arrival : { ...arrival, fromUnlistedDevice: true });
