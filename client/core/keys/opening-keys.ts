@@ -77,10 +77,9 @@ export class OpeningKeys {
     await keys.keepRecoveryPairKeys(pairKeys);
   }
 
-  /** Destroys the day keys below this one, and the secrets of the capsules whose ML-KEM key has gone with them. */
-  async destroyBefore(oldestAccepted: number) {
+  /** Call after day keys are destroyed. It erases the secrets of the capsules whose ML-KEM key has gone with them. */
+  async eraseSpentSecrets() {
     const { store, keys } = this.parts;
-    await keys.destroyBefore(oldestAccepted);
     const spent = [...this.secrets.entries().keys()].filter((id) => !keys.holdsKemKey(id.slice(0, id.indexOf('/'))));
     if (spent.length > 0) await store.transact((tx) => spent.forEach((id) => this.secrets.remove(tx, id)));
   }

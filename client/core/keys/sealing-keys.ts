@@ -1,15 +1,11 @@
 import { fromBase64 } from '@eme/protocol/core/bytes';
+import { CAPSULES_PER_REQUEST } from '@eme/protocol/core/capsules';
 import { chunk } from '@eme/protocol/core/collections';
 import type { SignedDayKey } from '@eme/protocol/core/devices';
 import { pairKeyTo, type PairKey, type ReaderKey } from '@eme/protocol/core/envelope/pair-key';
 import type { Platform } from '../platform';
 import type { OwnKeys } from './own-keys';
 import type { SentCapsules } from './sent-capsules';
-
-/** Readers whose capsules travel side by side. */
-const READERS_PER_TURN = 512;
-/** Key agreements started side by side, between chances for the screen to draw. */
-const AGREEMENTS_PER_STEP = 128;
 
 /** The pair keys from one day key and one set of capsules. */
 export class SenderKeys {
@@ -52,7 +48,8 @@ export class SealingKeys {
     if (!current || !held) return this.make(readers);
 
     const from = { ...current.senderKey, secret: held.secret };
-    for (const some of chunk(readers, READERS_PER_TURN)) {
+    // One request's worth at a time, so that the screen can draw in between.
+    for (const some of chunk(readers, CAPSULES_PER_REQUEST)) {
       const secrets = await sentCapsules.secretsFor(current.capsuleSet, some);
       const makeFor = async (to: ReaderKey) => {
         const secret = secrets.get(to.deviceId);
@@ -60,7 +57,7 @@ export class SealingKeys {
           typeof secret === 'string' ? await pairKeyTo(platform.subtle, from, to, fromBase64(secret)) : secret;
         current.made.set(to.deviceId, { to, pairKey });
       };
-      for (const step of chunk(some, AGREEMENTS_PER_STEP)) await Promise.all(step.map(makeFor));
+      await Promise.all(some.map(makeFor));
     }
     return readers.filter(({ deviceId }) => current.made.get(deviceId)?.pairKey === undefined);
   }

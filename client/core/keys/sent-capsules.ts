@@ -1,6 +1,5 @@
 import { fromBase64, toBase64 } from '@eme/protocol/core/bytes';
-import { addCapsulesEndpoint, CAPSULES_PER_REQUEST, lookUpKemKeysEndpoint } from '@eme/protocol/core/capsules';
-import { chunk } from '@eme/protocol/core/collections';
+import { addCapsulesEndpoint, lookUpKemKeysEndpoint } from '@eme/protocol/core/capsules';
 import { weekOf } from '@eme/protocol/core/devices';
 import { makeCapsule, type ReaderKey } from '@eme/protocol/core/envelope/pair-key';
 import { randomId } from '@eme/protocol/core/ids';
@@ -75,7 +74,10 @@ export class SentCapsules {
     for (const deviceId of this.table.entries(tx).keys()) this.table.remove(tx, deviceId);
   }
 
-  /** By device id, once the server has each capsule. A reader whose ML-KEM key the server does not have is left out. */
+  /**
+   * By device id, once the server has each capsule. A reader whose ML-KEM key the server does not have is left out.
+   * It takes at most `CAPSULES_PER_REQUEST` readers.
+   */
   async secretsFor(capsuleSet: string, readers: ReaderKey[]) {
     const secrets = new Map<string, string | null>();
     const lacking = readers.filter((reader) => {
@@ -83,12 +85,8 @@ export class SentCapsules {
       return !(sent && !sent.unsent && secrets.set(reader.deviceId, sent.secret));
     });
     if (lacking.length === 0) return secrets;
-    await this.inTurn(async () => {
-      const sending = chunk(lacking, CAPSULES_PER_REQUEST).map((some) => this.send(capsuleSet, some));
-      // The turn must last until every part has ended, also when one fails.
-      await Promise.allSettled(sending);
-      for (const [{ deviceId }, { secret }] of (await Promise.all(sending)).flat()) secrets.set(deviceId, secret);
-    });
+    for (const [{ deviceId }, { secret }] of await this.inTurn(() => this.send(capsuleSet, lacking)))
+      secrets.set(deviceId, secret);
     return secrets;
   }
 

@@ -209,7 +209,7 @@ export class Sync {
 
   /** Once the logs and all sealed state are read, nothing is left that an old day key is needed for. */
   private async completeIfRead({ unread, startedAt, oldestAccepted }: Round) {
-    const { api, openingKeys, store, syncedUntil, upgrade } = this.parts;
+    const { api, keys, openingKeys, store, syncedUntil, upgrade } = this.parts;
     if (unread.size > 0) return;
     // It takes its turn, because the next sync may be saving a new key.
     const isLatest = await this.inTurn(async () => {
@@ -218,7 +218,8 @@ export class Sync {
         syncedUntil.set(tx, startedAt);
         upgrade.finish(tx);
       });
-      await openingKeys.destroyBefore(oldestAccepted);
+      await keys.destroyBefore(oldestAccepted);
+      await openingKeys.eraseSpentSecrets();
       return true;
     });
     if (isLatest) await api.call(reportSyncedEndpoint, { until: startedAt });
