@@ -24,8 +24,9 @@ export const useGroupTexts = defineTexts('groups', {
     confirmMembers: 'Confirm them',
     dropUnconfirmed: 'Undo these changes',
     sendAnyway: 'Send anyway',
-    waitingForUpdate_one: 'Your messages are waiting for one member, who gets them after updating the app.',
-    waitingForUpdate_other: 'Your messages are waiting for {{count}} members, who get them after updating the app.',
+    waitingForUpdate_one: 'Your messages are waiting for one member, who gets them by updating the app within 30 days.',
+    waitingForUpdate_other:
+      'Your messages are waiting for {{count}} members, who get them by updating the app within 30 days.',
     notDelivered: 'Not delivered',
     sendAgain: 'Send again',
     onItsWay: 'Messages are missing here. They arrive when their sender, or another of your devices, is online.',
@@ -68,8 +69,9 @@ export const useGroupTexts = defineTexts('groups', {
     confirmMembers: 'Bekreft dem',
     dropUnconfirmed: 'Angre disse endringene',
     sendAnyway: 'Send likevel',
-    waitingForUpdate_one: 'Meldingene dine venter på ett medlem, som får dem etter å ha oppdatert appen.',
-    waitingForUpdate_other: 'Meldingene dine venter på {{count}} medlemmer, som får dem etter å ha oppdatert appen.',
+    waitingForUpdate_one: 'Meldingene dine venter på ett medlem, som får dem ved å oppdatere appen innen 30 dager.',
+    waitingForUpdate_other:
+      'Meldingene dine venter på {{count}} medlemmer, som får dem ved å oppdatere appen innen 30 dager.',
     notDelivered: 'Ikke levert',
     sendAgain: 'Send på nytt',
     onItsWay: 'Her mangler det meldinger. De kommer når avsenderen, eller en annen av enhetene dine, er på nett.',

@@ -34,7 +34,7 @@ const linksOfAdmins = (links: Revision['links'], members: Member[]) =>
 /** What the user can do to a group. Each action needs the server, and resolves once the change shows here. */
 export class Groups {
   constructor(
-    private readonly core: Pick<Core, 'userId' | 'store' | 'api' | 'outbox' | 'deviceLists' | 'identities'>,
+    private readonly core: Pick<Core, 'userId' | 'store' | 'api' | 'outbox' | 'deviceLists'>,
     private readonly relations: Relations,
     private readonly chats: Chats,
     readonly store: GroupStore,
@@ -51,18 +51,15 @@ export class Groups {
     return this.signer.revise(groupId, (group) => (isLeaving ? this.leavingOf(group) : this.proposalOf(group, change)));
   }
 
-  /** Admits the identity that this device holds at the tap, and none that the server shows afterwards. */
+  /**
+   * Admits the identity that this device holds at the tap, and none that the server shows afterwards. It is no answer
+   * to their changed safety number, so the direct chat and blurbs stay held.
+   */
   letBackIn(groupId: string, userId: string) {
-    const { store, deviceLists, identities } = this.core;
-    const identity = deviceLists.identityOf(userId);
+    const identity = this.core.deviceLists.identityOf(userId);
     return attempt(async () => {
       if (!identity) throw new Refusal('not_found');
       await this.make(groupId, { type: 'add', userIds: [userId], identities: { [userId]: identity } });
-      // The tap answers the changed safety number too, but it does not end a verification.
-      await store.transact((tx) => {
-        if (identities.trustIn(userId, tx).verified === undefined && deviceLists.identityOf(userId, tx) === identity)
-          identities.accept(tx, userId, identity, { isVerified: false });
-      });
     });
   }
 
