@@ -1,5 +1,5 @@
+import * as base64 from '@exodus/bytes/base64.js';
 import { Decoder, Encoder } from '@msgpack/msgpack';
-import base64 from 'base64-js';
 import { z } from 'zod';
 
 export type Bytes = Uint8Array<ArrayBuffer>;
@@ -10,14 +10,15 @@ const decoder = new TextDecoder();
 
 export const toUtf8 = (text: string) => encoder.encode(text);
 export const fromUtf8 = (bytes: Uint8Array) => decoder.decode(bytes);
-export const toBase64 = (bytes: Uint8Array) => base64.fromByteArray(bytes);
-export const fromBase64 = (text: string) => base64.toByteArray(text) as Bytes;
+export const toBase64 = (bytes: Uint8Array) => base64.toBase64(bytes);
+export const fromBase64 = (text: string) => base64.fromBase64(text);
 
 const base64Length = (bytes: number) => Math.ceil(bytes / 3) * 4;
+/** The spare bits before the padding must be zero. Bytes then have one spelling, and `fromBase64` takes no other. */
 const base64Text = () =>
   z
     .string()
-    .regex(/^[A-Za-z0-9+/]*={0,2}$/)
+    .regex(/^[A-Za-z0-9+/]*(?:[AQgw]==|[AEIMQUYcgkosw048]=)?$/)
     .refine((text) => text.length % 4 === 0);
 
 const paddingOf = (text: string) => Number(text.endsWith('=')) + Number(text.endsWith('=='));

@@ -1,8 +1,10 @@
+import { base64UpTo, toBase64 } from '@eme/protocol/core/bytes';
 import { packEnvelope } from '@eme/protocol/core/envelope/format';
 import { readLogsEndpoint } from '@eme/protocol/core/logs';
 import { MAX_FRAME_BYTES, PROTOCOL_VERSION } from '@eme/protocol/core/socket';
 import { lookUpConversationsEndpoint } from '@eme/protocol/features/chat/conversations';
 import { sendCommand } from '@eme/protocol/features/chat/messages';
+import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { envelopeFrom, rawSocket, socketAs } from '../support/bare-socket';
 import { codeOf, createWorld, eventually, twoFriends } from '../support/setup';
@@ -109,4 +111,10 @@ describe('bad input', () => {
       'unauthorized',
     ]);
   });
+});
+
+test('base64 passes its check only in the one spelling that can be read back', () => {
+  const texts = fc.string({ unit: fc.constantFrom(...'ABEQgw48+/=-\n'), maxLength: 8 });
+  const holds = (text) => base64UpTo(6).safeParse(text).success === (toBase64(Buffer.from(text, 'base64')) === text);
+  fc.assert(fc.property(texts, holds), { seed: 1, numRuns: 20_000 });
 });
