@@ -7,14 +7,16 @@ const LIMITS = {
   archive: { column: 'archiveBytes', setting: 'ARCHIVE_QUOTA_MB', refusal: 'archive_full' },
   // Anyone can send mail, so it has room of its own, and cannot crowd out the files.
   mail: { column: 'mailBytes', setting: 'STORAGE_QUOTA_MB', refusal: 'mail_storage_full' },
+  // A job makes room by itself, so what needs a capsule waits on the device and is tried again.
+  capsules: { column: 'capsuleBytes', setting: 'CAPSULE_QUOTA_MB', refusal: 'rate_limited' },
 } as const;
 type Purpose = keyof typeof LIMITS;
 
-const quotaOf = ({ settings }: Context, purpose: Purpose) => settings[LIMITS[purpose].setting] * 1024 * 1024;
+export const quotaOf = ({ settings }: Context, purpose: Purpose) => settings[LIMITS[purpose].setting] * 1024 * 1024;
 
 export const hasRoom = (context: Context, { mailBytes }: { mailBytes: number }) => mailBytes < quotaOf(context, 'mail');
 
-/** Counts stored media, mail or the archive, against the account. The database decides a race for the last of the room. */
+/** Counts what is stored against the account. The database decides a race for the last of the room. */
 export async function reserveStorage(
   context: Context,
   { db }: Work,

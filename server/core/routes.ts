@@ -19,7 +19,9 @@ import { HISTORY_COOKIE, refreshEndpoint } from '@eme/protocol/core/session';
 import { DAY, HOUR, SECOND } from '@eme/protocol/core/time';
 import { z } from 'zod';
 import type { Context, Registries } from './context';
+import { thinCapsules } from './devices/capsule-quota';
 import { addCapsules, CAPSULES_JOB, eraseSpentCapsules, lookUpCapsules, lookUpKemKeys } from './devices/capsules';
+import { CLEARING_JOB, clearRetiredDevices } from './devices/clearing';
 import { oldestAcceptedOf } from './devices/day-keys';
 import { markDormantDevices } from './devices/dormancy';
 import { addListEntries } from './devices/list';
@@ -97,6 +99,8 @@ export function registerCore(context: Context, { router, stateRules }: Registrie
   jobs.every(20 * SECOND, 'erase expired state', () => sweepExpiredStates(context));
   jobs.every(HOUR, 'mark dormant devices', () => markDormantDevices(context));
   jobs.every(HOUR, CAPSULES_JOB, () => eraseSpentCapsules(context));
+  jobs.every(HOUR, CLEARING_JOB, () => clearRetiredDevices(context));
   jobs.every(HOUR, 'sweep sessions', () => sweepSessions(context));
   jobs.every(6 * HOUR, 'prune logs', () => pruneLogs(context));
+  jobs.every(6 * HOUR, 'thin capsules', () => thinCapsules(context));
 }

@@ -33,6 +33,7 @@ const environmentSchema = z.object({
   MAIL_DOMAIN: z.string().toLowerCase().regex(z.regexes.domain, 'must be a domain name').default('eme.test'),
   STORAGE_QUOTA_MB: z.coerce.number('must be a number').positive('must be above 0').default(10_240),
   ARCHIVE_QUOTA_MB: z.coerce.number('must be a number').positive('must be above 0').default(512),
+  CAPSULE_QUOTA_MB: z.coerce.number('must be a number').positive('must be above 0').default(512),
   DATABASE_URL: z
     .string()
     .regex(/^postgres(ql)?:\/\//, 'must start with postgres://')

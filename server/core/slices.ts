@@ -67,15 +67,22 @@ export async function inSlicesFrom<Place>(
 export const inSlices = (context: Needs, step: (work: Work, limit: number) => Promise<boolean>) =>
   inSlicesFrom(context, true, async (work, _from, limit) => (await step(work, limit)) || undefined);
 
-/** Deletes up to `limit` rows, and says whether more may be left. An index must serve the condition. */
+/** Narrows a condition to `limit` of the rows that meet it. An index must serve it. */
+export function someOf<Table extends keyof Tables>(db: Database, table: Table, where: Condition<Table>, limit: number) {
+  const some = sql`from ${sql.table(table)} where ${where(expressionBuilder())} limit ${limit}`;
+  return isSqlite(db)
+    ? sql<boolean>`rowid in (select rowid ${some})`
+    : sql<boolean>`ctid = any(array(select ctid ${some}))`;
+}
+
+/** Deletes up to `limit` rows, and says whether more may be left. */
 export async function deleteSome<Table extends keyof Tables>(
   { db }: Work,
   table: Table,
   where: Condition<Table>,
   limit: number,
 ) {
-  const some = sql`from ${sql.table(table)} where ${where(expressionBuilder())} limit ${limit}`;
-  const chosen = isSqlite(db) ? sql`rowid in (select rowid ${some})` : sql`ctid = any(array(select ctid ${some}))`;
+  const chosen = someOf(db, table, where, limit);
   const { numAffectedRows } = await sql`delete from ${sql.table(table)} where ${chosen}`.execute(db);
   return Number(numAffectedRows) === limit;
 }

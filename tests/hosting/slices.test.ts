@@ -1,10 +1,12 @@
 import { LOG_RETENTION_MS } from '@eme/protocol/core/logs';
-import { isSqlite } from '@eme/server/core/database/database';
+import { isSqlite, transact } from '@eme/server/core/database/database';
+import { retireDevice } from '@eme/server/core/devices/service';
 import { pruneLogs } from '@eme/server/core/logs/prune';
+import { newId } from '@eme/server/core/random';
 import { sweepExpiredEntries } from '@eme/server/features/chat/deadlines';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
-import { copyMails, copyMessages, countOf } from '../support/copies';
+import { copyMails, copyMessages, countOf, insertAll, times } from '../support/copies';
 import { sendBySmtp } from '../support/mail';
 import { createWorld, eventually, twoFriends } from '../support/setup';
 
@@ -35,6 +37,25 @@ test.each([
   const counts = await countsDuring(job(world.server.context), () => countOf(world, 'entries', { logId: chatId }));
   expect(counts.some((count) => count > 30 && count < MANY)).toBe(true);
   expect(counts.at(-1)).toBe(30);
+});
+
+test("a retired device loses its account's wraps at once, and the rest in slices", async () => {
+  const { world, ada, bo } = await twoFriends();
+  await bo.post('hello');
+  await ada.post('hello');
+  const [userId, deviceId] = [ada.id, ada.core.deviceId];
+  await Promise.all([ada.kill(), bo.kill()]);
+  const starts = times(MANY, () => ({ deviceId, logId: newId(), startSeq: 1 }));
+  await insertAll(world, 'deviceStarts', starts);
+  const wrapsOf = (ownerId: string, of = world) => countOf(of, 'stateWraps', { deviceId, ownerId });
+  expect([await wrapsOf(userId), await wrapsOf(bo.id)]).not.toContain(0);
+  await transact(world.db, async (work) => {
+    await retireDevice(world.server.context, work, userId, deviceId);
+    expect(await wrapsOf(userId, work as any)).toBe(0);
+  });
+  const counts = await countsDuring(world.runJobs(), () => countOf(world, 'deviceStarts', { deviceId }));
+  expect(counts.some((count) => count > 0 && count < MANY)).toBe(true);
+  expect([counts.at(-1), await wrapsOf(bo.id), await countOf(world, 'unclearedDevices')]).toEqual([0, 0, 0]);
 });
 
 test('a rule moves a large inbox in slices, and deleting its category loses no mail', async () => {

@@ -188,6 +188,26 @@ const createSpentCapsules: Migration = {
       .execute(),
 };
 
+const countCapsulesBySender: Migration = {
+  async up({ schema }) {
+    await schema.alterTable('capsules').addColumn('senderId', 'text').execute();
+    await schema.alterTable('capsules').addColumn('createdAt', 'bigint').execute();
+    await schema.createIndex('capsulesBySender').on('capsules').columns(['senderId', 'userId', 'source']).execute();
+    await schema
+      .alterTable('users')
+      .addColumn('capsuleBytes', 'bigint', (column) => column.notNull().defaultTo(0))
+      .execute();
+  },
+};
+
+const createUnclearedDevices: Migration = {
+  up: ({ schema }) =>
+    schema
+      .createTable('unclearedDevices')
+      .addColumn('deviceId', 'text', (column) => belongsTo('devices.id')(column).primaryKey())
+      .execute(),
+};
+
 export const coreMigrations = {
   '001-accounts': createAccountTables,
   '002-logs': createLogTables,
@@ -196,6 +216,8 @@ export const coreMigrations = {
   '010-runs': createRuns,
   '011-capsules': createCapsuleTables,
   '012-spent-capsules': createSpentCapsules,
+  '013-capsule-senders': countCapsulesBySender,
+  '014-uncleared-devices': createUnclearedDevices,
   // It runs after the chat's migrations, so that an entry's large values are its last columns.
   'envelopes-001': storeEnvelopesAsBytes,
 };

@@ -21,6 +21,8 @@ export interface Tables {
     storedBytes: Generated<number>;
     mailBytes: Generated<number>;
     archiveBytes: Generated<number>;
+    /** At least what its capsules take. Those that have been erased count until `thinCapsules` counts again. */
+    capsuleBytes: Generated<number>;
     createdAt: number;
     updatedAt: number;
     /** The row goes once all that belongs to it has been erased. */
@@ -67,10 +69,21 @@ export interface Tables {
   deviceLists: { userId: string; list: string };
   /** Each device's newest ML-KEM key. */
   kemKeys: { deviceId: string; id: string; publicKey: Uint8Array };
-  /** `userId` is the account that it was made for. */
-  capsules: { source: string; toId: string; week: number; userId: string; capsule: Uint8Array };
+  capsules: {
+    source: string;
+    toId: string;
+    week: number;
+    /** The account that it was made for. */
+    userId: string;
+    capsule: Uint8Array;
+    /** The account that it counts against, until that is deleted. */
+    senderId: string | null;
+    createdAt: number | null;
+  };
   /** A device's capsules up to this week wait to be erased. */
   spentCapsules: { deviceId: string; lastWeek: number };
+  /** Retired devices whose wraps and starting points wait to be erased. */
+  unclearedDevices: { deviceId: string };
   /** `stamp` changes whenever the devices that an entry must be sealed for do. */
   logs: { id: string; head: number; stamp: Generated<number> };
   logReaders: { userId: string; logId: string; afterSeq: number; untilSeq: number | null };

@@ -9,7 +9,8 @@ import { Refusal } from '@eme/protocol/core/errors';
 import { CAPSULE_BYTES, kemKeyIdOf } from '@eme/protocol/core/kem';
 import type { z } from 'zod';
 import type { Context } from '../context';
-import { ROWS_PER_STATEMENT, type Database, type Work } from '../database/database';
+import { ROWS_PER_STATEMENT, transact, type Database, type Work } from '../database/database';
+import { reserveStorage } from '../quota';
 import { requireListed, type DeviceCaller } from '../sessions';
 import { deleteSome, inSlices } from '../slices';
 import { currentDevices, deviceListOf } from './queries';
@@ -74,10 +75,11 @@ export function eraseSpentCapsules(context: Context) {
 
 /** One for a key that nobody has is dropped, since nothing would ever erase it. */
 export async function addCapsules(
-  { db, limits }: Context,
+  context: Context,
   caller: DeviceCaller,
   { capsuleSet, capsules }: z.infer<typeof addCapsulesEndpoint.input>,
 ) {
+  const { db, limits } = context;
   await requireListed(db, caller);
   await limits.spendMany('sent_kb', Math.ceil((capsules.length * CAPSULE_BYTES) / 1024), caller.userId);
   const toIds = unique(capsules.map(({ toId }) => toId));
@@ -86,18 +88,23 @@ export async function addCapsules(
   const phrases = phraseIds.map((id) => ({ id, userId: caller.userId, counter: RECOVERY_COUNTER }));
   const readers = new Map([...devices, ...phrases].map((reader) => [reader.id, reader]));
   const source = capsuleSourceOf(caller.deviceId, capsuleSet);
+  const origin = { source, senderId: caller.userId, createdAt: context.now() };
   const rows = capsules.flatMap((capsule) => {
     const reader = readers.get(capsule.toId);
     // A device can seal to its own next key before it has published it.
     const isHeld = reader && capsule.week <= weekOf(reader.counter) + Number(reader.id === caller.deviceId);
-    return isHeld ? { ...capsule, source, userId: reader.userId } : [];
+    return isHeld ? { ...capsule, ...origin, userId: reader.userId } : [];
   });
   if (rows.length === 0) return;
-  await db
-    .insertInto('capsules')
-    .values(rows)
-    .onConflict((conflict) => conflict.doNothing())
-    .execute();
+  await transact(db, async (work) => {
+    const added = await work.db
+      .insertInto('capsules')
+      .values(rows)
+      .onConflict((conflict) => conflict.doNothing())
+      .returning('toId')
+      .execute();
+    await reserveStorage(context, work, caller.userId, added.length * CAPSULE_BYTES, 'capsules');
+  });
 }
 
 export async function lookUpCapsules(db: Database, userId: string, names: CapsuleName[]) {

@@ -17,6 +17,7 @@ import { lockLogs, startDeviceAtHeads } from '../logs/append';
 import { announceSignIns, endSessions, type Caller } from '../sessions';
 import { troubleOf } from '../trouble';
 import { eraseCapsulesFor, keepKemKey } from './capsules';
+import { clearAfter } from './clearing';
 import { withCurrentKeyReplaced } from './day-keys';
 import { wakeDevice, wakeIfAllDormant } from './dormancy';
 import { deviceListOf, listOwnDevices } from './queries';
@@ -95,10 +96,7 @@ export async function retireDevice(
     .returning('id')
     .executeTakeFirst();
   if (!retired) return;
-  await work.db.deleteFrom('stateWraps').where('deviceId', '=', deviceId).execute();
-  await work.db.deleteFrom('kemKeys').where('deviceId', '=', deviceId).execute();
-  await eraseCapsulesFor(context, work, deviceId);
-  await work.db.deleteFrom('deviceStarts').where('deviceId', '=', deviceId).execute();
+  await clearAfter(context, work, userId, deviceId);
   await endSessions(context, work, 'deviceId', deviceId);
   await wakeIfAllDormant(work, userId);
   await context.hooks.devicesChanged.run(work, userId);

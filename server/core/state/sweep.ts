@@ -4,7 +4,7 @@ import { lockLogs } from '../logs/append';
 import { deleteSome, inSlices } from '../slices';
 
 /** A step's limit allows for large rows, and wraps are small. */
-const WRAPS_PER_ROW = 4;
+export const WRAPS_PER_ROW = 4;
 
 /** A value can have thousands of wraps, so they go first, a few at a time. */
 export async function sweepExpiredStates(context: Context) {

@@ -1,6 +1,7 @@
 import { deletedAccounts } from '../../core/accounts';
 import type { Context } from '../../core/context';
 import { scrubDeleted, transact, type Database, type Work } from '../../core/database/database';
+import { disownCapsules } from '../../core/devices/capsule-quota';
 import { endSessions } from '../../core/sessions';
 import { deleteInSlices } from '../../core/slices';
 import { removeAvatarBlob } from './avatars';
@@ -43,6 +44,7 @@ async function erase(context: Context, userId: string, handle: string) {
   for (const table of ['stateWraps', 'states'] as const)
     await deleteInSlices(context, table, (row) => row('ownerId', '=', userId));
   await deleteInSlices(context, 'capsules', (row) => row('userId', '=', userId));
+  await disownCapsules(context, userId);
   await deleteInSlices(context, 'entries', (row) => row('logId', '=', userId));
   await transact(context.db, async ({ db }) => {
     await db.deleteFrom('logs').where('id', '=', userId).execute();
