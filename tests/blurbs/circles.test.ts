@@ -193,6 +193,37 @@ describe('devices', () => {
     await eventually(seenByBo).toEqual([undefined, undefined]);
   });
 
+  test('they end too when the other devices have passed copies of other things to each other', async () => {
+    const { world, ada, bo } = await twoFriends();
+    const [words, lostId] = [await ada.makePhrase(), ada.core.deviceId];
+    await ada.post('from the lost phone');
+    await blurbFrom(bo, ada);
+    await ada.kill();
+    const found = await world.recoveredDevice(ada, words);
+    await bo.post('something to copy');
+    await blurbFrom(found, bo);
+    await world.approvedDevice(found);
+    await eventually(() => statesOf(world, 'blurb-copies')).toHaveLength(1);
+
+    unwrap(await found.session.trust.devices.remove(lostId));
+    await eventually(() => bo.blurbText(ada)).toBeUndefined();
+  });
+
+  test('they end too when the only other device was away until the one that sealed them had been removed', async () => {
+    const { world, ada, bo } = await twoFriends();
+    const tablet = await world.approvedDevice(ada);
+    tablet.setOnline(false);
+    await ada.post('from the old phone');
+    unwrap(await ada.blurbs.mood.set({ emoji: '🎧', label: 'Focus' }));
+    const seenByBo = () => [bo.blurbText(ada), bo.blurbs.feed.moodOf(ada.id)?.label];
+    await eventually(seenByBo).toEqual(['from the old phone', 'Focus']);
+    unwrap(await ada.client.signOut({ erase: true }));
+
+    await tablet.reconnect();
+    expect(textsOf(tablet)).toEqual([]);
+    await eventually(seenByBo).toEqual([undefined, undefined]);
+  });
+
   test('a blurb that a removed device sealed is sealed again, so that a reader who was away still gets it', async () => {
     const { world, ada, bo } = await twoFriends();
     const tablet = await world.approvedDevice(ada);

@@ -76,6 +76,7 @@ export class OwnMood {
 
   /** Seals the mood again if there is a new friend or device. */
   async reconcile() {
+    await this.publisher.endOrphans();
     if (!this.live || this.waiting) return;
     if (!(await this.publisher.isMisplaced(MOOD_SLOT, this.audiences.friendIds()))) return;
     await this.publisher.publish(MOOD_SLOT, (live) => live && this.versionOf(live));

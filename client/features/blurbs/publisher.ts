@@ -8,7 +8,7 @@ import { retryOnConflict } from '../../core/sealed-state';
 import { defineSetting } from '../../core/setting-keys';
 import { ifStillAllowed } from '../../core/sync/restore';
 import type { DeviceTrust } from './device-trust';
-import type { StateTable, StateValue } from './state-table';
+import type { StateRow, StateTable, StateValue } from './state-table';
 import type { StateTables } from './state-tables';
 
 export type Version<Content> = Pick<StateValue<Content>, 'id' | 'content' | 'expiresAt'> & {
@@ -25,6 +25,8 @@ export type Publication<Content> = Version<Content> | 'erase' | undefined;
  */
 const ERASED_KEY = defineSetting('blurbs/erased', z.array(z.tuple([z.string(), z.number()])), { narrower: 'set' });
 const ERASURES_KEPT = 8;
+
+const isOrphan = (row?: StateRow<unknown>) => row?.isFromRemovedDevice && !row.value && !row.gone;
 
 export type PublisherNeeds = Pick<Core, 'api' | 'deviceId' | 'logs' | 'settings' | 'states' | 'store' | 'userId'>;
 
@@ -88,6 +90,13 @@ export class Publisher<Content> {
         this.write(row.slot, isLost ? await prepare(live) : !live && onServer > 0 ? 'erase' : undefined, onServer);
       await ifStillAllowed(this.inTurn(writeAgain));
     }
+  }
+
+  /** The server takes this device's wrap for a sign that the user still has the value, and so it would leave it with their friends. */
+  async endOrphans() {
+    const { userId } = this.core;
+    for (const { slot } of this.table.rowsOf(userId).filter(isOrphan))
+      await this.publish(slot, () => (isOrphan(this.table.rowOf(userId, slot)) ? 'erase' : undefined));
   }
 
   /** Whether it was sealed by a removed device, someone has it who should not, or a device that should have it can now be given it. */

@@ -21,6 +21,8 @@ export interface StateRow<Content> extends StateVersion {
   value?: StateValue<Content>;
   /** The server no longer has it for this device. Otherwise it is there, and could not be opened. */
   gone?: true;
+  /** It was not taken because the device that sealed it had been removed by the time that it arrived. */
+  isFromRemovedDevice?: true;
   /** When every value that the slot has had is past its deadline. */
   keepUntil?: number;
 }
@@ -105,7 +107,8 @@ export class StateTable<Content> {
       opened?.ok && this.isInTime(expiresAt)
         ? { id, ownerId, slot, expiresAt, content: opened.content, senderDeviceId: opened.senderDeviceId }
         : undefined;
-    await this.put(tx, { ...version, value }, expiresAt);
+    const isFromRemovedDevice = (opened?.ok === false && opened.reason === 'removed_device') || undefined;
+    await this.put(tx, { ...version, value, isFromRemovedDevice }, expiresAt);
   }
 
   /** Takes a copy only of the very version that the server has, so a copy brings back nothing that has ended. */

@@ -71,6 +71,7 @@ export class Upkeep {
     if (!this.isReady()) return;
     // A new device gets the answers first, so that it never counts them as missing.
     await copies.serveNewDevices();
+    await publisher.endOrphans();
     for (const { slot } of this.live()) {
       const blurb = this.live().find((each) => each.slot === slot);
       const version = blurb && this.versionOf(blurb);

@@ -1,11 +1,14 @@
-import { BLURB_CLASS, COPIES_CLASS, MOOD_SLOT } from '@eme/protocol/features/blurbs/api';
+import { BLURB_CLASS, MOOD_SLOT } from '@eme/protocol/features/blurbs/api';
 import type { Context } from '../../core/context';
 import type { Work } from '../../core/database/database';
 import { currentDevices } from '../../core/devices/queries';
 import { withdrawState } from '../../core/state/write';
 import { blurbRulesFor, moodRules } from './rules';
 
-/** Ends the blurbs and the mood that none of their author's devices has any more, since nobody could see or clear them there. */
+/**
+ * Ends the blurbs and the mood that none of their author's devices has a wrap for, since nobody could see or clear them there.
+ * Copies do not count, since the server cannot tell what is in them. Whoever passes them on also seals these again.
+ */
 export async function endOrphans(context: Context, work: Work, ownerId: string) {
   const opened = await work.db
     .selectFrom('stateWraps')
@@ -15,8 +18,6 @@ export async function endOrphans(context: Context, work: Work, ownerId: string) 
     .where('opens', '=', 1)
     .execute();
   const held = new Set(opened.map(({ slot }) => slot));
-  // A device that has been given copies seals them again by itself.
-  if ([...held].some((slot) => slot.startsWith(COPIES_CLASS))) return;
   const own = work.db.selectFrom('states').select('slot').where('ownerId', '=', ownerId);
   for (const { slot } of await own.where('class', 'in', [BLURB_CLASS, MOOD_SLOT]).execute()) {
     const rules = slot === MOOD_SLOT ? moodRules : blurbRulesFor(context);
