@@ -3,9 +3,11 @@ import { randomBytes } from 'node:crypto';
 import { statusOf } from '@eme/client/features/chat/model';
 import { DAY, HOUR, MINUTE } from '@eme/protocol/core/time';
 import { describe, expect, test } from 'vitest';
+import { blurbFrom } from '../blurbs/support';
 import { unwrap, type Device } from '../support/device';
 import { addFriend, trio } from '../support/groups';
 import { eventually, threeFriends, twoFriends } from '../support/setup';
+import { storedRecordsOf } from '../support/traces';
 import type { World } from '../support/world';
 import { restoreFrom, takeBackup } from './support';
 
@@ -157,6 +159,67 @@ describe('after a restore from an older backup', () => {
     await restoreAndReturn(world, backup, tablet, bo);
     await tablet.post('from the tablet');
     await eventually(() => bo.blurbText(ada)).toBe('from the tablet');
+  });
+
+  test.each([
+    ['that the backup has', true],
+    ['that comes back only after its reader', false],
+  ])('a reaction and an answer to a blurb %s are sent again', async (_when, isInBackup) => {
+    const { world, ada, bo } = await twoFriends();
+    const post = () => ada.post('Swim?', undefined, { plan: {} });
+    if (isInBackup) await post();
+    const backup = await takeBackup(world);
+    await timePasses(world);
+    if (!isInBackup) await post();
+    const blurb = await blurbFrom(bo, ada);
+    unwrap(await bo.blurbs.reading.react(blurb, '🔥'));
+    unwrap(await bo.blurbs.reading.answer(blurb, 'in'));
+    await bo.drained();
+
+    await restoreAndReturn(world, backup, bo);
+    await bo.restart();
+    await bo.synced();
+    await ada.reconnect();
+    await eventually(() => ada.blurbs.answers.to(blurb)).toMatchObject([{ userId: bo.id, place: 'in', emoji: '🔥' }]);
+    await eventually(() => bo.blurbs.reading.responseTo(blurb)).toMatchObject({ answer: 'in', isWaiting: false });
+  });
+
+  test("a reader's latest vote holds, whichever of their devices comes back first, and so does a reaction taken back meanwhile", async () => {
+    const { world, ada, bo } = await twoFriends();
+    const tablet = await world.approvedDevice(bo);
+    const backup = await takeBackup(world);
+    await timePasses(world);
+    const blurb = await ada.post('Dinner?', undefined, { poll: { choices: ['Pizza', 'Tacos'] } });
+    unwrap(await tablet.blurbs.reading.vote(await blurbFrom(tablet, ada), 0));
+    await tablet.drained();
+    tablet.setOnline(false);
+    world.advance(MINUTE);
+    unwrap(await bo.blurbs.reading.vote(await blurbFrom(bo, ada), 1));
+    unwrap(await bo.blurbs.reading.react(blurb, '🌮'));
+    await bo.drained();
+    bo.setOnline(false);
+    unwrap(await bo.blurbs.reading.react(blurb, null));
+
+    await restoreAndReturn(world, backup, bo);
+    bo.setOnline(false);
+    for (const device of [ada, tablet]) await device.reconnect();
+    await eventually(() => ada.blurbs.answers.to(blurb)).toMatchObject([{ choice: 'Pizza' }]);
+    await bo.reconnect();
+    await eventually(() => ada.blurbs.answers.to(blurb)).toMatchObject([{ choice: 'Tacos', emoji: undefined }]);
+  });
+
+  test('a reaction to a blurb that never comes back is erased at its deadline', async () => {
+    const { world, ada, bo } = await twoFriends();
+    const backup = await takeBackup(world);
+    await timePasses(world);
+    await ada.post('never again');
+    unwrap(await bo.blurbs.reading.react(await blurbFrom(bo, ada), '🦄'));
+    await bo.drained();
+    await restoreAndReturn(world, backup, bo);
+    expect(await storedRecordsOf(bo)).toContain('🦄');
+    world.advance(DAY);
+    await bo.blurbs.tables.sweep();
+    expect(await storedRecordsOf(bo)).not.toContain('🦄');
   });
 
   test('a member who was away gets the messages and the new members that the others had', async () => {

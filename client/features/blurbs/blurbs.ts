@@ -14,6 +14,7 @@ import { Feed } from './feed';
 import { Lists } from './lists';
 import { OwnBlurbs } from './own-blurbs';
 import { OwnMood, type OwnMoodNeeds } from './own-mood';
+import { OwnResponses } from './own-responses';
 import { createPictures } from './pictures';
 import { PlanGroups } from './plan-groups';
 import { Publisher } from './publisher';
@@ -39,7 +40,7 @@ export function createBlurbs(core: Needs, { people, relations, chat, media }: Lo
 
   const seenMarks = new SeenMarks(core, tables);
   const feed = new Feed(core, relations, trust, tables, seenMarks);
-  const reading = new Reading(core, people, chat, tables, feed, seenMarks);
+  const reading = new Reading(core, people, chat, new OwnResponses(core, tables, feed), feed, seenMarks);
   const answers = new Answers(core, chats, tables, feed);
   const alerts = new Alerts(core, tables, feed, seenMarks, answers);
 
@@ -62,6 +63,7 @@ export function createBlurbs(core: Needs, { people, relations, chat, media }: Lo
   const changed = new Signal();
   const watched = [
     ...tables.all.map(({ table }) => table),
+    tables.lostResponses,
     relations.table,
     core.outbox.items,
     people.profiles,

@@ -23,6 +23,7 @@ import {
   seenPageSchema,
   type BlurbContent,
   type MoodContent,
+  type ResponseContent,
 } from '@eme/protocol/features/blurbs/content';
 import { createQueue } from '../../core/concurrency';
 import type { Core } from '../../core/core';
@@ -44,6 +45,8 @@ export class StateTables {
   readonly responses;
   readonly seen;
   readonly all;
+  /** By slot: the user's responses that a restored server may have lost, until they are sent again. */
+  readonly lostResponses: Table<StateValue<ResponseContent>>;
   /** The versions of the copies that were read. Their content is not kept, since it could outlast a cleared blurb. */
   private readonly copiesRead: Table<StateVersion>;
   private readonly inTurn = createQueue();
@@ -81,6 +84,7 @@ export class StateTables {
       maxLifetimeMs: SEEN_PAGE_LIFETIME_MS,
     });
     this.all = [this.blurbs, this.moods, this.responses, this.seen];
+    this.lostResponses = core.store.table('blurb-responses-lost');
     this.copiesRead = core.store.table('blurb-copies-read');
 
     for (const event of [blurbUpdatedEvent, moodUpdatedEvent, responseUpdatedEvent, seenUpdatedEvent]) {
@@ -89,6 +93,7 @@ export class StateTables {
     core.sync.onEvent(copiesUpdatedEvent, () => this.catchUp());
     core.sync.afterLogs(() => this.catchUp());
     for (const { table } of this.all) table.rows.subscribe(() => this.scheduleSweep());
+    this.lostResponses.rows.subscribe(() => this.scheduleSweep());
     core.clock.adjusted.listen(() => this.scheduleSweep());
   }
 
@@ -108,6 +113,8 @@ export class StateTables {
     try {
       await this.core.store.transact(async (tx) => {
         for (const table of this.all) await table.sweep(tx);
+        for (const { slot, expiresAt = 0 } of this.lostResponses.all(tx))
+          if (expiresAt <= this.core.clock.now()) this.lostResponses.remove(tx, slot);
       });
     } finally {
       this.scheduleSweep(SECOND);
@@ -151,7 +158,10 @@ export class StateTables {
   private scheduleSweep(noSoonerThanMs = 0) {
     const { clock, lifetime } = this.core;
     this.cancelSweep?.();
-    const deadline = Math.min(...this.all.map((table) => table.nextDeadline()));
+    const deadline = Math.min(
+      ...this.all.map((table) => table.nextDeadline()),
+      ...this.lostResponses.all().map(({ expiresAt = 0 }) => expiresAt),
+    );
     if (deadline === Infinity) return;
     const delayMs = Math.max(noSoonerThanMs, Math.min(deadline - clock.now(), SWEEP_AT_LEAST_EVERY_MS));
     this.cancelSweep = lifetime.after(delayMs, () => lifetime.background(this.sweep()));

@@ -117,6 +117,8 @@ export const responseContentSchema = z.object({
   answer: z.enum(PLAN_ANSWERS).nullish(),
   answeredAt: instantSchema.optional(),
   vote: idSchema.nullish(),
+  /** When the reader last changed it. That settles which of their devices has the latest, when both send it again. */
+  writtenAt: instantSchema.optional(),
 });
 export type ResponseContent = z.infer<typeof responseContentSchema>;
 
