@@ -1,10 +1,14 @@
+import { tallyOf } from '@eme/client/features/blurbs/tally';
 import { DAY, HOUR, MINUTE } from '@eme/protocol/core/time';
+import { openTotals } from '@eme/protocol/features/blurbs/totals';
 import { describe, expect, test } from 'vitest';
 import { unwrap, type Device } from '../support/device';
 import { codeOf, eventually, threeFriends, twoFriends } from '../support/setup';
 import { ALL, blurbFrom, club, named, pictureOf, queuePost, rewrite, statesOf } from './support';
 
 const tallyAt = (reader: Device, author: Device) => reader.blurbs.feed.blurbOf(author.id)?.content.tally;
+const totalsAt = (reader: Device, author: Device) =>
+  reader.blurbs.reading.totalsOf(reader.blurbs.feed.blurbOf(author.id));
 const places = (author: Device) =>
   author.blurbs.answers.to(author.blurbs.feed.blurbOf(author.id)).map(({ userId, place }) => [userId, place]);
 
@@ -122,7 +126,7 @@ describe('plans', () => {
 describe('polls', () => {
   const poll = { choices: ['Pizza', 'Tacos'] };
 
-  test('the author sees who chose what; readers get totals only, and only from three votes', async () => {
+  test('the author sees who chose what; voters get totals only, and only from three votes', async () => {
     const { world, ada, friends } = await club('Bo Berg', 'Cy Dahl', 'Dina Moe');
     const [bo, cy, dina] = friends;
     const blurb = await ada.post('Dinner?', ALL, { poll });
@@ -132,10 +136,48 @@ describe('polls', () => {
     expect([ada.blurbs.answers.totalsOf(blurb), tallyAt(ada, ada)]).toEqual([[1, 1], undefined]);
     await respond(world, ada, dina, 'vote', 1);
 
-    await eventually(() => tallyAt(bo, ada)?.totals).toEqual([1, 2]);
+    await eventually(() => totalsAt(bo, ada)).toEqual([1, 2]);
     expect(JSON.stringify(bo.blurbs.feed.blurbOf(ada.id))).not.toContain(cy.id);
     expect(ada.blurbs.answers.to(blurb).find(({ userId }) => userId === bo.id).choice).toBe('Pizza');
     expect(await codeOf(bo.blurbs.reading.vote(blurb, 2))).toBe('invalid');
+  });
+
+  test('the totals reach every device of a voter, and no device of someone who has not voted or has taken the vote back', async () => {
+    const { world, ada, friends } = await club('Bo Berg', 'Cy Dahl', 'Dina Moe', 'Eli Ost');
+    const [bo, cy, dina, eli] = friends;
+    const tablet = await world.approvedDevice(bo);
+    const blurb = await ada.post('Dinner?', ALL, { poll });
+    unwrap(await eli.blurbs.reading.react(await blurbFrom(eli, ada), '🍕'));
+    for (const friend of [bo, cy, dina]) await respond(world, ada, friend, 'vote', friend === bo ? 0 : 1);
+    await eventually(() => tallyAt(eli, ada)).toBeDefined();
+    expect(JSON.stringify(eli.blurbs.feed.blurbOf(ada.id))).not.toContain('[1,2]');
+    expect(totalsAt(eli, ada)).toBeUndefined();
+
+    ada.setOnline(false);
+    for (const device of [tablet, await world.approvedDevice(bo)])
+      await eventually(() => totalsAt(device, ada)).toEqual([1, 2]);
+    await ada.reconnect();
+    await respond(world, ada, eli, 'vote', 0);
+    await eventually(() => totalsAt(eli, ada)).toEqual([2, 2]);
+
+    const { voteSecret } = cy.blurbs.reading.responseTo(blurb);
+    const openedByCy = () => openTotals(tallyAt(cy, ada).sealedTotals, 2, [voteSecret]);
+    await eventually(openedByCy).toEqual([2, 2]);
+    await respond(world, ada, cy, 'vote', null);
+    await eventually(() => totalsAt(bo, ada)).toEqual([2, 1]);
+    await eventually(openedByCy).toBeUndefined();
+  });
+
+  test("an author's device that cannot open the votes leaves the totals as they are", async () => {
+    const { world, ada, friends } = await club('Bo Berg', 'Cy Dahl', 'Dina Moe');
+    const blurb = await ada.post('Dinner?', ALL, { poll });
+    for (const friend of friends) await respond(world, ada, friend, 'vote', 1);
+    const { content } = ada.blurbs.feed.blurbOf(ada.id);
+    const { responses } = ada.blurbs.answers.responsesTo(blurb);
+    for (const opened of [0, 1, 2]) {
+      const unopenedIds = responses.slice(opened).map(({ userId }) => userId);
+      expect(tallyOf(content, responses.slice(0, opened), unopenedIds).sealedTotals).toBe(content.tally.sealedTotals);
+    }
   });
 
   test('the choices are fixed once voted on, also when the vote crosses the edit', async () => {

@@ -80,7 +80,8 @@ describe('limits', () => {
     expect(await write({ expiresAt: world.now() + DAY + HOUR })).toBe('clock_wrong');
     expect(await write({ expiresAt: undefined })).toBe('invalid');
     expect(await write({ userIds: [bo.id, stranger.id] })).toBe('not_a_friend');
-    expect(await write({ content: 'x'.repeat(40_000) })).toBe('too_large');
+    expect(await write({ content: 'x'.repeat(140_000) })).toBe('too_large');
+    expect(await write({ slot: 'mood', content: 'x'.repeat(40_000) })).toBe('too_large');
     expect(await write({ slot: `blurb-response:${bo.id}` })).toBe('not_found');
     expect(await write({ slot: 'blurb:second' })).toBe('not_found');
     for (const slot of ['blurb-seen:1', `blurb-copies:${ada.core.deviceId}`])

@@ -15,6 +15,7 @@ export const useBlurbTexts = defineTexts('blurbs', {
     poll: 'Poll',
     voteNote: 'Only {{name}} sees what you choose.',
     totalsLater: 'Totals show from {{count}} votes.',
+    totalsOnceCounted: 'Totals show once {{name}}’s app has counted your vote.',
     whosIn: 'Who’s in?',
     endsBeforePlan:
       'This blurb and its answers end {{when}}, before the plan starts. Start a group by then to keep who is in.',
@@ -130,6 +131,7 @@ export const useBlurbTexts = defineTexts('blurbs', {
     poll: 'Spørsmål',
     voteNote: 'Bare {{name}} ser hva du velger.',
     totalsLater: 'Tallene vises fra {{count}} stemmer.',
+    totalsOnceCounted: 'Tallene vises når appen til {{name}} har talt stemmen din.',
     whosIn: 'Bli med?',
     endsBeforePlan:
       'Lappen og svarene forsvinner {{when}}, før planen starter. Start en gruppe innen da for å beholde dem som er med.',

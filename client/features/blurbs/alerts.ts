@@ -47,7 +47,7 @@ export class Alerts {
       return blurb.content.text === alert.text ? alert : { ...alert, text: blurb.content.text };
     }
     const own = this.feed.blurbOf(this.core.userId, blurbId);
-    const response = own && this.answers.responsesTo(own).responses.find((each) => each.userId === userId);
+    const response = own && this.answers.responseFrom(userId, own);
     if (!own || !(type === 'reaction' ? response?.emoji : response?.answer === 'in')) return undefined;
     return type === 'reaction' || own.content.text === alert.text ? alert : { ...alert, text: own.content.text };
   }

@@ -6,7 +6,7 @@ import type { ChatFeature, ChatMessage } from '../chat';
 import { postedAtOf, type Feed } from './feed';
 import { SEEN_BY_KEY } from './preferences';
 import type { Blurb, StateTables } from './state-tables';
-import { goingIdsOf, positionOf, totalsOf, type Response } from './tally';
+import { goingIdsOf, positionsIn, totalsOf, type Response } from './tally';
 
 /** What one person has done with one of the user's blurbs. */
 export interface Answer {
@@ -34,11 +34,13 @@ export class Answers {
     const { responses: table } = this.tables;
     const slot = responseSlotFor(blurb);
     const rows = table.table.all().filter((row) => row.slot === slot && !row.gone && row.ownerId !== this.core.userId);
-    const responses = rows.flatMap((row): Response | [] => {
-      const value = table.liveIn(row);
-      return value?.id === blurb.id && this.feed.mayShow(value) ? { ...value.content, userId: row.ownerId } : [];
-    });
+    const responses = rows.flatMap(({ ownerId }) => this.responseFrom(ownerId, blurb) ?? []);
     return { responses, unopenedIds: rows.flatMap(({ ownerId, value }) => (value ? [] : ownerId)) };
+  }
+
+  responseFrom(userId: string, blurb: Blurb): Response | undefined {
+    const value = this.tables.responses.currentOf(userId, responseSlotFor(blurb));
+    return value?.id === blurb.id && this.feed.mayShow(value) ? { ...value.content, userId } : undefined;
   }
 
   /** Those who are in come first, in their order; those who have only seen it come last. */
@@ -46,6 +48,7 @@ export class Answers {
     const { plan, poll } = blurb.content;
     const { responses, unopenedIds } = this.responsesTo(blurb);
     const goingIds = plan ? goingIdsOf(blurb.content, responses, unopenedIds) : [];
+    const positionOf = positionsIn(poll?.choices ?? []);
     const showsSeen = this.core.settings.get(SEEN_BY_KEY) === true;
     const responseOf = new Map(responses.map((response) => [response.userId, response]));
     const answers = [...new Set([...goingIds, ...responseOf.keys()])].map((userId, index): Answer => {
@@ -55,7 +58,7 @@ export class Answers {
       return {
         userId,
         place: isIn ? (index < (plan?.places ?? Infinity) ? 'in' : 'waiting') : isMaybe ? 'maybe' : undefined,
-        choice: poll && response && poll.choices[positionOf(poll.choices, response) ?? -1],
+        choice: poll && response && poll.choices[positionOf(response) ?? -1],
         emoji: response?.emoji ?? undefined,
         hasSeen: showsSeen && response?.seen === true,
       };

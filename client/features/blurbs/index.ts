@@ -11,4 +11,4 @@ export type { TimedMood } from './own-mood';
 export type { LocalPicture } from './pictures';
 export { SEEN_BY_KEY, STRIP_HIDDEN_KEY } from './preferences';
 export type { Blurb } from './state-tables';
-export { positionOf } from './tally';
+export { positionsIn } from './tally';

@@ -1,5 +1,7 @@
 import { parseOrRefuse, Refusal } from '@eme/protocol/core/errors';
+import { randomId } from '@eme/protocol/core/ids';
 import { choiceIdOf, responseContentSchema, type PlanAnswer } from '@eme/protocol/features/blurbs/content';
+import { openTotals } from '@eme/protocol/features/blurbs/totals';
 import type { Core } from '../../core/core';
 import { attempt } from '../../core/result';
 import type { Table } from '../../core/store/table';
@@ -65,8 +67,17 @@ export class Reading {
       if (position === null) return { vote: null };
       const choice = blurb.content.poll?.choices[position];
       if (choice === undefined) throw new Refusal('invalid');
-      return { vote: choiceIdOf(choice) };
+      const { voteSecret = randomId(this.core.platform.random) } = this.responseTo(blurb);
+      return { vote: choiceIdOf(choice), voteSecret };
     });
+  }
+
+  /** A poll's totals, once the author's device has counted the user's vote among them. */
+  totalsOf(blurb: Blurb) {
+    const { poll, tally } = blurb.content;
+    const { vote, voteSecret } = this.responseTo(blurb);
+    if (!poll || !tally?.sealedTotals || !vote || !voteSecret) return undefined;
+    return openTotals(tally.sealedTotals, poll.choices.length, [voteSecret]);
   }
 
   saveReply(authorId: string, text: string) {

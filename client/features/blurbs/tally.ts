@@ -7,23 +7,39 @@ import {
   type ResponseContent,
   type Tally,
 } from '@eme/protocol/features/blurbs/content';
+import { openTotals, sealTotals } from '@eme/protocol/features/blurbs/totals';
 import { countVotes } from '@eme/protocol/features/polls/poll';
 
 export type Response = ResponseContent & { userId: string };
 
-const sumOf = (numbers: number[] = []) => numbers.reduce((sum, each) => sum + each, 0);
+const sumOf = (numbers: number[]) => numbers.reduce((sum, each) => sum + each, 0);
 
-/** The position that a response voted for, if that is still one of the choices. */
-export function positionOf(choices: string[], { vote }: Pick<ResponseContent, 'vote'>) {
-  const position = vote ? choices.map(choiceIdOf).indexOf(vote) : -1;
-  return position < 0 ? undefined : position;
+/** Gives the position that a response voted for, if that is still one of the choices. */
+export function positionsIn(choices: string[]) {
+  const positions = new Map(choices.map((choice, position) => [choiceIdOf(choice), position]));
+  return ({ vote }: Pick<ResponseContent, 'vote'>) => (vote ? positions.get(vote) : undefined);
 }
 
-export const totalsOf = (choices: string[], responses: Response[]) =>
-  countVotes(
+export function totalsOf(choices: string[], responses: Response[]) {
+  const positionOf = positionsIn(choices);
+  return countVotes(
     choices,
-    responses.map((response) => [positionOf(choices, response) ?? -1]),
+    responses.map((response) => [positionOf(response) ?? -1]),
   );
+}
+
+/** A device that cannot open every vote leaves totals that may count more of them than it could. */
+function sealedTotalsOf({ poll, tally }: BlurbContent, responses: Response[], unopenedIds: string[]) {
+  if (!poll) return undefined;
+  const positionOf = positionsIn(poll.choices);
+  const votes = responses.filter((response) => positionOf(response) !== undefined);
+  const secrets = votes.flatMap(({ voteSecret }) => voteSecret ?? []);
+  if (tally?.sealedTotals && unopenedIds.length > 0) {
+    const told = openTotals(tally.sealedTotals, poll.choices.length, secrets);
+    if (votes.length < (told ? sumOf(told) : unopenedIds.length)) return tally.sealedTotals;
+  }
+  return votes.length >= MIN_VOTES_FOR_TOTALS ? sealTotals(totalsOf(poll.choices, votes), secrets) : undefined;
+}
 
 /**
  * Those who are in, in the order of answering. A place that readers have been told of is kept, so that a
@@ -42,11 +58,9 @@ export function goingIdsOf({ tally }: Pick<BlurbContent, 'tally'>, responses: Re
 export function tallyOf(content: BlurbContent, responses: Response[], unopenedIds: string[]): Tally | undefined {
   const goingIds = content.plan ? goingIdsOf(content, responses, unopenedIds) : [];
   const maybeCount = content.plan ? responses.filter(({ answer }) => answer === 'maybe').length : 0;
-  const counted = content.poll && totalsOf(content.poll.choices, responses);
-  const isIncomplete = unopenedIds.length > 0 && sumOf(counted) < sumOf(content.tally?.totals);
-  const totals = isIncomplete ? content.tally?.totals : sumOf(counted) >= MIN_VOTES_FOR_TOTALS ? counted : undefined;
-  if (goingIds.length + maybeCount === 0 && !totals) return undefined;
-  return { goingIds: goingIds.slice(0, MAX_LISTED_GOING), goingCount: goingIds.length, maybeCount, totals };
+  const sealedTotals = sealedTotalsOf(content, responses, unopenedIds);
+  if (goingIds.length + maybeCount === 0 && !sealedTotals) return undefined;
+  return { goingIds: goingIds.slice(0, MAX_LISTED_GOING), goingCount: goingIds.length, maybeCount, sealedTotals };
 }
 
 const LONGEST_PAUSE_MS = 5 * MINUTE;

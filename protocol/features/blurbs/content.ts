@@ -4,6 +4,7 @@ import { emojiSchema, isBlank, lineSchema, optionalLineSchema } from '../../core
 import { DAY } from '../../core/time';
 import { mediaFileSchema } from '../media/file';
 import { pollChoicesSchema, type PollLimits } from '../polls/poll';
+import { sealedTotalsSchema } from './totals';
 
 // What is inside the envelopes. The server never sees it, so author and reader both check it.
 
@@ -14,8 +15,9 @@ export const MAX_MOOD_CHARACTERS = 40;
 export const MAX_MOOD_LIFETIME_MS = 7 * DAY;
 export const MAX_MENTIONS = 10;
 export const MAX_MENTION_NAME_LENGTH = 100;
-/** Room for the longest text, mentions, picture preview and list of people together. */
-export const MAX_BLURB_BYTES = 32 * 1024;
+/** Room for the longest text, mentions, picture preview and list of people, or totals for a full friends list. */
+export const MAX_BLURB_BYTES = 128 * 1024;
+export const MAX_MOOD_BYTES = 32 * 1024;
 /** Nearly every blurb and mood fits in this, so its size says nothing of its length. */
 export const BLURB_PADDING_BYTES = 1024;
 
@@ -60,7 +62,7 @@ const tallySchema = z.object({
   goingIds: z.array(idSchema).max(MAX_LISTED_GOING),
   goingCount: sequenceSchema,
   maybeCount: sequenceSchema,
-  totals: z.array(sequenceSchema).max(BLURB_POLL_LIMITS.maxChoices).optional(),
+  sealedTotals: sealedTotalsSchema.optional(),
 });
 export type Tally = z.infer<typeof tallySchema>;
 
@@ -117,6 +119,8 @@ export const responseContentSchema = z.object({
   answer: z.enum(PLAN_ANSWERS).nullish(),
   answeredAt: instantSchema.optional(),
   vote: idSchema.nullish(),
+  /** What the totals are sealed under for this voter. It stays when the vote changes. */
+  voteSecret: idSchema.optional(),
   /** When the reader last changed it. That settles which of their devices has the latest, when both send it again. */
   writtenAt: instantSchema.optional(),
 });

@@ -124,7 +124,8 @@ export function writeState(context: Context, rules: StateRules, caller: DeviceCa
     await context.hooks.stateReplaced.run(work, ownerId, slot, envelope?.header);
 
     const gone = goneFrameOf(rules, { ownerId, slot, revision: old?.revision ?? 0 });
-    const frames = new Map(former.map(({ deviceId }) => [deviceId, gone]));
+    // Each frame holds the whole body, so it is made only as it is sent.
+    const frames = new Map(former.map(({ deviceId }) => [deviceId, () => gone]));
     if (envelope) {
       const { id, revision = 0, expiresAt } = envelope.header;
       const version = { ownerId, slot, revision };
@@ -141,10 +142,10 @@ export function writeState(context: Context, rules: StateRules, caller: DeviceCa
         .values({ ...version, class: classOfSlot(slot), id, expiresAt, bytes: body.length, body })
         .execute();
       for (const some of chunk(rows, ROWS_PER_STATEMENT)) await db.insertInto('stateWraps').values(some).execute();
-      for (const { deviceId, wrap } of rows) frames.set(deviceId, frameOf(rules, version, { body, wrap }));
+      for (const { deviceId, wrap } of rows) frames.set(deviceId, () => frameOf(rules, version, { body, wrap }));
     }
     frames.delete(caller.deviceId);
-    work.afterCommit(() => frames.forEach((frame, deviceId) => context.fanOut.toDevice(deviceId, frame)));
+    work.afterCommit(() => frames.forEach((frame, deviceId) => context.fanOut.toDevice(deviceId, frame())));
     return {};
   });
 }

@@ -18,6 +18,7 @@ import {
   BLURB_PADDING_BYTES,
   MAX_BLURB_BYTES,
   MAX_LIVE_BLURBS,
+  MAX_MOOD_BYTES,
   MAX_MOOD_LIFETIME_MS,
 } from '@eme/protocol/features/blurbs/content';
 import type { Context } from '../../core/context';
@@ -45,7 +46,7 @@ export const liveStatesOf = ({ now }: Context, { db }: Work, ownerId: string, cl
 
 export const moodRules: StateRules = {
   event: moodUpdatedEvent,
-  maxBytes: MAX_BLURB_BYTES,
+  maxBytes: MAX_MOOD_BYTES,
   maxLifetimeMs: MAX_MOOD_LIFETIME_MS,
   isDeadlineOptional: true,
   onWrite(work, write) {

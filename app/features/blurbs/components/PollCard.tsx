@@ -1,4 +1,4 @@
-import { positionOf, type Blurb } from '@eme/client/features/blurbs/index';
+import { positionsIn, type Blurb } from '@eme/client/features/blurbs/index';
 import { MIN_VOTES_FOR_TOTALS } from '@eme/protocol/features/blurbs/content';
 import { runAction } from '@/components/toasts';
 import { Txt } from '@/components/Txt';
@@ -12,10 +12,12 @@ export function PollCard({ blurb, choices, name }: { blurb: Blurb; choices: stri
   const t = useBlurbTexts();
   const { reading } = useSession().blurbs;
   const response = useBlurbs(() => reading.responseTo(blurb));
-  const chosen = positionOf(choices, response);
-  const totals = chosen === undefined ? undefined : blurb.content.tally?.totals;
-  const note =
-    totals || chosen === undefined ? t('voteNote', { name }) : t('totalsLater', { count: MIN_VOTES_FOR_TOTALS });
+  const totals = useBlurbs(() => reading.totalsOf(blurb));
+  const chosen = positionsIn(choices)(response);
+  const whyNoTotals = blurb.content.tally?.sealedTotals
+    ? t('totalsOnceCounted', { name })
+    : t('totalsLater', { count: MIN_VOTES_FOR_TOTALS });
+  const note = totals || chosen === undefined ? t('voteNote', { name }) : whyNoTotals;
   return (
     <>
       <ChoiceBars
