@@ -1,3 +1,4 @@
+import type { Bytes } from '@eme/protocol/core/bytes';
 import {
   CHUNK_BYTES,
   continueUploadEndpoint,
@@ -22,24 +23,43 @@ interface Uploading {
   onProgress: (bytesSent: number) => void;
 }
 
+/** Reads the next part while one is being sent. A part's bytes are good until another is asked for. */
+function partsOf(sealed: ByteSource) {
+  // A buffer that lives as long as a request is slow to be collected, so all the parts share two.
+  const buffers: Bytes[] = [];
+  let turn = 0;
+  let ahead: Promise<{ offset: number; part: Bytes }> | undefined;
+
+  async function read(offset: number) {
+    const buffer = (buffers[turn] ??= new Uint8Array(Math.min(sealed.size, UPLOAD_PART_BYTES)));
+    const part = buffer.subarray(0, sealed.size - offset);
+    for (let at = 0; at < part.length; at += CHUNK_BYTES)
+      part.set(await sealed.read(offset + at, offset + Math.min(part.length, at + CHUNK_BYTES)), at);
+    return { offset, part };
+  }
+
+  return async (offset: number) => {
+    const ready = await ahead;
+    const { part } = ready?.offset === offset ? ready : await read(offset);
+    turn = 1 - turn;
+    ahead = offset + part.length < sealed.size ? read(offset + part.length) : undefined;
+    // Its failure is reported when its turn comes.
+    ahead?.catch(() => undefined);
+    return part;
+  };
+}
+
 /** Gives the upload's id. */
 export async function uploadInParts(
   { api, connection, platform, store }: { api: Api; connection: Connection; platform: Platform; store: LocalStore },
   sealed: ByteSource,
   { record, purpose, signal, onProgress }: Uploading,
 ) {
-  // A buffer that lives as long as a request is slow to be collected, so all the parts share one.
-  const buffer = new Uint8Array(Math.min(sealed.size, UPLOAD_PART_BYTES));
-  async function readPart(offset: number) {
-    const part = buffer.subarray(0, sealed.size - offset);
-    for (let at = 0; at < part.length; at += CHUNK_BYTES)
-      part.set(await sealed.read(offset + at, offset + Math.min(part.length, at + CHUNK_BYTES)), at);
-    return part;
-  }
+  const partAt = partsOf(sealed);
 
   async function sendPartAfter(state?: UploadState) {
     const offset = state?.receivedBytes ?? 0;
-    const part = await readPart(offset);
+    const part = await partAt(offset);
     return api.authorized((accessToken) => {
       const access = { platform, serverUrl: api.serverUrl, accessToken };
       if (!state) return postBytes(access, uploadMediaEndpoint, { totalBytes: sealed.size, purpose }, part);
