@@ -139,6 +139,24 @@ describe('sending files', () => {
     expect((await bo.fileOf(message)).equals(marked)).toBe(true);
   });
 
+  test('someone who is out of a group can fetch the files of their time in it, however old, and no others', async () => {
+    const { world, ada, bo, cy } = await threeFriends();
+    const groupId = await ada.startChat([bo, await world.signUp('Di Eng')], 'Trip');
+    async function send(index: number) {
+      unwrap(await ada.attach(groupId, Buffer.from(`file ${index}`)));
+      return bo.nthMessage(groupId, index);
+    }
+    const before = await send(0);
+    unwrap(await ada.session.chat.groups.change(groupId, { type: 'add', userIds: [cy.id] }));
+    await eventually(() => cy.chat(groupId)).toBeDefined();
+    const during = await send(1);
+    unwrap(await ada.session.chat.groups.change(groupId, { type: 'remove', userId: cy.id }));
+    const after = await send(2);
+    await world.db.deleteFrom('entries').where('logId', '=', groupId).execute();
+    expect((await cy.fileOf(during)).toString()).toBe('file 1');
+    expect([await codeOf(cy.fileOf(before)), await codeOf(cy.fileOf(after))]).toEqual(['file_gone', 'file_gone']);
+  });
+
   test('deleting for everyone removes the blob, the devices’ copies and the key, and frees the room', async () => {
     const { world, ada, bo, chatId } = await twoFriends({ STORAGE_QUOTA_MB: '1' });
     unwrap(await ada.attach(chatId, randomBytes(700_000)));

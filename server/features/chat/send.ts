@@ -69,7 +69,7 @@ async function admit(
   work: Work,
   { envelope, caller }: Send,
   seating: Seating | undefined,
-  at: number,
+  { seq, at }: Pick<StoredEntry, 'seq' | 'at'>,
   unstored: StoredEntry[],
 ) {
   const { db } = work;
@@ -85,7 +85,7 @@ async function admit(
     return new Refusal('request_limit');
   if (admission.request === 'group' && !(await hasRoomInGroupRequest(db, header.scope, caller.userId, unstored)))
     return new Refusal('request_limit');
-  if (header.mediaIds?.length && !(await claimMedia(work, header, at))) return new Refusal('media_missing');
+  if (header.mediaIds?.length && !(await claimMedia(work, header, seq, at))) return new Refusal('media_missing');
   return admission.kept;
 }
 
@@ -106,11 +106,12 @@ async function commitSends(context: Context, seatings: Seatings, work: Work, sen
     if (earlier) return earlier;
 
     const target = targetId ? stored.get(repeatKey(logId, senderId, targetId)) : undefined;
+    const seq = (heads.get(logId) ?? 0) + 1;
     const kept =
-      targetRefusalOf(envelope.header, target, at) ?? (await admit(work, send, seatingOf.get(logId), at, entries));
+      targetRefusalOf(envelope.header, target, at) ??
+      (await admit(work, send, seatingOf.get(logId), { seq, at }, entries));
     if (kept instanceof Refusal) return kept;
 
-    const seq = (heads.get(logId) ?? 0) + 1;
     const sealed = sealedEntryOf({ type, logId, at }, envelope, kept);
     const entry = { ...sealed.entry, seq, editOf: name === 'edit' ? targetId : undefined };
     heads.set(logId, seq);

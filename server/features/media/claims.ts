@@ -25,12 +25,12 @@ async function areUnclaimed({ db }: Work, ownerId: string, ids: string[], now: n
 }
 
 /** Ties the sender's uploads to their message, and to its deadline. False, with nothing claimed, if one is missing. */
-export async function claimMedia(work: Work, header: Routing, now: number) {
+export async function claimMedia(work: Work, header: Routing, seq: number, now: number) {
   const { mediaIds = [], senderId, scope, id, expiresAt = null } = header;
   if (!(await areUnclaimed(work, senderId, mediaIds, now))) return false;
   await work.db
     .updateTable('media')
-    .set({ conversationId: scope, messageId: id, sweepAt: expiresAt })
+    .set({ conversationId: scope, messageId: id, seq, sweepAt: expiresAt })
     .where('id', 'in', mediaIds)
     .execute();
   return true;

@@ -1,5 +1,5 @@
 import type { UploadPurpose } from '@eme/protocol/core/encrypted-file';
-import type { Generated, Migration } from 'kysely';
+import { sql, type Generated, type Migration } from 'kysely';
 import { primary, required } from '../../core/database/columns';
 
 declare module '../../core/database/tables' {
@@ -18,6 +18,8 @@ declare module '../../core/database/tables' {
       createdAt: number;
       conversationId: string | null;
       messageId: string | null;
+      /** The message's place in its log. It outlives that entry, and says which former members were sent the file. */
+      seq: number | null;
       /** The owner's sealed state that claims it. */
       slot: string | null;
       /** Null while something with no deadline claims it. */
@@ -70,5 +72,14 @@ export const mediaMigrations: Record<string, Migration> = {
   },
   'media-004': {
     up: ({ schema }) => schema.createIndex('mediaByOwner').on('media').columns(['ownerId', 'id']).execute(),
+  },
+  'media-005': {
+    async up(db) {
+      await db.schema.alterTable('media').addColumn('seq', 'bigint').execute();
+      await sql`update media set seq = (
+        select seq from entries
+        where "messageId" = media."messageId" and "senderId" = media."ownerId" and "logId" = media."conversationId"
+      ) where "conversationId" is not null`.execute(db);
+    },
   },
 };

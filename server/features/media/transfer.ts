@@ -9,7 +9,7 @@ import {
 import type { Selectable } from 'kysely';
 import { isNotDeleted } from '../../core/accounts';
 import type { Context } from '../../core/context';
-import { transact } from '../../core/database/database';
+import { transact, type Database } from '../../core/database/database';
 import type { Tables } from '../../core/database/tables';
 import { currentDevices } from '../../core/devices/queries';
 import type { Exchange } from '../../core/http/router';
@@ -118,15 +118,32 @@ async function storePart(context: Context, ownerId: string, { id, offset }: Part
 const refusalIfReset = (error: unknown) =>
   (error as NodeJS.ErrnoException).code === 'ECONNRESET' ? new Refusal('invalid') : (error as Error);
 
+/** Someone who has left a group still holds the messages of their time in it, and may not have fetched their files. */
+async function wasSentBeforeLeaving(db: Database, userId: string, conversationId: string, seq: number) {
+  const former = await db
+    .selectFrom('formerMembers')
+    .innerJoin('logReaders', (join) =>
+      join.onRef('logId', '=', 'conversationId').onRef('logReaders.userId', '=', 'formerMembers.userId'),
+    )
+    .select('state')
+    .where('formerMembers.userId', '=', userId)
+    .where('conversationId', '=', conversationId)
+    .where('afterSeq', '<', seq)
+    .where('untilSeq', '>=', seq)
+    .executeTakeFirst();
+  return former?.state === 'active';
+}
+
 async function mayRead(
   { db }: Context,
   userId: string,
-  { ownerId, conversationId, slot }: Selectable<Tables['media']>,
+  { ownerId, conversationId, seq, slot }: Selectable<Tables['media']>,
 ) {
   if (ownerId === userId) return true;
   if (conversationId) {
     const member = db.selectFrom('members').select('state').where('conversationId', '=', conversationId);
-    return (await member.where('userId', '=', userId).executeTakeFirst())?.state === 'active';
+    if ((await member.where('userId', '=', userId).executeTakeFirst())?.state === 'active') return true;
+    return seq !== null && wasSentBeforeLeaving(db, userId, conversationId, seq);
   }
   if (!slot) return false;
   const wrap = await db
