@@ -208,6 +208,14 @@ const createUnclearedDevices: Migration = {
       .execute(),
 };
 
+/** SQLite takes the unique index of `deviceId` to hold one null, and would read all the server's sessions with no device. */
+const indexSessionsByDevice: Migration = {
+  async up({ schema }) {
+    await schema.dropIndex('sessionsByUser').execute();
+    await schema.createIndex('sessionsByUser').on('sessions').columns(['userId', 'deviceId']).execute();
+  },
+};
+
 export const coreMigrations = {
   '001-accounts': createAccountTables,
   '002-logs': createLogTables,
@@ -218,6 +226,7 @@ export const coreMigrations = {
   '012-spent-capsules': createSpentCapsules,
   '013-capsule-senders': countCapsulesBySender,
   '014-uncleared-devices': createUnclearedDevices,
+  '015-sessions-by-device': indexSessionsByDevice,
   // It runs after the chat's migrations, so that an entry's large values are its last columns.
   'envelopes-001': storeEnvelopesAsBytes,
 };
