@@ -30,6 +30,8 @@ export type SeenMarksNeeds = Pick<
 export class SeenMarks {
   private readonly enqueue;
   private marks?: Set<string>;
+  /** The strip asks about every blurb each time that it is drawn, and hashing would be half of that work. */
+  private readonly blurbMarks = new WeakMap<object, string>();
 
   constructor(
     private readonly core: SeenMarksNeeds,
@@ -40,12 +42,15 @@ export class SeenMarks {
     core.sync.finished.listen(() => core.lifetime.background(this.adoptEarlier()));
   }
 
-  has(what: Seen, { id, ownerId }: { id: string; ownerId: string }) {
+  has(what: Seen, blurb: { id: string; ownerId: string }) {
+    const { id, ownerId } = blurb;
+    if (!this.blurbMarks.has(blurb)) this.blurbMarks.set(blurb, markOf('blurb', id));
+    const mark = what === 'blurb' ? (this.blurbMarks.get(blurb) as string) : markOf(what, id);
     this.marks ??= new Set([
       ...this.tables.seen.allOf(this.core.userId).flatMap(({ content }) => content.marks),
       ...this.core.outbox.queued<string>(SEEN_CLASS).map(({ payload }) => payload),
     ]);
-    return this.marks.has(markOf(what, id)) || this.core.settings.get(earlierKeyOf(ownerId))?.[0] === id;
+    return this.marks.has(mark) || this.core.settings.get(earlierKeyOf(ownerId))?.[0] === id;
   }
 
   add(tx: Transaction, what: Seen, blurbId: string) {
