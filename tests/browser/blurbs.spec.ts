@@ -161,6 +161,23 @@ test('a poll with a photo for a new list, beside a blurb for all friends', async
   await expect(a.dialog).toContainText('For everyone');
 });
 
+test("a voter sees a poll's totals once the author's app has counted their vote", async ({ world, openPhone }) => {
+  const { ada, bo, others } = await friends(world, 'Cy Dahl', 'Dina Moe', 'Eli Ost');
+  const blurb = await ada.post('Dinner?', undefined, { poll: { choices: ['Pizza', 'Tacos'] } });
+  for (const other of others) {
+    await expect.poll(() => other.blurbText(ada)).toBe('Dinner?');
+    await other.blurbs.reading.vote(blurb, 1);
+  }
+  await expect.poll(() => others[0].blurbs.reading.totalsOf(others[0].blurbs.feed.blurbOf(ada.id))).toEqual([0, 3]);
+  ada.setOnline(false);
+  const b = await openPhone(bo);
+  await tile(b, 'Ada Lind').click();
+  await choose(b, 'radio', 'Pizza');
+  await expect(b.dialog).toContainText(/Totals show once .*Ada.* has counted your vote/);
+  ada.setOnline(true);
+  await expect(b.dialog.getByRole('radio', { name: /Tacos, .?3.? votes/ })).toBeVisible();
+});
+
 test("a sister app's link fills the sheet in, posts nothing, and keeps the draft that was there", async ({
   world,
   openPhone,
