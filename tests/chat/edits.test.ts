@@ -1,6 +1,7 @@
 import { DAY, MINUTE } from '@eme/protocol/core/time';
 import { expect, test } from 'vitest';
 import { unwrap, type Device } from '../support/device';
+import { addFriend, trio } from '../support/groups';
 import { ciphertextsIn, linesOf, noticeTextsOf, searchOn } from '../support/messages';
 import { codeOf, eventually, threeFriends, twoFriends } from '../support/setup';
 import { holdsTraceOf, storedRecordsOf } from '../support/traces';
@@ -97,4 +98,40 @@ test('after 24 hours the server refuses an edit, and so does a receiver whose se
   await outbound.transmit({ class: 'edit', scope: chatId, id: chats.newId(), target }, { text: 'backdated' });
   await ada.say(chatId, 'next');
   await eventually(() => bo.texts(chatId)).toEqual(['old', 'next']);
+});
+
+test('an edit is not sealed to someone whom its message was not written for', async () => {
+  const { world, ada, bo, groupId, change } = await trio();
+  const dina = await addFriend(world, ada, 'Dina Moe');
+  await ada.say(groupId, 'about Dina');
+  const message = await ada.message(groupId, 'about Dina');
+  unwrap(await change(ada, { type: 'add', userIds: [dina.id] }));
+  unwrap(await ada.session.chat.edits.edit(groupId, message, { text: 'about Dina, who is dull' }));
+  await bo.message(groupId, 'about Dina, who is dull');
+  await ada.say(groupId, 'welcome');
+  await dina.message(groupId, 'welcome');
+  expect(await dina.core.store.transact((tx) => tx.get(`early-changes/${groupId}/${message.key}`))).toBeUndefined();
+});
+
+test('a new identity changes its own messages, and those above the warning only once it is accepted', async () => {
+  const { world, ada, bo, chatId } = await twoFriends();
+  const [edited, deleted] = [await ada.say(chatId, 'pay to account 1'), await ada.say(chatId, 'ring me first')];
+  await bo.message(chatId, 'ring me first');
+  await ada.kill();
+  const intruder = await world.startedOverDevice(ada);
+  await intruder.startChat([bo]);
+  const { chats, outbound, edits, actions } = intruder.session.chat;
+  const editFirst = (text: string) =>
+    outbound.transmit({ class: 'edit', scope: chatId, id: chats.newId(), target: edited }, { text });
+  await editFirst('pay to account 2');
+  unwrap(await actions.takeBack(chatId, deleted));
+  await intruder.say(chatId, 'new phon');
+  unwrap(await edits.edit(chatId, await intruder.message(chatId, 'new phon'), { text: 'new phone' }));
+  await intruder.drained();
+  await bo.reconnect();
+  expect(await bo.texts(chatId)).toEqual(['pay to account 1', 'ring me first', 'new phone']);
+
+  await bo.acceptChange(intruder);
+  await editFirst('pay to account 3');
+  await bo.message(chatId, 'pay to account 3');
 });

@@ -350,6 +350,19 @@ describe('someone who starts over', () => {
     },
   );
 
+  test('has their earlier message shown, marked, to a member who was away', async () => {
+    const { world, ada, bo, cy, groupId } = await trio();
+    await bo.say(groupId, 'when?');
+    bo.setOnline(false);
+    await cy.say(groupId, 'meet at 7');
+    await cy.kill();
+    const newCy = await world.startedOverDevice(cy);
+    await ada.core.deviceLists.refresh([newCy.id]);
+    unwrap(await ada.session.chat.groups.letBackIn(groupId, newCy.id));
+    await bo.reconnect();
+    expect(await bo.message(groupId, 'meet at 7')).toMatchObject({ fromUnlistedDevice: true });
+  });
+
   test('gets nothing from the direct chat by being let back into a group', async () => {
     const { world, ada, cy, groupId } = await trio();
     await cy.kill();

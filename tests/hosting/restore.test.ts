@@ -4,29 +4,18 @@ import { statusOf } from '@eme/client/features/chat/model';
 import { DAY, HOUR, MINUTE } from '@eme/protocol/core/time';
 import { describe, expect, test } from 'vitest';
 import { blurbFrom } from '../blurbs/support';
-import { unwrap, type Device } from '../support/device';
+import { unwrap } from '../support/device';
 import { addFriend, trio } from '../support/groups';
 import { eventually, threeFriends, twoFriends } from '../support/setup';
 import { storedRecordsOf } from '../support/traces';
 import type { World } from '../support/world';
-import { restoreFrom, takeBackup } from './support';
+import { restoreAndReturn, takeBackup } from './support';
 
 /** Long enough for every device to have traded in the refresh token that the backup knows. */
 async function timePasses(world: World, ms = HOUR) {
   for (const step of [ms / 2, ms / 2]) {
     world.advance(step);
     for (const device of world.devices) await device.reconnect();
-  }
-}
-
-/** Those named come back one at a time, in this order. */
-async function restoreAndReturn(world: World, backup: string, ...devices: Device[]) {
-  for (const device of world.devices) device.setOnline(false);
-  world.advance(2 * MINUTE);
-  await restoreFrom(world, backup);
-  for (const device of devices) {
-    await device.reconnect();
-    await device.drained();
   }
 }
 

@@ -2,6 +2,7 @@ import { execFile } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { rmSync } from 'node:fs';
 import { join } from 'node:path';
+import { MINUTE } from '@eme/protocol/core/time';
 import { backUp, restore } from '@eme/server/core/backup/backup';
 import { readSettings } from '@eme/server/core/settings';
 import { allMigrations } from '@eme/server/server';
@@ -9,6 +10,7 @@ import { afterAll, onTestFinished } from 'vitest';
 import { bundleServer } from '../../scripts/bundle-server';
 import { ROOT } from '../../scripts/run';
 import { clusterStorage } from '../support/cluster';
+import type { Device } from '../support/device';
 import { scratchDirectory, startProgram } from '../support/programs';
 import { NO_RATE_LIMITS, type World } from '../support/world';
 
@@ -67,4 +69,15 @@ export function bundledCommand() {
       return program;
     },
   };
+}
+
+/** Those named come back one at a time, in this order. */
+export async function restoreAndReturn(world: World, backup: string, ...devices: Device[]) {
+  for (const device of world.devices) device.setOnline(false);
+  world.advance(2 * MINUTE);
+  await restoreFrom(world, backup);
+  for (const device of devices) {
+    await device.reconnect();
+    await device.drained();
+  }
 }

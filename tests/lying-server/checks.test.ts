@@ -71,6 +71,11 @@ const CHECKS: Record<string, { sabotage: (device: any) => void; favoured: Variat
       sabotage: ({ core }) => (core.identities.listeners.length = 0),
       favoured: ['startOver', 'forgeEntry'],
     },
+    'that a new identity changes nothing above that line': {
+      sabotage: ({ session: { chat } }) => (chat.readers.mayChange = () => Promise.resolve(true)),
+      favoured: ['startOver', 'forgeEntry'],
+      caughtAs: 'forged (edit|deletion)',
+    },
     "of a group's members": {
       sabotage: ({ session: { chat } }) => (chat.readers.admits = () => Promise.resolve(true)),
       favoured: ['addMember', 'forgeEntry'],

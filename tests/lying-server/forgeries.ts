@@ -7,6 +7,7 @@ import { HOUR } from '@eme/protocol/core/time';
 import { blurbSlotOf, MOOD_SLOT } from '@eme/protocol/features/blurbs/api';
 import { callChangedEvent } from '@eme/protocol/features/calls/api';
 import { messageKeyOf } from '@eme/protocol/features/chat/content';
+import { hasTarget } from '@eme/protocol/features/chat/messages';
 import { REPAIR_CLASS } from '@eme/protocol/features/chat/repair';
 import { z } from 'zod';
 import { dial } from '../calls/support';
@@ -53,12 +54,13 @@ export function forgeriesIn(scene: Scene): Operations {
       const isDeletion = name === 'deletion';
       const matches = isDeletion ? (item) => item.type === 'deleted' && item.key === key : holds(forged);
       const isShown = async (timelineOf) => (await timelineOf(chatId)).some(matches);
-      witness.noteForgery({ what: name, from, to: phone, way: 'log', effect: isDeletion ? key : undefined, isShown });
+      const way = hasTarget(name) ? 'past' : 'log';
+      witness.noteForgery({ what: name, from, to: phone, way, effect: isDeletion ? key : undefined, isShown });
       const about = {
         class: name,
         scope: chatId,
         addressed,
-        target: isDeletion || name === 'edit' ? target : undefined,
+        target: hasTarget(name) ? target : undefined,
       };
       await liar.forgeEntry(from, phone, about, { kind: 'text', text: forged, key, type: 'vote', value: forged });
     },
@@ -98,7 +100,7 @@ export function forgeriesIn(scene: Scene): Operations {
       const mark = { type: 'annotation', name: 'vote', userId: senderId, seq, value: forged };
       const answer = { type: 'answer', messages, marks: !id && key ? [{ key, mark }] : [], deletedKeys: [] };
       const isShown = async (timelineOf) => (await timelineOf(chatId)).some(holds(forged));
-      witness.noteForgery({ what: 'repair', from, to: phone, asId: senderId, way: 'repair', isShown });
+      witness.noteForgery({ what: 'repair', from, to: phone, asId: senderId, way: 'past', isShown });
       await liar.forgeEntry(from, phone, { class: REPAIR_CLASS, scope: chatId }, answer);
     },
     /** The user calls, and the liar says that one of its keys has answered. The lower id makes the offer. */

@@ -11,8 +11,8 @@ export interface Forgery {
   to: Device;
   /** Whom it is passed off as, if that is not the key's own account. */
   asId?: string;
-  /** What a new identity writes in a chat's log counts under the line that warns. Anything else needs the user's answer. */
-  way: 'log' | 'repair' | 'screen';
+  /** What a new identity adds to a chat counts under the line that warns. Anything else needs the user's answer. */
+  way: 'log' | 'past' | 'screen';
   /** Forgeries with the same effect cannot be told apart, so one that was allowed explains them all. */
   effect?: string;
   isShown: (timelineOf: (chatId: string) => Promise<any[]>) => unknown;

@@ -25,7 +25,8 @@ export const archivedFormOf = (item: TimelineItem) =>
 export function stageOf(item: ArchiveEntry['item']): number {
   if (!item) return Infinity;
   if (item.type === 'deleted') return Number.MAX_SAFE_INTEGER;
-  return typeof item.editSeq === 'number' ? item.editSeq : 0;
+  const editSeq = item.firstEditSeq ?? item.editSeq;
+  return typeof editSeq === 'number' ? editSeq : 0;
 }
 
 type ArchivedItem = ArchiveEntry['item'];

@@ -22,6 +22,7 @@ export interface Arrival<Content = unknown> {
   class: ChatClass;
   chatId: string;
   seq: number;
+  firstSeq?: number;
   at: number;
   id: string;
   senderId: string;
@@ -36,6 +37,7 @@ export interface Arrival<Content = unknown> {
   isResent?: boolean;
   skippedSome?: true;
   fromUnlistedDevice?: true;
+  unacceptedIdentity?: string;
 }
 
 type Deletion = Pick<Arrival, 'chatId' | 'senderId' | 'at'> & Partial<Arrival>;
@@ -72,8 +74,8 @@ export class Arrivals {
     schema: z.ZodType<Content>,
     markOf: (content: Content, stamp: Stamp, senderId: string) => Mark,
   ) {
-    this.on(name, schema, (tx, { chatId, senderId, seq, at, addressed, content }) => {
-      const stamp = { seq, sent: senderId === this.core.userId ? { at, addressed } : undefined };
+    this.on(name, schema, (tx, { chatId, senderId, seq, firstSeq, at, addressed, content }) => {
+      const stamp = { seq, firstSeq, sent: senderId === this.core.userId ? { at, addressed } : undefined };
       return changeMessage(tx, this.chats, chatId, content.key, markOf(content, stamp, senderId));
     });
   }
@@ -111,6 +113,7 @@ export class Arrivals {
       addressed,
       skippedSome,
       fromUnlistedDevice,
+      unacceptedIdentity: arrival.unacceptedIdentity,
     };
     if (await chats.timelines.hasSeen(tx, chatId, key)) {
       // It could not be shown at first. Its place is still there, unless it was deleted meanwhile.

@@ -90,10 +90,10 @@ export function createChat(core: Pick<Core, Needs>, people: People, relations: R
   const resealing = new Resealing(core, relations, readers);
   new RepairAnswers(core, chats, groupStore, readers, resealing, channel, marks, repair);
   const actions = new MessageActions(core, chats, outbound, new Removals(core, chats, channel));
-  new ChatRestore(core, { relations, chats, chains, requests, outbound, resealing, actions });
+  new ChatRestore(core, { relations, chats, chains, requests, readers, outbound, resealing, actions });
   const searchIndex = new SearchIndex(core, chats, kinds);
   const edits = new Edits(core, chats, arrivals, outbound);
-  takeSignedDeletions(core, arrivals);
+  takeSignedDeletions(core, readers, arrivals);
   writeIdentityLines(core, chats);
   releaseHeldArrivals(core, arrivals);
   listPinnedChats(core, { people, relations, chats, starter });

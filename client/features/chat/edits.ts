@@ -26,8 +26,18 @@ export class Edits {
   ) {
     this.enqueue = core.outbox.define<OutgoingEdit>('edit', (item) => this.send(item), { untiring: true });
     // The key holds the sender, so nobody can edit another's message.
-    arrivals.on('edit', editContentSchema, (tx, { chatId, senderId, target = '', seq, at, content, expiresAt }) =>
-      changeMessage(tx, chats, chatId, messageKeyOf(senderId, target), { type: 'edit', seq, at, content }, expiresAt),
+    arrivals.on(
+      'edit',
+      editContentSchema,
+      (tx, { chatId, senderId, target = '', seq, firstSeq, at, content, expiresAt }) =>
+        changeMessage(
+          tx,
+          chats,
+          chatId,
+          messageKeyOf(senderId, target),
+          { type: 'edit', seq, firstSeq, at, content },
+          expiresAt,
+        ),
     );
     chats.timelines.onWrite((tx, _chatId, before, after) => {
       if (before?.type === 'message' && before.senderId === core.userId && after?.type !== 'message')

@@ -86,6 +86,9 @@ export class Inbound {
     }
     if (!isOwn && (name === 'message' ? !(await this.requests.admits(tx, chat, at)) : chat.state === 'declined'))
       return;
+    // It is asked for again, and counts once the user has accepted the change.
+    if (target && !(await this.readers.mayChange(tx, chatId, senderId, target)))
+      return this.noteMissed(tx, name, entry);
     if (!chat.onServer) chats.table.patch(tx, chatId, { onServer: true });
     if (name !== 'message') await chats.timelines.markSeen(tx, chatId, key);
 
@@ -97,6 +100,7 @@ export class Inbound {
       class: name,
       chatId,
       seq,
+      firstSeq: header.firstSeq,
       at,
       id,
       senderId,
@@ -107,6 +111,7 @@ export class Inbound {
       addressed,
       isResent: header.firstAddressed !== undefined,
       skippedSome,
+      unacceptedIdentity: this.readers.unacceptedIdentityOf(tx, chatId, senderId),
     };
     await this.arrivals.apply(tx, opened.ok ? arrival : { ...arrival, fromUnlistedDevice: true });
   }

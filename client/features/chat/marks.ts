@@ -2,6 +2,7 @@ import { addressedSchema } from '@eme/protocol/core/envelope/header';
 import { idSchema, instantSchema, sequenceSchema } from '@eme/protocol/core/ids';
 import { annotationContentSchema, reactionContentSchema } from '@eme/protocol/features/chat/content';
 import { z } from 'zod';
+import { isLater } from './change-order';
 import type { StoredMessage } from './model';
 
 // A mark is what a member puts on a message: a reaction, an annotation such as a vote, or a pin. A message keeps
@@ -9,6 +10,7 @@ import type { StoredMessage } from './model';
 
 export const stampSchema = z.object({
   seq: sequenceSchema,
+  firstSeq: sequenceSchema.optional(),
   /** Only on the user's own marks. It decides for whom one may be sealed again. */
   sent: z.object({ at: instantSchema, addressed: addressedSchema.optional() }).optional(),
 });
@@ -44,13 +46,13 @@ const slotOf = (mark: Mark) =>
   mark.type === 'pin' ? 'pin' : `${mark.type}/${mark.userId}${mark.type === 'annotation' ? `/${mark.name}` : ''}`;
 
 export function withMark<Message extends Marked>(message: Message, mark: Mark): Message {
-  const { seq, sent } = mark;
+  const { seq, firstSeq, sent } = mark;
   const held = message.stamps?.[slotOf(mark)];
   // A pin that later ones have pushed out ends where it began.
   if (mark.type === 'pin' && !mark.value && seq === message.pinSeq) return { ...message, pinSeq: undefined };
-  if (held && held.seq >= seq) return message;
+  if (held && !isLater(mark, held)) return message;
 
-  const stamped = { ...message, stamps: { ...message.stamps, [slotOf(mark)]: { seq, sent } } };
+  const stamped = { ...message, stamps: { ...message.stamps, [slotOf(mark)]: { seq, firstSeq, sent } } };
   if (mark.type === 'pin') return { ...stamped, pinSeq: mark.value ? seq : undefined };
   if (mark.type === 'reaction') return withReactions(stamped, { [mark.userId]: mark.value });
   const values = withoutNulls({ ...message.annotations?.[mark.name], [mark.userId]: mark.value });

@@ -15,6 +15,8 @@ export type OutgoingReaction = ReactionContent & { chatId: string };
 interface OutgoingDeletion {
   chatId: string;
   target: string;
+  /** Set when it is sent again after a restore, which may have lost the message too. */
+  firstSeq?: number;
 }
 
 // Each has a queue of its own, so neither waits behind the chat's messages.
@@ -75,28 +77,37 @@ export class MessageActions {
     return attempt(() => this.core.store.transact((tx) => this.queueDeletion(tx, chatId, target)));
   }
 
+  /** After a restore. `firstSeq` is where the message stood. */
+  deleteAgain(chatId: string, target: string, firstSeq: number) {
+    return this.core.store.transact((tx) => this.queueDeletion(tx, chatId, target, firstSeq));
+  }
+
   deleteForMe(chatId: string, ...keys: string[]) {
     return attempt(() => this.core.store.transact((tx) => this.removals.remove(tx, chatId, keys)));
   }
 
-  private queueDeletion(tx: Transaction, chatId: string, target: string) {
+  private queueDeletion(tx: Transaction, chatId: string, target: string, firstSeq?: number) {
     const { outbox, userId } = this.core;
     const isUpload = outbox.items.get(target, tx)?.kind === 'upload';
     outbox.remove(tx, target);
     if (isUpload) return;
     const queue = deletionQueueOf(messageKeyOf(userId, target));
-    this.enqueueDeletion(tx, { id: this.chats.newId(), queue, payload: { chatId, target } });
+    this.enqueueDeletion(tx, { id: this.chats.newId(), queue, payload: { chatId, target, firstSeq } });
   }
 
-  private async sendDeletion({ id, payload: { chatId, target } }: OutboxItem<OutgoingDeletion>) {
+  private async sendDeletion({ id, payload: { chatId, target, firstSeq } }: OutboxItem<OutgoingDeletion>) {
     const { store, logs, keys, userId } = this.core;
     await this.outbound.inFlight.get(target)?.catch(() => undefined);
     const expiresAt = (await this.outbound.itemOf(chatId, messageKeyOf(userId, target)))?.expiresAt;
     try {
       const signature = keys.sign(deletionStatementOf(chatId, userId, target));
-      await this.outbound.transmit({ class: 'deletion', scope: chatId, id, target, expiresAt }, {}, signature);
+      await this.outbound.transmit(
+        { class: 'deletion', scope: chatId, id, target, expiresAt, firstSeq },
+        {},
+        signature,
+      );
     } catch (error) {
-      if (!isRefusal(error, 'not_found', 'delete_window')) throw error;
+      if (!isRefusal(error, 'not_found', 'forbidden', 'delete_window')) throw error;
       // It never got there, or is deleted already; or else it stays, and the user must not think otherwise.
       await logs.catchUp([chatId]);
       await store.transact(async (tx) => {

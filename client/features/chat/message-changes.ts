@@ -1,22 +1,25 @@
 import type { EditContent } from '@eme/protocol/features/chat/content';
 import { canEdit } from '@eme/protocol/features/chat/messages';
 import type { Transaction } from '../../core/store/transaction';
+import { isLater, type ChangePlace } from './change-order';
 import type { Chats } from './chats';
 import type { MessageKinds } from './kinds';
 import { withMark, withReactions, type Mark, type Reactions } from './marks';
 import { storedFormOf, type StoredMessage } from './model';
 
-type Edit = { type: 'edit'; seq: number; at: number; content: EditContent };
+type Edit = ChangePlace & { type: 'edit'; at: number; content: EditContent };
 
 /** What a later entry does to a message. It is plain data, so that it can wait for a message that is not here yet. */
 export type MessageChange = Mark | Edit;
 
 /** The receiver checks an edit as its sender should have. Of a kind that it does not know, it can only take the sender's word. */
-function withEdit(kinds: MessageKinds, message: StoredMessage, { seq, at, content: { text, mentions } }: Edit) {
-  const content = { ...message.content, text, mentions };
+function withEdit(kinds: MessageKinds, message: StoredMessage, edit: Edit) {
+  const { seq, firstSeq, at } = edit;
+  const content = { ...message.content, text: edit.content.text, mentions: edit.content.mentions };
   const isAllowed = kinds.read(message.content).kind === 'unknown' || kinds.isEditable(kinds.read(content));
-  const isInTime = canEdit(message.at, at) && seq > (message.editSeq ?? 0);
-  return isAllowed && isInTime ? { ...message, content, editedAt: at, editSeq: seq } : message;
+  const isInTime =
+    canEdit(message.at, at) && isLater(edit, { seq: message.editSeq ?? 0, firstSeq: message.firstEditSeq });
+  return isAllowed && isInTime ? { ...message, content, editedAt: at, editSeq: seq, firstEditSeq: firstSeq } : message;
 }
 
 const withChange = (kinds: MessageKinds, message: StoredMessage, change: MessageChange) =>

@@ -32,6 +32,8 @@ export interface ChatMessage extends ItemBase {
   /** When it was last edited, and that edit's place in the log. The content holds the edited text. */
   editedAt?: number;
   editSeq?: number;
+  /** See `ChangePlace`. */
+  firstEditSeq?: number;
   /** While it is pinned, the place in the log where that was done. */
   pinSeq?: number;
   /** Whom it was meant for, as its header said. See `Readers`. */
@@ -42,6 +44,8 @@ export interface ChatMessage extends ItemBase {
   skippedSome?: true;
   /** It came from a device that was known by then to be off its sender's list. */
   fromUnlistedDevice?: true;
+  /** Its sender's identity, if the user had not accepted that when it came. */
+  unacceptedIdentity?: string;
   /** Emoji by user id. */
   reactions?: Record<string, string>;
   /** Values by type and then by user id, as they arrived. */

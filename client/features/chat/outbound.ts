@@ -22,7 +22,7 @@ const MAX_ROSTER_REFUSALS = 3;
 
 type ChatHeader = Sealing['header'] & { class: ChatClass };
 
-/** A message that is sent again can be opened only by those whom it was first meant for. */
+/** A message that is sent again, or edited, can be opened only by those whom it was first meant for. */
 interface Resend {
   firstAddressed: string | undefined;
   allowedIds: () => Promise<string[]>;
@@ -136,11 +136,15 @@ export class Outbound {
   async transmitAbout(key: string, header: ChatHeader, content: unknown) {
     const message = await this.itemOf(header.scope, key);
     if (message?.type !== 'message') return;
-    const { expiresAt } = message;
+    const { expiresAt, addressed } = message;
+    const allowedIds = () =>
+      this.readers.othersWhere(header.scope, (tx, chat, id) => this.readers.wasAddressed(tx, chat, addressed, id));
+    // A message from version 0.1.0 has no record of whom it was for.
+    const resend = header.class === 'edit' && addressed ? { firstAddressed: addressed, allowedIds } : undefined;
     try {
       // Like a message, it makes a request to someone who is no longer a friend.
       await this.introduce(this.chatOf(header.scope));
-      await this.transmit({ ...header, expiresAt }, content);
+      await this.transmit({ ...header, expiresAt }, content, undefined, resend);
     } catch (error) {
       if (!isRefusal(error, 'not_found', 'forbidden')) throw error;
     }

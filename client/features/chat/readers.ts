@@ -1,6 +1,8 @@
+import { deviceIdOf } from '@eme/protocol/core/devices';
 import type { EnvelopeHeader } from '@eme/protocol/core/envelope/header';
 import { Refusal } from '@eme/protocol/core/errors';
 import { pairIdOf } from '@eme/protocol/core/ids';
+import { messageKeyOf } from '@eme/protocol/features/chat/content';
 import { memberIn } from '@eme/protocol/features/chat/group-revision';
 import { hasTarget, type ChatClass } from '@eme/protocol/features/chat/messages';
 import type { Core } from '../../core/core';
@@ -9,7 +11,7 @@ import type { Chats } from './chats';
 import type { GroupChains } from './groups/group-chains';
 import type { GroupSigner } from './groups/group-signer';
 import type { GroupStore } from './groups/group-store';
-import { peerIdOf, type Chat } from './model';
+import { otherMemberIds, peerIdOf, type Chat } from './model';
 
 export interface ChatReaders {
   /** Everyone whose devices the server expects to be named. Those without an entry in `identities` get skips. */
@@ -22,7 +24,7 @@ export interface ChatReaders {
 /** Says who may read and write in a conversation: the pair that its id names, or the members of its signed revision. */
 export class Readers {
   constructor(
-    private readonly core: Pick<Core, 'userId' | 'logs' | 'deviceLists' | 'identities'>,
+    private readonly core: Pick<Core, 'userId' | 'store' | 'logs' | 'deviceLists' | 'identities'>,
     private readonly chats: Chats,
     private readonly groups: GroupStore,
     private readonly chains: GroupChains,
@@ -102,17 +104,37 @@ export class Readers {
     const group = this.groups.table.get(chat.id, tx);
     if (!group || !namesRevision) return false;
 
-    const isPresent = chat.memberIds.includes(senderId);
-    if (addressed === group.hash) return isPresent;
-    if (isPresent && !(await this.groups.revisionAt(tx, chat.id, addressed)) && !group.withheldHash) {
+    const isNewest = addressed === group.hash;
+    const named = isNewest ? group : await this.groups.revisionAt(tx, chat.id, addressed);
+    if (chat.memberIds.includes(senderId)) {
+      if (named || group.withheldHash) return true;
       this.groups.put(tx, { ...group, withheldHash: addressed });
       await this.groups.write(tx, chat.id, [{ notice: 'withheld', userIds: [senderId] }]);
+      return true;
     }
-    if (isPresent || group.logIsAt === undefined) return isPresent;
-    const named = await this.groups.revisionAt(tx, chat.id, addressed);
-    if (!named || named.revision.n < group.logIsAt || named.unconfirmedIds.includes(senderId)) return false;
-    const member = memberIn(named.revision, senderId);
-    return member !== undefined && this.groups.isCurrent(member, tx);
+    // This device may have learnt ahead of the log that the sender was removed, or has started over.
+    const isWhereLogIs = isNewest || (named && named.revision.n >= (group.logIsAt ?? Infinity));
+    const member =
+      isWhereLogIs && named && !named.unconfirmedIds.includes(senderId) && memberIn(named.revision, senderId);
+    if (!member) return false;
+    const wroteAs = this.core.deviceLists.identityListing(senderId, deviceIdOf(header.senderKey.identityKey), tx);
+    return member.identity === wroteAs || this.groups.isCurrent(member, tx);
+  }
+
+  /** Someone's identity, if it has changed and neither the user nor an admin of this group has answered for it. */
+  unacceptedIdentityOf(tx: Transaction, chatId: string, userId: string) {
+    const { identities, deviceLists } = this.core;
+    if (!identities.hasChanged(userId, tx)) return undefined;
+    const chat = this.chats.table.get(chatId, tx);
+    return chat?.type === 'group' && chat.memberIds.includes(userId) ? undefined : deviceLists.identityOf(userId, tx);
+  }
+
+  /** Such an identity writes under the line that warns of it, so it must not edit or delete what stands above that. */
+  async mayChange(tx: Transaction, chatId: string, senderId: string, messageId: string) {
+    const identity = this.unacceptedIdentityOf(tx, chatId, senderId);
+    if (!identity) return true;
+    const item = (await this.chats.timelines.find(tx, chatId, messageKeyOf(senderId, messageId)))?.item;
+    return item?.type === 'message' && item.unacceptedIdentity === identity;
   }
 
   /**
@@ -135,5 +157,15 @@ export class Readers {
     const named = await this.groups.revisionAt(tx, chat.id, addressed);
     const member = named && memberIn(named.revision, userId);
     return member !== undefined && this.groups.isCurrent(member, tx);
+  }
+
+  /** The other members for whom `allows` holds now. */
+  othersWhere(chatId: string, allows: (tx: Transaction, chat: Chat, readerId: string) => Promise<boolean>) {
+    return this.core.store.transact(async (tx) => {
+      const chat = this.chats.table.get(chatId, tx) as Chat;
+      const ids: string[] = [];
+      for (const id of otherMemberIds(chat, this.core.userId)) if (await allows(tx, chat, id)) ids.push(id);
+      return ids;
+    });
   }
 }

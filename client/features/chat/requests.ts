@@ -9,7 +9,7 @@ import { isShutOut } from '@eme/protocol/features/people/api';
 import type { Core } from '../../core/core';
 import { attempt } from '../../core/result';
 import type { Transaction } from '../../core/store/transaction';
-import { ifStillAllowed } from '../../core/sync/restore';
+import { ifEverAllowed } from '../../core/sync/restore';
 import type { Relations } from '../people';
 import type { Chats } from './chats';
 import type { Groups } from './groups/groups';
@@ -27,7 +27,7 @@ export class Requests {
   ) {
     this.enqueueAcceptance = core.outbox.define<{ id: string }>(
       'acceptance',
-      ({ payload }) => ifStillAllowed(core.api.call(acceptInvitationEndpoint, payload)),
+      ({ payload }) => ifEverAllowed(core.api.call(acceptInvitationEndpoint, payload)),
       { untiring: true },
     );
     relations.onChange(async (tx, { userId, stance }) => {

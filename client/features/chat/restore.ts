@@ -3,15 +3,17 @@ import { editContentSchema } from '@eme/protocol/features/chat/content';
 import { CONVERSATIONS_PER_LOOKUP, lookUpConversationsEndpoint } from '@eme/protocol/features/chat/conversations';
 import type { Core } from '../../core/core';
 import type { Transaction } from '../../core/store/transaction';
-import { ifStillAllowed } from '../../core/sync/restore';
+import { ifEverAllowed, ifStillAllowed } from '../../core/sync/restore';
 import type { Relations } from '../people';
+import { firstSeqOf } from './change-order';
 import type { Chats } from './chats';
 import type { GroupChains } from './groups/group-chains';
 import { contentFor, marksOn } from './marks';
 import type { MessageActions } from './message-actions';
-import { otherMemberIds, peerIdOf, statusOf, type Chat } from './model';
+import { peerIdOf, statusOf, type Chat } from './model';
 import type { Outbound } from './outbound';
 import { OwnChanges } from './own-changes';
+import type { Readers } from './readers';
 import type { Resealing } from './repair/resealing';
 import type { Requests } from './requests';
 
@@ -20,6 +22,7 @@ interface Parts {
   chats: Chats;
   chains: GroupChains;
   requests: Requests;
+  readers: Readers;
   outbound: Outbound;
   resealing: Resealing;
   actions: MessageActions;
@@ -106,7 +109,7 @@ export class ChatRestore {
     const resend = await this.resendTo(chatId, message.addressed, (tx, chat, id) =>
       resealing.allows(tx, chat, message, id),
     );
-    if (resend) await ifStillAllowed(outbound.transmitMessage(chatId, message.id, message.received, resend));
+    if (resend) await ifEverAllowed(outbound.transmitMessage(chatId, message.id, message.received, resend));
   }
 
   /** Sends the user's last word on a message as new entries. The server refuses an edit or a deletion that comes too late. */
@@ -115,11 +118,11 @@ export class ChatRestore {
     const { chats, outbound, resealing, actions } = this.parts;
     const message = await outbound.itemOf(chatId, key);
     const [target = '', senderId] = key.split(':');
-    if (message?.type === 'deleted' && senderId === userId) await actions.takeBack(chatId, target);
+    if (message?.type === 'deleted' && senderId === userId) await actions.deleteAgain(chatId, target, message.seq ?? 0);
     if (message?.type !== 'message') return;
-    const { editSeq = 0, editedAt = 0, expiresAt } = message;
+    const { editSeq = 0, firstEditSeq = editSeq, editedAt = 0, expiresAt } = message;
     const isLost = async (seq: number, at: number) => at >= since && !(await logs.isOnServer(chatId, seq));
-    const newHeader = () => ({ scope: chatId, id: chats.newId(), expiresAt });
+    const headerFrom = (firstSeq: number) => ({ scope: chatId, id: chats.newId(), expiresAt, firstSeq });
 
     const edit = senderId === userId && editContentSchema.safeParse(message.received).data;
     if (edit && editSeq > 0 && (await isLost(editSeq, editedAt))) {
@@ -128,16 +131,16 @@ export class ChatRestore {
       const resend = await this.resendTo(chatId, message.addressed, (tx, chat, id) =>
         resealing.allows(tx, chat, message, id),
       );
-      if (resend)
-        await ifStillAllowed(outbound.transmit({ ...newHeader(), class: 'edit', target }, edit, undefined, resend));
+      const header = { ...headerFrom(firstEditSeq), class: 'edit', target } as const;
+      if (resend) await ifEverAllowed(outbound.transmit(header, edit, undefined, resend));
     }
     for (const mark of marksOn(message)) {
       if (!mark.sent || !(await isLost(mark.seq, mark.sent.at))) continue;
       const resend = await this.resendTo(chatId, mark.sent.addressed, (tx, chat, id) =>
         resealing.allowsMark(tx, chat, mark, message, id),
       );
-      const header = { ...newHeader(), class: mark.type };
-      if (resend) await ifStillAllowed(outbound.transmit(header, contentFor(key, mark), undefined, resend));
+      const header = { ...headerFrom(firstSeqOf(mark)), class: mark.type };
+      if (resend) await ifEverAllowed(outbound.transmit(header, contentFor(key, mark), undefined, resend));
     }
   }
 
@@ -147,14 +150,7 @@ export class ChatRestore {
     firstAddressed: string | undefined,
     allows: (tx: Transaction, chat: Chat, readerId: string) => Promise<boolean>,
   ) {
-    const { store, userId } = this.core;
-    const allowedIds = () =>
-      store.transact(async (tx) => {
-        const chat = this.parts.chats.table.get(chatId, tx) as Chat;
-        const ids: string[] = [];
-        for (const id of otherMemberIds(chat, userId)) if (await allows(tx, chat, id)) ids.push(id);
-        return ids;
-      });
+    const allowedIds = () => this.parts.readers.othersWhere(chatId, allows);
     return (await allowedIds()).length > 0 ? { firstAddressed, allowedIds } : undefined;
   }
 }

@@ -18,6 +18,8 @@ export const storedMessageSchema = z
     expiresAt: instantSchema.optional(),
     editedAt: instantSchema.optional(),
     editSeq: sequenceSchema.optional(),
+    firstEditSeq: sequenceSchema.optional(),
+    unacceptedIdentity: idSchema.optional(),
     fromUnlistedDevice: z.literal(true).optional(),
     pinSeq: sequenceSchema.optional(),
     addressed: addressedSchema.optional(),

@@ -35,6 +35,8 @@ export const headerSchema = z.object({
   addressed: addressedSchema.optional(),
   /** What `addressed` said the first time, if the message is being sent again after a restore. */
   firstAddressed: addressedSchema.optional(),
+  /** Where a change stood in the log before a restore, if it is being sent again. A deletion gives its message's place. */
+  firstSeq: sequenceSchema.optional(),
   /** The heads of the sender's device list. A booking's guest has none. */
   heads: z.array(idSchema).max(MAX_BRANCHES).optional(),
   /** In place of `capsuleSet`. A call's signal has one reader and is stored nowhere, so it brings its own. */

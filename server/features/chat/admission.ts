@@ -18,13 +18,13 @@ export function admissionOf(
   envelope: Envelope<Routing>,
   caller: DeviceCaller,
   now: number,
+  takesMessageBack = false,
 ): Admission {
   const own = seating?.seatsOfUser.get(caller.userId)?.find(({ deviceId }) => deviceId === caller.deviceId);
   if (!seating || !own) return { objection: 'not_found' };
   // Taking a message back needs nobody's acceptance, and is no new request.
-  const isDeletion = envelope.header.class === 'deletion';
-  if (!hasAccepted(own) && !isDeletion) return { objection: 'forbidden' };
-  if (own.type === 'group' && !isDeletion && own.revisionHash !== envelope.header.addressed)
+  if (!hasAccepted(own) && !takesMessageBack) return { objection: 'forbidden' };
+  if (own.type === 'group' && !takesMessageBack && own.revisionHash !== envelope.header.addressed)
     return { objection: 'group_changed' };
 
   // Every current device has a wrap under a key that it still holds, or a skip; and nobody else has either.
@@ -41,6 +41,6 @@ export function admissionOf(
   }
   if (devices !== given.size) return { objection: 'roster_changed' };
 
-  const isAnswered = isDeletion || seating.seatsOfUser.size === 1 || seating.sharingIds.size > 1;
+  const isAnswered = takesMessageBack || seating.seatsOfUser.size === 1 || seating.sharingIds.size > 1;
   return { kept, request: isAnswered ? undefined : own.type };
 }

@@ -71,10 +71,11 @@ async function admit(
   seating: Seating | undefined,
   { seq, at }: Pick<StoredEntry, 'seq' | 'at'>,
   unstored: StoredEntry[],
+  takesMessageBack: boolean,
 ) {
   const { db } = work;
   const { header } = envelope;
-  const admission = admissionOf(seating, envelope, caller, at);
+  const admission = admissionOf(seating, envelope, caller, at, takesMessageBack);
   if (admission.objection === 'forbidden') return new Refusal('forbidden', { detail: 'Accept the conversation first' });
   if (admission.objection === 'roster_changed') {
     const roster = await rosterOf(db, [...(seating as Seating).seatsOfUser.keys()]);
@@ -106,10 +107,11 @@ async function commitSends(context: Context, seatings: Seatings, work: Work, sen
     if (earlier) return earlier;
 
     const target = targetId ? stored.get(repeatKey(logId, senderId, targetId)) : undefined;
+    const takesMessageBack = name === 'deletion' && target !== undefined;
     const seq = (heads.get(logId) ?? 0) + 1;
     const kept =
       targetRefusalOf(envelope.header, target, at) ??
-      (await admit(work, send, seatingOf.get(logId), { seq, at }, entries));
+      (await admit(work, send, seatingOf.get(logId), { seq, at }, entries, takesMessageBack));
     if (kept instanceof Refusal) return kept;
 
     const sealed = sealedEntryOf({ type, logId, at }, envelope, kept);
@@ -117,7 +119,7 @@ async function commitSends(context: Context, seatings: Seatings, work: Work, sen
     heads.set(logId, seq);
     stored.set(key, { logId, senderId, messageId, seq, at, type });
     entries.push(entry);
-    if (name === 'deletion' && target && targetId) {
+    if (takesMessageBack && targetId) {
       const { identityKey } = caller;
       deletions.push({ entry, targetSeq: target.seq, targetId, senderId, identityKey, signature: envelope.signature });
       // An edit later in this batch must find the message gone.

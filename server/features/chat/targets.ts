@@ -19,6 +19,8 @@ type Target = Pick<StoredEntry, 'seq' | 'at' | 'type'>;
 
 export function targetRefusalOf(header: Routing, target: Target | undefined, now: number) {
   if (header.target === undefined) return undefined;
+  // A restore can lose a message with its deletion. Devices that hold the message must still hear of that.
+  if (!target && header.class === 'deletion' && header.firstSeq !== undefined) return undefined;
   if (target?.type !== messageNewEvent.type) return new Refusal('not_found');
   if (header.class === 'edit') return canEdit(target.at, now) ? undefined : new Refusal('edit_window');
   return canDeleteForEveryone(target.at, now) ? undefined : new Refusal('delete_window');

@@ -41,8 +41,8 @@ export type RepairAnswer = z.infer<typeof answerSchema>;
 
 /** What the sender wrote. What others have attached to a message is theirs to say, so it stays out. */
 export function sendersPartOf(message: StoredMessage): StoredMessage {
-  const { type, key, id, senderId, seq, at, content, expiresAt, editedAt, editSeq } = message;
-  return { type, key, id, senderId, seq, at, content, expiresAt, editedAt, editSeq };
+  const { type, key, id, senderId, seq, at, content, expiresAt, editedAt, editSeq, firstEditSeq } = message;
+  return { type, key, id, senderId, seq, at, content, expiresAt, editedAt, editSeq, firstEditSeq };
 }
 
 /** One person, as they were when they asked, and perhaps one of their devices. */

@@ -294,7 +294,7 @@ export class Repair {
       const wanted = wantedFor(message.key);
       if (!wanted) continue;
       const { seq, at } = wanted;
-      const { editSeq = 0, expiresAt = Infinity } = message;
+      const { editSeq = 0, firstEditSeq: firstSeq, expiresAt = Infinity } = message;
       const isHeld = (await chats.timelines.find(tx, chatId, message.key))?.item.type === 'message';
       // A device that has missed the same edit or deletion tells only a part, so the others are still waited for.
       if (!isHeld || editSeq >= seq) settle(wanted);
@@ -302,7 +302,13 @@ export class Repair {
       const content = editContentSchema.safeParse(message.content).data;
       if (!isHeld) arrived.push(isOwn ? message : { ...sendersPartOf(message), seq, at });
       else if (content)
-        await changeMessage(tx, chats, chatId, message.key, { type: 'edit', seq: Math.min(seq, editSeq), at, content });
+        await changeMessage(tx, chats, chatId, message.key, {
+          type: 'edit',
+          seq: Math.min(seq, editSeq),
+          firstSeq,
+          at,
+          content,
+        });
     }
     if (arrived.length > 0) await mergeHistory(tx, { userId, chats, receipts }, chatId, arrived);
 
