@@ -69,6 +69,7 @@ export function createCore({ platform, userId, api, keys, store, files }: CoreIn
     deviceId: keys.deviceId,
     deviceLists,
     upgrade,
+    lifetime,
     settings: () => settings,
   });
   const sealer = new Sealer({

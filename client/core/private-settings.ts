@@ -83,7 +83,10 @@ export class PrivateSettings {
       this.values.setState(new Map(present), true);
     });
 
-    sync.beforeLogs(({ since }) => this.catchUp({ afresh: since === 0, isConnecting: true }));
+    sync.beforeLogs(async ({ since, restoredTo }) => {
+      if (restoredTo !== null) await parts.identities.putBackRemovals();
+      await this.catchUp({ afresh: since === 0, isConnecting: true });
+    });
     sync.onEvent(settingsUpdatedEvent, async (update) => {
       await parts.states.prepareToOpen([update]);
       await this.inTurn(() => this.receive(update));
@@ -235,11 +238,12 @@ export class PrivateSettings {
     const merged = mergeCopies(own, offered);
     const { records, ...fields } = merged;
     for (const name of Object.keys(own.records)) if (!records[name]) this.records.remove(tx, name);
-    for (const [name, record] of Object.entries(records))
-      if (own.records[name] !== record) this.records.put(tx, name, record);
+    const changed = Object.entries(records).filter(([name, record]) => own.records[name] !== record);
+    for (const [name, record] of changed) this.records.put(tx, name, record);
     const revision = Math.max(this.progress.get(tx).revision, onServer);
     this.progress.set(tx, { revision, onServer, heads, fields, isUnsent: !isSameCopy(merged, offered) });
-    if (this.accessIn(tx) === 'approved') return;
+    const changedNames = changed.map(([name]) => name);
+    if (this.accessIn(tx) === 'approved') return this.parts.identities.reviewMerged(tx, changedNames);
     this.approval.set(tx, { access: 'approved', deviceId: this.parts.deviceId });
     await this.parts.identities.reviewAll(tx);
   }

@@ -26,7 +26,11 @@ interface Namer {
   deviceId?: string;
   /** One of the user's devices, which passed it on. */
   passedBy?: string;
+  /** No lookup has begun since it was named, so the server has not had its chance to show the entry. */
+  isUnasked?: boolean;
 }
+
+type AwaitedHead = Namer & { head: string };
 
 interface KnownLists {
   /** Missing for someone whose app has not made a list yet. */
@@ -34,7 +38,7 @@ interface KnownLists {
   /** Of their earlier identities. They are kept, so that a server that brings one back cannot undo its removals. */
   former: DeviceList[];
   /** Heads that the server had not shown. */
-  awaited?: (Namer & { head: string })[];
+  awaited?: AwaitedHead[];
 }
 
 export type SignerStatus = 'listed' | 'removed' | 'unknown';
@@ -65,6 +69,9 @@ const hasEntry = (known: KnownLists | undefined, hash: string) => listsOf(known)
 /** Everyone's signed device lists, as far as this device has seen them. A list only ever grows. */
 export class DeviceLists {
   readonly table: Table<KnownLists>;
+  /** Heads of people who have never been looked up. They have no row in `table` until then. */
+  private readonly earlyHeads: Table<AwaitedHead[]>;
+  private readonly contestListeners: Listener[] = [];
   private readonly changeListeners: Listener<[before: DeviceList | undefined, after: DeviceList]>[] = [];
   /** Numbers the lookups, so that a slow reply cannot put an older identity over a newer one. */
   private lookups = 0;
@@ -72,6 +79,7 @@ export class DeviceLists {
 
   constructor(private readonly parts: Parts) {
     this.table = parts.store.table('device-lists', 32);
+    this.earlyHeads = parts.store.table('early-heads');
   }
 
   listOf(userId: string, tx?: Transaction) {
@@ -128,10 +136,17 @@ export class DeviceLists {
     return listsOf(this.table.get(userId, tx)).find(({ devices }) => devices[deviceId])?.identity;
   }
 
+  /** What this device holds of the list that these entries claim to be from. */
+  knownListFor(userId: string, entries: ListEntry[], tx?: Transaction) {
+    const identity = identityClaimedBy(entries);
+    return listsOf(this.table.get(userId, tx)).find((list) => list.identity === identity);
+  }
+
   /** The heads that have been named and not shown, of any of their identities. */
   awaitedOf(userId: string, tx?: Transaction) {
     const known = this.table.get(userId, tx);
-    return known?.awaited?.filter(({ head }) => !hasEntry(known, head)) ?? [];
+    const awaited = known ? known.awaited : this.earlyHeads.get(userId, tx);
+    return awaited?.filter(({ head }) => !hasEntry(known, head)) ?? [];
   }
 
   /** Whether entries have been named that the server has not shown. Those may be removals. See `PersonTrust`. */
@@ -150,10 +165,12 @@ export class DeviceLists {
     const isSame = ({ deviceId, passedBy }: Namer) => deviceId === namer.deviceId && passedBy === namer.passedBy;
     const own = awaited.filter(isSame);
     const added = heads.filter((head) => !hasEntry(known, head) && !own.some((each) => each.head === head));
-    if (!known?.current || added.length === 0) return;
+    if (added.length === 0) return;
     // The oldest are kept, so that later ones cannot push them out.
     const kept = [...own, ...added.map((head) => ({ ...namer, head }))].slice(0, MAX_BRANCHES);
-    this.table.patch(tx, userId, { awaited: [...awaited.filter((each) => !isSame(each)), ...kept] });
+    const all = [...awaited.filter((each) => !isSame(each)), ...kept];
+    if (known) this.table.patch(tx, userId, { awaited: all });
+    else this.earlyHeads.put(tx, userId, all);
   }
 
   /** The user has answered for the list as it is. What a listed device has named is still waited for. */
@@ -168,17 +185,15 @@ export class DeviceLists {
     this.changeListeners.push(listener);
   }
 
+  /** Runs when a lookup has come back without an entry that only the user's settings name. */
+  onContested(listener: Listener) {
+    this.contestListeners.push(listener);
+  }
+
   onDeviceAdded(listener: Listener<[deviceId: string]>) {
     this.onChanged(async (tx, userId, before, after) => {
       if (before?.identity !== after.identity) return;
       for (const id of Object.keys(after.devices)) if (!before.devices[id]) await listener(tx, userId, id);
-    });
-  }
-
-  onDeviceRemoved(listener: Listener<[deviceId: string]>) {
-    this.onChanged(async (tx, userId, before, after) => {
-      if (before?.identity !== after.identity) return;
-      for (const id of Object.keys(before.devices)) if (!after.devices[id]) await listener(tx, userId, id);
     });
   }
 
@@ -190,8 +205,10 @@ export class DeviceLists {
   async refresh(userIds: string[]) {
     for (const some of chunk(unique(userIds), USERS_PER_LOOKUP)) {
       const lookup = ++this.lookups;
+      const asked = some.flatMap((userId) => this.unaskedOf(userId).map(({ head }) => ({ userId, head })));
       const roster = await this.parts.api.call(lookUpDevicesEndpoint, { userIds: some });
       await this.learn(Object.fromEntries(some.map((id) => [id, roster[id] ?? { devices: [], entries: [] }])), lookup);
+      if (asked.length > 0) await this.noteAsked(asked);
     }
   }
 
@@ -230,14 +247,29 @@ export class DeviceLists {
     });
   }
 
-  private stillCounts(userId: string, { deviceId, passedBy }: Namer, tx?: Transaction) {
-    const isListed = (ownerId: string, id?: string) => !id || this.listOf(ownerId, tx)?.devices[id] !== undefined;
-    return Boolean(deviceId ?? passedBy) && isListed(userId, deviceId) && isListed(this.parts.userId, passedBy);
+  private unaskedOf(userId: string, tx?: Transaction) {
+    return this.awaitedOf(userId, tx).filter(({ isUnasked }) => isUnasked);
   }
 
-  private knownListFor(userId: string, entries: ListEntry[], tx?: Transaction) {
-    const identity = identityClaimedBy(entries);
-    return listsOf(this.table.get(userId, tx)).find((list) => list.identity === identity);
+  private noteAsked(asked: { userId: string; head: string }[]) {
+    return this.parts.store.transact(async (tx) => {
+      for (const { userId, head } of asked) {
+        if (!this.unaskedOf(userId, tx).some((each) => each.head === head)) continue;
+        const wasContested = this.missingOf(userId, tx) === 'contested';
+        const awaited = this.awaitedOf(userId, tx).map((each) =>
+          each.head === head ? { ...each, isUnasked: undefined } : each,
+        );
+        this.table.patch(tx, userId, { awaited });
+        if (wasContested || this.missingOf(userId, tx) !== 'contested') continue;
+        for (const listener of this.contestListeners) await listener(tx, userId);
+      }
+    });
+  }
+
+  private stillCounts(userId: string, { deviceId, passedBy, isUnasked }: Namer, tx?: Transaction) {
+    if (isUnasked) return true;
+    const isListed = (ownerId: string, id?: string) => !id || this.listOf(ownerId, tx)?.devices[id] !== undefined;
+    return Boolean(deviceId ?? passedBy) && isListed(userId, deviceId) && isListed(this.parts.userId, passedBy);
   }
 
   private extend(userId: string, known: DeviceList | undefined, entries: ListEntry[]) {
@@ -245,12 +277,19 @@ export class DeviceLists {
   }
 
   private async put(tx: Transaction, userId: string, list: DeviceList | undefined) {
-    const known = this.table.get(userId, tx);
-    if (!list) return void (known ?? this.table.put(tx, userId, { former: [] }));
-    if (list === known?.current) return;
+    const known = this.table.get(userId, tx) ?? this.addRow(tx, userId);
+    if (!list || list === known.current) return;
     const former = listsOf(known).filter(({ identity }) => identity !== list.identity);
     this.table.put(tx, userId, { ...known, current: list, former });
-    for (const listener of this.changeListeners) await listener(tx, userId, known?.current, list);
+    for (const listener of this.changeListeners) await listener(tx, userId, known.current, list);
+  }
+
+  private addRow(tx: Transaction, userId: string) {
+    const awaited = this.earlyHeads.get(userId, tx);
+    if (awaited) this.earlyHeads.remove(tx, userId);
+    const row: KnownLists = { former: [], awaited };
+    this.table.put(tx, userId, row);
+    return row;
   }
 
   private async putBack(userId: string, onServer: ListEntry[]) {

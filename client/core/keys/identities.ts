@@ -1,6 +1,7 @@
 import { isForked, type DeviceList } from '@eme/protocol/core/device-list/list';
 import { idSchema } from '@eme/protocol/core/ids';
 import { z } from 'zod';
+import type { Lifetime } from '../lifetime';
 import type { PrivateSettings } from '../private-settings';
 import { defineSettingFamily } from '../setting-keys';
 import type { Transaction } from '../store/transaction';
@@ -11,7 +12,7 @@ import { hasChanged, verdictOn, wasEverOn, type PersonTrust } from './who-may-re
 // They are in the private settings, so that a new device does not take everyone on trust afresh.
 const acceptedKeyOf = defineSettingFamily('identity/', z.object({ identity: idSchema, isAnswer: z.boolean() }));
 const verifiedKeyOf = defineSettingFamily('verified-identity/', idSchema, { narrower: 'set' });
-/** Someone's heads at the last removal that was seen, so that a new device cannot be shown a list from before it. */
+/** Someone's heads at the last removal that was seen, so that the user's other devices cannot be shown a list from before it. */
 const removalKeyOf = defineSettingFamily('removal/', z.object({ identity: idSchema, heads: z.array(idSchema) }));
 
 /** Stands for whoever someone was before device lists, when their first list does not come from that person. */
@@ -24,6 +25,7 @@ interface Parts {
   deviceId: string;
   deviceLists: DeviceLists;
   upgrade: Upgrade;
+  lifetime: Lifetime;
   /** The settings are sealed with the help of this class, so they are made after it. */
   settings: () => PrivateSettings;
 }
@@ -34,6 +36,7 @@ export class Identities {
 
   constructor(private readonly parts: Parts) {
     parts.deviceLists.onChanged((tx, userId, before, after) => this.review(tx, userId, before, after));
+    parts.deviceLists.onContested((tx, userId) => this.announce(tx, userId, 'fork'));
   }
 
   /** Runs in the transaction that finds that someone's safety number has changed. */
@@ -95,25 +98,52 @@ export class Identities {
       if (current) await this.review(tx, userId, undefined, current);
   }
 
+  /** Call with the names of the settings that a merge has changed. */
+  reviewMerged(tx: Transaction, names: string[]) {
+    for (const name of names.filter((each) => each.startsWith(removalKeyOf.prefix))) {
+      const userId = name.slice(removalKeyOf.prefix.length);
+      // An empty setting is the user's answer, and someone with no list here is compared when it comes.
+      const list = this.parts.settings().get(removalKeyOf(userId), tx) && this.parts.deviceLists.listOf(userId, tx);
+      if (list) this.compareRemovals(tx, userId, list);
+    }
+  }
+
+  /** Gives a restored server the removals that the settings name. Otherwise another device would find them withheld. */
+  putBackRemovals() {
+    const { deviceLists, settings } = this.parts;
+    const userIds = settings().idsOf(removalKeyOf);
+    return deviceLists.refresh(userIds.filter((userId) => deviceLists.listOf(userId)));
+  }
+
   private async review(tx: Transaction, userId: string, before: DeviceList | undefined, after: DeviceList) {
     if (userId === this.parts.userId || this.parts.settings().accessIn(tx) !== 'approved') return;
     const isExpected = before ? before.identity === after.identity : this.takeOnTrust(tx, userId, after);
     const { deviceLists } = this.parts;
-    this.compareRemovals(tx, userId, before, after);
+    if (before?.identity !== after.identity || after.removedIds.length > before.removedIds.length)
+      this.compareRemovals(tx, userId, after);
     const hasJustForked = isForked(after) && !(before && isForked(before));
     if (isExpected && !hasJustForked && deviceLists.missingOf(userId, tx) !== 'contested') return;
-    for (const listener of this.listeners) await listener(tx, userId, isExpected ? 'fork' : 'new-identity');
+    await this.announce(tx, userId, isExpected ? 'fork' : 'new-identity');
   }
 
-  private compareRemovals(tx: Transaction, userId: string, before: DeviceList | undefined, after: DeviceList) {
+  private async announce(...change: Parameters<ChangeListener>) {
+    for (const listener of this.listeners) await listener(...change);
+  }
+
+  /** Whichever of the list and the settings lacks the other's last removal is brought up to it. */
+  private compareRemovals(tx: Transaction, userId: string, { identity, heads, entries }: DeviceList) {
+    const { deviceLists, lifetime } = this.parts;
     const settings = this.parts.settings();
-    const { identity, heads, entries, removedIds } = after;
     const seen = settings.get(removalKeyOf(userId), tx);
     const seenHeads = seen?.identity === identity ? seen.heads : [];
     if (seenHeads.some((head) => !entries[head])) {
-      if (!before) this.parts.deviceLists.noteHeads(tx, userId, { identity }, seenHeads);
-    } else if (removedIds.length > (before?.removedIds.length ?? 0) && !this.hasChanged(userId, tx))
-      settings.edit(tx, removalKeyOf(userId), { identity, heads });
+      deviceLists.noteHeads(tx, userId, { identity, isUnasked: true }, seenHeads);
+      return tx.afterCommit(() => lifetime.background(deviceLists.ensure([userId])));
+    }
+    const named = new Set(seenHeads);
+    for (const hash of named) for (const earlier of entries[hash]?.previous ?? []) named.add(earlier);
+    const isNews = Object.entries(entries).some(([hash, { change }]) => change.type === 'remove' && !named.has(hash));
+    if (isNews && !this.hasChanged(userId, tx)) settings.edit(tx, removalKeyOf(userId), { identity, heads });
   }
 
   /** For the first list that this device sees of someone. False if the user knew them as somebody else. */

@@ -29,7 +29,7 @@ export function notePassedHeads(
   /** The device that sealed them, where that is known. */
   passerId?: string,
 ) {
-  const userIds = Object.keys(passed).filter((userId) => deviceLists.listOf(userId, tx));
+  const userIds = Object.keys(passed);
   for (const userId of userIds)
     for (const { head, passedBy, ...namer } of passed[userId] ?? [])
       deviceLists.noteHeads(tx, userId, { ...namer, passedBy: passerId ?? passedBy }, [head]);
