@@ -1,16 +1,25 @@
 import { randomBytes } from 'node:crypto';
+import { fromBase64, pack } from '@eme/protocol/core/bytes';
 import { consentStatement, entryHashOf, entryStatement } from '@eme/protocol/core/device-list/entry';
 import { extendListEndpoint } from '@eme/protocol/core/devices';
 import { digestTextOf } from '@eme/protocol/core/envelope/digest';
+import { deliverySchema } from '@eme/protocol/core/envelope/format';
+import { openEnvelope } from '@eme/protocol/core/envelope/open';
 import { randomId } from '@eme/protocol/core/ids';
 import { DAY } from '@eme/protocol/core/time';
+import { revisionStatement } from '@eme/protocol/features/chat/group-revision';
+import { readInvitationLink } from '@eme/protocol/features/invitations/link';
+import { headOf } from '@eme/server/features/chat/group-revisions';
 import { expect, test } from 'vitest';
 import { z } from 'zod';
 import { HeldKey } from '../lying-server/held-key';
 import { Liar } from '../lying-server/liar';
 import { unwrap } from '../support/device';
 import { asRecoveryKey, sealAs } from '../support/forgery';
+import { plant, trio } from '../support/groups';
 import { codeOf, eventually, twoFriends } from '../support/setup';
+import { until } from '../support/until';
+import type { World } from '../support/world';
 import { linesOf } from './support';
 
 async function withRemovedLaptop() {
@@ -166,4 +175,100 @@ test('the first phrase, when a stolen device made it, is announced and can go wi
   expect(await codeOf(tablet.session.trust.recovery.undo())).toBe('phrase_protected');
   world.advance(3 * DAY + 1);
   expect(await codeOf(recovery.undo())).toBe('phrase_protected');
+});
+
+/** The account's sealed state as the server would hand it to its recovery phrase. */
+const sealedToPhrase = (world: World, phraseId: string, slot: string) =>
+  world.db
+    .selectFrom('states')
+    .innerJoin('stateWraps', (join) =>
+      join.onRef('states.ownerId', '=', 'stateWraps.ownerId').onRef('states.slot', '=', 'stateWraps.slot'),
+    )
+    .select(['body', 'wrap'])
+    .where('deviceId', '=', phraseId)
+    .where('states.slot', '=', slot)
+    .executeTakeFirstOrThrow();
+
+test('a recovered device that came and went while another was away opens nothing that the other seals afterwards', async () => {
+  const { world, ada, chatId } = await twoFriends();
+  const words = await ada.makePhrase();
+  const phraseId = ada.core.deviceLists.recoveryDeviceId;
+  ada.setOnline(false);
+  const recovered = await world.recoveredDevice(ada, words);
+  const [, secrets] = [...recovered.disk.secrets].find(([name]) => name.startsWith('device-keys'));
+  const borrowed = Object.values<string>(JSON.parse(secrets).recoveryPairKeys);
+  unwrap(await recovered.client.signOut({ erase: true }));
+
+  await ada.reconnect();
+  unwrap(await ada.session.chat.list.mute(chatId));
+  await ada.core.settings.flush();
+  const delivery = deliverySchema.parse(await sealedToPhrase(world, phraseId, 'settings'));
+  expect([delivery.header.senderKey.identityKey, borrowed.length > 0]).toEqual([ada.core.keys.identityKey, true]);
+  expect(borrowed.some((key) => openEnvelope(delivery, delivery.wrap as never, fromBase64(key) as never))).toBe(false);
+});
+
+test("a removed device's archive is not taken for the one from before starting over", async () => {
+  const { world, ada, bo, chatId } = await twoFriends();
+  const words = await ada.makePhrase();
+  const phraseId = ada.core.deviceLists.recoveryDeviceId;
+  const stolen = await world.approvedDevice(ada);
+  ada.setOnline(false);
+  await bo.say(chatId, 'first');
+  await stolen.message(chatId, 'first');
+  await stolen.backUp();
+  const [thiefs, before] = [await sealedToPhrase(world, phraseId, 'archive'), stolen.core.deviceLists.own];
+  const stolenId = stolen.core.deviceId;
+  await stolen.kill();
+  await ada.reconnect();
+  await ada.say(chatId, 'second');
+  await ada.backUp();
+  const capsules = await world.db.selectFrom('capsules').selectAll().execute();
+  unwrap(await ada.session.trust.devices.remove(stolenId));
+  await ada.backUp();
+  await ada.kill();
+
+  const fresh = await world.anotherDevice(ada);
+  unwrap(await fresh.session.trust.startOver.begin(fresh.credentials.password, []));
+  world.advance(3 * DAY + 1000);
+  await world.runJobs();
+  await fresh.reconnect();
+  await fresh.admitted();
+  const { contents: truth } = await world.db.selectFrom('keptArchives').select('contents').executeTakeFirst();
+  const shortened = { entries: Object.values(before.entries), deliveries: { [phraseId]: thiefs } };
+  const open = async (contents) => {
+    await world.db.updateTable('keptArchives').set({ contents }).execute();
+    return codeOf(fresh.session.archive.kept.open(words.join(' ')));
+  };
+  await world.db
+    .insertInto('capsules')
+    .values(capsules)
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+  expect([await open(pack(shortened)), await open(truth)]).toEqual(['file_damaged', undefined]);
+});
+
+test('a withdrawn link that a removed device brings back lets nobody in without the admin', async () => {
+  const { world, ada, bo, groupId, change } = await trio();
+  const { links, admissions } = ada.session.invitations;
+  unwrap(await links.makeGroupLink(groupId));
+  unwrap(await links.setAsksFirst(groupId, false));
+  unwrap(await change(ada, { type: 'role', userId: bo.id, isAdmin: true }));
+  await until(() => bo.chat(groupId).adminIds.length === 2);
+  const [url, opened] = [links.groupUrl(groupId), (await headOf(world.db, groupId)).revision.links];
+  const [stolen, spy] = [await world.approvedDevice(ada), await world.signUp('Spy')];
+  const key = HeldKey.takeFrom(stolen);
+  await stolen.kill();
+  unwrap(await ada.session.trust.devices.remove(key.id));
+  unwrap(await bo.session.invitations.links.withdrawGroupLink(groupId, opened[0].id));
+  await until(() => !links.groupUrl(groupId));
+
+  const { revision, hash } = await headOf(world.db, groupId);
+  const signer = { userId: ada.id, identity: ada.core.deviceLists.own.identity, identityKey: key.identityKey };
+  const json = JSON.stringify({ ...revision, n: revision.n + 1, previousHash: hash, links: opened, signer });
+  await plant(world, groupId, { json, signature: key.sign(revisionStatement(json)) });
+  await until(() => ada.session.chat.groups.store.table.get(groupId).revision.n > revision.n);
+  unwrap(await spy.session.invitations.joining.follow(readInvitationLink(url) as never));
+  const isIn = () => ada.chat(groupId).memberIds.includes(spy.id);
+  await until(() => isIn() || admissions.waitingIn(groupId).length > 0);
+  expect(isIn()).toBe(false);
 });

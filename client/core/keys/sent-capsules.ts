@@ -1,5 +1,6 @@
 import { fromBase64, toBase64 } from '@eme/protocol/core/bytes';
 import { addCapsulesEndpoint, lookUpKemKeysEndpoint } from '@eme/protocol/core/capsules';
+import type { DeviceList } from '@eme/protocol/core/device-list/list';
 import { weekOf } from '@eme/protocol/core/devices';
 import { makeCapsule, type ReaderKey } from '@eme/protocol/core/envelope/pair-key';
 import { randomId } from '@eme/protocol/core/ids';
@@ -38,6 +39,11 @@ interface Parts {
   deviceLists: DeviceLists;
 }
 
+/** How many devices have left the list. It counts those too that came and went between two looks at it. */
+const countGone = ({ entries, devices }: DeviceList) =>
+  Object.values(entries).filter(({ change }) => change.type === 'start' || change.type === 'add').length -
+  Object.keys(devices).length;
+
 /** The capsules that this device makes for its readers. A set lasts as long as the device's own ML-KEM key. */
 export class SentCapsules {
   /** By the reader's device id. */
@@ -49,7 +55,9 @@ export class SentCapsules {
     this.table = parts.store.table('sent-capsules', 16);
     this.set = parts.store.value<CapsuleSet | null>('capsule-set', null);
     // A device that was recovered has pair keys from this set to the phrase, and must not read on once it is removed.
-    parts.deviceLists.onDeviceRemoved((tx, userId) => (userId === parts.userId ? this.dropSet(tx) : undefined));
+    parts.deviceLists.onChanged((tx, userId, before, after) => {
+      if (userId === parts.userId && before && countGone(before) !== countGone(after)) this.dropSet(tx);
+    });
     parts.api.onCapsuleMissing = () => parts.store.transact((tx) => this.dropSet(tx));
   }
 

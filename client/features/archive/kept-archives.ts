@@ -7,7 +7,7 @@ import { attempt } from '../../core/result';
 import type { StoredValue } from '../../core/store/stored-value';
 import { phraseDevice } from '../trust';
 
-export type KeptParts = Pick<Core, 'userId' | 'platform' | 'api' | 'store' | 'openingKeys' | 'sealer'>;
+export type KeptParts = Pick<Core, 'userId' | 'platform' | 'api' | 'store' | 'deviceLists' | 'openingKeys' | 'sealer'>;
 
 /** Archives from before the user started over, which the recovery phrase of that time still opens. */
 export class KeptArchives {
@@ -31,13 +31,15 @@ export class KeptArchives {
   /** Resolves once the index is open. The history then arrives in the background. */
   open(typed: string) {
     return attempt(async () => {
-      const { userId, platform, api, store, openingKeys, sealer } = this.core;
+      const { userId, platform, api, store, deviceLists, openingKeys, sealer } = this.core;
       const phrase = phraseDevice(userId, typed);
       const { items } = await api.call(keptArchivesEndpoint, {});
       const kept = items.find(({ deliveries }) => deliveries[phrase.deviceId]);
       const delivery = kept?.deliveries[phrase.deviceId];
+      // The server must not leave out a removal that this device has seen.
+      const known = kept && deviceLists.knownListFor(userId, kept.entries);
       // The phrase countersigned its place on that list, so the server cannot make up a list that has it.
-      const list = kept && (await extendList(platform.subtle, userId, undefined, kept.entries));
+      const list = kept && (await extendList(platform.subtle, userId, known, kept.entries));
       if (!kept || !delivery || !list?.devices[phrase.deviceId]) throw new Refusal('phrase_wrong');
       await openingKeys.borrowFrom(await phrase.hold(platform.subtle), [delivery.header]);
       const place = { class: ARCHIVE_SLOT, scope: ARCHIVE_SLOT };

@@ -22,8 +22,8 @@ export class OwnLinks {
     private readonly people: People,
     private readonly chat: Pick<ChatFeature, 'chats' | 'groups'>,
   ) {
-    // Whoever was removed may have the link.
-    chat.groups.store.removed.listen((tx, groupId) => {
+    // Whoever was removed may have the link, and a removed device may have brought back one that was withdrawn.
+    chat.groups.store.linksDoubted.listen((tx, groupId) => {
       const link = core.settings.get(groupLinkKeyOf(groupId), tx);
       if (link?.asksFirst === false) core.settings.edit(tx, groupLinkKeyOf(groupId), { ...link, asksFirst: true });
     });

@@ -5,9 +5,11 @@ import {
   parseRevision,
   type Member,
   type ParsedRevision,
+  type Revision,
   type SignedRevision,
 } from '@eme/protocol/features/chat/group-revision';
 import { profileHashOf, type GroupProfile } from '@eme/protocol/features/chat/groups';
+import isEqual from 'fast-deep-equal';
 import { z } from 'zod';
 import { Signal } from '../../../core/concurrency';
 import type { Core } from '../../../core/core';
@@ -45,8 +47,8 @@ export class GroupStore {
   readonly profiles: Table<{ hash: string; profile: GroupProfile }>;
   /** After a commit: a group whose revision, members or profile changed. */
   readonly changed = new Signal<[groupId: string]>();
-  /** In the transaction that takes a revision by which someone has put another out of the group. */
-  readonly removed = new Signal<[tx: Transaction, groupId: string]>();
+  /** In the transaction that takes a revision which puts someone out, or opens a link with no admin's word for it. */
+  readonly linksDoubted = new Signal<[tx: Transaction, groupId: string]>();
   /** A revision names nobody's identity for someone who had no device list. It never stands for these people. */
   private readonly changedIdentities: Table<true>;
 
@@ -110,7 +112,9 @@ export class GroupStore {
       settings.edit(tx, groupHeadKeyOf(groupId), { n, hash, unconfirmedIds, unconfirmedAdminIds, hasUnprovenOrder });
     const isPutOut = (member: Member) =>
       member.userId !== group.revision.signer.userId && !memberIn(group.revision, member.userId);
-    if (before?.revision.members.some(isPutOut)) this.removed.emit(tx, groupId);
+    const isNewLink = (link: Revision['links'][number]) => !before?.revision.links.some((old) => isEqual(old, link));
+    const opensUnproven = hasUnprovenOrder && group.revision.links.some(isNewLink);
+    if (before?.revision.members.some(isPutOut) || opensUnproven) this.linksDoubted.emit(tx, groupId);
     tx.afterCommit(() => this.changed.emit(groupId));
   }
 
