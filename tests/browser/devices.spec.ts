@@ -1,3 +1,4 @@
+import { MINUTE } from '@eme/protocol/core/time';
 import { PASSWORD, unwrap } from '../support/device';
 import { expect, friends, test } from './fixtures';
 
@@ -126,4 +127,32 @@ test('"Not me" ends the sign-in, and leads on to changing the password', async (
   await phone.confirm('Change password');
   await expect(phone.field('New password')).toBeVisible();
   await expect.poll(() => intruder.client.state.getState().status).toBe('signed-out');
+});
+
+test('two devices that wait are not sent to each other, and their dates tell them apart', async ({
+  world,
+  openPhone,
+}) => {
+  const ada = await world.signUp('Ada Lind');
+  const words = await ada.makePhrase();
+  unwrap(await ada.client.signOut({ erase: true }));
+  const waiting = [];
+  for (let count = 0; count < 2; count++) {
+    waiting.push(await openPhone());
+    await waiting[count].signIn('ada');
+    await waiting[count].text('Bring your chats to this device').waitFor();
+    world.advance(5 * MINUTE);
+  }
+  for (const phone of waiting) {
+    await phone.page.reload();
+    await expect(phone.text('No other device has your chats.')).toBeVisible();
+    await expect(phone.button('Use recovery phrase')).toBeVisible();
+    await expect(phone.text(/Is this you|Approve/)).toHaveCount(0);
+  }
+
+  const recovered = await openPhone(await world.recoveredDevice(ada, words));
+  await notice(recovered, /Is this you/).click();
+  const cards = recovered.text(/has signed in with your password/);
+  await expect(cards).toHaveText([/^.?Chrom.*\(.*\d:\d\d\)/, /^.?Chrom.*\(.*\d:\d\d\)/]);
+  expect(new Set(await cards.allInnerTexts()).size).toBe(2);
 });

@@ -2,8 +2,10 @@ import { MAX_DEVICES } from '@eme/protocol/core/device-list/entry';
 import { packEnvelope } from '@eme/protocol/core/envelope/format';
 import { randomId } from '@eme/protocol/core/ids';
 import { DAY } from '@eme/protocol/core/time';
+import { declineCallCommand, joinCallCommand } from '@eme/protocol/features/calls/api';
 import { sendCommand } from '@eme/protocol/features/chat/messages';
 import { describe, expect, test } from 'vitest';
+import { answer, dial, ringOn, rung } from '../calls/support';
 import { PASSWORD, unwrap } from '../support/device';
 import { codeOf, createWorld, eventually, twoFriends } from '../support/setup';
 import { until } from '../support/until';
@@ -73,6 +75,33 @@ describe('a sign-in with only the password', () => {
     expect(wrappedBy(ada)).not.toContain(core.deviceId);
   });
 
+  test('does not ring, and can neither answer nor decline a call', async () => {
+    const { world, ada, bo, chatId } = await twoFriends();
+    const { core } = await world.anotherDevice(ada);
+    const caller = dial(bo, chatId);
+    const { id: callId } = await rung(ada);
+    const participantId = randomId(core.platform.random);
+    const joining = { room: { conversationId: chatId }, kind: 'video', callId, participantId, key: core.keys.whole };
+    expect(await codeOf(core.connection.request(joinCallCommand, joining as never))).toBe('device_unapproved');
+    expect(await codeOf(core.connection.request(declineCallCommand, { callId }))).toBe('device_unapproved');
+    expect(ringOn(world.devices.at(-1))).toBeNull();
+    await answer(ada);
+    await caller.connectedTo(1);
+  });
+
+  test('is sent nothing in a call that the server lets it answer', async () => {
+    const { world, ada, bo, chatId } = await twoFriends();
+    const { core } = await world.anotherDevice(ada);
+    await world.db.updateTable('devices').set({ status: 'listed' }).execute();
+    const caller = dial(bo, chatId);
+    const { id: callId } = await rung(ada);
+    const participantId = randomId(core.platform.random);
+    const joining = { room: { conversationId: chatId }, kind: 'video', callId, participantId, key: core.keys.whole };
+    await core.connection.request(joinCallCommand, joining as never);
+    await eventually(() => caller.state().peers).toMatchObject([{ status: 'unapproved' }]);
+    expect(bo.traffic.join()).not.toContain('call.signal');
+  });
+
   test('with no device is shown, and can be ended', async () => {
     const world = await createWorld();
     const ada = await world.signUp('Ada Lind');
@@ -136,6 +165,43 @@ describe('approving a device', () => {
     expect(bo.session.trust.verification.safetyNumberWith(phone.id)).toBe(
       number ?? laptop.session.trust.verification.safetyNumberWith(bo.id),
     );
+  });
+
+  test.each([
+    { when: 'the second yes comes 3 days late', lateDays: 3, awayDays: 0 },
+    { when: 'the new device is away for 8 days', lateDays: 0, awayDays: 8 },
+  ])('brings the history when $when', async ({ lateDays, awayDays }) => {
+    const { world, ada: phone, bo, chatId } = await twoFriends();
+    await phone.say(chatId, 'mine');
+    await bo.say(chatId, 'theirs');
+    await phone.message(chatId, 'theirs');
+    await bo.kill();
+    const laptop = await world.anotherDevice(phone);
+    const [phoneId, laptopId] = [phone.core.deviceId, laptop.core.deviceId];
+    const pass = async (days: number) => {
+      world.advance(days * DAY);
+      await phone.reconnect();
+      await world.runJobs();
+    };
+    unwrap(await phone.session.trust.approvals.begin(laptopId));
+    await until(() => laptop.session.trust.approvals.codeWith(phoneId));
+    const code = phone.session.trust.approvals.codeWith(laptopId);
+    unwrap(await phone.session.trust.approvals.confirm(laptopId, code));
+    await pass(lateDays);
+    await laptop.reconnect();
+
+    // The phone is away for the second yes, so the laptop has none of the history when it is closed.
+    phone.setOnline(false);
+    unwrap(await laptop.session.trust.approvals.confirm(phoneId, code));
+    await laptop.kill();
+    await phone.reconnect();
+    await until(() => phone.session.archive.status.getState().phase === 'current');
+    await pass(awayDays);
+    await phone.kill();
+    await laptop.start();
+    await laptop.admitted();
+    await laptop.restored();
+    expect(await linesOf(laptop, chatId)).toEqual(['mine', 'theirs']);
   });
 
   test('has a code that nobody can work out ahead, and that differs when the server changes a step', async () => {

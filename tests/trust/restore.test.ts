@@ -1,11 +1,12 @@
 import { cpSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { HOUR } from '@eme/protocol/core/time';
+import { DAY, HOUR } from '@eme/protocol/core/time';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { PASSWORD, unwrap } from '../support/device';
 import { eventually, twoFriends } from '../support/setup';
 import { until } from '../support/until';
+import { withReplyChanged } from '../support/wire';
 import type { World } from '../support/world';
 import { isSignedOut, linesOf, wrappedBy } from './support';
 
@@ -113,5 +114,52 @@ describe('after a restore of the server', () => {
     expect(ada.session.trust.devices.hasOldPasswordBack).toBe(true);
     unwrap(await ada.session.account.changePassword({ password: PASSWORD, newPassword: 'a much newer password' }));
     await eventually(() => ada.session.trust.devices.hasOldPasswordBack).toBe(false);
+  });
+});
+
+describe('after a restore of a server that says that nothing was delivered', () => {
+  async function withTwoLostMessages() {
+    const { world, ada, bo, chatId } = await onSqlite();
+    await ada.say(chatId, 'before');
+    const putBack = await copyOf(world);
+    ada.faults.incoming = (frame) => (frame.type === 'receipt' ? [] : [frame]);
+    ada.faults.http = async (path, _init, pass) =>
+      path === '/receipts' ? withReplyChanged(await pass(), (truth) => ({ ...truth, items: [] })) : pass();
+    const ids: string[] = [];
+    for (const text of ['31 days old', '29 days old']) {
+      ids.push(await ada.say(chatId, text));
+      await bo.message(chatId, text);
+      world.advance(ids.length === 1 ? 2 * DAY : 29 * DAY);
+      await Promise.all([ada.reconnect(), bo.reconnect()]);
+    }
+    await putBack();
+    const from = ada.traffic.length;
+    const sentAgain = () => ids.filter((id) => ada.traffic.slice(from).some(isSendOf(id)));
+    return { world, ada, bo, chatId, youngId: ids[1], from, sentAgain };
+  }
+
+  const isSendOf = (id: string) => (text: string) => text.startsWith('{"type":"message.send"') && text.includes(id);
+
+  test('only a message under 30 days old is sealed again, and not to a device that only has the password', async () => {
+    const { world, ada, bo, youngId, from, sentAgain } = await withTwoLostMessages();
+    await bo.reconnect();
+    const intruder = await world.anotherDevice(bo);
+    await world.db.updateTable('devices').set({ status: 'listed' }).execute();
+    await ada.reconnect();
+    await ada.drained();
+    expect(sentAgain()).toEqual([youngId]);
+    expect(wrappedBy(ada, from)).toContain(bo.core.deviceId);
+    expect(wrappedBy(ada, from)).not.toContain(intruder.core.deviceId);
+  });
+
+  test('nothing is sealed again to a new identity, even once the user has accepted it', async () => {
+    const { world, ada, bo, chatId, sentAgain } = await withTwoLostMessages();
+    const newBo = await world.startedOverDevice(bo);
+    await ada.reconnect();
+    await ada.acceptChange(newBo);
+    await ada.say(chatId, 'is that you?');
+    await newBo.message(chatId, 'is that you?');
+    await ada.drained();
+    expect([sentAgain(), await newBo.texts(chatId)]).toEqual([[], ['is that you?']]);
   });
 });
