@@ -3,6 +3,7 @@ import { MAX_HTML_LENGTH, type MailBody } from '@eme/protocol/features/mail/mode
 import type { Element, ElementContent } from 'hast';
 import { toHtml } from 'hast-util-to-html';
 import { findLinks } from '../../../core/links';
+import { enclosed } from './enclose';
 import { sanitised } from './sanitise';
 
 const QUOTE_STYLE = 'margin:0 0 0 0.8ex;border-left:1px solid #ccc;padding-left:1ex';
@@ -86,8 +87,9 @@ export function replyHtmlOf(written: string, intro: string, { html }: MailBody) 
   return written + htmlOf([introOf(intro), element('blockquote', quoted, { type: 'cite', style: QUOTE_STYLE })]);
 }
 
-/** The original comes last, as its sender wrote it. One that was cut short is attached whole, so it can be left out. */
+/** The original comes last, with its own look. One that was cut short is attached whole, so it can be left out. */
 export function forwardHtmlOf(written: string, intro: string, { html, clipped }: MailBody) {
   const above = written + htmlOf([introOf(intro)]);
-  return clipped && above.length + html.length > MAX_HTML_LENGTH ? above : above + html;
+  const whole = above + enclosed(html);
+  return clipped && whole.length > MAX_HTML_LENGTH ? above : whole;
 }
