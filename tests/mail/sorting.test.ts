@@ -1,5 +1,7 @@
+import { chunk } from '@eme/protocol/core/collections';
 import { DAY } from '@eme/protocol/core/time';
-import { expect, test } from 'vitest';
+import { checkSender } from '@eme/server/features/mail/sender-check';
+import { describe, expect, test, vi } from 'vitest';
 import { unwrap } from '../support/device';
 import { sendBySmtp } from '../support/mail';
 import { codeOf, createWorld, eventually, twoFriends } from '../support/setup';
@@ -71,6 +73,80 @@ test('rules sort old and new mail, the narrowest first, on every device; deletin
   unwrap(await categories.delete(receipts.id));
   await eventually(() => subjectsIn(tablet, shop.id)).toEqual(['New receipt', 'Old news', 'Old receipt']);
   expect(subjectsIn(ada, 'archive')).toEqual(['Archived']);
+});
+
+describe('when the server stops while it sorts mail', () => {
+  const MAILS = 3000;
+
+  async function stoppedWhile(
+    change: (categories, id: string) => Promise<{ ok: boolean }>,
+    senderRules: string[] = [],
+  ) {
+    const world = await createWorld();
+    const ada = await world.signUp('Ada Lind');
+    const { categories } = ada.session.mail;
+    const { id } = unwrap(await categories.create('Shop'));
+    unwrap(await categories.change({ id, senderRules }));
+    await receive(world, 'till@shop.example', 'Receipt');
+    await arrival(ada, 'Receipt');
+    const row = await world.db.selectFrom('mails').selectAll().executeTakeFirstOrThrow();
+    const older = Array.from({ length: MAILS - 1 }, (_, n) => ({
+      ...row,
+      id: `${n}`.padStart(32, '0'),
+      receivedAt: n,
+    }));
+    for (const rows of chunk(older, 500)) await world.db.insertInto('mails').values(rows).execute();
+
+    await world.runJobs();
+    const stop = vi.spyOn(world.server.context.jobs, 'throwIfStopping').mockImplementation(() => {
+      throw new Error('Stopped between two slices');
+    });
+    expect(await change(categories, id)).toMatchObject({ ok: false });
+    stop.mockRestore();
+    const boxes = async () =>
+      (await world.db.selectFrom('mails').select('box').distinct().execute()).map(({ box }) => box);
+    expect(await boxes()).toHaveLength(2);
+    return { world, ada, categories, id, boxes };
+  }
+  const addRule = (categories, id: string) => categories.change({ id, senderRules: ['shop.example'] });
+
+  test.each([
+    ['a new rule', addRule, []],
+    ['a removed rule', (all, id) => all.change({ id, senderRules: [], sortAgain: true }), ['shop.example']],
+    ['a deleted category', (all, id) => all.delete(id), ['shop.example']],
+  ])('for %s, the next start finishes that and the devices see it', async (_name, change, rules) => {
+    const { world, ada, id, boxes } = await stoppedWhile(change, rules);
+    const box = rules.length > 0 ? 'other' : id;
+    await world.restartServer();
+    await eventually(boxes).toEqual([box]);
+    await ada.reconnect();
+    await eventually(() => subjectsIn(ada, box)).toContain('Receipt');
+    expect(await world.db.selectFrom('mailSortings').selectAll().execute()).toEqual([]);
+  });
+
+  test('asking again finishes it', async () => {
+    const { categories, id, boxes } = await stoppedWhile(addRule);
+    unwrap(await addRule(categories, id));
+    expect(await boxes()).toEqual([id]);
+  });
+
+  test('a rule that another category has taken meanwhile gathers nothing more', async () => {
+    const { world, ada, id } = await stoppedWhile(addRule);
+    const other = { id: '1'.repeat(32), ownerId: ada.id, name: 'Bills', createdAt: 0 };
+    await world.db.insertInto('mailCategories').values(other).execute();
+    await world.db.updateTable('mailRules').set({ categoryId: other.id }).execute();
+    const gathered = () => world.db.selectFrom('mails').select('id').where('box', '=', id).execute();
+    const { length } = await gathered();
+    await world.runJobs();
+    expect(await gathered()).toHaveLength(length);
+  });
+});
+
+test('on a .test domain, where nothing is checked, only mail from the server’s own machine is proven', async () => {
+  const context = { settings: { MAIL_DOMAIN: 'eme.test' } };
+  const mail = { hasOneSender: true, heading: { from: 'bo@example.org' } };
+  const origins = ['127.0.0.1', '::ffff:127.0.0.1', '::1', '192.0.2.1'].map((ip) => checkSender(context, mail, { ip }));
+  expect(await Promise.all(origins)).toEqual(['proven', 'proven', 'proven', 'suspect']);
 });
 
 test('new mail notifies and reads offline after a restart; reading it clears the notice on every device', async () => {

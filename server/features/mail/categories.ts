@@ -1,6 +1,5 @@
 import { unique } from '@eme/protocol/core/collections';
 import { Refusal } from '@eme/protocol/core/errors';
-import { rulesMatching } from '@eme/protocol/features/mail/address';
 import { mailChangedEvent } from '@eme/protocol/features/mail/api';
 import type { CategoryChange } from '@eme/protocol/features/mail/categories';
 import {
@@ -14,7 +13,7 @@ import type { Context } from '../../core/context';
 import { transact, type Database, type Work } from '../../core/database/database';
 import { appendEvent, lockLogs } from '../../core/logs/append';
 import { newId } from '../../core/random';
-import { dissolveCategory, sortAgain } from './sorting';
+import { finishSortings, recordSorting } from './sortings';
 
 const rulesOf = (db: Database, ownerId: string) =>
   db.selectFrom('mailRules').selectAll().where('ownerId', '=', ownerId).orderBy('rule').execute();
@@ -66,46 +65,34 @@ async function replaceRules({ db }: Work, ownerId: string, id: string, wanted: s
     .execute();
 }
 
-/** Moves into the category the inbox's mail for which one of its added rules is now the narrowest. */
-async function gatherMail(context: Context, { id, ownerId }: MailCategory, added: string[]) {
-  const categories = await categoriesOf(context.db, ownerId);
-  const rules = new Set(categories.flatMap(({ senderRules }) => senderRules));
-  const matches = (sender: string) => added.includes(rulesMatching(sender).find((rule) => rules.has(rule)) ?? '');
-  for (const box of [...INBOX_FOLDERS, ...categories.map((category) => category.id)])
-    if (box !== id) await sortAgain(context, { ownerId, box, into: id }, matches);
-}
-
-function editCategories<Value>(context: Context, ownerId: string, edit: (work: Work) => Promise<Value>) {
-  return transact(context.db, async (work) => {
+/** It ends when the mail has been sorted too. */
+async function editCategories<Value>(context: Context, ownerId: string, edit: (work: Work) => Promise<Value>) {
+  const value = await transact(context.db, async (work) => {
     await lockLogs(work, [ownerId]);
     await appendEvent(context, work, ownerId, mailChangedEvent, { ids: [] });
     return edit(work);
   });
+  await finishSortings(context, ownerId);
+  return value;
 }
 
-const announceSorted = (context: Context, ownerId: string) =>
-  transact(context.db, (work) => appendEvent(context, work, ownerId, mailChangedEvent, { ids: [], resorted: true }));
-
-export async function createCategory(context: Context, ownerId: string, name: string, senderRules: string[]) {
-  const category = await editCategories(context, ownerId, async (work) => {
+export function createCategory(context: Context, ownerId: string, name: string, senderRules: string[]) {
+  return editCategories(context, ownerId, async (work) => {
     const others = await categoriesOf(work.db, ownerId);
     if (others.length >= MAX_CATEGORIES) throw new Refusal('too_many_categories');
     refuseTakenName(others, name);
     const id = newId();
     await work.db.insertInto('mailCategories').values({ id, ownerId, name, createdAt: context.now() }).execute();
     await replaceRules(work, ownerId, id, senderRules);
+    await recordSorting(context, work, ownerId, { categoryId: id, added: senderRules });
     return requireCategory(work.db, ownerId, id);
   });
-  if (senderRules.length === 0) return category;
-  await gatherMail(context, category, senderRules);
-  await announceSorted(context, ownerId);
-  return category;
 }
 
-export async function changeCategory(context: Context, ownerId: string, change: CategoryChange) {
+export function changeCategory(context: Context, ownerId: string, change: CategoryChange) {
   const { id, name, senderRules } = change;
-  const [before, category] = await editCategories(context, ownerId, async (work) => {
-    const old = await requireCategory(work.db, ownerId, id);
+  return editCategories(context, ownerId, async (work) => {
+    const { senderRules: before } = await requireCategory(work.db, ownerId, id);
     if (name !== undefined) {
       refuseTakenName(
         (await categoriesOf(work.db, ownerId)).filter((other) => other.id !== id),
@@ -114,22 +101,18 @@ export async function changeCategory(context: Context, ownerId: string, change: 
       await work.db.updateTable('mailCategories').set({ name }).where('id', '=', id).execute();
     }
     if (senderRules) await replaceRules(work, ownerId, id, senderRules);
-    return [old.senderRules, await requireCategory(work.db, ownerId, id)] as const;
+    const category = await requireCategory(work.db, ownerId, id);
+    const added = category.senderRules.filter((rule) => !before.includes(rule));
+    const released = before.filter((rule) => change.sortAgain && !category.senderRules.includes(rule));
+    await recordSorting(context, work, ownerId, { categoryId: id, added, released });
+    return category;
   });
-  const added = category.senderRules.filter((rule) => !before.includes(rule));
-  const released = before.filter((rule) => change.sortAgain && !category.senderRules.includes(rule));
-  if (added.length > 0) await gatherMail(context, category, added);
-  if (released.length > 0)
-    await sortAgain(context, { ownerId, box: id }, (sender) =>
-      rulesMatching(sender).some((rule) => released.includes(rule)),
-    );
-  if (added.length + released.length > 0) await announceSorted(context, ownerId);
-  return category;
 }
 
-export async function deleteCategory(context: Context, ownerId: string, id: string) {
-  await requireCategory(context.db, ownerId, id);
-  await dissolveCategory(context, ownerId, id);
-  await announceSorted(context, ownerId);
-  return {};
+export function deleteCategory(context: Context, ownerId: string, id: string) {
+  return editCategories(context, ownerId, async (work) => {
+    await requireCategory(work.db, ownerId, id);
+    await recordSorting(context, work, ownerId, { categoryId: id, isDeleted: true });
+    return {};
+  });
 }

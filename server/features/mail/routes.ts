@@ -40,6 +40,7 @@ import { sendMail } from './send';
 import { SERVICE_MAIL_JOB } from './service-mail';
 import { writeServiceMails } from './service-writer';
 import { listenForMail } from './smtp';
+import { finishAllSortings, SORT_JOB } from './sortings';
 import { eraseAccountMail, sweepMail } from './sweep';
 import { mailMigrations } from './tables';
 import { dropUploads, receiveAttachment } from './uploads';
@@ -88,6 +89,7 @@ export const mailFeature: ServerFeature = {
     hooks.accountDeleted.add((userId) => eraseAccountMail(context, userId));
     jobs.every(MINUTE, SERVICE_MAIL_JOB, () => writeServiceMails(context));
     jobs.every(MINUTE, RELAY_JOB, () => relayDueMail(context));
+    jobs.every(MINUTE, SORT_JOB, () => finishAllSortings(context));
     jobs.every(HOUR, SWEEP_JOB, () => sweepMail(context));
     await listenForMail(context);
   },

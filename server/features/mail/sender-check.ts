@@ -2,6 +2,7 @@ import dns from 'node:dns';
 import { SECOND } from '@eme/protocol/core/time';
 import { domainOf } from '@eme/protocol/features/mail/address';
 import { domainToASCII } from 'node:url';
+import ipaddr from 'ipaddr.js';
 import type { AuthenticateOptions, AuthenticateResult } from 'mailauth';
 import type { Context } from '../../core/context';
 import { openPart, type StoredMail } from './contents';
@@ -30,12 +31,13 @@ const isRejected = ({ dmarc }: AuthenticateResult) =>
 export async function checkSender(
   context: Context,
   mail: StoredMail,
-  connection: Pick<AuthenticateOptions, 'ip' | 'helo' | 'sender'>,
+  connection: { ip: string } & Pick<AuthenticateOptions, 'helo' | 'sender'>,
 ): Promise<Origin | 'rejected'> {
   const { MAIL_DOMAIN } = context.settings;
   const domain = domainToASCII(domainOf(mail.heading.from)).replace(/\.$/, '');
   if (!mail.hasOneSender || !domain || domain === MAIL_DOMAIN) return 'suspect';
-  if (MAIL_DOMAIN.endsWith('.test')) return 'proven';
+  // Nothing can be checked without DNS, so only the operator's own machine is believed.
+  if (MAIL_DOMAIN.endsWith('.test')) return ipaddr.process(connection.ip).range() === 'loopback' ? 'proven' : 'suspect';
 
   // The library is loaded here because it takes a while, and a server on a .test name never needs it.
   const { authenticate } = await import('mailauth');

@@ -1,4 +1,4 @@
-import { groupBy } from '@eme/protocol/core/collections';
+import { groupBy, unique } from '@eme/protocol/core/collections';
 import { handleIn, rulesMatching } from '@eme/protocol/features/mail/address';
 import { boxOf, isInInbox, SERVICE_HANDLES } from '@eme/protocol/features/mail/model';
 import { currentAccounts } from '../../core/accounts';
@@ -12,15 +12,15 @@ import { contactsOf } from '../people/relations';
 const MAILS_READ_PER_STEP = 200;
 
 /** The narrowest rule decides: an address before its domain, and that before the domain above. */
-async function categoryFor(db: Database, ownerId: string, sender: string) {
-  const candidates = rulesMatching(sender);
+async function categoriesFor(db: Database, ownerId: string, senders: string[]) {
   const rules = await db
     .selectFrom('mailRules')
     .selectAll()
     .where('ownerId', '=', ownerId)
-    .where('rule', 'in', candidates)
+    .where('rule', 'in', unique(senders.flatMap(rulesMatching)))
     .execute();
-  return rules.sort((a, b) => candidates.indexOf(a.rule) - candidates.indexOf(b.rule))[0]?.categoryId ?? null;
+  const byRule = new Map(rules.map(({ rule, categoryId }) => [rule, categoryId]));
+  return (sender: string) => rulesMatching(sender).flatMap((rule) => byRule.get(rule) ?? [])[0] ?? null;
 }
 
 /** The account whose address here, or whose verified email, this is. */
@@ -51,7 +51,8 @@ async function isKnownSender(context: Context, db: Database, ownerId: string, se
 /** Where a mail belongs in the inbox. */
 export async function placeFor(context: Context, db: Database, ownerId: string, sender: string, suspect: boolean) {
   const isKnown = !suspect && (await isKnownSender(context, db, ownerId, sender));
-  return { folder: isKnown ? 'focused' : 'other', categoryId: await categoryFor(db, ownerId, sender) } as const;
+  const categoryOf = await categoriesFor(db, ownerId, [sender]);
+  return { folder: isKnown ? 'focused' : 'other', categoryId: categoryOf(sender) } as const;
 }
 
 const sortable = (db: Database) => db.selectFrom('mails').select(['id', 'sender', 'suspect', 'folder', 'receivedAt']);
@@ -81,6 +82,15 @@ function placesFor(context: Context, ownerId: string) {
   };
 }
 
+/** The rules are read under the lock, since one may have gone while the mail is sorted, and its category too. */
+async function moveInto(work: Work, ownerId: string, mails: Sortable[], categoryId: string) {
+  if (mails.length === 0) return;
+  const senders = mails.map(({ sender }) => sender);
+  const categoryOf = await categoriesFor(work.db, ownerId, senders);
+  const belonging = mails.filter(({ sender }) => categoryOf(sender) === categoryId);
+  await move(work, belonging, ({ folder }) => ({ folder, categoryId }));
+}
+
 /** Moves the mail from these senders out of a box: into a category, or with none to where it would go if it came now. */
 export function sortAgain(
   context: Context,
@@ -99,7 +109,8 @@ export function sortAgain(
       .limit(MAILS_READ_PER_STEP)
       .execute();
     const affected = mails.filter(({ sender }) => isAffected(sender)).slice(0, limit);
-    await move(work, affected, (mail) => (into ? { folder: mail.folder, categoryId: into } : placeOf(work, mail)));
+    if (into) await moveInto(work, ownerId, affected, into);
+    else await move(work, affected, (mail) => placeOf(work, mail));
     return (affected.length === limit ? affected : mails).at(-1);
   });
 }

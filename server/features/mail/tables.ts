@@ -43,6 +43,8 @@ declare module '../../core/database/tables' {
     mailBlocks: { ownerId: string; address: string };
     mailCategories: { id: string; ownerId: string; name: string; createdAt: number };
     mailRules: { ownerId: string; rule: string; categoryId: string };
+    /** JSON: the mail that a change to a category has yet to move. */
+    mailSortings: { id: string; ownerId: string; sorting: string; createdAt: number };
     /** The addresses that the owner has replied to. */
     mailAnswered: { ownerId: string; address: string };
     /** Its id is that of its content. */
@@ -230,6 +232,17 @@ async function indexForSweeps({ schema }: Kysely<unknown>) {
     await schema.createIndex(name).on(table).column(column).execute();
 }
 
+async function createSortings({ schema }: Kysely<unknown>) {
+  await schema
+    .createTable('mailSortings')
+    .addColumn('id', 'text', primary)
+    .addColumn('ownerId', 'text', belongsTo('users.id'))
+    .addColumn('sorting', 'text', required)
+    .addColumn('createdAt', 'bigint', required)
+    .execute();
+  await schema.createIndex('mailSortingsByOwner').on('mailSortings').column('ownerId').execute();
+}
+
 export const mailMigrations: Record<string, Migration> = {
   'mail-001': { up: createMailboxes },
   'mail-002': { up: createSending },
@@ -241,4 +254,5 @@ export const mailMigrations: Record<string, Migration> = {
     up: ({ schema }) =>
       schema.createIndex('mailsByArrival').on('mails').columns(['ownerId', 'receivedAt', 'id']).execute(),
   },
+  'mail-008-sortings': { up: createSortings },
 };
