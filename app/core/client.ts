@@ -24,11 +24,12 @@ async function stopFor(reason: Obstacle) {
 }
 
 async function stopKeepingDrafts() {
-  const chat = client.session?.chat;
-  if (!chat) return;
+  const { session } = client;
+  if (!session) return;
+  const save = () => Promise.all([session.chat.drafts.save(), session.mail.drafts.save()]);
   // If this fails, the app goes on with the drafts on its screen. The second save takes what was typed meanwhile.
-  await chat.drafts.save();
-  await Promise.allSettled([chat.drafts.save(), client.stop()]);
+  await save();
+  await Promise.allSettled([save(), client.stop()]);
 }
 
 host.onStorageErased(() => void stopFor('erased'));

@@ -117,7 +117,8 @@ export class MailDrafts {
     return this.save();
   }
 
-  private readonly save = coalesce(() =>
+  /** Resolves once all that has been typed is stored. */
+  readonly save = coalesce(() =>
     this.core.store.transact((tx) => {
       for (const [key, draft] of this.edited.getState()) {
         if (!draft) this.table.remove(tx, key);
