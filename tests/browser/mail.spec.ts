@@ -132,3 +132,21 @@ test('an attached picture shows, nothing remote loads until it is asked for, and
   expect([...new Set(requests)]).toEqual(['/photo.svg']);
   pictures.close();
 });
+
+test('a move to a category that has just been deleted is said to have failed', async ({ world, openPhone }) => {
+  const ada = await world.signUp('Ada Lind');
+  await ada.session.mail.categories.create('Trips');
+  await sendBySmtp(world, { from: 'cy@one.example', to: 'ada@eme.test', subject: 'Tickets', text: 'Hi' });
+  const phone = await openPhone(ada);
+  await tab(phone, 'Mail').click();
+  await row(phone, 'Tickets').click();
+  await phone.button('Move').click();
+  await phone.page.route('**/mail/*', async (route) => {
+    if (route.request().postData()?.includes('categoryId')) await world.db.deleteFrom('mailCategories').execute();
+    await route.continue();
+  });
+  await phone.confirm('Trips');
+  await expect(phone.text('Not moved. The category or the mail has been deleted.')).toBeVisible();
+  await expect(row(phone, 'Tickets')).toBeVisible();
+  await expect(phone.page.getByText('Moved to')).toHaveCount(0);
+});

@@ -54,6 +54,20 @@ test('a move to a category that was deleted meanwhile is taken back, and holds u
   await eventually(() => subjectsIn(ada, 'other')).toEqual(['One']);
 });
 
+test('a move is told as done only if the server has made it', async () => {
+  const { world, ada, ids, mailbox } = await adaWith('One');
+  const { id: categoryId } = unwrap(await ada.session.mail.categories.create('Trips'));
+  await world.db.deleteFrom('mailCategories').execute();
+  async function outcomeOf(place, withinMs = 20_000) {
+    unwrap(await mailbox().move(ids, place));
+    return mailbox().outcomeOfMove(ids, withinMs);
+  }
+  expect(await outcomeOf({ categoryId })).toBe('refused');
+  expect(await outcomeOf({ folder: 'archive' })).toBe('moved');
+  ada.setOnline(false);
+  expect(await outcomeOf({ folder: 'trash' }, 10)).toBe('waiting');
+});
+
 test('a mark that version 0.1.0 had not sent is sent', async () => {
   const { ada, ids, stored } = await adaWith('One');
   await ada.core.store.transact((tx) => tx.set('mail-reads/0', [[ids[0], true]]));

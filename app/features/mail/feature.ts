@@ -1,7 +1,7 @@
 import type { MailDraft } from '@eme/client/features/mail/draft';
 import MailIcon from 'lucide-react-native/icons/mail';
 import type { AppFeature } from '@/core/feature';
-import { SendingToasts } from './components/unsent-mail';
+import { MailToasts } from './components/unsent-mail';
 import { useUnreadMailCount } from './hooks/use-boxes';
 import { mailtoOpenerOf } from './open-compose';
 import { CategoryEditor } from './screens/CategoryEditor';
@@ -24,6 +24,6 @@ declare module '@/core/navigation/routes' {
 export const mailFeature: AppFeature = {
   tab: { icon: MailIcon, useLabel: () => useMailTexts()('mail'), useBadge: useUnreadMailCount, Content: MailHome },
   openerOf: mailtoOpenerOf,
-  Overlay: SendingToasts,
+  Overlay: MailToasts,
   screens: { MailDetail, ComposeMail, MailCategories: CategoryList, MailCategory: CategoryEditor },
 };

@@ -73,6 +73,8 @@ export class Mailbox {
   readonly arrived = new Signal<[Transaction, MailSummary]>();
   /** It is emitted for each change. The mail is missing if it has left this device. */
   readonly changed = new Signal<[Transaction, id: string, mail?: MailSummary]>();
+  /** The mail, or the category that it was to go to, has been deleted meanwhile. */
+  readonly moveRefused = new Signal<[id: string]>();
   /** What `lookUp` found, until it is stored. */
   private readonly found = new Map<string, MailSummary | undefined>();
   private foundOverview?: MailOverview;
@@ -172,6 +174,15 @@ export class Mailbox {
     return this.change(ids.map((id) => ({ id, ...place })));
   }
 
+  /** What the server makes of a move of these mails that has just been asked for. */
+  async outcomeOfMove(ids: string[], withinMs: number) {
+    const refusedIds: string[] = [];
+    const stopListening = this.moveRefused.listen((id) => void refusedIds.push(id));
+    const isAnswered = await this.unsent.areSentWithin(withinMs);
+    stopListening();
+    return refusedIds.some((id) => ids.includes(id)) ? 'refused' : isAnswered ? 'moved' : 'waiting';
+  }
+
   markRead(ids: string[], read = true) {
     return this.change(ids.map((id) => ({ id, read })));
   }
@@ -214,6 +225,7 @@ export class Mailbox {
       // The mail or its category has gone meanwhile, so what the server has stands.
       const { items, overview } = await api.call(lookUpMailEndpoint, { ids: [change.id] });
       await store.transact((tx) => this.overview.set(tx, overview));
+      if (change.folder ?? change.categoryId) this.moveRefused.emit(change.id);
       return items[0];
     }
   }

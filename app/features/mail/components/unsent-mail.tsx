@@ -16,6 +16,7 @@ import { useErrorTexts } from '@/core/i18n/error-texts';
 import { useSession } from '@/core/session';
 import { DRAFTS, type Box } from '../hooks/use-boxes';
 import { openDraft } from '../open-compose';
+import { MOVED_TOAST } from '../hooks/use-filing';
 import { useMailTexts } from '../texts';
 import { subjectOf } from '../wording';
 import { useWritingTexts } from '../writing-texts';
@@ -134,8 +135,13 @@ export function WaitsForRelay() {
   return <NoticeStrip icon={Clock} text={useWritingTexts()('waitsForRelay')} />;
 }
 
-export function SendingToasts() {
-  const { sending } = useSession().mail;
+/** Says what the server made of what had been waiting, on whichever screen is open by then. */
+export function MailToasts() {
+  const { sending, mailbox } = useSession().mail;
+  useEffect(
+    () => mailbox.moveRefused.listen(() => showToast({ id: MOVED_TOAST, text: useMailTexts.now('notMoved') })),
+    [mailbox],
+  );
   useEffect(() => {
     const t = useWritingTexts.now;
     return sending.settled.listen((id, problem) =>

@@ -31,8 +31,9 @@ export function useFiling(mails: MailSummary[], onDone: (haveLeft: boolean) => v
   const ids = mails.map(({ id }) => id);
   const sender = blockableIn(mails, useMyAddress());
 
-  const isConfirmed = async () =>
-    connectionStatus.getState() === 'online' && (await mailbox.unsent.areSentWithin(CONFIRM_WAIT_MS));
+  const isOnline = () => connectionStatus.getState() === 'online';
+  const isConfirmed = async () => isOnline() && (await mailbox.unsent.areSentWithin(CONFIRM_WAIT_MS));
+  const outcomeOfMove = async () => (isOnline() ? mailbox.outcomeOfMove(ids, CONFIRM_WAIT_MS) : 'waiting');
 
   function moveTo(box: Pick<Box, 'id' | 'name' | 'folder'>) {
     const undo = () =>
@@ -42,8 +43,10 @@ export function useFiling(mails: MailSummary[], onDone: (haveLeft: boolean) => v
       () => {
         onDone(true);
         hideToast(MOVED_TOAST);
-        void isConfirmed().then((isMoved) => {
-          const text = t(isMoved ? 'moved' : 'moveWaits', { box: box.name });
+        void outcomeOfMove().then((outcome) => {
+          // A refusal may come at any later time too, so `MailToasts` tells of it.
+          if (outcome === 'refused') return;
+          const text = t(outcome === 'moved' ? 'moved' : 'moveWaits', { box: box.name });
           showToast({ id: MOVED_TOAST, text, actionLabel: t('undo'), onPress: undo });
         });
       },
