@@ -1,53 +1,57 @@
-import { useId, useLayoutEffect } from 'react';
+import { useLayoutEffect } from 'react';
 import { View, type ViewProps } from 'react-native';
 
-// Tab follows the document, where recycled rows stand in any order. Each is placed by its own coordinates, so they
-// can be sorted just before Tab moves without anything being seen to change.
+// Screen readers and the Tab key follow the document, where recycled rows stand in any order. Each is placed by its
+// own coordinates, so they can be sorted without anything being seen to change.
+
+/** Scrolling recycles rows in every frame, and they are sorted once for many of those. */
+const SORT_DELAY_MS = 100;
 
 const indexOf = (cell: Element) => Number(cell.getAttribute('data-row'));
 
-const cellsIn = (list: Element) => [...list.querySelectorAll(':scope > [data-row]')];
-const inRowOrder = (cells: Element[]) => [...cells].sort((a, b) => indexOf(a) - indexOf(b));
-const allLists = () =>
-  new Set([...document.querySelectorAll('[data-row]')].flatMap((cell) => cell.parentElement ?? []));
+/** Moving it would drop the focus, a click or a selection. */
+const isInUse = (cell: Element) =>
+  cell.matches(':focus-within, :active, :hover') || getSelection()?.containsNode(cell, true);
+
+/** The most cells that are in order already, with those in use among them. A screen reader keeps its place in these. */
+function cellsToLeave(cells: Element[]) {
+  const runs = [{ cells: [] as Element[], last: -1, worth: 0 }];
+  const bestOf = (some: typeof runs) => some.reduce((best, run) => (run.worth > best.worth ? run : best));
+  for (const cell of cells) {
+    const last = indexOf(cell);
+    const before = bestOf(runs.filter((run) => run.last <= last));
+    runs.push({ cells: [...before.cells, cell], last, worth: before.worth + (isInUse(cell) ? cells.length : 1) });
+  }
+  return bestOf(runs).cells;
+}
 
 function sortCells(list: Element) {
-  const cells = cellsIn(list);
-  const sorted = inRowOrder(cells);
+  const cells = [...list.querySelectorAll(':scope > [data-row]')];
+  const sorted = [...cells].sort((a, b) => indexOf(a) - indexOf(b));
   if (sorted.every((cell, index) => cell === cells[index])) return;
-  // Moving the cell that has the focus would drop it, so the others move around that one.
-  const held = Math.max(
-    0,
-    sorted.findIndex((cell) => cell.contains(document.activeElement)),
-  );
-  sorted[held]?.before(...sorted.slice(0, held));
-  sorted[held]?.after(...sorted.slice(held + 1));
+  const left = cellsToLeave(cells);
+  sorted.forEach((cell, index) => {
+    if (left.includes(cell)) return;
+    if (index === 0) left[0]?.before(cell);
+    else sorted[index - 1]?.after(cell);
+  });
 }
 
-function onKeyDown({ key }: KeyboardEvent) {
-  if (key === 'Tab') allLists().forEach(sortCells);
+let timer: ReturnType<typeof setTimeout> | undefined;
+
+function sortLists() {
+  clearTimeout(timer);
+  timer = undefined;
+  new Set([...document.querySelectorAll('[data-row]')].flatMap((cell) => cell.parentElement ?? [])).forEach(sortCells);
 }
 
-window.addEventListener('keydown', onKeyDown, true);
-
-/** Scrolling recycles rows in every frame, and the order is worked out once for them all. */
-const ORDER_DELAY_MS = 100;
-let orderTimer: ReturnType<typeof setTimeout> | undefined;
-
-/** A screen reader is given the order by `aria-owns`, since moving a row at any time could drop a click or a selection. */
-function noteOrderSoon() {
-  orderTimer ??= setTimeout(() => {
-    orderTimer = undefined;
-    for (const list of allLists()) {
-      const ids = inRowOrder(cellsIn(list))
-        .map(({ id }) => id)
-        .join(' ');
-      if (list.getAttribute('aria-owns') !== ids) list.setAttribute('aria-owns', ids);
-    }
-  }, ORDER_DELAY_MS);
+function sortSoon() {
+  timer ??= setTimeout(sortLists, SORT_DELAY_MS);
 }
+
+window.addEventListener('keydown', ({ key }) => key === 'Tab' && sortLists(), true);
 
 export function ListCell({ index, ...props }: ViewProps & { index: number }) {
-  useLayoutEffect(noteOrderSoon, [index]);
-  return <View {...props} id={useId()} {...{ dataSet: { row: index } }} />;
+  useLayoutEffect(sortSoon, [index]);
+  return <View {...props} {...{ dataSet: { row: index } }} />;
 }

@@ -44,6 +44,8 @@ test('a screen reader meets recycled rows in the order that they are seen', asyn
     await expect(phone.timeline).toContainText('line 10', { timeout: 300 });
   }).toPass();
 
+  const numbersInDocument = async () =>
+    (await phone.timeline.getByText(/^line \d+/).allTextContents()).map((text) => Number(/\d+/.exec(text)[0]));
   const browser = await phone.page.context().newCDPSession(phone.page);
   async function numbersRead() {
     const { nodes } = await browser.send('Accessibility.getFullAXTree');
@@ -59,6 +61,15 @@ test('a screen reader meets recycled rows in the order that they are seen', asyn
     const numbers = await numbersRead();
     expect(numbers).toContain(10);
     expect(numbers).toEqual([...numbers].sort((a, b) => a - b));
+    // Not every screen reader follows `aria-owns`, so the document itself is in order.
+    expect(await numbersInDocument()).toEqual(numbers);
   }).toPass({ timeout: 10_000 });
   expect(await phone.accessibilityFaults()).toEqual([]);
+
+  await phone.page.reload();
+  await expect(phone.timeline).toContainText('line 60');
+  await expect(async () => {
+    const numbers = await numbersInDocument();
+    expect(numbers).toEqual([...numbers].sort((a, b) => a - b));
+  }).toPass({ timeout: 10_000 });
 });
