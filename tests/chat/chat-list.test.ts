@@ -1,5 +1,5 @@
 import { HOUR, MINUTE } from '@eme/protocol/core/time';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 import { PASSWORD, unwrap, type Device } from '../support/device';
 import { eventually, threeFriends, twoFriends } from '../support/setup';
 
@@ -35,6 +35,17 @@ test('pins, archives, marks and mutes made offline on two devices end the same o
     await eventually(() => listOf(device).marksOf(withCy)).toMatchObject({ isArchived: true, isMuted: true });
     expect([listOf(device).idsIn('main'), listOf(device).countUnread()]).toEqual([[withBo], 1]);
   }
+});
+
+test('the chats are gone through once for a change, however often the screens ask', async () => {
+  const { ada, withBo, withCy } = await twoChats();
+  ada.setOnline(false);
+  const list = listOf(ada);
+  unwrap(await list.setArchived(withCy, true));
+  const walks = vi.spyOn(ada.session.chat.chats.table, 'entries');
+  const ask = () => [list.idsIn('main'), list.idsIn('archived'), list.countUnread()];
+  expect([ask(), ask()]).toEqual(Array(2).fill([[withBo], [withCy], 1]));
+  expect(walks).toHaveBeenCalledOnce();
 });
 
 test('a chat is marked while a message or an edit of its last one is unsent, or a message is held', async () => {

@@ -10,10 +10,22 @@ import { archivedChatKeyOf, markedUnreadKeyOf, muteKeyOf, pinnedChatKeyOf } from
 import { chatIdOfQueue, type Chat } from './model';
 import type { Receipts } from './receipts';
 
+type Place = 'main' | 'archived' | 'anywhere' | 'requests';
+
+interface Arrangement {
+  /** What it was worked out from. */
+  sources: unknown[];
+  /** When the next mute ends. */
+  holdsUntil: number;
+  ids: Record<Place, string[]>;
+  unreadIds: Set<string>;
+}
+
 /** The order of the chats, and what the user has done to each: pinned, archived, marked unread or muted it. */
 export class ChatList {
   private readonly ticks = createStore(() => 0);
   private readonly beingRead = createStore<string | null>(() => null);
+  private arrangement?: Arrangement;
   private cancelTick?: () => void;
 
   constructor(
@@ -33,23 +45,18 @@ export class ChatList {
     return () => stops.forEach((stop) => stop());
   };
 
-  /** Pinned chats first, in the order that they were pinned; then the most recently active. */
-  idsIn(place: 'main' | 'archived' | 'anywhere') {
-    const unsent = this.unsentTimes();
-    const rows = this.chats.table.all().flatMap((chat) => {
-      if (chat.state !== 'active' || chat.lastActivityAt === null) return [];
-      const activeAt = activityOf(chat, unsent);
-      if (place !== 'anywhere' && this.isArchivedAt(chat.id, activeAt) !== (place === 'archived')) return [];
-      const pinnedAt = this.core.settings.get(pinnedChatKeyOf(chat.id)) ?? Number.MAX_SAFE_INTEGER;
-      return { id: chat.id, pinnedAt, activeAt: activeAt ?? chat.lastActivityAt };
-    });
-    return rows.sort((a, b) => a.pinnedAt - b.pinnedAt || b.activeAt - a.activeAt).map(({ id }) => id);
+  /**
+   * Pinned chats first, in the order that they were pinned; then the most recently active. Requests are newest first.
+   * A list keeps its identity until something changes.
+   */
+  idsIn(place: Place) {
+    return this.arranged().ids[place];
   }
 
   /** For the badge: unread chats that are neither muted nor archived. */
   countUnread() {
-    const unread = this.chats.table.all().filter(({ id, state }) => state === 'active' && this.isUnread(id));
-    return unread.filter(({ id }) => !this.chats.isMuted(id) && !this.marksOf(id).isArchived).length;
+    const { unreadIds } = this.arranged();
+    return unreadIds.size - Number(unreadIds.has(this.beingRead.getState() ?? ''));
   }
 
   /** While its newest message is in view, a chat is not unread for the moment that marking one takes. Gives the way to stop. */
@@ -128,6 +135,45 @@ export class ChatList {
     return attempt(() => this.core.store.transact(change));
   }
 
+  /** Screens ask many times for each change, and the chats are gone through once. */
+  private arranged() {
+    const { settings, outbox, clock } = this.core;
+    const sources = [this.chats.table.rows, settings.values, outbox.items.rows].map((store) => store.getState());
+    const held = this.arrangement;
+    if (held?.sources.every((source, index) => source === sources[index]) && clock.now() < held.holdsUntil) return held;
+    return (this.arrangement = { sources, holdsUntil: this.nextMuteEnd(), ...this.arrange() });
+  }
+
+  private arrange() {
+    const { settings } = this.core;
+    const unsent = this.unsentTimes();
+    // Few chats have a mark, so the marks are listed and no chat is looked up for each.
+    const pinTimes = new Map(settings.idsOf(pinnedChatKeyOf).map((id) => [id, settings.get(pinnedChatKeyOf(id))]));
+    const onceArchivedIds = new Set(settings.idsOf(archivedChatKeyOf));
+    const markedIds = new Set(settings.idsOf(markedUnreadKeyOf).filter((id) => settings.get(markedUnreadKeyOf(id))));
+    const rows = [];
+    const requests = [];
+    const unreadIds = new Set<string>();
+    for (const chat of this.chats.table.entries().values()) {
+      const { id, state, lastActivityAt } = chat;
+      if (state === 'request' && lastActivityAt !== null) requests.push({ id, lastActivityAt });
+      if (state !== 'active') continue;
+      const activeAt = activityOf(chat, unsent);
+      const isArchived = onceArchivedIds.has(id) && this.isArchivedAt(id, activeAt);
+      if ((chat.unread || markedIds.has(id)) && !isArchived && !this.chats.isMuted(id)) unreadIds.add(id);
+      const pinnedAt = pinTimes.get(id) ?? Number.MAX_SAFE_INTEGER;
+      if (lastActivityAt !== null) rows.push({ id, isArchived, pinnedAt, activeAt: activeAt ?? lastActivityAt });
+    }
+    rows.sort((a, b) => a.pinnedAt - b.pinnedAt || b.activeAt - a.activeAt);
+    const ids = {
+      main: idsOf(rows.filter(({ isArchived }) => !isArchived)),
+      archived: idsOf(rows.filter(({ isArchived }) => isArchived)),
+      anywhere: idsOf(rows),
+      requests: idsOf(requests.sort((a, b) => b.lastActivityAt - a.lastActivityAt)),
+    };
+    return { ids, unreadIds };
+  }
+
   private isArchivedAt(chatId: string, activeAt = 0) {
     const archivedAt = this.core.settings.get(archivedChatKeyOf(chatId));
     return archivedAt !== undefined && (activeAt <= archivedAt || this.chats.isMuted(chatId));
@@ -145,19 +191,26 @@ export class ChatList {
     return new Map([...byChat].map(([chatId, items]) => [chatId, Math.max(...items.map(({ queuedAt }) => queuedAt))]));
   }
 
+  private nextMuteEnd() {
+    const { settings, clock } = this.core;
+    const ends = settings.idsOf(muteKeyOf).map((chatId) => Number(settings.get(muteKeyOf(chatId))));
+    return Math.min(...ends.filter((end) => end > clock.now()));
+  }
+
   private tickWhenAMuteEnds() {
-    const { settings, clock, lifetime } = this.core;
-    const waits = settings.idsOf(muteKeyOf).map((chatId) => Number(settings.get(muteKeyOf(chatId))) - clock.now());
-    const coming = waits.filter((wait) => wait > 0);
+    const { clock, lifetime } = this.core;
+    const wait = this.nextMuteEnd() - clock.now();
     this.cancelTick?.();
-    if (coming.length === 0) return;
+    if (wait === Infinity) return;
     // A sleeping device holds its timers back, so one long wait would end late.
-    this.cancelTick = lifetime.after(Math.min(MINUTE, ...coming), () => {
+    this.cancelTick = lifetime.after(Math.min(MINUTE, wait), () => {
       this.ticks.setState((count) => count + 1);
       this.tickWhenAMuteEnds();
     });
   }
 }
+
+const idsOf = (rows: { id: string }[]) => rows.map(({ id }) => id);
 
 /** Worked out from what is there now, so that a message takes its time with it when it is deleted or taken back. */
 const activityOf = ({ id, latest }: Chat, unsent: Map<string, number>) =>

@@ -21,18 +21,8 @@ export const useChatMarks = (chatId: string) => useChatList((list) => list.marks
 export const useUnreadChatCount = () => useChatList((list) => list.countUnread());
 
 /** In the list's order, archived chats too. Requests are newest first. */
-export function useChatIds(state: 'active' | 'request') {
-  const { table } = useSession().chat.chats;
-  return useChatList((list) =>
-    state === 'active'
-      ? list.idsIn('anywhere')
-      : table
-          .all()
-          .filter((chat) => chat.state === 'request' && chat.lastActivityAt !== null)
-          .sort((a, b) => (b.lastActivityAt ?? 0) - (a.lastActivityAt ?? 0))
-          .map(({ id }) => id),
-  );
-}
+export const useChatIds = (state: 'active' | 'request') =>
+  useChatList((list) => list.idsIn(state === 'active' ? 'anywhere' : 'requests'));
 
 export function useChatTitle(chat: Chat) {
   const session = useSession();

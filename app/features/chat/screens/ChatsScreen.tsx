@@ -67,7 +67,9 @@ function ChatsList() {
   const openKeys = useOpenKeys();
   // The chat that is being read keeps its row until it is left.
   const chatIds = useChatList((list) =>
-    list.idsIn('main').filter((id) => !isFiltered || list.isUnread(id) || openKeys.includes(screenKeyOf(id))),
+    isFiltered
+      ? list.idsIn('main').filter((id) => list.isUnread(id) || openKeys.includes(screenKeyOf(id)))
+      : list.idsIn('main'),
   );
   const archived = useChatList((list) => list.idsIn('archived').length);
   const nothingUnread = (
