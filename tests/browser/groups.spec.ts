@@ -152,3 +152,15 @@ test('a recovered phone shows one line for what is missing, and asks before it c
   await c.confirm('Confirm them');
   await expect(c.button('Check who is in this group')).toBeHidden();
 });
+
+test('someone who has started over sees of a group only that they wait', async ({ world, openPhone }) => {
+  const { ada, bo, others } = await friends(world, 'Cy Dahl');
+  const groupId = await ada.startChat([bo, ...others], 'Climbers');
+  await ada.say(groupId, 'Thursday?');
+  await bo.kill();
+  const b = await openPhone(await world.startedOverDevice(bo));
+  await ada.say(groupId, 'Bo cannot read this');
+  await b.page.getByRole('button', { name: /an admin has to let you back/ }).click();
+  await expect(b.timeline).toBeVisible();
+  await check(b, 'waiting-to-be-let-in');
+});

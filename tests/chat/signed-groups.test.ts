@@ -2,6 +2,7 @@ import { pairIdOf } from '@eme/protocol/core/ids';
 import { membershipChangedEvent } from '@eme/protocol/features/chat/conversations';
 import { revisionStatement } from '@eme/protocol/features/chat/group-revision';
 import { messageNewEvent } from '@eme/protocol/features/chat/messages';
+import { typingEvent } from '@eme/protocol/features/chat/typing';
 import { transact } from '@eme/server/core/database/database';
 import { appendEvent, createLog } from '@eme/server/core/logs/append';
 import { appendEnvelope } from '@eme/server/core/logs/append-envelope';
@@ -327,6 +328,35 @@ describe('someone who starts over', () => {
     ]);
     expect(await newCy.texts(groupId)).toEqual(['welcome back', 'thanks']);
     expect(newCy.chat(groupId)).toMatchObject({ title: 'Trip', adminIds: [ada.id] });
+  });
+
+  test.each(['online', 'away'])('is shown nothing of what is written while they wait, %s', async (how) => {
+    const { world, ada, bo, cy, groupId } = await trio();
+    await cy.kill();
+    const newCy = await world.startedOverDevice(cy);
+    await until(() => newCy.session.chat.groups.store.table.get(groupId));
+    if (how === 'away') newCy.setOnline(false);
+    await bo.say(groupId, 'while Cy is out');
+    bo.session.chat.typing.announce(groupId);
+    await eventually(() => ada.session.chat.typing.typists.getState()[groupId]).toEqual([bo.id]);
+    if (how === 'online') {
+      await until(() => newCy.traffic.some((text) => text.includes(`"${typingEvent.type}"`)));
+      await newCy.core.logs.catchUp([groupId]);
+      expect.soft(newCy.session.chat.typing.typists.getState()).toEqual({});
+    }
+
+    await ada.say(groupId, 'nor this');
+    const noticesWhileWaiting = newCy.core.notices.table.all();
+    unwrap(await ada.session.chat.groups.letBackIn(groupId, cy.id));
+    await ada.say(groupId, 'welcome back');
+    newCy.setOnline(true);
+    await newCy.message(groupId, 'welcome back');
+    const items = await newCy.core.store.transact((tx) =>
+      newCy.session.chat.chats.timelines.range(tx, groupId, -50, 50),
+    );
+    expect.soft(items.filter(({ item }) => item.type === 'set-aside')).toEqual([]);
+    expect.soft(noticesWhileWaiting.filter(({ thread }) => thread === groupId)).toEqual([]);
+    await eventually(() => newCy.core.notices.table.get(groupId)?.lines).toMatchObject([{ text: 'welcome back' }]);
   });
 
   test.each(['made', 'added to'])(

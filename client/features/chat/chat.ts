@@ -80,7 +80,7 @@ export function createChat(core: Pick<Core, Needs>, people: People, relations: R
   const readers = new Readers(core, chats, groupStore, chains, signer);
   const requests = new Requests(core, chats, relations, groups);
   const drafts = new Drafts(core, chats.timelines);
-  const typing = new Typing(core);
+  const typing = new Typing(core, chats);
   const arrivals = new Arrivals(core, chats, receipts, typing);
   const channel = new RepairChannel(core, chats, readers);
   const marks = new MarkIndex(chats.timelines);

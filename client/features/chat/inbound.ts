@@ -69,6 +69,9 @@ export class Inbound {
       return found?.item.type === 'set-aside' ? undefined : this.arrivals.noteRepeat(tx, chatId, seq, found);
     }
 
+    // It was not meant for the user, so nothing is missing and nobody would repair it.
+    if (await this.readers.wasWaitingFor(tx, chatId, delivery)) return;
+
     const opened = await core.sealer.open(delivery, { class: name, scope: chatId }, this.arrivals.schemaOf(name), tx);
     // Of what a removed device sends, only a message is shown, since its date is only the server's word.
     // An edit or a deletion may be from before the removal, and then the sender's other devices can tell.

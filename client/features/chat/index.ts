@@ -7,6 +7,7 @@ export type { MessageKind, MessageKinds } from './kinds';
 export { muteKeyOf } from './list-settings';
 export { marksOn, withMark } from './marks';
 export * from './model';
+export type { Readers } from './readers';
 export { wantedIdOf } from './repair/repair';
 export { storedMessageSchema } from './stored-items';
 export { ITEMS_PER_PAGE, type LoggedItem } from './timelines';

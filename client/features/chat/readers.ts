@@ -1,4 +1,5 @@
 import { deviceIdOf } from '@eme/protocol/core/devices';
+import type { Delivery } from '@eme/protocol/core/envelope/format';
 import type { EnvelopeHeader } from '@eme/protocol/core/envelope/header';
 import { Refusal } from '@eme/protocol/core/errors';
 import { pairIdOf } from '@eme/protocol/core/ids';
@@ -147,6 +148,16 @@ export class Readers {
     if (name !== 'message') return hasTarget(name as ChatClass);
     await this.groups.write(tx, chat.id, [{ notice: 'unconfirmed-sender', userIds: [senderId] }]);
     return true;
+  }
+
+  /** Whether an entry of a group left the user out because they had started over, and had not been let back in. */
+  async wasWaitingFor(tx: Transaction, chatId: string, { header: { addressed }, wrap }: Delivery) {
+    const isLeftOut = 'reason' in wrap && wrap.reason === 'unapproved';
+    if (!isLeftOut || !addressed || !this.groups.table.get(chatId, tx)) return false;
+    // A device holds every revision from the first that names the user as they are now.
+    const named = await this.groups.revisionAt(tx, chatId, addressed);
+    const member = named && memberIn(named.revision, this.core.userId);
+    return !member || !this.groups.isCurrent(member, tx);
   }
 
   /** Whether this person, as they are now, was among those whom a header addressed, and may still read. */

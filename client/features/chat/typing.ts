@@ -1,7 +1,8 @@
 import { TYPING_INTERVAL_MS, TYPING_LIFETIME_MS, typingCommand, typingEvent } from '@eme/protocol/features/chat/typing';
 import { createStore } from 'zustand/vanilla';
 import type { Core } from '../../core/core';
-import { HIDES_READING } from './model';
+import type { Chats } from './chats';
+import { HIDES_READING, isMemberOf } from './model';
 
 export class Typing {
   /** Who is typing, by chat. */
@@ -9,8 +10,14 @@ export class Typing {
   private readonly lastSentAt = new Map<string, number>();
   private readonly expiries = new Map<string, () => void>();
 
-  constructor(private readonly core: Pick<Core, 'platform' | 'lifetime' | 'connection' | 'sync' | 'settings'>) {
+  constructor(
+    private readonly core: Pick<Core, 'userId' | 'platform' | 'lifetime' | 'connection' | 'sync' | 'settings'>,
+    chats: Chats,
+  ) {
     core.sync.onEvent(typingEvent, ({ conversationId: chatId, userId }) => {
+      // The server counts someone who has started over among a group's members, but nobody writes to them.
+      const chat = chats.table.get(chatId);
+      if (chat && !isMemberOf(chat, core.userId)) return;
       this.expiries.get(chatId + userId)?.();
       this.expiries.set(
         chatId + userId,

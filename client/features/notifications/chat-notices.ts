@@ -3,8 +3,8 @@ import { coalesce, createQueue } from '../../core/concurrency';
 import type { Core } from '../../core/core';
 import type { Notice } from '../../core/notices';
 import type { Transaction } from '../../core/store/transaction';
-import type { Chats, ChatMessage, MessageKinds, Chat } from '../chat';
-import { openedPreviewOf, previewOf, type Preview } from './preview';
+import type { Chats, ChatMessage, MessageKinds, Chat, Readers } from '../chat';
+import { deliveryIn, openedPreviewOf, previewOf, type Preview } from './preview';
 import { LINES_PER_NOTICE, type PushChannel, type PushPayload } from './push-channel';
 
 /** One line of a chat's notification. It is taken away once the chat is read as far as `seq`. */
@@ -31,6 +31,7 @@ export class ChatNotices {
     private readonly core: Pick<Core, ChatNoticeNeeds>,
     private readonly chats: Chats,
     private readonly kinds: MessageKinds,
+    private readonly readers: Readers,
     channel: PushChannel,
   ) {
     const { notices, lifetime } = core;
@@ -75,6 +76,7 @@ export class ChatNotices {
           notices.show(tx, { thread, kind: 'messages', type: 'request' });
         return;
       }
+      if (preview.type === 'unopened' && (await this.readers.wasWaitingFor(tx, thread, deliveryIn(payload)))) return;
       await this.addLine(tx, thread, preview);
     });
   }

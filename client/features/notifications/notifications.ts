@@ -19,12 +19,12 @@ export class Notifications {
 
   constructor(
     private readonly core: Pick<Core, ChatNoticeNeeds | AwayMailNeeds | AnswerNeeds | 'logs' | 'userId' | 'connection'>,
-    private readonly chat: Pick<ChatFeature, 'kinds' | 'chats' | 'outbound' | 'receipts' | 'drafts'>,
+    private readonly chat: Pick<ChatFeature, 'kinds' | 'chats' | 'outbound' | 'receipts' | 'drafts' | 'readers'>,
     blurbs: BlurbsFeature,
   ) {
     this.awayMail = new AwayMail(core);
     this.answers = new Answers(core, chat);
-    new ChatNotices(core, chat.chats, chat.kinds, new SocketPushChannel(core));
+    new ChatNotices(core, chat.chats, chat.kinds, chat.readers, new SocketPushChannel(core));
     raiseBlurbNotices(core, blurbs);
   }
 

@@ -24,15 +24,18 @@ export function openedPreviewOf(message: Pick<ChatMessage, 'key' | 'senderId' | 
   return { ...preview, text: toOneLine(firstCharacters(content.text, PREVIEW_CHARACTERS)) };
 }
 
+export const deliveryIn = ({ ciphertext }: PushPayload) => deliverySchema.parse(unpack(fromBase64(ciphertext)));
+
 /** Turns a payload into what its notification says. It needs no screen, and writes nothing. */
 export async function previewOf(
   { core, chats, kinds }: { core: Pick<Core, 'sealer' | 'identities'>; chats: Chats; kinds: MessageKinds },
-  { conversationId, ciphertext }: PushPayload,
+  payload: PushPayload,
 ): Promise<Preview> {
+  const { conversationId } = payload;
   const chat = chats.table.get(conversationId);
   if (chat?.state !== 'active') return { type: 'request' };
   try {
-    const delivery = deliverySchema.parse(unpack(fromBase64(ciphertext)));
+    const delivery = deliveryIn(payload);
     const { senderId, id, expiresAt } = delivery.header;
     // A notification has no room for the line that warns of a changed safety number.
     if (!chat.memberIds.includes(senderId) || core.identities.hasChanged(senderId)) return { type: 'unopened' };
