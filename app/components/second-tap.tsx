@@ -2,7 +2,7 @@ import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { create } from 'zustand';
 
 export const DOUBLE_TAP_MS = 350;
-/** A change that comes later than this after a tap is not taken to be its result. */
+/** A screen or a layer that comes later than this after a tap is not taken to be its result. */
 const RESULT_WITHIN_MS = 700;
 /** How far the second tap of a double tap may stray from the first. */
 const REACH = 24;
@@ -29,7 +29,8 @@ export function noteTap(button: string, event?: GestureResponderEvent) {
  */
 export function coverLastTap(button?: string) {
   const tap = lastTap;
-  if (!tap || (button && button !== tap.button) || performance.now() - tap.at > RESULT_WITHIN_MS) return;
+  // A button may wait long for the server before it goes, and is then the more likely to be tapped again.
+  if (!tap || (button ? button !== tap.button : performance.now() - tap.at > RESULT_WITHIN_MS)) return;
   lastTap = undefined;
   useCoveredTap.setState(tap, true);
   setTimeout(() => useCoveredTap.getState() === tap && useCoveredTap.setState(null, true), DOUBLE_TAP_MS);

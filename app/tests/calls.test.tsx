@@ -3,7 +3,6 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { Linking, PermissionsAndroid, Platform } from 'react-native';
 import InCallManager from 'react-native-incall-manager';
 import * as WebRTC from 'react-native-webrtc';
-import { DOUBLE_TAP_MS } from '@/components/second-tap';
 import { client } from '@/core/client';
 import { StandInRtc } from '../../tests/calls/stand-in-rtc';
 
@@ -52,8 +51,6 @@ test('a phone rings, leads to Settings when the microphone is denied, switches s
   );
   expect(WebRTC.mediaDevices.getUserMedia.mock.lastCall[0].video.facingMode).toBe('environment');
 
-  // Any sooner, the press would count as a double tap on Answer.
-  await act(() => new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP_MS)));
   await phone.press('Hang up');
   await waitFor(() => expect(caller.isOver).toBe(true), PATIENTLY);
   expect(captured.map(({ release }) => release.mock.calls.length)).toEqual([1, 1, 1]);

@@ -62,17 +62,14 @@ test("a row's menu pins, marks, mutes, archives and deletes, and the filter show
   await expect(a.field('Message')).toHaveValue('');
 });
 
-test('requests are answered one after another, and a slow double tap takes only one', async ({ world, openPhone }) => {
+test('requests are answered one after another, and a double tap takes only one', async ({ world, openPhone }) => {
   const [ada, ...strangers] = await Promise.all(
     ['Ada Lind', 'Bo Berg', 'Cy Dahl', 'Dina Moe'].map((name) => world.signUp(name)),
   );
   for (const stranger of strangers) await stranger.say(await stranger.startChat([ada]), 'hello');
   const a = await openPhone(ada);
   await a.button('Requests, 3 new').click();
-  const { x, y } = await a.button('Accept').first().boundingBox();
-  await a.page.mouse.click(x + 20, y + 20);
-  await a.page.waitForFunction(() => document.querySelectorAll('[aria-label=Accept]').length === 2);
-  await a.page.mouse.click(x + 20, y + 20);
+  await a.doubleTap('Accept');
   await sleep(1000);
   await expect(a.button('Accept')).toHaveCount(2);
 
@@ -126,17 +123,15 @@ test('a note to self is written like any chat, and is found by its name', async 
   await expect(a.button('Note to self')).toContainText('You: milk');
 });
 
-test('a double tap on Unblock frees one person', async ({ world, openPhone }) => {
+test('a double tap on Unblock frees one person, however long the server takes', async ({ world, openPhone }) => {
   const { ada, bo, others } = await friends(world, 'Cy Dahl');
   for (const { id } of [bo, ...others]) await ada.session.relations.change(id, 'blocked');
   const a = await openPhone(ada);
   await a.openFromMenu('Settings');
   await a.button('Blocked people').click();
-  const { x, y } = await a.button('Unblock').first().boundingBox();
-  await a.page.mouse.click(x + 20, y + 20);
-  await a.page.waitForFunction(() => document.querySelectorAll('[aria-label=Unblock]').length === 1);
-  await a.page.mouse.click(x + 20, y + 20);
-  await sleep(1000);
+  await a.page.route('**/*', (route) => sleep(1000).then(() => route.continue()));
+  await a.doubleTap('Unblock');
+  await sleep(2500);
   await expect(a.button('Unblock')).toHaveCount(1);
 });
 

@@ -140,7 +140,7 @@ export class Phone {
 
   /** The second tap goes to the same spot, as soon as the button has gone from it. */
   async doubleTap(name: string) {
-    const button = this.button(name);
+    const button = this.button(name).first();
     await button.hover();
     const { x, y, width, height } = await button.boundingBox();
     // In the page, since a busy machine would stretch the pause between two of Playwright's clicks.

@@ -8,7 +8,6 @@ import { Button } from '@/components/Button';
 import { CardSection } from '@/components/CardSection';
 import { Icon } from '@/components/Icon';
 import { OptionRow, SwitchRow } from '@/components/OptionRow';
-import { TapShield } from '@/components/TapShield';
 import { runAction } from '@/components/toasts';
 import { useSession, useSetting } from '@/core/session';
 import { PersonRow } from '@/features/people';
@@ -74,7 +73,6 @@ export function BlurbSettings() {
           }
         />
       ))}
-      <TapShield ids={mutedIds} />
     </CardSection>
   );
 }

@@ -2,7 +2,6 @@ import type { LiveCall } from '@eme/client/features/calls/live-call';
 import { SECOND } from '@eme/protocol/core/time';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
-import { DOUBLE_TAP_MS } from '@/components/second-tap';
 import { useSession } from '@/core/session';
 
 /** Long enough to read "Declined". A failure stays until it is closed. */
@@ -20,10 +19,8 @@ export function useCall(call: LiveCall) {
   useEffect(() => {
     if (!ending) return undefined;
     const close = () => calls.current.getState() === call && calls.dismiss();
-    if (isInTheWay) return void close();
-    // After Hang up, only long enough that a double tap does not reach the chat underneath.
-    const shownMs = ending === 'hung-up' ? DOUBLE_TAP_MS : ENDING_SHOWN_MS;
-    const timer = ending === 'failed' || ending === 'lost' ? undefined : setTimeout(close, shownMs);
+    if (isInTheWay || ending === 'hung-up') return void close();
+    const timer = ending === 'failed' || ending === 'lost' ? undefined : setTimeout(close, ENDING_SHOWN_MS);
     return () => clearTimeout(timer);
   }, [calls, call, ending, isInTheWay]);
   return state;

@@ -13,7 +13,6 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { IconButton } from '@/components/IconButton';
 import { Txt } from '@/components/Txt';
-import { useIsSettled } from '@/components/use-is-settled';
 import { useCommonTexts } from '@/core/i18n/common-texts';
 import { useSession } from '@/core/session';
 import { callHost } from '../call-host';
@@ -29,25 +28,22 @@ import { useCallTexts } from '../texts';
 function Controls({ call, state: { own, isMuted } }: { call: LiveCall; state: CallState }) {
   const t = useCallTexts();
   const [isSeen, isSharing] = [own.camera !== undefined, own.screen !== undefined];
-  // These take the place of Answer.
-  const isSettled = useIsSettled() || call.target.callId === undefined;
-  const toggle = (part: Parameters<LiveCall['toggle']>[0]) => isSettled && call.toggle(part);
   return (
     <>
       <RoundButton
         icon={isMuted ? MicOff : Mic}
         label={t('mute')}
         isOn={isMuted}
-        onPress={() => toggle('microphone')}
+        onPress={() => call.toggle('microphone')}
       />
       <RoundButton
         icon={isSeen ? Video : VideoOff}
         label={t('camera')}
         isOn={isSeen}
-        onPress={() => toggle('camera')}
+        onPress={() => call.toggle('camera')}
       />
-      <RoundButton icon={ScreenShare} label={t('shareScreen')} isOn={isSharing} onPress={() => toggle('screen')} />
-      <RoundButton icon={PhoneOff} look="red" label={t('hangUp')} onPress={() => isSettled && call.hangUp()} />
+      <RoundButton icon={ScreenShare} label={t('shareScreen')} isOn={isSharing} onPress={() => call.toggle('screen')} />
+      <RoundButton icon={PhoneOff} look="red" label={t('hangUp')} onPress={() => call.hangUp()} />
     </>
   );
 }

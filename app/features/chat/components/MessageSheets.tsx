@@ -7,7 +7,6 @@ import { useStore } from 'zustand';
 import { OptionRow } from '@/components/OptionRow';
 import { Sheet } from '@/components/Sheet';
 import { runAction } from '@/components/toasts';
-import { useIsSettled } from '@/components/use-is-settled';
 import { useSession } from '@/core/session';
 import { NOTHING_CHOSEN, useOpenChat, type MessageSheetProps } from '../hooks/use-open-chat';
 import { useMessageTexts } from '../message-texts';
@@ -18,8 +17,6 @@ function DeleteSheet({ messages, onClose, onDone }: MessageSheetProps) {
   const t = useMessageTexts();
   const { actions } = useSession().chat;
   const { chatId } = useOpenChat();
-  // It opens under the finger that pressed Delete, and there is no further question.
-  const isSettled = useIsSettled();
   const run = (action: () => Promise<Result>) => runAction(action, onDone);
   return (
     <Sheet title={t('deleteTitle', { count: messages.length })} onClose={onClose}>
@@ -27,7 +24,6 @@ function DeleteSheet({ messages, onClose, onDone }: MessageSheetProps) {
         icon={Eraser}
         label={t('deleteForMe')}
         hint={t('deleteForMeHint')}
-        disabled={!isSettled}
         onPress={() => run(() => actions.deleteForMe(chatId, ...messages.map(({ key }) => key)))}
       />
       {messages.every((message) => actions.canDeleteForEveryone(message)) && (
@@ -36,7 +32,6 @@ function DeleteSheet({ messages, onClose, onDone }: MessageSheetProps) {
           icon={Trash}
           label={t('deleteForEveryone')}
           hint={t('deleteForEveryoneHint')}
-          disabled={!isSettled}
           onPress={() => run(() => actions.deleteForEveryone(chatId, ...messages))}
         />
       )}

@@ -3,7 +3,6 @@ import { EmptyState } from '@/components/EmptyState';
 import { List } from '@/components/List';
 import { BottomInset, Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
-import { TapShield } from '@/components/TapShield';
 import { RequestRow } from '../components/RequestRow';
 import { SystemLine } from '../components/SystemLine';
 import { useChatIds } from '../hooks/use-chats';
@@ -26,7 +25,6 @@ export function RequestsScreen() {
           ListFooterComponent={BottomInset}
         />
       )}
-      <TapShield ids={chatIds} />
     </Screen>
   );
 }

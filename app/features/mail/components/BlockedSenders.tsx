@@ -5,7 +5,6 @@ import { CardSection } from '@/components/CardSection';
 import { IconButton } from '@/components/IconButton';
 import { DetailRow } from '@/components/OptionRow';
 import { Paragraph } from '@/components/Paragraph';
-import { TapShield } from '@/components/TapShield';
 import { runAction } from '@/components/toasts';
 import { useLoaded } from '@/components/use-loaded';
 import { useSession } from '@/core/session';
@@ -50,7 +49,6 @@ export function BlockedSenders() {
         autoCorrect={false}
         onSubmit={(address) => set(address, true)}
       />
-      <TapShield ids={addresses ?? []} />
     </CardSection>
   );
 }

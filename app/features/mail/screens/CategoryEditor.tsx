@@ -10,7 +10,6 @@ import { IconButton } from '@/components/IconButton';
 import { DetailRow, OptionRow } from '@/components/OptionRow';
 import { Screen, ScrollColumn } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
-import { TapShield } from '@/components/TapShield';
 import { runAction } from '@/components/toasts';
 import { goBack } from '@/core/navigation/navigator';
 import { useRouteParams } from '@/core/navigation/routes';
@@ -79,7 +78,6 @@ export function CategoryEditor() {
             autoCorrect={false}
             onSubmit={(rule) => categories.change({ id, senderRules: [...senderRules, rule] })}
           />
-          <TapShield ids={senderRules} />
         </CardSection>
         <CardSection>
           <OneFieldForm

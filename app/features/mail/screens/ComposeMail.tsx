@@ -14,7 +14,6 @@ import { DetailRow } from '@/components/OptionRow';
 import { Screen, ScrollColumn } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { Spinner } from '@/components/Spinner';
-import { TapShield } from '@/components/TapShield';
 import { TextField } from '@/components/TextField';
 import { sizeText } from '@/core/i18n/size-text';
 import { useRouteParams, type Routes } from '@/core/navigation/routes';
@@ -84,7 +83,6 @@ function DraftForm({ draftKey, start }: Routes['ComposeMail']) {
               />
             ))}
             {activity === 'attaching' && <DetailRow icon={Paperclip} label={t('attaching')} trailing={<Spinner />} />}
-            <TapShield ids={[...(draft.quote ? ['quote'] : []), ...draft.attachments.map(keyOf)]} />
           </CardSection>
         )}
         <BodyEditor initialHtml={draft.html} onChange={(html) => edit({ html })} autoFocus={draft.to !== ''} />

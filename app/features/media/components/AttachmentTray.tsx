@@ -5,7 +5,6 @@ import { StyleSheet } from 'react-native-unistyles';
 import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import { Spinner } from '@/components/Spinner';
-import { TapShield } from '@/components/TapShield';
 import { Touchable } from '@/components/Touchable';
 import { Txt } from '@/components/Txt';
 import { useErrorTexts } from '@/core/i18n/error-texts';
@@ -77,7 +76,6 @@ export function AttachmentTray({ attachments }: { attachments: Attachments }) {
               <Spinner color="gold" />
             </View>
           )}
-          <TapShield ids={chosen.map(({ uri }) => uri)} />
         </ScrollView>
       )}
       {notes.length > 0 && (

@@ -5,7 +5,7 @@ import type { GalleryItem } from '@eme/protocol/features/media/api';
 import { FILE_EXTENSIONS } from '@eme/protocol/features/media/file';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { Keyboard, Pressable, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { useStore } from 'zustand';
@@ -15,7 +15,6 @@ import { List } from '@/components/List';
 import { Spinner } from '@/components/Spinner';
 import { TextField } from '@/components/TextField';
 import { runAction } from '@/components/toasts';
-import { DOUBLE_TAP_MS } from '@/components/second-tap';
 import { Touchable } from '@/components/Touchable';
 import { Txt } from '@/components/Txt';
 import { useCommonTexts } from '@/core/i18n/common-texts';
@@ -70,15 +69,11 @@ export function GalleryPanel({ kind, onChoose, onClose }: Props) {
   const t = useMediaTexts();
   const { gallery } = useSession().media;
   const [query, setQuery] = useState('');
-  const hasChosen = useRef(false);
   const found = searchGallery(useStoredValue(gallery.items), kind, query);
   useEffect(() => void gallery.refresh(), [gallery]);
 
   function choose(item: GalleryItem) {
-    if (hasChosen.current) return;
-    hasChosen.current = true;
-    // Late enough that a double tap does not land on whatever slides into the panel's place.
-    setTimeout(onClose, DOUBLE_TAP_MS);
+    onClose();
     void runAction(
       () => attempt(() => gallery.sourceOf(item)),
       (source) => onChoose({ ...item, source }, item.tags[0]),

@@ -8,7 +8,6 @@ import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import { Touchable } from '@/components/Touchable';
 import { Txt } from '@/components/Txt';
-import { useIsSettled } from '@/components/use-is-settled';
 import { clockText } from '@/core/i18n/clock-text';
 import type { Recorder } from '../hooks/use-recorder';
 import { useMediaTexts } from '../texts';
@@ -20,15 +19,12 @@ export function RecordButton({ recorder: { phase, start, finish, release } }: { 
   const t = useMediaTexts();
   const startX = useRef(0);
   const sends = phase === 'free' || phase === 'stopped';
-  // The microphone takes Send's place.
-  const isArmed = useIsSettled(!sends);
   return (
     <Touchable
       aria-label={t(sends ? 'sendRecording' : 'record')}
-      aria-busy={!sends && !isArmed}
       delayLongPress={250}
       pressRetentionOffset={2000}
-      onPress={() => void (sends ? finish(true) : isArmed && start(false))}
+      onPress={() => void (sends ? finish(true) : start(false))}
       onPressIn={({ nativeEvent }) => (startX.current = nativeEvent.pageX)}
       onLongPress={sends ? undefined : () => void start(true)}
       onPressMove={({ nativeEvent }) => startX.current - nativeEvent.pageX > CANCEL_DISTANCE && release(false)}

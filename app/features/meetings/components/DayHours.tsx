@@ -7,7 +7,6 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { ControlledField } from '@/components/ControlledField';
 import { IconButton } from '@/components/IconButton';
-import { TapShield } from '@/components/TapShield';
 import { showToast } from '@/components/toasts';
 import { Txt } from '@/components/Txt';
 import { weekdayName } from '../days';
@@ -85,7 +84,6 @@ export function DayHours({ weekday, ...props }: Props & { weekday: number }) {
       {own.map(({ key, index }) => (
         <WindowFields key={key} {...props} index={index} day={day} />
       ))}
-      <TapShield ids={own.map(({ key }) => key)} />
     </View>
   );
 }

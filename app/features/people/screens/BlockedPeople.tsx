@@ -6,7 +6,6 @@ import { EmptyState } from '@/components/EmptyState';
 import { List } from '@/components/List';
 import { BottomInset, Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
-import { TapShield } from '@/components/TapShield';
 import { runAction } from '@/components/toasts';
 import { useSession } from '@/core/session';
 import { PersonRow } from '../components/PersonRow';
@@ -41,7 +40,6 @@ export function BlockedPeople() {
           ListFooterComponent={BottomInset}
         />
       )}
-      <TapShield ids={shutOut.map(({ userId }) => userId)} />
     </Screen>
   );
 }
