@@ -1,5 +1,9 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { Logger } from 'pino';
 import type { JobLocks } from './cluster/job-locks';
+
+/** Whatever asked for a run has just held the thread, so those who waited behind it go first. */
+const SOON_MS = 2;
 
 interface Job {
   name: string;
@@ -36,7 +40,7 @@ export class Jobs {
   /** For work that has just become due. A run that is under way may have missed it, so another follows. */
   runSoon(name: string) {
     const job = this.jobs.find((each) => each.name === name);
-    if (job) void Promise.resolve(job.running).then(() => this.runOne(job));
+    if (job) void Promise.resolve(job.running).then(() => this.runOne(job, sleep(SOON_MS)));
   }
 
   /** Also waits for a run that one job has asked of another. */
@@ -66,10 +70,11 @@ export class Jobs {
     if (isOurs) await this.runOne(job);
   }
 
-  private runOne(job: Job) {
+  private runOne(job: Job, pause = Promise.resolve()) {
     const { signal } = this.stopping;
     if (signal.aborted) return;
-    return (job.running ??= (this.locks && !job.isLocal ? this.locks.alone(job.name, job.run, signal) : job.run())
+    return (job.running ??= pause
+      .then(() => (this.locks && !job.isLocal ? this.locks.alone(job.name, job.run, signal) : job.run()))
       .catch((error: unknown) => {
         if (error !== signal.reason) this.log.error({ err: error, job: job.name }, 'A job failed');
       })
