@@ -7,8 +7,7 @@ export async function sourceOfPath(path: string): Promise<ByteSource> {
   const { size } = await stat(path);
   return {
     size,
-    async read(from, to) {
-      const bytes = new Uint8Array(Math.min(to, size) - from);
+    async read(from, to, bytes = new Uint8Array(Math.min(to, size) - from)) {
       const file = await open(path);
       await file.read(bytes, 0, bytes.length, from).finally(() => file.close());
       return bytes;

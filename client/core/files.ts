@@ -3,7 +3,8 @@ import type { Bytes } from '@eme/protocol/core/bytes';
 /** A file that is read a piece at a time, so that its size does not decide our memory. */
 export interface ByteSource {
   size: number;
-  read(from: number, to: number): Promise<Bytes>;
+  /** `room` is as long as the piece. A source that can will put the piece there, rather than in a new buffer. */
+  read(from: number, to: number, room?: Bytes): Promise<Bytes>;
 }
 
 export type Append = (bytes: Bytes) => Promise<void>;

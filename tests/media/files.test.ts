@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { mkdirSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { sourceOfBytes } from '@eme/client/core/files';
 import { openFile, sealFile } from '@eme/client/core/encrypted-files/cipher';
 import { searchGallery } from '@eme/client/features/media/gallery';
@@ -42,6 +43,13 @@ describe('the file cipher', () => {
       expect((await open(size, sealed.value, sealed.bytes)).bytes.equals(plain)).toBe(true);
     },
   );
+
+  test('is the same from a source that fills the buffers that it is lent, however slowly it is written', async () => {
+    const [bytes, key] = [randomBytes(9.5 * CHUNK_BYTES), randomBytes(32).toString('base64')];
+    const filling = { size: bytes.length, read: async (from, to, room) => (bytes.copy(room, 0, from, to), room) };
+    const hashOf = (source) => sealFile(crypto.subtle, key, source, () => sleep(2));
+    expect(await hashOf(filling)).toBe(await hashOf(sourceOf(bytes)));
+  });
 
   test('detects a reordered, cut, altered or swapped file, even one swapped by someone with the key', async () => {
     const size = 3 * CHUNK_BYTES;

@@ -44,15 +44,23 @@ async function transform(
   return toBase64(new Uint8Array(await subtle.digest('SHA-256', digests)));
 }
 
-const chunkOf = (source: ByteSource, index: number, size: number) =>
-  source.read(index * size, Math.min(source.size, (index + 1) * size));
+/** A chunk's buffer is used again by the one that `transform` starts when it has finished with that chunk. */
+function chunksOf(source: ByteSource, size: number) {
+  const buffers: Bytes[] = [];
+  return (index: number) => {
+    const [from, to] = [index * size, Math.min(source.size, (index + 1) * size)];
+    const buffer = (buffers[index % CHUNKS_AT_ONCE] ??= new Uint8Array(to - from));
+    return source.read(from, to, buffer.subarray(0, to - from));
+  };
+}
 
 /** Gives the file's hash. */
 export async function sealFile(subtle: SubtleCrypto, key: string, source: ByteSource, append: Append) {
   const secret = await importKey(subtle, key);
   const count = Math.ceil(source.size / CHUNK_BYTES);
+  const chunkAt = chunksOf(source, CHUNK_BYTES);
   const seal = async (index: number) => {
-    const plain = await chunkOf(source, index, CHUNK_BYTES);
+    const plain = await chunkAt(index);
     const sealed = new Uint8Array(await subtle.encrypt(cipherAt(index, count), secret, plain));
     return { sealed, output: sealed };
   };
@@ -64,8 +72,9 @@ export async function openFile(subtle: SubtleCrypto, file: LocalFileReference, s
   if (source.size !== sealedSizeOf(file.bytes)) throw new Refusal('file_damaged');
   const secret = await importKey(subtle, file.key);
   const count = Math.ceil(file.bytes / CHUNK_BYTES);
+  const chunkAt = chunksOf(source, CHUNK_BYTES + CHUNK_TAG_BYTES);
   const open = async (index: number) => {
-    const sealed = await chunkOf(source, index, CHUNK_BYTES + CHUNK_TAG_BYTES);
+    const sealed = await chunkAt(index);
     const plain = await subtle.decrypt(cipherAt(index, count), secret, sealed).catch(() => {
       throw new Refusal('file_damaged');
     });

@@ -1,6 +1,5 @@
 import type { Bytes } from '@eme/protocol/core/bytes';
 import {
-  CHUNK_BYTES,
   continueUploadEndpoint,
   UPLOAD_PART_BYTES,
   uploadMediaEndpoint,
@@ -33,8 +32,7 @@ function partsOf(sealed: ByteSource) {
   async function read(offset: number) {
     const buffer = (buffers[turn] ??= new Uint8Array(Math.min(sealed.size, UPLOAD_PART_BYTES)));
     const part = buffer.subarray(0, sealed.size - offset);
-    for (let at = 0; at < part.length; at += CHUNK_BYTES)
-      part.set(await sealed.read(offset + at, offset + Math.min(part.length, at + CHUNK_BYTES)), at);
+    part.set(await sealed.read(offset, offset + part.length, part));
     return { offset, part };
   }
 

@@ -60,8 +60,8 @@ export async function videoWithoutMetadata(source: ByteSource): Promise<ByteSour
   const zeroed = [...emptied.map(({ bodyStart, end }) => ({ start: bodyStart, end })), ...others.samples];
   return {
     size: length,
-    async read(from, to) {
-      const bytes = await source.read(from, to);
+    async read(from, to, room) {
+      const bytes = await source.read(from, to, room);
       for (const { start, bodyStart } of emptied) {
         if (bodyStart > from && start < to) FREE.forEach((letter, index) => (bytes[start + 4 + index - from] = letter));
       }
