@@ -156,3 +156,21 @@ test('two devices that wait are not sent to each other, and their dates tell the
   await expect(cards).toHaveText([/^.?Chrom.*\(.*\d:\d\d\)/, /^.?Chrom.*\(.*\d:\d\d\)/]);
   expect(new Set(await cards.allInnerTexts()).size).toBe(2);
 });
+
+test('a phone that waits for its history from a lost one can get it with the phrase', async ({ world, openPhone }) => {
+  const { ada: lost, bo, chatId } = await friends(world);
+  await bo.say(chatId, 'from before');
+  await lost.message(chatId, 'from before');
+  const words = await lost.makePhrase();
+  lost.faults.http = (path, _init, pass) =>
+    path === '/state/archive' ? Promise.reject(new TypeError('offline')) : pass();
+  const approved = await world.anotherDevice(lost);
+  await world.admit(lost, approved);
+  await Promise.all([lost.kill(), bo.kill()]);
+
+  const phone = await openPhone(approved);
+  await notice(phone, /Tap to use your recovery phrase/).click();
+  await phone.field('Recovery phrase').fill(words.join(' '));
+  await phone.button('Restore').click();
+  await expect(phone.button('Bo Berg')).toContainText('from before');
+});

@@ -2,6 +2,7 @@ import { HOUR } from '@eme/protocol/core/time';
 import { describe, expect, test } from 'vitest';
 import { unwrap } from '../support/device';
 import { codeOf, createWorld, eventually, twoFriends } from '../support/setup';
+import { until } from '../support/until';
 import { linesOf } from './support';
 
 describe('the recovery phrase', () => {
@@ -167,4 +168,25 @@ test('the device that asked to start over can take that back, and no other waiti
   expect(await codeOf(other.session.trust.startOver.withdraw(id))).toBe('not_found');
   unwrap(await startOver.withdraw(id));
   expect(devices.overview.get().waits).toEqual([]);
+});
+
+test('the phrase brings the history to a device whose approver was lost before it had passed that on', async () => {
+  const { world, ada: lost, bo, chatId } = await twoFriends();
+  await bo.say(chatId, 'from before');
+  await lost.message(chatId, 'from before');
+  const [words, lostId] = [await lost.makePhrase(), lost.core.deviceId];
+  lost.faults.http = (path, _init, pass) =>
+    path === '/state/archive' ? Promise.reject(new TypeError('offline')) : pass();
+  const phone = await world.anotherDevice(lost);
+  await world.admit(lost, phone);
+  await Promise.all([lost.kill(), bo.kill()]);
+  const { archive, trust } = phone.session;
+  unwrap(await trust.devices.remove(lostId));
+  await until(() => archive.status.getState().phase === 'waiting');
+  await phone.reconnect();
+
+  unwrap(await trust.recovery.restore(words.join(' ')));
+  await until(async () => (await phone.texts(chatId)).includes('from before'), 10_000);
+  await phone.restored();
+  expect(archive.status.getState().isBackup).toBe(true);
 });

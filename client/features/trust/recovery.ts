@@ -73,10 +73,7 @@ export class Recovery {
       if (!own.devices[deviceId]) await ownList.append({ type: 'add', identityKey, recoveryKey }, { consent });
       await settings.catchUp();
       if (!settings.isSealedToAll) throw new Refusal('device_unapproved');
-      for (const bringUpToDate of this.backups) {
-        const result = await bringUpToDate();
-        if (!result.ok) throw new Refusal(result.problem.code, result.problem);
-      }
+      await this.bringBackupsUpToDate();
       await this.devices.fetch();
     });
   }
@@ -105,7 +102,8 @@ export class Recovery {
   }
 
   /**
-   * On a device that waits. With a full list it is refused with `too_many_devices`, unless one is given to remove.
+   * On a device that waits, or one whose approver has not passed the archive on.
+   * With a full list it is refused with `too_many_devices`, unless one is given to remove.
    * If the server gives no settings, every contact would be taken on trust afresh, so that needs `withoutBackup`.
    */
   restore(typed: string, { replacedId, withoutBackup }: { replacedId?: string; withoutBackup?: boolean } = {}) {
@@ -115,7 +113,8 @@ export class Recovery {
       await ownList.catchUp();
       const { own } = deviceLists;
       if (!own?.devices[phrase.deviceId]) throw new Refusal('phrase_wrong');
-      await store.transact((tx) => this.isReviewing.set(tx, true));
+      const wasApproved = settings.access === 'approved';
+      if (!wasApproved) await store.transact((tx) => this.isReviewing.set(tx, true));
       if (replacedId) await ownList.remove(replacedId, phrase);
       const consent = keys.sign(consentStatement(userId, own.identity));
       if (!deviceLists.isListed)
@@ -123,6 +122,7 @@ export class Recovery {
       const { senders } = await api.call(takeRecoveryWrapsEndpoint, { recoveryId: phrase.deviceId });
       await openingKeys.borrowFrom(await phrase.hold(platform.subtle), senders);
       await settings.catchUp();
+      if (wasApproved) await this.bringBackupsUpToDate();
       if (settings.access === 'approved') return;
       if (!withoutBackup) throw new Refusal('no_backup');
       await settings.create();
@@ -139,6 +139,13 @@ export class Recovery {
   remindLater() {
     const { store, clock } = this.core;
     return attempt(() => store.transact((tx) => this.remindAt.set(tx, clock.now() + REMIND_AFTER_MS)));
+  }
+
+  private async bringBackupsUpToDate() {
+    for (const bringUpToDate of this.backups) {
+      const result = await bringUpToDate();
+      if (!result.ok) throw new Refusal(result.problem.code, result.problem);
+    }
   }
 
   private async removeOldIfDue() {
