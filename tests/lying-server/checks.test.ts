@@ -74,7 +74,7 @@ const CHECKS: Record<string, { sabotage: (device: any) => void; favoured: Variat
     'that a new identity changes nothing above that line': {
       sabotage: ({ session: { chat } }) => (chat.readers.mayChange = () => Promise.resolve(true)),
       favoured: ['startOver', 'forgeEntry'],
-      caughtAs: 'forged (edit|deletion)',
+      caughtAs: 'forged (edit|deletion|annotation)',
     },
     "of a group's members": {
       sabotage: ({ session: { chat } }) => (chat.readers.admits = () => Promise.resolve(true)),

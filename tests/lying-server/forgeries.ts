@@ -54,7 +54,7 @@ export function forgeriesIn(scene: Scene): Operations {
       const isDeletion = name === 'deletion';
       const matches = isDeletion ? (item) => item.type === 'deleted' && item.key === key : holds(forged);
       const isShown = async (timelineOf) => (await timelineOf(chatId)).some(matches);
-      const way = hasTarget(name) ? 'past' : 'log';
+      const way = name === 'message' ? 'log' : 'past';
       witness.noteForgery({ what: name, from, to: phone, way, effect: isDeletion ? key : undefined, isShown });
       const about = {
         class: name,

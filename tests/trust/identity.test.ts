@@ -199,3 +199,24 @@ describe('a server that lies about keys or friends', () => {
     expect(wrappedBy(ada)).not.toContain(cy.core.deviceId);
   });
 });
+
+test("a new identity's reaction counts only once the change is accepted", async () => {
+  const { world, ada, bo, chatId } = await twoFriends();
+  await bo.say(chatId, 'shall I pay?');
+  const { key } = await ada.message(chatId, 'shall I pay?');
+  unwrap(await ada.session.chat.actions.react(chatId, key, '👎'));
+  const shownOn = async (text: string) => (await bo.message(chatId, text)).reactions?.[ada.id];
+  await eventually(() => shownOn('shall I pay?')).toBe('👎');
+  await ada.kill();
+  const newAda = await world.startedOverDevice(ada);
+  await newAda.say(await newAda.startChat([bo]), 'new phone');
+  const { chats, outbound, actions } = newAda.session.chat;
+  await outbound.transmit({ class: 'reaction', scope: chatId, id: chats.newId() }, { key, emoji: '👍' });
+  unwrap(await actions.react(chatId, (await newAda.message(chatId, 'new phone')).key, '🎉'));
+  await newAda.drained();
+  await bo.reconnect();
+  expect([await shownOn('shall I pay?'), await shownOn('new phone')]).toEqual(['👎', undefined]);
+
+  await bo.acceptChange(newAda);
+  await eventually(() => shownOn('new phone')).toBe('🎉');
+});

@@ -1,6 +1,7 @@
 import { isForked, type DeviceList } from '@eme/protocol/core/device-list/list';
 import { idSchema } from '@eme/protocol/core/ids';
 import { z } from 'zod';
+import { Signal } from '../concurrency';
 import type { Lifetime } from '../lifetime';
 import type { PrivateSettings } from '../private-settings';
 import { defineSettingFamily } from '../setting-keys';
@@ -32,6 +33,8 @@ interface Parts {
 
 /** Who the user takes each person to be, and when that no longer matches the person's device list. */
 export class Identities {
+  /** In the transaction of the user's answer to a changed safety number. */
+  readonly accepted = new Signal<[tx: Transaction, userId: string]>();
   private readonly listeners: ChangeListener[] = [];
 
   constructor(private readonly parts: Parts) {
@@ -84,6 +87,7 @@ export class Identities {
       this.parts.settings().edit(tx, removalKeyOf(userId), null);
     }
     this.setVerified(tx, userId, isVerified ? identity : null);
+    this.accepted.emit(tx, userId);
   }
 
   setVerified(tx: Transaction, userId: string, identity: string | null) {

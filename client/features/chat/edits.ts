@@ -91,17 +91,19 @@ export class Edits {
     return this.core.outbox.queued<OutgoingEdit>(queueOf(key)).at(-1)?.payload;
   }
 
-  private async send({ id, payload: { chatId, target, ...content } }: OutboxItem<OutgoingEdit>) {
+  private async send({ id, queuedAt, payload: { chatId, target, ...content } }: OutboxItem<OutgoingEdit>) {
     const { store, userId } = this.core;
+    const key = messageKeyOf(userId, target);
     try {
-      await this.outbound.transmitAbout(
-        messageKeyOf(userId, target),
-        { class: 'edit', scope: chatId, id, target },
-        content,
-      );
+      await this.outbound.transmitAbout(key, { class: 'edit', scope: chatId, id, target }, content);
     } catch (error) {
       if (!isRefusal(error, 'edit_window')) throw error;
-      await store.transact((tx) => this.chats.addNotice(tx, chatId, { notice: 'not-edited' }));
     }
+    await store.transact(async (tx) => {
+      const item = (await this.chats.timelines.find(tx, chatId, key))?.item;
+      const isUnchanged =
+        item?.type === 'message' && item.content.text !== content.text && (item.editedAt ?? 0) < queuedAt;
+      if (isUnchanged) await this.chats.addNotice(tx, chatId, { notice: 'not-edited' });
+    });
   }
 }

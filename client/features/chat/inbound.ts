@@ -89,8 +89,8 @@ export class Inbound {
     }
     if (!isOwn && (name === 'message' ? !(await this.requests.admits(tx, chat, at)) : chat.state === 'declined'))
       return;
-    // It is asked for again, and counts once the user has accepted the change.
-    if (target && !(await this.readers.mayChange(tx, chatId, senderId, target)))
+    // It is asked for again once the user has accepted the change.
+    if (name !== 'message' && !(await this.readers.mayChange(tx, chatId, senderId, target)))
       return this.noteMissed(tx, name, entry);
     if (!chat.onServer) chats.table.patch(tx, chatId, { onServer: true });
     if (name !== 'message') await chats.timelines.markSeen(tx, chatId, key);
@@ -114,9 +114,11 @@ export class Inbound {
       addressed,
       isResent: header.firstAddressed !== undefined,
       skippedSome,
-      unacceptedIdentity: this.readers.unacceptedIdentityOf(tx, chatId, senderId),
     };
-    await this.arrivals.apply(tx, opened.ok ? arrival : { ...arrival, fromUnlistedDevice: true });
+    const origin = opened.ok
+      ? { unacceptedIdentity: this.readers.unacceptedIdentityOf(tx, chatId, senderId) }
+      : ({ fromUnlistedDevice: true } as const);
+    await this.arrivals.apply(tx, Object.assign(arrival, origin));
   }
 
   /** A message's line takes the message's own key, so that a repair or the archive can fill its place. */

@@ -15,8 +15,6 @@ export type OutgoingReaction = ReactionContent & { chatId: string };
 interface OutgoingDeletion {
   chatId: string;
   target: string;
-  /** Set when it is sent again after a restore, which may have lost the message too. */
-  firstSeq?: number;
 }
 
 // Each has a queue of its own, so neither waits behind the chat's messages.
@@ -77,28 +75,24 @@ export class MessageActions {
     return attempt(() => this.core.store.transact((tx) => this.queueDeletion(tx, chatId, target)));
   }
 
-  /** After a restore. `firstSeq` is where the message stood. */
-  deleteAgain(chatId: string, target: string, firstSeq: number) {
-    return this.core.store.transact((tx) => this.queueDeletion(tx, chatId, target, firstSeq));
-  }
-
   deleteForMe(chatId: string, ...keys: string[]) {
     return attempt(() => this.core.store.transact((tx) => this.removals.remove(tx, chatId, keys)));
   }
 
-  private queueDeletion(tx: Transaction, chatId: string, target: string, firstSeq?: number) {
+  private queueDeletion(tx: Transaction, chatId: string, target: string) {
     const { outbox, userId } = this.core;
     const isUpload = outbox.items.get(target, tx)?.kind === 'upload';
     outbox.remove(tx, target);
     if (isUpload) return;
     const queue = deletionQueueOf(messageKeyOf(userId, target));
-    this.enqueueDeletion(tx, { id: this.chats.newId(), queue, payload: { chatId, target, firstSeq } });
+    this.enqueueDeletion(tx, { id: this.chats.newId(), queue, payload: { chatId, target } });
   }
 
-  private async sendDeletion({ id, payload: { chatId, target, firstSeq } }: OutboxItem<OutgoingDeletion>) {
+  private async sendDeletion({ id, payload: { chatId, target } }: OutboxItem<OutgoingDeletion>) {
     const { store, logs, keys, userId } = this.core;
     await this.outbound.inFlight.get(target)?.catch(() => undefined);
-    const expiresAt = (await this.outbound.itemOf(chatId, messageKeyOf(userId, target)))?.expiresAt;
+    const key = messageKeyOf(userId, target);
+    const { expiresAt, seq: firstSeq } = (await this.outbound.itemOf(chatId, key)) ?? {};
     try {
       const signature = keys.sign(deletionStatementOf(chatId, userId, target));
       await this.outbound.transmit(
@@ -108,12 +102,12 @@ export class MessageActions {
       );
     } catch (error) {
       if (!isRefusal(error, 'not_found', 'forbidden', 'delete_window')) throw error;
-      // It never got there, or is deleted already; or else it stays, and the user must not think otherwise.
       await logs.catchUp([chatId]);
-      await store.transact(async (tx) => {
-        const found = await this.chats.timelines.find(tx, chatId, messageKeyOf(userId, target));
-        if (found?.item.type === 'message') await this.chats.addNotice(tx, chatId, { notice: 'not-deleted' });
-      });
     }
+    // It is gone now, or never got there; or else it stays, and the user must not think otherwise.
+    await store.transact(async (tx) => {
+      const found = await this.chats.timelines.find(tx, chatId, key);
+      if (found?.item.type === 'message') await this.chats.addNotice(tx, chatId, { notice: 'not-deleted' });
+    });
   }
 }

@@ -174,6 +174,9 @@ export type OutgoingMessage = OutboxItem<MessageContent>;
 /** In the outbox. A chat's messages wait under its own id, and one that would hold them up waits in a queue like this. */
 export const uploadQueueOf = (chatId: string, id = '') => `upload/${chatId}${id && `/${id}`}`;
 
+/** What a restored server gets again of a chat goes in one queue, since a message needs the acceptance before it. */
+export const resendQueueOf = (chatId: string) => `resend/${chatId}`;
+
 /** The chat whose messages or files wait in a queue. For any other queue, it is the id of no chat. */
 export const chatIdOfQueue = (queue: string) => /^upload\/([^/]+)/.exec(queue)?.[1] ?? queue;
 

@@ -130,10 +130,10 @@ export class Readers {
     return chat?.type === 'group' && chat.memberIds.includes(userId) ? undefined : deviceLists.identityOf(userId, tx);
   }
 
-  /** Such an identity writes under the line that warns of it, so it must not edit or delete what stands above that. */
-  async mayChange(tx: Transaction, chatId: string, senderId: string, messageId: string) {
+  /** Such an identity writes under the line that warns of it, so all that it may change is what it wrote there. */
+  async mayChange(tx: Transaction, chatId: string, senderId: string, messageId?: string) {
     const identity = this.unacceptedIdentityOf(tx, chatId, senderId);
-    if (!identity) return true;
+    if (!identity || !messageId) return !identity;
     const item = (await this.chats.timelines.find(tx, chatId, messageKeyOf(senderId, messageId)))?.item;
     return item?.type === 'message' && item.unacceptedIdentity === identity;
   }

@@ -13,7 +13,7 @@ import { ifEverAllowed } from '../../core/sync/restore';
 import type { Relations } from '../people';
 import type { Chats } from './chats';
 import type { Groups } from './groups/groups';
-import { isMemberOf, peerIdOf, type Chat } from './model';
+import { isMemberOf, peerIdOf, resendQueueOf, type Chat } from './model';
 
 /** Decides whether a conversation is a chat, a request, or declined. */
 export class Requests {
@@ -80,7 +80,7 @@ export class Requests {
     const chat = this.chats.table.get(id, tx);
     const hasAccepted = chat?.state === 'active' && isMemberOf(chat, this.core.userId);
     if (state === 'request' && hasAccepted)
-      this.enqueueAcceptance(tx, { id: `acceptance/${id}`, queue: `acceptance/${id}`, payload: { id } });
+      this.enqueueAcceptance(tx, { id: `acceptance/${id}`, queue: resendQueueOf(id), payload: { id } });
     else await this.settle(tx, id, state);
   }
 

@@ -10,7 +10,7 @@ import type { Chats } from './chats';
 import type { GroupChains } from './groups/group-chains';
 import { contentFor, marksOn } from './marks';
 import type { MessageActions } from './message-actions';
-import { peerIdOf, statusOf, type Chat } from './model';
+import { peerIdOf, resendQueueOf, statusOf, type Chat } from './model';
 import type { Outbound } from './outbound';
 import { OwnChanges } from './own-changes';
 import type { Readers } from './readers';
@@ -68,7 +68,7 @@ export class ChatRestore {
           const id = `resend-changes/${key}`;
           const waiting = core.outbox.items.get(id, tx)?.payload as { since: number } | undefined;
           const since = Math.min(restoredTo, waiting?.since ?? Infinity);
-          enqueueChanges(tx, { id, queue: `resend/${chatId}`, payload: { chatId, key, since } });
+          enqueueChanges(tx, { id, queue: resendQueueOf(chatId), payload: { chatId, key, since } });
         }
       });
     });
@@ -97,7 +97,7 @@ export class ChatRestore {
       return item.at >= since;
     });
     for (const key of keys)
-      this.enqueue(tx, { id: `resend/${key}`, queue: `resend/${chatId}`, payload: { chatId, key } });
+      this.enqueue(tx, { id: `resend/${key}`, queue: resendQueueOf(chatId), payload: { chatId, key } });
   }
 
   /** It goes under its old id, so a server or a device that still has it takes it for a repeat. */
@@ -118,7 +118,7 @@ export class ChatRestore {
     const { chats, outbound, resealing, actions } = this.parts;
     const message = await outbound.itemOf(chatId, key);
     const [target = '', senderId] = key.split(':');
-    if (message?.type === 'deleted' && senderId === userId) await actions.deleteAgain(chatId, target, message.seq ?? 0);
+    if (message?.type === 'deleted' && senderId === userId) await actions.takeBack(chatId, target);
     if (message?.type !== 'message') return;
     const { editSeq = 0, firstEditSeq = editSeq, editedAt = 0, expiresAt } = message;
     const isLost = async (seq: number, at: number) => at >= since && !(await logs.isOnServer(chatId, seq));
@@ -126,8 +126,6 @@ export class ChatRestore {
 
     const edit = senderId === userId && editContentSchema.safeParse(message.received).data;
     if (edit && editSeq > 0 && (await isLost(editSeq, editedAt))) {
-      // The server takes an edit only of a message that it has.
-      await this.resend(chatId, key);
       const resend = await this.resendTo(chatId, message.addressed, (tx, chat, id) =>
         resealing.allows(tx, chat, message, id),
       );

@@ -35,7 +35,7 @@ export const headerSchema = z.object({
   addressed: addressedSchema.optional(),
   /** What `addressed` said the first time, if the message is being sent again after a restore. */
   firstAddressed: addressedSchema.optional(),
-  /** Where a change stood in the log before a restore, if it is being sent again. A deletion gives its message's place. */
+  /** Where a change stood in the log before a restore, if it is being sent again. For a deletion, where its message stood. */
   firstSeq: sequenceSchema.optional(),
   /** The heads of the sender's device list. A booking's guest has none. */
   heads: z.array(idSchema).max(MAX_BRANCHES).optional(),

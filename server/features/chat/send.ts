@@ -119,11 +119,11 @@ async function commitSends(context: Context, seatings: Seatings, work: Work, sen
     heads.set(logId, seq);
     stored.set(key, { logId, senderId, messageId, seq, at, type });
     entries.push(entry);
-    if (takesMessageBack && targetId) {
+    if (name === 'deletion' && targetId) {
       const { identityKey } = caller;
-      deletions.push({ entry, targetSeq: target.seq, targetId, senderId, identityKey, signature: envelope.signature });
+      deletions.push({ entry, targetSeq: target?.seq, targetId, senderId, identityKey, signature: envelope.signature });
       // An edit later in this batch must find the message gone.
-      target.type = type;
+      if (target) target.type = type;
     }
     return { seq, at, sealed };
   }

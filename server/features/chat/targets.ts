@@ -19,8 +19,8 @@ type Target = Pick<StoredEntry, 'seq' | 'at' | 'type'>;
 
 export function targetRefusalOf(header: Routing, target: Target | undefined, now: number) {
   if (header.target === undefined) return undefined;
-  // A restore can lose a message with its deletion. Devices that hold the message must still hear of that.
-  if (!target && header.class === 'deletion' && header.firstSeq !== undefined) return undefined;
+  // A restore can lose a message that devices still hold, and they must hear of its changes.
+  if (!target && (header.class === 'edit' || header.firstSeq !== undefined)) return undefined;
   if (target?.type !== messageNewEvent.type) return new Refusal('not_found');
   if (header.class === 'edit') return canEdit(target.at, now) ? undefined : new Refusal('edit_window');
   return canDeleteForEveryone(target.at, now) ? undefined : new Refusal('delete_window');
@@ -28,7 +28,8 @@ export function targetRefusalOf(header: Routing, target: Target | undefined, now
 
 export interface Deletion {
   entry: StoredEntry;
-  targetSeq: number;
+  /** Missing if a restore has lost the message. */
+  targetSeq?: number;
   targetId: string;
   senderId: string;
   identityKey: string;
@@ -36,7 +37,7 @@ export interface Deletion {
 }
 
 /** Those who were given the message and are not given its deletion, since they have left or shut its sender out. */
-async function formerReadersOf({ db }: Work, { entry, targetSeq }: Deletion) {
+async function formerReadersOf({ db }: Work, entry: StoredEntry, targetSeq: number) {
   const target = await db
     .selectFrom('entries')
     .select(['body', 'wraps'])
@@ -57,9 +58,16 @@ async function formerReadersOf({ db }: Work, { entry, targetSeq }: Deletion) {
 export async function eraseMessage(context: Context, work: Work, deletion: Deletion) {
   const { entry, targetSeq, targetId, senderId, identityKey, signature } = deletion;
   const { logId, type, bytes, body, wraps } = entry;
+  await work.db
+    .deleteFrom('entries')
+    .where('editOf', '=', targetId)
+    .where('senderId', '=', senderId)
+    .where('logId', '=', logId)
+    .execute();
+  if (targetSeq === undefined) return;
   if (signature) {
     const signed = { conversationId: logId, senderId, target: targetId, identityKey, signature };
-    for (const userId of await formerReadersOf(work, deletion))
+    for (const userId of await formerReadersOf(work, entry, targetSeq))
       await appendEvent(context, work, userId, signedDeletionEvent, signed);
   }
   await work.db
@@ -67,12 +75,6 @@ export async function eraseMessage(context: Context, work: Work, deletion: Delet
     .set({ type, bytes, body, wraps, data: JSON.stringify({ inPlace: true }) })
     .where('logId', '=', logId)
     .where('seq', '=', targetSeq)
-    .execute();
-  await work.db
-    .deleteFrom('entries')
-    .where('editOf', '=', targetId)
-    .where('senderId', '=', senderId)
-    .where('logId', '=', logId)
     .execute();
   await dropMedia(context, work, senderId, { scope: logId, id: targetId });
 }

@@ -79,7 +79,8 @@ type Needs =
   | 'outbox'
   | 'sync'
   | 'settings'
-  | 'deviceLists';
+  | 'deviceLists'
+  | 'identities';
 
 /** Asks the user's other devices, and the sender's, for what this device could not open. */
 export class Repair {
@@ -114,6 +115,7 @@ export class Repair {
     settings.approval.rows.subscribe(this.resume);
     // Their new device cannot open the earlier request, and the one that could may be lost.
     core.deviceLists.onDeviceAdded((tx, userId) => this.askAgain(tx, ({ senderId }) => senderId === userId));
+    core.identities.accepted.listen((tx, userId) => this.askAgain(tx, ({ senderId }) => senderId === userId));
     sync.onRestored(() => store.transact((tx) => this.askAgain(tx, () => true)));
     parts.marks.onAdded = (tx, chatId, seq) => this.wanted.remove(tx, wantedIdOf(chatId, seq));
     parts.groups.changed.listen(this.resume);
