@@ -30,6 +30,7 @@ async function startOverWithPhraseLost(world: World, cy, lost) {
   await eli.admitted();
   for (const device of world.devices) await device.reconnect();
   await until(() => cy.session.trust.verification.statusOf(eli.id) === 'changed');
+  return eli;
 }
 
 /**
@@ -38,7 +39,7 @@ async function startOverWithPhraseLost(world: World, cy, lost) {
  */
 export async function playOthers(world: World) {
   const [cy, dina] = [await world.signUp('cy'), await world.signUp('dina')];
-  await startOverWithPhraseLost(world, cy, await world.signUp('eli'));
+  const eli = await startOverWithPhraseLost(world, cy, await world.signUp('eli'));
   const chatId = await world.befriend(cy, dina);
   const { chat, blurbs, media, polls, mail, invitations, trust } = cy.session;
   await cy.verify(dina);
@@ -46,7 +47,8 @@ export async function playOthers(world: World) {
   const laptop = await world.approvedDevice(cy);
   unwrap(await trust.devices.rename(laptop.core.deviceId, 'Laptop'));
 
-  const group = await cy.startChat([dina, await world.signUp('finn')], 'Trip');
+  const finn = await world.signUp('finn');
+  const group = await cy.startChat([dina, finn], 'Trip');
   await cy.say(group, 'a typo');
   unwrap(await chat.groups.change(group, { type: 'details', title: 'Cabin', description: 'Bring socks' }));
   unwrap(await invitations.links.makeGroupLink(group));
@@ -81,8 +83,10 @@ export async function playOthers(world: World) {
   await cy.post('a picture', { kind: 'all', ids: [] }, { picture });
   await cy.post('a plan', { ...named('list', dina), id: listId } as any, { plan: { places: 2 } });
   unwrap(await dina.blurbs.reading.answer(await blurbFrom(dina, cy, 'a plan'), 'in'));
+  for (const friend of [eli, finn]) await world.befriend(dina, friend);
   await dina.post('a blurb poll', undefined, { poll: { choices: ['Sushi', 'Tacos'] } });
-  unwrap(await blurbs.reading.vote(await blurbFrom(cy, dina), 1));
+  for (const voter of [cy, eli, finn]) unwrap(await voter.blurbs.reading.vote(await blurbFrom(voter, dina), 1));
+  await until(() => blurbs.reading.totalsOf(blurbs.feed.blurbOf(dina.id)));
   unwrap(await blurbs.reading.setFollowed(dina.id, true));
 
   unwrap(await mail.blocked.set('spam@sender.example', true));
