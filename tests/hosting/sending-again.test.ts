@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { statusOf } from '@eme/client/features/chat/model';
-import { HOUR } from '@eme/protocol/core/time';
+import { DAY, HOUR } from '@eme/protocol/core/time';
 import { expect, test } from 'vitest';
 import { unwrap, type Device } from '../support/device';
 import { linesOf } from '../support/groups';
@@ -155,4 +155,21 @@ test('a message to a group waits for its sender to accept the invitation again',
   cy.faults.http = (path, _init, pass) => sleep(path.endsWith('/accept') ? 500 : 0).then(pass);
   await restoreAndReturn(world, backup, cy, ada, bo);
   expect(await bo.texts(groupId)).toEqual(['hello', 'I am in']);
+});
+
+test('an edit that waited for the server does not overtake its disappearing message', async () => {
+  const { world, ada, bo, chatId } = await twoFriends();
+  unwrap(await ada.session.chat.timers.set(chatId, DAY));
+  await until(() => bo.session.chat.timers.durationIn(chatId) === DAY);
+  world.advance(HOUR);
+  const backup = await takeBackup(world);
+  bo.setOnline(false);
+  await ada.say(chatId, 'at 5');
+  ada.setOnline(false);
+  unwrap(await ada.session.chat.edits.edit(chatId, await ada.message(chatId, 'at 5'), { text: 'at 7' }));
+  const { outbound } = ada.session.chat;
+  const transmitMessage = outbound.transmitMessage.bind(outbound);
+  outbound.transmitMessage = (...sending) => sleep(500).then(() => transmitMessage(...sending));
+  await restoreAndReturn(world, backup, ada, bo);
+  expect((await bo.texts(chatId)).at(-1)).toBe('at 7');
 });

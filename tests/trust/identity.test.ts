@@ -200,12 +200,13 @@ describe('a server that lies about keys or friends', () => {
   });
 });
 
-test("a new identity's reaction counts only once the change is accepted", async () => {
+test("a new identity's reaction counts only once the change is accepted, on any device", async () => {
   const { world, ada, bo, chatId } = await twoFriends();
+  const tablet = await world.approvedDevice(bo);
   await bo.say(chatId, 'shall I pay?');
   const { key } = await ada.message(chatId, 'shall I pay?');
   unwrap(await ada.session.chat.actions.react(chatId, key, '👎'));
-  const shownOn = async (text: string) => (await bo.message(chatId, text)).reactions?.[ada.id];
+  const shownOn = async (text: string, device = bo) => (await device.message(chatId, text)).reactions?.[ada.id];
   await eventually(() => shownOn('shall I pay?')).toBe('👎');
   await ada.kill();
   const newAda = await world.startedOverDevice(ada);
@@ -214,9 +215,10 @@ test("a new identity's reaction counts only once the change is accepted", async 
   await outbound.transmit({ class: 'reaction', scope: chatId, id: chats.newId() }, { key, emoji: '👍' });
   unwrap(await actions.react(chatId, (await newAda.message(chatId, 'new phone')).key, '🎉'));
   await newAda.drained();
-  await bo.reconnect();
+  for (const device of [bo, tablet]) await device.reconnect();
+  await until(() => tablet.session.chat.repair.wanted.all().filter(({ askedAt }) => askedAt).length === 2);
   expect([await shownOn('shall I pay?'), await shownOn('new phone')]).toEqual(['👎', undefined]);
 
   await bo.acceptChange(newAda);
-  await eventually(() => shownOn('new phone')).toBe('🎉');
+  for (const device of [bo, tablet]) await eventually(() => shownOn('new phone', device)).toBe('🎉');
 });

@@ -33,7 +33,7 @@ interface Parts {
 
 /** Who the user takes each person to be, and when that no longer matches the person's device list. */
 export class Identities {
-  /** In the transaction of the user's answer to a changed safety number. */
+  /** In the transaction that stores the user's answer to a changed safety number, given on any of their devices. */
   readonly accepted = new Signal<[tx: Transaction, userId: string]>();
   private readonly listeners: ChangeListener[] = [];
 
@@ -104,8 +104,11 @@ export class Identities {
 
   /** Call with the names of the settings that a merge has changed. */
   reviewMerged(tx: Transaction, names: string[]) {
-    for (const name of names.filter((each) => each.startsWith(removalKeyOf.prefix))) {
-      const userId = name.slice(removalKeyOf.prefix.length);
+    const userIdsIn = ({ prefix }: { prefix: string }) =>
+      names.flatMap((name) => (name.startsWith(prefix) ? name.slice(prefix.length) : []));
+    for (const userId of userIdsIn(acceptedKeyOf))
+      if (this.parts.settings().get(acceptedKeyOf(userId), tx)?.isAnswer) this.accepted.emit(tx, userId);
+    for (const userId of userIdsIn(removalKeyOf)) {
       // An empty setting is the user's answer, and someone with no list here is compared when it comes.
       const list = this.parts.settings().get(removalKeyOf(userId), tx) && this.parts.deviceLists.listOf(userId, tx);
       if (list) this.compareRemovals(tx, userId, list);

@@ -7,7 +7,7 @@ import { attempt } from '../../core/result';
 import type { Arrivals } from './arrivals';
 import type { Chats } from './chats';
 import { changeMessage } from './message-changes';
-import type { ChatMessage } from './model';
+import { resendIdOf, type ChatMessage } from './model';
 import type { Outbound } from './outbound';
 
 type OutgoingEdit = EditContent & { chatId: string; target: string };
@@ -92,8 +92,11 @@ export class Edits {
   }
 
   private async send({ id, queuedAt, payload: { chatId, target, ...content } }: OutboxItem<OutgoingEdit>) {
-    const { store, userId } = this.core;
+    const { store, outbox, userId } = this.core;
     const key = messageKeyOf(userId, target);
+    // It must not overtake its message, since a reader keeps no words of a disappearing one ahead of it.
+    const resend = outbox.items.get(resendIdOf(key));
+    if (resend) throw new Refusal(resend.reason ?? 'unavailable');
     try {
       await this.outbound.transmitAbout(key, { class: 'edit', scope: chatId, id, target }, content);
     } catch (error) {

@@ -89,8 +89,9 @@ export class Inbound {
     }
     if (!isOwn && (name === 'message' ? !(await this.requests.admits(tx, chat, at)) : chat.state === 'declined'))
       return;
+    const writer = { senderId, identityKey: delivery.header.senderKey.identityKey };
     // It is asked for again once the user has accepted the change.
-    if (name !== 'message' && !(await this.readers.mayChange(tx, chatId, senderId, target)))
+    if (name !== 'message' && !(await this.readers.mayChange(tx, chatId, writer, target)))
       return this.noteMissed(tx, name, entry);
     if (!chat.onServer) chats.table.patch(tx, chatId, { onServer: true });
     if (name !== 'message') await chats.timelines.markSeen(tx, chatId, key);
@@ -114,11 +115,9 @@ export class Inbound {
       addressed,
       isResent: header.firstAddressed !== undefined,
       skippedSome,
+      unacceptedIdentity: this.readers.unacceptedIdentityOf(tx, chatId, writer),
     };
-    const origin = opened.ok
-      ? { unacceptedIdentity: this.readers.unacceptedIdentityOf(tx, chatId, senderId) }
-      : ({ fromUnlistedDevice: true } as const);
-    await this.arrivals.apply(tx, Object.assign(arrival, origin));
+    await this.arrivals.apply(tx, opened.ok ? arrival : { ...arrival, fromUnlistedDevice: true });
   }
 
   /** A message's line takes the message's own key, so that a repair or the archive can fill its place. */

@@ -177,6 +177,8 @@ export const uploadQueueOf = (chatId: string, id = '') => `upload/${chatId}${id 
 /** What a restored server gets again of a chat goes in one queue, since a message needs the acceptance before it. */
 export const resendQueueOf = (chatId: string) => `resend/${chatId}`;
 
+export const resendIdOf = (key: string) => `resend/${key}`;
+
 /** The chat whose messages or files wait in a queue. For any other queue, it is the id of no chat. */
 export const chatIdOfQueue = (queue: string) => /^upload\/([^/]+)/.exec(queue)?.[1] ?? queue;
 

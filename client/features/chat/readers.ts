@@ -22,6 +22,9 @@ export interface ChatReaders {
   addressed: string | undefined;
 }
 
+/** One of someone's devices. */
+type Writer = { senderId: string; identityKey: string };
+
 /** Says who may read and write in a conversation: the pair that its id names, or the members of its signed revision. */
 export class Readers {
   constructor(
@@ -122,19 +125,20 @@ export class Readers {
     return member.identity === wroteAs || this.groups.isCurrent(member, tx);
   }
 
-  /** Someone's identity, if it has changed and neither the user nor an admin of this group has answered for it. */
-  unacceptedIdentityOf(tx: Transaction, chatId: string, userId: string) {
+  /** The identity that lists this device, if it is a changed one that neither the user nor an admin here has answered for. */
+  unacceptedIdentityOf(tx: Transaction, chatId: string, { senderId, identityKey }: Writer) {
     const { identities, deviceLists } = this.core;
-    if (!identities.hasChanged(userId, tx)) return undefined;
+    const list = identities.hasChanged(senderId, tx) && deviceLists.listOf(senderId, tx);
+    if (!list || !list.devices[deviceIdOf(identityKey)]) return undefined;
     const chat = this.chats.table.get(chatId, tx);
-    return chat?.type === 'group' && chat.memberIds.includes(userId) ? undefined : deviceLists.identityOf(userId, tx);
+    return chat?.type === 'group' && chat.memberIds.includes(senderId) ? undefined : list.identity;
   }
 
   /** Such an identity writes under the line that warns of it, so all that it may change is what it wrote there. */
-  async mayChange(tx: Transaction, chatId: string, senderId: string, messageId?: string) {
-    const identity = this.unacceptedIdentityOf(tx, chatId, senderId);
+  async mayChange(tx: Transaction, chatId: string, writer: Writer, messageId?: string) {
+    const identity = this.unacceptedIdentityOf(tx, chatId, writer);
     if (!identity || !messageId) return !identity;
-    const item = (await this.chats.timelines.find(tx, chatId, messageKeyOf(senderId, messageId)))?.item;
+    const item = (await this.chats.timelines.find(tx, chatId, messageKeyOf(writer.senderId, messageId)))?.item;
     return item?.type === 'message' && item.unacceptedIdentity === identity;
   }
 

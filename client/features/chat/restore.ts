@@ -10,7 +10,7 @@ import type { Chats } from './chats';
 import type { GroupChains } from './groups/group-chains';
 import { contentFor, marksOn } from './marks';
 import type { MessageActions } from './message-actions';
-import { peerIdOf, resendQueueOf, statusOf, type Chat } from './model';
+import { peerIdOf, resendIdOf, resendQueueOf, statusOf, type Chat } from './model';
 import type { Outbound } from './outbound';
 import { OwnChanges } from './own-changes';
 import type { Readers } from './readers';
@@ -97,7 +97,7 @@ export class ChatRestore {
       return item.at >= since;
     });
     for (const key of keys)
-      this.enqueue(tx, { id: `resend/${key}`, queue: resendQueueOf(chatId), payload: { chatId, key } });
+      this.enqueue(tx, { id: resendIdOf(key), queue: resendQueueOf(chatId), payload: { chatId, key } });
   }
 
   /** It goes under its old id, so a server or a device that still has it takes it for a repeat. */

@@ -18,7 +18,7 @@ export function takeSignedDeletions(
     prepare: (entries) => deviceLists.refresh(entries.map(({ data }) => data.senderId)),
     async apply(tx, { at, data: { conversationId: chatId, senderId, target, identityKey, signature } }) {
       if (!deviceLists.deviceIdsOf(senderId, tx).includes(deviceIdOf(identityKey))) return;
-      if (!(await readers.mayChange(tx, chatId, senderId, target))) return;
+      if (!(await readers.mayChange(tx, chatId, { senderId, identityKey }, target))) return;
       if (await isSignedBy(platform.subtle, identityKey, signature, deletionStatementOf(chatId, senderId, target)))
         await arrivals.delete(tx, { chatId, senderId, target, at });
     },
