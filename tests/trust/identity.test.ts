@@ -217,6 +217,9 @@ test("a new identity's reaction counts only once the change is accepted, on any 
   await newAda.drained();
   for (const device of [bo, tablet]) await device.reconnect();
   await until(() => tablet.session.chat.repair.wanted.all().filter(({ askedAt }) => askedAt).length === 2);
+  // The phone answers the tablet while it has nothing to give.
+  await bo.reconnect();
+  await bo.drained();
   expect([await shownOn('shall I pay?'), await shownOn('new phone')]).toEqual(['👎', undefined]);
 
   await bo.acceptChange(newAda);
