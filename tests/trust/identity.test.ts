@@ -223,5 +223,9 @@ test("a new identity's reaction counts only once the change is accepted, on any 
   expect([await shownOn('shall I pay?'), await shownOn('new phone')]).toEqual(['👎', undefined]);
 
   await bo.acceptChange(newAda);
-  for (const device of [bo, tablet]) await eventually(() => shownOn('new phone', device)).toBe('🎉');
+  await eventually(() => shownOn('new phone')).toBe('🎉');
+  await bo.core.settings.flush();
+  // Otherwise the tablet would get it from the archive.
+  await bo.kill();
+  await eventually(() => shownOn('new phone', tablet)).toBe('🎉');
 });
