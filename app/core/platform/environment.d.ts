@@ -1,2 +1,6 @@
-/** Expo writes these into the bundle when it is built. */
-declare const process: { env: { EXPO_PUBLIC_SERVER_URL?: string } };
+declare namespace NodeJS {
+  /** Expo writes these into the bundle when it is built. */
+  interface ProcessEnv {
+    EXPO_PUBLIC_SERVER_URL?: string;
+  }
+}
