@@ -110,3 +110,17 @@ test('a snippet does not run a raised figure into its price, or show a price tha
   await sendBySmtp(world, { from, to, subject: 'Sale', html });
   expect((await arrival(ada, 'Sale')).snippet).toBe('Now $19^99');
 });
+
+test('a mail that is handed over again is filed once, and any other is kept', async () => {
+  const world = await createWorld();
+  const [ada, bo] = [await world.signUp('Ada Lind'), await world.signUp('Bo Berg')];
+  const hand = (recipient: string, subject: string, ...rest: string[]) =>
+    sendRaw(world, recipient, [`From: ${from}`, `Subject: ${subject}`, ...rest].join('\r\n'));
+  const id = 'Message-ID: <1@sender.example>';
+  for (const recipient of [to, to, 'bo@eme.test']) await hand(recipient, 'Same', id, '', 'Paid');
+  await hand(to, 'Same', id, '', 'Owed');
+  for (const recipient of [to, to]) await hand(recipient, 'No id', '', 'The door is open');
+  const filed = await world.db.selectFrom('mails').select(['ownerId', 'heading']).execute();
+  const subjectsOf = ({ id }) => filed.flatMap((row) => (row.ownerId === id ? JSON.parse(row.heading).subject : []));
+  expect([subjectsOf(ada).sort(), subjectsOf(bo)]).toEqual([['No id', 'No id', 'Same', 'Same'], ['Same']]);
+});

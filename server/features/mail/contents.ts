@@ -17,7 +17,7 @@ const GRACE_MS = HOUR;
 /** The lines that we add on receiving a mail do not count against its sender. */
 const ROOM_FOR_TRACE = 2048;
 
-export type StoredMail = ReadMail & { contentId: string; bytes: number };
+export type StoredMail = ReadMail & { contentId: string; bytes: number; digest?: string };
 
 const blobKeyOf = (contentId: string, part: string) => `mail/${contentId}-${part}`;
 

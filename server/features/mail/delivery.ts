@@ -1,5 +1,6 @@
 import { hashedId, timedId } from '@eme/protocol/core/ids';
 import { foldForSearch } from '@eme/protocol/core/search';
+import { DAY } from '@eme/protocol/core/time';
 import { handleIn } from '@eme/protocol/features/mail/address';
 import { mailArrivedEvent } from '@eme/protocol/features/mail/api';
 import { boxOf, searchedTextOf, SERVICE_HANDLES, type Folder } from '@eme/protocol/features/mail/model';
@@ -20,6 +21,9 @@ export type Origin = 'proven' | 'suspect' | 'service' | 'record';
 
 /** Mail to these, bounces included, goes to the account that the operator names. */
 const ROLE_HANDLES = ['postmaster', 'abuse', ...SERVICE_HANDLES];
+
+/** Longer than mail servers go on trying. */
+const RETRIED_WITHIN_MS = 7 * DAY;
 
 const withAsciiDomain = (address: string) => address.replace(/[^@]*$/, (domain) => domainToASCII(domain));
 
@@ -67,6 +71,7 @@ export async function fileMail(context: Context, work: Work, mail: StoredMail, f
       contentId: mail.contentId,
       sender: mail.heading.from.toLowerCase(),
       messageId: mail.messageId,
+      digest: mail.digest,
       threadId: await threadFor(work.db, filing.ownerId, mail),
       receivedAt: context.now(),
       suspect: Number(filing.suspect),
@@ -80,6 +85,18 @@ export async function fileMail(context: Context, work: Work, mail: StoredMail, f
   await appendEvent(context, work, filing.ownerId, mailArrivedEvent, { id: filing.id });
 }
 
+/** A sender that missed our answer hands the mail over again. Without a Message-ID, two alike may both be meant. */
+async function isRepeat({ now }: Context, db: Database, ownerId: string, { messageId, digest }: StoredMail) {
+  if (!messageId || !digest) return false;
+  const earlier = await db
+    .selectFrom('mails')
+    .select('id')
+    .where((row) => row.and({ ownerId, messageId, digest }))
+    .where('receivedAt', '>', now() - RETRIED_WITHIN_MS)
+    .executeTakeFirst();
+  return earlier !== undefined;
+}
+
 /** Sorts a mail into each of these inboxes. Room is checked beforehand, so one full box cannot fail the others. */
 export async function deliver(context: Context, work: Work, mail: StoredMail, ownerIds: string[], origin: Origin) {
   if (ownerIds.length === 0) return;
@@ -87,8 +104,9 @@ export async function deliver(context: Context, work: Work, mail: StoredMail, ow
   const suspect = origin === 'suspect';
   const isOurs = origin === 'service' || origin === 'record';
   for (const ownerId of (await lockLogs(work, ownerIds)).keys()) {
-    if (!isOurs && (await isBlockedSender(context, work.db, ownerId, sender))) {
-      // It is dropped without a word, so that the sender cannot tell.
+    const isBlocked = !isOurs && (await isBlockedSender(context, work.db, ownerId, sender));
+    if (isBlocked || (await isRepeat(context, work.db, ownerId, mail))) {
+      // It is dropped without a word, so that a blocked sender cannot tell.
       await releaseContents(context, work, [mail.contentId]);
       continue;
     }

@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import type { AddressInfo } from 'node:net';
 import type { Readable } from 'node:stream';
 import { isRefusal } from '@eme/protocol/core/errors';
@@ -49,7 +50,9 @@ async function checkRecipient(context: Context, address: string, { envelope }: S
 function receive(context: Context, raw: Readable, session: SMTPServerSession) {
   const { envelope, remoteAddress, hostNameAppearsAs } = session;
   const { mailFrom, rcptTo } = envelope;
-  return withStoredMail(context, withTrace(context, raw, session), async (mail) => {
+  const hash = createHash('sha256');
+  return withStoredMail(context, withTrace(context, raw, session, hash), async (stored) => {
+    const mail = { ...stored, digest: hash.digest('base64') };
     const connection = {
       ip: remoteAddress,
       helo: hostNameAppearsAs || undefined,

@@ -27,6 +27,8 @@ declare module '../../core/database/tables' {
       /** The From address in lower case. */
       sender: string;
       messageId: string | null;
+      /** For a mail that came by SMTP: the SHA-256 of what its sender handed over. */
+      digest: string | null;
       threadId: string;
       receivedAt: number;
       trashedAt: number | null;
@@ -255,4 +257,5 @@ export const mailMigrations: Record<string, Migration> = {
       schema.createIndex('mailsByArrival').on('mails').columns(['ownerId', 'receivedAt', 'id']).execute(),
   },
   'mail-008-sortings': { up: createSortings },
+  'mail-009-digests': { up: ({ schema }) => schema.alterTable('mails').addColumn('digest', 'text').execute() },
 };

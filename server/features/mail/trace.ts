@@ -1,3 +1,4 @@
+import type { Hash } from 'node:crypto';
 import { isIPv6 } from 'node:net';
 import { Readable } from 'node:stream';
 import type { SMTPServerSession } from 'smtp-server';
@@ -19,13 +20,17 @@ function traceOf({ settings, now }: Context, session: SMTPServerSession) {
   return Buffer.from(`${lines.join('\r\n')}\r\n`);
 }
 
-export function withTrace(context: Context, raw: Readable, session: SMTPServerSession) {
+/** `hash` is given the mail as it came, since the trace differs with each try. */
+export function withTrace(context: Context, raw: Readable, session: SMTPServerSession, hash: Hash) {
   const trace = traceOf(context, session);
   // An error before the reading starts is met when it does.
   raw.on('error', () => undefined);
   async function* pieces() {
     yield trace;
-    yield* raw;
+    for await (const piece of raw as AsyncIterable<Buffer>) {
+      hash.update(piece);
+      yield piece;
+    }
   }
   return Readable.from(pieces(), { objectMode: false });
 }
