@@ -9,9 +9,11 @@ const SORT_DELAY_MS = 100;
 
 const indexOf = (cell: Element) => Number(cell.getAttribute('data-row'));
 
-/** Moving it would drop the focus, a click or a selection. */
-const isInUse = (cell: Element) =>
-  cell.matches(':focus-within, :active, :hover') || getSelection()?.containsNode(cell, true);
+/** Moving a cell would drop the focus, a click or a selection. Two of them can be out of order, and then the focus stays. */
+function worthOfLeaving(cell: Element, cellCount: number) {
+  if (cell.matches(':focus-within')) return cellCount ** 2;
+  return cell.matches(':active, :hover') || getSelection()?.containsNode(cell, true) ? cellCount : 1;
+}
 
 /** The most cells that are in order already, with those in use among them. A screen reader keeps its place in these. */
 function cellsToLeave(cells: Element[]) {
@@ -20,7 +22,7 @@ function cellsToLeave(cells: Element[]) {
   for (const cell of cells) {
     const last = indexOf(cell);
     const before = bestOf(runs.filter((run) => run.last <= last));
-    runs.push({ cells: [...before.cells, cell], last, worth: before.worth + (isInUse(cell) ? cells.length : 1) });
+    runs.push({ cells: [...before.cells, cell], last, worth: before.worth + worthOfLeaving(cell, cells.length) });
   }
   return bestOf(runs).cells;
 }

@@ -86,6 +86,18 @@ test('Tab goes through recycled rows in the order that they are seen', async ({ 
     for (let presses = 0; presses < 2; presses++) await a.page.keyboard.press('Tab');
     await expect(link(index)).toBeFocused();
   }
+
+  // As just after recycling: the focused row is last in the document, and the pointer rests on a row that follows it.
+  await link(70).hover();
+  await link(69).evaluate((element) => {
+    const cell = element.closest('[data-row]');
+    const others = [...cell.parentElement.querySelectorAll(':scope > [data-row]')].filter((each) => each !== cell);
+    cell.before(...others);
+  });
+  await link(70).hover({ position: { x: 2, y: 2 } });
+  await a.page.keyboard.press('Tab');
+  await a.page.keyboard.press('Tab');
+  await expect(link(70)).toBeFocused();
 });
 
 test('nothing lies under the status bar or the home bar of an installed web app', async ({ world, openPhone }) => {
