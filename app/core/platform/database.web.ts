@@ -50,20 +50,24 @@ class Database {
     });
   }
 
-  private async use<Value>(work: (db: IDBPDatabase) => Promise<Value>) {
+  /** The second try has a new connection, and the third comes after any erasing has ended. */
+  private async use<Value>(work: (db: IDBPDatabase) => Promise<Value>, triesLeft = 3): Promise<Value> {
     const opening = this.open();
     try {
       return await work(await opening);
     } catch (error) {
-      if (isRefusal(error)) throw error;
+      if (isRefusal(error) || triesLeft === 1) throw error;
       if (this.opening === opening) this.close();
-      return work(await this.open());
+      if (triesLeft === 2) await new Promise((resolve) => setTimeout(resolve, REOPEN_DELAY_MS));
+      return this.use(work, triesLeft - 1);
     }
   }
 
   private open() {
     return (this.opening ??= openDB(this.name, 1, {
-      upgrade: (db) => {
+      upgrade: (db, _from, _to, tx) => {
+        // The open fails with it, and that is where it is handled.
+        tx.done.catch(() => undefined);
         db.createObjectStore(this.storeName);
         isErased ||= this.hasExisted;
       },
