@@ -115,7 +115,7 @@ export class Inbound {
       addressed,
       isResent: header.firstAddressed !== undefined,
       skippedSome,
-      unacceptedIdentity: this.readers.unacceptedIdentityOf(tx, chatId, writer),
+      unacceptedIdentity: name === 'message' ? this.readers.unacceptedIdentityOf(tx, chatId, writer) : undefined,
     };
     await this.arrivals.apply(tx, opened.ok ? arrival : { ...arrival, fromUnlistedDevice: true });
   }

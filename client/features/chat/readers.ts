@@ -159,9 +159,7 @@ export class Readers {
     const isLeftOut = 'reason' in wrap && wrap.reason === 'unapproved';
     if (!isLeftOut || !addressed || !this.groups.table.get(chatId, tx)) return false;
     // A device holds every revision from the first that names the user as they are now.
-    const named = await this.groups.revisionAt(tx, chatId, addressed);
-    const member = named && memberIn(named.revision, this.core.userId);
-    return !member || !this.groups.isCurrent(member, tx);
+    return !(await this.isNamedIn(tx, chatId, addressed, this.core.userId));
   }
 
   /** Whether this person, as they are now, was among those whom a header addressed, and may still read. */
@@ -169,7 +167,12 @@ export class Readers {
     if (addressed === undefined || !chat.memberIds.includes(userId)) return false;
     if (chat.type === 'direct')
       return userId === this.core.userId || addressed === this.core.deviceLists.identityOf(userId, tx);
-    const named = await this.groups.revisionAt(tx, chat.id, addressed);
+    return this.isNamedIn(tx, chat.id, addressed, userId);
+  }
+
+  /** Whether the group's revision with this hash names this person as they are now. */
+  private async isNamedIn(tx: Transaction, groupId: string, hash: string, userId: string) {
+    const named = await this.groups.revisionAt(tx, groupId, hash);
     const member = named && memberIn(named.revision, userId);
     return member !== undefined && this.groups.isCurrent(member, tx);
   }

@@ -113,9 +113,11 @@ export class Repair {
       core.deviceLists.refresh(this.wanted.all().flatMap(({ senderId, askedAt }) => (askedAt ? senderId : []))),
     );
     settings.approval.rows.subscribe(this.resume);
+    const askSenderAgain = (tx: Transaction, userId: string) =>
+      this.askAgain(tx, ({ senderId }) => senderId === userId);
     // Their new device cannot open the earlier request, and the one that could may be lost.
-    core.deviceLists.onDeviceAdded((tx, userId) => this.askAgain(tx, ({ senderId }) => senderId === userId));
-    core.identities.accepted.listen((tx, userId) => this.askAgain(tx, ({ senderId }) => senderId === userId));
+    core.deviceLists.onDeviceAdded(askSenderAgain);
+    core.identities.accepted.listen(askSenderAgain);
     sync.onRestored(() => store.transact((tx) => this.askAgain(tx, () => true)));
     parts.marks.onAdded = (tx, chatId, seq) => this.wanted.remove(tx, wantedIdOf(chatId, seq));
     parts.groups.changed.listen(this.resume);
